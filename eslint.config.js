@@ -1,0 +1,89 @@
+// Lint rules, including the direction in which imports may flow.
+import { builtinModules } from 'node:module';
+
+import expo from 'eslint-config-expo/flat.js';
+import { defineConfig, globalIgnores } from 'eslint/config';
+import globals from 'globals';
+
+/** Each layer may import only the layers after it. Folders in one inner list are peers. */
+const APP_LAYERS = [
+  ['navigation'],
+  ['screens'],
+  ['components'],
+  ['hooks'],
+  ['stores'],
+  ['api'],
+  ['device'],
+  ['theme', 'routes'],
+];
+const SERVER_LAYERS = [['commands'], ['routes'], ['services'], ['db', 'providers']];
+
+const downwardOnly = (root, layers) =>
+  layers.slice(1).flatMap((layer, above) =>
+    layer.map((folder) => ({
+      target: `${root}/${folder}`,
+      from: layers
+        .slice(0, above + 1)
+        .flat()
+        .map((higher) => `${root}/${higher}`),
+      message: `Imports flow ${layers.flat().join(' → ')}.`,
+    })),
+  );
+
+export default defineConfig([
+  globalIgnores(['**/dist/', '**/.expo/', 'apps/mobile/{android,ios,public}/', 'test-results/', 'data/']),
+  expo,
+  {
+    settings: { react: { version: '19.2' }, 'import/ignore': ['node_modules'] },
+    rules: {
+      // The type checker proves these, and far faster.
+      'import/namespace': 'off',
+      'import/no-unresolved': 'off',
+      'import/no-named-as-default': 'off',
+      'import/no-named-as-default-member': 'off',
+      'import/no-cycle': ['error', { ignoreExternal: true }],
+      'import/no-restricted-paths': [
+        'error',
+        {
+          basePath: import.meta.dirname,
+          zones: [
+            ...downwardOnly('apps/mobile/src', APP_LAYERS),
+            ...downwardOnly('apps/server/src', SERVER_LAYERS),
+            { target: 'packages', from: 'apps' },
+            { target: 'packages/domain/src', from: ['packages/storage', 'packages/formats'] },
+            { target: 'apps/mobile/src', from: 'apps/server' },
+            { target: 'apps/server/src', from: 'apps/mobile' },
+          ],
+        },
+      ],
+    },
+  },
+  {
+    files: ['**/*.{ts,tsx}'],
+    rules: {
+      '@typescript-eslint/no-explicit-any': 'error',
+      '@typescript-eslint/no-unused-vars': ['error', { ignoreRestSiblings: true, argsIgnorePattern: '^_' }],
+    },
+  },
+  {
+    files: ['packages/*/src/**'],
+    ignores: ['**/*.test.ts'],
+    rules: {
+      'no-restricted-imports': [
+        'error',
+        {
+          paths: builtinModules,
+          patterns: [
+            {
+              regex: '^(node:|react|expo|@expo)',
+              message:
+                'Packages run on the phone, in the browser and on the server, so they use none of these.',
+            },
+          ],
+        },
+      ],
+    },
+  },
+  { files: ['**/*.{js,cjs,mjs}'], languageOptions: { globals: globals.node } },
+  { files: ['apps/mobile/test/**'], languageOptions: { globals: globals.jest } },
+]);

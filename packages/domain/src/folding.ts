@@ -1,0 +1,29 @@
+// Ways to compare text that people typed: strictly for answers, loosely for search.
+const PLAIN_ASCII = /^[\x20-\x7e]*$/;
+const WIDE_OR_HALF_WIDTH = /[\uff00-\uffef]+/g;
+const INVISIBLE = /[\u00ad\u200b-\u200f\u202a-\u202e\u2060-\u2064\u2066-\u2069\ufeff]/g;
+const ACCENTS = /[\u0300-\u036f]/g;
+
+const squeeze = (text: string) => text.replace(/\s{2,}|[^\S ]/g, ' ').trim();
+
+function foldForm(text: string): string {
+  return (
+    text
+      // NFKC on these blocks alone: over the whole text it would turn 10² into 102.
+      .replace(WIDE_OR_HALF_WIDTH, (run) => run.normalize('NFKC'))
+      .replace(INVISIBLE, '')
+      .replace(/[\u2018\u2019\u201a\u201b\u02bc]/g, "'")
+      .replace(/[\u201c-\u201f]/g, '"')
+      .toLowerCase()
+      .replace(/ς/g, 'σ')
+  );
+}
+
+/** Ignores case, width, curly quotes, invisible characters and spacing. Accents count. */
+export const foldAnswer = (text: string): string => squeeze(foldForm(text).normalize('NFC'));
+
+/** As `foldAnswer`, and ignores accents too. */
+export function foldForSearch(text: string): string {
+  if (PLAIN_ASCII.test(text)) return squeeze(text.toLowerCase());
+  return squeeze(foldForm(text).normalize('NFD').replace(ACCENTS, '').normalize('NFC'));
+}

@@ -1,0 +1,74 @@
+// What a question says: the part that is versioned, imported, exported and edited.
+import { z } from 'zod';
+
+import { LIMITS } from '../limits';
+
+export const questionTypeSchema = z.enum(['choice', 'blank', 'open']);
+export type QuestionType = z.infer<typeof questionTypeSchema>;
+
+export const questionSourceSchema = z.enum(['manual', 'detected', 'generated']);
+export type QuestionSource = z.infer<typeof questionSourceSchema>;
+
+/** A key is an option's lasting identity. The letter that the learner sees comes from its place. */
+export const optionSchema = z.object({ key: z.string(), text: z.string() });
+export type QuestionOption = z.infer<typeof optionSchema>;
+
+/** Stem, option text, reference answer and explanation are Markdown. Accepted answers are plain text. */
+export const questionContentSchema = z.object({
+  type: questionTypeSchema,
+  stem: z.string(),
+  options: z.array(optionSchema),
+  correctKeys: z.array(z.string()),
+  blanks: z.array(z.object({ accepted: z.array(z.string()) })),
+  referenceAnswer: z.string(),
+  explanation: z.string(),
+});
+export type QuestionContent = z.infer<typeof questionContentSchema>;
+
+/** A question on its way into or out of a bank. `folder` is a path of names, outermost first. */
+export const looseQuestionSchema = questionContentSchema.extend({
+  tags: z.array(z.string()),
+  folder: z.array(z.string()),
+});
+export type LooseQuestion = z.infer<typeof looseQuestionSchema>;
+
+export const optionLetter = (index: number): string => String.fromCharCode(65 + index);
+
+/** Content of a type with every other field empty, unless given. */
+export const contentOf = (type: QuestionType, fields: Partial<QuestionContent> = {}): QuestionContent => ({
+  type,
+  stem: fields.stem ?? '',
+  options: fields.options ?? [],
+  correctKeys: fields.correctKeys ?? [],
+  blanks: fields.blanks ?? [],
+  referenceAnswer: fields.referenceAnswer ?? '',
+  explanation: fields.explanation ?? '',
+});
+
+/** Options keyed A, B, C… in the order given. */
+export const letteredOptions = (texts: readonly string[]): QuestionOption[] =>
+  texts.map((text, index) => ({ key: optionLetter(index), text }));
+
+/** Drops what the question's type does not use, and accepted answers that were left empty. */
+export function tidyContent(content: QuestionContent): QuestionContent {
+  const { type, stem, explanation, options, correctKeys, referenceAnswer } = content;
+  if (type === 'open') return contentOf(type, { stem, explanation, referenceAnswer });
+  if (type === 'choice') {
+    const keysInOrder = options.map(({ key }) => key).filter((key) => correctKeys.includes(key));
+    return contentOf(type, { stem, explanation, options, correctKeys: keysInOrder });
+  }
+  const blanks = content.blanks.map(({ accepted }) => ({
+    accepted: accepted.map((answer) => answer.trim()).filter(Boolean),
+  }));
+  return contentOf(type, { stem, explanation, blanks });
+}
+
+/** The Markdown fields, in reading order. */
+export const markdownFieldsOf = (content: QuestionContent): string[] => [
+  content.stem,
+  ...content.options.map(({ text }) => text),
+  content.referenceAnswer,
+  content.explanation,
+];
+
+export const fitsInField = (text: string): boolean => text.length <= LIMITS.fieldLength;
