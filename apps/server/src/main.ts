@@ -1,0 +1,32 @@
+// The command line. A command's code is loaded only when it runs, so each starts quickly.
+import { Refusal } from '@aqb/domain';
+
+interface Command {
+  usage: string;
+  summary: string;
+  run(args: string[]): Promise<void>;
+}
+
+const COMMANDS: Record<string, Command> = {
+  serve: {
+    usage: '[serve]',
+    summary: 'Serve the app and its API',
+    run: async () => (await import('./commands/serve')).serve(),
+  },
+};
+
+const HELP = Object.values(COMMANDS)
+  .map(({ usage, summary }) => `  ai-question-bank ${usage.padEnd(34)} ${summary}`)
+  .join('\n');
+
+const [name = 'serve', ...args] = process.argv.slice(2);
+const command = Object.hasOwn(COMMANDS, name) ? COMMANDS[name] : undefined;
+
+try {
+  if (command) await command.run(args);
+  else if (['help', '--help', '-h'].includes(name)) console.log(`Usage:\n${HELP}`);
+  else throw new Refusal(`There is no command "${name}". Usage:\n${HELP}`);
+} catch (error) {
+  console.error(error instanceof Refusal ? error.message : error);
+  process.exitCode = 1;
+}
