@@ -1,4 +1,5 @@
 // The product's vocabulary and rules, shared by the app, storage, the file readers and the server.
+export * from './api';
 export * from './folding';
 export * from './ink';
 export * from './limits';
