@@ -1,0 +1,52 @@
+// Common LaTeX as Unicode, for the places that cannot afford to typeset it.
+
+const table = (pairs: string) =>
+  new Map(pairs.split(/\s+/).map((pair) => pair.split(':') as [string, string]));
+
+const SYMBOLS =
+  table(`alpha:α beta:β gamma:γ delta:δ epsilon:ε varepsilon:ε zeta:ζ eta:η theta:θ iota:ι kappa:κ
+  lambda:λ mu:μ nu:ν xi:ξ pi:π rho:ρ sigma:σ tau:τ phi:φ varphi:φ chi:χ psi:ψ omega:ω Gamma:Γ Delta:Δ Theta:Θ
+  Lambda:Λ Pi:Π Sigma:Σ Phi:Φ Psi:Ψ Omega:Ω times:× div:÷ cdot:· pm:± mp:∓ le:≤ leq:≤ ge:≥ geq:≥ ne:≠ neq:≠
+  approx:≈ equiv:≡ sim:∼ propto:∝ infty:∞ sum:∑ prod:∏ int:∫ oint:∮ partial:∂ nabla:∇ to:→ rightarrow:→
+  leftarrow:← Rightarrow:⇒ implies:⇒ Leftrightarrow:⇔ iff:⇔ rightleftharpoons:⇌ mapsto:↦ in:∈ notin:∉ subset:⊂
+  subseteq:⊆ cup:∪ cap:∩ emptyset:∅ forall:∀ exists:∃ neg:¬ land:∧ lor:∨ angle:∠ triangle:△ perp:⊥ parallel:∥
+  circ:° degree:° dots:… ldots:… cdots:⋯ langle:⟨ rangle:⟩ mid:| hbar:ℏ ell:ℓ lt:< gt:> prime:′`);
+const SILENT =
+  /\\(?:(?:begin|end)\{[a-zA-Z*]+\}|(?:left|right|[bB]igg?|displaystyle|limits|text(?:bf|it|rm)?|math[a-z]+|operatorname|boldsymbol|vec|hat|bar|overline|underline)(?![a-zA-Z]))/g;
+const SCRIPTS = {
+  '^': { from: '0123456789+-=()niT°′', to: '⁰¹²³⁴⁵⁶⁷⁸⁹⁺⁻⁼⁽⁾ⁿⁱᵀ°′' },
+  _: { from: '0123456789+-=()aeijnx', to: '₀₁₂₃₄₅₆₇₈₉₊₋₌₍₎ₐₑᵢⱼₙₓ' },
+};
+const MAX_DEPTH = 4;
+
+const grouped = (term: string) => (/^[^\s+\-*/=·×]*$/.test(term) ? term : `(${term})`);
+
+function script(sign: keyof typeof SCRIPTS, term: string): string {
+  const { from, to } = SCRIPTS[sign];
+  const small = [...term].map((character) => to[from.indexOf(character)]);
+  return small.every(Boolean) ? small.join('') : `${sign}${term.length > 1 ? `(${term})` : term}`;
+}
+
+export function readableFormula(tex: string): string {
+  let text = tex
+    .replace(/\\\\/g, '; ')
+    .replace(SILENT, '')
+    .replace(/\\q?quad|\\[,;:! ]|(?<!\\)&/g, ' ')
+    .replace(/\\([a-zA-Z]+)/g, (command, name: string) => SYMBOLS.get(name) ?? command);
+  // Each round rewrites the innermost braces.
+  for (let depth = 0; depth < MAX_DEPTH && text.includes('{'); depth += 1) {
+    text = text
+      .replace(/([\^_])\{([^{}]*)\}/g, (_, sign: '^' | '_', term: string) => script(sign, term))
+      .replace(/\\sqrt\{([^{}]*)\}/g, (_, term: string) => `√${grouped(term)}`)
+      .replace(
+        /\\[dt]?frac\{([^{}]*)\}\{([^{}]*)\}/g,
+        (_, top: string, bottom: string) => `${grouped(top)}/${grouped(bottom)}`,
+      );
+  }
+  return text
+    .replace(/(?<![\\_])([\^_])([^\s(_\\{])/g, (_, sign: '^' | '_', term: string) => script(sign, term))
+    .replace(/\\([^a-zA-Z])|[{}]/g, '$1')
+    .replace(/\\/g, ' ')
+    .replace(/\s+/g, ' ')
+    .trim();
+}
