@@ -1,0 +1,2 @@
+// Shared by Metro and jest-expo.
+module.exports = { presets: ['babel-preset-expo'] };

@@ -1,0 +1,6 @@
+// Entry point on every platform.
+import { registerRootComponent } from 'expo';
+
+import { App } from './src/app';
+
+registerRootComponent(App);

@@ -1,0 +1,39 @@
+// The root: app-wide providers around the navigator.
+import { useFonts } from 'expo-font';
+import { StatusBar } from 'expo-status-bar';
+import { GestureHandlerRootView } from 'react-native-gesture-handler';
+import { KeyboardProvider } from 'react-native-keyboard-controller';
+import { SafeAreaProvider } from 'react-native-safe-area-context';
+
+import { CrashBoundary } from './components';
+import { DialogHost } from './components/dialog-host';
+import { LayerHost } from './components/layers';
+import { ToastHost } from './components/toast-host';
+import { useChosenPalette } from './hooks/use-chosen-palette';
+import { AppNavigator } from './navigation/app-navigator';
+import { FONT_FILES, PaletteContext } from './theme';
+
+export function App() {
+  const colors = useChosenPalette();
+  const [fontsLoaded, fontError] = useFonts(FONT_FILES);
+  if (!fontsLoaded && !fontError) return null;
+
+  return (
+    <GestureHandlerRootView style={{ flex: 1, overflow: 'hidden', backgroundColor: colors.page }}>
+      <SafeAreaProvider>
+        <KeyboardProvider>
+          <PaletteContext value={colors}>
+            <StatusBar style={colors.scheme === 'dark' ? 'light' : 'dark'} />
+            <CrashBoundary>
+              <LayerHost>
+                <AppNavigator />
+                <DialogHost />
+              </LayerHost>
+            </CrashBoundary>
+            <ToastHost />
+          </PaletteContext>
+        </KeyboardProvider>
+      </SafeAreaProvider>
+    </GestureHandlerRootView>
+  );
+}

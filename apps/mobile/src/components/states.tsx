@@ -1,0 +1,88 @@
+// What a screen or list shows in place of content: nothing yet, still loading, or failed.
+import { useEffect, useState, type ReactNode } from 'react';
+import { ActivityIndicator, ScrollView, View } from 'react-native';
+
+import { describeError } from '../stores/toasts';
+import { radius, space, themedStyles, usePalette, type Tone } from '../theme';
+import { Button } from './button';
+import { Icon, type IconName } from './icon';
+import { Column } from './layout';
+import { Text } from './text';
+
+interface EmptyProps {
+  icon: IconName;
+  title: string;
+  /** One sentence that says what to do next. */
+  message?: string;
+  tone?: Tone;
+  /** Its buttons. */
+  children?: ReactNode;
+}
+
+export function Empty({ icon, title, message, tone = 'accent', children }: EmptyProps) {
+  const styles = useStyles();
+  const { tint } = usePalette().tones[tone];
+  return (
+    <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.centre}>
+      <View style={[styles.disc, { backgroundColor: tint }]}>
+        <Icon name={icon} size={36} color={tone} />
+      </View>
+      <Text role="heading" variant="heading" centered>
+        {title}
+      </Text>
+      {!!message && (
+        <Text color="secondary" centered style={styles.message}>
+          {message}
+        </Text>
+      )}
+      {children && <Column style={styles.actions}>{children}</Column>}
+    </ScrollView>
+  );
+}
+
+/** Most reads finish within this time, and a spinner for them would only flicker. */
+const SPINNER_DELAY_MS = 200;
+
+export function Loading({ label }: { label?: string }) {
+  const styles = useStyles();
+  const colors = usePalette();
+  const [slow, setSlow] = useState(false);
+  useEffect(() => {
+    const timer = setTimeout(setSlow, SPINNER_DELAY_MS, true);
+    return () => clearTimeout(timer);
+  }, []);
+  return (
+    <View style={styles.centre}>
+      {slow && <ActivityIndicator aria-label={label ?? 'Loading'} color={colors.secondary} />}
+      {!!label && <Text variant="secondary">{label}</Text>}
+    </View>
+  );
+}
+
+interface FailedProps {
+  error: unknown;
+  title?: string;
+  onRetry?: () => void;
+}
+
+export function Failed({ error, title = 'This could not be loaded', onRetry }: FailedProps) {
+  return (
+    <Empty icon="alert" tone="wrong" title={title} message={describeError(error)}>
+      {onRetry && <Button label="Try again" variant="tinted" onPress={onRetry} />}
+    </Empty>
+  );
+}
+
+const useStyles = themedStyles(() => ({
+  centre: { flexGrow: 1, alignItems: 'center', justifyContent: 'center', gap: space.sm, padding: space.lg },
+  disc: {
+    width: 80,
+    height: 80,
+    alignItems: 'center',
+    justifyContent: 'center',
+    marginBottom: space.sm,
+    borderRadius: radius.pill,
+  },
+  message: { maxWidth: 320 },
+  actions: { width: '100%', maxWidth: 280, marginTop: space.md },
+}));

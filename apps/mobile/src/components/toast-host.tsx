@@ -1,0 +1,70 @@
+// Draws toasts, clear of the tab bar and of a screen's footer.
+import { useEffect } from 'react';
+import { AccessibilityInfo, StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import Toast, { type ToastConfigParams } from 'react-native-toast-message';
+
+import type { ToastAction } from '../stores/toasts';
+import { FLOATING_SHADOW, PaletteContext, PALETTES, radius, space } from '../theme';
+import { Button } from './button';
+import { Icon } from './icon';
+import { Text } from './text';
+
+type ToastProps = ToastConfigParams<{ action?: ToastAction }>;
+
+function ToastCard({ type, text1 = '', props: { action }, hide }: ToastProps) {
+  useEffect(() => AccessibilityInfo.announceForAccessibility(text1), [text1]);
+  return (
+    <PaletteContext value={PALETTES.dark}>
+      <View role={type === 'error' ? 'alert' : 'status'} style={styles.toast}>
+        <View style={styles.message}>
+          {type === 'error' && <Icon name="error" color="wrong" />}
+          <Text style={styles.text}>{text1}</Text>
+        </View>
+        {action && (
+          <Button
+            variant="plain"
+            label={action.label}
+            onPress={() => {
+              hide();
+              action.onPress();
+            }}
+          />
+        )}
+      </View>
+    </PaletteContext>
+  );
+}
+
+const draw = (toast: ToastProps) => toast.isVisible && <ToastCard {...toast} />;
+const KINDS = { info: draw, error: draw };
+
+export function ToastHost() {
+  const { bottom } = useSafeAreaInsets();
+  return <Toast config={KINDS} position="bottom" bottomOffset={bottom + 132} swipeable={false} />;
+}
+
+const styles = StyleSheet.create({
+  toast: {
+    maxWidth: 520,
+    minHeight: 48,
+    flexDirection: 'row',
+    alignItems: 'center',
+    marginHorizontal: space.md,
+    paddingHorizontal: space.sm,
+    borderRadius: radius.card,
+    backgroundColor: PALETTES.dark.fill,
+    boxShadow: FLOATING_SHADOW,
+    // Only its button takes touches, so a toast never blocks what lies under it.
+    pointerEvents: 'box-none',
+  },
+  message: {
+    flexShrink: 1,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: space.sm,
+    padding: space.sm,
+    pointerEvents: 'none',
+  },
+  text: { flexShrink: 1 },
+});

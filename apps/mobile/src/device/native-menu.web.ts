@@ -1,0 +1,2 @@
+// A browser has no system menu, so the app draws a popover.
+export const NativeMenu = null;

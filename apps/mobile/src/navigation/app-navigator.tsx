@@ -1,0 +1,69 @@
+// The four tabs, and the stack of screens that cover them.
+import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
+import { DefaultTheme, NavigationContainer, type Theme } from '@react-navigation/native';
+import { createNativeStackNavigator } from '@react-navigation/native-stack';
+import { Suspense, useMemo, type ComponentType, type ReactElement } from 'react';
+
+import { CrashBoundary, Loading } from '../components';
+import { usePalette } from '../theme';
+import { linking } from './linking';
+import { STACK_SCREENS, TAB_SCREENS } from './screens';
+import { TabBar } from './tab-bar';
+
+const Stack = createNativeStackNavigator();
+const Tabs = createBottomTabNavigator();
+
+// Screens draw their own headers.
+const NO_HEADER = { headerShown: false };
+
+const guarded = ({ children }: { children: ReactElement }) => (
+  <CrashBoundary>
+    <Suspense fallback={<Loading />}>{children}</Suspense>
+  </CrashBoundary>
+);
+
+// The tables in screens.ts have already checked each component against its route.
+const stackScreen = ([name, { component }]: [string, { component: unknown }]) => (
+  <Stack.Screen key={name} name={name} component={component as ComponentType} />
+);
+
+function TabsScreen() {
+  return (
+    <Tabs.Navigator
+      screenOptions={NO_HEADER}
+      backBehavior="history"
+      tabBar={(props) => <TabBar {...props} />}
+    >
+      {Object.entries(TAB_SCREENS).map((tab) => (
+        <Tabs.Screen key={tab[0]} name={`${tab[0]}Tab`}>
+          {() => (
+            <Stack.Navigator screenOptions={NO_HEADER} screenLayout={guarded}>
+              {stackScreen(tab)}
+            </Stack.Navigator>
+          )}
+        </Tabs.Screen>
+      ))}
+    </Tabs.Navigator>
+  );
+}
+
+export function AppNavigator() {
+  const colors = usePalette();
+  const theme = useMemo<Theme>(
+    () => ({
+      ...DefaultTheme,
+      dark: colors.scheme === 'dark',
+      colors: { ...DefaultTheme.colors, background: colors.page, card: colors.card, text: colors.text },
+    }),
+    [colors],
+  );
+
+  return (
+    <NavigationContainer theme={theme} linking={linking} documentTitle={{ enabled: false }}>
+      <Stack.Navigator screenOptions={NO_HEADER} screenLayout={guarded}>
+        <Stack.Screen name="Tabs" component={TabsScreen} />
+        {Object.entries<{ component: unknown }>(STACK_SCREENS).map(stackScreen)}
+      </Stack.Navigator>
+    </NavigationContainer>
+  );
+}

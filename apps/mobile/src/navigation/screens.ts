@@ -1,0 +1,58 @@
+// The screen and URL of each route. No path may start like one of the server's, such as /ai or /account.
+import type { ComponentType } from 'react';
+
+import type { IconName } from '../components';
+import type { AppRoutes, ScreenProps, StackRoutes, TabRoutes } from '../routes';
+import { LibraryTab } from '../screens/library/library-tab';
+import { MeTab } from '../screens/me/me-tab';
+import { NotesTab } from '../screens/notes/notes-tab';
+import { ReviewTab } from '../screens/review/review-tab';
+
+// Banks
+
+// Question editor
+
+// Import and export
+
+// Practice
+
+// Notes
+
+// Account and AI
+
+// Storage
+
+interface Destination<Name extends keyof AppRoutes> {
+  component: ComponentType<ScreenProps<Name>>;
+  /** Parameters that the path does not name go into the query string. */
+  path: string;
+  /** Turns a parameter that is not a string back into its type after a reload. */
+  parse?: Record<string, (text: string) => unknown>;
+  stringify?: Record<string, (value: never) => string>;
+}
+
+export const TAB_SCREENS: { [Name in keyof TabRoutes]: Destination<Name> & { icon: IconName } } = {
+  Library: { component: LibraryTab, path: 'library', icon: 'library' },
+
+  Review: { component: ReviewTab, path: 'review', icon: 'review' },
+
+  Notes: { component: NotesTab, path: 'notes', icon: 'note' },
+
+  Me: { component: MeTab, path: 'me', icon: 'user' },
+};
+
+export const STACK_SCREENS: { [Name in Exclude<keyof StackRoutes, 'Tabs'>]: Destination<Name> } = {
+  // Banks
+  //
+  // Question editor
+  //
+  // Import and export
+  //
+  // Practice
+  //
+  // Notes
+  //
+  // Account and AI
+  //
+  // Storage
+};

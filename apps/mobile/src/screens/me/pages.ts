@@ -1,0 +1,51 @@
+// The pages under Me, in the order and groups of its rows.
+import type { ComponentType } from 'react';
+
+import type { IconName } from '../../components';
+import { AboutPage } from './about-page';
+import { AppearancePage, useAppearanceLabel } from './appearance-page';
+
+// Account
+
+// Study
+
+// Data
+
+export interface MePage {
+  /** The route's `page` parameter. */
+  id: string;
+  title: string;
+  icon: IconName;
+  /** Draws its own `Screen`. */
+  component: ComponentType;
+  /** A hook for the text at the row's trailing edge. */
+  useValue?: () => string | undefined;
+}
+
+export const ME_GROUPS: { heading: string; pages: MePage[] }[] = [
+  {
+    heading: 'Account',
+    pages: [],
+  },
+  {
+    heading: 'Study',
+    pages: [],
+  },
+  {
+    heading: 'Data',
+    pages: [],
+  },
+  {
+    heading: 'App',
+    pages: [
+      {
+        id: 'appearance',
+        title: 'Appearance',
+        icon: 'palette',
+        component: AppearancePage,
+        useValue: useAppearanceLabel,
+      },
+      { id: 'about', title: 'About', icon: 'info', component: AboutPage },
+    ],
+  },
+];
