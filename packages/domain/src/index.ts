@@ -12,3 +12,6 @@ export * from './questions/content';
 export * from './questions/validation';
 export * from './refusal';
 export * from './rich-text';
+export * from './questions/filter';
+export * from './records/stamps';
+export * from './search';

@@ -1,0 +1,21 @@
+// Reads what is typed into a search field.
+import { foldForSearch } from './folding';
+
+/** Folded text that a match must hold, and folded text that it must not. */
+export interface SearchTerms {
+  wanted: string[];
+  unwanted: string[];
+}
+
+// An unclosed quote is a phrase that is still being typed.
+const TERM = /(-?)(?:"([^"]*)"?|(\S+))/g;
+const MOST_TERMS = 50;
+
+export function parseSearch(typed: string): SearchTerms {
+  const terms: SearchTerms = { wanted: [], unwanted: [] };
+  for (const [, minus, phrase, word] of [...foldForSearch(typed).matchAll(TERM)].slice(0, MOST_TERMS)) {
+    const text = (phrase ?? word ?? '').trim();
+    if (text) (minus ? terms.unwanted : terms.wanted).push(text);
+  }
+  return terms;
+}

@@ -1,0 +1,167 @@
+// The single write path: it stamps records, marks them for sync and notes how to undo each change.
+import { type RecordKind, stampOf, stampsOf } from '@aqb/domain';
+
+import type { SqlValue } from './host';
+import { Reader } from './reader';
+import { inBatches, joinSql, listOf, raw, Sql, sql, type SqlInput, toSqlValue } from './sql';
+
+export type Fields = Record<string, SqlInput>;
+
+/** A row's id, then its fields before a change, then the same fields after it. */
+export type RowChange = [id: number, ...values: SqlValue[]];
+
+export interface Step {
+  kind: RecordKind;
+  fields: string[];
+  rows: RowChange[];
+}
+
+/** Undo leaves a new record alone once this field of it has changed. */
+const EDIT_WITNESS: Partial<Record<RecordKind, string>> = {
+  workspaces: 'name',
+  banks: 'name',
+  folders: 'name',
+  tags: 'name',
+  questions: 'versionId',
+};
+
+const TABLE_WRITTEN = /\b(?:INSERT (?:OR \w+ )?INTO|UPDATE|DELETE FROM)\s+(\w+)/;
+
+/** Columns whose table a trigger keeps in step with them. */
+const KEPT_BY_TRIGGER: Partial<Record<string, string[]>> = {
+  'questions.bankId': ['attempts', 'dailyResults'],
+};
+
+const cell = (index: number) => `item.value ->> ${index}`;
+
+export class Transaction extends Reader {
+  /** One moment for the whole action. */
+  readonly now = this.host.now();
+  readonly tablesWritten = new Set<string>();
+  /** What undo would need to reverse. */
+  readonly steps: Step[] = [];
+  /** Rows whose derived values are out of date. `fields` is missing when the whole row is new. */
+  readonly touched: { kind: RecordKind; ids: number[]; fields?: string[] }[] = [];
+
+  /** For tables that are the device's own. Records go through `insert` and `update`. */
+  async run({ text, params }: Sql): Promise<number> {
+    const changed = await this.connection.run(text, params);
+    const table = TABLE_WRITTEN.exec(text)?.[1];
+    if (changed > 0 && table) this.tablesWritten.add(table);
+    return changed;
+  }
+
+  /** Plain rows with the same fields, in batches. `onConflict` is an upsert clause. */
+  async insertRows(table: string, rows: readonly Fields[], onConflict = ''): Promise<void> {
+    const fields = Object.keys(rows[0] ?? {});
+    for (const batch of inBatches(rows)) {
+      const values = batch.map((row) => fields.map((field) => toSqlValue(row[field] ?? null)));
+      await this.run(sql`
+        INSERT INTO ${raw(`${table} (${fields.join()})`)}
+        SELECT ${raw(fields.map((_, index) => cell(index)).join())}
+        FROM json_each(${JSON.stringify(values)}) AS item WHERE TRUE ${raw(onConflict)}`);
+    }
+  }
+
+  /** The id that the next new record of a kind will get. Those after it follow in order. */
+  async nextId(kind: RecordKind): Promise<number> {
+    return 1 + (await this.count(sql`SELECT seq FROM sqlite_sequence WHERE name = ${kind}`));
+  }
+
+  /**
+   * Adds records, giving each its id, UUID and stamps. Pass `undoable: false` for those that should stay
+   * with their parent when its creation is undone, such as a new question's version and tags.
+   */
+  async insert(kind: RecordKind, rows: readonly Fields[], { undoable = true } = {}): Promise<number[]> {
+    if (rows.length === 0) return [];
+    const firstId = await this.nextId(kind);
+    const stamps = Object.fromEntries(['createdAt', ...stampsOf(kind)].map((stamp) => [stamp, this.now]));
+    const identity = (): Fields => (LINK_KINDS.has(kind) ? {} : { uuid: this.host.newUuid() });
+    let id = firstId;
+    for (const batch of inBatches(rows)) {
+      await this.insertRows(
+        kind,
+        batch.map((row) => ({ id: id++, ...identity(), ...stamps, ...row })),
+      );
+    }
+    const ids = rows.map((_, index) => firstId + index);
+    if (undoable) this.steps.push(creationStep(kind, rows, firstId));
+    await this.noteChanged(kind, ids);
+    return ids;
+  }
+
+  async insertOne(kind: RecordKind, row: Fields, options?: { undoable: boolean }): Promise<number> {
+    const [id] = await this.insert(kind, [row], options);
+    return id as number;
+  }
+
+  /** Sets fields, to values or expressions, on the records that match. Resolves to the ids that really changed. */
+  update(kind: RecordKind, where: Sql, patch: Record<string, SqlInput | Sql>): Promise<number[]> {
+    const values = Object.values(patch).map((value) => sql`${value}`);
+    return this.change(kind, Object.keys(patch), values, sql`${raw(kind)} WHERE (${where})`);
+  }
+
+  /** Gives each record its own values. Every row has an `id` and the same other fields. */
+  async updateEach(kind: RecordKind, rows: readonly (Fields & { id: number })[]): Promise<number[]> {
+    const fields = Object.keys(rows[0] ?? {}).filter((field) => field !== 'id');
+    const values = fields.map((_, index) => raw(cell(index + 1)));
+    const changed: number[] = [];
+    for (const batch of inBatches(rows)) {
+      const items = batch.map((row) => [row.id, ...fields.map((field) => toSqlValue(row[field] ?? null))]);
+      const source = sql`json_each(${JSON.stringify(items)}) AS item CROSS JOIN ${raw(`${kind} WHERE ${kind}.id = ${cell(0)}`)}`;
+      changed.push(...(await this.change(kind, fields, values, source)));
+    }
+    return changed;
+  }
+
+  /** Marks records for sync and for a refresh of what is derived from them. */
+  async noteChanged(kind: RecordKind, ids: number[], fields?: string[]): Promise<void> {
+    this.touched.push({ kind, ids, fields });
+    for (const field of fields ?? []) {
+      KEPT_BY_TRIGGER[`${kind}.${field}`]?.forEach((table) => this.tablesWritten.add(table));
+    }
+    await this.run(sql`
+      INSERT INTO unsynced (kind, id) SELECT ${kind}, value FROM ${listOf(ids)} WHERE TRUE
+      ON CONFLICT DO UPDATE SET revision = revision + 1`);
+  }
+
+  private async change(kind: RecordKind, fields: string[], values: Sql[], source: Sql): Promise<number[]> {
+    const before = raw(fields.map((field) => `${kind}.${field}`).join());
+    const after = joinSql(values);
+    const rows = await this.json<RowChange[]>(sql`
+      SELECT json_group_array(json_array(${raw(kind)}.id, ${before}, ${after}))
+      FROM ${source} AND (${before}) IS NOT (${after})`);
+    if (rows.length === 0) return [];
+
+    // A stamp always rises, even when the clock is behind the device that wrote the last one.
+    const stamps = new Set(
+      fields.filter((field) => field !== 'trashId').map((field) => stampOf(kind, field)),
+    );
+    const assignments = joinSql([
+      ...fields.map((field, index) => raw(`${field} = ${cell(1 + fields.length + index)}`)),
+      ...[...stamps].map((stamp) => sql`${raw(stamp)} = max(${this.now}, ${raw(stamp)} + 1)`),
+    ]);
+    for (const batch of inBatches(rows, 5_000)) {
+      await this.run(sql`
+        UPDATE ${raw(kind)} SET ${assignments} FROM json_each(${JSON.stringify(batch)}) AS item
+        WHERE ${raw(`${kind}.id = ${cell(0)}`)}`);
+    }
+    const ids = rows.map(([id]) => id);
+    this.steps.push({ kind, fields, rows });
+    await this.noteChanged(kind, ids, fields);
+    return ids;
+  }
+}
+
+/** A link is known by its two ends, so it has no UUID of its own. */
+const LINK_KINDS = new Set<RecordKind>(['questionTags', 'noteTags', 'noteLinks']);
+
+/** Undoing a creation is a soft delete, so it is noted as if the record had been undeleted. */
+function creationStep(kind: RecordKind, rows: readonly Fields[], firstId: number): Step {
+  const witness = EDIT_WITNESS[kind];
+  const changes = rows.map((row, index): RowChange => {
+    const seen = witness ? [toSqlValue(row[witness] ?? null)] : [];
+    return [firstId + index, 1, ...seen, 0, ...seen];
+  });
+  return { kind, fields: witness ? ['deleted', witness] : ['deleted'], rows: changes };
+}

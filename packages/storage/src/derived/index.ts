@@ -1,0 +1,29 @@
+// Values that are worked out from records. They are refreshed before every commit, whoever wrote.
+import type { RecordKind } from '@aqb/domain';
+
+import type { Transaction } from '../core/transaction';
+import { refreshAfterAttempts, refreshAfterMerges } from './progress';
+import { refreshQuestionSearch } from './question-search';
+
+interface Derivation {
+  kind: RecordKind;
+  /** It runs for new records, and for those where one of these changed. */
+  fields: string[];
+  refresh(tx: Transaction, ids: readonly number[]): Promise<void>;
+}
+
+const DERIVATIONS: Derivation[] = [
+  { kind: 'questions', fields: ['versionId'], refresh: refreshQuestionSearch },
+  { kind: 'questions', fields: ['mergedIntoId'], refresh: refreshAfterMerges },
+  { kind: 'attempts', fields: ['verdict', 'deleted'], refresh: refreshAfterAttempts },
+];
+
+export async function refreshDerived(tx: Transaction): Promise<void> {
+  const touched = tx.touched.splice(0);
+  for (const { kind, fields, refresh } of DERIVATIONS) {
+    const ids = touched
+      .filter((each) => each.kind === kind && (each.fields?.some((field) => fields.includes(field)) ?? true))
+      .flatMap((each) => each.ids);
+    if (ids.length > 0) await refresh(tx, [...new Set(ids)]);
+  }
+}

@@ -1,0 +1,42 @@
+// A question's content as it is stored: versioned JSON around Markdown, with empty fields left out.
+import { contentOf, type QuestionContent } from '@aqb/domain';
+
+const CONTENT_FORMAT = 1;
+
+interface StoredContent extends Partial<Omit<QuestionContent, 'options' | 'blanks'>> {
+  v?: number;
+  options?: [key: string, text: string][];
+  blanks?: string[][];
+}
+
+const unlessEmpty = <Value extends { length: number }>(value: Value) =>
+  value.length > 0 ? value : undefined;
+
+export function encodeContent(content: QuestionContent): string {
+  const stored: StoredContent = {
+    v: CONTENT_FORMAT,
+    type: content.type,
+    stem: content.stem,
+    options: unlessEmpty(content.options.map(({ key, text }) => [key, text])),
+    correctKeys: unlessEmpty(content.correctKeys),
+    blanks: unlessEmpty(content.blanks.map(({ accepted }) => accepted)),
+    referenceAnswer: unlessEmpty(content.referenceAnswer),
+    explanation: unlessEmpty(content.explanation),
+  };
+  return JSON.stringify(stored);
+}
+
+/** Null when the stored text is damaged or of a newer format. Such a question is shown but never saved over. */
+export function decodeContent(text: string | null): QuestionContent | null {
+  try {
+    const stored = JSON.parse(text ?? '') as StoredContent;
+    if (stored.v !== CONTENT_FORMAT || !stored.type || typeof stored.stem !== 'string') return null;
+    return contentOf(stored.type, {
+      ...stored,
+      options: stored.options?.map(([key, optionText]) => ({ key, text: optionText })),
+      blanks: stored.blanks?.map((accepted) => ({ accepted })),
+    });
+  } catch {
+    return null;
+  }
+}

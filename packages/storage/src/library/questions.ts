@@ -1,0 +1,153 @@
+// Reads, adds and rewrites questions. Every new content is a version that never changes.
+import {
+  type LooseQuestion,
+  type QuestionContent,
+  questionProblems,
+  type QuestionProgress,
+  type QuestionSource,
+  Refusal,
+  tidyContent,
+} from '@aqb/domain';
+
+import type { Reader } from '../core/reader';
+import { inBatches, listOf, sql } from '../core/sql';
+import type { Transaction } from '../core/transaction';
+import { decodeContent, encodeContent } from './content-codec';
+import { checkPlace, ensureFolderPaths, type Place } from './folders';
+import { ensureTags } from './tags';
+
+/** Room between neighbours, so that reordering seldom moves any question but the chosen ones. */
+export const POSITION_GAP = 1024;
+
+export interface Question extends Place, QuestionProgress {
+  id: number;
+  versionId: number;
+  /** Null when it cannot be read. */
+  content: QuestionContent | null;
+  tagIds: number[];
+  favorite: boolean;
+  source: QuestionSource;
+  /** True too when its bank is deleted. */
+  deleted: boolean;
+  updatedAt: number;
+}
+
+type Flag = 'favorite' | 'deleted' | 'inWrongSet';
+type QuestionRow = Omit<Question, Flag | 'content' | 'tagIds'> &
+  Record<Flag, number> & { content: string | null; tagIds: string };
+
+/** In the order of `ids`. */
+export async function readQuestions(db: Reader, ids: readonly number[]): Promise<Question[]> {
+  const rows = await db.all<QuestionRow>(sql`
+    SELECT questions.id, versionId, content, bankId, folderId, favorite, source, questions.updatedAt,
+      rightCount, wrongCount, lastResult, inWrongSet, questions.deleted OR banks.deleted AS deleted,
+      (SELECT json_group_array(tagId) FROM questionTags WHERE questionId = questions.id AND deleted = 0) AS tagIds
+    FROM json_each(${JSON.stringify(ids)}) AS wanted
+    CROSS JOIN questions ON questions.id = wanted.value
+    JOIN banks ON banks.id = bankId
+    LEFT JOIN questionVersions ON questionVersions.id = versionId
+    ORDER BY wanted.key`);
+  return rows.map((row) => ({
+    ...row,
+    content: decodeContent(row.content),
+    tagIds: JSON.parse(row.tagIds) as number[],
+    favorite: row.favorite === 1,
+    deleted: row.deleted === 1,
+    inWrongSet: row.inWrongSet === 1,
+  }));
+}
+
+export const readQuestion = async (db: Reader, id: number): Promise<Question | null> =>
+  (await readQuestions(db, [id]))[0] ?? null;
+
+/** The position after a bank's last question. */
+export const endOfBank = async (db: Reader, bankId: number): Promise<number> =>
+  POSITION_GAP +
+  (await db.count(sql`SELECT max(position) FROM questions WHERE bankId = ${bankId} AND deleted = 0`));
+
+function checkedContent(content: QuestionContent): string {
+  const tidy = tidyContent(content);
+  const [problem] = questionProblems(tidy);
+  if (problem) throw new Refusal(problem.message);
+  return encodeContent(tidy);
+}
+
+export type NewQuestion = QuestionContent & Partial<Pick<LooseQuestion, 'tags' | 'folder'>>;
+
+/** Adds questions at the end of a bank, making the tags that they name and their folders below `place`. */
+export async function addQuestions(
+  tx: Transaction,
+  place: Place,
+  questions: readonly NewQuestion[],
+  { source = 'manual', importId = null }: { source?: QuestionSource; importId?: number | null } = {},
+): Promise<number[]> {
+  const workspaceId = await checkPlace(tx, place);
+  const folderIds = await ensureFolderPaths(
+    tx,
+    place,
+    questions.map(({ folder = [] }) => folder),
+  );
+  const names = [...new Set(questions.flatMap(({ tags = [] }) => tags))];
+  const tagIds = new Map((await ensureTags(tx, workspaceId, names)).map((id, index) => [names[index], id]));
+
+  const start = await endOfBank(tx, place.bankId);
+  const added: number[] = [];
+  for (const batch of inBatches(questions)) {
+    const firstVersionId = await tx.nextId('questionVersions');
+    const firstId = await tx.nextId('questions');
+    const versions = batch.map((content, index) => ({
+      questionId: firstId + index,
+      content: checkedContent(content),
+    }));
+    const rows = batch.map(({ type }, index) => ({
+      versionId: firstVersionId + index,
+      bankId: place.bankId,
+      folderId: folderIds[added.length + index] ?? null,
+      position: start + (added.length + index) * POSITION_GAP,
+      type,
+      source,
+      importId,
+    }));
+    const links = batch.flatMap(({ tags = [] }, index) =>
+      [...new Set(tags.map((name) => tagIds.get(name) ?? null))].map((tagId) => ({
+        questionId: firstId + index,
+        tagId,
+      })),
+    );
+    added.push(...(await tx.insert('questions', rows)));
+    await tx.insert('questionVersions', versions, { undoable: false });
+    await tx.insert('questionTags', links, { undoable: false });
+  }
+  return added;
+}
+
+/** Gives questions new content. Resolves to the ids of those whose content really differs. */
+export async function rewriteQuestions(
+  tx: Transaction,
+  edits: readonly { id: number; content: QuestionContent }[],
+): Promise<number[]> {
+  const changed: number[] = [];
+  for (const batch of inBatches(edits)) {
+    const current = await tx.all<{ id: number; content: string }>(sql`
+      SELECT questions.id, content FROM questions JOIN questionVersions ON questionVersions.id = versionId
+      WHERE questions.id IN ${listOf(batch.map(({ id }) => id))} AND questions.deleted = 0`);
+    const storedById = new Map(current.map(({ id, content }) => [id, content]));
+    const versions = batch.flatMap(({ id, content }) => {
+      const stored = storedById.get(id);
+      if (stored === undefined) throw new Refusal('That question has been deleted.');
+      if (!decodeContent(stored)) throw new Refusal('That question cannot be read, so it is not saved over.');
+      const encoded = checkedContent(content);
+      return encoded === stored ? [] : { questionId: id, content: encoded };
+    });
+    const versionIds = await tx.insert('questionVersions', versions, { undoable: false });
+    const pointers = versions.map(({ questionId }, index) => ({
+      id: questionId,
+      versionId: versionIds[index] ?? null,
+    }));
+    changed.push(...(await tx.updateEach('questions', pointers)));
+  }
+  return changed;
+}
+
+export const setFavorite = (tx: Transaction, ids: readonly number[], favorite: boolean): Promise<number[]> =>
+  tx.update('questions', sql`id IN ${listOf(ids)}`, { favorite });

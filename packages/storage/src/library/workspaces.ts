@@ -1,0 +1,41 @@
+// Workspaces, which keep banks, review and notes apart. There is always at least one.
+import { parseOrRefuse, Refusal, workspaceNameSchema } from '@aqb/domain';
+
+import type { Reader } from '../core/reader';
+import { sql } from '../core/sql';
+import type { Transaction } from '../core/transaction';
+import { moveToTrash, openTrashEntry } from '../trash/entries';
+
+export const STARTER_WORKSPACE_NAME = 'My studies';
+
+export interface WorkspaceSummary {
+  id: number;
+  name: string;
+  bankCount: number;
+}
+
+export const listWorkspaces = (db: Reader): Promise<WorkspaceSummary[]> =>
+  db.all(sql`
+    SELECT id, name, (SELECT count(*) FROM banks WHERE workspaceId = workspaces.id AND deleted = 0) AS bankCount
+    FROM workspaces WHERE deleted = 0 ORDER BY createdAt, id`);
+
+export const createWorkspace = (tx: Transaction, name: string): Promise<number> =>
+  tx.insertOne('workspaces', { name: parseOrRefuse(workspaceNameSchema, name) });
+
+/** The oldest workspace, made now if there is none. */
+export async function ensureWorkspace(tx: Transaction): Promise<number> {
+  const [oldest] = await listWorkspaces(tx);
+  return oldest?.id ?? tx.insertOne('workspaces', { name: STARTER_WORKSPACE_NAME }, { undoable: false });
+}
+
+export async function renameWorkspace(tx: Transaction, id: number, name: string): Promise<void> {
+  await tx.update('workspaces', sql`id = ${id}`, { name: parseOrRefuse(workspaceNameSchema, name) });
+}
+
+/** Its banks, notes and attempts go with it. `typedName` must be its name. */
+export async function deleteWorkspace(tx: Transaction, id: number, typedName: string): Promise<void> {
+  const name = await tx.value<string>(sql`SELECT name FROM workspaces WHERE id = ${id} AND deleted = 0`);
+  if (name !== typedName.trim()) throw new Refusal('Type the name of the workspace to delete it.');
+  await moveToTrash(tx, await openTrashEntry(tx, 'workspaces', name), 'workspaces', sql`id = ${id}`);
+  await ensureWorkspace(tx);
+}

@@ -1,0 +1,93 @@
+// The open database: one queue for every read and write, and news of what changed.
+import type { Host, SqlConnection } from './core/host';
+import { Reader } from './core/reader';
+import { Transaction } from './core/transaction';
+import { refreshDerived } from './derived';
+import { migrate } from './schema/migrations';
+import { recordChange } from './undo/history';
+
+export interface Changed<Value> {
+  value: Value;
+  label: string;
+  /** For `undoChange`. Null when the action changed nothing. */
+  changeId: number | null;
+}
+
+type Listener = (tablesWritten: ReadonlySet<string>) => void;
+
+// The web build has no WAL and keeps its rollback journal, which is as safe.
+const PRAGMAS = `
+  PRAGMA journal_mode = WAL;
+  PRAGMA synchronous = FULL;
+  PRAGMA cache_size = -16000;
+  PRAGMA temp_store = MEMORY;
+  PRAGMA foreign_keys = OFF;`;
+
+export class Store {
+  private queue: Promise<unknown> = Promise.resolve();
+  private readonly listeners = new Set<Listener>();
+
+  private constructor(
+    private readonly connection: SqlConnection,
+    readonly host: Host,
+  ) {}
+
+  static async open(connection: SqlConnection, host: Host): Promise<Store> {
+    await connection.exec(PRAGMAS);
+    await migrate(connection);
+    return new Store(connection, host);
+  }
+
+  /** Runs queries against one consistent state. `db.tablesRead` says what they depended on. */
+  read<Value>(work: (db: Reader) => Promise<Value>): Promise<Value> {
+    return this.exclusive((connection) => work(new Reader(connection, this.host)));
+  }
+
+  /** One transaction: all of it is on disk when this resolves, and none of it when this rejects. */
+  write<Value>(work: (tx: Transaction) => Promise<Value>): Promise<Value> {
+    return this.exclusive(async (connection) => {
+      const tx = new Transaction(connection, this.host);
+      await connection.exec('BEGIN IMMEDIATE');
+      let value: Value;
+      try {
+        value = await work(tx);
+        await refreshDerived(tx);
+        await connection.exec('COMMIT');
+      } catch (error) {
+        // After some errors, such as a full disk, SQLite has rolled back already and refuses to do it again.
+        await connection.exec('ROLLBACK').catch(() => undefined);
+        throw error;
+      }
+      if (tx.tablesWritten.size > 0) this.listeners.forEach((listener) => listener(tx.tablesWritten));
+      return value;
+    });
+  }
+
+  /** A write that joins the list of changes to undo, under a label such as "Tagged 20 questions". */
+  change<Value>(
+    label: string | ((value: Value) => string),
+    work: (tx: Transaction) => Promise<Value>,
+  ): Promise<Changed<Value>> {
+    return this.write(async (tx) => {
+      const value = await work(tx);
+      const text = typeof label === 'string' ? label : label(value);
+      return { value, label: text, changeId: await recordChange(tx, text) };
+    });
+  }
+
+  subscribe(listener: Listener): () => void {
+    this.listeners.add(listener);
+    return () => this.listeners.delete(listener);
+  }
+
+  /** Has the connection to itself. Calling the store again from inside `work` would wait for ever. */
+  exclusive<Value>(work: (connection: SqlConnection) => Promise<Value>): Promise<Value> {
+    const turn = this.queue.then(() => work(this.connection));
+    this.queue = turn.catch(() => undefined);
+    return turn;
+  }
+
+  close(): Promise<void> {
+    return this.exclusive((connection) => connection.close());
+  }
+}

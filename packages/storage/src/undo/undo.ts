@@ -1,0 +1,92 @@
+// Reverses a change field by field, leaving alone whatever has changed since.
+import { isTrashable, type RecordKind, Refusal, TRASHABLE_KINDS } from '@aqb/domain';
+
+import type { SqlValue } from '../core/host';
+import { listOf, raw, sql } from '../core/sql';
+import type { Step, Transaction } from '../core/transaction';
+import { openTrashEntry } from '../trash/entries';
+import { canMisplace, findMisfits } from './misfits';
+
+export interface UndoResult {
+  label: string;
+  /** How many records of each kind were left as they are, because they changed, were purged or gained contents. */
+  skipped: Partial<Record<RecordKind, number>>;
+}
+
+class IdsByKind extends Map<RecordKind, Set<number>> {
+  of(kind: RecordKind): Set<number> {
+    if (!this.has(kind)) this.set(kind, new Set());
+    return this.get(kind) as Set<number>;
+  }
+}
+
+async function reverse(
+  tx: Transaction,
+  { kind, fields, rows }: Step,
+  skipped: Set<number>,
+): Promise<number[]> {
+  const current = await tx.json<[number, ...SqlValue[]][]>(sql`
+    SELECT json_group_array(json_array(id, ${raw(fields.join())})) FROM ${raw(kind)}
+    WHERE id IN ${listOf(rows.map(([id]) => id))} AND ${raw(isTrashable(kind) ? 'NOT purged' : 'TRUE')}`);
+  const valuesById = new Map(current.map(([id, ...values]) => [id, values]));
+  const reversible = rows.flatMap(([id, ...values]) => {
+    const holds = (offset: number) =>
+      valuesById.get(id)?.every((value, index) => value === values[offset + index]);
+    if (holds(0)) return [];
+    if (!holds(fields.length)) skipped.add(id);
+    if (skipped.has(id)) return [];
+    return { ...Object.fromEntries(fields.map((field, index) => [field, values[index] ?? null])), id };
+  });
+  return tx.updateEach(kind, reversible);
+}
+
+/** Whether a record fits is only known once every step is reversed, so this tries again without those that don't. */
+async function reverseWhatFits(tx: Transaction, steps: Step[], skipped: IdsByKind): Promise<IdsByKind> {
+  await tx.run(sql`SAVEPOINT undo`);
+  for (;;) {
+    const placed = new IdsByKind();
+    for (const step of steps) {
+      const ids = await reverse(tx, step, skipped.of(step.kind));
+      if (canMisplace(step.kind, step.fields)) ids.forEach((id) => placed.of(step.kind).add(id));
+    }
+    let allFit = true;
+    for (const [kind, ids] of placed) {
+      for (const id of await findMisfits(tx, kind, [...ids])) {
+        skipped.of(kind).add(id);
+        allFit = false;
+      }
+    }
+    if (allFit) return placed;
+    await tx.run(sql`ROLLBACK TO undo`);
+  }
+}
+
+/** What the change had created is not lost: it goes to Trash, as one entry. */
+async function trashUncreated(tx: Transaction, placed: IdsByKind, label: string): Promise<void> {
+  let trashId: number | undefined;
+  for (const kind of TRASHABLE_KINDS) {
+    const uncreated = sql`id IN ${listOf([...placed.of(kind)])} AND deleted AND trashId IS NULL`;
+    if (!(await tx.first(sql`SELECT 1 FROM ${raw(kind)} WHERE ${uncreated}`))) continue;
+    trashId ??= await openTrashEntry(tx, kind, `Undone: ${label}`);
+    await tx.update(kind, uncreated, { trashId });
+  }
+}
+
+export async function undoChange(tx: Transaction, changeId: number): Promise<UndoResult> {
+  const label = await tx.value<string>(sql`SELECT label FROM changes WHERE id = ${changeId} AND NOT undone`);
+  if (label === null) throw new Refusal('This change was undone already, or is too old to undo.');
+  const stored = await tx.column<string>(
+    sql`SELECT step FROM changeSteps WHERE changeId = ${changeId} ORDER BY id DESC`,
+  );
+  const skipped = new IdsByKind();
+  const placed = await reverseWhatFits(
+    tx,
+    stored.map((step) => JSON.parse(step) as Step),
+    skipped,
+  );
+  await trashUncreated(tx, placed, label);
+  await tx.run(sql`UPDATE changes SET undone = 1 WHERE id = ${changeId}`);
+  await tx.run(sql`DELETE FROM changeSteps WHERE changeId = ${changeId}`);
+  const counts = [...skipped].filter(([, ids]) => ids.size > 0).map(([kind, ids]) => [kind, ids.size]);
+  return { label, skipped: Object.fromEntries(counts) };
+}

@@ -1,0 +1,19 @@
+// Storage's SQLite interface on better-sqlite3, for tests and benchmarks.
+import Database from 'better-sqlite3';
+
+import type { SqlConnection, SqlValue } from '../src';
+
+// better-sqlite3 binds every number as a float, which the app's driver does not.
+const bind = (params: SqlValue[]) =>
+  params.map((value) => (Number.isInteger(value) ? BigInt(value as number) : value));
+
+export function openConnection(path = ':memory:'): SqlConnection {
+  const database = new Database(path);
+  return {
+    exec: async (script) => void database.exec(script),
+    run: async (statement, params) => database.prepare(statement).run(bind(params)).changes,
+    all: async <Row>(statement: string, params: SqlValue[]) =>
+      database.prepare(statement).all(bind(params)) as Row[],
+    close: async () => void database.close(),
+  };
+}

@@ -1,0 +1,46 @@
+// A stand-in phone for tests: real SQLite, a real folder, and a clock that the test can set.
+import { createHash, randomUUID } from 'node:crypto';
+import { mkdtempSync, rmSync } from 'node:fs';
+import { tmpdir } from 'node:os';
+import { join } from 'node:path';
+
+import { contentOf, letteredOptions, type QuestionContent } from '@aqb/domain';
+
+import { ensureWorkspace, type Host, Store } from '../src';
+import { openConnection } from './connection';
+import { folderFiles } from './files';
+
+export interface TestClock {
+  /** Added to the real time. */
+  offset: number;
+  timeZone: string;
+}
+
+const folders: string[] = [];
+process.once('exit', () => folders.forEach((folder) => rmSync(folder, { recursive: true, force: true })));
+
+/** Removed when the process ends. */
+export function scratchFolder(): string {
+  const folder = mkdtempSync(join(tmpdir(), 'aqb-'));
+  folders.push(folder);
+  return folder;
+}
+
+export const nodeHost = (folder: string, clock: TestClock = { offset: 0, timeZone: 'UTC' }): Host => ({
+  now: () => Date.now() + clock.offset,
+  localDay: (time) => new Date(time).toLocaleDateString('sv', { timeZone: clock.timeZone }),
+  newUuid: randomUUID,
+  sha256: async (bytes) => createHash('sha256').update(bytes).digest('hex'),
+  files: folderFiles(folder),
+});
+
+/** The database is in memory unless `folder` is given, and then opening that folder again is a restart. */
+export async function openDevice(folder?: string) {
+  const clock: TestClock = { offset: 0, timeZone: 'UTC' };
+  const connection = openConnection(folder && join(folder, 'questions.db'));
+  const store = await Store.open(connection, nodeHost(folder ?? scratchFolder(), clock));
+  return { store, clock, workspaceId: await store.write(ensureWorkspace) };
+}
+
+export const choiceQuestion = (stem: string, options = ['yes', 'no'], correctKeys = ['A']): QuestionContent =>
+  contentOf('choice', { stem, options: letteredOptions(options), correctKeys });
