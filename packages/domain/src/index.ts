@@ -9,6 +9,8 @@ export * from './practice/answer';
 export * from './practice/grading';
 export * from './practice/progress';
 export * from './questions/content';
+export * from './questions/diff';
+export * from './questions/editing';
 export * from './questions/validation';
 export * from './refusal';
 export * from './rich-text';

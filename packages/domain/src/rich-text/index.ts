@@ -1,4 +1,6 @@
-// Markdown as this app reads it.
+// Markdown as this app reads and edits it.
 export { maskAtoms, splitAtoms, unmask, type Atom, type MaskedText } from './atoms';
-export { isSafeLink, RichTextTokenizer } from './parse';
+export * from './edits';
+export * from './html';
+export * from './parse';
 export * from './plain-text';

@@ -106,5 +106,3 @@ export const lexMasked = ({ masked, atoms }: MaskedText): ParsedRichText => ({
   tokens: Lexer.lex(masked, { gfm: true, tokenizer: new RichTextTokenizer() }) as MarkedToken[],
   atoms,
 });
-
-export const parseRichText = (markdown: string): ParsedRichText => lexMasked(maskAtoms(markdown));

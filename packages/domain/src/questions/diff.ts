@@ -1,0 +1,89 @@
+// Word by word, how one version of a question differs from another.
+import { diffArrays } from 'diff';
+
+import { optionLetter, type QuestionContent, type QuestionType } from './content';
+
+export interface DiffPart {
+  kind: 'same' | 'added' | 'removed';
+  text: string;
+}
+
+export interface FieldDiff {
+  label: string;
+  parts: DiffPart[];
+}
+
+export const QUESTION_TYPE_NAMES: Record<QuestionType, string> = {
+  choice: 'Multiple choice',
+  blank: 'Fill in the blank',
+  open: 'Open-ended',
+};
+
+/** An image is one word. So is each character of a script that is written without spaces. */
+const WORD = /!\[[^\]\n]{0,200}\]\(media:[\w.]+\)|[\w\u00c0-\u06ff]+|\s+|[^]/gu;
+/** Past this many changed words a field counts as rewritten, which bounds the time. */
+const MAX_CHANGES = 600;
+
+const nameImages = (text: string) =>
+  text.replace(/!\[[^\]\n]{0,200}\]\(media:(\w{4})[\w.]+\)/g, '[Image $1]');
+
+export function diffWords(before: string, after: string): DiffPart[] {
+  const wordsOf = (text: string): string[] => text.match(WORD) ?? [];
+  const parts: DiffPart[] = diffArrays(wordsOf(before), wordsOf(after), { maxEditLength: MAX_CHANGES })?.map(
+    ({ added, removed, value }) => ({
+      kind: added ? 'added' : removed ? 'removed' : 'same',
+      text: value.join(''),
+    }),
+  ) ?? [
+    { kind: 'removed', text: before },
+    { kind: 'added', text: after },
+  ];
+  return parts.filter(({ text }) => text !== '').map((part) => ({ ...part, text: nameImages(part.text) }));
+}
+
+const keyText = ({ options, correctKeys }: QuestionContent) =>
+  options.flatMap(({ key, text }, index) =>
+    correctKeys.includes(key) ? [`${optionLetter(index)}. ${text}`] : [],
+  );
+
+/** The fields that differ, in reading order. Options are matched by key, so a moved one is not a rewritten one. */
+export function diffContents(before: QuestionContent, after: QuestionContent): FieldDiff[] {
+  const diffs: FieldDiff[] = [];
+  const compare = (label: string, from = '', to = '') => {
+    if (from !== to) diffs.push({ label, parts: diffWords(from, to) });
+  };
+  const replace = (label: string, from: string, to: string) => {
+    if (from !== to) diffs.push({ label, parts: [...diffWords(from, ''), ...diffWords('', to)] });
+  };
+  const placeIn = ({ options }: QuestionContent, key: string) =>
+    options.findIndex((option) => option.key === key);
+
+  replace('Type', QUESTION_TYPE_NAMES[before.type], QUESTION_TYPE_NAMES[after.type]);
+  compare('Question', before.stem, after.stem);
+  after.options.forEach(({ key, text }, index) => {
+    const was = placeIn(before, key);
+    const label = `Option ${optionLetter(index)}`;
+    if (was < 0 || was === index) compare(label, before.options[was]?.text, text);
+    else
+      diffs.push({
+        label: `${label} (was ${optionLetter(was)})`,
+        parts: diffWords(before.options[was]?.text ?? '', text),
+      });
+  });
+  before.options.forEach(({ key, text }, index) => {
+    if (placeIn(after, key) < 0) compare(`Option ${optionLetter(index)} (removed)`, text, '');
+  });
+  if ([...before.correctKeys].sort().join() !== [...after.correctKeys].sort().join()) {
+    replace('Correct answer', keyText(before).join('\n'), keyText(after).join('\n'));
+  }
+  for (let index = 0; index < Math.max(before.blanks.length, after.blanks.length); index += 1) {
+    compare(
+      `Blank ${index + 1}`,
+      before.blanks[index]?.accepted.join(' / '),
+      after.blanks[index]?.accepted.join(' / '),
+    );
+  }
+  compare('Reference answer', before.referenceAnswer, after.referenceAnswer);
+  compare('Explanation', before.explanation, after.explanation);
+  return diffs;
+}
