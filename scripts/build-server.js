@@ -1,5 +1,5 @@
 // Bundles the server and the workspace packages into dist/server. The root's dependencies stay outside.
-import { readFileSync, rmSync } from 'node:fs';
+import { cpSync, readFileSync, rmSync } from 'node:fs';
 import { fileURLToPath } from 'node:url';
 
 import { build } from 'esbuild';
@@ -12,7 +12,7 @@ const { dependencies } = JSON.parse(readFileSync(inRepository('package.json'), '
 rmSync(output, { recursive: true, force: true });
 await build({
   absWorkingDir: source,
-  entryPoints: ['main.ts'],
+  entryPoints: ['main.ts', 'workers/*.ts'],
   outbase: source,
   outdir: output,
   bundle: true,
@@ -28,3 +28,4 @@ await build({
   },
   logLevel: 'warning',
 });
+cpSync(`${source}/db/migrations`, `${output}/db/migrations`, { recursive: true });

@@ -1,5 +1,5 @@
 // The operator's settings, read from the environment.
-import { resolve } from 'node:path';
+import { join, resolve } from 'node:path';
 
 import { Refusal } from '@aqb/domain';
 import envPaths from 'env-paths';
@@ -8,13 +8,46 @@ import { z } from 'zod';
 import { shippedFile } from './paths';
 
 const folder = z.string().transform((path) => resolve(path));
-
-const settingsSchema = z.object({
-  PORT: z.coerce.number().int().min(0).max(65_535).default(4680),
-  HOST: z.string().default('localhost'),
-  DATA_DIR: folder.default(envPaths('ai-question-bank', { suffix: '' }).data),
-  WEB_DIR: folder.default(shippedFile('../web')),
+const webAddress = z.url({
+  protocol: /^https?$/,
+  error: 'Give an address that starts with http:// or https://.',
 });
+const amount = z.coerce.number().positive();
+const originList = z
+  .string()
+  .transform((list) => list.split(','))
+  .pipe(z.array(webAddress.transform((address) => new URL(address).origin)));
+
+const settingsSchema = z
+  .object({
+    PORT: z.coerce.number().int().min(0).max(65_535).default(4680),
+    HOST: z.string().default('localhost'),
+    DATA_DIR: folder.default(envPaths('ai-question-bank', { suffix: '' }).data),
+    WEB_DIR: folder.default(shippedFile('../web')),
+    MEDIA_DIR: folder.optional(),
+    DATABASE_URL: z.string().optional(),
+    TRUST_PROXY: z.string().optional(),
+    APP_ORIGINS: originList.default([]),
+    STORAGE_LIMIT_MB: amount.default(2_048),
+    TAKEOVER_SECONDS: amount.int().min(10).default(30),
+    MODEL_URL: webAddress.optional(),
+    MODEL_NAME: z.string().optional(),
+    MODEL_KEY: z.string().optional(),
+    MODEL_TIMEOUT_SECONDS: amount.max(3_600).default(120),
+    STAND_IN_FAILURE: z.enum(['402', '500']).optional(),
+    STAND_IN_DELAY_MS: z.coerce.number().nonnegative().default(0),
+    SANDBOX_PURCHASES: z.stringbool().optional(),
+  })
+  .refine(({ MODEL_URL, MODEL_NAME }) => !MODEL_URL === !MODEL_NAME, {
+    path: ['MODEL_URL'],
+    error: 'Set both MODEL_URL and MODEL_NAME, or neither.',
+  })
+  .transform((settings) => ({
+    ...settings,
+    MEDIA_DIR: settings.MEDIA_DIR ?? join(settings.DATA_DIR, 'media'),
+    // Sandbox credits are free, and a real model is not.
+    SANDBOX_PURCHASES: settings.SANDBOX_PURCHASES ?? !settings.MODEL_URL,
+  }));
 export type Settings = z.infer<typeof settingsSchema>;
 
 /** A variable that is set but empty counts as unset. */
@@ -22,5 +55,6 @@ export function readSettings(environment: NodeJS.ProcessEnv): Settings {
   const given = Object.fromEntries(Object.entries(environment).filter(([, value]) => value));
   const result = settingsSchema.safeParse(given);
   if (result.success) return result.data;
-  throw new Refusal(result.error.issues.map(({ path, message }) => `${path.join()}: ${message}`).join('\n'));
+  const complaints = result.error.issues.map(({ path, message }) => `${String(path[0])}: ${message}`);
+  throw new Refusal(complaints.join('\n'));
 }

@@ -13,6 +13,21 @@ const COMMANDS: Record<string, Command> = {
     summary: 'Serve the app and its API',
     run: async () => (await import('./commands/serve')).serve(),
   },
+  feedback: {
+    usage: 'feedback',
+    summary: "List learners' feedback",
+    run: async (args) => (await import('./commands/operate')).operate('feedback', args),
+  },
+  grant: {
+    usage: 'grant EMAIL CREDITS',
+    summary: 'Add credits to an account',
+    run: async (args) => (await import('./commands/operate')).operate('grant', args),
+  },
+  'reset-password': {
+    usage: 'reset-password EMAIL',
+    summary: 'Give an account a new password and sign it out everywhere',
+    run: async (args) => (await import('./commands/operate')).operate('reset-password', args),
+  },
 };
 
 const HELP = Object.values(COMMANDS)

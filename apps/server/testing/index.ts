@@ -1,0 +1,3 @@
+// Helpers for tests that talk to a real server.
+export * from './client';
+export * from './servers';

@@ -1,0 +1,82 @@
+// Starts real servers on free loopback ports: one on PGlite or, given TEST_DATABASE_URL, two on PostgreSQL.
+import { randomUUID } from 'node:crypto';
+import { existsSync } from 'node:fs';
+import { cp, mkdir, mkdtemp, rm } from 'node:fs/promises';
+import { tmpdir } from 'node:os';
+import { join } from 'node:path';
+
+import pg from 'pg';
+import lockfile from 'proper-lockfile';
+
+import { dependencies } from '../../../package.json';
+import { readSettings } from '../src/config';
+import { createEmptyDatabase, databaseFolder } from '../src/db/embedded';
+import { shippedFile } from '../src/paths';
+import { startServer } from '../src/server';
+import { runOperatorTask } from '../src/services/operator';
+import { signUpAt, type TestUser } from './client';
+
+const POSTGRES = process.env.TEST_DATABASE_URL;
+export const INSTANCES = POSTGRES ? 2 : 1;
+
+/** PGlite's first start takes seconds, so it is done once and copied. */
+async function copyEmptyDatabase(dataDir: string): Promise<void> {
+  const cache = shippedFile(`../../../node_modules/.cache/pglite-${dependencies['@electric-sql/pglite']}`);
+  await mkdir(cache, { recursive: true });
+  const unlock = await lockfile.lock(cache, { retries: { forever: true, maxTimeout: 200, minTimeout: 200 } });
+  try {
+    if (!existsSync(databaseFolder(cache))) await createEmptyDatabase(cache);
+  } finally {
+    await unlock();
+  }
+  await cp(databaseFolder(cache), databaseFolder(dataDir), { recursive: true });
+}
+
+async function createPostgresDatabase(serverUrl: string): Promise<string> {
+  const name = `test_${randomUUID().replaceAll('-', '')}`;
+  const client = new pg.Client(serverUrl);
+  await client.connect();
+  await client.query(`create database ${name}`).finally(() => client.end());
+  return Object.assign(new URL(serverUrl), { pathname: name }).href;
+}
+
+/** The settings of a server with an empty database and data folder of its own. */
+export async function freshEnvironment(settings: NodeJS.ProcessEnv = {}) {
+  const DATA_DIR = await mkdtemp(join(tmpdir(), 'aqb-server-'));
+  if (!POSTGRES) await copyEmptyDatabase(DATA_DIR);
+  const DATABASE_URL = POSTGRES && (await createPostgresDatabase(POSTGRES));
+  const WEB_DIR = join(DATA_DIR, 'web');
+  await mkdir(WEB_DIR);
+  return { PORT: '0', DATA_DIR, DATABASE_URL, WEB_DIR, ...settings };
+}
+
+/** `settings` are environment variables. Close it after the tests. */
+export async function startTestServer(settings: NodeJS.ProcessEnv = {}) {
+  const environment = await freshEnvironment(settings);
+  const parsed = readSettings(environment);
+  const [first, ...others] = await Promise.all([
+    startServer(parsed),
+    ...Array.from({ length: INSTANCES - 1 }, () => startServer(parsed)),
+  ]);
+  const instances = [first, ...others];
+  const [backend] = await Promise.all([first.backend, ...others.map((other) => other.backend)]);
+  const urls = instances.map(({ url }) => url);
+  return {
+    url: first.url,
+    urls,
+    environment,
+    /** Its `settings` object is shared by the instances, so a test may change one between requests. */
+    backend,
+    /** A new account, signed up through the real page. */
+    async signUp(credits = 0): Promise<TestUser> {
+      const user = await signUpAt(urls);
+      if (credits > 0) await runOperatorTask(backend.db, { name: 'grant', email: user.email, credits });
+      return user;
+    },
+    async close() {
+      await Promise.all(instances.map((instance) => instance.close()));
+      await rm(environment.DATA_DIR, { recursive: true, force: true });
+    },
+  };
+}
+export type TestServer = Awaited<ReturnType<typeof startTestServer>>;
