@@ -41,12 +41,16 @@ export function useDetailRoute(param: string): DetailRoute {
   const { name, params } = useRoute();
   const wide = useIsWide();
 
+  const openId = idIn(params, param);
+
   const open = useCallback(
-    (id: string) =>
-      navigation.dispatch(
-        wide ? CommonActions.setParams({ [param]: id }) : StackActions.push(name, { ...params, [param]: id }),
-      ),
-    [navigation, name, params, param, wide],
+    (id: string) => {
+      const opened = { ...params, [param]: id };
+      // Moving from one item to the next adds no step for Back.
+      if (openId !== undefined) navigation.dispatch(CommonActions.setParams(opened));
+      else navigation.dispatch(wide ? CommonActions.pushParams(opened) : StackActions.push(name, opened));
+    },
+    [navigation, name, params, param, openId, wide],
   );
 
   const close = useCallback(() => {
@@ -55,7 +59,7 @@ export function useDetailRoute(param: string): DetailRoute {
     navigation.dispatch(listIsBelow ? StackActions.pop() : CommonActions.setParams({ [param]: undefined }));
   }, [navigation, name, param]);
 
-  return { openId: idIn(params, param), open, close };
+  return { openId, open, close };
 }
 
 const idIn = (params: object | undefined, param: string) =>

@@ -1,0 +1,6 @@
+// What every browser test imports.
+export { expect } from '@playwright/test';
+
+export * from './fixtures';
+export * from './looks';
+export * from './steps';
