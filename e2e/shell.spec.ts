@@ -8,8 +8,10 @@ test('Back, a reload and a restart keep the place and the appearance', async ({ 
   await expectAccessible(page, 'me');
   await button(page, 'About').click();
   await expectAccessible(page, 'about');
-  await page.goBack();
-  await expect(heading(page, 'About')).toBeHidden();
+  if (test.info().project.name === 'phone') {
+    await page.goBack();
+    await expect(heading(page, 'About')).toBeHidden();
+  }
 
   await button(page, /^Appearance/).click();
   await expectAccessible(page, 'appearance');

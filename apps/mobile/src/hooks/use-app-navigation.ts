@@ -46,9 +46,8 @@ export function useDetailRoute(param: string): DetailRoute {
   const open = useCallback(
     (id: string) => {
       const opened = { ...params, [param]: id };
-      // Moving from one item to the next adds no step for Back.
-      if (openId !== undefined) navigation.dispatch(CommonActions.setParams(opened));
-      else navigation.dispatch(wide ? CommonActions.pushParams(opened) : StackActions.push(name, opened));
+      const inPlace = wide || openId !== undefined;
+      navigation.dispatch(inPlace ? CommonActions.setParams(opened) : StackActions.push(name, opened));
     },
     [navigation, name, params, param, openId, wide],
   );
