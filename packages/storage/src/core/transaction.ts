@@ -1,11 +1,19 @@
 // The single write path: it stamps records, marks them for sync and notes how to undo each change.
-import { type RecordKind, stampOf, stampsOf } from '@aqb/domain';
+import { isLink, type RecordKind, stampOf, stampsOf } from '@aqb/domain';
 
 import type { SqlValue } from './host';
+import { cell, type Fields, insertion } from './insertion';
 import { Reader } from './reader';
 import { inBatches, joinSql, listOf, raw, Sql, sql, type SqlInput, toSqlValue } from './sql';
 
-export type Fields = Record<string, SqlInput>;
+export type { Fields };
+
+interface InsertOptions {
+  /** False for records that stay with their parent when its creation is undone, such as a question's version. */
+  undoable?: boolean;
+  /** The caller writes what is derived from these records, from values that it has at hand. */
+  derivedAlready?: boolean;
+}
 
 /** A row's id, then its fields before a change, then the same fields after it. */
 export type RowChange = [id: number, ...values: SqlValue[]];
@@ -32,8 +40,6 @@ const KEPT_BY_TRIGGER: Partial<Record<string, string[]>> = {
   'questions.bankId': ['attempts', 'dailyResults'],
 };
 
-const cell = (index: number) => `item.value ->> ${index}`;
-
 export class Transaction extends Reader {
   /** One moment for the whole action. */
   readonly now = this.host.now();
@@ -53,14 +59,7 @@ export class Transaction extends Reader {
 
   /** Plain rows with the same fields, in batches. `onConflict` is an upsert clause. */
   async insertRows(table: string, rows: readonly Fields[], onConflict = ''): Promise<void> {
-    const fields = Object.keys(rows[0] ?? {});
-    for (const batch of inBatches(rows)) {
-      const values = batch.map((row) => fields.map((field) => toSqlValue(row[field] ?? null)));
-      await this.run(sql`
-        INSERT INTO ${raw(`${table} (${fields.join()})`)}
-        SELECT ${raw(fields.map((_, index) => cell(index)).join())}
-        FROM json_each(${JSON.stringify(values)}) AS item WHERE TRUE ${raw(onConflict)}`);
-    }
+    for (const batch of inBatches(rows)) await this.run(sql`${insertion(table, batch)} ${raw(onConflict)}`);
   }
 
   /** The id that the next new record of a kind will get. Those after it follow in order. */
@@ -68,29 +67,28 @@ export class Transaction extends Reader {
     return 1 + (await this.count(sql`SELECT seq FROM sqlite_sequence WHERE name = ${kind}`));
   }
 
-  /**
-   * Adds records, giving each its id, UUID and stamps. Pass `undoable: false` for those that should stay
-   * with their parent when its creation is undone, such as a new question's version and tags.
-   */
-  async insert(kind: RecordKind, rows: readonly Fields[], { undoable = true } = {}): Promise<number[]> {
+  /** Adds records, giving each its id, UUID and stamps. */
+  async insert(kind: RecordKind, rows: readonly Fields[], options: InsertOptions = {}): Promise<number[]> {
     if (rows.length === 0) return [];
     const firstId = await this.nextId(kind);
-    const stamps = Object.fromEntries(['createdAt', ...stampsOf(kind)].map((stamp) => [stamp, this.now]));
-    const identity = (): Fields => (LINK_KINDS.has(kind) ? {} : { uuid: this.host.newUuid() });
+    const stamps = Object.fromEntries(
+      ['createdAt', ...stampsOf(kind)].map((stamp) => [stamp, sql`${this.now}`]),
+    );
     let id = firstId;
     for (const batch of inBatches(rows)) {
-      await this.insertRows(
-        kind,
-        batch.map((row) => ({ id: id++, ...identity(), ...stamps, ...row })),
-      );
+      const given: Record<string, Sql> = { ...stamps, id: sql`${id} + item.key` };
+      // A batch counts up from one random UUID, so that its entries land side by side in the index.
+      if (!isLink(kind)) given.uuid = sql`${this.host.newUuid().slice(0, -3)} || printf('%03x', item.key)`;
+      await this.run(insertion(kind, batch, given));
+      id += batch.length;
     }
     const ids = rows.map((_, index) => firstId + index);
-    if (undoable) this.steps.push(creationStep(kind, rows, firstId));
-    await this.noteChanged(kind, ids);
+    if (options.undoable ?? true) this.steps.push(creationStep(kind, rows, firstId));
+    await this.noteChanged(kind, ids, options.derivedAlready ? [] : undefined);
     return ids;
   }
 
-  async insertOne(kind: RecordKind, row: Fields, options?: { undoable: boolean }): Promise<number> {
+  async insertOne(kind: RecordKind, row: Fields, options?: InsertOptions): Promise<number> {
     const [id] = await this.insert(kind, [row], options);
     return id as number;
   }
@@ -152,9 +150,6 @@ export class Transaction extends Reader {
     return ids;
   }
 }
-
-/** A link is known by its two ends, so it has no UUID of its own. */
-const LINK_KINDS = new Set<RecordKind>(['questionTags', 'noteTags', 'noteLinks']);
 
 /** Undoing a creation is a soft delete, so it is noted as if the record had been undeleted. */
 function creationStep(kind: RecordKind, rows: readonly Fields[], firstId: number): Step {

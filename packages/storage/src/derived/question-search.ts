@@ -16,14 +16,17 @@ export function identityOf({ stem, options }: QuestionContent): { text: string; 
   const texts = options.map(({ text }) => text);
   return {
     text: [fold(stem), ...texts.map(fold).sort()].join(NEXT_FIELD) + END_OF_IDENTITY,
-    images: [stem, ...texts].flatMap(mediaIdsIn).sort().join() || null,
+    images:
+      mediaIdsIn(stem + texts.join())
+        .sort()
+        .join() || null,
   };
 }
 
 /** `identityOf(…).text`, read back from a row of questionSearch. */
 export const IDENTITY_TEXT = raw('substr(questionSearch.text, 1, instr(questionSearch.text, char(9)))');
 
-function searchRowOf(content: QuestionContent) {
+export function searchRowOf(content: QuestionContent) {
   const { text, images } = identityOf(content);
   const answers = content.blanks.flatMap(({ accepted }) => accepted.map(foldForSearch));
   const rest = [...answers, fold(content.referenceAnswer), fold(content.explanation)].filter(Boolean);

@@ -12,6 +12,7 @@ import {
 import type { Reader } from '../core/reader';
 import { inBatches, listOf, sql } from '../core/sql';
 import type { Transaction } from '../core/transaction';
+import { searchRowOf } from '../derived/question-search';
 import { decodeContent, encodeContent } from './content-codec';
 import { checkPlace, ensureFolderPaths, type Place } from './folders';
 import { ensureTags } from './tags';
@@ -65,11 +66,11 @@ export const endOfBank = async (db: Reader, bankId: number): Promise<number> =>
   POSITION_GAP +
   (await db.count(sql`SELECT max(position) FROM questions WHERE bankId = ${bankId} AND deleted = 0`));
 
-function checkedContent(content: QuestionContent): string {
+function checked(content: QuestionContent): QuestionContent {
   const tidy = tidyContent(content);
   const [problem] = questionProblems(tidy);
   if (problem) throw new Refusal(problem.message);
-  return encodeContent(tidy);
+  return tidy;
 }
 
 export type NewQuestion = QuestionContent & Partial<Pick<LooseQuestion, 'tags' | 'folder'>>;
@@ -95,9 +96,15 @@ export async function addQuestions(
   for (const batch of inBatches(questions)) {
     const firstVersionId = await tx.nextId('questionVersions');
     const firstId = await tx.nextId('questions');
-    const versions = batch.map((content, index) => ({
+    const contents = batch.map(checked);
+    const versions = contents.map((content, index) => ({
       questionId: firstId + index,
-      content: checkedContent(content),
+      content: encodeContent(content),
+    }));
+    const searchRows = contents.map((content, index) => ({
+      questionId: firstId + index,
+      liveBankId: place.bankId,
+      ...searchRowOf(content),
     }));
     const rows = batch.map(({ type }, index) => ({
       versionId: firstVersionId + index,
@@ -114,7 +121,8 @@ export async function addQuestions(
         tagId,
       })),
     );
-    added.push(...(await tx.insert('questions', rows)));
+    added.push(...(await tx.insert('questions', rows, { derivedAlready: true })));
+    await tx.insertRows('questionSearch', searchRows);
     await tx.insert('questionVersions', versions, { undoable: false });
     await tx.insert('questionTags', links, { undoable: false });
   }
@@ -136,7 +144,7 @@ export async function rewriteQuestions(
       const stored = storedById.get(id);
       if (stored === undefined) throw new Refusal('That question has been deleted.');
       if (!decodeContent(stored)) throw new Refusal('That question cannot be read, so it is not saved over.');
-      const encoded = checkedContent(content);
+      const encoded = encodeContent(checked(content));
       return encoded === stored ? [] : { questionId: id, content: encoded };
     });
     const versionIds = await tx.insert('questionVersions', versions, { undoable: false });
