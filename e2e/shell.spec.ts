@@ -1,5 +1,15 @@
 // The frame of the app: first start, tabs and addresses, workspaces, and starting offline.
-import { button, expect, expectAccessible, heading, openTab, test } from './support';
+import {
+  answerPrompt,
+  button,
+  chooseFromMenu,
+  expect,
+  expectAccessible,
+  heading,
+  openTab,
+  takeScreenshots,
+  test,
+} from './support';
 
 test('Back, a reload and a restart keep the place and the appearance', async ({ launchProfile }) => {
   let page = await launchProfile();
@@ -29,4 +39,42 @@ test('Back, a reload and a restart keep the place and the appearance', async ({ 
   await page.goto('/');
   await expect(heading(page, 'Library')).toBeVisible();
   await expect(page.locator('html')).toHaveCSS('color-scheme', 'dark');
+});
+
+test('workspaces are created, renamed, switched and deleted by typing the name', async ({ page }) => {
+  await page.goto('/notes');
+  await button(page, 'Workspace: My studies').click();
+  await button(page, 'New workspace').click();
+  await expect(page.getByRole('textbox', { name: 'Name' })).toBeFocused();
+  await answerPrompt(page, '   ', 'Create');
+  await expect(page.getByRole('alert')).toHaveText('Enter a name.');
+  await expectAccessible(page, 'workspace-name');
+  await answerPrompt(page, 'Anatomy', 'Create');
+  await expect(button(page, 'Workspace: Anatomy')).toBeVisible();
+  await expect(heading(page, 'Notes')).toBeVisible();
+
+  await page.reload();
+  await button(page, 'Workspace: Anatomy').click();
+  await button(page, 'Actions for Anatomy').click();
+  await expectAccessible(page, 'workspace-menu');
+  await page.keyboard.press('Escape');
+  await expect(button(page, 'Actions for Anatomy')).toBeFocused();
+  await chooseFromMenu(page, 'Actions for Anatomy', 'Rename');
+  await page.getByRole('textbox', { name: 'Name' }).fill('Medicine');
+  await page.keyboard.press('Enter');
+  await expect(page.getByRole('radio', { name: /Medicine/ })).toBeChecked();
+  await expectAccessible(page, 'workspaces');
+
+  await chooseFromMenu(page, 'Actions for Medicine', 'Delete');
+  await answerPrompt(page, 'Anatomy', 'Delete');
+  await expect(page.getByRole('alert')).toHaveText('Type the name of the workspace to delete it.');
+  await answerPrompt(page, 'Medicine', 'Delete');
+  await expect(button(page, 'Workspace: My studies')).toBeVisible();
+  await takeScreenshots(page, 'workspace-deleted');
+  await button(page, 'Undo').click();
+
+  await button(page, 'Workspace: Medicine').click();
+  await page.getByRole('radio', { name: /My studies/ }).click();
+  await openTab(page, 'Library');
+  await expect(button(page, 'Workspace: My studies')).toBeVisible();
 });

@@ -11,6 +11,7 @@ import { LayerHost } from './components/layers';
 import { ToastHost } from './components/toast-host';
 import { useChosenPalette } from './hooks/use-chosen-palette';
 import { AppNavigator } from './navigation/app-navigator';
+import { StartUp } from './screens/start-up';
 import { FONT_FILES, PaletteContext } from './theme';
 
 export function App() {
@@ -26,7 +27,9 @@ export function App() {
             <StatusBar style={colors.scheme === 'dark' ? 'light' : 'dark'} />
             <CrashBoundary>
               <LayerHost>
-                <AppNavigator />
+                <StartUp>
+                  <AppNavigator />
+                </StartUp>
                 <DialogHost />
               </LayerHost>
             </CrashBoundary>

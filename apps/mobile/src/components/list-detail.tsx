@@ -20,16 +20,21 @@ export const PaneContext = createContext<Pane | null>(null);
 const LEFT_PANE: Pane = { side: 'left' };
 const RIGHT_PANE: Pane = { side: 'right' };
 
-interface ListDetailProps {
+interface ListDetailProps<Id> {
   /** From `useDetailRoute`. */
-  route: DetailRoute;
+  route: DetailRoute<Id>;
   list: ReactNode;
-  renderDetail: (id: string) => ReactNode;
+  renderDetail: (id: Id) => ReactNode;
   /** Fills the right pane while nothing is open. Without it, the list takes the whole width. */
   placeholder?: ReactNode;
 }
 
-export function ListDetail({ route: { openId, close }, list, renderDetail, placeholder }: ListDetailProps) {
+export function ListDetail<Id extends string | number>({
+  route: { openId, close },
+  list,
+  renderDetail,
+  placeholder,
+}: ListDetailProps<Id>) {
   const styles = useStyles();
   const inView = useInView();
   const isOpen = openId !== undefined;

@@ -1,6 +1,7 @@
-// The frame of a tab's list.
+// The frame of a tab's list, with the workspace switcher in its header.
 import { Screen, type ScreenFrameProps } from './screen';
+import { WorkspaceSwitcher } from './workspace-switcher';
 
 export function TabScreen(props: Omit<ScreenFrameProps, 'leading' | 'onBack'>) {
-  return <Screen {...props} />;
+  return <Screen {...props} leading={<WorkspaceSwitcher />} />;
 }

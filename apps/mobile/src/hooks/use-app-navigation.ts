@@ -25,10 +25,10 @@ export function useGoToTab() {
   );
 }
 
-export interface DetailRoute {
+export interface DetailRoute<Id> {
   /** What is open, if anything. */
-  openId: string | undefined;
-  open: (id: string) => void;
+  openId: Id | undefined;
+  open: (id: Id) => void;
   close: () => void;
 }
 
@@ -36,15 +36,15 @@ export interface DetailRoute {
  * Keeps what a list has open in one of its route's parameters. A narrow screen opens it by pushing the
  * same route again, so the back swipe, Android's Back and the browser's Back all return to the list.
  */
-export function useDetailRoute(param: string): DetailRoute {
+export function useDetailRoute<Id extends string | number = string>(param: string): DetailRoute<Id> {
   const navigation = useNavigation();
   const { name, params } = useRoute();
   const wide = useIsWide();
 
-  const openId = idIn(params, param);
+  const openId = idIn(params, param) as Id | undefined;
 
   const open = useCallback(
-    (id: string) => {
+    (id: Id) => {
       const opened = { ...params, [param]: id };
       const inPlace = wide || openId !== undefined;
       navigation.dispatch(inPlace ? CommonActions.setParams(opened) : StackActions.push(name, opened));
@@ -62,4 +62,4 @@ export function useDetailRoute(param: string): DetailRoute {
 }
 
 const idIn = (params: object | undefined, param: string) =>
-  (params as Record<string, string | undefined> | undefined)?.[param];
+  (params as Record<string, unknown> | undefined)?.[param];

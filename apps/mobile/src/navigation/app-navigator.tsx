@@ -5,6 +5,7 @@ import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { Suspense, useMemo, type ComponentType, type ReactElement } from 'react';
 
 import { CrashBoundary, Loading } from '../components';
+import { useWorkspace } from '../stores/workspaces';
 import { usePalette } from '../theme';
 import { linking } from './linking';
 import { STACK_SCREENS, TAB_SCREENS } from './screens';
@@ -28,6 +29,8 @@ const stackScreen = ([name, { component }]: [string, { component: unknown }]) =>
 );
 
 function TabsScreen() {
+  // What a tab has open belongs to the workspace, so the tabs start afresh when that changes.
+  const workspaceKey = String(useWorkspace().id);
   return (
     <Tabs.Navigator
       screenOptions={NO_HEADER}
@@ -35,7 +38,11 @@ function TabsScreen() {
       tabBar={(props) => <TabBar {...props} />}
     >
       {Object.entries(TAB_SCREENS).map((tab) => (
-        <Tabs.Screen key={tab[0]} name={`${tab[0]}Tab`}>
+        <Tabs.Screen
+          key={tab[0]}
+          name={`${tab[0]}Tab`}
+          navigationKey={tab[0] === 'Me' ? undefined : workspaceKey}
+        >
           {() => (
             <Stack.Navigator screenOptions={NO_HEADER} screenLayout={guarded}>
               {stackScreen(tab)}

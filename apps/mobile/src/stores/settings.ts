@@ -8,7 +8,7 @@ export type Appearance = 'system' | 'light' | 'dark';
 interface Settings {
   appearance: Appearance;
   /** The workspace last chosen. It may have been deleted since, so screens use `useWorkspace`. */
-  workspaceId: string | null;
+  workspaceId: number | null;
 }
 
 /** Change a setting with `useSettings.setState({ appearance })`. */

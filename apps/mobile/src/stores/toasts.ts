@@ -7,6 +7,9 @@ export interface ToastAction {
   onPress: () => void;
 }
 
+/** How SQLite, browsers, Android and iOS word a full disk. */
+const OUT_OF_SPACE = /disk is full|storage quota|no space left|enough space/i;
+
 const GLANCE_MS = 3500;
 const READ_AND_ACT_MS = 8000;
 
@@ -23,7 +26,10 @@ export function showToast(message: string, action?: ToastAction): void {
 /** A refusal is already written for the learner; anything else is introduced as a fault. */
 export function describeError(error: unknown): string {
   if (error instanceof Refusal) return error.message;
-  return `Something went wrong: ${error instanceof Error ? error.message : String(error)}`;
+  const detail = error instanceof Error ? error.message : String(error);
+  if (OUT_OF_SPACE.test(detail))
+    return 'This device is out of space, so nothing was saved. Free some space and try again.';
+  return `Something went wrong: ${detail}`;
 }
 
 export function showError(error: unknown): void {

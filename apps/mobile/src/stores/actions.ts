@@ -1,0 +1,42 @@
+// Runs what the learner asked for, and tells them how it went.
+import { undoChange, type Changed, type Store, type Transaction } from '@aqb/storage';
+
+import { getStore } from './database';
+import { showError, showToast } from './toasts';
+
+/** Never rejects: a failure is shown in a toast, and the result is then undefined. */
+export async function runAction<Value>(work: (store: Store) => Promise<Value>): Promise<Value | undefined> {
+  try {
+    return await work(getStore());
+  } catch (error) {
+    showError(error);
+    return undefined;
+  }
+}
+
+export function undoWithToast(changeId: number): Promise<void> {
+  return runAction(async (store) => {
+    const { label, skipped } = await store.write((tx) => undoChange(tx, changeId));
+    const count = Object.values(skipped).reduce((sum, records) => sum + records, 0);
+    const left =
+      count === 1 ? '1 item was left as it is' : `${count.toLocaleString()} items were left as they are`;
+    showToast(count === 0 ? `Undone: ${label}` : `Undone: ${label}. ${left}, having changed since.`);
+  });
+}
+
+/** Shows the label of a `store.change`, with Undo. */
+export function offerUndo<Value>(changed: Changed<Value>): Changed<Value> {
+  const { label, changeId } = changed;
+  showToast(
+    label,
+    changeId === null ? undefined : { label: 'Undo', onPress: () => void undoWithToast(changeId) },
+  );
+  return changed;
+}
+
+/** One undoable change, with its toast: `runChange('Deleted a bank', (tx) => deleteBank(tx, id))`. */
+export const runChange = <Value>(
+  label: string | ((value: Value) => string),
+  work: (tx: Transaction) => Promise<Value>,
+): Promise<Changed<Value> | undefined> =>
+  runAction(async (store) => offerUndo(await store.change(label, work)));

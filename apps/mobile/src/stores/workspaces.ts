@@ -1,0 +1,36 @@
+// The workspaces, kept at hand so that every screen knows the current one without waiting.
+import { ensureWorkspace, listWorkspaces, type Store, type WorkspaceSummary } from '@aqb/storage';
+import { create } from 'zustand';
+
+import { useSettings } from './settings';
+import { showError } from './toasts';
+
+export const useWorkspaces = create<{ workspaces: WorkspaceSummary[] }>(() => ({ workspaces: [] }));
+
+async function loadWorkspaces(store: Store): Promise<void> {
+  const workspaces = await store.read(listWorkspaces);
+  if (workspaces.length > 0) return useWorkspaces.setState({ workspaces });
+  await store.write(ensureWorkspace);
+  return loadWorkspaces(store);
+}
+
+export async function followWorkspaces(store: Store): Promise<void> {
+  await loadWorkspaces(store);
+  store.subscribe((tables) => {
+    if (tables.has('workspaces') || tables.has('banks')) loadWorkspaces(store).catch(showError);
+  });
+}
+
+/** Waits for the list first, as the workspace may be one that was made a moment ago. */
+export async function switchWorkspace(store: Store, workspaceId: number): Promise<void> {
+  await loadWorkspaces(store);
+  useSettings.setState({ workspaceId });
+}
+
+/** The chosen workspace, or the oldest once that is gone. */
+export function useWorkspace(): WorkspaceSummary {
+  const chosenId = useSettings((settings) => settings.workspaceId);
+  return useWorkspaces(
+    ({ workspaces }) => workspaces.find(({ id }) => id === chosenId) ?? (workspaces[0] as WorkspaceSummary),
+  );
+}
