@@ -1,0 +1,164 @@
+// The ways in which people write an answer, shared by both readers. Each gives null rather than a guess.
+import { contentOf, countBlankMarks, foldAnswer, letteredOptions, optionLetter } from '@aqb/domain';
+
+import { quoted, type Attempted } from './found';
+import { acceptedAnswers, splitAnswers } from './name-lists';
+
+export type KindOfQuestion = 'choice' | 'trueFalse' | 'blank' | 'open';
+
+const KINDS: [KindOfQuestion, RegExp][] = [
+  ['trueFalse', /true\W{0,4}(or\W)?false|^t\/?f$|判断|判斷|是非/i],
+  ['blank', /fill|blank|cloze|^fib$|填空/i],
+  ['choice', /choice|^(mcq?|single|multiple)$|单选|多选|选择|單選|多選|選擇/i],
+  ['open', /^open|essay|short.?answer|worked|简答|问答|论述|计算题|解答题|簡答/i],
+];
+
+/** The kind that a type cell, a sheet's name or a section heading announces. */
+export const kindNamed = (name: string): KindOfQuestion | undefined =>
+  KINDS.find(([, pattern]) => pattern.test(name))?.[0];
+
+/** Positions of the correct options, from 0, or null when the answer cannot be read this way. */
+export type Picks = number[] | null;
+
+const LONGEST_KEY = 60;
+const KEY_SEPARATORS = /[\s,;、/|&+和]+/;
+
+function keyParts(answer: string): string[] {
+  if (answer.length > LONGEST_KEY) return [];
+  const bare = answer
+    .normalize('NFKC')
+    .replace(/\b(options?|choices?|and)(?:\b|_|(?=[a-z]$))|选项|[()[\]【】"']|[.。]$/gi, ' ');
+  return bare.split(KEY_SEPARATORS).filter(Boolean);
+}
+
+function within(positions: number[], options: readonly string[]): Picks {
+  const distinct = new Set(positions).size === positions.length;
+  if (positions.length === 0 || !distinct || !positions.every((at) => options[at])) return null;
+  return positions.sort((left, right) => left - right);
+}
+
+/** `B`, `AC`, `a, c`, `(B)` or `Option B`. */
+export function byLetters(answer: string, options: readonly string[]): Picks {
+  if (answer.length === 1 && answer >= 'A' && answer <= 'Z') return within([answer.charCodeAt(0) - 65], options);
+  const parts = keyParts(answer);
+  const letters = [...parts.join('').toUpperCase()];
+  // "bad" and "Dec" are words. Run together, lower-case keys come in order.
+  const isKey = (part: string) => /^[A-Z]+$/.test(part) || (/^[a-z]+$/.test(part) && [...part].sort().join('') === part);
+  return parts.every(isKey) ? within(letters.map((letter) => letter.charCodeAt(0) - 65), options) : null;
+}
+
+export function byNumbers(answer: string, options: readonly string[], first: 0 | 1): Picks {
+  if (!/[\d０-９]/.test(answer)) return null;
+  const parts = keyParts(answer);
+  if (!parts.every((part) => /^\d(\.0+)?$/.test(part))) return null;
+  return within(parts.map((part) => Number(part) - first), options);
+}
+
+function onlyMatch(answer: string, options: readonly string[]): number | undefined {
+  const same = options.indexOf(answer);
+  if (same >= 0) return options.lastIndexOf(answer) === same ? same : undefined;
+  const folded = options.map(foldAnswer);
+  const alike = folded.indexOf(foldAnswer(answer));
+  return alike >= 0 && folded.lastIndexOf(foldAnswer(answer)) === alike ? alike : undefined;
+}
+
+const LETTER_THEN_TEXT = /^[(（]?([A-Za-z])(?:[.)）:：、．，,。]|\s[-–—]|\s?(?=[(（]))\s*(\S[^]*)$/;
+
+/** An answer such as `B. Jupiter`, cut into the option's position and what follows the letter. */
+export function letterThenText(answer: string): { position: number; rest: string } | undefined {
+  const [, letter, rest] = LETTER_THEN_TEXT.exec(answer) ?? [];
+  return letter && rest ? { position: letter.toUpperCase().charCodeAt(0) - 65, rest } : undefined;
+}
+
+/** The text of one option, or of several; also `B. Jupiter`, when letter and text agree. */
+export function byText(answer: string, options: readonly string[]): Picks {
+  const whole = onlyMatch(answer, options);
+  if (whole !== undefined) return within([whole], options);
+  const truth = truthOf(answer, true);
+  const truths = options.filter(Boolean).map((option) => truthOf(option, true));
+  if (truth !== undefined && truths.length === 2 && truths.includes(truth) && truths.includes(!truth)) {
+    return within([truths.indexOf(truth)], options);
+  }
+  const lettered = letterThenText(answer);
+  if (lettered && onlyMatch(lettered.rest.replace(/^[(（](.*)[)）]$/, '$1'), options) === lettered.position) {
+    return [lettered.position];
+  }
+  const parts = splitAnswers(answer, /[;；|\n,，、]/);
+  if (parts.length < 2 || parts.length > options.length) return null;
+  return within(parts.map((part) => onlyMatch(part, options) ?? -1), options);
+}
+
+export const samePicks = (left: Picks, right: Picks): boolean => left?.join() === right?.join();
+
+export const NO_ANSWER = 'No answer is given.';
+export const notAnOption = (answer: string): string => `The answer ${quoted(answer)} does not name one of the options.`;
+export const disagreeing = (readings: number[][]): string =>
+  `The file gives different answers: ${[...new Set(readings.map((picks) => picks.map(optionLetter).join('')))].join(' and ')}.`;
+
+export const choiceOf = (stem: string, options: string[], picks: Picks) =>
+  contentOf('choice', { stem, options: letteredOptions(options), correctKeys: picks?.map(optionLetter) });
+
+/** `F` may be fluorine, so the short forms count only where true or false is expected. */
+export function truthOf(answer: string, expected: boolean): boolean | undefined {
+  if (answer.length > 6) return undefined;
+  const word = answer.toLowerCase().replace(/[.。]$/, '');
+  if (/^(true|正确|正確|对|對|√|✓|✔)$/.test(word) || (expected && /^(t|y|yes|是)$/.test(word))) return true;
+  if (/^(false|错误|錯誤|错|錯|✗|✘)$/.test(word) || (expected && /^(f|n|no|否|x|×)$/.test(word))) return false;
+  return undefined;
+}
+
+const BETWEEN_BLANKS = [/[;；]/, /\n/, /[|｜]/, /[,，]/, /、/];
+
+function blanksFor(answer: string, gaps: number) {
+  if (gaps === 1) return [acceptedAnswers(answer)];
+  const readings = BETWEEN_BLANKS.map((separator) => splitAnswers(answer, separator));
+  if (/^[\u3400-\u9fff\s]+$/.test(answer)) readings.push(answer.split(/\s+/));
+  const parts = gaps === 0 ? readings[0] : readings.find(({ length }) => length === gaps);
+  return (parts ?? [answer]).map(acceptedAnswers);
+}
+
+const CLOZE = /\{\{c\d+::([^{}]*(?:\{[^{}]*\}[^{}]*)*)\}\}/g;
+
+interface Unlettered {
+  stem: string;
+  answer: string;
+  kind: KindOfQuestion | undefined;
+  toMarkdown: (text: string) => string;
+  toPlain?: (text: string) => string;
+}
+
+/** A question that lists no options: true or false, a fill-in, or one with a reference answer. */
+export function withoutOptions({ stem: written, answer, kind, toMarkdown, toPlain = String }: Unlettered): Attempted {
+  if (written.includes('{{c')) {
+    const blanks = [...written.matchAll(CLOZE)].map(([, hidden = '']) => ({ accepted: [toPlain(hidden.split('::')[0] ?? '')] }));
+    const stem = toMarkdown(written.replace(CLOZE, '___'));
+    if (blanks.length > 0) return { content: contentOf('blank', { stem, blanks, explanation: toMarkdown(answer) }) };
+  }
+  const stem = toMarkdown(written);
+  const gaps = countBlankMarks(stem);
+  const expectsTruth = kind === 'trueFalse' || /^(true or false|t\/f|true\/false)\b/i.test(written);
+  const truth = kind === 'open' || kind === 'blank' ? undefined : truthOf(answer, expectsTruth);
+  if (kind === 'trueFalse' || (truth !== undefined && gaps === 0)) {
+    const options = /[\u3400-\u9fff]/.test(written) ? ['正确', '错误'] : ['True', 'False'];
+    if (truth !== undefined) return { content: choiceOf(stem, options, [truth ? 0 : 1]) };
+    return { content: choiceOf(stem, options, null), problem: answer ? notAnOption(answer) : NO_ANSWER };
+  }
+  const type = kind === 'blank' || (kind === undefined && gaps > 0) ? 'blank' : 'open';
+  if (!answer) return { content: contentOf(type, { stem }), problem: NO_ANSWER };
+  if (type === 'blank') return { content: contentOf(type, { stem, blanks: blanksFor(toPlain(answer), gaps) }) };
+  const content = contentOf(type, { stem, referenceAnswer: toMarkdown(answer) });
+  return kind === 'choice' ? { content, problem: 'No options were found for this choice question.' } : { content };
+}
+
+/** Cuts `A. one  B. two` at each following letter. `first` is the position of the letter that opens the text. */
+export function splitLettered(text: string, first: number, lowerCase: boolean): string[] {
+  const parts: string[] = [];
+  let start = 0;
+  for (const match of text.matchAll(/(?<=[\s;；])[(（]?([A-Za-z])(?:[)）．、]|\.(?![A-Za-z]\.))/g)) {
+    const expected = optionLetter(first + parts.length + 1);
+    if (match[1] !== (lowerCase ? expected.toLowerCase() : expected)) continue;
+    parts.push(text.slice(start, match.index).trim());
+    start = match.index + match[0].length;
+  }
+  return [...parts, text.slice(start).trim()];
+}

@@ -1,0 +1,90 @@
+// Works out which column is what, from the header or, without one, from the cells.
+import { byLetters, byNumbers, byText } from '../answers';
+import { filledCells, usualWidth, type ColumnRole, type Row, type Table } from './table';
+
+/** Our own CSV says that its cells are Markdown by giving the question column this name. */
+export const EXPORTED_STEM_HEADER = 'Question (Markdown)';
+
+const HEADER_WITHIN_ROWS = 30;
+const SAMPLE_ROWS = 200;
+
+const NAMES: [ColumnRole, RegExp][] = [
+  ['stem', /^(q|questions?(text|stem|title|body|content)?|stem|prompt|front|term|word|problem|题干|题目|问题|试题|(题目|试题|题干)(内容|名称|描述)|正面|題目|題幹|問題)$/],
+  ['answer', /^((correct|right)(answers?|options?|choices?)?(letters?|index|idx|number|no|keys?|text)?|(reference|model)?answers?(key|letter|index|idx|number|text)?|ans|keys?|back|definition|meaning|translation|(正确|参考|标准|正確|參考)?答案|正确选项|背面|释义)$/],
+  ['wrongOption', /^((wrong|incorrect)(answer|option|choice)?|distractor|错误(答案|选项)|干扰项)[a-z\d]?$/],
+  ['optionList', /^(options|choices|alternatives|选项|選項)$/],
+  ['option', /^([a-j]|(option|opt|op|choice|alternative|选项|選項)([a-j]|\d\d?)?|[a-j](选项|项))$/],
+  ['blank', /^(blank|gap|空|填空|第)\d\d?空?(答案)?$/],
+  ['explanation', /^((answer)?explanations?|rationale|feedback|reason(ing)?|solution|notes?|extra|comments?|(答案|试题|题目)?(解析|详解)|解释|备注)$/],
+  ['type', /^((question|q)?type|kind|题型|(题目|试题)?类型|題型)$/],
+  ['tags', /^(tags?|keywords?|labels|标签|知识点|標籤)$/],
+  ['folder', /^(folder|category|topic|chapter|section|subject|deck|unit|文件夹|目录|章节|分类|科目)$/],
+];
+const NUMBERED_ANSWER = /^(answer|ans|答案)([a-j]|\d\d?)$/;
+const FALLBACK_STEM = /^(text|title|content|标题|内容)$/;
+
+/** Drops case, spacing, punctuation and remarks such as "(required)" or "- max 120 characters". */
+const bareName = (cell: string) =>
+  cell
+    .slice(0, 200)
+    .normalize('NFKC')
+    .toLowerCase()
+    .replace(/(?<=\S)\s*[([【](?![a-j\d][)\]】]).*|\s-\s.{3,}|\n.{3,}/gs, '')
+    .replace(/[^a-z\d\u3400-\u9fff]/g, '');
+
+function rolesNamed(cells: string[]): ColumnRole[] {
+  const names = cells.map(bareName);
+  const roles = names.map((name) => NAMES.find(([, pattern]) => pattern.test(name))?.[0] ?? 'ignored');
+  const recast = (pattern: RegExp, role: ColumnRole) =>
+    names.forEach((name, column) => pattern.test(name) && (roles[column] = role));
+  // "Answer 1" to "Answer 4" are options when another column says which is correct.
+  if (roles.includes('answer')) recast(NUMBERED_ANSWER, 'option');
+  if (!roles.includes('stem')) recast(FALLBACK_STEM, 'stem');
+  if (!roles.includes('answer')) recast(/^solution$/, 'answer');
+  if (!roles.includes('answer') && !names.includes('b')) recast(/^a$/, 'answer');
+  return roles;
+}
+
+function isHeader({ cells }: Row): boolean {
+  const roles = rolesNamed(cells);
+  const named = roles.filter((role) => role !== 'ignored');
+  if (roles.includes('stem')) return named.length > 1 || cells.some((cell) => /^(questions?|stem|题干|题目)$/i.test(cell.trim()) && filledCells({ line: 0, cells }).length > 1);
+  return roles.includes('answer') && named.length > 2;
+}
+
+export const headerIndex = (rows: Row[]): number => rows.slice(0, HEADER_WITHIN_ROWS).findIndex(isHeader);
+
+/** Two columns are front and back. More are understood only as a question, options and a last column that picks one. */
+function rolesFromCells(allRows: Row[]): ColumnRole[] {
+  const width = usualWidth(allRows);
+  const rows = allRows.slice(0, SAMPLE_ROWS).filter(({ cells }) => cells.length === width);
+  const roles = Array.from({ length: width }, (): ColumnRole => 'ignored');
+  const textAt = (row: Row, column: number) => row.cells[column]?.trim() ?? '';
+  const used = [...roles.keys()].filter((column) => rows.some((row) => textAt(row, column)));
+  if (used.length > 2 && rows.every((row) => /^\d*\.?$/.test(textAt(row, used[0] ?? 0)))) used.shift();
+  const [stem, ...others] = used;
+  const last = others.pop();
+  if (stem === undefined) return roles;
+  roles[stem] = 'stem';
+  if (last === undefined) return roles;
+  const picksAnOption = (row: Row) => {
+    const [answer, options] = [textAt(row, last), others.map((column) => textAt(row, column))];
+    return byLetters(answer, options) ?? byText(answer, options) ?? byNumbers(answer, options, 1) ?? byNumbers(answer, options, 0);
+  };
+  if (others.length === 0) roles[last] = 'answer';
+  else if (others.length > 1 && rows.filter(picksAnOption).length > rows.length / 2) {
+    for (const column of others) roles[column] = 'option';
+    roles[last] = 'answer';
+  }
+  return roles;
+}
+
+export function tableOf(rows: Row[], sheet?: string): Table {
+  const header = headerIndex(rows);
+  const names = rows[header]?.cells;
+  if (!names) return { sheet, rows, cells: 'plain', header, roles: rolesFromCells(rows) };
+  const roles = rolesNamed(names);
+  if (roles.length === 2 && roles.includes('ignored')) roles[roles.indexOf('ignored')] = 'answer';
+  const exported = names.some((name) => name.trim().toLowerCase() === EXPORTED_STEM_HEADER.toLowerCase());
+  return { sheet, rows, cells: exported ? 'exported' : 'plain', header, roles };
+}
