@@ -12,7 +12,7 @@ export interface Block {
   kind?: KindOfQuestion;
   stem: Line[];
   options: { lines: string[]; marked: boolean }[];
-  /** Set while the only option is an `a.` or `A:`, which may be the answer itself. */
+  /** Set while the only option is an `a.`, which may be the answer itself. */
   loneSubItem?: boolean;
   fields: Partial<Record<Label, string[]>>;
   /** Answers given elsewhere: beside the number, or in a key. */
@@ -28,7 +28,8 @@ export const isAnswered = ({ fields, keyed, options }: Block): boolean =>
 export const rawOf = (lines: Line[]): string[] => lines.map(({ raw }) => raw);
 
 /** Shorter lines were ended by their writer; longer ones may have been wrapped by the page. */
-const isFull = (raw: string) => raw.length > (/[\u3400-\u9fff]/.test(raw) ? 30 : 65) && !/[.?!。？！]$/.test(raw);
+const isFull = (raw: string) =>
+  raw.length > (/[\u3400-\u9fff]/.test(raw) ? 30 : 65) && !/[.?!。？！]$/.test(raw);
 
 /** Whether a line carries on the option or list item above it. */
 export const continues = (above: string, line: Line): boolean =>

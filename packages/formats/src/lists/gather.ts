@@ -9,7 +9,8 @@ import type { Label, Line } from './lines';
 const LOOKAHEAD = 60;
 const PROSE = new Set(['blank', 'text', 'code', 'bullet']);
 
-const isFirstOption = (line?: Line) => line?.kind === 'checkbox' || (line?.kind === 'option' && line.position === 0);
+const isFirstOption = (line?: Line) =>
+  line?.kind === 'checkbox' || (line?.kind === 'option' && line.position === 0);
 const isAnswerLabel = (line?: Line) => line?.kind === 'label' && line.label === 'answer';
 const isAside = ({ kind, raw }: Line) => kind === 'code' || /^\s*>/.test(raw);
 
@@ -55,21 +56,27 @@ class Gatherer {
 
   private startsKey(at: number, line: Line): boolean {
     const first = this.blocks[this.keyedUpTo];
-    if (!first || isAnswered(first) && line.kind !== 'keyHeading') return false;
+    if (!first || (isAnswered(first) && line.kind !== 'keyHeading')) return false;
     if (line.kind !== 'keyHeading') {
       const restarts = first.options.length > 0 && /^1\D/.test(line.raw) && this.field !== 'stem';
       return restarts && shortEntries(line).length > 0 && !isFirstOption(this.following(at));
     }
-    const next = this.lines.slice(at + 1, at + 5).find(({ kind }) => kind !== 'blank' && kind !== 'heading' && kind !== 'rule');
+    const next = this.lines
+      .slice(at + 1, at + 5)
+      .find(({ kind }) => kind !== 'blank' && kind !== 'heading' && kind !== 'rule');
     if (next && shortEntries(next).length > 0) return true;
     // Under a lone unanswered question, "答案：" and a numbered list are its worked answer.
     const earlier = this.blocks.at(-2);
-    return next?.kind === 'numbered' && (!this.block || isAnswered(this.block) || (earlier ? !isAnswered(earlier) : !/[:：]$/.test(line.raw)));
+    return (
+      next?.kind === 'numbered' &&
+      (!this.block || isAnswered(this.block) || (earlier ? !isAnswered(earlier) : !/[:：]$/.test(line.raw)))
+    );
   }
 
   private takeKey(from: number): number {
     this.close();
-    const opensQuestion = (at: number) => isFirstOption(this.following(at)) || (isAnswerLabel(this.following(at)) && this.lines[at]?.text !== '');
+    const opensQuestion = (at: number) =>
+      isFirstOption(this.following(at)) || (isAnswerLabel(this.following(at)) && this.lines[at]?.text !== '');
     const { end, unplaced } = applyKey(this.lines, from, this.blocks.slice(this.keyedUpTo), opensQuestion);
     this.keyedUpTo = this.blocks.length;
     this.setAside(unplaced);
@@ -82,13 +89,33 @@ class Gatherer {
     if (line.style === 'strong') return false;
     const next = this.following(at);
     const hasBody = block && (block.options.length > 0 || isAnswered(block));
-    const hasOwnBody = (hasBody && isFirstOption(next)) || (block && isAnswered(block) && isAnswerLabel(next));
+    const hasOwnBody =
+      (hasBody && isFirstOption(next)) || (block && isAnswered(block) && isAnswerLabel(next));
     const above = this.lines[at - 1];
-    const underUnnumberedStem = !block?.opening && this.pending.length > 0 && /[?:？：]$/.test(above?.raw ?? '') && this.listEndsInOptions(at);
-    const inList = line.number === this.nextStep || (line.number === 1 && (underUnnumberedStem || (block && (this.field !== 'option' || block.loneSubItem))));
-    const otherStyle = block?.opening && block.opening.style !== line.style && (block.opening.style === 'strong' || line.style === 'bracket');
-    const wrappedYear = block?.opening && above?.kind !== 'blank' && (line.number ?? 0) > (block.opening.number ?? 0) + 100 && this.field === 'stem';
-    const withinStem = !block?.opening && line.number === this.nextStep && this.pending.length > 0 && this.field !== 'explanation';
+    const underUnnumberedStem =
+      !block?.opening &&
+      this.pending.length > 0 &&
+      /[?:？：]$/.test(above?.raw ?? '') &&
+      this.listEndsInOptions(at);
+    const inList =
+      line.number === this.nextStep ||
+      (line.number === 1 &&
+        (underUnnumberedStem ||
+          (block && (this.field !== 'option' || (block.opening && block.loneSubItem)))));
+    const otherStyle =
+      block?.opening &&
+      block.opening.style !== line.style &&
+      (block.opening.style === 'strong' || line.style === 'bracket');
+    const wrappedYear =
+      block?.opening &&
+      above?.kind !== 'blank' &&
+      (line.number ?? 0) > (block.opening.number ?? 0) + 100 &&
+      this.field === 'stem';
+    const withinStem =
+      !block?.opening &&
+      line.number === this.nextStep &&
+      this.pending.length > 0 &&
+      this.field !== 'explanation';
     const isStep = Boolean(withinStem || ((inList || otherStyle || wrappedYear) && !hasOwnBody));
     if (isStep) this.nextStep = (line.number ?? 0) + 1;
     return isStep;
@@ -96,12 +123,17 @@ class Gatherer {
 
   private listEndsInOptions(at: number): boolean {
     const after = this.lines.slice(at + 1, at + LOOKAHEAD);
-    return after[0]?.kind === 'numbered' && isFirstOption(after.find(({ kind }) => kind !== 'numbered' && kind !== 'blank'));
+    return (
+      after[0]?.kind === 'numbered' &&
+      isFirstOption(after.find(({ kind }) => kind !== 'numbered' && kind !== 'blank'))
+    );
   }
 
   private open(opening: Numbered): void {
     this.close();
-    const block = this.start(opening.line, [{ kind: 'text', line: opening.line, raw: opening.text, text: opening.text }]);
+    const block = this.start(opening.line, [
+      { kind: 'text', line: opening.line, raw: opening.text, text: opening.text },
+    ]);
     block.opening = opening;
     if (opening.answer) block.keyed.push(opening.answer);
   }
@@ -139,7 +171,10 @@ class Gatherer {
     }
     this.close();
     const rest = this.lines.slice(at + 1, at + 4).find(({ kind }) => kind !== 'blank');
-    const isStem = line.raw.startsWith('#') && (isFirstOption(next) || isAnswerLabel(next)) && (rest?.kind !== 'text' || /[?？]$/.test(line.text));
+    const isStem =
+      line.raw.startsWith('#') &&
+      (isFirstOption(next) || isAnswerLabel(next)) &&
+      (rest?.kind !== 'text' || /[?？]$/.test(line.text));
     if (isStem) this.start(line.line, [{ kind: 'text', line: line.line, raw: line.text, text: line.text }]);
     else {
       this.sectionKind = kindNamed(line.text);
@@ -152,25 +187,46 @@ class Gatherer {
     const next = this.following(at);
     const count = block?.options.length ?? 0;
     const nextIs = (position: number) => next?.kind === 'option' && next.position === position;
-    if (line.kind === 'option' && line.position === 0 && line.colon && !nextIs(1) && block?.opening?.style === 'strong' && !isAnswered(block)) {
-      return this.takeLabel(line, 'answer');
+    if (line.kind === 'option' && line.position === 0 && line.colon && !nextIs(1)) {
+      // An "A:" with no "B:" answers a question, or else heads a section.
+      const asked = block?.opening ? !isAnswered(block) : /[?？]$/.test(this.pending.at(-1)?.raw ?? '');
+      const isAnswer = asked && !this.pending.some(({ kind }) => kind === 'bullet');
+      return isAnswer ? this.takeLabel(line, 'answer') : void this.pending.push(line);
     }
-    const afterProse = this.pending.some(({ kind }) => kind === 'text') && this.pending.some(({ kind }) => kind === 'blank');
-    const position = line.kind === 'option' ? line.position : this.field === 'option' && !afterProse ? count : 0;
-    const texts = line.kind === 'option' && !nextIs(position + 1) ? splitLettered(line.text, position, line.lowerCase) : [line.text];
+    const afterProse =
+      this.pending.some(({ kind }) => kind === 'text') && this.pending.some(({ kind }) => kind === 'blank');
+    const position =
+      line.kind === 'option' ? line.position : this.field === 'option' && !afterProse ? count : 0;
+    const texts =
+      line.kind === 'option' && !nextIs(position + 1)
+        ? splitLettered(line.text, position, line.lowerCase)
+        : [line.text];
     const isAlone = line.kind === 'option' && texts.length === 1 && !nextIs(1);
-    const answerCameFirst = block && count === 0 && this.field === 'answer' && /^[A-H]+$/i.test(block.fields.answer?.join('') ?? '');
-    const fits = block && position === count && (this.field === 'option' || this.field === 'stem' || answerCameFirst);
+    const answerCameFirst =
+      block &&
+      count === 0 &&
+      this.field === 'answer' &&
+      /^[A-H]+$/i.test(block.fields.answer?.join('') ?? '');
+    const fits =
+      block && position === count && (this.field === 'option' || this.field === 'stem' || answerCameFirst);
     if (!fits) {
-      const inWorking = block && this.field !== 'option' && this.field !== 'stem' && (block.opening || this.field === 'explanation') && !afterProse && !this.pending.some(({ text }) => /[?？]$/.test(text));
-      if (position > 0 && block && this.field === 'option' && !line.raw.includes(':')) block.problem ??= `The option letters are out of order at line ${line.line}.`;
+      const inWorking =
+        block &&
+        this.field !== 'option' &&
+        this.field !== 'stem' &&
+        (block.opening || this.field === 'explanation') &&
+        !afterProse &&
+        !this.pending.some(({ text }) => /[?？]$/.test(text));
+      if (position > 0 && block && this.field === 'option' && !line.raw.includes(':'))
+        block.problem ??= `The option letters are out of order at line ${line.line}.`;
       else if (position > 0 || inWorking) return void this.pending.push(line);
       else block = this.openUnnumbered(line);
-    } else if (count === 0 && isAlone && this.pending.some(({ kind }) => kind === 'bullet')) return void this.pending.push(line);
+    }
     if (!block) return;
     this.settle(true);
-    block.loneSubItem = block.options.length === 0 && isAlone && (line.lowerCase || line.colon);
-    for (const [index, text] of texts.entries()) block.options.push({ lines: [text], marked: line.marked && index === 0 });
+    block.loneSubItem = block.options.length === 0 && isAlone && line.lowerCase;
+    for (const [index, text] of texts.entries())
+      block.options.push({ lines: [text], marked: line.marked && index === 0 });
     this.field = 'option';
   }
 
@@ -182,7 +238,8 @@ class Gatherer {
       return void this.pending.push(line);
     }
     this.settle(this.field === 'stem');
-    if (label === 'answer' && block.fields.answer?.join('').trim()) block.problem = `A second answer follows on line ${line.line}.`;
+    if (label === 'answer' && block.fields.answer?.join('').trim())
+      block.problem = `A second answer follows on line ${line.line}.`;
     (block.fields[label] ??= []).push(line.text);
     block.solved ||= /^\W*(solution|working|解答?[:：】])/i.test(line.raw);
     this.field = label;
@@ -211,7 +268,8 @@ class Gatherer {
     const first = rest.find(({ kind }) => kind !== 'blank');
     if (!first) return;
     const explains = isAside(first) || (isShortAnswer && block.opening) ? withoutClosingTitle(rest) : 0;
-    if (explains > 0) block.fields.explanation = (block.fields.explanation ?? []).concat(rawOf(rest.slice(0, explains)));
+    if (explains > 0)
+      block.fields.explanation = (block.fields.explanation ?? []).concat(rawOf(rest.slice(0, explains)));
     this.setAside(rest.slice(explains));
   }
 
@@ -224,11 +282,18 @@ class Gatherer {
 function withoutClosingTitle(lines: Line[]): number {
   let last = lines.length - 1;
   while (lines[last]?.kind === 'blank') last--;
-  const isTitle = lines[last]?.kind === 'text' && lines[last - 1]?.kind === 'blank' && lines[last + 1]?.kind === 'blank' && /^[A-Z][A-Za-z &]{2,40}$/.test(lines[last]?.raw ?? '');
+  const isTitle =
+    lines[last]?.kind === 'text' &&
+    lines[last - 1]?.kind === 'blank' &&
+    lines[last + 1]?.kind === 'blank' &&
+    /^[A-Z][A-Za-z &]{2,40}$/.test(lines[last]?.raw ?? '');
   return isTitle ? last : lines.length;
 }
 
-export async function gatherBlocks(lines: Line[], checkpoint?: Checkpoint): Promise<{ blocks: Block[]; stray: Line[] }> {
+export async function gatherBlocks(
+  lines: Line[],
+  checkpoint?: Checkpoint,
+): Promise<{ blocks: Block[]; stray: Line[] }> {
   const gatherer = new Gatherer(lines);
   let at = 0;
   for (let line = lines[0], taken = 0; line; line = lines[at], taken++) {

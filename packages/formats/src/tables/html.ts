@@ -4,11 +4,20 @@ import { NodeHtmlMarkdown } from 'node-html-markdown';
 import { escapePlainText } from '@aqb/domain';
 
 const NOTHING = [/(?!)/, ''] as const;
-const FORMULA = /\[\$\]([^]{0,5000}?)\[\/\$\]|\\\(([^]{0,5000}?)\\\)|\[\$\$\]([^]{0,5000}?)\[\/\$\$\]|\\\[([^]{0,5000}?)\\\]/g;
+// Typed as a string, but handed to String#replace, which takes a function too.
+const ESCAPE = escapePlainText as unknown as string;
+const FORMULA =
+  /\[\$\]([^]{0,5000}?)\[\/\$\]|\\\(([^]{0,5000}?)\\\)|\[\$\$\]([^]{0,5000}?)\[\/\$\$\]|\\\[([^]{0,5000}?)\\\]/g;
 
 const converter = new NodeHtmlMarkdown(
   // The library's own escaping would spoil formulas and gaps.
-  { globalEscape: NOTHING, lineStartEscape: NOTHING, textReplace: [[/[^]+/, escapePlainText]], bulletMarker: '-', emDelimiter: '*' },
+  {
+    globalEscape: NOTHING,
+    lineStartEscape: NOTHING,
+    textReplace: [[/[^]+/, ESCAPE]],
+    bulletMarker: '-',
+    emDelimiter: '*',
+  },
   { div: { surroundingNewlines: 1 }, br: { content: '\n', recurse: false } },
 );
 
