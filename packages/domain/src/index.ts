@@ -5,6 +5,8 @@ export * from './ink';
 export * from './limits';
 export * from './media';
 export * from './names';
+export * from './notes/note';
+export * from './notes/paper';
 export * from './practice/answer';
 export * from './practice/grading';
 export * from './practice/progress';

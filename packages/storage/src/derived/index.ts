@@ -2,6 +2,7 @@
 import type { RecordKind } from '@aqb/domain';
 
 import type { Transaction } from '../core/transaction';
+import { refreshAfterElements, refreshAfterLinks, refreshNoteSearch } from './note-search';
 import { refreshAfterAttempts, refreshAfterMerges } from './progress';
 import { refreshQuestionSearch } from './question-search';
 
@@ -16,6 +17,9 @@ const DERIVATIONS: Derivation[] = [
   { kind: 'questions', fields: ['versionId'], refresh: refreshQuestionSearch },
   { kind: 'questions', fields: ['mergedIntoId'], refresh: refreshAfterMerges },
   { kind: 'attempts', fields: ['verdict', 'deleted'], refresh: refreshAfterAttempts },
+  { kind: 'notes', fields: ['title', 'body'], refresh: refreshNoteSearch },
+  { kind: 'noteElements', fields: ['element', 'deleted'], refresh: refreshAfterElements },
+  { kind: 'noteLinks', fields: ['snapshot', 'deleted'], refresh: refreshAfterLinks },
 ];
 
 export async function refreshDerived(tx: Transaction): Promise<void> {

@@ -12,6 +12,7 @@ export const NOTE_TABLES = `
   );
   CREATE INDEX notesByEdit ON notes (workspaceId, updatedAt) WHERE deleted = 0;
 
+  -- Earlier texts of a rich note. createdAt is when the text was written, updatedAt when it was replaced.
   CREATE TABLE noteVersions (${RECORD},
     noteId INTEGER NOT NULL REFERENCES notes,
     title TEXT NOT NULL,
@@ -20,6 +21,7 @@ export const NOTE_TABLES = `
   CREATE INDEX versionsByNote ON noteVersions (noteId);
 
   -- One row for each stroke, box, image, tape or clip, so that a stroke does not rewrite the page.
+  -- A deleted row's element is the JSON null.
   CREATE TABLE noteElements (${RECORD},
     noteId INTEGER NOT NULL REFERENCES notes,
     type TEXT NOT NULL,
@@ -46,5 +48,6 @@ export const NOTE_TABLES = `
   -- Derived.
   CREATE TABLE noteSearch (
     noteId INTEGER PRIMARY KEY,
+    summary TEXT NOT NULL,
     text TEXT NOT NULL
   );`;

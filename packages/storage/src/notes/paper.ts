@@ -1,0 +1,87 @@
+// The elements of a paper note, read as a page and written one at a time.
+import {
+  LIMITS,
+  mediaIdsIn,
+  type PaperEdit,
+  type PaperElement,
+  paperElementSchema,
+  parseOrRefuse,
+  Refusal,
+} from '@aqb/domain';
+
+import type { Reader } from '../core/reader';
+import { listOf, sql } from '../core/sql';
+import type { Transaction } from '../core/transaction';
+import { decodeElement } from './codec';
+import { editableNote, UNREADABLE_NOTE } from './notes';
+
+export interface PaperPage {
+  /** By UUID, in stacking order. */
+  elements: Map<string, PaperElement>;
+  /** Some elements could not be read, so the page must be shown read-only. */
+  damaged: boolean;
+}
+
+export async function readPaperPage(db: Reader, noteId: number): Promise<PaperPage> {
+  const rows = await db.all<{ uuid: string; element: string }>(
+    sql`SELECT uuid, element FROM noteElements WHERE noteId = ${noteId} AND deleted = 0 ORDER BY uuid`,
+  );
+  const readable = rows.flatMap(({ uuid, element: stored }) => {
+    const element = decodeElement(stored);
+    return element ? [[uuid, element] as const] : [];
+  });
+  readable.sort(([, one], [, other]) => one.order - other.order);
+  return { elements: new Map(readable), damaged: readable.length < rows.length };
+}
+
+/** Parsing puts the fields in one order, so equal elements are equal text. */
+const encode = (element: PaperElement | null) =>
+  JSON.stringify(element && parseOrRefuse(paperElementSchema, element));
+
+export interface PaperSaved {
+  /** The note's stamp before and after, by which an editor tells its own changes from others'. */
+  previousStamp: number;
+  stamp: number;
+  /** An element had been changed elsewhere. That one was kept, and the edited one was added beside it. */
+  keptBoth: boolean;
+}
+
+/** Its cost does not depend on how full the page is. */
+export async function editPaper(
+  tx: Transaction,
+  noteId: number,
+  edits: readonly PaperEdit[],
+): Promise<PaperSaved> {
+  const { updatedAt: previousStamp } = await editableNote(tx, noteId);
+  let keptBoth = false;
+  for (const { uuid, before, after } of edits) {
+    if (after?.type === 'text' && after.text.length > LIMITS.fieldLength) {
+      throw new Refusal(`A text box holds at most ${LIMITS.fieldLength.toLocaleString('en')} characters.`);
+    }
+    const row = await tx.first<{ element: string; deleted: number }>(
+      sql`SELECT element, deleted FROM noteElements WHERE uuid = ${uuid}`,
+    );
+    const current = row && !row.deleted ? decodeElement(row.element) : null;
+    if (row && !row.deleted && !current) throw new Refusal(UNREADABLE_NOTE);
+    const element = encode(after);
+    const changedElsewhere = current !== null && ![encode(before), element].includes(encode(current));
+    keptBoth ||= changedElsewhere;
+
+    if (row && !changedElsewhere) {
+      await tx.update('noteElements', sql`uuid = ${uuid}`, { element, deleted: after === null });
+      if (!after) await spareMedia(tx, row.element);
+    } else if (after) {
+      await tx.insertOne('noteElements', { ...(!row && { uuid }), noteId, type: after.type, element });
+    }
+  }
+  const stamp = Math.max(tx.now, previousStamp + 1);
+  await tx.run(sql`UPDATE notes SET updatedAt = ${stamp} WHERE id = ${noteId}`);
+  await tx.noteChanged('notes', [noteId], ['updatedAt']);
+  return { previousStamp, stamp, keptBoth };
+}
+
+/** A removed element names no file, but the open page can still undo it. Clean-up spares files that are fresh. */
+async function spareMedia(tx: Transaction, storedElement: string): Promise<void> {
+  const ids = mediaIdsIn(storedElement);
+  if (ids.length > 0) await tx.run(sql`UPDATE media SET storedAt = ${tx.now} WHERE id IN ${listOf(ids)}`);
+}

@@ -1,0 +1,116 @@
+// Saves a note's title and Markdown as they are typed, and keeps earlier versions.
+import { LIMITS, type NoteText, Refusal, sameNoteText } from '@aqb/domain';
+
+import type { Reader } from '../core/reader';
+import { sql } from '../core/sql';
+import type { Transaction } from '../core/transaction';
+import { decodeBody, encodeBody } from './codec';
+import { createNote, editableNote, type Note, readNote, UNREADABLE_NOTE } from './notes';
+
+const VERSION_INTERVAL_MS = 5 * 60_000;
+/** Losing this many characters in one save may be a slip, such as typing over a selection. */
+const SUDDEN_LOSS = 80;
+
+export interface NoteVersion {
+  id: number;
+  title: string;
+  /** Null when it cannot be read. */
+  markdown: string | null;
+  /** When its text was written. */
+  createdAt: number;
+}
+
+export async function readNoteVersion(db: Reader, id: number): Promise<NoteVersion | null> {
+  const row = await db.first<Omit<NoteVersion, 'markdown'> & { body: string }>(
+    sql`SELECT id, title, body, createdAt FROM noteVersions WHERE id = ${id}`,
+  );
+  return row ? { id, title: row.title, createdAt: row.createdAt, markdown: decodeBody(row.body) } : null;
+}
+
+/** Newest first, without their text. */
+export const listNoteVersions = (db: Reader, noteId: number): Promise<Omit<NoteVersion, 'markdown'>[]> =>
+  db.all(sql`
+    SELECT id, title, createdAt FROM noteVersions WHERE noteId = ${noteId} AND deleted = 0
+    ORDER BY createdAt DESC, id DESC`);
+
+async function keepVersion(tx: Transaction, { id, kind, title, markdown, updatedAt }: Note & NoteText) {
+  if (kind === 'paper' || title + markdown === '') return;
+  const body = encodeBody(markdown);
+  const isKept = await tx.value(sql`
+    SELECT title = ${title} AND body = ${body} FROM noteVersions
+    WHERE id = (SELECT max(id) FROM noteVersions WHERE noteId = ${id})`);
+  if (isKept) return;
+  await tx.insertOne('noteVersions', { noteId: id, title, body, createdAt: updatedAt }, { undoable: false });
+}
+
+async function versionIsDue(tx: Transaction, note: Note & NoteText, next: NoteText): Promise<boolean> {
+  if (note.markdown.length - next.markdown.length >= SUDDEN_LOSS) return true;
+  const keptAt = await tx.count(sql`
+    SELECT coalesce((SELECT updatedAt FROM noteVersions WHERE noteId = notes.id ORDER BY id DESC LIMIT 1), createdAt)
+    FROM notes WHERE id = ${note.id}`);
+  return Math.abs(tx.now - keptAt) >= VERSION_INTERVAL_MS;
+}
+
+async function writeText(tx: Transaction, id: number, { title, markdown }: NoteText): Promise<void> {
+  if (title.length > LIMITS.noteTitle) {
+    throw new Refusal(`Use at most ${LIMITS.noteTitle} characters in the title.`);
+  }
+  if (markdown.length > LIMITS.noteLength) {
+    const most = LIMITS.noteLength.toLocaleString('en');
+    throw new Refusal(`A note holds at most ${most} characters. Move some of it to another note.`);
+  }
+  await tx.update('notes', sql`id = ${id}`, { title, body: encodeBody(markdown) });
+}
+
+async function copyBeside(tx: Transaction, { id, workspaceId, kind, tagIds }: Note): Promise<number> {
+  const noteId = await createNote(tx, workspaceId, kind);
+  await tx.update('notes', sql`id = ${noteId}`, { conflictOfId: id });
+  await tx.insert(
+    'noteTags',
+    tagIds.map((tagId) => ({ noteId, tagId })),
+  );
+  const links = await tx.all<{ noteId: number; questionId: number; snapshot: string }>(
+    sql`SELECT ${noteId} AS noteId, questionId, snapshot FROM noteLinks WHERE noteId = ${id} AND deleted = 0`,
+  );
+  await tx.insert('noteLinks', links);
+  return noteId;
+}
+
+export interface NoteSave {
+  /** What the editor last read or saved. */
+  base: NoteText;
+  text: NoteText;
+  /** The first save since the note was opened, which always keeps the text that it replaces. */
+  startsEdit?: boolean;
+}
+
+/**
+ * Resolves to the note that now holds the text. When a rich note has been changed or deleted since `base`,
+ * that is a new conflicted copy, and the note itself is left as it is.
+ */
+export async function saveNoteText(tx: Transaction, id: number, save: NoteSave): Promise<number> {
+  const { base, text, startsEdit } = save;
+  const found = await readNote(tx, id);
+  if (found?.markdown === null && !found.deleted) throw new Refusal(UNREADABLE_NOTE);
+  if (found?.kind === 'rich') {
+    const stored = { title: found.title, markdown: found.markdown ?? '' };
+    if (found.deleted || !(sameNoteText(stored, base) || sameNoteText(stored, text))) {
+      const copyId = await copyBeside(tx, found);
+      await writeText(tx, copyId, text);
+      return copyId;
+    }
+  }
+  const note = await editableNote(tx, id);
+  if (sameNoteText(note, text)) return id;
+  if (startsEdit || (await versionIsDue(tx, note, text))) await keepVersion(tx, note);
+  await writeText(tx, id, text);
+  return id;
+}
+
+/** The text that it replaces becomes a version too. */
+export async function restoreNoteVersion(tx: Transaction, noteId: number, versionId: number): Promise<void> {
+  const version = await readNoteVersion(tx, versionId);
+  if (typeof version?.markdown !== 'string') throw new Refusal('That version cannot be read.');
+  await keepVersion(tx, await editableNote(tx, noteId));
+  await writeText(tx, noteId, { title: version.title, markdown: version.markdown });
+}
