@@ -10,6 +10,8 @@ export * from './notes/paper';
 export * from './practice/answer';
 export * from './practice/grading';
 export * from './practice/progress';
+export * from './practice/source';
+export * from './practice/statistics';
 export * from './questions/content';
 export * from './questions/diff';
 export * from './questions/editing';

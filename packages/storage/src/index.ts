@@ -15,6 +15,19 @@ export * from './notes/list';
 export * from './notes/notes';
 export * from './notes/paper';
 export * from './notes/text';
+export {
+  applyAiGrade,
+  type Attempt,
+  type AttemptEntry,
+  judgeAttempt,
+  readAttempt,
+  saveUngradedAnswer,
+  type Submission,
+  submitAnswer,
+} from './practice/attempts';
+export { countHistory, listHistory, readDailyResults } from './practice/history';
+export * from './practice/planning';
+export * from './practice/runs';
 export * from './store';
 export { listTrash, type TrashEntry } from './trash/contents';
 export * from './trash/emptying';

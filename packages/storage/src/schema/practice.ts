@@ -7,7 +7,7 @@ const countAttempt = (row: 'old' | 'new', amount: 1 | -1) => `
   ON CONFLICT DO UPDATE SET attempts = attempts + excluded.attempts;`;
 
 export const PRACTICE_TABLES = `
-  -- createdAt is when the run started. sourceFilter is a QuestionFilter.
+  -- createdAt is when the run started. sourceFilter is a PracticeSource, or null for questions picked one by one.
   CREATE TABLE practiceRuns (${RECORD},
     workspaceId INTEGER NOT NULL REFERENCES workspaces,
     title TEXT NOT NULL,
@@ -35,6 +35,8 @@ export const PRACTICE_TABLES = `
     gradedBy TEXT NOT NULL,
     firstGrade TEXT,
     aiFeedback TEXT,
+    -- The AI grade came from the stand-in model.
+    aiSample INTEGER NOT NULL DEFAULT 0,
     -- Derived: the bank that its question is in now.
     bankId INTEGER NOT NULL,
     answer TEXT NOT NULL

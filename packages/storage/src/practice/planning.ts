@@ -1,0 +1,99 @@
+// Chooses the questions of a new run, and starts it.
+import { type PracticeSource, Refusal, sourceKey } from '@aqb/domain';
+
+import type { Reader } from '../core/reader';
+import { allOf, raw, type Sql, sql } from '../core/sql';
+import type { Transaction } from '../core/transaction';
+import { filterCondition } from '../library/selection';
+import { attemptCondition } from './history';
+import { finishRun } from './runs';
+
+const SEQUENCE = 'questions.bankId, questions.position, questions.id';
+
+const sourceCondition = ({ answered, ...filter }: PracticeSource): Sql =>
+  allOf(
+    filterCondition(filter),
+    answered &&
+      sql`questions.id IN (
+        SELECT coalesce(asked.mergedIntoId, asked.id) FROM questions AS asked WHERE EXISTS (
+          SELECT 1 FROM attempts INDEXED BY attemptsByQuestion
+          WHERE questionId = asked.id AND attempts.deleted = 0 AND ${attemptCondition(answered)}))`,
+  );
+
+/** Questions beyond the furthest one that was answered in this source's last sequential run. */
+const beyondLastRun = (source: PracticeSource): Sql => sql`(${raw(SEQUENCE)}) > (
+  SELECT ${raw(SEQUENCE)} FROM attempts JOIN questions ON questions.id = questionId WHERE runId = (
+    SELECT id FROM practiceRuns
+    WHERE sourceFilter = ${sourceKey(source)} AND shuffled = 0 AND deleted = 0
+      AND EXISTS (SELECT 1 FROM attempts WHERE runId = practiceRuns.id)
+    ORDER BY createdAt DESC, id DESC LIMIT 1)
+  ORDER BY ${raw(SEQUENCE.replaceAll(',', ' DESC,'))} DESC LIMIT 1)`;
+
+export interface SourceSize {
+  total: number;
+  /** How many come after the place where the last sequential run stopped; 0 when there is nothing to continue. */
+  remaining: number;
+}
+
+export const measureSource = (db: Reader, source: PracticeSource): Promise<SourceSize> =>
+  db.json(sql`
+    SELECT json_object('total', count(*), 'remaining', count(*) FILTER (WHERE ${beyondLastRun(source)}))
+    FROM questions WHERE ${sourceCondition(source)}`);
+
+export interface RunPlan {
+  title: string;
+  source: PracticeSource;
+  /** `continued` is sequential, from where the last such run stopped. */
+  order: 'sequential' | 'continued' | 'shuffled';
+  /** Null takes them all. */
+  count: number | null;
+}
+
+async function insertRun(
+  tx: Transaction,
+  run: { workspaceId: number; title: string; sourceFilter: string | null; shuffled: boolean },
+  ids: Sql,
+): Promise<number> {
+  const questionIds = await tx.value<string>(sql`SELECT json_group_array(id) FROM (${ids})`);
+  if (questionIds === '[]') throw new Refusal('There are no questions to practise here.');
+  const runId = await tx.insertOne('practiceRuns', run, { undoable: false });
+  await tx.insertOne('runOrders', { runId, questionIds }, { undoable: false });
+  return runId;
+}
+
+/** It takes the place of an unfinished run of the same source. */
+export async function startRun(tx: Transaction, { title, source, order, count }: RunPlan): Promise<number> {
+  const { workspaceId } = source;
+  if (!(await tx.first(sql`SELECT 1 FROM banks WHERE workspaceId = ${workspaceId} AND deleted = 0`))) {
+    throw new Refusal('Practice needs a question bank. Create or import one first.');
+  }
+  const sourceFilter = sourceKey(source);
+  const replaced = await tx.column<number>(
+    sql`SELECT id FROM practiceRuns WHERE sourceFilter = ${sourceFilter} AND endedAt IS NULL`,
+  );
+  for (const runId of replaced) await finishRun(tx, runId);
+
+  const shuffled = order === 'shuffled';
+  return insertRun(
+    tx,
+    { workspaceId, title, sourceFilter, shuffled },
+    sql`SELECT id FROM questions WHERE ${allOf(sourceCondition(source), order === 'continued' && beyondLastRun(source))}
+      ORDER BY ${raw(shuffled ? 'random()' : SEQUENCE)} LIMIT ${count ?? -1}`,
+  );
+}
+
+/** A new run of the questions that were answered wrongly or in part in another. */
+export async function retryMistakes(tx: Transaction, runId: number): Promise<number> {
+  const run = await tx.first<{ workspaceId: number; title: string }>(
+    sql`SELECT workspaceId, title FROM practiceRuns WHERE id = ${runId}`,
+  );
+  if (!run) throw new Refusal('That practice run has been deleted.');
+  return insertRun(
+    tx,
+    { ...run, sourceFilter: null, shuffled: true },
+    sql`SELECT id FROM questions WHERE ${filterCondition({ workspaceId: run.workspaceId })} AND id IN (
+        SELECT coalesce(mergedIntoId, asked.id) FROM attempts JOIN questions AS asked ON asked.id = questionId
+        WHERE runId = ${runId} AND verdict IN ('wrong', 'partial'))
+      ORDER BY random()`,
+  );
+}
