@@ -19,5 +19,8 @@ export * from './questions/validation';
 export * from './refusal';
 export * from './rich-text';
 export * from './questions/filter';
+export * from './questions/excerpt';
+export * from './questions/replacing';
 export * from './records/stamps';
 export * from './search';
+export * from './wording';

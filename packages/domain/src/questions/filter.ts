@@ -32,3 +32,11 @@ export type QuestionFilter = z.infer<typeof questionFilterSchema>;
 /** Questions picked one by one, or all that match a filter, loaded or not. */
 export type QuestionSelection =
   { ids: readonly number[] } | { filter: QuestionFilter; except?: readonly number[] };
+
+export type QuestionSort = 'position' | 'newest' | 'edited' | 'missed';
+
+/** A list of questions as the learner has narrowed and ordered it. */
+export interface QuestionListing {
+  filter: QuestionFilter;
+  sort: QuestionSort;
+}

@@ -4,6 +4,7 @@ import { bankDescriptionSchema, bankNameSchema, parseOrRefuse, Refusal } from '@
 import type { Reader } from '../core/reader';
 import { sql } from '../core/sql';
 import type { Transaction } from '../core/transaction';
+import { moveToTrash, openTrashEntry } from '../trash/entries';
 
 export interface BankSummary {
   id: number;
@@ -14,12 +15,43 @@ export interface BankSummary {
   lastPractised: string | null;
 }
 
-export const listBanks = (db: Reader, workspaceId: number): Promise<BankSummary[]> =>
+const BANK_ORDERS = {
+  newest: sql`createdAt DESC, id DESC`,
+  name: sql`name COLLATE NOCASE, id`,
+  practised: sql`lastPractised DESC NULLS LAST, createdAt DESC, id DESC`,
+  largest: sql`questionCount DESC, id DESC`,
+};
+export type BankSort = keyof typeof BANK_ORDERS;
+
+export const listBanks = (
+  db: Reader,
+  workspaceId: number,
+  sort: BankSort = 'newest',
+): Promise<BankSummary[]> =>
   db.all(sql`
     SELECT id, name, description,
       (SELECT count(*) FROM questions WHERE bankId = banks.id AND deleted = 0) AS questionCount,
       (SELECT max(day) FROM dailyResults WHERE bankId = banks.id AND attempts > 0) AS lastPractised
-    FROM banks WHERE workspaceId = ${workspaceId} AND deleted = 0 ORDER BY createdAt DESC, id DESC`);
+    FROM banks WHERE workspaceId = ${workspaceId} AND deleted = 0 ORDER BY ${BANK_ORDERS[sort]}`);
+
+export interface Bank {
+  id: number;
+  workspaceId: number;
+  name: string;
+  description: string;
+}
+
+/** Null once it has been deleted. */
+export const readBank = async (db: Reader, id: number): Promise<Bank | null> =>
+  (await db.first<Bank>(
+    sql`SELECT id, workspaceId, name, description FROM banks WHERE id = ${id} AND deleted = 0`,
+  )) ?? null;
+
+export async function requireBank(db: Reader, id: number): Promise<Bank> {
+  const bank = await readBank(db, id);
+  if (!bank) throw new Refusal('That bank has been deleted.');
+  return bank;
+}
 
 export const createBank = (
   tx: Transaction,
@@ -34,10 +66,23 @@ export const createBank = (
   });
 
 /** Refuses a bank that has been deleted. */
-export async function workspaceOfBank(db: Reader, bankId: number): Promise<number> {
-  const workspaceId = await db.value<number>(
-    sql`SELECT workspaceId FROM banks WHERE id = ${bankId} AND deleted = 0`,
-  );
-  if (workspaceId === null) throw new Refusal('That bank has been deleted.');
-  return workspaceId;
+export const workspaceOfBank = async (db: Reader, bankId: number): Promise<number> =>
+  (await requireBank(db, bankId)).workspaceId;
+
+export async function describeBank(
+  tx: Transaction,
+  id: number,
+  name: string,
+  description: string,
+): Promise<void> {
+  await requireBank(tx, id);
+  await tx.update('banks', sql`id = ${id}`, { name: parseOrRefuse(bankNameSchema, name) });
+  await tx.update('banks', sql`id = ${id}`, {
+    description: parseOrRefuse(bankDescriptionSchema, description),
+  });
+}
+
+export async function deleteBank(tx: Transaction, id: number): Promise<void> {
+  const { name } = await requireBank(tx, id);
+  await moveToTrash(tx, await openTrashEntry(tx, 'banks', name), 'banks', sql`id = ${id}`);
 }

@@ -2,52 +2,88 @@
 import { parseSearch, type QuestionFilter, type QuestionSelection } from '@aqb/domain';
 
 import type { Reader } from '../core/reader';
-import { allOf, listOf, type Sql, sql } from '../core/sql';
+import { allOf, joinSql, listOf, raw, Sql, sql } from '../core/sql';
 import { withSubfolders } from './folders';
 
-const containing = (text: string) => `%${text.replace(/[\\%_]/g, '\\$&')}%`;
+/** SQLite refuses a LIKE pattern of 50,000 bytes. */
+const LONGEST_PATTERN = 10_000;
+
+/** LIKE is the quicker of the two, but it gives `%` and `_` a meaning. */
+const holds = (term: string) =>
+  /[%_]/.test(term) || term.length > LONGEST_PATTERN
+    ? sql`instr(text, ${term}) > 0`
+    : sql`text LIKE ${`%${term}%`}`;
 
 /** A condition on a folded `text` column, or null when nothing is searched for. */
 export function searchCondition(typed = ''): Sql | null {
   const { wanted, unwanted } = parseSearch(typed);
   if (wanted.length + unwanted.length === 0) return null;
-  return allOf(
-    ...wanted.map((text) => sql`text LIKE ${containing(text)} ESCAPE '\\'`),
-    ...unwanted.map((text) => sql`text NOT LIKE ${containing(text)} ESCAPE '\\'`),
-  );
+  return allOf(...wanted.map(holds), ...unwanted.map((term) => sql`NOT (${holds(term)})`));
 }
 
-const taggedWith = (tagIds: readonly number[]) =>
-  sql`(SELECT questionId FROM questionTags WHERE tagId IN ${listOf(tagIds)} AND questionTags.deleted = 0)`;
+/**
+ * How SQLite should find the matches. `gather` starts from the tag's links or the search table, which is
+ * best for all of them or for a few. `walk` tests questions one by one, which is best for the first of many.
+ */
+export type Approach = 'gather' | 'walk';
+
+function taggedWith(tagIds: readonly number[], approach: Approach): Sql {
+  const links = sql`questionTags WHERE tagId IN (${joinSql(tagIds.map((id) => sql`${id}`))}) AND questionTags.deleted = 0`;
+  return approach === 'gather'
+    ? sql`questions.id IN (SELECT questionId FROM ${links})`
+    : sql`EXISTS (SELECT 1 FROM ${links} AND questionId = questions.id)`;
+}
+
+const UNTAGGED = sql`NOT EXISTS (
+  SELECT 1 FROM questionTags JOIN tags ON tags.id = tagId
+  WHERE questionId = questions.id AND questionTags.deleted = 0 AND tags.deleted = 0)`;
 
 const oneOf = (column: Sql, values: readonly string[] = []) =>
   values.length > 0 && sql`${column} IN ${listOf(values)}`;
 
-export function filterCondition(filter: QuestionFilter): Sql {
-  const { workspaceId, bankId, folderId, tagIds = [], excludedTagIds = [] } = filter;
-  const search = searchCondition(filter.search);
+/** Follows a column that holds a bank's id: the filter's bank, or any bank of its workspace. */
+export const inBanksOf = ({ workspaceId, bankId }: QuestionFilter): Sql =>
+  bankId === undefined
+    ? sql`IN (SELECT id FROM banks WHERE workspaceId = ${workspaceId} AND deleted = 0)`
+    : sql`= (SELECT id FROM banks WHERE id = ${bankId} AND deleted = 0)`;
+
+/** What a filter asks of a question besides its bank and its text. */
+export function narrowingConditions(filter: QuestionFilter, approach: Approach): Sql[] {
+  const { folderId, tagIds = [], excludedTagIds = [] } = filter;
   const tagGroups = filter.tagMatch === 'all' ? tagIds.map((id) => [id]) : tagIds.length > 0 ? [tagIds] : [];
-  return allOf(
-    sql`questions.deleted = 0`,
-    bankId === undefined
-      ? sql`questions.bankId IN (SELECT id FROM banks WHERE workspaceId = ${workspaceId} AND deleted = 0)`
-      : sql`questions.bankId = (SELECT id FROM banks WHERE id = ${bankId} AND deleted = 0)`,
+  return [
     folderId !== undefined && sql`questions.folderId IN ${withSubfolders(folderId)}`,
-    ...tagGroups.map((group) => sql`questions.id IN ${taggedWith(group)}`),
-    excludedTagIds.length > 0 && sql`questions.id NOT IN ${taggedWith(excludedTagIds)}`,
-    filter.untagged &&
-      sql`NOT EXISTS (SELECT 1 FROM questionTags WHERE questionId = questions.id AND deleted = 0)`,
+    ...tagGroups.map((group) => taggedWith(group, approach)),
+    excludedTagIds.length > 0 && sql`NOT ${taggedWith(excludedTagIds, approach)}`,
+    filter.untagged && UNTAGGED,
     oneOf(sql`questions.type`, filter.types),
     oneOf(sql`questions.source`, filter.sources),
     oneOf(sql`questions.lastResult`, filter.lastResults),
     filter.favorite && sql`questions.favorite = 1`,
     filter.inWrongSet && sql`questions.inWrongSet = 1`,
-    search && sql`questions.id IN (SELECT questionId FROM questionSearch WHERE ${search})`,
+  ].filter((condition) => condition instanceof Sql);
+}
+
+export function filterCondition(filter: QuestionFilter, approach: Approach = 'gather'): Sql {
+  const search = searchCondition(filter.search);
+  const gathers = approach === 'gather' && (search !== null || !!filter.tagIds?.length);
+  return allOf(
+    sql`questions.deleted = 0`,
+    // The plus keeps SQLite from reading the whole bank through its index.
+    sql`${raw(gathers ? '+' : '')}questions.bankId ${inBanksOf(filter)}`,
+    ...narrowingConditions(filter, approach),
+    search &&
+      (approach === 'gather'
+        ? sql`questions.id IN (SELECT questionId FROM questionSearch WHERE liveBankId ${inBanksOf(filter)} AND ${search})`
+        : sql`EXISTS (SELECT 1 FROM questionSearch WHERE questionId = questions.id AND ${search})`),
   );
 }
 
 export function selectionCondition(selection: QuestionSelection): Sql {
-  if ('ids' in selection) return sql`questions.deleted = 0 AND questions.id IN ${listOf(selection.ids)}`;
+  if ('ids' in selection) {
+    return sql`questions.id IN ${listOf(selection.ids)} AND questions.deleted = 0
+      AND +questions.bankId IN (SELECT id FROM banks WHERE deleted = 0)`;
+  }
   return allOf(
     filterCondition(selection.filter),
     selection.except && sql`questions.id NOT IN ${listOf(selection.except)}`,

@@ -38,7 +38,7 @@ export async function ensureTags(
   return ids;
 }
 
-const TAG_OWNERS = { questionTags: 'questionId', noteTags: 'noteId' } as const;
+export const TAG_OWNERS = { questionTags: 'questionId', noteTags: 'noteId' } as const;
 export type TagLinkKind = keyof typeof TAG_OWNERS;
 
 /** Puts one tag on questions or notes. Resolves to how many gained it. */

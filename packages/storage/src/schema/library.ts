@@ -51,6 +51,7 @@ export const LIBRARY_TABLES = `
   );
   CREATE INDEX questionsInOrder ON questions (bankId, position) WHERE deleted = 0;
   CREATE INDEX questionsByFolder ON questions (folderId, bankId) WHERE deleted = 0 AND folderId IS NOT NULL;
+  CREATE INDEX questionsPractised ON questions (bankId, folderId) WHERE deleted = 0 AND lastResult <> 'none';
   CREATE INDEX questionsByMerge ON questions (mergedIntoId) WHERE mergedIntoId IS NOT NULL;
   CREATE INDEX questionsByTrash ON questions (trashId) WHERE trashId IS NOT NULL;
 

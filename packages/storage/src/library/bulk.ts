@@ -1,0 +1,49 @@
+// Tags, favourites and deletes any number of questions at once. Each resolves to how many it changed.
+import { counted, type QuestionSelection, Refusal, summarizeRichText } from '@aqb/domain';
+
+import { listOf, sql } from '../core/sql';
+import type { Transaction } from '../core/transaction';
+import { moveToTrash, openTrashEntry } from '../trash/entries';
+import { readQuestions, setFavorite } from './questions';
+import { selectedIds } from './selection';
+import { ensureTags, linkTag } from './tags';
+
+/** Adds tags by name, making those that are new, and removes others by id. */
+export async function retagQuestions(
+  tx: Transaction,
+  selection: QuestionSelection,
+  { add = [], remove = [] }: { add?: readonly string[]; remove?: readonly number[] },
+): Promise<number> {
+  const ids = await selectedIds(tx, selection);
+  const [workspaceId, another] = await tx.column<number>(sql`
+    SELECT DISTINCT workspaceId FROM banks WHERE id IN (SELECT bankId FROM questions WHERE id IN ${listOf(ids)})`);
+  if (workspaceId === undefined) return 0;
+  if (another !== undefined) throw new Refusal('Choose questions from one workspace to tag them.');
+  if (remove.length > 0) {
+    await tx.update('questionTags', sql`+tagId IN ${listOf(remove)} AND questionId IN ${listOf(ids)}`, {
+      deleted: true,
+    });
+  }
+  for (const tagId of new Set(await ensureTags(tx, workspaceId, add)))
+    await linkTag(tx, 'questionTags', ids, tagId);
+  return ids.length;
+}
+
+export const favoriteQuestions = async (
+  tx: Transaction,
+  selection: QuestionSelection,
+  favorite: boolean,
+): Promise<number> => (await setFavorite(tx, await selectedIds(tx, selection), favorite)).length;
+
+const TRASH_LABEL_LENGTH = 80;
+
+export async function deleteQuestions(tx: Transaction, selection: QuestionSelection): Promise<number> {
+  const ids = await selectedIds(tx, selection);
+  if (ids.length === 0) return 0;
+  const [only] = ids.length === 1 ? await readQuestions(tx, ids) : [];
+  const label = only?.content
+    ? summarizeRichText(only.content.stem, TRASH_LABEL_LENGTH)
+    : counted(ids.length, 'question');
+  await moveToTrash(tx, await openTrashEntry(tx, 'questions', label), 'questions', sql`id IN ${listOf(ids)}`);
+  return ids.length;
+}

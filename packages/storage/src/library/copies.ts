@@ -1,0 +1,71 @@
+// Copies questions. A copy has the content, tags and star of its original, and none of its attempts.
+import type { QuestionSelection } from '@aqb/domain';
+
+import { inBatches, listOf, sql } from '../core/sql';
+import type { Transaction } from '../core/transaction';
+import { workspaceOfBank } from './banks';
+import { checkPlace, type Place } from './folders';
+import { endOfBank, POSITION_GAP } from './questions';
+import { selectedIds } from './selection';
+import { counterpartTags } from './tag-changes';
+
+interface Original {
+  folderId: number | null;
+  type: string;
+  source: string;
+  favorite: number;
+  content: string;
+  tagIds: string;
+}
+
+/** Adds the copies at the end of a bank. Resolves to their ids. */
+export async function copyToBank(
+  tx: Transaction,
+  ids: readonly number[],
+  bankId: number,
+  newFolderOf: (folderId: number | null) => number | null,
+): Promise<number[]> {
+  const tags = await counterpartTags(
+    tx,
+    sql`questionId IN ${listOf(ids)}`,
+    await workspaceOfBank(tx, bankId),
+  );
+  const start = await endOfBank(tx, bankId);
+  const copies: number[] = [];
+  for (const batch of inBatches(ids)) {
+    const originals = await tx.all<Original>(sql`
+      SELECT folderId, type, source, favorite, content,
+        (SELECT json_group_array(tagId) FROM questionTags WHERE questionId = questions.id AND deleted = 0) AS tagIds
+      FROM json_each(${JSON.stringify(batch)}) AS wanted CROSS JOIN questions ON questions.id = wanted.value
+      JOIN questionVersions ON questionVersions.id = versionId ORDER BY wanted.key`);
+    const firstId = await tx.nextId('questions');
+    const firstVersionId = await tx.nextId('questionVersions');
+    const rows = originals.map(({ folderId, type, source, favorite }, index) => ({
+      versionId: firstVersionId + index,
+      bankId,
+      folderId: newFolderOf(folderId),
+      position: start + (copies.length + index) * POSITION_GAP,
+      type,
+      source,
+      favorite,
+    }));
+    const versions = originals.map(({ content }, index) => ({ questionId: firstId + index, content }));
+    const links = originals.flatMap(({ tagIds }, index) => {
+      const own = new Set((JSON.parse(tagIds) as number[]).flatMap((id) => tags.get(id) ?? []));
+      return [...own].map((tagId) => ({ questionId: firstId + index, tagId }));
+    });
+    copies.push(...(await tx.insert('questions', rows)));
+    await tx.insert('questionVersions', versions, { undoable: false });
+    await tx.insert('questionTags', links, { undoable: false });
+  }
+  return copies;
+}
+
+export async function copyQuestions(
+  tx: Transaction,
+  selection: QuestionSelection,
+  to: Place,
+): Promise<number[]> {
+  await checkPlace(tx, to);
+  return copyToBank(tx, await selectedIds(tx, selection), to.bankId, () => to.folderId);
+}

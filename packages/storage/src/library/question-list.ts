@@ -1,0 +1,98 @@
+// Pages of a filtered, sorted list of questions, with its exact size.
+import type { QuestionFilter, QuestionListing, QuestionSort } from '@aqb/domain';
+
+import type { Reader } from '../core/reader';
+import { allOf, joinSql, listOf, raw, type Sql, sql } from '../core/sql';
+import { type Question, readQuestions } from './questions';
+import { filterCondition, inBanksOf, narrowingConditions, searchCondition } from './selection';
+
+/** Each ascends and ends in the id, so that one comparison of rows finds the next page. */
+const SORT_KEYS: Record<QuestionSort, string[]> = {
+  position: ['bankId', 'position', 'id'],
+  newest: ['-createdAt', '-id'],
+  edited: ['-updatedAt', '-id'],
+  missed: ['-wrongCount', 'bankId', 'position', 'id'],
+};
+
+/** Up to this many matches, sorting them all is quicker than walking the list to meet them. */
+const FEW = 1_000;
+
+export interface ListedQuestion extends Question {
+  /** Its place in the list, from which the next page starts. */
+  sortKey: number[];
+}
+
+interface Matches {
+  total: number;
+  where: Sql;
+}
+
+const countWhere = (db: Reader, where: Sql) => db.count(sql`SELECT count(*) FROM questions WHERE ${where}`);
+
+/** Reads the search table once, however many questions match. */
+async function matchText(db: Reader, filter: QuestionFilter, search: Sql): Promise<Matches> {
+  const found = sql`questionSearch WHERE ${search} AND liveBankId ${inBanksOf(filter)}`;
+  const narrowing = narrowingConditions(filter, 'walk');
+  const ids = await db.json<number[]>(
+    sql`SELECT json_group_array(questionId) FROM (SELECT questionId FROM ${found} ORDER BY questionId LIMIT ${FEW})`,
+  );
+  const first = allOf(sql`questions.id IN ${listOf(ids)}`, ...narrowing);
+  const total = narrowing.length > 0 ? await countWhere(db, first) : ids.length;
+  if (ids.length < FEW) return { total, where: first };
+
+  const fits =
+    narrowing.length > 0 &&
+    sql`EXISTS (SELECT 1 FROM questions WHERE id = questionSearch.questionId AND ${allOf(...narrowing)})`;
+  const rest = await db.count(
+    sql`SELECT count(*) FROM ${found} AND ${allOf(sql`questionId > ${ids.at(-1) ?? 0}`, fits)}`,
+  );
+  return { total: total + rest, where: filterCondition(filter, 'walk') };
+}
+
+async function match(db: Reader, filter: QuestionFilter): Promise<Matches> {
+  const search = searchCondition(filter.search);
+  if (search) return matchText(db, filter, search);
+  const total = await countWhere(db, filterCondition(filter));
+  return { total, where: filterCondition(filter, total < FEW ? 'gather' : 'walk') };
+}
+
+export const countQuestions = async (db: Reader, filter: QuestionFilter): Promise<number> =>
+  (await match(db, filter)).total;
+
+/** The page that follows `after`, and how many questions the whole list holds. */
+export async function findQuestions(
+  db: Reader,
+  { filter, sort }: QuestionListing,
+  after?: Pick<ListedQuestion, 'sortKey'>,
+  limit = 50,
+): Promise<{ items: ListedQuestion[]; total: number }> {
+  const { total, where } = await match(db, filter);
+  const key = raw(SORT_KEYS[sort].join());
+  const follows = after && sql`(${key}) > (${joinSql(after.sortKey.map((part) => sql`${part}`))})`;
+  const rows = await db.all<{ id: number; sortKey: string }>(sql`
+    SELECT id, json_array(${key}) AS sortKey FROM questions WHERE ${allOf(where, follows)} ORDER BY ${key} LIMIT ${limit}`);
+  const questions = await readQuestions(
+    db,
+    rows.map(({ id }) => id),
+  );
+  const items = questions.map((question, index) => ({
+    ...question,
+    sortKey: JSON.parse(rows[index]?.sortKey ?? '[]') as number[],
+  }));
+  return { items, total };
+}
+
+/** The questions on either side of one, which need not match the filter any longer. */
+export async function neighboursOf(
+  db: Reader,
+  { filter, sort }: QuestionListing,
+  id: number,
+): Promise<{ previous: number | null; next: number | null }> {
+  const key = raw(SORT_KEYS[sort].join());
+  const nearest = (side: '<' | '>', direction: 'ASC' | 'DESC') =>
+    db.value<number>(sql`
+      SELECT id FROM questions WHERE ${filterCondition(filter, 'walk')}
+      AND (${key}) ${raw(side)} (SELECT ${key} FROM questions WHERE id = ${id})
+      ORDER BY ${raw(SORT_KEYS[sort].map((part) => `${part} ${direction}`).join())} LIMIT 1`);
+  return { previous: await nearest('<', 'DESC'), next: await nearest('>', 'ASC') };
+}

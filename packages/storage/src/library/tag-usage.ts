@@ -1,0 +1,50 @@
+// Where tags are used, and how their questions are going.
+import type { QuestionFilter, QuestionSelection } from '@aqb/domain';
+
+import type { Reader } from '../core/reader';
+import { sql } from '../core/sql';
+import { inBanksOf, selectionCondition } from './selection';
+import { NO_STANDING, PROGRESS_COLUMNS, type Standing } from './standing';
+import { listTags, type Tag } from './tags';
+
+export interface TagUsage extends Tag, Standing {
+  noteCount: number;
+}
+
+const linksIn = (scope: QuestionFilter) => sql`
+  questionTags CROSS JOIN questions ON questions.id = questionId
+  WHERE questionTags.deleted = 0 AND questions.deleted = 0 AND bankId ${inBanksOf(scope)}`;
+
+/** Every tag of the workspace, with the standing of its questions in the scope's bank, or in all banks. */
+export async function listTagUsage(db: Reader, scope: QuestionFilter): Promise<TagUsage[]> {
+  const standings = await db.all<Standing & { id: number }>(sql`
+    SELECT tagId AS id, count(*) AS questionCount, ${PROGRESS_COLUMNS} FROM ${linksIn(scope)} GROUP BY tagId`);
+  const notes = await db.all<{ id: number; noteCount: number }>(sql`
+    SELECT tagId AS id, count(*) AS noteCount FROM noteTags JOIN notes ON notes.id = noteId
+    WHERE noteTags.deleted = 0 AND notes.deleted = 0 GROUP BY tagId`);
+  const standingOf = new Map(standings.map((row) => [row.id, row]));
+  const notesOf = new Map(notes.map(({ id, noteCount }) => [id, noteCount]));
+  return (await listTags(db, scope.workspaceId)).map((tag) => ({
+    ...NO_STANDING,
+    ...standingOf.get(tag.id),
+    ...tag,
+    noteCount: notesOf.get(tag.id) ?? 0,
+  }));
+}
+
+/** The tags that some question in the scope has. Quicker than counting them. */
+export const listTagsInUse = (db: Reader, scope: QuestionFilter): Promise<Tag[]> =>
+  db.all(sql`
+    SELECT id, name, color FROM tags WHERE workspaceId = ${scope.workspaceId} AND deleted = 0
+    AND EXISTS (SELECT 1 FROM ${linksIn(scope)} AND tagId = tags.id) ORDER BY name COLLATE NOCASE`);
+
+/** The tags on the chosen questions, and how many of them have each. */
+export const listTagsOnSelection = (
+  db: Reader,
+  selection: QuestionSelection,
+): Promise<(Tag & { count: number })[]> =>
+  db.all(sql`
+    SELECT tags.id, name, color, count(*) AS count FROM questionTags CROSS JOIN tags ON tags.id = tagId
+    WHERE questionTags.deleted = 0 AND tags.deleted = 0
+      AND questionId IN (SELECT id FROM questions WHERE ${selectionCondition(selection)})
+    GROUP BY tags.id ORDER BY name COLLATE NOCASE`);
