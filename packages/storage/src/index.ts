@@ -3,6 +3,17 @@ export type * from './core/host';
 export type { Reader } from './core/reader';
 export type { Transaction } from './core/transaction';
 export * from './drafts';
+export * from './imports/export-pages';
+export {
+  createImport,
+  discardImport,
+  listImports,
+  readImport,
+  targetOfImport,
+  undoImport,
+} from './imports/jobs';
+export type { ImportTarget, StoredImport } from './imports/jobs';
+export * from './imports/review';
 export * from './library/bank-changes';
 export * from './library/banks';
 export * from './library/bulk';

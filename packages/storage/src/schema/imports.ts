@@ -4,7 +4,16 @@ export const IMPORT_TABLES = `
     id INTEGER PRIMARY KEY AUTOINCREMENT,
     workspaceId INTEGER NOT NULL REFERENCES workspaces,
     fileName TEXT NOT NULL,
+    source TEXT NOT NULL,
     status TEXT NOT NULL,
+    error TEXT,
+    -- Until its drafts are added, a job for a new bank has only that bank's name.
+    newBankName TEXT,
+    targetBankId INTEGER REFERENCES banks,
+    targetFolderId INTEGER REFERENCES folders,
+    -- The questions that it added have consecutive ids, so finding them needs no index.
+    firstQuestionId INTEGER,
+    addedCount INTEGER NOT NULL DEFAULT 0,
     createdAt INTEGER NOT NULL
   );
 
@@ -12,5 +21,9 @@ export const IMPORT_TABLES = `
     id INTEGER PRIMARY KEY,
     importId INTEGER NOT NULL REFERENCES importJobs,
     accepted INTEGER NOT NULL,
+    duplicate INTEGER NOT NULL DEFAULT 0,
+    problem TEXT,
+    sheet TEXT,
+    line INTEGER,
     payload TEXT NOT NULL
   );`;

@@ -1,0 +1,37 @@
+// Picks a file with the system's picker, and hands one to the share sheet.
+import { getDocumentAsync } from 'expo-document-picker';
+import { Directory, File, Paths } from 'expo-file-system';
+import { shareAsync } from 'expo-sharing';
+
+export interface PickedDocument {
+  name: string;
+  /** Known before the file is read, so that one that is too large can be refused at once. */
+  size: number;
+  read(): Promise<Uint8Array>;
+}
+
+export interface OutgoingFile {
+  name: string;
+  mimeType: string;
+  /** Text is written as UTF-8. */
+  content: string | Uint8Array;
+}
+
+/** Resolves to null if the learner cancels. Android reports CSV and Markdown under many types, so any file is offered. */
+export async function pickDocument(): Promise<PickedDocument | null> {
+  const asset = (await getDocumentAsync({ copyToCacheDirectory: true })).assets?.[0];
+  if (!asset) return null;
+  const file = new File(asset.uri);
+  return { name: asset.name, size: asset.size ?? file.size, read: () => file.bytes() };
+}
+
+export async function shareFile({ name, mimeType, content }: OutgoingFile): Promise<void> {
+  // The receiving app may read the file after the sheet closes, so it stays until the next one is shared.
+  const folder = new Directory(Paths.cache, 'shared');
+  if (folder.exists) folder.delete();
+  folder.create();
+  const file = new File(folder, name.replace(/[\\/:*?"<>|#%[\]{}^`\p{Cc}]/gu, '-'));
+  file.create();
+  file.write(content);
+  await shareAsync(file.uri, { mimeType, dialogTitle: name });
+}

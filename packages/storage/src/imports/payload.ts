@@ -1,0 +1,57 @@
+// A draft's question as it is stored: by position, since 50,000 sets of field names are slow to write.
+import type { LooseQuestion, QuestionType } from '@aqb/domain';
+
+import type { Reader } from '../core/reader';
+import { type Sql, sql } from '../core/sql';
+
+type Payload = [
+  type: QuestionType,
+  stem: string,
+  options: [key: string, text: string][],
+  correctKeys: string[],
+  blanks: string[][],
+  referenceAnswer: string,
+  explanation: string,
+  tags: string[],
+  folder: string[],
+];
+
+export const encodeDraft = (question: LooseQuestion): string =>
+  JSON.stringify([
+    question.type,
+    question.stem,
+    question.options.map(({ key, text }) => [key, text]),
+    question.correctKeys,
+    question.blanks.map(({ accepted }) => accepted),
+    question.referenceAnswer,
+    question.explanation,
+    question.tags,
+    question.folder,
+  ] satisfies Payload);
+
+export function decodeDraft(payload: string): LooseQuestion {
+  const [type, stem, options, correctKeys, blanks, referenceAnswer, explanation, tags, folder] = JSON.parse(
+    payload,
+  ) as Payload;
+  return {
+    type,
+    stem,
+    options: options.map(([key, text]) => ({ key, text })),
+    correctKeys,
+    blanks: blanks.map((accepted) => ({ accepted })),
+    referenceAnswer,
+    explanation,
+    tags,
+    folder,
+  };
+}
+
+/** The drafts that match, in order, in batches small enough to leave the interface free. */
+export async function* draftsInBatches(db: Reader, where: Sql) {
+  for (let after: number | undefined = 0; after !== undefined;) {
+    const rows: { id: number; payload: string }[] = await db.all(sql`
+      SELECT id, payload FROM draftQuestions WHERE id > ${after} AND ${where} ORDER BY id LIMIT 1000`);
+    yield rows.map(({ id, payload }) => ({ id, question: decodeDraft(payload) }));
+    after = rows.at(-1)?.id;
+  }
+}

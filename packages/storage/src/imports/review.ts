@@ -1,0 +1,154 @@
+// The drafts of an import: kept on disk while they are reviewed, then added all at once.
+import { type LooseQuestion, questionProblems, Refusal, tidyContent } from '@aqb/domain';
+
+import type { Reader } from '../core/reader';
+import { inBatches, raw, sql } from '../core/sql';
+import type { Transaction } from '../core/transaction';
+import { createBank } from '../library/banks';
+import { addQuestions } from '../library/questions';
+import { markDuplicates } from './duplicates';
+import { importInReview, type ImportTarget, saveTarget, targetOfImport } from './jobs';
+import { decodeDraft, draftsInBatches, encodeDraft } from './payload';
+
+export interface NewImportDraft {
+  question: LooseQuestion;
+  /** Why it cannot be added as it is. One that has none must be valid. */
+  problem?: string;
+  sheet?: string;
+  line?: number;
+}
+
+export interface ImportDraft {
+  id: number;
+  question: LooseQuestion;
+  accepted: boolean;
+  /** The target bank has it already. */
+  duplicate: boolean;
+  problem: string | null;
+  sheet: string | null;
+  line: number | null;
+}
+
+/** Hands a job its drafts and makes it ready for review. `checkpoint` may throw to cancel. */
+export async function stageDrafts(
+  tx: Transaction,
+  importId: number,
+  drafts: readonly NewImportDraft[],
+  checkpoint?: (done: number) => void | Promise<void>,
+): Promise<void> {
+  let staged = 0;
+  for (const batch of inBatches(drafts)) {
+    await checkpoint?.(staged / drafts.length);
+    const rows = batch.map(({ question, problem = null, sheet = null, line = null }) => ({
+      importId,
+      accepted: problem === null,
+      problem,
+      sheet,
+      line,
+      payload: encodeDraft(question),
+    }));
+    await tx.insertRows('draftQuestions', rows);
+    staged += batch.length;
+  }
+  await tx.run(sql`UPDATE importJobs SET status = 'ready', error = NULL WHERE id = ${importId}`);
+  await markDuplicates(tx, importId);
+}
+
+const GROUPS = { all: 'TRUE', problems: 'problem IS NOT NULL', duplicates: 'duplicate' };
+export type DraftGroup = keyof typeof GROUPS;
+
+export async function listImportDrafts(
+  db: Reader,
+  importId: number,
+  group: DraftGroup,
+  page: { after?: { id: number }; limit: number },
+): Promise<ImportDraft[]> {
+  type Row = Omit<ImportDraft, 'question' | 'accepted' | 'duplicate'> & {
+    payload: string;
+    accepted: number;
+    duplicate: number;
+  };
+  const rows = await db.all<Row>(sql`
+    SELECT id, payload, accepted, duplicate, problem, sheet, line FROM draftQuestions
+    WHERE importId = ${importId} AND id > ${page.after?.id ?? 0} AND ${raw(GROUPS[group])}
+    ORDER BY id LIMIT ${page.limit}`);
+  return rows.map(({ payload, accepted, duplicate, ...row }) => ({
+    ...row,
+    question: decodeDraft(payload),
+    accepted: accepted === 1,
+    duplicate: duplicate === 1,
+  }));
+}
+
+export type DraftCounts = Record<DraftGroup | 'accepted', number>;
+
+export const countImportDrafts = (db: Reader, importId: number): Promise<DraftCounts> =>
+  db.json(sql`
+    SELECT json_object('all', count(*), 'problems', count(problem), 'duplicates', total(duplicate), 'accepted', total(accepted))
+    FROM draftQuestions WHERE importId = ${importId}`);
+
+/** Accepts or drops one draft, or a whole group. A draft with a problem stays out. */
+export async function acceptDrafts(
+  tx: Transaction,
+  importId: number,
+  which: number | DraftGroup,
+  accepted: boolean,
+): Promise<void> {
+  await tx.run(sql`
+    UPDATE draftQuestions SET accepted = ${accepted}
+    WHERE importId = ${importId} AND problem IS NULL AND accepted <> ${accepted}
+      AND ${typeof which === 'number' ? sql`id = ${which}` : raw(GROUPS[which])}`);
+}
+
+/** Saves the learner's correction, which clears the draft's problem and accepts it. */
+export async function reviseDraft(
+  tx: Transaction,
+  importId: number,
+  draftId: number,
+  question: LooseQuestion,
+): Promise<void> {
+  await importInReview(tx, importId);
+  const content = tidyContent(question);
+  const [problem] = questionProblems(content);
+  if (problem) throw new Refusal(problem.message);
+  await tx.run(sql`
+    UPDATE draftQuestions SET payload = ${encodeDraft({ ...question, ...content })}, accepted = accepted OR problem IS NOT NULL, problem = NULL
+    WHERE id = ${draftId} AND importId = ${importId}`);
+  await markDuplicates(tx, importId, draftId);
+}
+
+export async function retargetImport(tx: Transaction, importId: number, target: ImportTarget): Promise<void> {
+  await importInReview(tx, importId);
+  await saveTarget(tx, importId, target);
+  await markDuplicates(tx, importId);
+}
+
+/** "Add N": saves the accepted drafts, with their new bank if there is one, and forgets the rest. */
+export async function applyImport(
+  tx: Transaction,
+  importId: number,
+): Promise<{ bankId: number; count: number }> {
+  const job = await importInReview(tx, importId);
+  const questions: LooseQuestion[] = [];
+  for await (const batch of draftsInBatches(tx, sql`importId = ${importId} AND accepted`)) {
+    for (const { question } of batch) questions.push(question);
+  }
+  if (questions.length === 0) throw new Refusal('Accept at least one question.');
+  // First, so that the questions reuse the drafts' room in the file.
+  await tx.run(sql`DELETE FROM draftQuestions WHERE importId = ${importId}`);
+
+  const target = targetOfImport(job);
+  const place =
+    'bankId' in target
+      ? target
+      : { bankId: await createBank(tx, job.workspaceId, target.newBankName), folderId: null };
+  const [firstId = null] = await addQuestions(tx, place, questions, { source: job.source, importId });
+  await tx.run(sql`
+    UPDATE importJobs SET status = 'applied', newBankName = NULL, targetBankId = ${place.bankId},
+      firstQuestionId = ${firstId}, addedCount = ${questions.length}
+    WHERE id = ${importId}`);
+
+  const waiting = sql`SELECT id FROM importJobs WHERE status = 'ready' AND targetBankId = ${place.bankId}`;
+  for (const otherId of await tx.column<number>(waiting)) await markDuplicates(tx, otherId);
+  return { bankId: place.bankId, count: questions.length };
+}
