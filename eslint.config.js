@@ -31,7 +31,14 @@ const downwardOnly = (root, layers) =>
   );
 
 export default defineConfig([
-  globalIgnores(['**/dist/', '**/.expo/', 'apps/mobile/{android,ios,public}/', 'test-results/', 'data/']),
+  globalIgnores([
+    '**/dist/',
+    '**/.expo/',
+    '**/*.generated.js',
+    'apps/mobile/{android,ios,public}/',
+    'test-results/',
+    'data/',
+  ]),
   expo,
   {
     settings: { react: { version: '19.2' }, 'import/ignore': ['node_modules'] },

@@ -49,6 +49,7 @@ import LibraryBig from 'lucide-react-native/icons/library-big';
 import Link from 'lucide-react-native/icons/link';
 import List from 'lucide-react-native/icons/list';
 import ListChecks from 'lucide-react-native/icons/list-checks';
+import ListOrdered from 'lucide-react-native/icons/list-ordered';
 import LogIn from 'lucide-react-native/icons/log-in';
 import LogOut from 'lucide-react-native/icons/log-out';
 import Merge from 'lucide-react-native/icons/merge';
@@ -140,6 +141,7 @@ const ICONS = {
   library: LibraryBig,
   link: Link,
   list: List,
+  listNumbered: ListOrdered,
   merge: Merge,
   microphone: Mic,
   minus: Minus,

@@ -20,7 +20,7 @@ test.each([
   ['[a](javascript:b)', '<p>[a](javascript:b)</p>'],
   [
     '![](https://a.b/c.png)',
-    '<p><button type="button" data-image="https://a.b/c.png"><span>Load</span></button></p>',
+    '<p><button type="button" class="image" data-image="https://a.b/c.png"><span>Load</span></button></p>',
   ],
   ['- [x] done', '<ul><li>[x] done</li></ul>'],
 ])('%j', (markdown, html) => expect(htmlOf(markdown)).toBe(html));

@@ -9,6 +9,8 @@ export interface HtmlParts {
   formula: (tex: string, display: boolean) => string | undefined;
   /** The address to load, or the words to show in the image's place. */
   image: (source: string) => { uri: string } | { label: string };
+  /** Inside a button, links and images are not controls of their own. */
+  passive?: boolean;
 }
 
 const escapeHtml = (text: string) => text.replace(/[&<>"']/g, (character) => `&#${character.charCodeAt(0)};`);
@@ -36,7 +38,8 @@ export function richTextToHtml({ tokens, atoms }: ParsedRichText, parts: HtmlPar
       'uri' in image
         ? `<img src="${escapeHtml(image.uri)}" alt="${literal(text) || 'Image'}">`
         : `<span>${escapeHtml(image.label)}</span>`;
-    return `<button type="button" data-image="${literal(href)}">${inner}</button>`;
+    if (parts.passive) return `<span class="image">${inner}</span>`;
+    return `<button type="button" class="image" data-image="${literal(href)}">${inner}</button>`;
   }
 
   const rowOf = (cells: Tokens.TableCell[]) =>
@@ -65,7 +68,7 @@ export function richTextToHtml({ tokens, atoms }: ParsedRichText, parts: HtmlPar
       case 'code':
         return `<pre>${literal(token.text)}</pre>`;
       case 'link':
-        return `<a href="#" data-link="${literal(token.href)}">${all(token.tokens)}</a>`;
+        return `<a${parts.passive ? '' : ` href="#" data-link="${literal(token.href)}"`}>${all(token.tokens)}</a>`;
       case 'image':
         return imageOf(token);
       case 'list': {

@@ -4,3 +4,4 @@ export * from './edits';
 export * from './html';
 export * from './parse';
 export * from './plain-text';
+export * from './readable-formula';

@@ -56,6 +56,9 @@ export const toPlainText = (markdown: string): string =>
 export const toReadableText = (markdown: string): string =>
   ANY_MARKUP.test(markdown) ? wordsOf(markdown, asRead, (alt) => `[${alt || 'Image'}]`) : markdown;
 
+/** Whether a field would look any different from its source. */
+export const hasMarkup = (markdown: string): boolean => toReadableText(markdown).trim() !== markdown.trim();
+
 const SUMMARY_SOURCE_LENGTH = 2_000;
 
 /** The start of a field as one readable line, for list rows. */

@@ -1,0 +1,3 @@
+// Adding images and showing them.
+export * from './add-image-menu';
+export { StoredImage } from './picture';

@@ -1,0 +1,79 @@
+// The blanks of a fill-in question, each with the answers that count as right.
+import { addBlank, LIMITS, removeBlank } from '@aqb/domain';
+
+import { Button, IconButton } from '../button';
+import { Column, Row } from '../layout';
+import { releaseToolbar } from '../rich-text';
+import { Text } from '../text';
+import { FieldError, TextField } from '../text-field';
+import { problemAt, type QuestionFormProps } from './form-parts';
+
+export function BlanksFields({ value, onChange, problems }: QuestionFormProps) {
+  const { blanks } = value;
+  return (
+    <Column>
+      {blanks.map((blank, index) => {
+        const name = `Blank ${index + 1}`;
+        const accepted = blank.accepted.length > 0 ? blank.accepted : [''];
+        const accept = (answers: string[]) =>
+          onChange({
+            ...value,
+            blanks: blanks.map((other, at) => (at === index ? { accepted: answers } : other)),
+          });
+        return (
+          <Column key={index} gap="xs">
+            <Text variant="label" color="secondary">
+              {name}
+            </Text>
+            {accepted.map((answer, place) => (
+              <TextField
+                key={place}
+                label={`${name}, accepted answer ${place + 1}`}
+                hideLabel
+                placeholder={place === 0 ? 'Accepted answer' : 'Also accepted'}
+                autoCapitalize="none"
+                autoCorrect={false}
+                value={answer}
+                onChangeText={(typed) => accept(accepted.map((other, at) => (at === place ? typed : other)))}
+                onFocus={releaseToolbar}
+                error={place === 0 ? problemAt(problems, 'blanks', index) : undefined}
+                trailing={
+                  accepted.length > 1 && (
+                    <IconButton
+                      icon="close"
+                      color="secondary"
+                      label={`Remove answer ${place + 1} of blank ${index + 1}`}
+                      onPress={() => accept(accepted.filter((_, at) => at !== place))}
+                    />
+                  )
+                }
+              />
+            ))}
+            <Row justify="space-between" wrap>
+              <Button
+                variant="plain"
+                icon="add"
+                label="Accept another"
+                spokenLabel={`Accept another answer for blank ${index + 1}`}
+                onPress={() => accept([...accepted, ''])}
+              />
+              <Button
+                variant="plain"
+                destructive
+                label="Remove"
+                spokenLabel={`Remove blank ${index + 1}`}
+                onPress={() => onChange(removeBlank(value, index))}
+              />
+            </Row>
+          </Column>
+        );
+      })}
+      <FieldError message={problemAt(problems, 'blanks')} />
+      {blanks.length < LIMITS.blanks && (
+        <Row>
+          <Button variant="plain" icon="add" label="Add blank" onPress={() => onChange(addBlank(value))} />
+        </Row>
+      )}
+    </Column>
+  );
+}

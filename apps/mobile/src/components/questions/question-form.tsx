@@ -1,0 +1,77 @@
+// The fields of a question's content. Put a `MarkdownToolbar` in the footer of whatever holds it.
+import { makeBlank, QUESTION_TYPE_NAMES, questionTypeSchema, withStem, withType } from '@aqb/domain';
+import { useRef } from 'react';
+
+import { Button } from '../button';
+import { Column, Row } from '../layout';
+import { MarkdownField, type MarkdownFieldHandle } from '../rich-text';
+import { SegmentedControl } from '../segmented-control';
+import { Text } from '../text';
+import { BlanksFields } from './blanks-fields';
+import { newOptionKey, problemAt, type QuestionFormProps } from './form-parts';
+import { OptionsFields } from './options-fields';
+
+const TYPES = questionTypeSchema.options.map((value) => ({ value, label: QUESTION_TYPE_NAMES[value] }));
+
+export function QuestionForm({ autoFocus, ...form }: QuestionFormProps & { autoFocus?: boolean }) {
+  const { value, onChange, problems, previews } = form;
+  const stemField = useRef<MarkdownFieldHandle>(null);
+
+  function blankOutSelection() {
+    if (!stemField.current) return;
+    const { content, stem } = makeBlank(value, stemField.current.read());
+    onChange(content);
+    stemField.current.write(stem, { reported: true });
+  }
+
+  return (
+    <Column gap="md">
+      <SegmentedControl
+        label="Question type"
+        options={TYPES}
+        value={value.type}
+        onChange={(type) => onChange(withType(value, type, newOptionKey))}
+      />
+      <Column>
+        <MarkdownField
+          ref={stemField}
+          primary
+          autoFocus={autoFocus}
+          label="Question"
+          value={value.stem}
+          onChange={(stem) => onChange(withStem(value, stem))}
+          error={problemAt(problems, 'stem')}
+          preview={previews}
+        />
+        {value.type === 'blank' && (
+          <Row>
+            <Column grow>
+              <Text variant="secondary">Select the words to hide, or type ___ for each gap.</Text>
+            </Column>
+            <Button variant="tinted" label="Make blank" onPress={blankOutSelection} />
+          </Row>
+        )}
+      </Column>
+      {value.type === 'choice' && <OptionsFields {...form} />}
+      {value.type === 'blank' && <BlanksFields {...form} />}
+      {value.type === 'open' && (
+        <MarkdownField
+          label="Reference answer"
+          value={value.referenceAnswer}
+          onChange={(referenceAnswer) => onChange({ ...value, referenceAnswer })}
+          error={problemAt(problems, 'referenceAnswer')}
+          preview={previews}
+        />
+      )}
+      <MarkdownField
+        label="Explanation"
+        placeholder="Optional. Shown after answering."
+        minHeight={68}
+        value={value.explanation}
+        onChange={(explanation) => onChange({ ...value, explanation })}
+        error={problemAt(problems, 'explanation')}
+        preview={previews}
+      />
+    </Column>
+  );
+}

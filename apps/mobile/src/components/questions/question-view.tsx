@@ -1,0 +1,90 @@
+// A whole question to read: its stem, its options or blanks, the key and the explanation.
+import { optionLetter, type QuestionContent } from '@aqb/domain';
+import type { ReactNode } from 'react';
+
+import { radius, themedStyles } from '../../theme';
+import { Icon } from '../icon';
+import { Column, Row } from '../layout';
+import { RichText } from '../rich-text';
+import { Text } from '../text';
+
+function Section({ heading, children }: { heading: string; children: ReactNode }) {
+  return (
+    <Column gap="xs">
+      <Text variant="label" color="secondary">
+        {heading}
+      </Text>
+      {children}
+    </Column>
+  );
+}
+
+/** Draws no surface of its own, so put it in a `Card`. */
+export function QuestionView({ content }: { content: QuestionContent }) {
+  const styles = useStyles();
+  const { type, stem, options, correctKeys, blanks, referenceAnswer, explanation } = content;
+  return (
+    <Column gap="md">
+      <RichText markdown={stem} size="large" />
+      {type === 'choice' && (
+        <Column role="list">
+          {options.map(({ key, text }, index) => {
+            const correct = correctKeys.includes(key);
+            return (
+              <Row
+                key={index}
+                role="listitem"
+                align="flex-start"
+                style={[styles.option, correct && styles.correct]}
+              >
+                <Text variant="strong" color={correct ? 'right' : 'secondary'} style={styles.letter}>
+                  {optionLetter(index)}
+                </Text>
+                <Column grow>
+                  <RichText markdown={text} />
+                </Column>
+                {correct && (
+                  <Row gap="xs" style={styles.mark}>
+                    <Icon name="right" size={16} color="right" />
+                    <Text variant="label" color="right">
+                      Correct
+                    </Text>
+                  </Row>
+                )}
+              </Row>
+            );
+          })}
+        </Column>
+      )}
+      {type === 'blank' &&
+        blanks.map(({ accepted }, index) => (
+          <Section key={index} heading={blanks.length > 1 ? `Blank ${index + 1}` : 'Answer'}>
+            <Text>{accepted.filter((answer) => answer.trim()).join('  /  ') || '—'}</Text>
+          </Section>
+        ))}
+      {type === 'open' && referenceAnswer !== '' && (
+        <Section heading="Reference answer">
+          <RichText markdown={referenceAnswer} />
+        </Section>
+      )}
+      {explanation !== '' && (
+        <Section heading="Explanation">
+          <RichText markdown={explanation} />
+        </Section>
+      )}
+    </Column>
+  );
+}
+
+const useStyles = themedStyles((colors) => ({
+  option: {
+    paddingHorizontal: 12,
+    paddingVertical: 10,
+    borderRadius: radius.card,
+    borderWidth: 1,
+    borderColor: colors.fill,
+  },
+  correct: { borderColor: colors.tones.right.tint, backgroundColor: colors.tones.right.tint },
+  letter: { minWidth: 14 },
+  mark: { minHeight: 22 },
+}));

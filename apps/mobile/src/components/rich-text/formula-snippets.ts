@@ -1,0 +1,43 @@
+// The LaTeX that the toolbar offers, the most used first.
+import type { FormulaSnippet } from '@aqb/domain';
+
+export const FORMULA_SNIPPETS: (FormulaSnippet & { face: string; name: string })[] = [
+  { face: '$x$', name: 'Plain formula', before: '', sample: 'x' },
+  { face: 'a/b', name: 'Fraction', before: '\\frac{', sample: 'a', after: '}{b}' },
+  { face: 'x²', name: 'Power', before: '', sample: 'x', after: '^{2}' },
+  { face: 'x₁', name: 'Subscript', before: '', sample: 'x', after: '_{1}' },
+  { face: '√x', name: 'Square root', before: '\\sqrt{', sample: 'x', after: '}' },
+  { face: '×', name: 'Times', before: '\\times' },
+  { face: '±', name: 'Plus or minus', before: '\\pm' },
+  { face: '≤', name: 'At most', before: '\\le' },
+  { face: '≥', name: 'At least', before: '\\ge' },
+  { face: '≠', name: 'Not equal', before: '\\ne' },
+  { face: '≈', name: 'About equal', before: '\\approx' },
+  { face: '∑', name: 'Sum', before: '\\sum_{i=1}^{n} ', sample: 'x_i' },
+  { face: '∫', name: 'Integral', before: '\\int_{a}^{b} ', sample: 'f(x)', after: '\\,dx' },
+  { face: 'lim', name: 'Limit', before: '\\lim_{x \\to 0} ', sample: 'f(x)' },
+  { face: 'π', name: 'Pi', before: '\\pi' },
+  { face: 'α', name: 'Alpha', before: '\\alpha' },
+  { face: 'β', name: 'Beta', before: '\\beta' },
+  { face: 'θ', name: 'Theta', before: '\\theta' },
+  { face: 'Δ', name: 'Delta', before: '\\Delta' },
+  { face: '∞', name: 'Infinity', before: '\\infty' },
+  { face: '→', name: 'Arrow', before: '\\to' },
+  { face: 'x°', name: 'Degrees', before: '', sample: '90', after: '^\\circ' },
+  { face: 'vec', name: 'Vector', before: '\\vec{', sample: 'v', after: '}' },
+  {
+    face: 'matrix',
+    name: 'Matrix',
+    before: '\\begin{pmatrix} ',
+    sample: 'a',
+    after: ' & b \\\\ c & d \\end{pmatrix}',
+  },
+  {
+    face: 'cases',
+    name: 'Cases',
+    before: '\\begin{cases} ',
+    sample: 'a',
+    after: ' & x > 0 \\\\ b & x \\le 0 \\end{cases}',
+  },
+  { face: 'H₂O', name: 'Chemistry', before: '\\ce{', sample: 'H2O', after: '}' },
+];

@@ -1,0 +1,109 @@
+// Formatting buttons for the Markdown field in use. Put it in a screen's or sheet's footer, above the keyboard.
+import {
+  insertFormula,
+  insertImage,
+  insertTable,
+  type TextEdit,
+  toggleBold,
+  toggleBullets,
+  toggleCode,
+  toggleHeading,
+  toggleItalic,
+  toggleNumbers,
+} from '@aqb/domain';
+import { useState, type ReactNode } from 'react';
+import { ScrollView } from 'react-native';
+
+import { radius, space, themedStyles, TOUCH_TARGET } from '../../theme';
+import { IconButton } from '../button';
+import type { IconName } from '../icon';
+import { AddImageMenu } from '../images/add-image-menu';
+import { Column } from '../layout';
+import { Tappable } from '../tappable';
+import { Text } from '../text';
+import { useActiveField } from './active-field';
+import { FORMULA_SNIPPETS } from './formula-snippets';
+
+const TOOLS: { icon: IconName; label: string; edit: TextEdit }[] = [
+  { icon: 'bold', label: 'Bold', edit: toggleBold },
+  { icon: 'italic', label: 'Italic', edit: toggleItalic },
+  { icon: 'heading', label: 'Heading', edit: toggleHeading },
+  { icon: 'list', label: 'Bulleted list', edit: toggleBullets },
+  { icon: 'listNumbered', label: 'Numbered list', edit: toggleNumbers },
+  { icon: 'code', label: 'Code', edit: toggleCode },
+  { icon: 'table', label: 'Table', edit: insertTable },
+];
+
+function Strip({ gap = 0, children }: { gap?: number; children: ReactNode }) {
+  return (
+    <ScrollView
+      horizontal
+      keyboardShouldPersistTaps="always"
+      showsHorizontalScrollIndicator={false}
+      contentContainerStyle={{ gap, paddingHorizontal: space.sm }}
+    >
+      {children}
+    </ScrollView>
+  );
+}
+
+export function MarkdownToolbar() {
+  const styles = useStyles();
+  const field = useActiveField((state) => state.field);
+  const [showSnippets, setShowSnippets] = useState(false);
+  const apply = (edit: TextEdit) => field?.write(edit(field.read()));
+
+  return (
+    <Column gap="xs" role="toolbar" aria-label="Formatting" style={styles.bar}>
+      {showSnippets && field && (
+        <Strip gap={space.xs}>
+          {FORMULA_SNIPPETS.map((snippet) => (
+            <Tappable
+              key={snippet.name}
+              aria-label={snippet.name}
+              onPress={() => apply(insertFormula(snippet))}
+              style={styles.snippet}
+            >
+              <Text>{snippet.face}</Text>
+            </Tappable>
+          ))}
+        </Strip>
+      )}
+      <Strip>
+        <IconButton
+          icon="formula"
+          label="Formula"
+          color="text"
+          selected={showSnippets && !!field}
+          disabled={!field}
+          onPress={() => setShowSnippets(!showSnippets)}
+        />
+        <AddImageMenu color="text" disabled={!field} onAdd={(id) => apply(insertImage(id))} />
+        {TOOLS.map(({ icon, label, edit }) => (
+          <IconButton
+            key={label}
+            icon={icon}
+            label={label}
+            color="text"
+            disabled={!field}
+            onPress={() => apply(edit)}
+          />
+        ))}
+      </Strip>
+    </Column>
+  );
+}
+
+const useStyles = themedStyles((colors) => ({
+  // Reaches the screen's edges from inside a footer's margins.
+  bar: { marginHorizontal: -space.md, marginVertical: -6 },
+  snippet: {
+    minWidth: TOUCH_TARGET,
+    minHeight: TOUCH_TARGET,
+    alignItems: 'center',
+    justifyContent: 'center',
+    paddingHorizontal: space.sm,
+    borderRadius: radius.card,
+    backgroundColor: colors.card,
+  },
+}));

@@ -1,0 +1,38 @@
+// Picks a picture and stores it, with guidance when the learner has denied access.
+import type { MediaId } from '@aqb/domain';
+import { storeMedia } from '@aqb/storage';
+import { useLayoutEffect, useRef } from 'react';
+import { Linking } from 'react-native';
+
+import { takeTemporaryFile } from '../device/file-uri';
+import { type ImageOrigin, pickImage } from '../device/image-picker';
+import { askToConfirm } from '../stores/dialogs';
+import { useAction } from './use-action';
+
+async function offerSettings(origin: ImageOrigin): Promise<void> {
+  const what = origin === 'camera' ? 'Camera' : 'Photos';
+  const confirmed = await askToConfirm({
+    title: `${what} access is off`,
+    message: `To add a picture, allow ${what} for Ai Question Bank in Settings. Everything else works without it.`,
+    confirmLabel: 'Open Settings',
+    cancelLabel: 'Not now',
+  });
+  if (confirmed) await Linking.openSettings();
+}
+
+/** `onAdd` is the one from the newest render, as the learner may go on typing while a picture is scaled. */
+export function useImageAttachment(onAdd: (id: MediaId, size: { width: number; height: number }) => void) {
+  const { run, busy } = useAction();
+  const latest = useRef(onAdd);
+  useLayoutEffect(() => void (latest.current = onAdd));
+
+  const attach = (origin: ImageOrigin) =>
+    void run(async (store) => {
+      const picked = await pickImage(origin);
+      if (picked === 'denied') return offerSettings(origin);
+      if (picked === 'cancelled') return;
+      const { uri, extension, width, height } = picked;
+      latest.current(await storeMedia(store, await takeTemporaryFile(uri), extension), { width, height });
+    });
+  return { attach, busy };
+}
