@@ -78,3 +78,25 @@ test('workspaces are created, renamed, switched and deleted by typing the name',
   await openTab(page, 'Library');
   await expect(button(page, 'Workspace: My studies')).toBeVisible();
 });
+
+test.describe('with its service worker', () => {
+  test.use({ serviceWorkers: 'allow' });
+
+  test('the app starts with the server stopped @storage', async ({ page, startOwnServer }) => {
+    const server = await startOwnServer();
+    await page.goto(server.url);
+    await button(page, 'Workspace: My studies').click();
+    await button(page, 'New workspace').click();
+    await answerPrompt(page, 'On the train', 'Create');
+    await expect(button(page, 'Workspace: On the train')).toBeVisible();
+    await page.waitForFunction(() => navigator.serviceWorker.controller, null, { timeout: 90_000 });
+
+    const health = await page.goto(`${server.url}/health`);
+    expect(health.headers()['content-type']).toContain('json');
+
+    await server.stop();
+    await page.goto(`${server.url}/notes`);
+    await expect(heading(page, 'Notes')).toBeVisible();
+    await expect(button(page, 'Workspace: On the train')).toBeVisible();
+  });
+});

@@ -22,6 +22,9 @@
       }
       #root {
         display: flex;
+        /* Unlike `hidden`, this cannot be scrolled towards a sheet that is still sliding in. */
+        position: relative;
+        overflow: clip;
       }
     </style>
   </head>

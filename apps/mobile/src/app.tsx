@@ -1,6 +1,7 @@
 // The root: app-wide providers around the navigator.
 import { useFonts } from 'expo-font';
 import { StatusBar } from 'expo-status-bar';
+import { useEffect } from 'react';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { KeyboardProvider } from 'react-native-keyboard-controller';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
@@ -9,18 +10,25 @@ import { CrashBoundary } from './components';
 import { DialogHost } from './components/dialog-host';
 import { LayerHost } from './components/layers';
 import { ToastHost } from './components/toast-host';
+import { keepAppOffline } from './device/offline-start';
 import { useChosenPalette } from './hooks/use-chosen-palette';
 import { AppNavigator } from './navigation/app-navigator';
 import { StartUp } from './screens/start-up';
+import { showToast } from './stores/toasts';
 import { FONT_FILES, PaletteContext } from './theme';
 
 export function App() {
   const colors = useChosenPalette();
   const [fontsLoaded, fontError] = useFonts(FONT_FILES);
-  if (!fontsLoaded && !fontError) return null;
+  const ready = fontsLoaded || fontError !== null;
+  useEffect(() => {
+    if (ready)
+      keepAppOffline((onPress) => showToast('A new version is ready.', { label: 'Reload', onPress }));
+  }, [ready]);
+  if (!ready) return null;
 
   return (
-    <GestureHandlerRootView style={{ flex: 1, overflow: 'hidden', backgroundColor: colors.page }}>
+    <GestureHandlerRootView style={{ flex: 1, backgroundColor: colors.page }}>
       <SafeAreaProvider>
         <KeyboardProvider>
           <PaletteContext value={colors}>

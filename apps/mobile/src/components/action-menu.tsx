@@ -81,8 +81,9 @@ function Popover({ label, anchor, actions, onClose }: PopoverProps) {
   const { height } = useWindowDimensions();
   const left = Math.max(space.sm, anchor.x + anchor.width - POPOVER_WIDTH);
   const below = anchor.y + anchor.height;
+  const fitsBelow = below + actions.length * TOUCH_TARGET + space.md < height;
   const place =
-    below < height / 2
+    fitsBelow || below < height / 2
       ? { top: below, maxHeight: height - below - space.sm }
       : { bottom: height - anchor.y, maxHeight: anchor.y - space.sm };
 

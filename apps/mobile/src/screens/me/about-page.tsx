@@ -1,12 +1,22 @@
 // Me → About: the version, and where the learner's data goes.
 import Constants from 'expo-constants';
+import { Image, StyleSheet } from 'react-native';
 
-import { ListRow, RowGroup, Screen, ScrollBody } from '../../components';
+import logo from '../../../assets/logo.png';
+import { Column, ListRow, RowGroup, Screen, ScrollBody, Text } from '../../components';
+import { space } from '../../theme';
 
 export function AboutPage() {
   return (
     <Screen title="About">
       <ScrollBody>
+        <Column align="center" style={styles.identity}>
+          <Image aria-hidden source={logo} style={styles.logo} />
+          <Text variant="heading">{Constants.expoConfig?.name}</Text>
+          <Text color="secondary" centered>
+            Your own questions, practised until they stick.
+          </Text>
+        </Column>
         <RowGroup>
           <ListRow title="Version" value={Constants.expoConfig?.version} />
           <ListRow title="Licence" value="MIT" />
@@ -32,3 +42,8 @@ export function AboutPage() {
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({
+  identity: { paddingVertical: space.md },
+  logo: { width: 80, height: 80 },
+});

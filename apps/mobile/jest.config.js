@@ -1,0 +1,17 @@
+// Runs the app's phone code under jest-expo's iOS and Android presets.
+const project = (platform) => {
+  const { watchPlugins, ...preset } = require(`jest-expo/${platform}/jest-preset`);
+  return {
+    ...preset,
+    testMatch: ['<rootDir>/test/**/*.test.{ts,tsx}'],
+    setupFiles: [...preset.setupFiles, '<rootDir>/test/native-modules.ts'],
+    setupFilesAfterEnv: ['<rootDir>/test/fresh-install.ts'],
+    transform: { ...preset.transform, '\\.mjs$': preset.transform['\\.[jt]sx?$'] },
+    // Most of the app's libraries ship only as ES modules, so all are compiled but these.
+    transformIgnorePatterns: [
+      '/node_modules/(better-sqlite3|react|react-test-renderer|@babel|@react-native/babel-preset|react-native-worklets/plugin|date-fns)/',
+    ],
+  };
+};
+
+module.exports = { projects: ['ios', 'android'].map(project), testTimeout: 240_000, maxWorkers: 2 };

@@ -1,0 +1,34 @@
+// Stand-ins for native code. The database and the files behind them are real.
+import 'react-native-gesture-handler/jestSetup';
+
+jest.mock('expo-sqlite', () => require('./sqlite'));
+jest.mock('../src/device/files', () => ({
+  deviceFiles: require('@aqb/storage/testing').folderFiles(require('./sqlite').deviceFolder),
+}));
+jest.mock('expo-crypto', () => ({
+  ...jest.requireActual('expo-crypto'),
+  randomUUID: require('node:crypto').randomUUID,
+  digest: (algorithm, bytes) => require('node:crypto').subtle.digest(algorithm, bytes),
+}));
+jest.mock('expo-font', () => ({ ...jest.requireActual('expo-font'), useFonts: () => [true, null] }));
+jest.mock('@react-native-async-storage/async-storage', () =>
+  require('@react-native-async-storage/async-storage/jest/async-storage-mock'),
+);
+jest.mock('react-native-keyboard-controller', () => require('react-native-keyboard-controller/jest'));
+jest.mock(
+  'react-native-safe-area-context',
+  () => require('react-native-safe-area-context/jest/mock').default,
+);
+jest.mock('react-native-worklets', () => require('react-native-worklets/src/mock'));
+jest.mock('react-native-webview', () => ({ WebView: 'WebView' }));
+
+// Nothing is laid out here, so lists are told that they have a phone's room.
+jest.mock('@shopify/flash-list/dist/recyclerview/utils/measureLayout', () => {
+  const sized = (height) => () => ({ x: 0, y: 0, width: 390, height });
+  return {
+    ...jest.requireActual('@shopify/flash-list/dist/recyclerview/utils/measureLayout'),
+    measureParentSize: sized(844),
+    measureFirstChildLayout: sized(844),
+    measureItemLayout: sized(100),
+  };
+});

@@ -1,0 +1,31 @@
+// Steps through the shared parts of the app, as a learner takes them on a phone.
+import { MenuView } from '@react-native-menu/menu';
+import { act, fireEvent, render, screen, userEvent, within } from '@testing-library/react-native';
+import { DeviceEventEmitter, Dimensions } from 'react-native';
+
+import { App } from '../src/app';
+
+export const find = (role: string, name: string | RegExp) => screen.findByRole(role, { name });
+
+export const press = async (role: string, name: string | RegExp) => userEvent.press(await find(role, name));
+
+export const type = async (label: string, text: string) =>
+  fireEvent.changeText(await screen.findByLabelText(label), text);
+
+export async function startApp() {
+  render(<App />);
+  await find('heading', 'Library');
+}
+
+/** Sends the event that the system's menu sends when its item is chosen. */
+export async function chooseFromMenu(label: string, title: string) {
+  await find('button', label);
+  const menu = screen.UNSAFE_getAllByType(MenuView).findLast((view) => within(view).queryByLabelText(label));
+  const { id } = menu.props.actions.find((action) => action.title === title);
+  await act(async () => void menu.props.onPressAction({ nativeEvent: { event: id } }));
+}
+
+export const pressAndroidBack = () => act(async () => DeviceEventEmitter.emit('hardwareBackPress'));
+
+export const resizeWindow = (width: number, height: number) =>
+  act(async () => Dimensions.set({ window: { width, height, scale: 2, fontScale: 1 } }));
