@@ -1,0 +1,40 @@
+// One band of a page's ink on screen. Only this and its painter import Skia, and they load on first use.
+import type { Stroke } from '@aqb/domain';
+import { SkiaPictureView, type SkPicture } from '@shopify/react-native-skia';
+import { useEffect, useLayoutEffect, useRef, useState } from 'react';
+
+import { usePalette } from '../../theme';
+import { InkPainter, type BandFrame } from './ink-painter';
+
+export interface InkBandProps extends BandFrame {
+  strokes: readonly Stroke[];
+  live: Stroke | undefined;
+}
+
+export function InkBand({ top, width, height, strokes, live }: InkBandProps) {
+  const colors = usePalette();
+  const painter = useRef<InkPainter>(undefined);
+  const unreleased = useRef<SkPicture[]>([]);
+  const [picture, setPicture] = useState<SkPicture>();
+
+  useLayoutEffect(() => {
+    const started = new InkPainter({ top, width, height }, colors, (next) => {
+      unreleased.current.push(next);
+      setPicture(next);
+    });
+    painter.current = started;
+    return () => started.dispose();
+  }, [top, width, height, colors]);
+  useLayoutEffect(() => painter.current?.update(strokes, live), [strokes, live, top, width, height, colors]);
+
+  // The view lets go of a picture only once it has been handed a later one.
+  useEffect(() => {
+    if (picture) release(unreleased.current.splice(0, unreleased.current.indexOf(picture)));
+  }, [picture]);
+  useEffect(() => () => release(unreleased.current.splice(0)), []);
+
+  if (!picture) return null;
+  return <SkiaPictureView picture={picture} style={{ position: 'absolute', top, width, height }} />;
+}
+
+const release = (pictures: SkPicture[]) => pictures.forEach((picture) => picture.dispose());
