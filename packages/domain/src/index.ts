@@ -25,3 +25,6 @@ export * from './questions/replacing';
 export * from './records/stamps';
 export * from './search';
 export * from './wording';
+export * from './records/merge';
+export * from './records/references';
+export * from './records/schemas';

@@ -27,10 +27,6 @@ export type TrashableKind = (typeof TRASHABLE_KINDS)[number];
 export const isTrashable = (kind: RecordKind): kind is TrashableKind =>
   TRASHABLE_KINDS.some((each) => each === kind);
 
-/** A link is known by its two ends, so it has no UUID of its own. */
-export const isLink = (kind: RecordKind): boolean =>
-  kind === 'questionTags' || kind === 'noteTags' || kind === 'noteLinks';
-
 export type Stamp = 'updatedAt' | 'deletionAt' | 'placedAt' | 'favoriteAt';
 
 const QUESTION_STAMPS: Partial<Record<string, Stamp>> = {

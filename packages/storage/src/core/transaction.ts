@@ -113,14 +113,23 @@ export class Transaction extends Reader {
   }
 
   /** Marks records for sync and for a refresh of what is derived from them. */
-  async noteChanged(kind: RecordKind, ids: number[], fields?: string[]): Promise<void> {
+  async noteChanged(
+    kind: RecordKind,
+    ids: number[],
+    fields?: string[],
+    { fromServer = false } = {},
+  ): Promise<void> {
     this.touched.push({ kind, ids, fields });
     for (const field of fields ?? []) {
       KEPT_BY_TRIGGER[`${kind}.${field}`]?.forEach((table) => this.tablesWritten.add(table));
     }
-    await this.run(sql`
-      INSERT INTO unsynced (kind, id) SELECT ${kind}, value FROM ${listOf(ids)} WHERE TRUE
-      ON CONFLICT DO UPDATE SET revision = revision + 1`);
+    // What the server sent needs no pushing, but a copy that is already on its way there is now stale.
+    await this.run(
+      fromServer
+        ? sql`UPDATE unsynced SET revision = revision + 1 WHERE kind = ${kind} AND id IN ${listOf(ids)}`
+        : sql`INSERT INTO unsynced (kind, id) SELECT ${kind}, value FROM ${listOf(ids)} WHERE TRUE
+            ON CONFLICT DO UPDATE SET revision = revision + 1`,
+    );
   }
 
   private async change(kind: RecordKind, fields: string[], values: Sql[], source: Sql): Promise<number[]> {

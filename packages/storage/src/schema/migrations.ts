@@ -7,10 +7,11 @@ import { IMPORT_TABLES } from './imports';
 import { LIBRARY_TABLES } from './library';
 import { NOTE_TABLES } from './notes';
 import { PRACTICE_TABLES } from './practice';
+import { SYNC_TABLES } from './sync';
 
 /** The script at index n makes format n + 1. A released script never changes: add another. */
 const MIGRATIONS = [
-  [LIBRARY_TABLES, PRACTICE_TABLES, NOTE_TABLES, IMPORT_TABLES, BOOKKEEPING_TABLES].join('\n'),
+  [LIBRARY_TABLES, PRACTICE_TABLES, NOTE_TABLES, IMPORT_TABLES, BOOKKEEPING_TABLES, SYNC_TABLES].join('\n'),
 ];
 
 export async function migrate(connection: SqlConnection): Promise<void> {

@@ -1,0 +1,52 @@
+// Holds incoming records until all of them are there.
+import { checkRecord, LINK_ENDS, type RecordKind, Refusal, targetOf } from '@aqb/domain';
+
+import { raw, type Sql, sql } from '../core/sql';
+import type { Transaction } from '../core/transaction';
+
+export type RecordSource = 'archive' | 'sync';
+
+export const stagedFrom = (source: RecordSource, kind: RecordKind): Sql =>
+  sql`source = ${source} AND kind = ${kind}`;
+
+/** Refuses the lot if one is not a valid record. A record that is staged again replaces its earlier copy. */
+export async function stageRecords(
+  tx: Transaction,
+  source: RecordSource,
+  kind: RecordKind,
+  values: readonly unknown[],
+): Promise<void> {
+  const rows = values.map((value) => {
+    const checked = checkRecord(kind, value);
+    if ('problem' in checked) throw new Refusal(`A record is damaged (${checked.problem}).`);
+    const { record } = checked;
+    const uuid = LINK_ENDS[kind]?.map((end) => record[end]).join(':') ?? record.id;
+    return { source, kind, uuid, record: JSON.stringify(record) };
+  });
+  await tx.insertRows('stagedRecords', rows, 'ON CONFLICT DO UPDATE SET record = excluded.record');
+}
+
+export async function clearStaged(tx: Transaction, source: RecordSource): Promise<void> {
+  await tx.run(sql`DELETE FROM stagedRecords WHERE source = ${source}`);
+}
+
+function matchingRow(kind: RecordKind): string {
+  const ends = LINK_ENDS[kind];
+  if (!ends) return `${kind}.uuid = stagedRecords.uuid`;
+  const halves = ['substr(stagedRecords.uuid, 1, 36)', 'substr(stagedRecords.uuid, 38)'];
+  return ends
+    .map((end, index) => `${end} = (SELECT id FROM ${targetOf(kind, end)} WHERE uuid = ${halves[index]})`)
+    .join(' AND ');
+}
+
+/** Gives each staged record its row's id, or the id that its row will get, so that records can name later ones. */
+export async function assignLocalIds(tx: Transaction, source: RecordSource, kind: RecordKind): Promise<void> {
+  const staged = stagedFrom(source, kind);
+  const count = await tx.run(sql`
+    UPDATE stagedRecords SET localId = (SELECT id FROM ${raw(kind)} WHERE ${raw(matchingRow(kind))}) WHERE ${staged}`);
+  if (count === 0) return;
+  await tx.run(sql`
+    UPDATE stagedRecords SET localId = ${(await tx.nextId(kind)) - 1} + fresh.number
+    FROM (SELECT id, row_number() OVER (ORDER BY id) AS number FROM stagedRecords WHERE ${staged} AND localId IS NULL) AS fresh
+    WHERE stagedRecords.id = fresh.id`);
+}

@@ -1,0 +1,126 @@
+// Merges one batch of incoming records into their table.
+import {
+  adoptRecord,
+  fieldsOf,
+  isLink,
+  type MergeMode,
+  mergeRecord,
+  type PortableRecord,
+  RECORD_KINDS,
+  type RecordKind,
+  sameValue,
+  shellOf,
+} from '@aqb/domain';
+
+import { listOf, raw, sql } from '../core/sql';
+import type { Fields, Transaction } from '../core/transaction';
+import { toColumn } from './columns';
+import { markUnsynced } from './marks';
+import { readRecords } from './read';
+import { type RecordSource, stagedFrom } from './staging';
+import { type LookUp, translateReferences } from './translation';
+
+export interface Incoming {
+  localId: number;
+  record: PortableRecord;
+}
+
+export interface BatchResult {
+  /** Local ids of the records that were added or changed. */
+  written: number[];
+  /** Local ids of the records that name a parent which the device lacks. */
+  orphaned: number[];
+  /** A record that the device had purged has content again. */
+  refilled: boolean;
+}
+
+const OPTIONAL_REFERENCES = ['parentId', 'folderId', 'mergedIntoId', 'conflictOfId', 'sourceFilter'];
+
+const canDoWithout = (kind: RecordKind, field: string) =>
+  OPTIONAL_REFERENCES.includes(field) || (kind === 'attempts' && field === 'runId');
+
+const localIdsFor =
+  (tx: Transaction, source: RecordSource, kind: RecordKind): LookUp =>
+  (target, uuids) => {
+    const pending = RECORD_KINDS.indexOf(target) >= RECORD_KINDS.indexOf(kind);
+    return tx.json(sql`
+      SELECT json_group_array(json_array(uuid, id)) FROM (
+        SELECT uuid, id FROM ${raw(target)} WHERE uuid IN ${listOf(uuids)}
+        UNION ALL SELECT uuid, localId FROM stagedRecords
+        WHERE ${pending} AND ${stagedFrom(source, target)} AND uuid IN ${listOf(uuids)})`);
+  };
+
+async function upsert(tx: Transaction, kind: RecordKind, rows: Fields[]): Promise<void> {
+  if (kind === 'attempts') {
+    const bankIds = new Map(
+      await tx.json<[number, number][]>(sql`
+      SELECT json_group_array(json_array(id, bankId)) FROM questions
+      WHERE id IN ${listOf(rows.map(({ questionId }) => questionId as number))}`),
+    );
+    for (const row of rows) row.bankId = bankIds.get(row.questionId as number) ?? null;
+  }
+  const assignments = fieldsOf(kind)
+    .filter((field) => field !== 'id')
+    .map((field) => `${field} = excluded.${field}`);
+  await tx.insertRows(kind, rows, `ON CONFLICT (id) DO UPDATE SET ${assignments.join()}`);
+}
+
+export async function writeBatch(
+  tx: Transaction,
+  source: RecordSource,
+  kind: RecordKind,
+  batch: readonly Incoming[],
+  mode: MergeMode,
+): Promise<BatchResult> {
+  const existing = await readRecords(
+    tx,
+    kind,
+    batch.map(({ localId }) => localId),
+  );
+  const result: BatchResult = { written: [], orphaned: [], refilled: false };
+  const newerHere: number[] = [];
+  const changes = batch.flatMap(({ localId, record }) => {
+    const local = existing.get(localId);
+    if (!local) return { localId, local, merged: adoptRecord(record, mode, tx.now) };
+    const { merged, keptLocal } = mergeRecord(kind, local, record, mode, tx.now);
+    if (keptLocal) newerHere.push(localId);
+    if (local.purged && !merged.purged) result.refilled = true;
+    return sameValue(merged, local) ? [] : { localId, local, merged };
+  });
+
+  const translated = await translateReferences(
+    kind,
+    changes.map(({ merged }) => merged),
+    localIdsFor(tx, source, kind),
+  );
+  const fields = fieldsOf(kind);
+  const changedFields = new Set<string>();
+  const rows = changes.flatMap(({ localId, local, merged }, index): Fields[] => {
+    let values = translated[index] as PortableRecord;
+    const lost = fields.filter(
+      (field) => values[field] === null && merged[field] !== null && !canDoWithout(kind, field),
+    );
+    // A question whose content is gone is still needed by the attempts and notes that name it.
+    if (kind === 'questions' && lost.join() === 'versionId' && (local?.purged ?? true))
+      values = { ...shellOf(values), deleted: true };
+    else if (lost.length > 0) {
+      result.orphaned.push(localId);
+      return [];
+    }
+    for (const field of fields) {
+      if (local ? !sameValue(local[field], merged[field]) : values[field] !== null && values[field] !== false)
+        changedFields.add(field);
+    }
+    result.written.push(localId);
+    const row: Fields = isLink(kind) ? {} : { uuid: merged.id };
+    for (const field of fields) row[field] = field === 'id' ? localId : toColumn(values[field]);
+    return [row];
+  });
+
+  if (rows.length > 0) {
+    await upsert(tx, kind, rows);
+    await tx.noteChanged(kind, result.written, [...changedFields], { fromServer: mode === 'sync' });
+  }
+  if (mode === 'sync' && newerHere.length > 0) await markUnsynced(tx, kind, sql`id IN ${listOf(newerHere)}`);
+  return result;
+}
