@@ -13,6 +13,11 @@ const COMMANDS: Record<string, Command> = {
     summary: 'Serve the app and its API',
     run: async () => (await import('./commands/serve')).serve(),
   },
+  convert: {
+    usage: 'convert FILE [--to json|csv|md]',
+    summary: 'Print the questions that a file holds, and its problems',
+    run: async (args) => (await import('./commands/convert')).convert(args),
+  },
   feedback: {
     usage: 'feedback',
     summary: "List learners' feedback",

@@ -4,6 +4,6 @@ export { csvTemplate } from './export/csv';
 export type { Checkpoint, FoundQuestion } from './found';
 export { readTypedList } from './lists/read-list';
 export { openPastedText, openQuestionFile, readQuestionFile, type QuestionFile } from './question-file';
-export { answerStyleChoices } from './tables/read-table';
+export { answerStyleChoices, whatIsMissing } from './tables/read-table';
 export type { AnswerStyle, ColumnRole, Table } from './tables/table';
-export { decodeText, type NamedBytes } from './text';
+export { decodeText, refuseIfTooLarge, type NamedBytes } from './text';

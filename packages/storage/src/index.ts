@@ -5,6 +5,7 @@ export type { Transaction } from './core/transaction';
 export * from './drafts';
 export * from './imports/export-pages';
 export {
+  correctionKey,
   createImport,
   discardImport,
   listImports,

@@ -7,6 +7,9 @@ export interface PickedDocument {
   name: string;
   /** Known before the file is read, so that one that is too large can be refused at once. */
   size: number;
+  /** With `file` in a browser, for reading a large file a part at a time. */
+  uri: string;
+  file?: Blob;
   read(): Promise<Uint8Array>;
 }
 
@@ -22,7 +25,7 @@ export async function pickDocument(): Promise<PickedDocument | null> {
   const asset = (await getDocumentAsync({ copyToCacheDirectory: true })).assets?.[0];
   if (!asset) return null;
   const file = new File(asset.uri);
-  return { name: asset.name, size: asset.size ?? file.size, read: () => file.bytes() };
+  return { name: asset.name, size: asset.size ?? file.size, uri: asset.uri, read: () => file.bytes() };
 }
 
 export async function shareFile({ name, mimeType, content }: OutgoingFile): Promise<void> {
@@ -33,5 +36,11 @@ export async function shareFile({ name, mimeType, content }: OutgoingFile): Prom
   const file = new File(folder, name.replace(/[\\/:*?"<>|#%[\]{}^`\p{Cc}]/gu, '-'));
   file.create();
   file.write(content);
-  await shareAsync(file.uri, { mimeType, dialogTitle: name });
+  await shareUri({ name, mimeType, uri: file.uri });
 }
+
+export type StoredFile = Omit<OutgoingFile, 'content'> & { uri: string };
+
+/** Shares a file that exists already. A phone keeps the name that it has on disk. */
+export const shareUri = ({ name, mimeType, uri }: StoredFile): Promise<void> =>
+  shareAsync(uri, { mimeType, dialogTitle: name });

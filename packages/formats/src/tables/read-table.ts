@@ -1,7 +1,18 @@
 // Turns a table's rows into questions, following its column roles.
 import { contentOf, escapePlainText, optionLetter, toPlainText } from '@aqb/domain';
 
-import { byLetters, byText, choiceOf, disagreeing, kindNamed, NO_ANSWER, notAnOption, samePicks, splitLettered, withoutOptions } from '../answers';
+import {
+  byLetters,
+  byText,
+  choiceOf,
+  disagreeing,
+  kindNamed,
+  NO_ANSWER,
+  notAnOption,
+  samePicks,
+  splitLettered,
+  withoutOptions,
+} from '../answers';
 import { unguarded } from '../export/spreadsheet-guard';
 import { found, quoted, ROWS_PER_SLICE, strayText } from '../found';
 import type { Attempted, Checkpoint, FoundQuestion } from '../found';
@@ -17,19 +28,26 @@ const MARKDOWN_RULE = /^:?-{3,}:?$/;
 
 function cellReader(table: Table) {
   const columns = new Map(table.roles.map((role) => [role, columnsWith(table, role)]));
-  const clean = table.cells === 'exported' ? (cell: string) => unguarded(cell).trim() : (cell: string) => cell.trim();
-  const all = (row: Row, role: ColumnRole) => columns.get(role)?.map((column) => clean(row.cells[column] ?? '')) ?? [];
-  const joined = (row: Row, role: ColumnRole, between = '\n\n') => all(row, role).filter(Boolean).join(between);
+  const clean =
+    table.cells === 'exported' ? (cell: string) => unguarded(cell).trim() : (cell: string) => cell.trim();
+  const all = (row: Row, role: ColumnRole) =>
+    columns.get(role)?.map((column) => clean(row.cells[column] ?? '')) ?? [];
+  const joined = (row: Row, role: ColumnRole, between = '\n\n') =>
+    all(row, role).filter(Boolean).join(between);
 
   /** One entry for each option column, empty ones too, since letters and numbers count columns. */
   function options(row: Row): string[] {
     const list = joined(row, 'optionList', '\n');
     const letter = LETTER_PREFIX.exec(list);
     if (letter) return splitLettered(list.slice(letter[0].length).replaceAll('|', ' '), 0, letter[1] === 'a');
-    if (list) return splitAnswers(list, [/\n/, /\|/, /[;；]/].find((separator) => separator.test(list)) ?? /[,，]/);
+    if (list)
+      return splitAnswers(list, [/\n/, /\|/, /[;；]/].find((separator) => separator.test(list)) ?? /[,，]/);
     const cells = all(row, 'option');
-    const lettered = (cell: string, at: number) => !cell || LETTER_PREFIX.exec(cell)?.[1]?.toUpperCase() === optionLetter(at);
-    return table.cells !== 'exported' && cells.every(lettered) ? cells.map((cell) => cell.replace(LETTER_PREFIX, '')) : cells;
+    const lettered = (cell: string, at: number) =>
+      !cell || LETTER_PREFIX.exec(cell)?.[1]?.toUpperCase() === optionLetter(at);
+    return table.cells !== 'exported' && cells.every(lettered)
+      ? cells.map((cell) => cell.replace(LETTER_PREFIX, ''))
+      : cells;
   }
   return { all, joined, options };
 }
@@ -41,7 +59,10 @@ function answerStyles(table: Table): AnswerStyle[][] {
   const sample = table.rows.filter((_, index) => index > table.header && index % step === 0);
   return columnsWith(table, 'answer').map((_, nth) => {
     if (table.cells === 'exported') return ['letters'];
-    const rows = sample.map((row) => ({ answer: cells.all(row, 'answer')[nth] ?? '', options: cells.options(row) }));
+    const rows = sample.map((row) => ({
+      answer: cells.all(row, 'answer')[nth] ?? '',
+      options: cells.options(row),
+    }));
     const styles = likelyStyles(rows.filter(({ answer, options }) => answer && options.some(Boolean)));
     return table.answerStyle && styles.includes(table.answerStyle) ? [table.answerStyle] : styles;
   });
@@ -82,9 +103,14 @@ function rowReader(table: Table, toMarkdown: (cell: string) => string): (row: Ro
   const toPlain = table.cells === 'html' ? (cell: string) => toPlainText(toMarkdown(cell)) : undefined;
 
   function choice(stem: string, answers: string[], written: string[]): Attempted {
-    const starred = answers.some(Boolean) ? [] : written.flatMap((option, at) => (/^\*[^*]+$/.test(option) ? [at] : []));
+    const starred = answers.some(Boolean)
+      ? []
+      : written.flatMap((option, at) => (/^\*[^*]+$/.test(option) ? [at] : []));
     const picks = starred.length > 0 ? starred : picksOf(answers, written, styles);
-    const options = written.map((option, at) => (starred.includes(at) ? option.slice(1).trim() : option)).filter(Boolean).map(toMarkdown);
+    const options = written
+      .map((option, at) => (starred.includes(at) ? option.slice(1).trim() : option))
+      .filter(Boolean)
+      .map(toMarkdown);
     if (typeof picks === 'string') return { content: choiceOf(stem, options, null), problem: picks };
     const withoutEmptyColumns = picks.map((pick) => written.slice(0, pick).filter(Boolean).length);
     return { content: choiceOf(stem, options, withoutEmptyColumns) };
@@ -95,10 +121,17 @@ function rowReader(table: Table, toMarkdown: (cell: string) => string): (row: Ro
     const answers = cells.all(row, 'answer');
     const options = cells.options(row);
     const kind = kindNamed(cells.joined(row, 'type')) ?? sheetKind;
-    const blanksIn = (texts: string[]) => ({ content: contentOf('blank', { stem: toMarkdown(stem), blanks: texts.filter(Boolean).map(acceptedAnswers) }) });
+    const blanksIn = (texts: string[]) => ({
+      content: contentOf('blank', {
+        stem: toMarkdown(stem),
+        blanks: texts.filter(Boolean).map(acceptedAnswers),
+      }),
+    });
     if (options.some(Boolean)) {
       // Templates often put a fill-in's answers in the option columns.
-      return kind === 'blank' && !answers.some(Boolean) ? blanksIn(options) : choice(toMarkdown(stem), answers, options);
+      return kind === 'blank' && !answers.some(Boolean)
+        ? blanksIn(options)
+        : choice(toMarkdown(stem), answers, options);
     }
     const answer = cells.joined(row, 'answer');
     const wrong = cells.all(row, 'wrongOption').filter(Boolean);
@@ -109,7 +142,8 @@ function rowReader(table: Table, toMarkdown: (cell: string) => string): (row: Ro
       return { content: choiceOf(toMarkdown(stem), sorted.map(toMarkdown), picks) };
     }
     if (cells.joined(row, 'blank')) return blanksIn(cells.all(row, 'blank'));
-    if (exported && kind === 'blank') return { content: contentOf('blank', { stem, blanks: exact.readBlanks(answer) }) };
+    if (exported && kind === 'blank')
+      return { content: contentOf('blank', { stem, blanks: exact.readBlanks(answer) }) };
     if (exported && kind === 'open') return { content: contentOf('open', { stem, referenceAnswer: answer }) };
     const attempted = withoutOptions({ stem, answer, kind, toMarkdown, toPlain });
     const lostItsOptions = kind === undefined && table.roles.includes('option') && /^[A-H]$/.test(answer);
@@ -120,7 +154,11 @@ function rowReader(table: Table, toMarkdown: (cell: string) => string): (row: Ro
     const attempted = contentIn(row);
     const { content } = attempted;
     const extra = row.cells.slice(table.roles.length).filter((cell) => cell.trim());
-    const notes = [content.explanation, toMarkdown(cells.joined(row, 'explanation')), ...extra.map(toMarkdown)];
+    const notes = [
+      content.explanation,
+      toMarkdown(cells.joined(row, 'explanation')),
+      ...extra.map(toMarkdown),
+    ];
     content.explanation = notes.filter(Boolean).join('\n\n');
     if (extra.length > 0) {
       attempted.problem = `This row has ${row.cells.length} cells where the others have ${table.roles.length}, so its text may be in the wrong fields. A cell that holds the separator needs quotes.`;
@@ -129,12 +167,22 @@ function rowReader(table: Table, toMarkdown: (cell: string) => string): (row: Ro
     const folder = cells.joined(row, 'folder', '/');
     return exported
       ? found(row.line, attempted, exact.readTags(tags), exact.readFolder(folder))
-      : found(row.line, attempted, tags ? splitTags(table.spacedTags ? tags.replaceAll(' ', ',') : tags) : [], folder ? splitFolder(folder) : []);
+      : found(
+          row.line,
+          attempted,
+          tags ? splitTags(table.spacedTags ? tags.replaceAll(' ', ',') : tags) : [],
+          folder ? splitFolder(folder) : [],
+        );
   };
 }
 
 export async function readTable(table: Table, checkpoint?: Checkpoint): Promise<FoundQuestion[]> {
-  const toMarkdown = table.cells === 'html' ? (await import('./html')).htmlToMarkdown : table.cells === 'plain' ? escapePlainText : String;
+  const toMarkdown =
+    table.cells === 'html'
+      ? (await import('./html')).htmlToMarkdown
+      : table.cells === 'plain'
+        ? escapePlainText
+        : String;
   const read = rowReader(table, toMarkdown);
   const header = table.rows[table.header]?.cells;
   const results: FoundQuestion[] = [];
@@ -142,12 +190,27 @@ export async function readTable(table: Table, checkpoint?: Checkpoint): Promise<
     if (index % ROWS_PER_SLICE === 0) await checkpoint?.(index / table.rows.length);
     const isTitle = index < table.header && filledCells(row).length === 1;
     const isHeader = header?.every((name, column) => name === row.cells[column]);
-    if (isTitle || isHeader || (index === table.header + 1 && filledCells(row).every((cell) => MARKDOWN_RULE.test(cell.trim())))) continue;
+    if (
+      isTitle ||
+      isHeader ||
+      (index === table.header + 1 && filledCells(row).every((cell) => MARKDOWN_RULE.test(cell.trim())))
+    )
+      continue;
     let result = index < table.header ? undefined : read(row);
     // Without a question's text, the row is shown whole, ignored columns too.
-    if (!result?.question.stem && !result?.question.correctKeys.length) result = strayText(row.line, escapePlainText(filledCells(row).join('\n')));
+    if (!result?.question.stem && !result?.question.correctKeys.length)
+      result = strayText(row.line, escapePlainText(filledCells(row).join('\n')));
     if (table.sheet) result.sheet = table.sheet;
     results.push(result);
   }
   return results;
+}
+
+/** Why the table cannot be read with its columns as they are, if it cannot. */
+export function whatIsMissing({ roles }: Table): string | undefined {
+  if (!roles.includes('stem')) return 'No column was recognised as the question.';
+  const answers: ColumnRole[] = ['answer', 'option', 'optionList', 'blank'];
+  return roles.length > 1 && !roles.some((role) => answers.includes(role))
+    ? 'No column was recognised as the answer.'
+    : undefined;
 }

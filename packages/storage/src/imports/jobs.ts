@@ -86,9 +86,18 @@ export async function createImport(
   return id;
 }
 
+/** The key under which a half-made correction to a draft is kept. */
+export const correctionKey = (importId: number, draftId: number | '%'): string =>
+  `import:${importId}:${draftId}`;
+
+export async function forgetDrafts(tx: Transaction, id: number): Promise<void> {
+  await tx.run(sql`DELETE FROM draftQuestions WHERE importId = ${id}`);
+  await tx.run(sql`DELETE FROM drafts WHERE key LIKE ${correctionKey(id, '%')}`);
+}
+
 /** Forgets a job and its drafts. Questions that it added stay. */
 export async function discardImport(tx: Transaction, id: number): Promise<void> {
-  await tx.run(sql`DELETE FROM draftQuestions WHERE importId = ${id}`);
+  await forgetDrafts(tx, id);
   await tx.run(sql`DELETE FROM importJobs WHERE id = ${id}`);
 }
 

@@ -7,7 +7,7 @@ import type { Transaction } from '../core/transaction';
 import { createBank } from '../library/banks';
 import { addQuestions } from '../library/questions';
 import { markDuplicates } from './duplicates';
-import { importInReview, type ImportTarget, saveTarget, targetOfImport } from './jobs';
+import { forgetDrafts, importInReview, type ImportTarget, saveTarget, targetOfImport } from './jobs';
 import { decodeDraft, draftsInBatches, encodeDraft } from './payload';
 
 export interface NewImportDraft {
@@ -80,6 +80,11 @@ export async function listImportDrafts(
   }));
 }
 
+export async function readImportDraft(db: Reader, importId: number, id: number): Promise<ImportDraft | null> {
+  const [draft] = await listImportDrafts(db, importId, 'all', { after: { id: id - 1 }, limit: 1 });
+  return draft?.id === id ? draft : null;
+}
+
 export type DraftCounts = Record<DraftGroup | 'accepted', number>;
 
 export const countImportDrafts = (db: Reader, importId: number): Promise<DraftCounts> =>
@@ -135,7 +140,7 @@ export async function applyImport(
   }
   if (questions.length === 0) throw new Refusal('Accept at least one question.');
   // First, so that the questions reuse the drafts' room in the file.
-  await tx.run(sql`DELETE FROM draftQuestions WHERE importId = ${importId}`);
+  await forgetDrafts(tx, importId);
 
   const target = targetOfImport(job);
   const place =
