@@ -92,5 +92,12 @@ export default defineConfig([
     },
   },
   { files: ['**/*.{js,cjs,mjs}'], languageOptions: { globals: globals.node } },
-  { files: ['apps/mobile/test/**'], languageOptions: { globals: globals.jest } },
+  // Metro inlines environment variables one by one; Node does not.
+  { ignores: ['apps/mobile/**'], rules: { 'expo/no-env-var-destructuring': 'off' } },
+  {
+    files: ['apps/mobile/test/**'],
+    languageOptions: { globals: globals.jest },
+    // Jest runs a mock's factory before the file's imports.
+    rules: { '@typescript-eslint/no-require-imports': 'off' },
+  },
 ]);

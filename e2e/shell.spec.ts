@@ -25,7 +25,7 @@ test('Back, a reload and a restart keep the place and the appearance', async ({ 
 
   await button(page, /^Appearance/).click();
   await expectAccessible(page, 'appearance');
-  await page.getByRole('radio', { name: 'Dark' }).click();
+  await page.getByRole('radio', { name: 'Dark' }).press('Space');
   await page.reload();
   await expect(page.getByRole('radio', { name: 'Dark' })).toBeChecked();
 
@@ -73,6 +73,9 @@ test('workspaces are created, renamed, switched and deleted by typing the name',
   await takeScreenshots(page, 'workspace-deleted');
   await button(page, 'Undo').click();
 
+  await button(page, 'Workspace: Medicine').click();
+  await page.mouse.click(300, 60);
+  await expect(page.getByRole('dialog')).toBeHidden();
   await button(page, 'Workspace: Medicine').click();
   await page.getByRole('radio', { name: /My studies/ }).click();
   await openTab(page, 'Library');

@@ -2,14 +2,14 @@
 import { useFonts } from 'expo-font';
 import { StatusBar } from 'expo-status-bar';
 import { useEffect } from 'react';
-import { GestureHandlerRootView } from 'react-native-gesture-handler';
-import { KeyboardProvider } from 'react-native-keyboard-controller';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 
 import { CrashBoundary } from './components';
 import { DialogHost } from './components/dialog-host';
 import { LayerHost } from './components/layers';
 import { ToastHost } from './components/toast-host';
+import { GestureRoot } from './device/gesture-root';
+import { KeyboardProvider } from './device/keyboard';
 import { keepAppOffline } from './device/offline-start';
 import { useChosenPalette } from './hooks/use-chosen-palette';
 import { AppNavigator } from './navigation/app-navigator';
@@ -28,7 +28,7 @@ export function App() {
   if (!ready) return null;
 
   return (
-    <GestureHandlerRootView style={{ flex: 1, backgroundColor: colors.page }}>
+    <GestureRoot style={{ flex: 1, backgroundColor: colors.page }}>
       <SafeAreaProvider>
         <KeyboardProvider>
           <PaletteContext value={colors}>
@@ -45,6 +45,6 @@ export function App() {
           </PaletteContext>
         </KeyboardProvider>
       </SafeAreaProvider>
-    </GestureHandlerRootView>
+    </GestureRoot>
   );
 }

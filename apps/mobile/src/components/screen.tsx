@@ -3,13 +3,13 @@ import { BottomTabBarHeightContext } from '@react-navigation/bottom-tabs';
 import { NavigationContext } from '@react-navigation/native';
 import { createContext, useContext, useState, type ReactNode, type Ref } from 'react';
 import { View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
 import {
   KeyboardAwareScrollView,
   KeyboardStickyView,
   type KeyboardAwareScrollViewRef,
-} from 'react-native-keyboard-controller';
-import { useSafeAreaInsets } from 'react-native-safe-area-context';
-
+} from '../device/keyboard';
 import { READING_WIDTH, space, themedStyles } from '../theme';
 import { IconButton } from './button';
 import { Header } from './header';

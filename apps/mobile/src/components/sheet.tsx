@@ -1,10 +1,10 @@
 // A panel over the screen: from the bottom on a phone, centred when wide.
 import { useEffect, useRef, useState, type ReactNode } from 'react';
 import { Animated, Easing, Platform, ScrollView, View } from 'react-native';
-import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { moveFocusInto } from '../device/dismiss';
+import { KeyboardAvoidingView } from '../device/keyboard';
 import { useInView } from '../hooks/use-in-view';
 import { useIsWide } from '../hooks/use-is-wide';
 import {

@@ -1,14 +1,18 @@
-// Draws toasts, clear of the tab bar and of a screen's footer.
+// Draws toasts, clear of the tab bar, the keyboard and a screen's footer.
 import { useEffect } from 'react';
 import { AccessibilityInfo, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import Toast, { type ToastConfigParams } from 'react-native-toast-message';
 
+import { useKeyboardHeight } from '../device/keyboard';
 import type { ToastAction } from '../stores/toasts';
 import { FLOATING_SHADOW, PaletteContext, PALETTES, radius, space } from '../theme';
 import { Button } from './button';
 import { Icon } from './icon';
 import { Text } from './text';
+
+const TAB_BAR_HEIGHT = 56;
+const FOOTER_HEIGHT = 76;
 
 type ToastProps = ToastConfigParams<{ action?: ToastAction }>;
 
@@ -41,7 +45,17 @@ const KINDS = { info: draw, error: draw };
 
 export function ToastHost() {
   const { bottom } = useSafeAreaInsets();
-  return <Toast config={KINDS} position="bottom" bottomOffset={bottom + 132} swipeable={false} />;
+  // The library's own keyboard avoidance is for iOS only.
+  const covered = useKeyboardHeight() || bottom + TAB_BAR_HEIGHT;
+  return (
+    <Toast
+      config={KINDS}
+      position="bottom"
+      bottomOffset={covered + FOOTER_HEIGHT}
+      avoidKeyboard={false}
+      swipeable={false}
+    />
+  );
 }
 
 const styles = StyleSheet.create({
