@@ -33,7 +33,7 @@ const settingsSchema = z
     MODEL_URL: webAddress.optional(),
     MODEL_NAME: z.string().optional(),
     MODEL_KEY: z.string().optional(),
-    MODEL_TIMEOUT_SECONDS: amount.max(3_600).default(120),
+    MODEL_TIMEOUT_SECONDS: amount.max(300).default(120),
     STAND_IN_FAILURE: z.enum(['402', '500']).optional(),
     STAND_IN_DELAY_MS: z.coerce.number().nonnegative().default(0),
     SANDBOX_PURCHASES: z.stringbool().optional(),

@@ -11,13 +11,14 @@ import { ApiFailure } from '../failure';
 import { findSessionUser } from '../services/auth/sessions';
 import type { Backend } from '../services/backend';
 import { accountRoutes } from './account';
+import { aiRoutes } from './ai';
 import { bearerToken, ERROR_REPLIES } from './context';
 import { mediaRoutes } from './media';
 import { operatorRoutes } from './operator';
 import { signInRoutes } from './sign-in/routes';
 import { storeRoutes } from './store';
 
-const SIGNED_IN_ROUTES = [accountRoutes, mediaRoutes, storeRoutes];
+const SIGNED_IN_ROUTES = [accountRoutes, aiRoutes, mediaRoutes, storeRoutes];
 
 interface ApiOptions {
   backend: Promise<Backend>;

@@ -1,33 +1,45 @@
-// Opens the database and starts the background work.
+// Opens the database, chooses the model provider and starts the background work.
 import type { FastifyBaseLogger } from 'fastify';
 import { PgBoss } from 'pg-boss';
 
 import type { Settings } from '../config';
 import { connect } from '../db/connect';
 import { FileStore } from '../providers/file-store';
+import { StandIn } from '../providers/model/stand-in';
+import type { StudyModel } from '../providers/model/types';
 import type { Backend } from './backend';
+import { startBackgroundWork } from './background';
 
-export interface OpenBackend extends Backend {
-  close(): Promise<void>;
+async function chooseModel(settings: Settings): Promise<StudyModel> {
+  const {
+    MODEL_URL: url,
+    MODEL_NAME: model,
+    MODEL_KEY: key,
+    MODEL_TIMEOUT_SECONDS: timeoutSeconds,
+  } = settings;
+  if (!url || !model) return new StandIn(settings);
+  const { ChatModel } = await import('../providers/model/chat-model');
+  return new ChatModel({ url, model, key, timeoutSeconds });
 }
 
-export async function openBackend(settings: Settings, log: FastifyBaseLogger): Promise<OpenBackend> {
-  const connection = await connect(settings);
-  const queue = new PgBoss(connection.queueOptions);
-  queue.on('error', (error) => log.error(error));
-  await queue.start();
+export async function openBackend(
+  settings: Settings,
+  log: FastifyBaseLogger,
+): Promise<Backend & { close(): Promise<void> }> {
+  const { db, queueOptions, close } = await connect(settings);
+  const checkSeconds = Math.ceil(settings.TAKEOVER_SECONDS / 5);
   const backend: Backend = {
     settings,
-    db: connection.db,
-    files: new FileStore(settings.MEDIA_DIR),
-    queue,
+    db,
     log,
+    files: new FileStore(settings.MEDIA_DIR),
+    model: await chooseModel(settings),
+    queue: new PgBoss({
+      ...queueOptions,
+      superviseIntervalSeconds: checkSeconds,
+      monitorIntervalSeconds: checkSeconds,
+    }),
   };
-  return {
-    ...backend,
-    async close() {
-      await queue.stop({ graceful: false });
-      await connection.close();
-    },
-  };
+  const stopBackgroundWork = await startBackgroundWork(backend);
+  return { ...backend, close: () => stopBackgroundWork().finally(close) };
 }

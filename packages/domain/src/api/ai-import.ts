@@ -31,14 +31,16 @@ export const importRequestSchema = z
   });
 export type ImportRequest = z.infer<typeof importRequestSchema>;
 
-/** A draft may break the rules for questions (no answer in the source, say). It is then not accepted. */
 export const draftQuestionSchema = z.object({
   id: z.string(),
   importJobId: z.string(),
   payload: looseQuestionSchema,
+  /** Why it cannot be saved as it is: the source gives no answer, say. It is then not accepted. */
+  problem: z.string().optional(),
   accepted: z.boolean(),
 });
 export type DraftQuestion = z.infer<typeof draftQuestionSchema>;
+export type DraftContent = Pick<DraftQuestion, 'payload' | 'problem'>;
 
 /** The server's side of a job. Its workspace, bank and folder never leave the device. */
 export const importJobSchema = z.object({

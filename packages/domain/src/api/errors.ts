@@ -26,7 +26,7 @@ export const apiErrorSchema = z.object({
   /** With `low_balance`: the price, and what the account holds. */
   needed: z.int().optional(),
   balance: z.int().optional(),
-  /** With `ai_failed`: the credits that went back to the account. */
+  /** When a paid call failed: the credits that went back to the account. */
   refunded: z.int().optional(),
 });
 export type ApiErrorBody = z.infer<typeof apiErrorSchema>;

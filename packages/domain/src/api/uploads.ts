@@ -10,8 +10,8 @@ export type ImportFileType = z.infer<typeof importFileTypeSchema>;
 export const IMPORT_FILE_TYPES = new Map<string, ImportFileType>([
   ['pdf', 'pdf'],
   ...['jpg', 'png', 'webp', 'gif'].map((extension) => [extension, 'image'] as const),
-  ...['txt', 'md', 'csv', 'tsv'].map((extension) => [extension, 'text'] as const),
-  ...['docx', 'pptx', 'xlsx', 'odt'].map((extension) => [extension, 'office'] as const),
+  ...['txt', 'md', 'markdown', 'csv', 'tsv'].map((extension) => [extension, 'text'] as const),
+  ...['docx', 'pptx', 'xlsx', 'odt', 'odp', 'ods'].map((extension) => [extension, 'office'] as const),
 ]);
 
 /** A file name's extension, spelled as ids spell it. */

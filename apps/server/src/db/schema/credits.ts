@@ -43,6 +43,7 @@ export const charges = pgTable(
     requestId: uuid().notNull(),
     /** A hash of the request, which tells a repeat from a reused id. */
     fingerprint: text().notNull(),
+    /** What was debited, less what has been refunded. */
     credits: integer().notNull(),
     status: text({ enum: ['open', 'settled', 'refunded'] })
       .notNull()

@@ -1,5 +1,5 @@
 // AI import jobs.
-import type { ImportFileType, ImportJob, ImportMode, LooseQuestion } from '@aqb/domain';
+import type { DraftContent, ImportFileType, ImportJob, ImportMode } from '@aqb/domain';
 import { boolean, integer, json, pgTable, primaryKey, real, text, uuid } from 'drizzle-orm/pg-core';
 
 import { createdAt, owner } from './accounts';
@@ -24,7 +24,7 @@ export const importJobs = pgTable(
     progress: real().notNull().default(0),
     error: text(),
     sample: boolean().notNull(),
-    drafts: json().$type<LooseQuestion[]>(),
+    drafts: json().$type<DraftContent[]>(),
     createdAt: createdAt(),
   },
   (table) => [primaryKey({ columns: [table.userId, table.id] })],

@@ -20,6 +20,7 @@ const isolated =
       throw new Refusal('This file takes too much time or memory to read. Split it into smaller files.');
     });
 
+export const countDocumentPages = isolated('count');
 export const readDocument = isolated('read');
 export const drawPictures = isolated('draw');
 

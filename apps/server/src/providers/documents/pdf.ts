@@ -99,8 +99,11 @@ export async function readPdf(bytes: Uint8Array, withPictures: boolean): Promise
   async function isScan(page: PDFPageProxy, text: string): Promise<boolean> {
     if (text.length >= SCAN_TEXT_LENGTH) return false;
     const { fnArray } = await page.getOperatorList();
-    if (!text) return fnArray.length > 0;
-    return fnArray.includes(OPS.paintImageXObject) || fnArray.includes(OPS.paintImageMaskXObject);
+    const images = [OPS.paintImageXObject, OPS.paintImageMaskXObject, OPS.paintInlineImageXObject];
+    // Handwriting from a tablet, and text turned into outlines, are drawn as paths.
+    return fnArray.some(
+      (operation) => images.includes(operation) || (!text && operation === OPS.constructPath),
+    );
   }
 
   const lines: Line[][] = [];

@@ -6,6 +6,11 @@ import { IMPORT_FILE_TYPES, uploadExtension, type Stroke } from '@aqb/domain';
 import type { DocumentPage, Picture } from './types';
 
 export const DOCUMENT_TASKS = {
+  async count({ path }: { path: string }): Promise<number> {
+    const { countPages } = await import('@aqb/formats/pages');
+    return countPages({ name: path, bytes: await readFile(path) });
+  },
+
   /** The path's extension says what the file is. */
   async read({ path, withPictures }: { path: string; withPictures: boolean }): Promise<DocumentPage[]> {
     const bytes = await readFile(path);
@@ -15,6 +20,8 @@ export const DOCUMENT_TASKS = {
         return (await import('./pdf')).readPdf(bytes, withPictures);
       case 'image':
         return [{ text: '', picture: await (await import('./pictures')).redrawImage(bytes) }];
+      case 'text':
+        return [{ text: (await import('@aqb/formats')).decodeText(bytes) }];
       default:
         return [{ text: await (await import('./office')).readOfficeText(bytes, extension) }];
     }

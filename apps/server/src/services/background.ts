@@ -1,0 +1,67 @@
+// Work that no request waits for: imports, renewals, refunds after a crash, and tidying.
+import { and, lt, ne } from 'drizzle-orm';
+
+import { daysFromNow } from '../db/database';
+import { charges } from '../db/schema/credits';
+import { IMPORT_QUEUE, type JobKey } from './ai/import-jobs';
+import { abandonImport, runImport } from './ai/import-worker';
+import { forgetExpiredSignIns } from './auth/sessions';
+import type { Backend } from './backend';
+import { refundAbandonedCalls } from './charges';
+import { renewDueSubscriptions } from './store';
+import { removeStaleUploads } from './uploads';
+
+const ABANDONED_QUEUE = 'abandoned-import';
+const UPKEEP_QUEUE = 'upkeep';
+const REPLY_DAYS = 30;
+
+export async function runUpkeep(backend: Backend): Promise<void> {
+  await renewDueSubscriptions(backend);
+  await removeStaleUploads(backend);
+  await forgetExpiredSignIns(backend.db);
+  // An ended charge takes the AI's reply, or its import and drafts, with it. The ledger stays.
+  await backend.db
+    .delete(charges)
+    .where(and(ne(charges.status, 'open'), lt(charges.createdAt, daysFromNow(-REPLY_DAYS))));
+}
+
+/** Returns the function that stops it. */
+export async function startBackgroundWork(backend: Backend): Promise<() => Promise<void>> {
+  const { db, queue, settings, log } = backend;
+  queue.on('error', (error) => log.error(error));
+  await queue.start();
+
+  await queue.createQueue(ABANDONED_QUEUE, { retryLimit: 100, retryDelay: 60 });
+  await queue.createQueue(IMPORT_QUEUE, {
+    retryLimit: 5,
+    expireInSeconds: 20 * 3_600,
+    deadLetter: ABANDONED_QUEUE,
+  });
+  await queue.updateQueue(IMPORT_QUEUE, { heartbeatSeconds: settings.TAKEOVER_SECONDS });
+  await queue.createQueue(UPKEEP_QUEUE, { policy: 'short' });
+
+  await queue.work<JobKey>(
+    IMPORT_QUEUE,
+    // Jobs are grouped by account, so that one learner's pile leaves room for others.
+    { pollingIntervalSeconds: 1, localConcurrency: 3, groupConcurrency: 2 },
+    async ([job]) => job && runImport(backend, job.data, job.signal),
+  );
+  await queue.work<JobKey>(
+    ABANDONED_QUEUE,
+    { pollingIntervalSeconds: 10 },
+    async ([job]) => job && abandonImport(backend, job.data),
+  );
+  await queue.work(UPKEEP_QUEUE, { pollingIntervalSeconds: 30 }, () => runUpkeep(backend));
+  await queue.schedule(UPKEEP_QUEUE, '*/10 * * * *');
+
+  await refundAbandonedCalls(db, settings.DATABASE_URL ? 'lapsed' : 'all');
+  await renewDueSubscriptions(backend);
+  const refunds = setInterval(
+    () => refundAbandonedCalls(db, 'lapsed').catch((error: unknown) => log.error(error)),
+    (settings.TAKEOVER_SECONDS * 1000) / 5,
+  );
+  return async () => {
+    clearInterval(refunds);
+    await queue.stop({ graceful: false });
+  };
+}
