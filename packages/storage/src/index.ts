@@ -3,6 +3,9 @@ export type * from './core/host';
 export type { Reader } from './core/reader';
 export type { Transaction } from './core/transaction';
 export * from './drafts';
+export * from './editing/answers';
+export * from './editing/saving';
+export * from './editing/versions';
 export * from './imports/export-pages';
 export {
   correctionKey,
