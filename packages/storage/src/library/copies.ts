@@ -34,7 +34,7 @@ export async function copyToBank(
   const copies: number[] = [];
   for (const batch of inBatches(ids)) {
     const originals = await tx.all<Original>(sql`
-      SELECT folderId, type, source, favorite, content,
+      SELECT folderId, questions.type, source, favorite, content,
         (SELECT json_group_array(tagId) FROM questionTags WHERE questionId = questions.id AND deleted = 0) AS tagIds
       FROM json_each(${JSON.stringify(batch)}) AS wanted CROSS JOIN questions ON questions.id = wanted.value
       JOIN questionVersions ON questionVersions.id = versionId ORDER BY wanted.key`);

@@ -1,0 +1,24 @@
+// Asks for a new folder's name, and makes the folder.
+import { folderNameSchema } from '@aqb/domain';
+import { createFolder, type Place } from '@aqb/storage';
+
+import { offerUndo } from '../../stores/actions';
+import { getStore } from '../../stores/database';
+import { askForName } from '../../stores/dialogs';
+
+/** Resolves to its id, unless the learner cancels. */
+export async function askForFolder(parent: Place, parentName?: string): Promise<number | undefined> {
+  let id: number | undefined;
+  await askForName({
+    title: 'New folder',
+    message: parentName && `Inside “${parentName}”.`,
+    confirmLabel: 'Create',
+    schema: folderNameSchema,
+    save: async (name) => {
+      id = offerUndo(
+        await getStore().change(`Created folder “${name}”`, (tx) => createFolder(tx, parent, name)),
+      ).value;
+    },
+  });
+  return id;
+}

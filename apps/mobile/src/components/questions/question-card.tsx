@@ -1,0 +1,99 @@
+// A question in a list: its stem, its answer or the match of a search, its tags and how it last went.
+import { excerptOf, QUESTION_TYPE_NAMES, type TextRun } from '@aqb/domain';
+import type { Question, Tag } from '@aqb/storage';
+import { useMemo } from 'react';
+import { Text as PlainText } from 'react-native';
+
+import { fonts, themedStyles } from '../../theme';
+import { VerdictBadge } from '../badge';
+import { Card } from '../card';
+import { CheckMark } from '../checkbox';
+import { Icon } from '../icon';
+import { Column, Row } from '../layout';
+import { TagBadges } from '../tags/tag-badges';
+import { Text } from '../text';
+
+interface QuestionCardProps {
+  question: Question;
+  /** From `useTags`. */
+  tags: readonly Tag[] | undefined;
+  /** Folded search terms to mark. */
+  terms?: readonly string[];
+  /** Its bank or folder, where the list mixes several. */
+  placeName?: string;
+  /** Given, the card is a checkbox. */
+  checked?: boolean;
+  onPress: () => void;
+  onLongPress?: () => void;
+}
+
+function Runs({ runs }: { runs: readonly TextRun[] }) {
+  const styles = useStyles();
+  return runs.map(({ text, matched }, index) =>
+    matched ? (
+      <PlainText key={index} testID="match" style={styles.match}>
+        {text}
+      </PlainText>
+    ) : (
+      text
+    ),
+  );
+}
+
+export function QuestionCard({
+  question,
+  tags,
+  terms,
+  placeName,
+  checked,
+  onPress,
+  onLongPress,
+}: QuestionCardProps) {
+  const styles = useStyles();
+  const { content, tagIds, favorite, lastResult, wrongCount } = question;
+  const excerpt = useMemo(() => content && excerptOf(content, terms), [content, terms]);
+  const facts = [
+    content && QUESTION_TYPE_NAMES[content.type],
+    placeName,
+    wrongCount > 0 && `Missed ${wrongCount}×`,
+  ];
+
+  return (
+    <Card checked={checked} onPress={onPress} onLongPress={onLongPress}>
+      <Row gap="md" testID="question-row">
+        {checked !== undefined && <CheckMark checked={checked} />}
+        <Column grow gap="xs">
+          <Row align="flex-start">
+            <Text numberOfLines={2} style={styles.stem}>
+              {excerpt ? <Runs runs={excerpt.stem} /> : 'This question cannot be read.'}
+            </Text>
+            {favorite && (
+              <Row accessible role="img" aria-label="Favorite" style={styles.star}>
+                <Icon name="star" size={16} color="orange" filled />
+              </Row>
+            )}
+          </Row>
+          {excerpt && (
+            <Text variant="secondary" numberOfLines={1}>
+              {excerpt.detail.label}: <Runs runs={excerpt.detail.runs} />
+            </Text>
+          )}
+          <Row wrap gap="xs">
+            <Text variant="caption" color="secondary" numberOfLines={1} style={styles.facts}>
+              {facts.filter(Boolean).join(' · ')}
+            </Text>
+            <TagBadges tagIds={tagIds} tags={tags} />
+            {lastResult !== 'none' && <VerdictBadge verdict={lastResult} />}
+          </Row>
+        </Column>
+      </Row>
+    </Card>
+  );
+}
+
+const useStyles = themedStyles((colors) => ({
+  stem: { flex: 1, fontFamily: fonts.medium },
+  star: { paddingTop: 3 },
+  facts: { flexGrow: 1, flexShrink: 1 },
+  match: { color: colors.text, backgroundColor: colors.tags.orange.tint, fontFamily: fonts.semibold },
+}));
