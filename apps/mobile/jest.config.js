@@ -1,4 +1,6 @@
 // Runs the app's phone code under jest-expo's iOS and Android presets.
+require('./formula-styles');
+
 const project = (platform) => {
   const { watchPlugins, ...preset } = require(`jest-expo/${platform}/jest-preset`);
   return {

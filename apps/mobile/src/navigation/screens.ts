@@ -11,6 +11,7 @@ import { ReviewTab } from '../screens/review/review-tab';
 // Banks
 
 // Question editor
+import { EditorScreen } from '../screens/library/editor/editor-screen';
 
 // Import and export
 
@@ -45,6 +46,12 @@ export const STACK_SCREENS: { [Name in Exclude<keyof StackRoutes, 'Tabs'>]: Dest
   // Banks
   //
   // Question editor
+  QuestionEditor: {
+    component: EditorScreen,
+    path: 'question',
+    parse: { bankId: Number, questionId: Number, folderId: Number, listing: JSON.parse },
+    stringify: { listing: JSON.stringify },
+  },
   //
   // Import and export
   //

@@ -1,4 +1,5 @@
 // Every place in the app and its parameters. They travel in the URL, so keep them flat and small.
+import type { QuestionListing } from '@aqb/domain';
 import type { NavigatorScreenParams } from '@react-navigation/native';
 import type { NativeStackScreenProps } from '@react-navigation/native-stack';
 
@@ -20,6 +21,8 @@ export type StackRoutes = {
   // Banks
 
   // Question editor
+  /** Without `questionId` it writes a new question into `folderId`. Previous and next follow `listing`. */
+  QuestionEditor: { bankId: number; questionId?: number; folderId?: number; listing?: QuestionListing };
 
   // Import and export
 

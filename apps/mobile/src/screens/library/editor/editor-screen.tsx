@@ -1,0 +1,97 @@
+// Loads a question and its draft, and decides whether it can be edited.
+import { contentOf, editDraftSchema, type QuestionEdit, withType } from '@aqb/domain';
+import { readBank, readEditable } from '@aqb/storage';
+import { useState } from 'react';
+
+import { Empty, Failed, Loading, Screen } from '../../../components';
+import { newOptionKey } from '../../../components/questions';
+import { useDraft } from '../../../hooks/use-draft';
+import { useLiveQuery } from '../../../hooks/use-live-query';
+import type { ScreenProps, StackRoutes } from '../../../routes';
+import { QuestionEditor } from './question-editor';
+import { UnreadableQuestion } from './unreadable-question';
+
+type EditorParams = StackRoutes['QuestionEditor'];
+
+const emptyLike = ({ content, tags, place }: QuestionEdit): QuestionEdit => ({
+  content: withType(contentOf(content.type), content.type, newOptionKey),
+  tags,
+  place,
+});
+
+export function EditorScreen({ route: { params }, navigation }: ScreenProps<'QuestionEditor'>) {
+  const { bankId, folderId = null, questionId } = params;
+  const [fresh, setFresh] = useState(() => ({
+    round: 0,
+    edit: emptyLike({ content: contentOf('choice'), tags: [], place: { bankId, folderId } }),
+  }));
+
+  function addAnother(last: QuestionEdit) {
+    setFresh({ round: fresh.round + 1, edit: emptyLike(last) });
+    navigation.setParams({ questionId: undefined, bankId: last.place.bankId });
+  }
+
+  return (
+    <LoadedEditor
+      key={`${questionId}:${fresh.round}`}
+      params={params}
+      blank={fresh.edit}
+      onAddAnother={addAnother}
+    />
+  );
+}
+
+interface LoadedEditorProps {
+  params: EditorParams;
+  /** What a new question starts as. */
+  blank: QuestionEdit;
+  onAddAnother: (last: QuestionEdit) => void;
+}
+
+function LoadedEditor({ params: { bankId, questionId, listing }, blank, onAddAnother }: LoadedEditorProps) {
+  const draftKey = questionId === undefined ? `new-question:${bankId}` : `question:${questionId}`;
+  const draft = useDraft(draftKey, editDraftSchema);
+  const { data, error, reload } = useLiveQuery(
+    async (db) => {
+      const question = questionId === undefined ? null : await readEditable(db, questionId);
+      return { question, bank: await readBank(db, question?.bankId ?? bankId) };
+    },
+    [bankId, questionId],
+  );
+
+  if (error || !data || !draft.loaded) {
+    return (
+      <Screen title="Question">{error ? <Failed error={error} onRetry={reload} /> : <Loading />}</Screen>
+    );
+  }
+
+  const question = data.question?.deleted ? null : data.question;
+  if (question && !question.edit) return <UnreadableQuestion question={question} />;
+
+  const gone = !data.bank || (questionId !== undefined && !question);
+  // Unsaved work on a deleted question can still become a new one.
+  if (gone && !draft.value) {
+    return (
+      <Screen title="Question">
+        <Empty
+          icon="trash"
+          tone="neutral"
+          title={questionId === undefined ? 'This bank was deleted' : 'This question was deleted'}
+          message="Look for it in Trash, under Me → Storage."
+        />
+      </Screen>
+    );
+  }
+
+  return (
+    <QuestionEditor
+      question={question}
+      saved={question?.edit ?? blank}
+      bankName={data.bank?.name}
+      gone={gone}
+      draft={{ ...draft, key: draftKey }}
+      listing={listing}
+      onAddAnother={onAddAnother}
+    />
+  );
+}

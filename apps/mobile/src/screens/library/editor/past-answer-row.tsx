@@ -1,0 +1,41 @@
+// One attempt in a line: what was answered, when, and its verdict, with the one that a regrade would give.
+import { summarizeRichText } from '@aqb/domain';
+import type { PastAnswer } from '@aqb/storage';
+
+import { Column, dayLabel, Icon, Row, Text, timeLabel, VerdictBadge } from '../../../components';
+
+/** Options go by their text, since their letters may have changed. */
+function answerInWords({ answer, content }: PastAnswer): string {
+  if (!answer || !content) return 'The answer cannot be read';
+  const chosen = content.options.filter(({ key }) => answer.selectedKeys?.includes(key));
+  const parts = [
+    ...chosen.map(({ text }) => summarizeRichText(text)),
+    ...(answer.blankAnswers ?? []).map((text) => text.trim() || '—'),
+    answer.typedAnswer,
+    answer.inkStrokes && 'Handwriting',
+    answer.imageIds && 'Images',
+  ];
+  return parts.filter(Boolean).join(' · ') || 'No answer';
+}
+
+export function PastAnswerRow({ past, withRegrade }: { past: PastAnswer; withRegrade?: boolean }) {
+  const regrade = withRegrade ? past.regrade : null;
+  const partly = [past, regrade].some((grade) => grade?.verdict === 'partial');
+  const scores = [past, ...(regrade ? [regrade] : [])].map(({ score }) => Math.round(score)).join(' → ');
+  return (
+    <Row wrap>
+      <Column gap="none" grow style={{ minWidth: 110 }}>
+        <Text numberOfLines={2}>{answerInWords(past)}</Text>
+        <Text variant="secondary">
+          {dayLabel(past.createdAt)}, {timeLabel(past.createdAt)}
+          {partly && ` · score ${scores}`}
+        </Text>
+      </Column>
+      <Row gap="xs">
+        <VerdictBadge verdict={past.verdict} />
+        {regrade && <Icon name="arrowRight" size={14} color="secondary" />}
+        {regrade && <VerdictBadge verdict={regrade.verdict} />}
+      </Row>
+    </Row>
+  );
+}

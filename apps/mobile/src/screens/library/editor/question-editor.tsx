@@ -1,0 +1,207 @@
+// The editor's form and its actions.
+import { type QuestionContent, type QuestionEdit, type QuestionListing } from '@aqb/domain';
+import { deleteQuestions, duplicateQuestion, type Question } from '@aqb/storage';
+import { useDeferredValue, useRef, useState } from 'react';
+
+import { ActionMenu, Banner, Button, Card, Column, Screen, Text } from '../../../components';
+import { PlaceField } from '../../../components/places/place-field';
+import { QuestionForm, QuestionView } from '../../../components/questions';
+import { BesidePreview, MarkdownToolbar } from '../../../components/rich-text';
+import { TagField, type TagFieldHandle } from '../../../components/tags/tag-field';
+import { useAppNavigation } from '../../../hooks/use-app-navigation';
+import { runChange } from '../../../stores/actions';
+import { askToConfirm } from '../../../stores/dialogs';
+import { HistorySheet } from './history-sheet';
+import { QuestionStepper } from './question-stepper';
+import { RegradeSheet } from './regrade-sheet';
+import { type StoredDraft, useQuestionEdit } from './use-question-edit';
+
+interface QuestionEditorProps {
+  /** Null while the question is new. */
+  question: Question | null;
+  saved: QuestionEdit;
+  bankName: string | undefined;
+  /** The question or its bank was deleted while there were unsaved changes. */
+  gone: boolean;
+  draft: StoredDraft;
+  listing: QuestionListing | undefined;
+  onAddAnother: (last: QuestionEdit) => void;
+}
+
+export function QuestionEditor({
+  question,
+  saved,
+  bankName,
+  gone,
+  draft,
+  listing,
+  onAddAnother,
+}: QuestionEditorProps) {
+  const navigation = useAppNavigation();
+  const editing = useQuestionEdit(question?.id, saved, draft);
+  const { edit, dirty, change } = editing;
+  const [showHistory, setShowHistory] = useState(false);
+  const [afterRegrade, setAfterRegrade] = useState<() => void>();
+
+  const tagField = useRef<TagFieldHandle>(null);
+
+  const open = (questionId: number) => navigation.setParams({ questionId });
+
+  /** Goes on once the question is saved, and any regrade that it calls for has been answered. */
+  async function saveThen(proceed: (stored: QuestionEdit) => void, { staying } = { staying: false }) {
+    const whole = { ...edit, tags: tagField.current?.finish() ?? edit.tags };
+    const result = await editing.save(whole, question ? 'Saved the question' : 'Added a question', {
+      staying,
+    });
+    if (result?.regradable) setAfterRegrade(() => () => proceed(whole));
+    else if (result) proceed(whole);
+  }
+
+  async function onceSaved(proceed: () => void) {
+    if (!dirty) return proceed();
+    const confirmed = await askToConfirm({
+      title: 'Save your changes first?',
+      confirmLabel: 'Save and continue',
+      cancelLabel: 'Keep editing',
+    });
+    if (confirmed) await saveThen(proceed, { staying: true });
+  }
+
+  async function duplicate(id: number) {
+    const copy = await runChange('Duplicated the question', (tx) => duplicateQuestion(tx, id));
+    if (copy) open(copy.value);
+  }
+
+  async function remove(id: number) {
+    if (dirty && !(await confirmDiscard())) return;
+    editing.discard();
+    if (await runChange('Deleted the question', (tx) => deleteQuestions(tx, { ids: [id] })))
+      navigation.goBack();
+  }
+
+  async function restore(content: QuestionContent, number: number) {
+    if (dirty && !(await confirmDiscard())) return;
+    const result = await editing.save({ ...saved, content }, `Restored version ${number}`, { staying: true });
+    if (result) setShowHistory(false);
+    if (result?.regradable) setAfterRegrade(() => () => undefined);
+  }
+
+  const discard = { label: 'Discard', onPress: async () => (await confirmDiscard()) && editing.discard() };
+
+  return (
+    <Screen
+      title={question ? 'Edit question' : 'New question'}
+      subtitle={bankName}
+      footer={<MarkdownToolbar />}
+      actions={
+        <>
+          <ActionMenu
+            label="Question actions"
+            actions={[
+              !!question && {
+                label: 'Duplicate',
+                icon: 'copy',
+                onPress: () => onceSaved(() => duplicate(question.id)),
+              },
+              { ...discard, label: 'Discard changes', icon: 'undo', disabled: !dirty },
+              !!question && {
+                label: 'Delete',
+                icon: 'trash',
+                destructive: true,
+                onPress: () => remove(question.id),
+              },
+            ]}
+          />
+          <Button
+            variant="plain"
+            label="Save"
+            busy={editing.busy}
+            onPress={() => saveThen(() => navigation.goBack())}
+          />
+        </>
+      }
+    >
+      {question && (
+        <QuestionStepper
+          question={question}
+          listing={listing}
+          onStep={(id) => onceSaved(() => open(id))}
+          onShowHistory={() => setShowHistory(true)}
+        />
+      )}
+      <BesidePreview preview={<LivePreview content={edit.content} />}>
+        {(beside) => (
+          <>
+            {gone ? (
+              <Banner
+                tone="partial"
+                message="This was deleted while you were editing. Saving adds it as a new question."
+                action={discard}
+              />
+            ) : editing.overtaken ? (
+              <Banner
+                tone="partial"
+                message="This question has changed since you began. If you save, that version stays in its history."
+                action={discard}
+              />
+            ) : (
+              editing.restored && <Banner message="Your unsaved changes are back." action={discard} />
+            )}
+            <QuestionForm
+              value={edit.content}
+              onChange={(content) => change({ content })}
+              problems={editing.problems}
+              previews={!beside}
+              autoFocus={!question}
+            />
+            <TagField ref={tagField} value={edit.tags} onChange={(tags) => change({ tags })} />
+            <PlaceField
+              label="Folder"
+              bankId={bankName === undefined ? undefined : edit.place.bankId}
+              value={edit.place}
+              onChange={(place) => change({ place })}
+            />
+            <Button
+              variant="tinted"
+              icon="add"
+              label="Save and add another"
+              onPress={() => saveThen(onAddAnother)}
+            />
+          </>
+        )}
+      </BesidePreview>
+      {question && showHistory && (
+        <HistorySheet question={question} onRestore={restore} onClose={() => setShowHistory(false)} />
+      )}
+      {question && afterRegrade && (
+        <RegradeSheet
+          questionId={question.id}
+          onClose={() => {
+            setAfterRegrade(undefined);
+            afterRegrade();
+          }}
+        />
+      )}
+    </Screen>
+  );
+}
+
+const confirmDiscard = () =>
+  askToConfirm({
+    title: 'Discard your unsaved changes?',
+    confirmLabel: 'Discard',
+    cancelLabel: 'Keep editing',
+    destructive: true,
+  });
+
+function LivePreview({ content }: { content: QuestionContent }) {
+  const shown = useDeferredValue(content);
+  return (
+    <Card>
+      <Column>
+        {shown.stem === '' && <Text color="secondary">The question appears here as you type.</Text>}
+        <QuestionView content={shown} />
+      </Column>
+    </Card>
+  );
+}

@@ -1,0 +1,93 @@
+// The question as it is being edited: its draft, its problems and saving it.
+import {
+  type EditDraft,
+  isSameContent,
+  isSameEdit,
+  type QuestionEdit,
+  questionProblems,
+  rebaseDraft,
+  tidyContent,
+} from '@aqb/domain';
+import { discardDraft, readAnswerRecord, saveQuestion } from '@aqb/storage';
+import { useEffect, useEffectEvent, useRef, useState } from 'react';
+import { Keyboard } from 'react-native';
+
+import { useAction } from '../../../hooks/use-action';
+import { offerUndo } from '../../../stores/actions';
+import { showToast } from '../../../stores/toasts';
+
+export interface StoredDraft {
+  key: string;
+  value: EditDraft | undefined;
+  set: (draft: EditDraft) => void;
+  discard: () => void;
+}
+
+/** `saved` is the stored question, or what a new one starts as when there is no `questionId`. */
+export function useQuestionEdit(questionId: number | undefined, saved: QuestionEdit, draft: StoredDraft) {
+  const { run, busy } = useAction();
+  const [checked, setChecked] = useState(false);
+  const [restored, setRestored] = useState(draft.value !== undefined);
+  /** Set once this editor has saved and is only waiting to be closed or replaced. */
+  const finished = useRef(false);
+
+  const isNew = questionId === undefined;
+  const { base, edit } = !draft.value
+    ? { base: saved, edit: saved }
+    : isNew
+      ? draft.value
+      : rebaseDraft(draft.value, saved);
+  const dirty = !isSameEdit(edit, isNew ? base : saved);
+  const problems = questionProblems(tidyContent(edit.content));
+
+  const onLeave = useEffectEvent(() => {
+    if (dirty && !finished.current) showToast('Not saved. Your changes are kept as a draft.');
+  });
+  useEffect(() => () => onLeave(), []);
+
+  function discard() {
+    draft.discard();
+    setRestored(false);
+    setChecked(false);
+  }
+
+  /** Resolves to nothing when the question was not saved, and the learner has then been told why. */
+  async function save(version: QuestionEdit, label: string, { staying }: { staying: boolean }) {
+    if (finished.current) return undefined;
+    Keyboard.dismiss();
+    if (questionProblems(tidyContent(version.content)).length > 0) {
+      setChecked(true);
+      showToast('Not saved yet. See the marked fields.');
+      return undefined;
+    }
+    return run(async (store) => {
+      // The draft goes in the same transaction, so that a kill cannot bring a saved question back as a new one.
+      const changed = await store.change(label, async (tx) => {
+        await discardDraft(tx, draft.key);
+        return saveQuestion(tx, questionId, version);
+      });
+      if (changed.changeId !== null) offerUndo(changed);
+      if (staying) discard();
+      else finished.current = true;
+      const { id, keyChanged } = changed.value;
+      const record = keyChanged ? await store.read((db) => readAnswerRecord(db, id)) : undefined;
+      return { id, regradable: record?.attempts.some(({ regrade }) => regrade) ?? false };
+    });
+  }
+
+  return {
+    edit,
+    dirty,
+    busy,
+    problems: checked ? problems : [],
+    restored: restored && dirty,
+    /** The saved content has changed since the learner began, as by a sync or a replace. */
+    overtaken:
+      !isNew && !isSameContent(base.content, saved.content) && !isSameContent(edit.content, saved.content),
+    change: (part: Partial<QuestionEdit>) => {
+      if (!finished.current) draft.set({ base, edit: { ...edit, ...part } });
+    },
+    discard,
+    save,
+  };
+}
