@@ -1,7 +1,7 @@
-// Keeps a fault in one screen from blanking the whole app.
-import { Component, type ReactNode } from 'react';
+// Keeps a fault in one screen, or a wait for its code, from blanking the whole app.
+import { Component, Suspense, type ReactNode } from 'react';
 
-import { Failed } from './states';
+import { Failed, Loading } from './states';
 
 export class CrashBoundary extends Component<{ children: ReactNode }, { error: unknown }> {
   override state = { error: null };
@@ -10,7 +10,7 @@ export class CrashBoundary extends Component<{ children: ReactNode }, { error: u
 
   override render() {
     const { error } = this.state;
-    if (error === null) return this.props.children;
+    if (error === null) return <Suspense fallback={<Loading />}>{this.props.children}</Suspense>;
     return (
       <Failed
         title="This screen stopped working"

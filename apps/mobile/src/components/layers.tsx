@@ -1,7 +1,15 @@
 // Draws sheets, dialogs and menus above the app. They are plain views and not Modals, because iOS drops
 // a Modal that opens while another is open or closing, and because toasts have to show above them.
 import { NavigationContext, NavigationRouteContext } from '@react-navigation/native';
-import { useContext, useEffect, useEffectEvent, useId, useLayoutEffect, type ReactNode } from 'react';
+import {
+  Suspense,
+  useContext,
+  useEffect,
+  useEffectEvent,
+  useId,
+  useLayoutEffect,
+  type ReactNode,
+} from 'react';
 import { Pressable, StyleSheet, View } from 'react-native';
 import { create } from 'zustand';
 
@@ -34,7 +42,7 @@ export function LayerHost({ children }: { children: ReactNode }) {
           style={StyleSheet.absoluteFill}
           {...reachable(index === layers.length - 1)}
         >
-          {content}
+          <Suspense>{content}</Suspense>
         </View>
       ))}
     </>

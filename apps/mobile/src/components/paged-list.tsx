@@ -1,6 +1,6 @@
 // A recycling list that asks for more rows near its end, with its loading, empty and error states.
 import { FlashList, type FlashListRef } from '@shopify/flash-list';
-import type { ReactElement, Ref } from 'react';
+import { useEffect, useRef, type ReactElement } from 'react';
 import { Platform, StyleSheet, View } from 'react-native';
 
 import { space } from '../theme';
@@ -8,7 +8,13 @@ import { Failed, Loading } from './states';
 
 interface PagedListProps<Item> {
   /** What `usePagedQuery` returns, or just `{ items }`. `items` is undefined while loading. */
-  source: { items: readonly Item[] | undefined; error?: unknown; loadMore?: () => void; reload?: () => void };
+  source: {
+    items: readonly Item[] | undefined;
+    error?: unknown;
+    loadMore?: () => void;
+    reload?: () => void;
+    inputsKey?: string;
+  };
   keyOf: (item: Item) => string | number;
   renderItem: (item: Item, index: number) => ReactElement;
   empty: ReactElement;
@@ -16,7 +22,6 @@ interface PagedListProps<Item> {
   header?: ReactElement;
   /** The room under each row; 0 for timeline rows, which space themselves. */
   gap?: number;
-  ref?: Ref<FlashListRef<Item>>;
 }
 
 // Rows that arrive at the top should be seen, not scrolled past.
@@ -31,9 +36,12 @@ export function PagedList<Item>({
   empty,
   header,
   gap = space.sm,
-  ref,
 }: PagedListProps<Item>) {
-  const { items, error, loadMore, reload } = source;
+  const { items, error, loadMore, reload, inputsKey } = source;
+  const list = useRef<FlashListRef<Item>>(null);
+  // Another search or filter starts from its first row.
+  useEffect(() => list.current?.scrollToOffset({ offset: 0, animated: false }), [inputsKey]);
+
   if (error) return <Failed error={error} onRetry={reload} />;
   if (!items) return <Loading />;
   if (items.length === 0) {
@@ -46,7 +54,7 @@ export function PagedList<Item>({
   }
   return (
     <FlashList
-      ref={ref}
+      ref={list}
       data={items}
       keyExtractor={(item) => String(keyOf(item))}
       renderItem={({ item, index }) => <View style={{ paddingBottom: gap }}>{renderItem(item, index)}</View>}

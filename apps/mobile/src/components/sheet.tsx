@@ -17,6 +17,7 @@ import {
   usePalette,
 } from '../theme';
 import { IconButton } from './button';
+import { CrashBoundary } from './crash-boundary';
 import { Header } from './header';
 import { Layer } from './layers';
 
@@ -95,14 +96,16 @@ function Panel({ title, subtitle, onClose, leading, footer, fill, children }: Sh
             actions={<IconButton icon="close" label="Close" color="secondary" onPress={onClose} />}
           />
           {fill ? (
-            <View style={styles.fill}>{children}</View>
+            <View style={styles.fill}>
+              <CrashBoundary>{children}</CrashBoundary>
+            </View>
           ) : (
             <ScrollView
               keyboardShouldPersistTaps="handled"
               style={styles.scroller}
               contentContainerStyle={styles.content}
             >
-              {children}
+              <CrashBoundary>{children}</CrashBoundary>
             </ScrollView>
           )}
           {footer && <View style={styles.footer}>{footer}</View>}

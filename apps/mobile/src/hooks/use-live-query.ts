@@ -46,7 +46,14 @@ function useWatcher<Value>(load: Load<Value>, inputs: readonly unknown[]) {
 
   const reload = useCallback(() => watcher.current?.reload(), []);
   const run = useCallback((other: Load<Value>) => watcher.current?.run(other), []);
-  return { data: result.data, error: result.error, loading: result.key !== key, reload, run };
+  return {
+    data: result.data,
+    error: result.error,
+    loading: result.key !== key,
+    inputsKey: result.key,
+    reload,
+    run,
+  };
 }
 
 /**

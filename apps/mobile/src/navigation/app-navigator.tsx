@@ -2,9 +2,9 @@
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import { DefaultTheme, NavigationContainer, type Theme } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
-import { Suspense, useMemo, type ComponentType, type ReactElement } from 'react';
+import { useMemo, type ComponentType, type ReactElement } from 'react';
 
-import { CrashBoundary, Loading } from '../components';
+import { CrashBoundary } from '../components';
 import { useWorkspace } from '../stores/workspaces';
 import { usePalette } from '../theme';
 import { linking } from './linking';
@@ -17,11 +17,7 @@ const Tabs = createBottomTabNavigator();
 // Screens draw their own headers.
 const NO_HEADER = { headerShown: false };
 
-const guarded = ({ children }: { children: ReactElement }) => (
-  <CrashBoundary>
-    <Suspense fallback={<Loading />}>{children}</Suspense>
-  </CrashBoundary>
-);
+const guarded = ({ children }: { children: ReactElement }) => <CrashBoundary>{children}</CrashBoundary>;
 
 // The tables in screens.ts have already checked each component against its route.
 const stackScreen = ([name, { component }]: [string, { component: unknown }]) => (
