@@ -1,4 +1,7 @@
 // The frame of the app: first start, tabs and addresses, workspaces, and starting offline.
+import { appendFile, cp } from 'node:fs/promises';
+import { join } from 'node:path';
+
 import {
   answerPrompt,
   button,
@@ -85,14 +88,24 @@ test('workspaces are created, renamed, switched and deleted by typing the name',
 test.describe('with its service worker', () => {
   test.use({ serviceWorkers: 'allow' });
 
-  test('the app starts with the server stopped @storage', async ({ page, startOwnServer }) => {
-    const server = await startOwnServer();
+  test('a new version is offered, and the app starts with the server stopped @storage', async ({
+    page,
+    startOwnServer,
+  }) => {
+    const build = test.info().outputPath('web');
+    await cp('dist/web', build, { recursive: true, filter: (path) => !/\.(br|gz)$/.test(path) });
+    const server = await startOwnServer({ WEB_DIR: build });
     await page.goto(server.url);
     await button(page, 'Workspace: My studies').click();
     await button(page, 'New workspace').click();
     await answerPrompt(page, 'On the train', 'Create');
     await expect(button(page, 'Workspace: On the train')).toBeVisible();
     await page.waitForFunction(() => navigator.serviceWorker.controller, null, { timeout: 90_000 });
+
+    await appendFile(join(build, 'service-worker.js'), '// The next version.');
+    await page.evaluate(async () => void (await (await navigator.serviceWorker.ready).update()));
+    await Promise.all([page.waitForEvent('load'), button(page, 'Reload').click()]);
+    await expect(button(page, 'Workspace: On the train')).toBeVisible();
 
     const health = await page.goto(`${server.url}/health`);
     expect(health.headers()['content-type']).toContain('json');
