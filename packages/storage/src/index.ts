@@ -62,3 +62,6 @@ export * from './trash/purge';
 export * from './trash/restore';
 export { listRecentChanges, type RecentChange } from './undo/history';
 export * from './undo/undo';
+export { readSyncStatus, type SyncStatus, syncWithAccount } from './sync/state';
+export * from './sync/synchronize';
+export type * from './sync/transport';

@@ -3,3 +3,4 @@ export { listOf, raw, sql } from '../src/core/sql';
 export * from './connection';
 export * from './device';
 export * from './files';
+export * from './visible-state';

@@ -17,8 +17,9 @@ import { mediaRoutes } from './media';
 import { operatorRoutes } from './operator';
 import { signInRoutes } from './sign-in/routes';
 import { storeRoutes } from './store';
+import { syncRoutes } from './sync';
 
-const SIGNED_IN_ROUTES = [accountRoutes, aiRoutes, mediaRoutes, storeRoutes];
+const SIGNED_IN_ROUTES = [accountRoutes, aiRoutes, mediaRoutes, storeRoutes, syncRoutes];
 
 interface ApiOptions {
   backend: Promise<Backend>;

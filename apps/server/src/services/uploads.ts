@@ -10,7 +10,7 @@ import { ApiFailure } from '../failure';
 import { lockAccount } from './accounts';
 import type { Backend } from './backend';
 
-const MEGABYTE = 2 ** 20;
+export const MEGABYTE = 2 ** 20;
 
 interface IncomingFile {
   filename: string;
@@ -20,7 +20,7 @@ interface IncomingFile {
 
 const theUpload = (userId: string, id: string) => and(eq(uploads.userId, userId), eq(uploads.id, id));
 
-const addStoredBytes = (tx: Db, userId: string, bytes: number) =>
+export const addStoredBytes = (tx: Db, userId: string, bytes: number) =>
   tx
     .update(users)
     .set({ storedBytes: sql`${users.storedBytes} + ${bytes}` })

@@ -8,3 +8,4 @@ export * from './paths';
 export * from './prices';
 export * from './store';
 export * from './uploads';
+export * from './sync';

@@ -18,6 +18,8 @@ export const API_PATHS = {
   restorePurchases: '/store/restore',
   subscription: '/store/subscription',
   feedback: '/feedback',
+  syncPull: '/sync/pull',
+  syncPush: '/sync/push',
   health: '/health',
 } as const;
 

@@ -74,6 +74,8 @@ export function mergeRecord(
     const takeAsNewChange = () =>
       differs && take(Math.max(now, timeOf(local, stamp) + 1, timeOf(incoming, stamp)));
 
+    // What was purged along with its owner looks deleted, though nobody deleted it.
+    if (incoming.purged && stamp === 'deletionAt' && incoming[stamp] === local[stamp]) continue;
     if (mode === 'replace') takeAsNewChange();
     else if (mode === 'merge' && stamp === 'deletionAt') {
       if (!incoming.deleted && !local.mergedIntoId) takeAsNewChange();

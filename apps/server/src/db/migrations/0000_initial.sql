@@ -96,6 +96,37 @@ CREATE TABLE "import_jobs" (
 	CONSTRAINT "import_jobs_chargeId_unique" UNIQUE("charge_id")
 );
 --> statement-breakpoint
+CREATE TABLE "sync_pages" (
+	"user_id" uuid NOT NULL,
+	"id" uuid NOT NULL,
+	"bytes" integer NOT NULL,
+	"created_at" timestamp with time zone DEFAULT now() NOT NULL,
+	"rows" text NOT NULL,
+	CONSTRAINT "sync_pages_user_id_id_pk" PRIMARY KEY("user_id","id")
+);
+--> statement-breakpoint
+CREATE TABLE "sync_pushes" (
+	"user_id" uuid NOT NULL,
+	"id" uuid NOT NULL,
+	"after_seq" bigint NOT NULL,
+	"last_seq" bigint NOT NULL,
+	CONSTRAINT "sync_pushes_id_user_id_pk" PRIMARY KEY("id","user_id")
+);
+--> statement-breakpoint
+CREATE TABLE "sync_records" (
+	"user_id" uuid NOT NULL,
+	"id" text NOT NULL,
+	"kind" text NOT NULL,
+	"seq" bigint NOT NULL,
+	"owner_id" text,
+	"answered_id" text,
+	"deleted" boolean NOT NULL,
+	"purged" boolean DEFAULT false NOT NULL,
+	"media" text[],
+	"record" text NOT NULL,
+	CONSTRAINT "sync_records_id_user_id_pk" PRIMARY KEY("id","user_id")
+);
+--> statement-breakpoint
 CREATE TABLE "uploads" (
 	"user_id" uuid NOT NULL,
 	"id" text NOT NULL,
@@ -114,8 +145,15 @@ ALTER TABLE "subscriptions" ADD CONSTRAINT "subscriptions_user_id_users_id_fk" F
 ALTER TABLE "feedback" ADD CONSTRAINT "feedback_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "import_jobs" ADD CONSTRAINT "import_jobs_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "import_jobs" ADD CONSTRAINT "import_jobs_charge_id_charges_id_fk" FOREIGN KEY ("charge_id") REFERENCES "public"."charges"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "sync_pages" ADD CONSTRAINT "sync_pages_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "sync_pushes" ADD CONSTRAINT "sync_pushes_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "sync_records" ADD CONSTRAINT "sync_records_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "uploads" ADD CONSTRAINT "uploads_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 CREATE INDEX "sessions_user_id_index" ON "sessions" USING btree ("user_id");--> statement-breakpoint
 CREATE UNIQUE INDEX "charges_once" ON "charges" USING btree ("user_id","request_id") WHERE status <> 'refunded';--> statement-breakpoint
 CREATE INDEX "charges_open" ON "charges" USING btree ("lease_until") WHERE status = 'open';--> statement-breakpoint
-CREATE INDEX "ledger_user_id_id_index" ON "ledger" USING btree ("user_id","id");
+CREATE INDEX "ledger_user_id_id_index" ON "ledger" USING btree ("user_id","id");--> statement-breakpoint
+CREATE INDEX "sync_pushes_user_id_last_seq_index" ON "sync_pushes" USING btree ("user_id","last_seq");--> statement-breakpoint
+CREATE INDEX "sync_records_user_id_seq_index" ON "sync_records" USING btree ("user_id","seq");--> statement-breakpoint
+CREATE INDEX "sync_records_owner_id_user_id_index" ON "sync_records" USING btree ("owner_id","user_id");--> statement-breakpoint
+CREATE INDEX "sync_records_with_media" ON "sync_records" USING btree ("user_id") WHERE media is not null;

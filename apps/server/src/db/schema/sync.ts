@@ -1,0 +1,55 @@
+// Each account's synced records. The devices merge; the server keeps the latest copy of each, in order of arrival.
+import type { MediaId, RecordKind } from '@aqb/domain';
+import { sql } from 'drizzle-orm';
+import { bigint, boolean, index, integer, pgTable, primaryKey, text, uuid } from 'drizzle-orm/pg-core';
+
+import { createdAt, owner } from './accounts';
+
+const sequenceNumber = () => bigint({ mode: 'number' }).notNull();
+
+export const syncRecords = pgTable(
+  'sync_records',
+  {
+    userId: owner(),
+    id: text().notNull(),
+    kind: text().$type<RecordKind>().notNull(),
+    seq: sequenceNumber(),
+    ownerId: text(),
+    /** For an attempt, the version that it answered, which outlives its question. */
+    answeredId: text(),
+    deleted: boolean().notNull(),
+    /** Its content is gone, because it or an owner of it is deleted. */
+    purged: boolean().notNull().default(false),
+    media: text().$type<MediaId>().array(),
+    /** JSON, as text because jsonb cannot hold every character. */
+    record: text().notNull(),
+  },
+  (table) => [
+    primaryKey({ columns: [table.id, table.userId] }),
+    index().on(table.userId, table.seq),
+    index().on(table.ownerId, table.userId),
+    index('sync_records_with_media')
+      .on(table.userId)
+      .where(sql`media is not null`),
+  ],
+);
+
+/** Every push that landed. A cursor names one, so a database with another history does not know it. */
+export const syncPushes = pgTable(
+  'sync_pushes',
+  { userId: owner(), id: uuid().notNull(), afterSeq: sequenceNumber(), lastSeq: sequenceNumber() },
+  (table) => [primaryKey({ columns: [table.id, table.userId] }), index().on(table.userId, table.lastSeq)],
+);
+
+/** Pages of pushes that have yet to land. */
+export const syncPages = pgTable(
+  'sync_pages',
+  {
+    userId: owner(),
+    id: uuid().notNull(),
+    bytes: integer().notNull(),
+    createdAt: createdAt(),
+    rows: text().notNull(),
+  },
+  (table) => [primaryKey({ columns: [table.userId, table.id] })],
+);

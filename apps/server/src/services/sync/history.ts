@@ -1,0 +1,42 @@
+// Cursors: points in the line of pushes that an account has landed.
+import { and, desc, eq } from 'drizzle-orm';
+import { z } from 'zod';
+
+import type { Db } from '../../db/database';
+import { syncPushes } from '../../db/schema/sync';
+
+export type Push = typeof syncPushes.$inferSelect;
+
+export const cursorAt = (push: Push, seq = push.lastSeq): string => `${push.id}.${seq}`;
+
+/** Before its first push, an account's history is named after the account. */
+const origin = (userId: string): Push => ({ userId, id: userId, afterSeq: 0, lastSeq: 0 });
+
+export async function findPush(db: Db, userId: string, id: string): Promise<Push | undefined> {
+  const [push] = await db
+    .select()
+    .from(syncPushes)
+    .where(and(eq(syncPushes.userId, userId), eq(syncPushes.id, id)));
+  return push;
+}
+
+export async function latestPush(db: Db, userId: string): Promise<Push> {
+  const [push] = await db
+    .select()
+    .from(syncPushes)
+    .where(eq(syncPushes.userId, userId))
+    .orderBy(desc(syncPushes.lastSeq))
+    .limit(1);
+  return push ?? origin(userId);
+}
+
+const cursorParts = z.tuple([z.guid(), z.coerce.number<string>().int().nonnegative()]);
+
+/** Undefined for a cursor from another account, another server or a history that was lost. */
+export async function seqOfCursor(db: Db, userId: string, cursor = ''): Promise<number | undefined> {
+  const parts = cursorParts.safeParse(cursor.split('.'));
+  if (!parts.success) return undefined;
+  const [id, seq] = parts.data;
+  const push = id === userId ? origin(userId) : await findPush(db, userId, id);
+  return push && seq <= push.lastSeq ? seq : undefined;
+}

@@ -1,0 +1,94 @@
+// Removes the content of what devices have deleted. Bare ids stay, so that a stale copy cannot bring one back.
+import {
+  isTrashable,
+  ownerOf,
+  type PortableRecord,
+  RECORD_KINDS,
+  type RecordKind,
+  shellOf,
+} from '@aqb/domain';
+import { eq } from 'drizzle-orm';
+
+import type { Db } from '../../db/database';
+import { syncRecords } from '../../db/schema/sync';
+import { Freed, isAnyOf, ofAccount } from './records';
+
+type IdsByKind = Map<RecordKind, string[]>;
+
+const { id, kind, ownerId, answeredId, deleted, purged, record } = syncRecords;
+
+/** The deleted records among these and their owners. */
+async function deletedAtOrAbove(tx: Db, userId: string, start: string[]): Promise<IdsByKind> {
+  const found: IdsByKind = new Map(RECORD_KINDS.map((each) => [each, []]));
+  const seen = new Set(start);
+  for (let level = start; level.length > 0;) {
+    const rows = await tx
+      .select({ id, kind, ownerId, deleted })
+      .from(syncRecords)
+      .where(ofAccount(userId, isAnyOf(id, level)));
+    for (const row of rows) if (row.deleted) found.get(row.kind)?.push(row.id);
+    level = rows.flatMap((row) =>
+      row.ownerId && !seen.has(row.ownerId) && seen.add(row.ownerId) ? row.ownerId : [],
+    );
+  }
+  return found;
+}
+
+/** `roots` and all that they own. With `sparesAttempts`, attempts and the versions that they answered are left out. */
+async function withOwned(
+  tx: Db,
+  userId: string,
+  roots: IdsByKind,
+  sparesAttempts: boolean,
+): Promise<IdsByKind> {
+  const doomed = new Map(roots);
+  for (const each of RECORD_KINDS) {
+    const owner = ownerOf(each);
+    const ownerIds = (owner && doomed.get(owner.kind)) ?? [];
+    if (ownerIds.length === 0) continue;
+    const rows = await tx
+      .select({ id, answeredId })
+      .from(syncRecords)
+      .where(ofAccount(userId, isAnyOf(ownerId, ownerIds), eq(kind, each)));
+    if (each === 'attempts' && sparesAttempts) {
+      const answered = new Set(rows.map((row) => row.answeredId));
+      doomed.set(
+        'questionVersions',
+        (doomed.get('questionVersions') ?? []).filter((version) => !answered.has(version)),
+      );
+    } else doomed.set(each, (doomed.get(each) ?? []).concat(rows.map((row) => row.id)));
+  }
+  return doomed;
+}
+
+async function empty(tx: Db, userId: string, doomed: IdsByKind, freed: Freed): Promise<void> {
+  for (const [each, ids] of doomed) {
+    if (ids.length === 0) continue;
+    const these = ofAccount(userId, isAnyOf(id, ids), eq(purged, false));
+    if (!isTrashable(each)) freed.add(await tx.delete(syncRecords).where(these).returning(Freed.COLUMNS));
+    // A question's own record holds no content.
+    else if (each === 'questions') await tx.update(syncRecords).set({ purged: true }).where(these);
+    else {
+      for (const row of await tx
+        .select({ id, record, ...Freed.COLUMNS })
+        .from(syncRecords)
+        .where(these)) {
+        const shell = JSON.stringify(shellOf(JSON.parse(row.record) as PortableRecord));
+        await tx
+          .update(syncRecords)
+          .set({ purged: true, media: null, record: shell })
+          .where(ofAccount(userId, eq(id, row.id)));
+        freed.add([{ ...row, bytes: row.bytes - Buffer.byteLength(shell) }]);
+      }
+    }
+  }
+}
+
+/** Purges below whatever is deleted at or above `ids`. Attempts outlive their question and bank, but not their workspace. */
+export async function purgeDeleted(tx: Db, userId: string, ids: string[], freed: Freed): Promise<void> {
+  const roots = await deletedAtOrAbove(tx, userId, ids);
+  const workspaces: IdsByKind = new Map([['workspaces', roots.get('workspaces') ?? []]]);
+  roots.delete('workspaces');
+  await empty(tx, userId, await withOwned(tx, userId, workspaces, false), freed);
+  await empty(tx, userId, await withOwned(tx, userId, roots, true), freed);
+}

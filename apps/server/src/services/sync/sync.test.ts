@@ -1,0 +1,339 @@
+import { API_PATHS, mediaFileName } from '@aqb/domain';
+import * as storage from '@aqb/storage';
+import { choiceQuestion, raw, sql, visibleState } from '@aqb/storage/testing';
+import { afterAll, beforeAll, beforeEach, expect, it } from 'vitest';
+
+import { startTestServer } from '../../../testing';
+import { openSyncDevice } from '../../../testing/sync-device';
+import { syncPushes, syncRecords } from '../../db/schema/sync';
+
+const [HOUR, DAY] = [3_600_000, 86_400_000];
+let server, user, one, two;
+
+beforeAll(async () => void (server = await startTestServer()));
+afterAll(() => server.close());
+
+const write = (device, work) => device.store.write(work);
+const idOf = (device, table, name) =>
+  device.store.read((db) =>
+    db.value(
+      table === 'questions'
+        ? sql`SELECT questionId FROM questionVersions WHERE content ->> 'stem' LIKE ${`${name}%`}`
+        : sql`SELECT id FROM ${raw(table)} WHERE ${raw(table === 'notes' ? 'title' : 'name')} = ${name} ORDER BY id`,
+    ),
+  );
+const law = async (device, folderId = null) => ({ bankId: await idOf(device, 'banks', 'Law'), folderId });
+const q = (device) => idOf(device, 'questions', 'Q');
+const add = async (device, ...stems) => {
+  const place = await law(device);
+  return write(device, (tx) =>
+    storage.addQuestions(
+      tx,
+      place,
+      stems.map((stem) => choiceQuestion(stem)),
+    ),
+  );
+};
+const edit = async (device, stem) => {
+  const id = await q(device);
+  await write(device, (tx) => storage.rewriteQuestions(tx, [{ id, content: choiceQuestion(stem) }]));
+};
+const answer = async (device, key) => {
+  const id = await q(device);
+  await write(device, async (tx) => {
+    const { versionId } = await storage.readQuestion(tx, id);
+    await storage.submitAnswer(tx, {
+      runId: null,
+      versionId,
+      answer: { selectedKeys: [key] },
+      durationSec: 1,
+    });
+  });
+};
+const writeNote = async (device, markdown) => {
+  const id = await idOf(device, 'notes', 'N');
+  await write(device, async (tx) =>
+    storage.saveNoteText(tx, id, { base: await storage.readNote(tx, id), text: { title: 'N', markdown } }),
+  );
+};
+const deleteLaw = async (device) => {
+  const { bankId } = await law(device);
+  await write(device, (tx) => storage.deleteBank(tx, bankId));
+};
+const restoreLatest = (device) =>
+  write(device, async (tx) => storage.restoreFromTrash(tx, (await storage.listTrash(tx))[0].id));
+const emptyTrash = (device) =>
+  write(device, async (tx) =>
+    storage.purgeTrashEntries(
+      tx,
+      (await storage.listTrash(tx)).map(({ id }) => id),
+    ),
+  );
+const storeImage = (device) => storage.storeMedia(device.store, new TextEncoder().encode(user.email), 'png');
+const onServer = async () => JSON.stringify((await user.get(API_PATHS.syncPull)).body);
+const stemsOf = ({ questions }) => questions.map(({ stem }) => stem).sort();
+
+/** Syncs the devices in turn, twice, and returns what all of them then show. */
+async function settle(...devices) {
+  for (const device of [...devices, ...devices]) await device.sync();
+  const [state, ...others] = await Promise.all(devices.map(({ store }) => visibleState(store)));
+  for (const other of others) expect(other).toEqual(state);
+  return state;
+}
+
+beforeEach(async () => {
+  user = await server.signUp();
+  [one, two] = [await openSyncDevice(user), await openSyncDevice(user)];
+  await write(one, async (tx) => {
+    await storage.createBank(tx, one.workspaceId, 'Law');
+    const id = await storage.createNote(tx, one.workspaceId, 'rich');
+    await storage.saveNoteText(tx, id, {
+      base: { title: '', markdown: '' },
+      text: { title: 'N', markdown: 'first' },
+    });
+  });
+  await add(one, 'Q');
+  await one.sync();
+  await two.sync();
+});
+
+it("drops a second device's untouched starter workspace", async () => {
+  await settle(one, two);
+  for (const { store } of [one, two])
+    expect(await store.read(storage.listWorkspaces)).toMatchObject([{ bankCount: 1 }]);
+});
+
+it('keeps a delete when a device returns after 45 days', async () => {
+  const id = await q(one);
+  await write(one, (tx) => storage.deleteQuestions(tx, { ids: [id] }));
+  await one.sync();
+  one.clock.offset = two.clock.offset = 45 * DAY;
+  await emptyTrash(one);
+  await edit(two, 'Q edited');
+  await add(two, 'New');
+  expect(stemsOf(await settle(two, one))).toEqual(['New']);
+});
+
+it('lets a later edit win over one from a clock that is a year fast', async () => {
+  one.clock.offset = 365 * DAY;
+  await edit(one, 'Q from the future');
+  await settle(one, two);
+  await edit(two, 'Q from two');
+  await add(two, 'R');
+  expect(stemsOf(await settle(two, one))).toEqual(['Q from two', 'R']);
+});
+
+it('delivers what was written before the last pull but pushed after it', async () => {
+  await add(one, 'Monday');
+  two.clock.offset = DAY;
+  await add(two, 'Tuesday');
+  await two.sync();
+  one.clock.offset = 2 * DAY;
+  expect(stemsOf(await settle(one, two))).toEqual(['Monday', 'Q', 'Tuesday']);
+});
+
+it('copies a note only when both devices edited it, and only once', async () => {
+  two.clock.offset = HOUR;
+  for (let round = 0; round < 5; round++) {
+    await writeNote(round % 2 ? two : one, `draft ${round}`);
+    expect((await settle(one, two)).notes).toMatchObject([{ markdown: `draft ${round}` }]);
+  }
+  await writeNote(one, 'from one');
+  await writeNote(two, 'from two');
+  const { notes } = await settle(one, two);
+  expect(notes.map(({ markdown, conflicted }) => [markdown, conflicted]).sort()).toEqual([
+    ['from one', 1],
+    ['from two', 0],
+  ]);
+});
+
+it('makes no copy when only the answer to a push was lost', async () => {
+  await writeNote(one, 'second');
+  const losesLanding = async (request) => {
+    const reply = await request();
+    if (reply.outcome === 'landed') throw new Error('Offline');
+    return reply;
+  };
+  await expect(one.sync({ network: losesLanding })).rejects.toThrow('Offline');
+  await two.sync();
+  await writeNote(two, 'third');
+  await two.sync();
+  expect((await settle(one, two)).notes).toMatchObject([{ markdown: 'third' }]);
+});
+
+it('keeps an edit that is made while a sync is under way', async () => {
+  await edit(one, 'Q before');
+  const editsMidway = async (request) => {
+    const reply = await request();
+    if (reply.outcome === 'held') await edit(one, 'Q during');
+    return reply;
+  };
+  await one.sync({ network: editsMidway });
+  expect(stemsOf(await settle(one, two))).toEqual(['Q during']);
+});
+
+it('turns two folders moved into each other into one tree', async () => {
+  const top = await law(one);
+  await write(one, (tx) =>
+    storage.addQuestions(
+      tx,
+      top,
+      ['X', 'Y'].map((name) => ({ ...choiceQuestion(name), folder: [name] })),
+    ),
+  );
+  await settle(one, two);
+  for (const [device, inner, outer] of [
+    [one, 'X', 'Y'],
+    [two, 'Y', 'X'],
+  ]) {
+    const [id, to] = [
+      await idOf(device, 'folders', inner),
+      await law(device, await idOf(device, 'folders', outer)),
+    ];
+    await write(device, (tx) => storage.moveFolder(tx, id, to));
+  }
+  const state = await settle(one, two);
+  expect(state.folders.filter(({ parent }) => parent === null)).toHaveLength(1);
+  expect(stemsOf(state)).toEqual(['Q', 'X', 'Y']);
+});
+
+it('counts the attempts of both devices, and joins tags with one name', async () => {
+  for (const [device, key, tag] of [
+    [one, 'A', 'Torts'],
+    [two, 'B', 'torts'],
+  ]) {
+    await answer(device, key);
+    const ids = [await q(device)];
+    await write(device, (tx) => storage.retagQuestions(tx, { ids }, { add: [tag] }));
+  }
+  const { questions, tags } = await settle(one, two);
+  expect(questions).toMatchObject([{ rightCount: 1, wrongCount: 1, tags: 'Torts' }]);
+  expect(tags).toHaveLength(1);
+});
+
+it('purges a deleted bank on the server, and brings it back whole when it is restored', async () => {
+  const image = await storeImage(one);
+  await add(one, `Secret ![](${image})`);
+  await settle(one, two);
+  await deleteLaw(one);
+  await settle(one, two);
+  await emptyTrash(two);
+  expect(await onServer()).not.toMatch(/Secret|Law/);
+  expect((await user.get(`${API_PATHS.media}/${mediaFileName(image)}`)).status).toBe(404);
+
+  const three = await openSyncDevice(user);
+  await three.sync();
+  await restoreLatest(one);
+  expect(stemsOf(await settle(one, two, three))).toEqual(['Q', `Secret ![](${image})`]);
+  for (const { store } of [two, three])
+    expect(await store.host.files.exists(storage.mediaPath(image))).toBe(true);
+});
+
+it.each(['deleter', 'writer'])('leaves unseen work in Trash when the %s syncs first', async (first) => {
+  await deleteLaw(one);
+  await emptyTrash(one);
+  await add(two, ...Array.from({ length: 200 }, (_, n) => `Unseen ${n}`));
+  await answer(two, 'B');
+  const order = first === 'deleter' ? [one, two] : [two, one];
+  expect(await settle(...order)).toMatchObject({ banks: [], attempts: [{ verdict: 'wrong' }] });
+  expect(await two.store.read(storage.listTrash)).toMatchObject([{ kind: 'banks', questionCount: 201 }]);
+  await restoreLatest(two);
+  expect((await settle(two, one)).questions).toHaveLength(201);
+});
+
+it('keeps a fixed key when the question is moved and tagged elsewhere', async () => {
+  await edit(one, 'Q fixed');
+  await one.sync();
+  two.clock.offset = HOUR;
+  const [top, ids] = [await law(two), [await q(two)]];
+  await write(two, async (tx) => {
+    await storage.moveQuestions(
+      tx,
+      { ids },
+      { ...top, folderId: await storage.createFolder(tx, top, 'Moved') },
+    );
+    await storage.retagQuestions(tx, { ids }, { add: ['hard'] });
+  });
+  expect((await settle(two, one)).questions).toMatchObject([
+    { stem: 'Q fixed', folder: 'Moved', tags: 'hard' },
+  ]);
+});
+
+it('fills an emptied server again', async () => {
+  const before = await visibleState(one.store);
+  await server.backend.db.delete(syncRecords);
+  await server.backend.db.delete(syncPushes);
+  expect(await settle(one, two, await openSyncDevice(user))).toEqual(before);
+});
+
+it('joins what was made signed out to the account, and gives another account none of it', async () => {
+  const three = await openSyncDevice(user);
+  await write(three, (tx) => storage.createBank(tx, three.workspaceId, 'Maths'));
+  expect((await settle(three, one)).banks.map(({ name }) => name).sort()).toEqual(['Law', 'Maths']);
+
+  const stranger = await server.signUp();
+  const { cursor } = (await user.get(API_PATHS.syncPull)).body;
+  expect((await stranger.get(`${API_PATHS.syncPull}?since=${cursor}`)).body).toMatchObject({
+    reset: true,
+    entries: [],
+  });
+});
+
+it('reports a refused record and syncs the rest', async () => {
+  await write(one, (tx) => tx.update('notes', raw('TRUE'), { kind: 'hologram' }));
+  await add(one, 'R');
+  await one.sync();
+  await two.sync();
+  expect(stemsOf(await visibleState(two.store))).toEqual(['Q', 'R']);
+  expect(await one.store.read(storage.readSyncStatus)).toMatchObject({
+    refused: 1,
+    refusal: expect.stringContaining('notes.kind'),
+  });
+  await write(one, (tx) => tx.update('notes', raw('TRUE'), { kind: 'rich' }));
+  await one.sync();
+  expect(await one.store.read(storage.readSyncStatus)).toMatchObject({ refused: 0 });
+});
+
+it('refuses a push past the storage limit until something is deleted', async () => {
+  const { settings } = server.backend;
+  const limit = settings.STORAGE_LIMIT_MB;
+  settings.STORAGE_LIMIT_MB = 1;
+  try {
+    const ids = await add(one, ...Array.from({ length: 12 }, (_, n) => `${n}`.padEnd(99_000, 'x')));
+    await expect(one.sync()).rejects.toThrow('has used its 1 MB');
+    await write(one, (tx) => storage.deleteQuestions(tx, { ids: ids.slice(1) }));
+    expect((await settle(one, two)).questions).toHaveLength(2);
+  } finally {
+    settings.STORAGE_LIMIT_MB = limit;
+  }
+});
+
+it('skips no record when devices push and pull at the same time', async () => {
+  const devices = [one, two, await openSyncDevice(user), await openSyncDevice(user)];
+  await settle(...devices);
+  await Promise.all(
+    devices.map(async (device, index) => {
+      for (let n = 0; n < 3; n++) {
+        await add(device, `From ${index}, ${n}`);
+        await device.sync();
+      }
+    }),
+  );
+  expect((await settle(...devices)).questions).toHaveLength(13);
+});
+
+it('carries more than a page of records, from where a dropped connection left off', async () => {
+  await add(one, ...Array.from({ length: 2_100 }, (_, n) => `Bulk ${n}`));
+  const dropsEvery = (period) => {
+    let calls = 0;
+    return (request) => (++calls % period === 0 ? Promise.reject(new Error('Offline')) : request());
+  };
+  for (const [device, period] of [
+    [one, 3],
+    [two, 2],
+  ]) {
+    for (let tries = 0; tries < 4; tries++)
+      await device.sync({ network: dropsEvery(period) }).catch(() => {});
+  }
+  expect((await visibleState(two.store)).questions).toHaveLength(2_101);
+});

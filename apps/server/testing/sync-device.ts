@@ -1,0 +1,43 @@
+// A device on real SQLite that syncs with a real server, over a network that a test can spoil.
+import { API_PATHS, type ApiErrorBody, mediaFileName, type PullReply, type PushReply } from '@aqb/domain';
+import { mediaPath, type Store, synchronize, type SyncTransport, syncWithAccount } from '@aqb/storage';
+import { openDevice } from '@aqb/storage/testing';
+
+import type { Reply, TestUser } from './client';
+
+/** Wraps each request, to drop, repeat or delay it. */
+export type Network = <Result>(request: () => Promise<Result>) => Promise<Result>;
+
+function transportFor(user: TestUser, store: Store, network: Network): SyncTransport {
+  const call = <Body>(request: () => Promise<Reply>) =>
+    network(async () => {
+      const { status, body } = await request();
+      if (status >= 400) throw new Error(`${status} ${(body as ApiErrorBody).message}`);
+      return body as Body;
+    });
+  return {
+    pull: (since) => call<PullReply>(() => user.get(API_PATHS.syncPull + (since ? `?since=${since}` : ''))),
+    push: (request) => call<PushReply>(() => user.post(API_PATHS.syncPush, request)),
+    async missingMedia(ids) {
+      const reply = await call<{ ids: string[] }>(() =>
+        user.post(API_PATHS.missingMedia, { ids: ids.map(mediaFileName) }),
+      );
+      return ids.filter((id) => reply.ids.includes(mediaFileName(id)));
+    },
+    upload: (id) =>
+      call(async () => user.upload(mediaFileName(id), await store.host.files.read(mediaPath(id)))),
+    download: (id) => call(() => user.get(`${API_PATHS.media}/${mediaFileName(id)}`)),
+  };
+}
+
+export async function openSyncDevice(user: TestUser, folder?: string) {
+  const device = await openDevice(folder);
+  const { store } = device;
+  return {
+    ...device,
+    async sync({ as = user, network = (request) => request() }: { as?: TestUser; network?: Network } = {}) {
+      await store.write((tx) => syncWithAccount(tx, as.userId));
+      await synchronize(store, transportFor(as, store, network));
+    },
+  };
+}

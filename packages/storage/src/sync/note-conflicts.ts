@@ -1,0 +1,89 @@
+// A note that was edited on two devices is kept twice, one marked as the conflicted copy.
+import type { PortableRecord } from '@aqb/domain';
+
+import { listOf, raw, sql } from '../core/sql';
+import type { Fields, Transaction } from '../core/transaction';
+import { toColumn } from '../records/columns';
+import { stagedFrom } from '../records/staging';
+
+interface LocalNote {
+  id: number;
+  workspaceId: number;
+  kind: string;
+  title: string;
+  body: string;
+  updatedAt: number;
+  baseStamp: number | null;
+  incoming: string;
+}
+
+const COPIED = {
+  noteElements: 'type, element',
+  noteTags: 'tagId',
+  noteLinks: 'questionId, snapshot',
+} as const;
+
+async function copyNote(tx: Transaction, { id, workspaceId, kind }: LocalNote, text: Fields): Promise<void> {
+  const noteId = await tx.insertOne('notes', { workspaceId, kind, conflictOfId: id, ...text });
+  for (const table of ['noteElements', 'noteTags', 'noteLinks'] as const) {
+    const rows = await tx.all<Fields>(
+      sql`SELECT ${raw(COPIED[table])} FROM ${raw(table)} WHERE noteId = ${id} AND deleted = 0`,
+    );
+    await tx.insert(
+      table,
+      rows.map((row) => ({ ...row, noteId })),
+    );
+  }
+}
+
+/** The page as it is here becomes the copy, so wherever the two pages clash the original can take the other's. */
+async function yieldPage(tx: Transaction, noteId: number): Promise<void> {
+  await tx.run(sql`UPDATE notes SET updatedAt = 0 WHERE id = ${noteId}`);
+  await tx.run(sql`
+    UPDATE noteElements SET updatedAt = 0
+    WHERE noteId = ${noteId} AND uuid IN (SELECT uuid FROM stagedRecords WHERE ${stagedFrom('sync', 'noteElements')})`);
+}
+
+/** Runs `apply` on the staged records, first copying whichever side of a conflict it would overwrite or ignore. */
+export async function keepingBothNotes<Result>(
+  tx: Transaction,
+  apply: () => Promise<Result>,
+): Promise<Result> {
+  const arriving = sql`(
+    SELECT uuid, record FROM stagedRecords WHERE ${stagedFrom('sync', 'notes')} AND NOT record ->> 'purged'
+  ) AS arriving`;
+  const changedOnBoth = await tx.all<LocalNote>(sql`
+    SELECT id, workspaceId, kind, title, body, updatedAt, baseStamp, record AS incoming
+    FROM ${arriving} JOIN notes USING (uuid) LEFT JOIN syncNotes ON noteId = id
+    WHERE NOT purged AND updatedAt IS NOT baseStamp AND record ->> 'updatedAt' IS NOT baseStamp`);
+  const mergedPages: number[] = [];
+  for (const local of changedOnBoth) {
+    const incoming = JSON.parse(local.incoming) as PortableRecord;
+    const ours = { title: local.title, body: local.body };
+    const theirs = { title: toColumn(incoming.title), body: toColumn(incoming.body) };
+    if (local.kind === 'paper') {
+      if (local.baseStamp === null && local.updatedAt === incoming.updatedAt) continue;
+      await copyNote(tx, local, ours);
+      await yieldPage(tx, local.id);
+      mergedPages.push(local.id);
+    } else if (ours.title !== theirs.title || ours.body !== theirs.body) {
+      await copyNote(tx, local, incoming.updatedAt >= local.updatedAt ? ours : theirs);
+    }
+  }
+
+  const bases = await tx.json<[uuid: string, stamp: number][]>(
+    sql`SELECT json_group_array(json_array(uuid, record ->> 'updatedAt')) FROM ${arriving}`,
+  );
+  const result = await apply();
+  await tx.run(sql`
+    INSERT OR REPLACE INTO syncNotes (noteId, baseStamp)
+    SELECT notes.id, base.value ->> 1 FROM json_each(${JSON.stringify(bases)}) AS base CROSS JOIN notes ON uuid = base.value ->> 0`);
+  if (mergedPages.length > 0) {
+    // These pages still hold strokes that only this device has, which other devices must see as an edit.
+    await tx.run(
+      sql`UPDATE notes SET updatedAt = max(${tx.now}, updatedAt + 1) WHERE id IN ${listOf(mergedPages)}`,
+    );
+    await tx.noteChanged('notes', mergedPages, ['updatedAt']);
+  }
+  return result;
+}

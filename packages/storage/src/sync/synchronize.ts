@@ -1,0 +1,34 @@
+// One round of sync: pull and merge on the device, then push on top of what was pulled.
+import type { Store } from '../store';
+import { downloadQueued, uploadQueued } from './media';
+import { pullChanges } from './pull';
+import { holdChanges, landChanges } from './push';
+import { readSyncState, saveSyncState } from './state';
+import type { SyncTransport } from './transport';
+
+const MOST_RACES_LOST = 10;
+
+async function exchangeRecords(store: Store, transport: SyncTransport): Promise<void> {
+  // The answer to the last push was lost. Asking again tells whether it landed.
+  if ((await store.read(readSyncState)).landing) await landChanges(store, transport);
+  for (let race = 0; race < MOST_RACES_LOST; race++) {
+    await pullChanges(store, transport);
+    await holdChanges(store, transport);
+    // Files go first where they can, but one that does not fit must not hold back the records.
+    await uploadQueued(store, transport).catch(() => undefined);
+    if (await landChanges(store, transport)) return;
+  }
+  throw new Error('Other devices kept pushing first.');
+}
+
+/** Run one at a time for a store. It can be cut off anywhere, and the next round carries on. */
+export async function synchronize(store: Store, transport: SyncTransport): Promise<void> {
+  try {
+    await exchangeRecords(store, transport);
+  } finally {
+    // What was pulled needs its files even when the account is too full to push.
+    await downloadQueued(store, transport);
+  }
+  await uploadQueued(store, transport);
+  await store.write((tx) => saveSyncState(tx, { syncedAt: tx.now }));
+}
