@@ -2,7 +2,7 @@
 import { Lexer, Tokenizer, type MarkedToken, type Tokens } from 'marked';
 
 import { isMediaId } from '../media';
-import { maskAtoms, type Atom, type MaskedText } from './atoms';
+import type { Atom, MaskedText } from './atoms';
 
 // Past these, markers show as typed. They keep the lexer's time linear in the length of a field.
 const MAX_NESTING = 8;

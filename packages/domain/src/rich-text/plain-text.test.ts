@@ -18,6 +18,7 @@ test.each([
   ['`$a$` costs $5 in `$b`', []],
   ['```sh\necho $a$b\n```\n$c$', ['c']],
   ['$a_1*b_2*c$ \\(x\\) \\[y \\\\[2pt] z\\] $$\nw\n$$', ['a_1*b_2*c', 'x', 'y \\\\[2pt] z', 'w']],
+  ['3$\\times$4, 90$^\\circ$, 10$^3$ and 2$x$', ['\\times', '^\\circ', '^3', 'x']],
   ['$ x^2 $ but 5 $ or 6 $', ['x^2']],
 ])('the formulas in %j', (markdown, formulas) => expect(formulasIn(markdown)).toEqual(formulas));
 
@@ -89,6 +90,7 @@ describe('escapePlainText', () => {
 test.each([
   ['Solve $\\frac{x+1}{2} \\le \\sqrt{y^2}$', 'Solve (x+1)/2 ≤ √y²'],
   ['$\\text{H}_2\\text{O}$ at $90^\\circ$,\n$e^{i\\pi}$', 'H₂O at 90°, e^(iπ)'],
+  ['$\\sqrt[3]{\\text{vol}} = \\frac12$ $\\ce{NaCl}$', '³√vol = 1/2 NaCl'],
   [`![](${IMAGE})`, '[Image]'],
   ['word '.repeat(100), `${'word '.repeat(40).trim()}…`],
 ])('the summary of %j', (markdown, summary) => expect(summarizeRichText(markdown)).toBe(summary));

@@ -10,9 +10,11 @@ const SYMBOLS =
   approx:≈ equiv:≡ sim:∼ propto:∝ infty:∞ sum:∑ prod:∏ int:∫ oint:∮ partial:∂ nabla:∇ to:→ rightarrow:→
   leftarrow:← Rightarrow:⇒ implies:⇒ Leftrightarrow:⇔ iff:⇔ rightleftharpoons:⇌ mapsto:↦ in:∈ notin:∉ subset:⊂
   subseteq:⊆ cup:∪ cap:∩ emptyset:∅ forall:∀ exists:∃ neg:¬ land:∧ lor:∨ angle:∠ triangle:△ perp:⊥ parallel:∥
-  circ:° degree:° dots:… ldots:… cdots:⋯ langle:⟨ rangle:⟩ mid:| hbar:ℏ ell:ℓ lt:< gt:> prime:′`);
-const SILENT =
-  /\\(?:(?:begin|end)\{[a-zA-Z*]+\}|(?:left|right|[bB]igg?|displaystyle|limits|text(?:bf|it|rm)?|math[a-z]+|operatorname|boldsymbol|vec|hat|bar|overline|underline)(?![a-zA-Z]))/g;
+  circ:° degree:° dots:… ldots:… cdots:⋯ langle:⟨ rangle:⟩ mid:| Re:ℜ hbar:ℏ ell:ℓ lt:< gt:> prime:′`);
+const SILENT = /\\(?:(?:begin|end)\{[a-zA-Z*]+\}|(?:left|right|[bB]igg?|displaystyle|limits)(?![a-zA-Z]))/g;
+/** Commands that only style their argument. */
+const STYLED =
+  /\\(?:text[a-z]{0,2}|math[a-z]{2,4}|operatorname|boldsymbol|ce|vec|hat|bar|overline|underline)\{([^{}]*)\}/g;
 const SCRIPTS = {
   '^': { from: '0123456789+-=()niT°′', to: '⁰¹²³⁴⁵⁶⁷⁸⁹⁺⁻⁼⁽⁾ⁿⁱᵀ°′' },
   _: { from: '0123456789+-=()aeijnx', to: '₀₁₂₃₄₅₆₇₈₉₊₋₌₍₎ₐₑᵢⱼₙₓ' },
@@ -31,13 +33,18 @@ export function readableFormula(tex: string): string {
   let text = tex
     .replace(/\\\\/g, '; ')
     .replace(SILENT, '')
+    .replace(/\\[dt]?frac ?(\d)(\d)/g, '$1/$2')
     .replace(/\\q?quad|\\[,;:! ]|(?<!\\)&/g, ' ')
     .replace(/\\([a-zA-Z]+)/g, (command, name: string) => SYMBOLS.get(name) ?? command);
   // Each round rewrites the innermost braces.
   for (let depth = 0; depth < MAX_DEPTH && text.includes('{'); depth += 1) {
     text = text
+      .replace(STYLED, '$1')
       .replace(/([\^_])\{([^{}]*)\}/g, (_, sign: '^' | '_', term: string) => script(sign, term))
-      .replace(/\\sqrt\{([^{}]*)\}/g, (_, term: string) => `√${grouped(term)}`)
+      .replace(
+        /\\sqrt(?:\[(\w+)\])?\{([^{}]*)\}/g,
+        (_, root = '', term: string) => `${script('^', root)}√${grouped(term)}`,
+      )
       .replace(
         /\\[dt]?frac\{([^{}]*)\}\{([^{}]*)\}/g,
         (_, top: string, bottom: string) => `${grouped(top)}/${grouped(bottom)}`,

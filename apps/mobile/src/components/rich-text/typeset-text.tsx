@@ -22,12 +22,20 @@ import { ImageViewer } from '../images/image-viewer';
 import { IMAGE_MISSING, remoteImageLabel } from '../images/picture';
 import { type FieldViewProps, openLink } from './field-view';
 
+/** A preview is drawn again at each keystroke, while all but one of its formulas stay the same. */
+const recent = new Map<string, string | undefined>();
+const MOST_REMEMBERED = 2_000;
+
 function typeset(tex: string, displayMode: boolean): string | undefined {
+  const key = `${displayMode}${tex}`;
+  if (recent.has(key)) return recent.get(key);
+  if (recent.size >= MOST_REMEMBERED) recent.clear();
   try {
-    return katex.renderToString(tex, { displayMode, trust: false, strict: 'ignore', maxSize: 20 });
+    recent.set(key, katex.renderToString(tex, { displayMode, trust: false, strict: 'ignore', maxSize: 20 }));
   } catch {
-    return undefined;
+    recent.set(key, undefined);
   }
+  return recent.get(key);
 }
 
 /** Addresses for the page, by source. Null marks a stored image whose file is missing. */
