@@ -2,5 +2,6 @@
 export { expect } from '@playwright/test';
 
 export * from './fixtures';
+export * from './library';
 export * from './looks';
 export * from './steps';

@@ -8,8 +8,6 @@ import { MeTab } from '../screens/me/me-tab';
 import { NotesTab } from '../screens/notes/notes-tab';
 import { ReviewTab } from '../screens/review/review-tab';
 
-// Banks
-
 // Question editor
 import { EditorScreen } from '../screens/library/editor/editor-screen';
 
@@ -33,7 +31,7 @@ interface Destination<Name extends keyof AppRoutes> {
 }
 
 export const TAB_SCREENS: { [Name in keyof TabRoutes]: Destination<Name> & { icon: IconName } } = {
-  Library: { component: LibraryTab, path: 'library', icon: 'library' },
+  Library: { component: LibraryTab, path: 'library', icon: 'library', parse: { bankId: Number } },
 
   Review: { component: ReviewTab, path: 'review', icon: 'review' },
 
@@ -43,8 +41,6 @@ export const TAB_SCREENS: { [Name in keyof TabRoutes]: Destination<Name> & { ico
 };
 
 export const STACK_SCREENS: { [Name in Exclude<keyof StackRoutes, 'Tabs'>]: Destination<Name> } = {
-  // Banks
-  //
   // Question editor
   QuestionEditor: {
     component: EditorScreen,

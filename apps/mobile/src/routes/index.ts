@@ -3,9 +3,12 @@ import type { QuestionListing } from '@aqb/domain';
 import type { NavigatorScreenParams } from '@react-navigation/native';
 import type { NativeStackScreenProps } from '@react-navigation/native-stack';
 
+/** As the Library's `bankId`, opens the questions of every bank in the workspace. */
+export const ALL_BANKS = 0;
+
 /** The four tabs. Their parameters say what is open beside the list, or over it on a phone. */
 export type TabRoutes = {
-  Library: { bankId?: string } | undefined;
+  Library: { bankId?: number } | undefined;
 
   Review: { attemptId?: string } | undefined;
 
@@ -17,8 +20,6 @@ export type TabRoutes = {
 /** Screens that cover the tabs. */
 export type StackRoutes = {
   Tabs: NavigatorScreenParams<TabStacks> | undefined;
-
-  // Banks
 
   // Question editor
   /** Without `questionId` it writes a new question into `folderId`. Previous and next follow `listing`. */

@@ -1,13 +1,17 @@
 // A bank's folders as a tree, each with the standing of everything below it.
 import type { Reader } from '../core/reader';
 import { sql } from '../core/sql';
-import { type Folder, listFolders } from './folders';
+import { readBank } from './banks';
+import { type Folder, listFolders, type Place } from './folders';
 import { addStanding, NO_STANDING, PROGRESS_COLUMNS, type Standing } from './standing';
 
 export interface TreeFolder extends Folder {
   /** 0 at the top level. */
   depth: number;
   hasChildren: boolean;
+  /** Among its siblings. */
+  isFirst: boolean;
+  isLast: boolean;
 }
 
 export interface FolderTree {
@@ -31,7 +35,15 @@ export async function listFoldersInTreeOrder(db: Reader, bankId: number): Promis
     children
       .get(parentId)
       ?.reverse()
-      .forEach((folder) => waiting.push({ ...folder, depth, hasChildren: children.has(folder.id) }));
+      .forEach((folder, fromEnd, { length }) =>
+        waiting.push({
+          ...folder,
+          depth,
+          hasChildren: children.has(folder.id),
+          isFirst: fromEnd === length - 1,
+          isLast: fromEnd === 0,
+        }),
+      );
   queueChildren(null, 0);
   for (let folder = waiting.pop(); folder; folder = waiting.pop()) {
     ordered.push(folder);
@@ -75,4 +87,15 @@ export function pathTo<Item extends Folder>(
   for (let folder = byId.get(folderId); folder && !path.has(folder); folder = byId.get(folder.parentId))
     path.add(folder);
   return [...path].reverse();
+}
+
+/** Such as "Physics › Optics › Lenses". */
+export async function describePlace(
+  db: Reader,
+  place: Place,
+  { withBank }: { withBank: boolean },
+): Promise<string> {
+  const names = pathTo(await listFolders(db, place.bankId), place.folderId).map(({ name }) => name);
+  if (withBank) names.unshift((await readBank(db, place.bankId))?.name ?? 'Deleted bank');
+  return names.join(' › ') || 'Top level';
 }

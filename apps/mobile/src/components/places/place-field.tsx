@@ -1,5 +1,5 @@
 // A form's row that shows a bank and folder, and opens the picker to change them.
-import { listFolders, pathTo, type Place, readBank, type Reader } from '@aqb/storage';
+import { describePlace, type Place } from '@aqb/storage';
 import { useState } from 'react';
 
 import { useLiveQuery } from '../../hooks/use-live-query';
@@ -14,12 +14,6 @@ interface PlaceFieldProps {
   bankId?: number;
 }
 
-async function describePlace(db: Reader, place: Place, withBank: boolean): Promise<string> {
-  const names = pathTo(await listFolders(db, place.bankId), place.folderId).map(({ name }) => name);
-  if (withBank) names.unshift((await readBank(db, place.bankId))?.name ?? 'Deleted bank');
-  return names.join(' › ') || 'Top level';
-}
-
 export function PlaceField({
   value,
   onChange,
@@ -30,7 +24,7 @@ export function PlaceField({
   const sameBank = bankId !== undefined;
   const place = value ?? (sameBank ? { bankId, folderId: null } : null);
   const { data: description } = useLiveQuery(
-    async (db) => (place ? describePlace(db, place, !sameBank) : 'Choose'),
+    async (db) => (place ? describePlace(db, place, { withBank: !sameBank }) : 'Choose'),
     [place, sameBank],
   );
   return (

@@ -23,6 +23,8 @@ interface QuestionCardProps {
   placeName?: string;
   /** Given, the card is a checkbox. */
   checked?: boolean;
+  /** Its detail is on show in the other pane. */
+  open?: boolean;
   onPress: () => void;
   onLongPress?: () => void;
 }
@@ -46,6 +48,7 @@ export function QuestionCard({
   terms,
   placeName,
   checked,
+  open,
   onPress,
   onLongPress,
 }: QuestionCardProps) {
@@ -59,7 +62,7 @@ export function QuestionCard({
   ];
 
   return (
-    <Card checked={checked} onPress={onPress} onLongPress={onLongPress}>
+    <Card checked={checked} open={open} onPress={onPress} onLongPress={onLongPress}>
       <Row gap="md" testID="question-row">
         {checked !== undefined && <CheckMark checked={checked} />}
         <Column grow gap="xs">

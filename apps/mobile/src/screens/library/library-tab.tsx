@@ -1,10 +1,28 @@
-// The Library tab.
-import { Empty, TabScreen } from '../../components';
+// The Library tab: the workspace's banks, and the questions of the one that is open.
+import { Empty, ListDetail } from '../../components';
+import { useDetailRoute } from '../../hooks/use-app-navigation';
+import { useWorkspace } from '../../stores/workspaces';
+import { BankDetail } from './bank-detail';
+import { BankList } from './banks/bank-list';
+
+const CHOOSE_A_BANK = (
+  <Empty
+    icon="library"
+    tone="neutral"
+    title="No bank open"
+    message="Choose one from the list to see its questions."
+  />
+);
 
 export function LibraryTab() {
+  const route = useDetailRoute<number>('bankId');
+  const { bankCount } = useWorkspace();
   return (
-    <TabScreen title="Library">
-      <Empty icon="library" title="No banks yet" />
-    </TabScreen>
+    <ListDetail
+      route={route}
+      list={<BankList route={route} />}
+      renderDetail={(bankId) => <BankDetail bankId={bankId} route={route} />}
+      placeholder={bankCount > 0 && CHOOSE_A_BANK}
+    />
   );
 }

@@ -1,0 +1,125 @@
+// Shows proposed edits as before and after, and saves those that the learner accepts as one undoable change.
+import { counted, summarizeRichText } from '@aqb/domain';
+import { applyEdits, type ProposedEdit } from '@aqb/storage';
+import { useMemo, useState, type ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
+
+import { useAction } from '../../hooks/use-action';
+import { offerUndo } from '../../stores/actions';
+import { READING_WIDTH, space } from '../../theme';
+import { Button } from '../button';
+import { Card } from '../card';
+import { CheckMark } from '../checkbox';
+import { Column, Row } from '../layout';
+import { PagedList } from '../paged-list';
+import { Empty } from '../states';
+import { Text } from '../text';
+import { FieldError } from '../text-field';
+import { QuestionDiff } from './question-diff';
+
+interface ChangePreviewProps {
+  edits: readonly ProposedEdit[];
+  /** Names the change in its toast and among recent changes, given "3 questions". */
+  describe: (questions: string) => string;
+  /** Above the first edit. */
+  notice?: ReactNode;
+  onAccepted: () => void;
+  onDiscard: () => void;
+}
+
+const MOST_NAMED = 3;
+
+function describeSkipped(skipped: readonly ProposedEdit[]): string {
+  const names = skipped.slice(0, MOST_NAMED).map(({ before }) => `“${summarizeRichText(before.stem, 30)}”`);
+  const more = skipped.length > MOST_NAMED ? ` and ${skipped.length - MOST_NAMED} more` : '';
+  return `Skipped, as changed since the preview: ${names.join(', ')}${more}.`;
+}
+
+/** Fills a `Screen`, or a `Sheet` with `fill`, and brings its own buttons. */
+export function ChangePreview({ edits, describe, notice, onAccepted, onDiscard }: ChangePreviewProps) {
+  const { run, busy } = useAction();
+  const [declined, setDeclined] = useState<ReadonlySet<number>>(new Set());
+  const valid = useMemo(() => edits.filter(({ problem }) => !problem), [edits]);
+  const accepted = valid.filter(({ id }) => !declined.has(id));
+
+  const toggle = (id: number) => {
+    const next = new Set(declined);
+    if (!next.delete(id)) next.add(id);
+    setDeclined(next);
+  };
+  const accept = () =>
+    run(async (store) => {
+      const changed = await store.change(
+        ({ applied }: { applied: number[]; skipped: number[] }) =>
+          describe(counted(applied.length, 'question')),
+        (tx) => applyEdits(tx, accepted),
+      );
+      const skippedIds = new Set(changed.value.skipped);
+      const skipped = accepted.filter(({ id }) => skippedIds.has(id));
+      offerUndo(
+        skipped.length === 0
+          ? changed
+          : { ...changed, label: `${changed.label}. ${describeSkipped(skipped)}` },
+      );
+      onAccepted();
+    });
+
+  const allChosen = declined.size === 0;
+  const header = (
+    <Column gap="none">
+      {notice}
+      {edits.length > 0 && (
+        <Row justify="space-between">
+          <Text variant="secondary">{`${accepted.length.toLocaleString()} of ${counted(edits.length, 'change')} chosen`}</Text>
+          <Button
+            variant="plain"
+            label={allChosen ? 'Choose none' : 'Choose all'}
+            onPress={() => setDeclined(new Set(allChosen ? valid.map(({ id }) => id) : []))}
+          />
+        </Row>
+      )}
+    </Column>
+  );
+
+  return (
+    <Column grow gap="none" style={styles.frame}>
+      <PagedList
+        source={{ items: edits }}
+        keyOf={({ id }) => id}
+        header={header}
+        empty={<Empty icon="search" tone="neutral" title="Nothing would change" />}
+        renderItem={({ id, before, after, problem }) => {
+          const checked = !problem && !declined.has(id);
+          return (
+            <Card checked={problem ? undefined : checked} onPress={problem ? undefined : () => toggle(id)}>
+              <Row>
+                {!problem && <CheckMark checked={checked} />}
+                <Text variant="strong" numberOfLines={1} style={styles.stem}>
+                  {summarizeRichText(before.stem)}
+                </Text>
+              </Row>
+              <QuestionDiff before={before} after={after} />
+              <FieldError message={problem && `Cannot be accepted. ${problem}`} />
+            </Card>
+          );
+        }}
+      />
+      <Row align="stretch" style={styles.buttons}>
+        <Button grow variant="tinted" label="Discard" disabled={busy} onPress={onDiscard} />
+        <Button
+          grow
+          label={`Accept ${accepted.length.toLocaleString()}`}
+          disabled={accepted.length === 0}
+          busy={busy}
+          onPress={accept}
+        />
+      </Row>
+    </Column>
+  );
+}
+
+const styles = StyleSheet.create({
+  frame: { width: '100%', maxWidth: READING_WIDTH, alignSelf: 'center' },
+  stem: { flex: 1 },
+  buttons: { padding: space.md, paddingTop: space.sm },
+});

@@ -1,0 +1,69 @@
+// Every filter for a list of questions. The list follows at once, and the button says how many are left.
+import { counted } from '@aqb/domain';
+import { countQuestions, listTagsInUse } from '@aqb/storage';
+
+import { Button, Chip, Row, SegmentedControl, Sheet } from '../../../components';
+import { useLiveQuery } from '../../../hooks/use-live-query';
+import { type Scope, setNarrowing } from '../../../stores/library';
+import { ChipGroup, TagChoices } from '../tags/tag-choices';
+import { filterChoices, hasFilters, switchTag } from './narrowing';
+import { useFilter } from './use-filter';
+
+const TAG_MATCHES = [
+  { value: 'any', label: 'Any of these tags' },
+  { value: 'all', label: 'All of these tags' },
+] as const;
+
+export function FilterSheet({ scope, onClose }: { scope: Scope; onClose: () => void }) {
+  const { filter, narrowing } = useFilter(scope);
+  const { data: total } = useLiveQuery((db) => countQuestions(db, filter), [filter]);
+  const { data: tags = [] } = useLiveQuery((db) => listTagsInUse(db, scope), [scope]);
+  const { search, tagIds = [], excludedTagIds = [], tagMatch = 'any' } = narrowing;
+
+  const footer = (
+    <Row align="stretch">
+      <Button
+        variant="tinted"
+        label="Reset"
+        disabled={!hasFilters(narrowing)}
+        onPress={() => setNarrowing(scope, { search })}
+      />
+      <Button
+        grow
+        label={`Show ${total === undefined ? 'questions' : counted(total, 'question')}`}
+        onPress={onClose}
+      />
+    </Row>
+  );
+  return (
+    <Sheet title="Filters" onClose={onClose} footer={footer}>
+      <TagChoices
+        label="With tags"
+        tags={tags}
+        chosenIds={tagIds}
+        onPress={({ id }) => setNarrowing(scope, switchTag(narrowing, 'tagIds', id))}
+      />
+      {tags.length > 1 && (
+        <SegmentedControl
+          label="Tag match"
+          options={TAG_MATCHES}
+          value={tagMatch}
+          onChange={(match) => setNarrowing(scope, { ...narrowing, tagMatch: match })}
+        />
+      )}
+      <TagChoices
+        label="Without tags"
+        tags={tags}
+        chosenIds={excludedTagIds}
+        onPress={({ id }) => setNarrowing(scope, switchTag(narrowing, 'excludedTagIds', id))}
+      />
+      {Object.entries(filterChoices(narrowing)).map(([heading, choices]) => (
+        <ChipGroup key={heading} label={heading}>
+          {choices.map(({ label, on, switched }) => (
+            <Chip key={label} label={label} selected={on} onPress={() => setNarrowing(scope, switched)} />
+          ))}
+        </ChipGroup>
+      ))}
+    </Sheet>
+  );
+}

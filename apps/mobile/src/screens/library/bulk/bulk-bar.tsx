@@ -1,0 +1,137 @@
+// The footer while questions are selected: the commonest actions under the thumb, and a sheet for the rest.
+import { counted } from '@aqb/domain';
+import {
+  type Bank,
+  copyQuestions,
+  deleteQuestions,
+  favoriteQuestions,
+  moveQuestions,
+  type Transaction,
+} from '@aqb/storage';
+import { StyleSheet } from 'react-native';
+
+import {
+  Icon,
+  type IconName,
+  ListRow,
+  type MenuAction,
+  Row,
+  RowGroup,
+  Sheet,
+  Tappable,
+  Text,
+} from '../../../components';
+import { useAction } from '../../../hooks/use-action';
+import { offerUndo } from '../../../stores/actions';
+import type { Chosen } from '../browser/use-selection';
+import { PlaceChange } from '../place-change';
+import type { OpenSheet } from '../use-sheet';
+import { RetagSheet } from './retag-sheet';
+import { StemSheet } from './stem-sheet';
+import { useTextActions } from './use-text-actions';
+
+interface BulkBarProps {
+  chosen: Chosen;
+  bank: Bank | undefined;
+  folderId: number | undefined;
+  openSheet: OpenSheet;
+  onReorder: () => void;
+  onDone: () => void;
+}
+
+const questions = (count: number) => counted(count, 'question');
+
+export function BulkBar({ chosen, bank, folderId, openSheet, onReorder, onDone }: BulkBarProps) {
+  const { run, busy } = useAction();
+  const { selection, count } = chosen;
+  const here = bank ? { bankId: bank.id, folderId: folderId ?? null } : null;
+
+  const change = (verb: string, work: (tx: Transaction) => Promise<number>) =>
+    run(async (store) => {
+      offerUndo(await store.change((changed) => `${verb} ${questions(changed)}`, work));
+      onDone();
+    });
+  const star = (favorite: boolean) =>
+    change(favorite ? 'Favorited' : 'Unfavorited', (tx) => favoriteQuestions(tx, selection, favorite));
+  const move = () =>
+    openSheet((close) => (
+      <PlaceChange
+        title={`Move ${questions(count)}`}
+        confirmLabel="Move here"
+        initial={here}
+        change={async (tx, place) => `Moved ${questions(await moveQuestions(tx, selection, place))}`}
+        onDone={onDone}
+        onClose={close}
+      />
+    ));
+  const copy = () =>
+    openSheet((close) => (
+      <PlaceChange
+        title={`Copy ${questions(count)}`}
+        confirmLabel="Copy here"
+        initial={here}
+        change={async (tx, place) =>
+          `Copied ${questions((await copyQuestions(tx, selection, place)).length)}`
+        }
+        onDone={onDone}
+        onClose={close}
+      />
+    ));
+
+  const textActions = useTextActions(chosen, bank?.name, openSheet);
+  const others: MenuAction[] = [
+    { label: 'Copy to a bank or folder', icon: 'copy', onPress: copy },
+    { label: 'Reorder', icon: 'sort', disabled: !bank, onPress: onReorder },
+    { label: 'Remove from favorites', icon: 'star', onPress: () => star(false) },
+    {
+      label: 'Add to every stem',
+      icon: 'image',
+      onPress: () => openSheet((close) => <StemSheet chosen={chosen} onDone={onDone} onClose={close} />),
+    },
+    ...textActions,
+  ];
+  const showOthers = () =>
+    openSheet((close) => (
+      <Sheet title={questions(count)} onClose={close}>
+        <RowGroup>
+          {others.map(({ label, icon, disabled, onPress }) => (
+            <ListRow
+              key={label}
+              title={label}
+              icon={icon}
+              disabled={disabled}
+              chevron={false}
+              onPress={() => {
+                close();
+                onPress();
+              }}
+            />
+          ))}
+        </RowGroup>
+      </Sheet>
+    ));
+
+  const tool = (icon: IconName, label: string, onPress: () => void, color: 'accent' | 'wrong' = 'accent') => (
+    <Tappable disabled={count === 0 || busy} onPress={() => onPress()} style={styles.tool}>
+      <Icon name={icon} size={22} color={color} />
+      <Text variant="caption" color={color} numberOfLines={1} maxFontSizeMultiplier={1.2}>
+        {label}
+      </Text>
+    </Tappable>
+  );
+  return (
+    <Row gap="none" role="toolbar" aria-label="Selected questions">
+      {tool('tag', 'Tag', () =>
+        openSheet((close) => <RetagSheet chosen={chosen} onDone={onDone} onClose={close} />),
+      )}
+      {tool('folderMove', 'Move', move)}
+      {tool('star', 'Favorite', () => star(true))}
+      {tool('trash', 'Delete', () => change('Deleted', (tx) => deleteQuestions(tx, selection)), 'wrong')}
+      {tool('more', 'More', showOthers)}
+    </Row>
+  );
+}
+
+const styles = StyleSheet.create({
+  tool: { flex: 1, minHeight: 48, alignItems: 'center', justifyContent: 'center', gap: 2 },
+});

@@ -1,0 +1,122 @@
+// Compares the copies of one question, and merges them into the one that the learner keeps.
+import { counted, isSameContent } from '@aqb/domain';
+import { describePlace, mergeQuestions, type Question, readQuestions } from '@aqb/storage';
+import { useState } from 'react';
+
+import {
+  Badge,
+  Button,
+  Card,
+  Checkbox,
+  Column,
+  Divider,
+  PagedList,
+  Row,
+  Sheet,
+  Text,
+} from '../../../components';
+import { QuestionDiff, QuestionView } from '../../../components/questions';
+import { TagBadges } from '../../../components/tags/tag-badges';
+import { useAction } from '../../../hooks/use-action';
+import { useLiveQuery } from '../../../hooks/use-live-query';
+import { useTags } from '../../../hooks/use-tags';
+import { offerUndo } from '../../../stores/actions';
+import { toggled } from '../browser/narrowing';
+
+export const describeMerge = (count: number): string => `Merged ${counted(count, 'duplicate')}`;
+
+function Whereabouts({ question }: { question: Question }) {
+  const { bankId, folderId, rightCount, wrongCount } = question;
+  const { data: place } = useLiveQuery(
+    (db) => describePlace(db, { bankId, folderId }, { withBank: true }),
+    [bankId, folderId],
+  );
+  return <Text variant="secondary">{`${place ?? ''} · ${counted(rightCount + wrongCount, 'attempt')}`}</Text>;
+}
+
+export function DuplicateComparison({ ids, onClose }: { ids: readonly number[]; onClose: () => void }) {
+  const { run, busy } = useAction();
+  const tags = useTags();
+  const copies = useLiveQuery((db) => readQuestions(db, ids), [ids]);
+  const [keptId, setKeptId] = useState(ids[0] ?? 0);
+  const [sparedIds, setSparedIds] = useState<number[]>([]);
+  const kept = copies.data?.find(({ id }) => id === keptId)?.content;
+  const merging = ids.filter((id) => id !== keptId && !sparedIds.includes(id));
+
+  const merge = () =>
+    run(async (store) => {
+      offerUndo(await store.change(describeMerge, (tx) => mergeQuestions(tx, [[keptId, ...merging]])));
+      onClose();
+    });
+
+  const renderCopy = (question: Question, index: number) => {
+    const { id, content, tagIds } = question;
+    const differs = id !== keptId && kept && content && !isSameContent(kept, content);
+    return (
+      <Card>
+        <Row justify="space-between" wrap>
+          <Text variant="title">{`Copy ${index + 1}`}</Text>
+          {id === keptId ? (
+            <Badge label="Stays" tone="accent" icon="check" />
+          ) : (
+            <Button
+              variant="plain"
+              label="Keep this one"
+              spokenLabel={`Keep copy ${index + 1}`}
+              onPress={() => setKeptId(id)}
+            />
+          )}
+        </Row>
+        <Whereabouts question={question} />
+        {tagIds.length > 0 && (
+          <Row gap="xs" wrap>
+            <TagBadges tagIds={tagIds} tags={tags} />
+          </Row>
+        )}
+        <Divider />
+        {id === keptId && content && <QuestionView content={content} />}
+        {id !== keptId && (
+          <Column>
+            {differs ? (
+              <QuestionDiff before={kept} after={content} />
+            ) : (
+              <Text color="secondary">The same as the one that stays.</Text>
+            )}
+            {ids.length > 2 && (
+              <Checkbox
+                label="Merge this copy"
+                checked={!sparedIds.includes(id)}
+                onChange={() => setSparedIds(toggled(sparedIds, id))}
+              />
+            )}
+          </Column>
+        )}
+      </Card>
+    );
+  };
+
+  const footer = (
+    <>
+      <Text variant="secondary" centered>
+        The one that stays gains the attempts, tags and notes of the others.
+      </Text>
+      <Button icon="merge" label="Merge" disabled={merging.length === 0} busy={busy} onPress={merge} />
+    </>
+  );
+  return (
+    <Sheet
+      fill
+      title="Compare"
+      subtitle={counted(ids.length, 'copy', 'copies')}
+      onClose={onClose}
+      footer={footer}
+    >
+      <PagedList
+        source={{ ...copies, items: copies.data }}
+        keyOf={({ id }) => id}
+        renderItem={renderCopy}
+        empty={<></>}
+      />
+    </Sheet>
+  );
+}

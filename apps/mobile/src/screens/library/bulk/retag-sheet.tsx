@@ -1,0 +1,58 @@
+// Adds tags to the chosen questions and takes others off, as one change.
+import { counted } from '@aqb/domain';
+import { listTagsOnSelection, retagQuestions } from '@aqb/storage';
+import { useRef, useState } from 'react';
+
+import { Button, Sheet } from '../../../components';
+import { TagField, type TagFieldHandle } from '../../../components/tags/tag-field';
+import { useAction } from '../../../hooks/use-action';
+import { useLiveQuery } from '../../../hooks/use-live-query';
+import { offerUndo } from '../../../stores/actions';
+import { toggled } from '../browser/narrowing';
+import type { Chosen } from '../browser/use-selection';
+import { TagChoices } from '../tags/tag-choices';
+
+interface RetagSheetProps {
+  chosen: Chosen;
+  onDone: () => void;
+  onClose: () => void;
+}
+
+export function RetagSheet({ chosen: { selection, count }, onDone, onClose }: RetagSheetProps) {
+  const { run, busy } = useAction();
+  const field = useRef<TagFieldHandle>(null);
+  const [names, setNames] = useState<string[]>([]);
+  const [remove, setRemove] = useState<number[]>([]);
+  const { data: present = [] } = useLiveQuery((db) => listTagsOnSelection(db, selection), []);
+
+  const apply = () =>
+    run(async (store) => {
+      const add = field.current?.finish() ?? names;
+      if (add.length + remove.length === 0) return;
+      const verb = remove.length === 0 ? 'Tagged' : add.length === 0 ? 'Untagged' : 'Retagged';
+      offerUndo(
+        await store.change(
+          (changed: number) => `${verb} ${counted(changed, 'question')}`,
+          (tx) => retagQuestions(tx, selection, { add, remove }),
+        ),
+      );
+      onClose();
+      onDone();
+    });
+
+  return (
+    <Sheet
+      title={`Tag ${counted(count, 'question')}`}
+      onClose={onClose}
+      footer={<Button label="Apply" busy={busy} onPress={apply} />}
+    >
+      <TagField ref={field} label="Tags to add" value={names} onChange={setNames} />
+      <TagChoices
+        label="Tags to remove"
+        tags={present}
+        chosenIds={remove}
+        onPress={({ id }) => setRemove(toggled(remove, id))}
+      />
+    </Sheet>
+  );
+}

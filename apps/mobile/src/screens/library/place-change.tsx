@@ -1,0 +1,24 @@
+// The place picker for a change that is made at once. It stays open if the change is refused.
+import type { Place, Transaction } from '@aqb/storage';
+import type { ComponentProps } from 'react';
+
+import { PlacePicker } from '../../components/places/place-picker';
+import { useAction } from '../../hooks/use-action';
+import { offerUndo } from '../../stores/actions';
+
+interface PlaceChangeProps extends Omit<ComponentProps<typeof PlacePicker>, 'onPick' | 'busy'> {
+  /** Resolves to the change's label. */
+  change: (tx: Transaction, place: Place) => Promise<string>;
+  onDone?: (place: Place) => void;
+}
+
+export function PlaceChange({ change, onDone, ...picker }: PlaceChangeProps) {
+  const { run, busy } = useAction();
+  const pick = (place: Place) =>
+    run(async (store) => {
+      offerUndo(await store.change(String, (tx) => change(tx, place)));
+      picker.onClose();
+      onDone?.(place);
+    });
+  return <PlacePicker {...picker} busy={busy} onPick={pick} />;
+}

@@ -1,0 +1,72 @@
+// The latest changes, each of which can be undone by itself.
+import { LIMITS } from '@aqb/domain';
+import { listRecentChanges } from '@aqb/storage';
+import { useState } from 'react';
+
+import {
+  Badge,
+  Button,
+  Card,
+  Column,
+  Empty,
+  PagedList,
+  Row,
+  Sheet,
+  Text,
+  timeLabel,
+  TimelineRow,
+} from '../../components';
+import { useLiveQuery } from '../../hooks/use-live-query';
+import { undoWithToast } from '../../stores/actions';
+
+export function RecentChanges({ onClose }: { onClose: () => void }) {
+  const changes = useLiveQuery(listRecentChanges, []);
+  const [undoingId, setUndoingId] = useState<number>();
+
+  async function undo(id: number) {
+    setUndoingId(id);
+    await undoWithToast(id);
+    setUndoingId(undefined);
+  }
+
+  return (
+    <Sheet fill title="Recent changes" subtitle="Undo never overwrites a later change" onClose={onClose}>
+      <PagedList
+        source={{ ...changes, items: changes.data }}
+        keyOf={({ id }) => id}
+        gap={0}
+        empty={
+          <Empty
+            icon="history"
+            tone="neutral"
+            title="No changes yet"
+            message={`Your last ${LIMITS.undoDepth} changes can be undone here.`}
+          />
+        }
+        renderItem={({ id, label, createdAt, undone }, index) => (
+          <TimelineRow time={createdAt} previousTime={changes.data?.[index - 1]?.createdAt}>
+            <Card>
+              <Row>
+                <Column grow gap="none">
+                  <Text color={undone ? 'secondary' : 'text'}>{label}</Text>
+                  <Text variant="secondary">{timeLabel(createdAt)}</Text>
+                </Column>
+                {undone ? (
+                  <Badge label="Undone" />
+                ) : (
+                  <Button
+                    variant="plain"
+                    label="Undo"
+                    spokenLabel={`Undo: ${label}`}
+                    busy={undoingId === id}
+                    onPress={() => undo(id)}
+                  />
+                )}
+              </Row>
+            </Card>
+          </TimelineRow>
+        )}
+      />
+    </Sheet>
+  );
+}

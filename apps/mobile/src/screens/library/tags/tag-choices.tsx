@@ -1,0 +1,72 @@
+// Chips under a heading, and such a group of tags that gains a search field when there are many.
+import { foldForSearch } from '@aqb/domain';
+import type { Tag } from '@aqb/storage';
+import { useState, type ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
+
+import { Chip, Column, Row, SearchField, Text } from '../../../components';
+import { space } from '../../../theme';
+
+interface ChipGroupProps {
+  label: string;
+  /** Between the heading and the chips. */
+  above?: ReactNode;
+  children: ReactNode;
+}
+
+export function ChipGroup({ label, above, children }: ChipGroupProps) {
+  return (
+    <Column gap="xs" role="group" aria-label={label}>
+      <Text variant="label" color="secondary">
+        {label}
+      </Text>
+      {above}
+      <Row wrap gap="none" style={styles.chips}>
+        {children}
+      </Row>
+    </Column>
+  );
+}
+
+const MOST_SHOWN = 16;
+
+interface TagChoicesProps {
+  label: string;
+  tags: readonly (Tag & { count?: number })[];
+  /** Given, each chip is a checkbox. */
+  chosenIds?: readonly number[];
+  onPress: (tag: Tag) => void;
+}
+
+export function TagChoices({ label, tags, chosenIds, onPress }: TagChoicesProps) {
+  const [search, setSearch] = useState('');
+  if (tags.length === 0) return null;
+  const wanted = foldForSearch(search);
+  const matching = new Set(
+    tags.filter(({ name }) => foldForSearch(name).includes(wanted)).slice(0, MOST_SHOWN),
+  );
+  const shown = tags.filter((tag) => matching.has(tag) || chosenIds?.includes(tag.id));
+  const searchField = tags.length > MOST_SHOWN && (
+    <SearchField
+      label={`Search ${tags.length.toLocaleString()} tags`}
+      value={search}
+      onChangeText={setSearch}
+    />
+  );
+  return (
+    <ChipGroup label={label} above={searchField}>
+      {shown.map((tag) => (
+        <Chip
+          key={tag.id}
+          label={tag.name}
+          color={tag.color}
+          count={tag.count}
+          selected={chosenIds?.includes(tag.id)}
+          onPress={() => onPress(tag)}
+        />
+      ))}
+    </ChipGroup>
+  );
+}
+
+const styles = StyleSheet.create({ chips: { columnGap: space.sm } });
