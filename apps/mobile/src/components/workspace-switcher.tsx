@@ -1,5 +1,5 @@
 // The current workspace in a tab's header, and the sheet that switches, creates, renames and deletes them.
-import { workspaceNameSchema } from '@aqb/domain';
+import { counted, workspaceNameSchema } from '@aqb/domain';
 import { createWorkspace, deleteWorkspace, renameWorkspace, type WorkspaceSummary } from '@aqb/storage';
 import { useState } from 'react';
 import { View } from 'react-native';
@@ -86,7 +86,7 @@ export function WorkspaceSwitcher() {
               key={workspace.id}
               icon="workspace"
               title={workspace.name}
-              subtitle={workspace.bankCount === 1 ? '1 bank' : `${workspace.bankCount} banks`}
+              subtitle={counted(workspace.bankCount, 'bank')}
               checked={workspace.id === current.id}
               onPress={() => choose(workspace.id)}
               accessory={
