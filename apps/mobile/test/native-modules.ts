@@ -4,6 +4,7 @@ import 'react-native-gesture-handler/jestSetup';
 jest.mock('expo-sqlite', () => require('./sqlite'));
 jest.mock('../src/device/files', () => ({
   deviceFiles: require('@aqb/storage/testing').folderFiles(require('./sqlite').deviceFolder),
+  documentFolderUri: () => `file://${require('./sqlite').deviceFolder}/`,
 }));
 jest.mock('expo-crypto', () => ({
   ...jest.requireActual('expo-crypto'),

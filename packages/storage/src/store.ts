@@ -1,4 +1,5 @@
 // The open database: one queue for every read and write, and news of what changed.
+import { explainFailure } from './core/failures';
 import type { Host, SqlConnection } from './core/host';
 import { Reader } from './core/reader';
 import { Transaction } from './core/transaction';
@@ -17,6 +18,7 @@ type Listener = (tablesWritten: ReadonlySet<string>) => void;
 
 // The web build has no WAL and keeps its rollback journal, which is as safe.
 const PRAGMAS = `
+  PRAGMA auto_vacuum = INCREMENTAL;
   PRAGMA journal_mode = WAL;
   PRAGMA synchronous = FULL;
   PRAGMA cache_size = -16000;
@@ -82,7 +84,7 @@ export class Store {
 
   /** Has the connection to itself. Calling the store again from inside `work` would wait for ever. */
   exclusive<Value>(work: (connection: SqlConnection) => Promise<Value>): Promise<Value> {
-    const turn = this.queue.then(() => work(this.connection));
+    const turn = this.queue.then(() => work(this.connection)).catch(explainFailure);
     this.queue = turn.catch(() => undefined);
     return turn;
   }

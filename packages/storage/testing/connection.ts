@@ -1,7 +1,10 @@
 // Storage's SQLite interface on better-sqlite3, for tests and benchmarks.
+import { join } from 'node:path';
+
 import Database from 'better-sqlite3';
 
-import type { SqlConnection, SqlValue } from '../src';
+import { type Databases, databasesAsFiles, type SqlConnection, type SqlValue } from '../src';
+import { folderFiles } from './files';
 
 // better-sqlite3 binds every number as a float, which the app's driver does not.
 const bind = (params: SqlValue[]) =>
@@ -17,3 +20,10 @@ export function openConnection(path = ':memory:'): SqlConnection {
     close: async () => void database.close(),
   };
 }
+
+export const folderDatabases = (root: string): Databases =>
+  databasesAsFiles({
+    files: folderFiles(root),
+    connect: async (path) => openConnection(join(root, path)),
+    absolutePath: (path) => join(root, path),
+  });

@@ -7,7 +7,7 @@ import { join } from 'node:path';
 import { contentOf, letteredOptions, type QuestionContent } from '@aqb/domain';
 
 import { ensureWorkspace, type Host, Store } from '../src';
-import { openConnection } from './connection';
+import { folderDatabases, openConnection } from './connection';
 import { folderFiles } from './files';
 
 export interface TestClock {
@@ -32,6 +32,7 @@ export const nodeHost = (folder: string, clock: TestClock = { offset: 0, timeZon
   newUuid: randomUUID,
   sha256: async (bytes) => createHash('sha256').update(bytes).digest('hex'),
   files: folderFiles(folder),
+  databases: folderDatabases(folder),
 });
 
 /** The database is in memory unless `folder` is given, and then opening that folder again is a restart. */

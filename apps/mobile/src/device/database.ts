@@ -1,29 +1,14 @@
-// Storage's SQLite interface on expo-sqlite. Only its async calls work in a browser.
-import type { SqlConnection, SqlValue } from '@aqb/storage';
-import { openDatabaseAsync, type SQLiteExecuteAsyncResult } from 'expo-sqlite';
+// The database and its copies, as files in the app's document folder.
+import { databasesAsFiles } from '@aqb/storage';
+import { openDatabaseAsync } from 'expo-sqlite';
 
-export async function openConnection(): Promise<SqlConnection> {
-  const database = await openDatabaseAsync('questions.db');
+import { deviceFiles, documentFolderUri } from './files';
+import { connectionTo } from './sqlite-connection';
 
-  async function execute<Row, Value>(
-    text: string,
-    params: SqlValue[],
-    collect: (result: SQLiteExecuteAsyncResult<Row>) => Value | Promise<Value>,
-  ): Promise<Value> {
-    const statement = await database.prepareAsync(text);
-    try {
-      return await collect(await statement.executeAsync<Row>(params));
-    } finally {
-      // Finalizing a failed statement fails again, with a vaguer message that would hide the first.
-      await statement.finalizeAsync().catch(() => undefined);
-    }
-  }
-
-  return {
-    exec: (script) => database.execAsync(script),
-    run: (text, params) => execute(text, params, (result) => result.changes),
-    all: <Row>(text: string, params: SqlValue[]) =>
-      execute<Row, Row[]>(text, params, (result) => result.getAllAsync()),
-    close: () => database.closeAsync(),
-  };
-}
+export const deviceDatabases = databasesAsFiles({
+  files: deviceFiles,
+  // A cached connection would go on reading a file that has since been moved or replaced.
+  connect: async (path) =>
+    connectionTo(await openDatabaseAsync(path, { useNewConnection: true }, documentFolderUri())),
+  absolutePath: (path) => decodeURIComponent(documentFolderUri()).replace(/^file:\/\//, '') + path,
+});

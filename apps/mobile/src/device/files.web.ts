@@ -1,32 +1,83 @@
 // Storage's file interface on the browser's origin-private file system.
-import type { FileStore } from '@aqb/storage';
+import type { FileStore, ListedFile } from '@aqb/storage';
+
+/** Every current browser has these, but TypeScript's types leave them out. */
+type Movable = FileSystemFileHandle & {
+  move(folder: FileSystemDirectoryHandle, name: string): Promise<void>;
+};
+type Listable = FileSystemDirectoryHandle & { values(): AsyncIterable<FileSystemHandle> };
+
+async function folderAt(names: string[], create = false) {
+  let folder = await navigator.storage.getDirectory();
+  for (const name of names) folder = await folder.getDirectoryHandle(name, { create });
+  return folder;
+}
 
 async function locate(path: string, create = false) {
-  const folders = path.split('/');
-  const name = folders.pop() as string;
-  let folder = await navigator.storage.getDirectory();
-  for (const child of folders) folder = await folder.getDirectoryHandle(child, { create });
-  return { folder, name, handle: await folder.getFileHandle(name, { create }) };
+  const names = path.split('/');
+  const name = names.pop() as string;
+  return { name, folder: await folderAt(names, create) };
+}
+
+async function handleAt(path: string, create = false) {
+  const { folder, name } = await locate(path, create);
+  return (await folder.getFileHandle(name, { create })) as Movable;
 }
 
 function ignoreMissing(error: unknown): undefined {
   if (!(error instanceof DOMException && error.name === 'NotFoundError')) throw error;
 }
 
-const fileAt = async (path: string) => (await locate(path)).handle.getFile();
+/** Stays on disk until it is read. */
+export const blobAt = async (path: string): Promise<Blob> => (await handleAt(path)).getFile();
 
 export const deviceFiles: FileStore = {
-  read: async (path) => new Uint8Array(await (await fileAt(path)).arrayBuffer()),
+  read: async (path) => new Uint8Array(await (await blobAt(path)).arrayBuffer()),
+
   async write(path, bytes) {
-    // The browser writes to a swap file, which replaces the content on `close`.
-    const stream = await (await locate(path, true)).handle.createWritable();
-    await stream.write(bytes as Uint8Array<ArrayBuffer>);
-    await stream.close();
+    const sink = await deviceFiles.create(path);
+    try {
+      await sink.write(bytes);
+      await sink.close();
+    } catch (error) {
+      if (!(await deviceFiles.exists(path))) await deviceFiles.remove(path);
+      throw error;
+    }
   },
+
   // A first write that was cut short leaves an empty file.
-  exists: async (path) => Boolean((await fileAt(path).catch(ignoreMissing))?.size),
-  async remove(path) {
-    const found = await locate(path).catch(ignoreMissing);
-    await found?.folder.removeEntry(found.name);
+  exists: async (path) => Boolean((await blobAt(path).catch(ignoreMissing))?.size),
+
+  remove: (path) =>
+    locate(path)
+      .then(({ folder, name }) => folder.removeEntry(name))
+      .catch(ignoreMissing),
+
+  async list(path) {
+    const folder = (await folderAt(path.split('/')).catch(ignoreMissing)) as Listable | undefined;
+    const listed: ListedFile[] = [];
+    for await (const handle of folder?.values() ?? []) {
+      // Chromium lists the swap file of a write that is under way.
+      if (!(handle instanceof FileSystemFileHandle) || handle.name.endsWith('.crswap')) continue;
+      const file = await handle.getFile().catch(ignoreMissing);
+      if (file) listed.push({ name: file.name, bytes: file.size });
+    }
+    return listed;
+  },
+
+  async rename(from, to) {
+    const { folder, name } = await locate(to, true);
+    await (await handleAt(from)).move(folder, name);
+  },
+
+  // The browser writes to a swap file, which replaces the content on `close`.
+  async create(path) {
+    const stream = await (await handleAt(path, true)).createWritable();
+    return { write: (bytes) => stream.write(bytes as Uint8Array<ArrayBuffer>), close: () => stream.close() };
+  },
+
+  async freeBytes() {
+    const { quota = Infinity, usage = 0 } = await navigator.storage.estimate();
+    return quota - usage;
   },
 };

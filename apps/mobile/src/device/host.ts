@@ -1,8 +1,9 @@
-// The clock, ids, hashing and files that storage is handed on this device.
+// The clock, ids, hashing, files and databases that storage is handed on this device.
 import type { Host } from '@aqb/storage';
 import { formatISO } from 'date-fns/formatISO';
 import { CryptoDigestAlgorithm, digest, randomUUID } from 'expo-crypto';
 
+import { deviceDatabases } from './database';
 import { deviceFiles } from './files';
 
 export const deviceHost: Host = {
@@ -14,4 +15,5 @@ export const deviceHost: Host = {
     return Array.from(new Uint8Array(hash), (byte) => byte.toString(16).padStart(2, '0')).join('');
   },
   files: deviceFiles,
+  databases: deviceDatabases,
 };

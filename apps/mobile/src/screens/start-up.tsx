@@ -1,15 +1,81 @@
-// Opens the database, and draws the app once it is open.
+// Opens the database and draws the app, or says what stands in the way.
+import type { Backup } from '@aqb/storage';
 import { useEffect, type ReactNode } from 'react';
 
-import { Failed, Loading } from '../components';
-import { openDatabase, useDatabase } from '../stores/database';
+import { Button, Empty, Failed, Loading } from '../components';
+import { useUpkeep } from '../hooks/use-upkeep';
+import {
+  openDatabase,
+  openDatabaseAgain,
+  recoverDatabase,
+  startWithEmptyDatabase,
+  useDatabase,
+} from '../stores/database';
+import { askToConfirm } from '../stores/dialogs';
+import { describeHoldings, momentLabel } from './me/storage/wording';
 
 export function StartUp({ children }: { children: ReactNode }) {
-  const { store, error } = useDatabase();
+  const { store, obstacle } = useDatabase();
   useEffect(() => {
     if (!useDatabase.getState().store) void openDatabase();
   }, []);
+  useUpkeep(store);
 
-  if (error) return <Failed title="Your data could not be opened" error={error} onRetry={openDatabase} />;
-  return store ? children : <Loading />;
+  if (store) return children;
+  switch (obstacle?.state) {
+    case undefined:
+      return <Loading />;
+    case 'elsewhere':
+      return (
+        <Empty
+          icon="copy"
+          title="Open in another tab"
+          message="Your data can be open in one tab at a time. Close the other tab, and this one takes over."
+        />
+      );
+    case 'newer':
+      return (
+        <Empty
+          icon="download"
+          title="Update the app"
+          message="Your data was saved by a newer version of the app. It has been left untouched, and opens once you update."
+        />
+      );
+    case 'lost':
+      return <Recovery backup={obstacle.backup} />;
+    case 'failed':
+      return (
+        <Failed title="Your data could not be opened" error={obstacle.error} onRetry={openDatabaseAgain} />
+      );
+  }
+}
+
+async function confirmEmptyStart() {
+  const confirmed = await askToConfirm({
+    title: 'Start without the backup?',
+    message: 'It stays under Me → Storage → Backups until newer ones take its place.',
+    confirmLabel: 'Start empty',
+  });
+  if (confirmed) await startWithEmptyDatabase();
+}
+
+function Recovery({ backup }: { backup: Backup | undefined }) {
+  const offer = backup
+    ? `The newest good backup (${momentLabel(backup.createdAt)}) holds ${describeHoldings(backup.holdings)}.`
+    : 'There is no backup on this device. If you have an export, restore it under Me → Storage.';
+  return (
+    <Empty
+      icon="backup"
+      tone="partial"
+      title="Your database is damaged"
+      message={`What is left of it has been set aside, not deleted. ${offer}`}
+    >
+      {backup && <Button label="Restore this backup" onPress={() => void recoverDatabase(backup)} />}
+      <Button
+        label="Start empty"
+        variant={backup ? 'plain' : 'solid'}
+        onPress={() => void (backup ? confirmEmptyStart() : startWithEmptyDatabase())}
+      />
+    </Empty>
+  );
 }

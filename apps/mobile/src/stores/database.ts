@@ -1,31 +1,57 @@
-// The device's open database.
-import { Store } from '@aqb/storage';
+// The device's database: open, or why it is not.
+import { type Backup, openStorage, recoverFrom, setMainAside, type Store } from '@aqb/storage';
 import { create } from 'zustand';
 
-import { openConnection } from '../device/database';
 import { deviceHost } from '../device/host';
+import { claimStorage, isHandoverFailure, reopen } from '../device/storage-access';
 import { useSettings } from './settings';
 import { followWorkspaces } from './workspaces';
 
-interface Database {
-  store?: Store;
-  /** Why it could not be opened. */
-  error?: unknown;
+export type Obstacle =
+  | { state: 'elsewhere' }
+  | { state: 'newer' }
+  | { state: 'lost'; backup: Backup | undefined }
+  | { state: 'failed'; error: unknown };
+
+/** While it is being opened there is neither. */
+export const useDatabase = create<{ store?: Store; obstacle?: Obstacle }>(() => ({}));
+
+const HANDOVER_MS = 500;
+
+interface OpeningOptions {
+  startEmpty?: boolean;
+  /** Runs while the database is closed. */
+  first?: () => Promise<void>;
 }
 
-export const useDatabase = create<Database>(() => ({}));
-
-export async function openDatabase(): Promise<void> {
+async function open({ startEmpty, first }: OpeningOptions): Promise<void> {
   useDatabase.setState({}, true);
   try {
     await useSettings.persist.rehydrate();
-    const store = await Store.open(await openConnection(), deviceHost);
-    await followWorkspaces(store);
-    useDatabase.setState({ store });
+    await claimStorage(() => useDatabase.setState({ obstacle: { state: 'elsewhere' } }));
+    await first?.();
+    const opening = await openStorage(deviceHost, { startEmpty });
+    if (opening.state !== 'ready') return useDatabase.setState({ obstacle: opening });
+    await followWorkspaces(opening.store);
+    useDatabase.setState({ store: opening.store }, true);
   } catch (error) {
-    useDatabase.setState({ error });
+    if (isHandoverFailure(error)) setTimeout(openDatabaseAgain, HANDOVER_MS);
+    else useDatabase.setState({ obstacle: { state: 'failed', error } });
   }
 }
+
+export const openDatabase = (): Promise<void> => open({});
+
+export const openDatabaseAgain = (): void => reopen(openDatabase);
+
+export const startWithEmptyDatabase = (): Promise<void> => open({ startEmpty: true });
+
+export const recoverDatabase = (backup: Backup): Promise<void> =>
+  open({ first: () => recoverFrom(deviceHost, backup) });
+
+/** For damage that came to light while the database was open. The newest sound backup is offered next. */
+export const abandonDatabase = (store: Store): Promise<void> =>
+  open({ first: () => store.close().then(() => setMainAside(deviceHost)) });
 
 /** No screen is drawn until the database is open, so screens and their actions can always call this. */
 export function getStore(): Store {

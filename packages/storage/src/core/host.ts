@@ -11,6 +11,24 @@ export interface SqlConnection {
   close(): Promise<void>;
 }
 
+/** A file that is read a piece at a time, as it may be far larger than memory. */
+export interface FileSource {
+  size: number;
+  /** Gives fewer bytes than asked for only at the end of the file. */
+  read(offset: number, length: number): Promise<Uint8Array>;
+  close(): Promise<void>;
+}
+
+export interface FileSink {
+  write(bytes: Uint8Array): Promise<void>;
+  close(): Promise<void>;
+}
+
+export interface ListedFile {
+  name: string;
+  bytes: number;
+}
+
 /** The app's own folder. Paths are relative to it, because iOS moves it on every update. */
 export interface FileStore {
   read(path: string): Promise<Uint8Array>;
@@ -19,6 +37,26 @@ export interface FileStore {
   exists(path: string): Promise<boolean>;
   /** Does nothing when the file is missing. */
   remove(path: string): Promise<void>;
+  /** The files directly in a folder, and none when it is missing. */
+  list(folder: string): Promise<ListedFile[]>;
+  /** Creates missing folders, and replaces a file that is there. */
+  rename(from: string, to: string): Promise<void>;
+  /** Starts an empty file, creating missing folders. A kill leaves part of it behind. */
+  create(path: string): Promise<FileSink>;
+  freeBytes(): Promise<number>;
+}
+
+/** The device's main database, and copies of it that are kept as files. */
+export interface Databases {
+  openMain(): Promise<SqlConnection>;
+  /** What is written to it is in the file once it is closed. */
+  openCopy(path: string): Promise<SqlConnection>;
+  /** Replaces the file at `path` with a consistent copy of an open database. */
+  saveCopy(connection: SqlConnection, path: string): Promise<void>;
+  /** Moves the closed main database, byte for byte, to files whose paths start with `path`. */
+  moveMainTo(path: string): Promise<void>;
+  /** Puts a copy in the place of the closed main database. The file is used up. */
+  replaceMainWith(path: string): Promise<void>;
 }
 
 export interface Host {
@@ -30,4 +68,5 @@ export interface Host {
   /** Lower-case hexadecimal. */
   sha256(bytes: Uint8Array): Promise<string>;
   files: FileStore;
+  databases: Databases;
 }

@@ -1,10 +1,19 @@
 // Images and voice clips: files that never change, named by their content.
 import { type MediaExtension, mediaFileName, type MediaId, mediaIdOf } from '@aqb/domain';
 
+import type { Host, ListedFile } from '../core/host';
 import { sql } from '../core/sql';
 import type { Store } from '../store';
 
-export const mediaPath = (id: MediaId): string => `media/${mediaFileName(id)}`;
+export const MEDIA_FOLDER = 'media';
+
+export const mediaPath = (id: MediaId): string => `${MEDIA_FOLDER}/${mediaFileName(id)}`;
+
+/** The id of what a write that was cut short left behind matches no reference. */
+export type MediaFile = ListedFile & { id: MediaId };
+
+export const listMediaFiles = async (host: Host): Promise<MediaFile[]> =>
+  (await host.files.list(MEDIA_FOLDER)).map((file) => ({ ...file, id: `media:${file.name}` }));
 
 /** The file is on disk before any row can name it. Storing the same bytes again adds nothing. */
 export async function storeMedia(

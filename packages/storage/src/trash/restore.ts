@@ -3,17 +3,12 @@ import { Refusal, TRASHABLE_KINDS, type TrashableKind } from '@aqb/domain';
 
 import { joinSql, listOf, raw, type Sql, sql } from '../core/sql';
 import type { Transaction } from '../core/transaction';
+import { repairStructure } from '../records/repair';
 
 const revive = async (tx: Transaction, kind: TrashableKind, where: Sql): Promise<Sql> =>
   listOf(
-    await tx.update(kind, sql`deleted AND NOT purged AND (${where})`, {
-      deleted: false,
-      trashId: null,
-      ...(kind === 'questions' && { mergedIntoId: null }),
-    }),
+    await tx.update(kind, sql`deleted AND NOT purged AND (${where})`, { deleted: false, trashId: null }),
   );
-
-const inPurgedFolder = (column: string) => raw(`${column} IN (SELECT id FROM folders WHERE purged)`);
 
 /**
  * What was deleted earlier stays in Trash. A folder above a restored record comes back without the rest of
@@ -48,7 +43,7 @@ export async function restoreFromTrash(tx: Transaction, entryId: number): Promis
   );
   await revive(tx, 'banks', itsBanks);
 
-  await tx.update('questions', sql`id IN ${questions} AND ${inPurgedFolder('folderId')}`, { folderId: null });
-  await tx.update('folders', sql`id IN ${folders} AND ${inPurgedFolder('parentId')}`, { parentId: null });
+  // Its folder may have been purged meanwhile, and its tags merged or deleted.
+  await repairStructure(tx);
   await tx.run(sql`DELETE FROM trash WHERE id = ${entryId}`);
 }

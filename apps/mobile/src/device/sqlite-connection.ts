@@ -1,0 +1,27 @@
+// Storage's SQLite interface on expo-sqlite. Only its async calls work in a browser.
+import type { SqlConnection, SqlValue } from '@aqb/storage';
+import type { SQLiteDatabase, SQLiteExecuteAsyncResult } from 'expo-sqlite';
+
+export function connectionTo(database: SQLiteDatabase): SqlConnection {
+  async function execute<Row, Value>(
+    text: string,
+    params: SqlValue[],
+    collect: (result: SQLiteExecuteAsyncResult<Row>) => Value | Promise<Value>,
+  ): Promise<Value> {
+    const statement = await database.prepareAsync(text);
+    try {
+      return await collect(await statement.executeAsync<Row>(params));
+    } finally {
+      // Finalizing a failed statement fails again, with a vaguer message that would hide the first.
+      await statement.finalizeAsync().catch(() => undefined);
+    }
+  }
+
+  return {
+    exec: (script) => database.execAsync(script),
+    run: (text, params) => execute(text, params, (result) => result.changes),
+    all: <Row>(text: string, params: SqlValue[]) =>
+      execute<Row, Row[]>(text, params, (result) => result.getAllAsync()),
+    close: () => database.closeAsync(),
+  };
+}

@@ -1,0 +1,34 @@
+// Runs housekeeping soon after the app opens or comes back to the front, and now and then while it is open.
+import type { Store } from '@aqb/storage';
+import { useEffect } from 'react';
+import { AppState } from 'react-native';
+
+import { askForLastingStorage, doUpkeep } from '../stores/upkeep';
+
+/** The first screen gets the database to itself. */
+const SETTLE_MS = 5_000;
+const INTERVAL_MS = 15 * 60_000;
+
+export function useUpkeep(store: Store | undefined): void {
+  useEffect(() => {
+    if (!store) return;
+    void askForLastingStorage();
+
+    let timer: ReturnType<typeof setTimeout> | undefined;
+    const runIn = (delay: number) => {
+      clearTimeout(timer);
+      timer = setTimeout(() => {
+        runIn(INTERVAL_MS);
+        void doUpkeep(store);
+      }, delay);
+    };
+    runIn(SETTLE_MS);
+    const subscription = AppState.addEventListener('change', (state) => {
+      if (state === 'active') runIn(SETTLE_MS);
+    });
+    return () => {
+      clearTimeout(timer);
+      subscription.remove();
+    };
+  }, [store]);
+}

@@ -1,0 +1,23 @@
+// How the Storage pages word sizes, moments and what a backup or export holds.
+import { counted } from '@aqb/domain';
+import type { Holdings } from '@aqb/storage';
+
+import { dayLabel, timeLabel } from '../../../components';
+
+const UNITS = ['KB', 'MB', 'GB', 'TB'];
+
+/** In powers of 1,000, as a phone's own settings count. */
+export function sizeLabel(bytes: number): string {
+  const step = Math.min(UNITS.length, Math.max(1, Math.floor(Math.log10(bytes) / 3)));
+  const amount = bytes / 1000 ** step;
+  return `${step > 1 && amount < 100 ? amount.toFixed(1) : Math.ceil(amount)} ${UNITS[step - 1]}`;
+}
+
+export const momentLabel = (time: number): string => `${dayLabel(time)}, ${timeLabel(time)}`;
+
+export function describeHoldings({ banks, questions, attempts, notes }: Holdings): string {
+  const parts = Object.entries({ bank: banks, question: questions, attempt: attempts, note: notes })
+    .filter(([, count]) => count > 0)
+    .map(([noun, count]) => counted(count, noun));
+  return parts.join(', ') || 'no banks or notes';
+}

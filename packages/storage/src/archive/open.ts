@@ -1,0 +1,90 @@
+// Opens an archive and checks what can be checked without unpacking it.
+import { type MediaId, mediaHash, Refusal } from '@aqb/domain';
+
+import type { FileSource, Host } from '../core/host';
+import { parseJsonBytes } from '../core/json-file';
+import { mediaPath } from '../media/files';
+import { ARCHIVE_FORMAT, type Manifest, MANIFEST_PATH, manifestHeadSchema, manifestSchema } from './manifest';
+import type { Page } from './pages';
+import type { ZipEntry } from './zip-format';
+import { BrokenZip, readEntry, readZipDirectory, startsLikeZip, unpackEntry } from './zip-reader';
+
+/** An entry is unpacked in memory. No record or media file that the app stores comes near this. */
+const LARGEST_ENTRY_MB = 128;
+
+export interface Archive {
+  fileName: string;
+  manifest: Manifest;
+  /** Unpacked. */
+  recordBytes: number;
+  mediaBytes(id: MediaId): number;
+  pages(): AsyncGenerator<Page<unknown>>;
+  readMedia(id: MediaId): Promise<Uint8Array>;
+}
+
+const damagedArchive = (fileName: string, fault: string): Refusal =>
+  new Refusal(`“${fileName}” is damaged: ${fault}. Nothing was restored.`);
+
+/** Unzipping an archive and zipping its folder again puts everything one level down. */
+const folderOfManifest = (names: string[]): string | undefined =>
+  names
+    .filter((name) => name === MANIFEST_PATH || name.endsWith(`/${MANIFEST_PATH}`))
+    .map((name) => name.slice(0, -MANIFEST_PATH.length))
+    .sort((a, b) => a.length - b.length)[0];
+
+/**
+ * The zip's own paths are only ever looked up. A media file is written to the path that its id gives, and an
+ * id is a hash, so nothing in an archive can name a place outside the media folder.
+ */
+export async function openArchive(host: Host, fileName: string, source: FileSource): Promise<Archive> {
+  const notAnExport = new Refusal(`“${fileName}” is not an export from this app.`);
+  const explain = (error: unknown): never => {
+    throw error instanceof BrokenZip ? damagedArchive(fileName, error.message) : error;
+  };
+  if (source.size === 0) throw new Refusal(`“${fileName}” is empty.`);
+  if (!(await startsLikeZip(source))) throw notAnExport;
+  const entries = await readZipDirectory(source).catch(explain);
+  const folder = folderOfManifest([...entries.keys()]);
+  if (folder === undefined) throw notAnExport;
+
+  function entryAt(path: string): ZipEntry {
+    const entry = entries.get(folder + path);
+    if (!entry) throw damagedArchive(fileName, `${path} is missing`);
+    if (Math.max(entry.size, entry.packedSize) > LARGEST_ENTRY_MB * 1024 * 1024) {
+      throw new Refusal(`“${fileName}” is too large to restore: ${path} is over ${LARGEST_ENTRY_MB} MB.`);
+    }
+    return entry;
+  }
+  const readJson = (path: string) => readEntry(source, entryAt(path)).then(parseJsonBytes, explain);
+
+  const json = await readJson(MANIFEST_PATH);
+  const head = manifestHeadSchema.safeParse(json).data;
+  if (!head) throw notAnExport;
+  if (head.format > ARCHIVE_FORMAT) {
+    throw new Refusal(`“${fileName}” was made by a newer version of the app. Update the app to restore it.`);
+  }
+  const manifest = manifestSchema.safeParse(json).data;
+  if (!manifest) throw damagedArchive(fileName, 'its manifest cannot be read');
+  manifest.media.forEach((id) => entryAt(mediaPath(id)));
+
+  return {
+    fileName,
+    manifest,
+    recordBytes: manifest.pages.reduce((sum, { path }) => sum + entryAt(path).size, 0),
+    mediaBytes: (id) => entryAt(mediaPath(id)).size,
+
+    async *pages() {
+      for (const [index, { path, kind, outside }] of manifest.pages.entries()) {
+        const records = await readJson(path);
+        if (!Array.isArray(records)) throw damagedArchive(fileName, `${path} is not a list of records`);
+        yield { kind, records, outside, progress: (index + 1) / manifest.pages.length };
+      }
+    },
+
+    async readMedia(id) {
+      const bytes = await unpackEntry(source, entryAt(mediaPath(id))).catch(explain);
+      if ((await host.sha256(bytes)) === mediaHash(id)) return bytes;
+      throw damagedArchive(fileName, 'an image or recording does not match its checksum');
+    },
+  };
+}

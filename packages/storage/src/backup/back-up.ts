@@ -1,0 +1,90 @@
+// Makes backups: written under a temporary name, read back and verified, and only then listed.
+import { asChore, patientReader, requireRoomFor } from '../core/chores';
+import type { Host, SqlConnection } from '../core/host';
+import { Reader } from '../core/reader';
+import { sql } from '../core/sql';
+import { referencedMedia } from '../media/references';
+import type { Store } from '../store';
+import { type Backup, BACKUP_FOLDER, backupPath, keepOnly, listBackups, writeLabel } from './catalogue';
+import { databaseBytes, requireSound, withCopy } from './copies';
+import { countHoldings, fingerprintOf } from './holdings';
+import { backupsToKeep } from './retention';
+
+const UNFINISHED = `${BACKUP_FOLDER}/unfinished.part`;
+
+/** A store, or a connection that nothing else is using yet. */
+type Source = Pick<Store, 'host' | 'exclusive'>;
+
+/** A backup that is put back must not claim to have synced what this database has. */
+async function forgetSync(db: Reader, connection: SqlConnection): Promise<void> {
+  const tables = await db.column<string>(
+    sql`SELECT name FROM sqlite_schema WHERE type = 'table' AND (name LIKE 'sync%' OR name = 'stagedRecords')`,
+  );
+  const deletions = tables.map((name) => `DELETE FROM "${name}";`).join('');
+  await connection.exec(`PRAGMA secure_delete = ON; ${deletions} PRAGMA incremental_vacuum;`);
+}
+
+/** Removes no backup, so the one that is about to be restored is safe. */
+export async function writeBackup(source: Source, reason: Backup['reason']): Promise<Backup> {
+  const { host } = source;
+  const number = ((await listBackups(host))[0]?.number ?? 0) + 1;
+  try {
+    await source.exclusive(async (connection) => {
+      await requireRoomFor(host, await databaseBytes(new Reader(connection, host)));
+      await host.databases.saveCopy(connection, UNFINISHED);
+    });
+    await withCopy(host, UNFINISHED, forgetSync);
+    const backup = await withCopy(host, UNFINISHED, async (db): Promise<Backup> => {
+      await requireSound(db);
+      return {
+        number,
+        createdAt: host.now(),
+        reason,
+        bytes: await databaseBytes(db),
+        holdings: await countHoldings(db),
+        fingerprint: await fingerprintOf(db),
+        media: [...(await referencedMedia(db))],
+      };
+    });
+    await host.files.rename(UNFINISHED, backupPath(backup));
+    await writeLabel(host, backup);
+    return backup;
+  } finally {
+    await host.files.remove(UNFINISHED);
+  }
+}
+
+export const pruneBackups = async (host: Host): Promise<void> =>
+  keepOnly(host, backupsToKeep(await listBackups(host)));
+
+/** False on a fresh install, and true once anything has been made, even if it is all in Trash. */
+export const holdsAnyWork = async (db: Reader): Promise<boolean> =>
+  Boolean(await db.first(sql`SELECT 1 FROM banks UNION ALL SELECT 1 FROM notes LIMIT 1`));
+
+export const backUpNow = (store: Store): Promise<Backup> =>
+  asChore(store, async () => {
+    const backup = await writeBackup(store, 'manual');
+    await pruneBackups(store.host);
+    return backup;
+  });
+
+/** Makes the day's backup, unless there is one or nothing has changed since the last. */
+export const backUpIfDue = (store: Store): Promise<void> =>
+  asChore(store, async () => {
+    const { host } = store;
+    const last = (await listBackups(host)).find(({ reason }) => reason === 'daily');
+    if (last && host.localDay(last.createdAt) === host.localDay(host.now())) return;
+    const db = patientReader(store);
+    if (!(await holdsAnyWork(db)) || last?.fingerprint === (await fingerprintOf(db))) return;
+    await writeBackup(store, 'daily');
+    await pruneBackups(host);
+  });
+
+export const deleteBackup = (store: Store, { number }: Backup): Promise<void> =>
+  asChore(store, async () => {
+    const backups = await listBackups(store.host);
+    await keepOnly(
+      store.host,
+      backups.filter((backup) => backup.number !== number),
+    );
+  });

@@ -1,0 +1,70 @@
+// Opens the main database when the app starts, and decides what to do when it cannot be used.
+import { explainFailure, isDamage } from '../core/failures';
+import type { Host, SqlConnection } from '../core/host';
+import { Reader } from '../core/reader';
+import { listWorkspaces } from '../library/workspaces';
+import { formatOf, migrate, MIGRATIONS } from '../schema/migrations';
+import { Store } from '../store';
+import { writeBackup } from './back-up';
+import { type Backup, BACKUP_FOLDER, backupPath, listBackups } from './catalogue';
+import { isSoundCopy, withCopy } from './copies';
+import { listSetAside, setMainAside } from './set-aside';
+
+export type Opening =
+  | { state: 'ready'; store: Store }
+  /** A newer version of the app saved it. It has not been touched. */
+  | { state: 'newer' }
+  /** It was damaged and has been set aside, or it has vanished. `backup` is the newest sound one. */
+  | { state: 'lost'; backup: Backup | undefined };
+
+async function newestSoundBackup(host: Host): Promise<Backup | undefined> {
+  for (const backup of await listBackups(host))
+    if (await isSoundCopy(host, backupPath(backup))) return backup;
+  return undefined;
+}
+
+/** Backs the database up first, and does not go on without that backup. */
+export async function upgrade(connection: SqlConnection, host: Host, migrations = MIGRATIONS): Promise<void> {
+  const format = await formatOf(connection);
+  if (format === 0 || format >= migrations.length) return;
+  await writeBackup({ host, exclusive: (work) => work(connection) }, 'migration');
+  await migrate(connection, migrations);
+}
+
+async function open(connection: SqlConnection, host: Host, startEmpty: boolean): Promise<Opening> {
+  const format = await formatOf(connection);
+  if (format > MIGRATIONS.length) return { state: 'newer' };
+  if (format === 0 && !startEmpty) {
+    const backup = await newestSoundBackup(host);
+    if (backup || (await listSetAside(host)).length > 0) return { state: 'lost', backup };
+  }
+  await upgrade(connection, host);
+  const store = await Store.open(connection, host);
+  // No screen can be drawn without this, so damage here would leave no way to reach Check data.
+  await listWorkspaces(new Reader(connection, host));
+  return { state: 'ready', store };
+}
+
+/** Without `startEmpty`, a new database is made only where no earlier one has left a trace. */
+export async function openStorage(host: Host, { startEmpty = false } = {}): Promise<Opening> {
+  const connection = await host.databases.openMain();
+  try {
+    const opening = await open(connection, host, startEmpty);
+    if (opening.state !== 'ready') await connection.close();
+    return opening;
+  } catch (error) {
+    await connection.close();
+    if (!isDamage(error)) explainFailure(error);
+    await setMainAside(host).catch(explainFailure);
+    return { state: 'lost', backup: await newestSoundBackup(host) };
+  }
+}
+
+/** For a database that is lost: the backup takes its place whole, with its Trash, drafts and imports. */
+export async function recoverFrom(host: Host, backup: Backup): Promise<void> {
+  const { databases } = host;
+  const path = `${BACKUP_FOLDER}/recovered.part`;
+  await withCopy(host, backupPath(backup), (_, connection) => databases.saveCopy(connection, path))
+    .then(() => databases.replaceMainWith(path))
+    .catch(explainFailure);
+}

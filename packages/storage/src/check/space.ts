@@ -1,0 +1,35 @@
+// How much of the device's storage each kind of thing takes.
+import { MEDIA_TYPES, mediaExtension } from '@aqb/domain';
+
+import { EXPORT_FOLDER } from '../archive/export';
+import { BACKUP_FOLDER } from '../backup/catalogue';
+import { databaseBytes } from '../backup/copies';
+import { SET_ASIDE_FOLDER } from '../backup/set-aside';
+import type { ListedFile } from '../core/host';
+import { listMediaFiles, type MediaFile } from '../media/files';
+import type { Store } from '../store';
+
+export interface SpaceUsed {
+  records: number;
+  images: number;
+  voice: number;
+  backups: number;
+  /** A damaged database that was set aside, and an export that is still being handed over. */
+  other: number;
+}
+
+export const totalBytes = (files: readonly ListedFile[]): number => files.reduce((sum, { bytes }) => sum + bytes, 0);
+
+const isVoice = ({ id }: MediaFile) => MEDIA_TYPES[mediaExtension(id)]?.startsWith('audio/');
+
+export async function measureSpace(store: Store): Promise<SpaceUsed> {
+  const { files } = store.host;
+  const media = await listMediaFiles(store.host);
+  return {
+    records: await store.read(databaseBytes),
+    images: totalBytes(media.filter((file) => !isVoice(file))),
+    voice: totalBytes(media.filter(isVoice)),
+    backups: totalBytes(await files.list(BACKUP_FOLDER)),
+    other: totalBytes([...(await files.list(SET_ASIDE_FOLDER)), ...(await files.list(EXPORT_FOLDER))]),
+  };
+}

@@ -1,0 +1,37 @@
+// Databases wherever they are ordinary files in the app's folder: on phones, and in Node.
+import type { Databases, FileStore, SqlConnection } from './host';
+
+export const MAIN_DATABASE = 'questions.db';
+
+/** SQLite throws away a log that it finds without its database, so the database itself is moved last. */
+const SUFFIXES = ['-wal', '-shm', '-journal', ''];
+
+interface Driver {
+  files: FileStore;
+  connect(path: string): Promise<SqlConnection>;
+  absolutePath(path: string): string;
+}
+
+export const databasesAsFiles = ({ files, connect, absolutePath }: Driver): Databases => ({
+  openMain: () => connect(MAIN_DATABASE),
+  openCopy: connect,
+
+  async saveCopy(connection, path) {
+    for (const suffix of SUFFIXES) await files.remove(path + suffix);
+    // This makes the folder. SQLite accepts an empty file as the target.
+    await (await files.create(path)).close();
+    await connection.run('VACUUM INTO ?', [absolutePath(path)]);
+  },
+
+  async moveMainTo(path) {
+    for (const suffix of SUFFIXES) {
+      if (await files.exists(MAIN_DATABASE + suffix))
+        await files.rename(MAIN_DATABASE + suffix, path + suffix);
+    }
+  },
+
+  async replaceMainWith(path) {
+    for (const suffix of SUFFIXES) await files.remove(MAIN_DATABASE + suffix);
+    await files.rename(path, MAIN_DATABASE);
+  },
+});
