@@ -84,3 +84,4 @@ export { restoreBackup } from './backup/restore';
 export * from './check/check';
 export { measureSpace, type SpaceUsed } from './check/space';
 export type { RecordScope } from './records/scope';
+export * from './undo/wording';

@@ -124,11 +124,13 @@ describe('finding', () => {
   });
 
   it('sorts four ways, filters by progress, and finds neighbours', async () => {
-    const [first, second, third] = await add(['First', 'Second', 'Third']);
+    const [first, second] = await add(['First', 'Second']);
     clock.offset = 1000;
+    const [third] = await add(['Third']);
+    clock.offset = 2000;
     await write(storage.rewriteQuestions, [{ id: first, content: choiceQuestion('Edited') }]);
     await answer(second, 'B');
-    expect(await stems({}, 'newest')).toEqual(['Third', 'Second', 'Edited']);
+    expect(await stems({}, 'newest')).toEqual(['Third', 'Edited', 'Second']);
     expect(await stems({}, 'edited')).toEqual(['Edited', 'Third', 'Second']);
     expect(await stems({}, 'missed')).toEqual(['Second', 'Edited', 'Third']);
     expect(await stems({ lastResults: ['none'], sources: ['manual'] })).toEqual(['Edited', 'Third']);
@@ -148,7 +150,7 @@ describe('finding', () => {
       [{ search: 'hit', tagIds }, (n) => n % 3 && n % 2],
       [{ search: '-hit', excludedTagIds: tagIds }, (n) => n % 6 === 0],
     ]) {
-      const expected = ids.filter((_, n) => keeps(n)).reverse();
+      const expected = ids.filter((_, n) => keeps(n));
       const listing = { filter: { workspaceId, bankId, ...narrowing }, sort: 'newest' };
       const seen = [];
       for (
@@ -351,6 +353,26 @@ describe('bulk work', () => {
       { ids: [a, b], identical: true },
       { ids: [c, d], identical: false },
     ]);
+  });
+
+  it('keeps an added question through an undo once a duplicate was merged into it', async () => {
+    const [original] = await add(['Q']);
+    const copying = await change(storage.copyQuestions, { ids: [original] }, top);
+    await write(storage.mergeQuestions, [[copying.value[0], original]]);
+    expect(storage.describeUndo(await undo(copying))).toBe(
+      'Undone: Change. Skipped because of later changes: 1 question.',
+    );
+    expect(await stems()).toEqual(['Q']);
+  });
+
+  it('leaves attempts with the question that stays when a merge cannot be undone', async () => {
+    const [kept, middle, last] = await add(['Q', { stem: 'Q', folder: ['Gone'] }, 'Q']);
+    await answer(last, 'B');
+    await write(storage.mergeQuestions, [[middle, last]]);
+    const merge = await change(storage.mergeQuestions, [[kept, middle]]);
+    await write(storage.deleteFolder, await folderId('Gone'), 'delete');
+    await undo(merge);
+    expect((await list()).items).toMatchObject([{ id: kept, wrongCount: 1 }]);
   });
 
   it('merges duplicates with the attempts, tags and notes of all, and splits them again', async () => {

@@ -6,11 +6,11 @@ import { allOf, joinSql, listOf, raw, type Sql, sql } from '../core/sql';
 import { type Question, readQuestions } from './questions';
 import { filterCondition, inBanksOf, narrowingConditions, searchCondition } from './selection';
 
-/** Each ascends and ends in the id, so that one comparison of rows finds the next page. */
+/** Each ascends and ends in the id, so that one comparison of rows finds the next page. One import keeps its order. */
 const SORT_KEYS: Record<QuestionSort, string[]> = {
   position: ['bankId', 'position', 'id'],
-  newest: ['-createdAt', '-id'],
-  edited: ['-updatedAt', '-id'],
+  newest: ['-createdAt', 'id'],
+  edited: ['-updatedAt', 'id'],
   missed: ['-wrongCount', 'bankId', 'position', 'id'],
 };
 

@@ -20,6 +20,13 @@ const taggedOutside = (question: string, workspace: string) => `EXISTS (
   SELECT 1 FROM questionTags AS link JOIN tags ON tags.id = link.tagId
   WHERE link.questionId = ${question} AND link.deleted = 0 AND tags.workspaceId <> ${workspace})`;
 
+/** Reads follow a merge pointer for one step only. */
+const pointsAtMerged = (table: string) =>
+  `EXISTS (SELECT 1 FROM ${table} WHERE id = it.mergedIntoId AND mergedIntoId IS NOT NULL)`;
+/** It has become the only copy of older questions, which would vanish with it. */
+const UNCREATED_WITH_DUPLICATES = `it.deleted AND it.trashId IS NULL
+  AND EXISTS (SELECT 1 FROM questions WHERE mergedIntoId = it.id)`;
+
 /** For each kind, when the record `it` no longer fits. */
 const MISFIT: Partial<Record<RecordKind, string>> = {
   workspaces: `it.deleted AND (${holds('banks', 'workspaceId')} OR ${holds('notes', 'workspaceId')})`,
@@ -29,9 +36,10 @@ const MISFIT: Partial<Record<RecordKind, string>> = {
       AND ${taggedOutside('questions.id', 'it.workspaceId')}))`,
   folders: `${holdsStray('questions', 'folderId')} OR ${holdsStray('folders', 'parentId')}
     OR NOT it.deleted AND (NOT ${bankIsLive} OR NOT ${inLiveFolder('parentId')} OR ${INSIDE_ITSELF})`,
-  questions: `NOT it.deleted AND (NOT ${bankIsLive} OR NOT ${inLiveFolder('folderId')}
+  questions: `${pointsAtMerged('questions')} OR ${UNCREATED_WITH_DUPLICATES}
+    OR NOT it.deleted AND (NOT ${bankIsLive} OR NOT ${inLiveFolder('folderId')}
     OR ${taggedOutside('it.id', '(SELECT workspaceId FROM banks WHERE id = it.bankId)')})`,
-  tags: `it.deleted AND (${holds('noteTags', 'tagId')} OR EXISTS (
+  tags: `${pointsAtMerged('tags')} OR it.deleted AND (${holds('noteTags', 'tagId')} OR EXISTS (
     SELECT 1 FROM questionTags AS link JOIN questions ON questions.id = link.questionId
     WHERE link.tagId = it.id AND link.deleted = 0 AND questions.deleted = 0))`,
   questionTags: `NOT it.deleted AND NOT EXISTS (

@@ -46,7 +46,7 @@ export function QuestionBrowser({ bank, route }: { bank?: Bank; route: DetailRou
   const pages = useQuestionPages(listing);
   const tags = useTags();
   const { tree, folders, folderName, placeOf } = usePlaces(scope, folderId);
-  const selecting = useSelection(filter, pages.total, pages.items);
+  const selecting = useSelection(listing, pages.total, pages.items);
   const [sheet, openSheet] = useSheet();
   const treeFits = useWindowDimensions().width >= ROOM_FOR_TREE;
 

@@ -1,5 +1,5 @@
 // Which questions of a list are ticked: some by id, or all that match but for some.
-import type { QuestionFilter, QuestionSelection } from '@aqb/domain';
+import type { QuestionListing, QuestionSelection } from '@aqb/domain';
 import { useState } from 'react';
 
 /** What a bulk action works on. */
@@ -20,13 +20,13 @@ interface Ticks {
 
 const NONE: Ticks = { all: false, ids: new Set() };
 
-export function useSelection(filter: QuestionFilter, total: number, rows: readonly { id: number }[] = []) {
-  const [state, setState] = useState<{ filter: QuestionFilter; ticks: Ticks }>();
-  // Another filter starts afresh, so that no action reaches a question that the list does not show.
-  if (state && state.filter !== filter) setState({ filter, ticks: NONE });
+export function useSelection(listing: QuestionListing, total: number, rows: readonly { id: number }[] = []) {
+  const [state, setState] = useState<{ listing: QuestionListing; ticks: Ticks }>();
+  // Another filter or order starts afresh, so that no action reaches a question that the list does not show.
+  if (state && state.listing !== listing) setState({ listing, ticks: NONE });
   const ticks = state?.ticks ?? NONE;
   const { all, ids, anchorId, ranging = false } = ticks;
-  const set = (next: Ticks) => setState({ filter, ticks: next });
+  const set = (next: Ticks) => setState({ listing, ticks: next });
   const has = (id: number) => ids.has(id) !== all;
 
   function tick(touchedIds: readonly number[], ticked: boolean, lastId: number) {
@@ -53,7 +53,7 @@ export function useSelection(filter: QuestionFilter, total: number, rows: readon
   // Ticked rows may have left the list since, by an undo or a sync.
   const listed = ids.size === 0 ? [] : rows.flatMap(({ id }) => (ids.has(id) ? id : []));
   const chosen: Chosen = all
-    ? { selection: { filter, except: [...ids] }, count: total - listed.length }
+    ? { selection: { filter: listing.filter, except: [...ids] }, count: total - listed.length }
     : { selection: { ids: listed }, count: listed.length };
 
   return {

@@ -1,0 +1,26 @@
+// Tells the learner what an undo did, and what it left alone.
+import { counted, type RecordKind } from '@aqb/domain';
+
+import type { UndoResult } from './undo';
+
+const NOUNS: Partial<Record<RecordKind, string>> = {
+  workspaces: 'workspace',
+  banks: 'bank',
+  folders: 'folder',
+  tags: 'tag',
+  questions: 'question',
+  questionTags: 'question tag',
+  attempts: 'attempt',
+  notes: 'note',
+  noteTags: 'note tag',
+  noteLinks: 'note link',
+};
+
+export function describeUndo({ label, skipped }: UndoResult): string {
+  const parts = Object.entries(skipped).map(([kind, count]) =>
+    counted(count, NOUNS[kind as RecordKind] ?? 'item'),
+  );
+  return parts.length === 0
+    ? `Undone: ${label}`
+    : `Undone: ${label}. Skipped because of later changes: ${parts.join(', ')}.`;
+}
