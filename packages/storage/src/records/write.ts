@@ -15,7 +15,7 @@ import {
 import { listOf, raw, sql } from '../core/sql';
 import type { Fields, Transaction } from '../core/transaction';
 import { toColumn } from './columns';
-import { markUnsynced } from './marks';
+import { markUnsynced, markWhole } from './marks';
 import { readRecords } from './read';
 import { type RecordSource, stagedFrom } from './staging';
 import { type LookUp, translateReferences } from './translation';
@@ -65,6 +65,24 @@ async function upsert(tx: Transaction, kind: RecordKind, rows: Fields[]): Promis
   await tx.insertRows(kind, rows, `ON CONFLICT (id) DO UPDATE SET ${assignments.join()}`);
 }
 
+/** The questions whose content is nowhere to be had. Attempts and notes still need them, as shells. */
+async function withoutContent(batch: readonly Incoming[], lookUp: LookUp): Promise<Set<Incoming>> {
+  const named = batch.filter(({ record }) => record.versionId !== null);
+  const found = new Map(
+    await lookUp(
+      'questionVersions',
+      named.map(({ record }) => record.versionId as string),
+    ),
+  );
+  return new Set(named.filter(({ record }) => !found.has(record.versionId as string)));
+}
+
+/** For a new record, the fields that are set. */
+const changedIn = (local: PortableRecord | undefined, merged: PortableRecord) =>
+  Object.keys(merged).filter((field) =>
+    local ? !sameValue(local[field], merged[field]) : merged[field] !== null && merged[field] !== false,
+  );
+
 export async function writeBatch(
   tx: Transaction,
   source: RecordSource,
@@ -72,45 +90,42 @@ export async function writeBatch(
   batch: readonly Incoming[],
   mode: MergeMode,
 ): Promise<BatchResult> {
+  const lookUp = localIdsFor(tx, source, kind);
   const existing = await readRecords(
     tx,
     kind,
     batch.map(({ localId }) => localId),
   );
+  const hollow = kind === 'questions' ? await withoutContent(batch, lookUp) : undefined;
   const result: BatchResult = { written: [], orphaned: [], refilled: false };
   const newerHere: number[] = [];
-  const changes = batch.flatMap(({ localId, record }) => {
+  const changes = batch.flatMap((incoming) => {
+    const { localId } = incoming;
+    const record = hollow?.has(incoming) ? shellOf(incoming.record) : incoming.record;
     const local = existing.get(localId);
     if (!local) return { localId, local, merged: adoptRecord(record, mode, tx.now) };
     const { merged, keptLocal } = mergeRecord(kind, local, record, mode, tx.now);
-    if (keptLocal) newerHere.push(localId);
-    if (local.purged && !merged.purged) result.refilled = true;
+    if (keptLocal || (hollow?.has(incoming) && !local.purged)) newerHere.push(localId);
+    if (local.purged && !incoming.record.purged) result.refilled = true;
     return sameValue(merged, local) ? [] : { localId, local, merged };
   });
 
   const translated = await translateReferences(
     kind,
     changes.map(({ merged }) => merged),
-    localIdsFor(tx, source, kind),
+    lookUp,
   );
   const fields = fieldsOf(kind);
   const changedFields = new Set<string>();
   const rows = changes.flatMap(({ localId, local, merged }, index): Fields[] => {
-    let values = translated[index] as PortableRecord;
-    const lost = fields.filter(
-      (field) => values[field] === null && merged[field] !== null && !canDoWithout(kind, field),
-    );
-    // A question whose content is gone is still needed by the attempts and notes that name it.
-    if (kind === 'questions' && lost.join() === 'versionId' && (local?.purged ?? true))
-      values = { ...shellOf(values), deleted: true };
-    else if (lost.length > 0) {
+    const values = translated[index] as PortableRecord;
+    if (
+      fields.some((field) => values[field] === null && merged[field] !== null && !canDoWithout(kind, field))
+    ) {
       result.orphaned.push(localId);
       return [];
     }
-    for (const field of fields) {
-      if (local ? !sameValue(local[field], merged[field]) : values[field] !== null && values[field] !== false)
-        changedFields.add(field);
-    }
+    for (const field of changedIn(local, merged)) changedFields.add(field);
     result.written.push(localId);
     const row: Fields = isLink(kind) ? {} : { uuid: merged.id };
     for (const field of fields) row[field] = field === 'id' ? localId : toColumn(values[field]);
@@ -121,6 +136,8 @@ export async function writeBatch(
     await upsert(tx, kind, rows);
     await tx.noteChanged(kind, result.written, [...changedFields], { fromServer: mode === 'sync' });
   }
-  if (mode === 'sync' && newerHere.length > 0) await markUnsynced(tx, kind, sql`id IN ${listOf(newerHere)}`);
+  // The server may have fallen behind on a question or note by purging it, so its parts go back too.
+  const mark = kind === 'questions' || kind === 'notes' ? markWhole : markUnsynced;
+  if (mode === 'sync' && newerHere.length > 0) await mark(tx, kind, sql`id IN ${listOf(newerHere)}`);
   return result;
 }
