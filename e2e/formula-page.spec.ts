@@ -50,4 +50,16 @@ test('@banks the formula page shows what it is sent, and reports its height and 
   await page.getByRole('link', { name: 'source' }).click();
   await expect.poll(() => messages).toContainEqual({ link: 'https://example.org' });
   expect(page.url()).toBe('about:blank');
+
+  await test.step('a formula that cannot wrap shrinks to fit', async () => {
+    await page.setViewportSize({ width: 260, height: 400 });
+    await send(
+      'window',
+      `<p>${katex.renderToString(`\\frac{${'x+'.repeat(12)}1}{2}`, { displayMode: true })}</p>`,
+    );
+    await page.evaluate(() => document.fonts.ready);
+    await expect
+      .poll(async () => (await page.locator('.katex-base').boundingBox())?.width)
+      .toBeLessThanOrEqual(260);
+  });
 });

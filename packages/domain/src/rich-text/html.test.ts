@@ -16,7 +16,7 @@ test.each([
   ['step one\nstep two', '<p>step one<br>step two</p>'],
   ['a<b<c', '<p>a&#60;b&#60;c</p>'],
   ['**$x$** or $\\oops$', '<p><strong>[x]</strong> or <code class="unreadable">$\\oops$</code></p>'],
-  ['```\n$x$ <b>\n```', '<pre>$x$ &#60;b&#62;</pre>'],
+  ['```\n$x$ <b>\n```', '<pre tabindex="0">$x$ &#60;b&#62;</pre>'],
   ['[a](javascript:b)', '<p>[a](javascript:b)</p>'],
   [
     '![](https://a.b/c.png)',

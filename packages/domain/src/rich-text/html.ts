@@ -19,6 +19,7 @@ const escapeHtml = (text: string) => text.replace(/[&<>"']/g, (character) => `&#
 export function richTextToHtml({ tokens, atoms }: ParsedRichText, parts: HtmlParts): string {
   const numberBlanks = atoms.some((atom) => atom.kind === 'blank' && atom.number > 1);
   const literal = (masked: string) => escapeHtml(unmask(masked, atoms));
+  const scrollable = parts.passive ? '' : ' tabindex="0"';
   const all = (children: Token[]) => (children as MarkedToken[]).map(htmlOf).join('');
 
   function pieceOf(piece: string | Atom): string {
@@ -66,7 +67,7 @@ export function richTextToHtml({ tokens, atoms }: ParsedRichText, parts: HtmlPar
       case 'del':
         return `<${token.type}>${all(token.tokens)}</${token.type}>`;
       case 'code':
-        return `<pre>${literal(token.text)}</pre>`;
+        return `<pre${scrollable}>${literal(token.text)}</pre>`;
       case 'link':
         return `<a${parts.passive ? '' : ` href="#" data-link="${literal(token.href)}"`}>${all(token.tokens)}</a>`;
       case 'image':
@@ -77,7 +78,7 @@ export function richTextToHtml({ tokens, atoms }: ParsedRichText, parts: HtmlPar
       }
       case 'table': {
         const rows = [token.header, ...token.rows].map((cells) => `<tr>${rowOf(cells)}</tr>`);
-        return `<div class="table"><table>${rows.join('')}</table></div>`;
+        return `<div class="table"${scrollable}><table>${rows.join('')}</table></div>`;
       }
       default:
         return 'tokens' in token && token.tokens

@@ -1,5 +1,6 @@
 // The blanks of a fill-in question, each with the answers that count as right.
 import { addBlank, LIMITS, removeBlank } from '@aqb/domain';
+import { useState } from 'react';
 
 import { Button, IconButton } from '../button';
 import { Column, Row } from '../layout';
@@ -10,6 +11,7 @@ import { problemAt, type QuestionFormProps } from './form-parts';
 
 export function BlanksFields({ value, onChange, problems }: QuestionFormProps) {
   const { blanks } = value;
+  const [extendedBlank, setExtendedBlank] = useState<number>();
   return (
     <Column>
       {blanks.map((blank, index) => {
@@ -30,6 +32,7 @@ export function BlanksFields({ value, onChange, problems }: QuestionFormProps) {
                 key={place}
                 label={`${name}, accepted answer ${place + 1}`}
                 hideLabel
+                autoFocus={index === extendedBlank && place > 0 && answer === ''}
                 placeholder={place === 0 ? 'Accepted answer' : 'Also accepted'}
                 autoCapitalize="none"
                 autoCorrect={false}
@@ -55,7 +58,10 @@ export function BlanksFields({ value, onChange, problems }: QuestionFormProps) {
                 icon="add"
                 label="Accept another"
                 spokenLabel={`Accept another answer for blank ${index + 1}`}
-                onPress={() => accept([...accepted, ''])}
+                onPress={() => {
+                  setExtendedBlank(index);
+                  accept([...accepted, '']);
+                }}
               />
               <Button
                 variant="plain"

@@ -1,5 +1,6 @@
 // The options of a choice question: their text, their order and which are correct.
 import { addOption, LIMITS, moveOption, optionLetter, removeOption, toggleCorrect } from '@aqb/domain';
+import { useState } from 'react';
 import { View } from 'react-native';
 
 import { radius, themedStyles, TOUCH_TARGET } from '../../theme';
@@ -16,6 +17,12 @@ import { newOptionKey, problemAt, type QuestionFormProps } from './form-parts';
 export function OptionsFields({ value, onChange, problems, previews }: QuestionFormProps) {
   const styles = useStyles();
   const { options, correctKeys } = value;
+  const [addedKey, setAddedKey] = useState<string>();
+  function add() {
+    const key = newOptionKey();
+    setAddedKey(key);
+    onChange(addOption(value, () => key));
+  }
   const setText = (index: number, text: string) =>
     onChange({
       ...value,
@@ -58,6 +65,7 @@ export function OptionsFields({ value, onChange, problems, previews }: QuestionF
               <MarkdownField
                 label={name}
                 hideLabel
+                autoFocus={key === addedKey}
                 placeholder={name}
                 minHeight={TOUCH_TARGET}
                 value={text}
@@ -94,12 +102,7 @@ export function OptionsFields({ value, onChange, problems, previews }: QuestionF
       <FieldError message={problemAt(problems, 'options') ?? problemAt(problems, 'correctKeys')} />
       {options.length < LIMITS.maxOptions && (
         <Row>
-          <Button
-            variant="plain"
-            icon="add"
-            label="Add option"
-            onPress={() => onChange(addOption(value, newOptionKey))}
-          />
+          <Button variant="plain" icon="add" label="Add option" onPress={add} />
         </Row>
       )}
     </Column>

@@ -44,7 +44,7 @@ export function BesidePreview({ preview, children }: BesidePreviewProps) {
 
 const useStyles = themedStyles((colors) => ({
   both: { flex: 1, flexDirection: 'row' },
-  form: { flex: 6 },
-  preview: { flex: 5, borderLeftWidth: 0.5, borderColor: colors.hairline },
+  form: { flex: 1 },
+  preview: { flexGrow: 0, width: '45%', borderLeftWidth: 0.5, borderColor: colors.hairline },
   previewContent: { gap: space.sm, padding: space.md, paddingTop: space.sm },
 }));

@@ -17,10 +17,13 @@ import { Column } from '../layout';
 import { Text } from '../text';
 import { TextField } from '../text-field';
 import { type MarkdownFieldHandle, releaseToolbar, useActiveField } from './active-field';
+import { convertField, expandImageNames, shortenImageNames } from './image-names';
 import { RichText } from './rich-text';
 
 // A phone's field grows with its text by itself.
 const GROWING = Platform.OS === 'web' && ({ fieldSizing: 'content' } as TextStyle);
+// Inter would draw a typed -> as an arrow.
+const AS_TYPED: TextStyle = { fontVariant: ['no-contextual'] };
 
 interface MarkdownFieldProps {
   label: string;
@@ -49,25 +52,32 @@ export function MarkdownField({
   ref,
   ...field
 }: MarkdownFieldProps) {
+  const shown = shortenImageNames(value);
   const input = useRef<TextInput>(null);
-  const selection = useRef<TextSelection>({ start: value.length, end: value.length });
-  const latest = useRef({ value, onChange });
-  useLayoutEffect(() => void (latest.current = { value, onChange }));
+  const selection = useRef<TextSelection>({ start: shown.length, end: shown.length });
+  const latest = useRef({ shown, onChange });
+  useLayoutEffect(() => void (latest.current = { shown, onChange }));
   // The selection is the platform's, apart from the moment after an edit. Holding it would break composing.
   const [edited, setEdited] = useState<EditedText>();
 
   const [handle] = useState<MarkdownFieldHandle>(() => ({
     read() {
-      const text = latest.current.value;
-      const [start = 0, end = 0] = [selection.current.start, selection.current.end].sort((a, b) => a - b);
-      return { text, start: Math.min(start, text.length), end: Math.min(end, text.length) };
+      // A browser does not report the caret's move after a paste, but its field can be asked.
+      const asked = input.current as Partial<HTMLTextAreaElement> | null;
+      const ends = [
+        asked?.selectionStart ?? selection.current.start,
+        asked?.selectionEnd ?? selection.current.end,
+      ];
+      const typed = { text: latest.current.shown, start: Math.min(...ends), end: Math.max(...ends) };
+      return convertField(typed, expandImageNames);
     },
     write(result, { reported } = { reported: false }) {
       if (!input.current) return;
       if (!reported) latest.current.onChange(result.text);
       input.current.focus();
-      selection.current = result;
-      setEdited(result);
+      const typed = convertField(result, shortenImageNames);
+      selection.current = typed;
+      setEdited(typed);
     },
   }));
   useImperativeHandle(ref, () => handle, [handle]);
@@ -83,18 +93,18 @@ export function MarkdownField({
         ref={input}
         multiline
         scrollEnabled={false}
-        value={value}
-        selection={edited?.text === value ? edited : undefined}
+        value={shown}
+        selection={edited?.text === shown ? edited : undefined}
         onChangeText={(text) => {
           setEdited(undefined);
-          onChange(text);
+          onChange(expandImageNames(text));
         }}
         onSelectionChange={({ nativeEvent }) => {
           selection.current = nativeEvent.selection;
           setEdited(undefined);
         }}
         onFocus={() => useActiveField.setState({ field: handle })}
-        style={[GROWING, minHeight !== undefined && { minHeight }]}
+        style={[GROWING, AS_TYPED, minHeight !== undefined && { minHeight }]}
       />
       {preview && <FieldPreview label={field.label} markdown={value} />}
     </Column>

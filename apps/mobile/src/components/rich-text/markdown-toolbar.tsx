@@ -12,7 +12,7 @@ import {
   toggleNumbers,
 } from '@aqb/domain';
 import { useState, type ReactNode } from 'react';
-import { ScrollView } from 'react-native';
+import { ScrollView, type ViewStyle } from 'react-native';
 
 import { radius, space, themedStyles, TOUCH_TARGET } from '../../theme';
 import { IconButton } from '../button';
@@ -34,13 +34,14 @@ const TOOLS: { icon: IconName; label: string; edit: TextEdit }[] = [
   { icon: 'table', label: 'Table', edit: insertTable },
 ];
 
-function Strip({ gap = 0, children }: { gap?: number; children: ReactNode }) {
+function Strip({ style, children }: { style: ViewStyle; children: ReactNode }) {
   return (
     <ScrollView
       horizontal
+      tabIndex={0}
       keyboardShouldPersistTaps="always"
       showsHorizontalScrollIndicator={false}
-      contentContainerStyle={{ gap, paddingHorizontal: space.sm }}
+      contentContainerStyle={style}
     >
       {children}
     </ScrollView>
@@ -56,7 +57,7 @@ export function MarkdownToolbar() {
   return (
     <Column gap="xs" role="toolbar" aria-label="Formatting" style={styles.bar}>
       {showSnippets && field && (
-        <Strip gap={space.xs}>
+        <Strip style={styles.snippets}>
           {FORMULA_SNIPPETS.map((snippet) => (
             <Tappable
               key={snippet.name}
@@ -69,7 +70,7 @@ export function MarkdownToolbar() {
           ))}
         </Strip>
       )}
-      <Strip>
+      <Strip style={styles.tools}>
         <IconButton
           icon="formula"
           label="Formula"
@@ -97,6 +98,8 @@ export function MarkdownToolbar() {
 const useStyles = themedStyles((colors) => ({
   // Reaches the screen's edges from inside a footer's margins.
   bar: { marginHorizontal: -space.md, marginVertical: -6 },
+  tools: { flexGrow: 1, justifyContent: 'space-evenly' },
+  snippets: { gap: space.xs, paddingHorizontal: space.sm },
   snippet: {
     minWidth: TOUCH_TARGET,
     minHeight: TOUCH_TARGET,

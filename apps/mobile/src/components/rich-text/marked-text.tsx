@@ -196,6 +196,7 @@ const useStyles = themedStyles((colors) => ({
   tinted: { backgroundColor: colors.fill },
   cell: {
     flex: 1,
+    minHeight: 34,
     paddingHorizontal: 10,
     paddingVertical: 6,
     borderRightWidth: 1,

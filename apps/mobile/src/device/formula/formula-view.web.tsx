@@ -14,12 +14,5 @@ export function FormulaView({ html, look, onTap }: FormulaViewProps) {
     event.preventDefault();
     onTap?.({ ...target.dataset } as FormulaTap);
   }
-  return (
-    <div
-      className="typeset"
-      style={{ ...look, pointerEvents: onTap ? undefined : 'none' }}
-      onClick={tap}
-      dangerouslySetInnerHTML={{ __html: html }}
-    />
-  );
+  return <div className="typeset" style={look} onClick={tap} dangerouslySetInnerHTML={{ __html: html }} />;
 }

@@ -42,6 +42,7 @@ export const FORMULA_STYLES = `${KATEX_STYLES}
 .typeset img { display: block; max-width: 100%; max-height: 320px; border-radius: 6px; background: #fff; }
 .typeset .katex { font-size: 1.12em; }
 .typeset .katex-display { margin: 4px 0; padding: 4px 0; overflow: auto hidden; }
+.typeset .katex-display > .katex { white-space: normal; }
 .typeset .katex-display + br { display: none; }
 .typeset p:has(.katex) { padding-block: 2px; overflow: auto hidden; }`;
 
@@ -53,7 +54,20 @@ const PAGE_SCRIPT = `
     const { html, look } = JSON.parse(event.data);
     for (const name in look) field.style.setProperty(name, look[name]);
     field.innerHTML = html;
+    fit();
   }
+  // An option cannot be scrolled, so a formula that neither wraps nor fits is drawn smaller.
+  function fit() {
+    const formulas = [...field.querySelectorAll('.katex-html')];
+    for (const formula of formulas) formula.style.fontSize = '';
+    const widest = formulas.map(({ children }) => Math.max(1, ...[...children].map((part) => part.offsetWidth)));
+    const room = field.clientWidth - 2;
+    widest.forEach((width, index) => {
+      if (width > room) formulas[index].style.fontSize = Math.max(0.5, room / width) + 'em';
+    });
+  }
+  window.addEventListener('resize', fit);
+  document.fonts.addEventListener('loadingdone', fit);
   // Android delivers messages to the document, and iOS to the window.
   document.addEventListener('message', show);
   window.addEventListener('message', show);

@@ -28,8 +28,8 @@ export function useQuestionEdit(questionId: number | undefined, saved: QuestionE
   const { run, busy } = useAction();
   const [checked, setChecked] = useState(false);
   const [restored, setRestored] = useState(draft.value !== undefined);
-  /** Set once this editor has saved and is only waiting to be closed or replaced. */
-  const finished = useRef(false);
+  /** Set during a save, and after one that this editor closes on. Nothing may write the draft again then. */
+  const closing = useRef(false);
 
   const isNew = questionId === undefined;
   const { base, edit } = !draft.value
@@ -41,7 +41,7 @@ export function useQuestionEdit(questionId: number | undefined, saved: QuestionE
   const problems = questionProblems(tidyContent(edit.content));
 
   const onLeave = useEffectEvent(() => {
-    if (dirty && !finished.current) showToast('Not saved. Your changes are kept as a draft.');
+    if (dirty && !closing.current) showToast('Not saved. Your changes are kept as a draft.');
   });
   useEffect(() => () => onLeave(), []);
 
@@ -53,14 +53,15 @@ export function useQuestionEdit(questionId: number | undefined, saved: QuestionE
 
   /** Resolves to nothing when the question was not saved, and the learner has then been told why. */
   async function save(version: QuestionEdit, label: string, { staying }: { staying: boolean }) {
-    if (finished.current) return undefined;
+    if (closing.current) return undefined;
     Keyboard.dismiss();
     if (questionProblems(tidyContent(version.content)).length > 0) {
       setChecked(true);
       showToast('Not saved yet. See the marked fields.');
       return undefined;
     }
-    return run(async (store) => {
+    closing.current = true;
+    const result = await run(async (store) => {
       // The draft goes in the same transaction, so that a kill cannot bring a saved question back as a new one.
       const changed = await store.change(label, async (tx) => {
         await discardDraft(tx, draft.key);
@@ -68,11 +69,12 @@ export function useQuestionEdit(questionId: number | undefined, saved: QuestionE
       });
       if (changed.changeId !== null) offerUndo(changed);
       if (staying) discard();
-      else finished.current = true;
       const { id, keyChanged } = changed.value;
       const record = keyChanged ? await store.read((db) => readAnswerRecord(db, id)) : undefined;
       return { id, regradable: record?.attempts.some(({ regrade }) => regrade) ?? false };
     });
+    closing.current = !!result && !staying;
+    return result;
   }
 
   return {
@@ -85,7 +87,7 @@ export function useQuestionEdit(questionId: number | undefined, saved: QuestionE
     overtaken:
       !isNew && !isSameContent(base.content, saved.content) && !isSameContent(edit.content, saved.content),
     change: (part: Partial<QuestionEdit>) => {
-      if (!finished.current) draft.set({ base, edit: { ...edit, ...part } });
+      if (!closing.current) draft.set({ base, edit: { ...edit, ...part } });
     },
     discard,
     save,

@@ -1,0 +1,42 @@
+// The editor when its question changes underneath it, as a sync or a damaged disk can make happen.
+import { addQuestions, createBank, deleteQuestions, listBanks, rewriteQuestions } from '@aqb/storage';
+import { choiceQuestion, sql } from '@aqb/storage/testing';
+import { act, screen } from '@testing-library/react-native';
+
+import { getStore } from '../src/stores/database';
+import { find, press, startApp, type } from './steps';
+
+const write = (work) => act(() => getStore().write(work));
+
+async function openEditor() {
+  await startApp();
+  await write(async (tx) =>
+    addQuestions(tx, { bankId: await createBank(tx, 1, 'Maths'), folderId: null }, [
+      choiceQuestion('Is 7 prime?'),
+    ]),
+  );
+  await press('button', /^Maths/);
+  await press('button', /Is 7 prime/);
+  await screen.findByDisplayValue('Is 7 prime?');
+}
+
+test('typed text outlives a change and a delete from elsewhere, and can be saved as a new question', async () => {
+  await openEditor();
+  await type('Question', 'Is 11 prime?');
+  await write((tx) => rewriteQuestions(tx, [{ id: 1, content: choiceQuestion('Is 9 prime?') }]));
+  await screen.findByText(/has changed since you began/);
+  await write((tx) => deleteQuestions(tx, { ids: [1] }));
+  await screen.findByText(/Saving adds it as a new question/);
+
+  await press('button', 'Save');
+  await find('button', /Is 11 prime/);
+  expect(await getStore().read((db) => listBanks(db, 1))).toMatchObject([{ questionCount: 1 }]);
+});
+
+test('an unreadable question is read-only', async () => {
+  await openEditor();
+  await write((tx) => tx.run(sql`UPDATE questionVersions SET content = '{"v":1,"stem":"Is 7'`));
+  await screen.findByText('{"v":1,"stem":"Is 7');
+  expect(screen.queryByRole('button', { name: 'Save' })).toBeNull();
+  expect(screen.queryByLabelText('Question')).toBeNull();
+});
