@@ -28,12 +28,17 @@ export async function pickDocument(): Promise<PickedDocument | null> {
   return { name: asset.name, size: asset.size ?? file.size, uri: asset.uri, read: () => file.bytes() };
 }
 
-export async function shareFile({ name, mimeType, content }: OutgoingFile): Promise<void> {
+/** The place for a file that is about to be shared. */
+export function outboxFile(name: string): File {
   // The receiving app may read the file after the sheet closes, so it stays until the next one is shared.
   const folder = new Directory(Paths.cache, 'shared');
   if (folder.exists) folder.delete();
   folder.create();
-  const file = new File(folder, name.replace(/[\\/:*?"<>|#%[\]{}^`\p{Cc}]/gu, '-'));
+  return new File(folder, name.replace(/[\\/:*?"<>|#%[\]{}^`\p{Cc}]/gu, '-'));
+}
+
+export async function shareFile({ name, mimeType, content }: OutgoingFile): Promise<void> {
+  const file = outboxFile(name);
   file.create();
   file.write(content);
   await shareUri({ name, mimeType, uri: file.uri });

@@ -20,6 +20,8 @@ import { EditorScreen } from '../screens/library/editor/editor-screen';
 // Account and AI
 
 // Storage
+import { BackupsScreen } from '../screens/me/storage/backups-screen';
+import { TrashScreen } from '../screens/me/storage/trash-screen';
 
 interface Destination<Name extends keyof AppRoutes> {
   component: ComponentType<ScreenProps<Name>>;
@@ -58,4 +60,6 @@ export const STACK_SCREENS: { [Name in Exclude<keyof StackRoutes, 'Tabs'>]: Dest
   // Account and AI
   //
   // Storage
+  Trash: { component: TrashScreen, path: 'trash' },
+  Backups: { component: BackupsScreen, path: 'backups' },
 };

@@ -34,6 +34,8 @@ export type StackRoutes = {
   // Account and AI
 
   // Storage
+  Trash: undefined;
+  Backups: undefined;
 };
 
 /** Each tab has a stack of its own, so that a phone can slide its detail over its list. */

@@ -5,12 +5,11 @@ import { holdsAnyWork, pruneBackups, writeBackup } from '../backup/back-up';
 import { between, type OnProgress } from '../core/chores';
 import { raw, sql } from '../core/sql';
 import type { Transaction } from '../core/transaction';
-import { STARTER_WORKSPACE_NAME } from '../library/workspaces';
 import { applyStaged } from '../records/apply';
 import type { RecordScope } from '../records/scope';
 import { clearStaged, stagedFrom, stageRecords } from '../records/staging';
 import type { Store } from '../store';
-import { purgeRecords } from '../trash/purge';
+import { dropUntouchedStarter } from '../sync/starter';
 import type { Page } from './pages';
 
 /** `merge` brings back what is missing or deleted and keeps newer work. `replace` goes back to what was saved. */
@@ -58,16 +57,8 @@ async function watchNoteTexts(tx: Transaction): Promise<() => Promise<void>> {
   };
 }
 
-/** The empty workspace of a fresh install would only be in the way, unless sync has already shared it. */
-async function dropUnusedStarter(tx: Transaction): Promise<void> {
-  const ids = await tx.update(
-    'workspaces',
-    sql`name = ${STARTER_WORKSPACE_NAME} AND id IN (SELECT id FROM unsynced WHERE kind = 'workspaces')
-      AND uuid NOT IN (SELECT uuid FROM stagedRecords WHERE ${stagedFrom('archive', 'workspaces')})`,
-    { deleted: true },
-  );
-  await purgeRecords(tx, 'workspaces', ids);
-}
+const NOT_RESTORED = sql`id NOT IN (
+  SELECT id FROM workspaces WHERE uuid IN (SELECT uuid FROM stagedRecords WHERE ${stagedFrom('archive', 'workspaces')}))`;
 
 export interface RestorePlan {
   mode: RestoreMode;
@@ -81,7 +72,11 @@ export interface RestorePlan {
 const PREPARED = 0.6;
 
 /** Run it as a chore. Until its last transaction commits, nothing that the learner can see has changed. */
-export async function restoreRecords(store: Store, plan: RestorePlan, onProgress: OnProgress): Promise<Restored> {
+export async function restoreRecords(
+  store: Store,
+  plan: RestorePlan,
+  onProgress: OnProgress,
+): Promise<Restored> {
   const { mode, scope } = plan;
   const unstage = () => store.write((tx) => clearStaged(tx, 'archive'));
   await unstage();
@@ -96,7 +91,7 @@ export async function restoreRecords(store: Store, plan: RestorePlan, onProgress
     return await store.write(async (tx) => {
       const total = await tx.count(sql`SELECT count(*) FROM stagedRecords WHERE source = 'archive'`);
       let done = 0;
-      if (!holdsWork) await dropUnusedStarter(tx);
+      if (!holdsWork) await dropUntouchedStarter(tx, NOT_RESTORED);
       const keepOverwrittenTexts = await watchNoteTexts(tx);
       const { written, orphaned } = await applyStaged(tx, 'archive', {
         mode,

@@ -10,12 +10,13 @@ export const UNTOUCHED_STARTERS = sql`(
     AND NOT EXISTS (SELECT 1 FROM tags WHERE workspaceId = workspaces.id)
     AND NOT EXISTS (SELECT 1 FROM practiceRuns WHERE workspaceId = workspaces.id))`;
 
-/** Once the account's own workspaces have arrived, it would only be an empty twin. */
-export async function dropUntouchedStarter(tx: Transaction): Promise<void> {
+const ANOTHER_IS_IN_USE = sql`EXISTS (SELECT 1 FROM workspaces WHERE NOT deleted AND id NOT IN ${UNTOUCHED_STARTERS})`;
+
+/** Once the learner's own workspaces have arrived, it would only be an empty twin. */
+export async function dropUntouchedStarter(tx: Transaction, when = ANOTHER_IS_IN_USE): Promise<void> {
   const unused = await tx.column<number>(sql`
     SELECT id FROM unsynced WHERE kind = 'workspaces' AND id IN ${UNTOUCHED_STARTERS}
-      AND id NOT IN (SELECT workspaceId FROM importJobs)
-      AND EXISTS (SELECT 1 FROM workspaces WHERE NOT deleted AND id NOT IN ${UNTOUCHED_STARTERS})`);
+      AND id NOT IN (SELECT workspaceId FROM importJobs) AND ${when}`);
   for (const id of unused) {
     await tx.run(sql`DELETE FROM workspaces WHERE id = ${id}`);
     await tx.run(sql`DELETE FROM unsynced WHERE kind = 'workspaces' AND id = ${id}`);

@@ -10,6 +10,7 @@ import { AppearancePage, useAppearanceLabel } from './appearance-page';
 // Study
 
 // Data
+import { StoragePage, useStorageLabel } from './storage/storage-page';
 
 export interface MePage {
   /** The route's `page` parameter. */
@@ -33,7 +34,9 @@ export const ME_GROUPS: { heading: string; pages: MePage[] }[] = [
   },
   {
     heading: 'Data',
-    pages: [],
+    pages: [
+      { id: 'storage', title: 'Storage', icon: 'storage', component: StoragePage, useValue: useStorageLabel },
+    ],
   },
   {
     heading: 'App',

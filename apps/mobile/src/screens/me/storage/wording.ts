@@ -1,6 +1,6 @@
 // How the Storage pages word sizes, moments and what a backup or export holds.
 import { counted } from '@aqb/domain';
-import type { Holdings } from '@aqb/storage';
+import type { Holdings, Restored } from '@aqb/storage';
 
 import { dayLabel, timeLabel } from '../../../components';
 
@@ -20,4 +20,16 @@ export function describeHoldings({ banks, questions, attempts, notes }: Holdings
     .filter(([, count]) => count > 0)
     .map(([noun, count]) => counted(count, noun));
   return parts.join(', ') || 'no banks or notes';
+}
+
+export function describeRestore({ written, leftOut }: Restored): string {
+  const { banks = 0, questions = 0, attempts = 0, notes = 0 } = written;
+  const named = banks + questions + attempts + notes > 0;
+  const outcome =
+    Object.keys(written).length === 0
+      ? 'Nothing to restore: it is all here already.'
+      : `Restored${named ? ` ${describeHoldings({ banks, questions, attempts, notes })}` : ''}.`;
+  return leftOut === 0
+    ? outcome
+    : `${outcome} ${counted(leftOut, 'record')} belonged to nothing and stayed out.`;
 }

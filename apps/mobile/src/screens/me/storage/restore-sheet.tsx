@@ -1,0 +1,74 @@
+// Shows what an export or a backup holds, and asks whether to merge it or let it replace what is here.
+import type { Holdings, RestoreMode } from '@aqb/storage';
+import { useState, type ReactNode } from 'react';
+
+import { Button, Card, Column, ListRow, Row, RowGroup, Sheet, Text } from '../../../components';
+import { themedStyles } from '../../../theme';
+
+interface RestoreSheetProps {
+  title: string;
+  subtitle: string;
+  holdings: Holdings;
+  /** What "Replace" would replace, such as "everything" or "this bank". */
+  extent: string;
+  onRestore: (mode: RestoreMode) => void;
+  onClose: () => void;
+  children?: ReactNode;
+}
+
+export function RestoreSheet({
+  title,
+  subtitle,
+  holdings,
+  extent,
+  onRestore,
+  onClose,
+  children,
+}: RestoreSheetProps) {
+  const styles = useStyles();
+  const [mode, setMode] = useState<RestoreMode>('merge');
+  const { banks, questions, attempts, notes } = holdings;
+  const replaces = mode === 'replace';
+  const footer = (
+    <Button
+      label={replaces ? `Replace ${extent}` : 'Restore'}
+      destructive={replaces}
+      onPress={() => onRestore(mode)}
+    />
+  );
+  return (
+    <Sheet title={title} subtitle={subtitle} onClose={onClose} footer={footer}>
+      <Card>
+        <Row wrap>
+          {Object.entries({ Banks: banks, Questions: questions, Attempts: attempts, Notes: notes }).map(
+            ([name, count]) => (
+              <Column key={name} accessible gap="none" align="center" style={styles.figure}>
+                <Text variant="heading">{count.toLocaleString('en')}</Text>
+                <Text variant="secondary">{name}</Text>
+              </Column>
+            ),
+          )}
+        </Row>
+      </Card>
+      <RowGroup heading="How to restore" footnote="What is here now is backed up first.">
+        <ListRow
+          icon="merge"
+          title="Merge"
+          subtitle="Brings back what is missing or deleted, and keeps newer work."
+          checked={!replaces}
+          onPress={() => setMode('merge')}
+        />
+        <ListRow
+          icon="history"
+          title="Replace"
+          subtitle={`Puts ${extent} back as it was. Newer questions and notes go to Trash, and newer attempts are removed.`}
+          checked={replaces}
+          onPress={() => setMode('replace')}
+        />
+      </RowGroup>
+      {children}
+    </Sheet>
+  );
+}
+
+const useStyles = themedStyles(() => ({ figure: { flexGrow: 1 } }));

@@ -1,0 +1,141 @@
+// Me → Storage: space in use, exports, Trash, backups and Check data.
+import {
+  listBackups,
+  listSetAside,
+  listTrash,
+  measureSpace,
+  readExportStanding,
+  type SetAsideFile,
+  type Store,
+} from '@aqb/storage';
+import { useState } from 'react';
+
+import { Banner, dayLabel, ListRow, RowGroup, Screen, ScrollBody } from '../../../components';
+import { shareLargeFile } from '../../../device/large-files';
+import { useAppNavigation } from '../../../hooks/use-app-navigation';
+import { useLiveQuery } from '../../../hooks/use-live-query';
+import { runAction } from '../../../stores/actions';
+import { describeError, showToast } from '../../../stores/toasts';
+import { askForLastingStorage, useUpkeepOutcome } from '../../../stores/upkeep';
+import { ExportDataSheet } from './export-data-sheet';
+import { SpaceCard } from './space-card';
+import { useArchiveRestore } from './use-archive-restore';
+import { useDataCheck } from './use-data-check';
+import { useDiskSurvey } from './use-disk-survey';
+import { useJob } from './use-job';
+import { momentLabel, sizeLabel } from './wording';
+
+export function useStorageLabel(): string | undefined {
+  return useLiveQuery(readExportStanding, []).data?.overdue ? 'Export due' : undefined;
+}
+
+const surveyDisk = async (store: Store) => ({
+  used: await measureSpace(store),
+  lastBackupAt: (await listBackups(store.host))[0]?.createdAt,
+  setAside: await listSetAside(store.host),
+});
+
+async function askBrowserAgain() {
+  if (await askForLastingStorage()) return;
+  showToast('The browser still says no. Installing or bookmarking the app often changes its mind.');
+}
+
+const saveCopyOf = ({ path, name }: SetAsideFile) =>
+  runAction(() => shareLargeFile({ path, name, mimeType: 'application/octet-stream' }));
+
+export function StoragePage() {
+  const navigation = useAppNavigation();
+  const job = useJob();
+  const restore = useArchiveRestore(job.run);
+  const check = useDataCheck(job.run);
+  const [exporting, setExporting] = useState(false);
+  const { data: disk, error: diskError } = useDiskSurvey(surveyDisk, job.busy);
+  const { data: standing } = useLiveQuery(readExportStanding, []);
+  const { data: trash } = useLiveQuery(listTrash, []);
+  const { failure, mayBeCleared } = useUpkeepOutcome();
+  const problem = failure ?? diskError;
+
+  return (
+    <Screen title="Storage">
+      <ScrollBody>
+        {problem !== undefined && (
+          <Banner
+            tone="wrong"
+            title={failure ? 'The daily backup failed' : undefined}
+            message={describeError(problem)}
+          />
+        )}
+        {standing?.overdue && (
+          <Banner
+            tone="partial"
+            title="Time to export"
+            message="If this device is lost, its backups go with it."
+            action={{ label: 'Export now', onPress: () => setExporting(true) }}
+          />
+        )}
+        {mayBeCleared && (
+          <Banner
+            tone="neutral"
+            message="This browser has not promised to keep your data, and may clear it when space runs low."
+            action={{ label: 'Ask again', onPress: askBrowserAgain }}
+          />
+        )}
+        <SpaceCard used={disk?.used} />
+        <RowGroup
+          heading="A copy elsewhere"
+          footnote="Backups stay on this device. Keep an export somewhere else."
+        >
+          <ListRow
+            icon="share"
+            title="Export data"
+            subtitle={
+              standing?.exportedAt ? `Last exported: ${momentLabel(standing.exportedAt)}` : 'Never exported'
+            }
+            onPress={() => setExporting(true)}
+          />
+          <ListRow icon="import" title="Restore an export" onPress={restore.pick} />
+        </RowGroup>
+        <RowGroup heading="On this device">
+          <ListRow
+            icon="trash"
+            title="Trash"
+            value={trash && (trash.length > 0 ? trash.length.toLocaleString('en') : 'Empty')}
+            onPress={() => navigation.navigate('Trash')}
+          />
+          <ListRow
+            icon="backup"
+            title="Backups"
+            value={disk && (disk.lastBackupAt ? dayLabel(disk.lastBackupAt) : 'None yet')}
+            onPress={() => navigation.navigate('Backups')}
+          />
+          <ListRow
+            icon="right"
+            title="Check data"
+            subtitle="Finds and repairs faults, and frees space"
+            onPress={check.start}
+          />
+        </RowGroup>
+        {!!disk?.setAside.length && (
+          <RowGroup
+            heading="Set aside"
+            footnote="Damaged databases, kept as they were found. Choose one to save a copy."
+          >
+            {disk.setAside.map((file) => (
+              <ListRow
+                key={file.name}
+                icon="file"
+                title={file.name}
+                value={sizeLabel(file.bytes)}
+                onPress={() => saveCopyOf(file)}
+              />
+            ))}
+          </RowGroup>
+        )}
+      </ScrollBody>
+      {exporting && <ExportDataSheet run={job.run} onClose={() => setExporting(false)} />}
+      {restore.sheet}
+      {check.sheet}
+      {job.sheet}
+    </Screen>
+  );
+}

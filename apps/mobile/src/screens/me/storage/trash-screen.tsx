@@ -1,0 +1,131 @@
+// Trash: what was deleted, how long it has left, and the way back.
+import { counted, LIMITS, type TrashableKind } from '@aqb/domain';
+import { listTrash, purgeTrashEntries, reclaimSpace, restoreFromTrash, type TrashEntry } from '@aqb/storage';
+
+import {
+  ActionMenu,
+  Badge,
+  Button,
+  Card,
+  Column,
+  Empty,
+  Icon,
+  IconButton,
+  type IconName,
+  PagedList,
+  Row,
+  Screen,
+  Text,
+} from '../../../components';
+import { useLiveQuery } from '../../../hooks/use-live-query';
+import { runAction } from '../../../stores/actions';
+import { askToConfirm } from '../../../stores/dialogs';
+import { showToast } from '../../../stores/toasts';
+
+const KINDS: Record<TrashableKind, { noun: string; icon: IconName }> = {
+  workspaces: { noun: 'Workspace', icon: 'workspace' },
+  banks: { noun: 'Bank', icon: 'library' },
+  folders: { noun: 'Folder', icon: 'folder' },
+  questions: { noun: 'Questions', icon: 'list' },
+  notes: { noun: 'Note', icon: 'note' },
+};
+
+const LAST_DAYS = 3;
+
+const titleOf = ({ label, kind }: TrashEntry) => label || KINDS[kind].noun;
+
+function describe({ kind, questionCount, place }: TrashEntry): string {
+  const noun = kind !== 'questions' && KINDS[kind].noun;
+  const questions = questionCount > 0 && counted(questionCount, 'question');
+  return [noun, questions, place && `in ${place}`].filter(Boolean).join(' · ');
+}
+
+async function restore(entry: TrashEntry) {
+  const { deletedPlace } = entry;
+  const request = {
+    title: `Restore “${deletedPlace}” too?`,
+    message: 'This was inside it, and it is in Trash as well.',
+    confirmLabel: 'Restore both',
+  };
+  if (deletedPlace !== null && !(await askToConfirm(request))) return;
+  await runAction(async (store) => {
+    await store.write((tx) => restoreFromTrash(tx, entry.id));
+    showToast(`Restored “${titleOf(entry)}”`);
+  });
+}
+
+async function deleteForGood(entries: readonly TrashEntry[], title: string) {
+  const message = entries.some(({ kind }) => kind === 'workspaces')
+    ? 'This cannot be undone. A workspace takes its banks, notes and attempts with it.'
+    : 'This cannot be undone. Attempts and notes on deleted questions are kept.';
+  if (!(await askToConfirm({ title, message, confirmLabel: 'Delete for good', destructive: true }))) return;
+  await runAction(async (store) => {
+    const ids = entries.map(({ id }) => id);
+    await store.write((tx) => purgeTrashEntries(tx, ids));
+    await reclaimSpace(store);
+  });
+}
+
+function EntryCard({ entry }: { entry: TrashEntry }) {
+  const title = titleOf(entry);
+  const remove = () => deleteForGood([entry], `Delete “${title}” for good?`);
+  const controls = (
+    <Row gap="none">
+      <IconButton icon="restore" label={`Restore ${title}`} onPress={() => restore(entry)} />
+      <ActionMenu
+        label={`Options for ${title}`}
+        actions={[
+          { label: 'Restore', icon: 'restore', onPress: () => restore(entry) },
+          { label: 'Delete for good', icon: 'trash', destructive: true, onPress: remove },
+        ]}
+      />
+    </Row>
+  );
+  return (
+    <Card accessory={controls}>
+      <Row gap="md" align="flex-start">
+        <Icon name={KINDS[entry.kind].icon} color="secondary" />
+        <Column grow gap="xs" align="flex-start">
+          <Text variant="title" numberOfLines={2}>
+            {title}
+          </Text>
+          <Text variant="secondary">{describe(entry)}</Text>
+          <Badge
+            label={entry.daysLeft > 0 ? `${counted(entry.daysLeft, 'day')} left` : 'Goes today'}
+            tone={entry.daysLeft <= LAST_DAYS ? 'partial' : 'neutral'}
+          />
+        </Column>
+      </Row>
+    </Card>
+  );
+}
+
+export function TrashScreen() {
+  const { data: entries, error, reload } = useLiveQuery(listTrash, []);
+  const emptyButton = !!entries?.length && (
+    <Button
+      label="Empty"
+      spokenLabel="Empty Trash"
+      variant="plain"
+      destructive
+      onPress={() => deleteForGood(entries, 'Empty Trash?')}
+    />
+  );
+  return (
+    <Screen title="Trash" actions={emptyButton}>
+      <PagedList
+        source={{ items: entries, error, reload }}
+        keyOf={({ id }) => id}
+        renderItem={(entry) => <EntryCard entry={entry} />}
+        empty={
+          <Empty
+            icon="trash"
+            tone="neutral"
+            title="Trash is empty"
+            message={`Whatever you delete waits here for ${LIMITS.trashDays} days, and can be restored.`}
+          />
+        }
+      />
+    </Screen>
+  );
+}
