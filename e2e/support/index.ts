@@ -3,5 +3,6 @@ export { expect } from '@playwright/test';
 
 export * from './fixtures';
 export * from './library';
+export * from './importing';
 export * from './looks';
 export * from './steps';

@@ -12,6 +12,8 @@ import { ReviewTab } from '../screens/review/review-tab';
 import { EditorScreen } from '../screens/library/editor/editor-screen';
 
 // Import and export
+import { ImportMaterial } from '../screens/import/import-material';
+import { ImportReview } from '../screens/import/import-review';
 
 // Practice
 
@@ -52,6 +54,8 @@ export const STACK_SCREENS: { [Name in Exclude<keyof StackRoutes, 'Tabs'>]: Dest
   },
   //
   // Import and export
+  Import: { component: ImportMaterial, path: 'import', parse: { bankId: Number, folderId: Number } },
+  ImportReview: { component: ImportReview, path: 'import/:importId', parse: { importId: Number, draftId: Number } },
   //
   // Practice
   //

@@ -26,6 +26,8 @@ export type StackRoutes = {
   QuestionEditor: { bankId: number; questionId?: number; folderId?: number; listing?: QuestionListing };
 
   // Import and export
+  Import: { bankId?: number; folderId?: number } | undefined;
+  ImportReview: { importId: number; draftId?: number };
 
   // Practice
 

@@ -9,12 +9,14 @@ export type ExportFormat = 'csv' | 'md';
 export async function exportQuestions(
   pages: Iterable<LooseQuestion[]> | AsyncIterable<LooseQuestion[]>,
   format: ExportFormat,
+  afterPage?: (written: number) => void | Promise<void>,
 ): Promise<string> {
   const parts = [format === 'csv' ? csvOpening() : `${EXPORT_MARK}\n`];
   let written = 0;
   for await (const page of pages) {
     parts.push(format === 'csv' ? csvRows(page) : markdownEntries(page, written));
     written += page.length;
+    await afterPage?.(written);
   }
   return parts.join('');
 }

@@ -1,0 +1,101 @@
+// The drafts of one import, with "Add N".
+import { counted } from '@aqb/domain';
+import { acceptDrafts, applyImport, countImportDrafts, listImportDrafts } from '@aqb/storage';
+import type { DraftGroup, ImportDraft, StoredImport } from '@aqb/storage';
+import { useCallback, useState } from 'react';
+
+import { ActionMenu, Button, Chip, ChipRow, Empty, PagedList, Screen, Text } from '../../components';
+import { useAction } from '../../hooks/use-action';
+import { useAppNavigation, useGoToTab } from '../../hooks/use-app-navigation';
+import { useLiveQuery, usePagedQuery } from '../../hooks/use-live-query';
+import { offerUndo, runAction } from '../../stores/actions';
+import { DraftCard } from './draft-card';
+import { confirmDiscard } from './import-list';
+import { TargetSheet } from './target-sheet';
+
+const GROUPS: { group: DraftGroup; label: string; whenEmpty: string }[] = [
+  { group: 'all', label: 'All', whenEmpty: 'No questions were found' },
+  { group: 'problems', label: 'Problems', whenEmpty: 'No problems left' },
+  { group: 'duplicates', label: 'Duplicates', whenEmpty: 'No duplicates' },
+];
+
+interface DraftListProps {
+  job: StoredImport;
+  openId: number | undefined;
+  onOpen: (draftId: number) => void;
+}
+
+export function DraftList({ job, openId, onOpen }: DraftListProps) {
+  const { id } = job;
+  const navigation = useAppNavigation();
+  const goToTab = useGoToTab();
+  const { run, busy } = useAction();
+  const [group, setGroup] = useState<DraftGroup>('all');
+  const [retargeting, setRetargeting] = useState(false);
+  const drafts = usePagedQuery<ImportDraft>((db, page) => listImportDrafts(db, id, group, page), [id, group]);
+  const { data: counts } = useLiveQuery((db) => countImportDrafts(db, id), [id]);
+  const accepted = counts?.accepted ?? 0;
+  const leftOut = (counts?.all ?? 0) - accepted;
+
+  const accept = useCallback(
+    (which: number | DraftGroup, wanted: boolean) => void runAction((store) => store.write((tx) => acceptDrafts(tx, id, which, wanted))),
+    [id],
+  );
+
+  const add = () =>
+    run(async (store) => {
+      const added = await store.change(({ count }) => `Added ${counted(count, 'question')}`, (tx) => applyImport(tx, id));
+      goToTab('Library', { bankId: offerUndo(added).value.bankId });
+    });
+
+  const scope = group === 'duplicates' ? 'all duplicates' : 'all';
+  return (
+    <Screen
+      title="Import review"
+      subtitle={job.fileName}
+      actions={
+        <ActionMenu
+          label="Import actions"
+          actions={[
+            group !== 'problems' && { label: `Accept ${scope}`, icon: 'select', onPress: () => accept(group, true) },
+            group !== 'problems' && { label: `Drop ${scope}`, icon: 'minus', onPress: () => accept(group, false) },
+            { label: 'Change bank', icon: 'folderMove', onPress: () => setRetargeting(true) },
+            {
+              label: 'Discard import',
+              icon: 'trash',
+              destructive: true,
+              onPress: () => void confirmDiscard(job).then((discarded) => discarded && navigation.goBack()),
+            },
+          ]}
+        />
+      }
+      footer={
+        <>
+          <Text variant="secondary" centered numberOfLines={2}>
+            {job.bankName === null ? 'Its bank has been deleted' : `To ${job.newBankName ? 'a new bank, ' : ''}${job.bankName}`}
+            {leftOut > 0 && ` · ${leftOut.toLocaleString()} left out`}
+          </Text>
+          {job.bankName === null ? (
+            <Button label="Choose another bank" onPress={() => setRetargeting(true)} />
+          ) : (
+            <Button label={`Add ${accepted.toLocaleString()}`} disabled={accepted === 0} busy={busy} onPress={() => void add()} />
+          )}
+        </>
+      }
+    >
+      <ChipRow>
+        {GROUPS.map((one) => (
+          <Chip key={one.group} label={one.label} count={counts?.[one.group]} selected={one.group === group} onPress={() => setGroup(one.group)} />
+        ))}
+      </ChipRow>
+      <PagedList
+        key={group}
+        source={drafts}
+        keyOf={(draft) => draft.id}
+        renderItem={(draft) => <DraftCard draft={draft} open={draft.id === openId} onOpen={onOpen} onAccept={accept} />}
+        empty={<Empty icon="right" title={GROUPS.find((one) => one.group === group)?.whenEmpty ?? ''} />}
+      />
+      {retargeting && <TargetSheet job={job} onClose={() => setRetargeting(false)} />}
+    </Screen>
+  );
+}

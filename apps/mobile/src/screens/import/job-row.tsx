@@ -1,0 +1,39 @@
+// One import as a card: its file, its status, and its progress while it runs.
+import type { ReactNode } from 'react';
+
+import { Badge, Card, Column, Icon, ProgressBar, Row, Text } from '../../components';
+import type { Tone } from '../../theme';
+
+export interface JobStatus {
+  label: string;
+  tone: Tone;
+}
+
+interface JobRowProps {
+  fileName: string;
+  status: JobStatus;
+  detail?: string;
+  /** From 0 to 1, while it runs. */
+  progress?: number;
+  onPress?: () => void;
+  /** Its cancel button or menu. */
+  accessory?: ReactNode;
+}
+
+export function JobRow({ fileName, status, detail, progress, onPress, accessory }: JobRowProps) {
+  return (
+    <Card onPress={onPress} accessory={accessory}>
+      <Row>
+        <Icon name="file" color="secondary" />
+        <Column grow>
+          <Text variant="strong" numberOfLines={1} ellipsizeMode="middle">
+            {fileName}
+          </Text>
+        </Column>
+        <Badge label={status.label} tone={status.tone} />
+      </Row>
+      {detail && <Text variant="secondary">{detail}</Text>}
+      {progress !== undefined && <ProgressBar label={`${status.label} ${fileName}`} value={progress} />}
+    </Card>
+  );
+}

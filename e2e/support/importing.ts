@@ -1,0 +1,25 @@
+// Fills banks through the import screens, which is how browser tests get their questions.
+import { expect, type Page } from '@playwright/test';
+
+import { button, heading } from './steps';
+
+/** On the Import material screen, picks a file with this content. */
+export async function chooseImportFile(page: Page, name: string, content: string | Buffer) {
+  const chooser = page.waitForEvent('filechooser');
+  await page.getByRole('button', { name: /^Choose a file/ }).click();
+  await (await chooser).setFiles({ name, mimeType: 'application/octet-stream', buffer: Buffer.from(content) });
+}
+
+/**
+ * Makes a bank in the current workspace from CSV text, and ends on that bank's detail. Columns are known by
+ * name: `question,a,b,c,d,answer,explanation,tags,folder`. A row without options is open-ended, or a
+ * fill-in if its question has `___`.
+ */
+export async function importBank(page: Page, name: string, csv: string) {
+  await page.goto('/import');
+  await chooseImportFile(page, 'questions.csv', csv);
+  await page.getByRole('textbox', { name: 'Bank name' }).fill(name);
+  await button(page, 'Review questions').click();
+  await button(page, /^Add [1-9]/).click();
+  await expect(heading(page, name)).toBeVisible();
+}
