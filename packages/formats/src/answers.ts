@@ -39,19 +39,29 @@ function within(positions: number[], options: readonly string[]): Picks {
 
 /** `B`, `AC`, `a, c`, `(B)` or `Option B`. */
 export function byLetters(answer: string, options: readonly string[]): Picks {
-  if (answer.length === 1 && answer >= 'A' && answer <= 'Z') return within([answer.charCodeAt(0) - 65], options);
+  if (answer.length === 1 && answer >= 'A' && answer <= 'Z')
+    return within([answer.charCodeAt(0) - 65], options);
   const parts = keyParts(answer);
   const letters = [...parts.join('').toUpperCase()];
   // "bad" and "Dec" are words. Run together, lower-case keys come in order.
-  const isKey = (part: string) => /^[A-Z]+$/.test(part) || (/^[a-z]+$/.test(part) && [...part].sort().join('') === part);
-  return parts.every(isKey) ? within(letters.map((letter) => letter.charCodeAt(0) - 65), options) : null;
+  const isKey = (part: string) =>
+    /^[A-Z]+$/.test(part) || (/^[a-z]+$/.test(part) && [...part].sort().join('') === part);
+  return parts.every(isKey)
+    ? within(
+        letters.map((letter) => letter.charCodeAt(0) - 65),
+        options,
+      )
+    : null;
 }
 
 export function byNumbers(answer: string, options: readonly string[], first: 0 | 1): Picks {
   if (!/[\d０-９]/.test(answer)) return null;
   const parts = keyParts(answer);
   if (!parts.every((part) => /^\d(\.0+)?$/.test(part))) return null;
-  return within(parts.map((part) => Number(part) - first), options);
+  return within(
+    parts.map((part) => Number(part) - first),
+    options,
+  );
 }
 
 function onlyMatch(answer: string, options: readonly string[]): number | undefined {
@@ -85,13 +95,19 @@ export function byText(answer: string, options: readonly string[]): Picks {
   }
   const parts = splitAnswers(answer, /[;；|\n,，、]/);
   if (parts.length < 2 || parts.length > options.length) return null;
-  return within(parts.map((part) => onlyMatch(part, options) ?? -1), options);
+  return within(
+    parts.map((part) => onlyMatch(part, options) ?? -1),
+    options,
+  );
 }
 
 export const samePicks = (left: Picks, right: Picks): boolean => left?.join() === right?.join();
 
 export const NO_ANSWER = 'No answer is given.';
-export const notAnOption = (answer: string): string => `The answer ${quoted(answer)} does not name one of the options.`;
+export const notAnOption = (answer: string): string =>
+  `The answer ${quoted(answer)} does not name one of the options.`;
+/** Goes into the explanation of a held question, so that its answer is not lost. */
+export const unreadAnswer = (answer: string): string => answer && `Answer in the file: ${answer}`;
 export const disagreeing = (readings: number[][]): string =>
   `The file gives different answers: ${[...new Set(readings.map((picks) => picks.map(optionLetter).join('')))].join(' and ')}.`;
 
@@ -103,11 +119,12 @@ export function truthOf(answer: string, expected: boolean): boolean | undefined 
   if (answer.length > 6) return undefined;
   const word = answer.toLowerCase().replace(/[.。]$/, '');
   if (/^(true|正确|正確|对|對|√|✓|✔)$/.test(word) || (expected && /^(t|y|yes|是)$/.test(word))) return true;
-  if (/^(false|错误|錯誤|错|錯|✗|✘)$/.test(word) || (expected && /^(f|n|no|否|x|×)$/.test(word))) return false;
+  if (/^(false|错误|錯誤|错|錯|✗|✘)$/.test(word) || (expected && /^(f|n|no|否|x|×)$/.test(word)))
+    return false;
   return undefined;
 }
 
-const BETWEEN_BLANKS = [/[;；]/, /\n/, /[|｜]/, /[,，]/, /、/];
+const BETWEEN_BLANKS = [/[;；]/, /\n/, /[,，]/, /、/, /[|｜]/];
 
 function blanksFor(answer: string, gaps: number) {
   if (gaps === 1) return [acceptedAnswers(answer)];
@@ -128,11 +145,20 @@ interface Unlettered {
 }
 
 /** A question that lists no options: true or false, a fill-in, or one with a reference answer. */
-export function withoutOptions({ stem: written, answer, kind, toMarkdown, toPlain = String }: Unlettered): Attempted {
+export function withoutOptions({
+  stem: written,
+  answer,
+  kind,
+  toMarkdown,
+  toPlain = String,
+}: Unlettered): Attempted {
   if (written.includes('{{c')) {
-    const blanks = [...written.matchAll(CLOZE)].map(([, hidden = '']) => ({ accepted: [toPlain(hidden.split('::')[0] ?? '')] }));
+    const blanks = [...written.matchAll(CLOZE)].map(([, hidden = '']) => ({
+      accepted: [toPlain(hidden.split('::')[0] ?? '')],
+    }));
     const stem = toMarkdown(written.replace(CLOZE, '___'));
-    if (blanks.length > 0) return { content: contentOf('blank', { stem, blanks, explanation: toMarkdown(answer) }) };
+    if (blanks.length > 0)
+      return { content: contentOf('blank', { stem, blanks, explanation: toMarkdown(answer) }) };
   }
   const stem = toMarkdown(written);
   const gaps = countBlankMarks(stem);
@@ -141,22 +167,26 @@ export function withoutOptions({ stem: written, answer, kind, toMarkdown, toPlai
   if (kind === 'trueFalse' || (truth !== undefined && gaps === 0)) {
     const options = /[\u3400-\u9fff]/.test(written) ? ['正确', '错误'] : ['True', 'False'];
     if (truth !== undefined) return { content: choiceOf(stem, options, [truth ? 0 : 1]) };
-    return { content: choiceOf(stem, options, null), problem: answer ? notAnOption(answer) : NO_ANSWER };
+    const content = { ...choiceOf(stem, options, null), explanation: toMarkdown(unreadAnswer(answer)) };
+    return { content, problem: answer ? notAnOption(answer) : NO_ANSWER };
   }
   const type = kind === 'blank' || (kind === undefined && gaps > 0) ? 'blank' : 'open';
   if (!answer) return { content: contentOf(type, { stem }), problem: NO_ANSWER };
-  if (type === 'blank') return { content: contentOf(type, { stem, blanks: blanksFor(toPlain(answer), gaps) }) };
+  if (type === 'blank')
+    return { content: contentOf(type, { stem, blanks: blanksFor(toPlain(answer), gaps) }) };
   const content = contentOf(type, { stem, referenceAnswer: toMarkdown(answer) });
-  return kind === 'choice' ? { content, problem: 'No options were found for this choice question.' } : { content };
+  return kind === 'choice'
+    ? { content, problem: 'No options were found for this choice question.' }
+    : { content };
 }
 
 /** Cuts `A. one  B. two` at each following letter. `first` is the position of the letter that opens the text. */
 export function splitLettered(text: string, first: number, lowerCase: boolean): string[] {
   const parts: string[] = [];
   let start = 0;
-  for (const match of text.matchAll(/(?<=[\s;；])[(（]?([A-Za-z])(?:[)）．、]|\.(?![A-Za-z]\.))/g)) {
+  for (const match of text.matchAll(/(?<=[\s;；])[(（]?([A-Za-zＡ-Ｈ])(?:[)）．、]|\.(?![A-Za-z]\.))/g)) {
     const expected = optionLetter(first + parts.length + 1);
-    if (match[1] !== (lowerCase ? expected.toLowerCase() : expected)) continue;
+    if (match[1]?.normalize('NFKC') !== (lowerCase ? expected.toLowerCase() : expected)) continue;
     parts.push(text.slice(start, match.index).trim());
     start = match.index + match[0].length;
   }

@@ -1,7 +1,22 @@
 // Decides what kind of question a block is, and what its answer is.
 import { contentOf, foldAnswer } from '@aqb/domain';
 
-import { byLetters, byNumbers, byText, choiceOf, disagreeing, kindNamed, letterThenText, NO_ANSWER, notAnOption, samePicks, splitLettered, truthOf, withoutOptions } from '../answers';
+import {
+  byLetters,
+  byNumbers,
+  byText,
+  choiceOf,
+  disagreeing,
+  kindNamed,
+  letterThenText,
+  NO_ANSWER,
+  notAnOption,
+  samePicks,
+  splitLettered,
+  truthOf,
+  unreadAnswer,
+  withoutOptions,
+} from '../answers';
 import { found, type Attempted, type FoundQuestion } from '../found';
 import { exact, splitFolder, splitTags } from '../name-lists';
 import { continues, isAnswered, rawOf, type Block } from './block';
@@ -19,8 +34,10 @@ export interface ListStyle {
 const textOf = (lines: string[] = []) => lines.join('\n').trim();
 
 const MARK_BEFORE = /^(?:\*(?![^*]*\*)(?=\s?[^\s*])|[✓✔√✅])\s*(?=\S)/;
-const MARK_AFTER = /(?<=\S)(?: \*|(?<=[^*]{4})\*| ?[✓✔✅]\ufe0f?| [√]| ?[(（[](?:correct(?: answer)?|正确答案)[)）\]])$/i;
-const KEY_IN_STEM = /（\s*([A-HＡ-Ｈ](?:[ ,，、]?[A-HＡ-Ｈ]){0,7})\s*）|(?<![A-Za-z])\(\s*([A-H](?:[ ,]?[A-H]){0,7})\s*\)(?=[.。]?$|[\u3400-\u9fff，。])/g;
+const MARK_AFTER =
+  /(?<=\S)(?: \*|(?<=[^*]{4})\*| ?[✓✔✅]\ufe0f?| [√]| ?[(（[](?:correct(?: answer)?|正确答案)[)）\]])$/i;
+const KEY_IN_STEM =
+  /（\s*([A-HＡ-Ｈ](?:[ ,，、]?[A-HＡ-Ｈ]){0,7})\s*）|(?<![A-Za-z])\(\s*([A-H](?:[ ,]?[A-H]){0,7})\s*\)(?=[.。]?$|[\u3400-\u9fff，。])/g;
 const TRUTH_IN_STEM = /\s?[(（]\s*([^\s()（）]{1,5})\s*[)）][.。]?$/;
 const BRACKETED_BLANK = /(?<=^|\s)\[([A-Za-z\u00c0-\uffff][^[\],\n]+(?:,[^[\]\n]+)?)\](?![([])/g;
 const INLINE_EXPLANATION = /\s*(?:[【[]解析[】\]][:：]?|解析[:：]|\bExplanation:)\s*/;
@@ -34,36 +51,62 @@ export function closingList({ stem }: Block): { head: Line[]; items: string[]; a
   for (const [at, line] of stem.entries()) {
     if (at < first || line.kind === 'blank') continue;
     if (line.kind === stem[first]?.kind) items.push(line.text);
-    else if (stem[at - 1]?.kind !== 'blank' && after.length === 0 && continues(stem[at - 1]?.raw ?? '', line)) items.push(`${items.pop()} ${line.raw.trim()}`);
+    else if (stem[at - 1]?.kind !== 'blank' && after.length === 0 && continues(stem[at - 1]?.raw ?? '', line))
+      items.push(`${items.pop()} ${line.raw.trim()}`);
     else after.push(line);
   }
   return { head: stem.slice(0, first), items, after };
 }
 
 /** `B`, the option's text, or `B. because…`, whose remainder explains. */
-function readAnswer(answer: string, options: string[], numbered: boolean): { picks: number[]; rest?: string } | undefined {
+function readAnswer(
+  answer: string,
+  options: string[],
+  numbered: boolean,
+): { picks: number[]; rest?: string } | undefined {
   const bare = answer.replace(/^\*\*(.+?)\*\*/, '$1');
-  const picks = (numbered ? byNumbers(bare, options, 1) : null) ?? byLetters(bare, options) ?? byText(bare, options) ?? byText(bare.replace(/[.。]$/, ''), options);
+  const picks =
+    (numbered ? byNumbers(bare, options, 1) : null) ??
+    byLetters(bare, options) ??
+    byText(bare, options) ??
+    byText(bare.replace(/[.。]$/, ''), options);
   if (picks) return { picks };
   const [firstLine = '', ...more] = bare.split('\n');
   const opening = more.length > 0 ? readAnswer(firstLine.trim(), options, numbered) : undefined;
   if (opening) return { picks: opening.picks, rest: textOf([opening.rest ?? '', ...more]) };
   const lettered = letterThenText(bare);
   // The remainder must not name another option, by its letter or by its text.
-  if (!lettered || !options[lettered.position] || /^(?:and |or )?[B-H]\b/.test(lettered.rest) || byText(lettered.rest, options)) return undefined;
+  if (
+    !lettered ||
+    !options[lettered.position] ||
+    /^(?:and |or )?[B-H]\b/.test(lettered.rest) ||
+    byText(lettered.rest, options)
+  )
+    return undefined;
   return { picks: [lettered.position], rest: lettered.rest };
 }
 
-function choice(written: string, block: Block, answers: string[], style: ListStyle, numbered = false): Attempted {
+function choice(
+  written: string,
+  block: Block,
+  answers: string[],
+  style: ListStyle,
+  numbered = false,
+): Attempted {
   const texts = block.options.map(({ lines }) => textOf(lines));
   const isStarred = (text: string) => MARK_BEFORE.test(text) || MARK_AFTER.test(text);
   const explicit = style.exported || block.options.some(({ marked }) => marked);
   // Beside a stated answer, a star that does not agree with it is part of the option, as in `*ptr`.
   const stated = answers[0] ? readAnswer(answers[0], texts, numbered)?.picks : undefined;
-  let starred = explicit || texts.every(isStarred) ? [] : texts.flatMap((text, at) => (isStarred(text) ? [at] : []));
+  let starred =
+    explicit || texts.every(isStarred) ? [] : texts.flatMap((text, at) => (isStarred(text) ? [at] : []));
   if (stated && !samePicks(stated, starred)) starred = [];
-  const options = texts.map((text, at) => (starred.includes(at) ? text.replace(MARK_BEFORE, '').replace(MARK_AFTER, '') : text));
-  const readings = [starred, block.options.flatMap(({ marked }, at) => (marked ? [at] : []))].filter(({ length }) => length > 0);
+  const options = texts.map((text, at) =>
+    starred.includes(at) ? text.replace(MARK_BEFORE, '').replace(MARK_AFTER, '') : text,
+  );
+  const readings = [starred, block.options.flatMap(({ marked }, at) => (marked ? [at] : []))].filter(
+    ({ length }) => length > 0,
+  );
 
   let stem = written;
   const [inStem, ...others] = style.exported ? [] : written.matchAll(KEY_IN_STEM);
@@ -79,7 +122,7 @@ function choice(written: string, block: Block, answers: string[], style: ListSty
     const read = readAnswer(answer, options, numbered);
     if (read) readings.push(read.picks);
     else problem = notAnOption(answer);
-    if (read?.rest) remarks.push(read.rest);
+    remarks.push(read ? (read.rest ?? '') : unreadAnswer(answer));
   }
   const [picks = null] = readings;
   if (!picks) problem ??= NO_ANSWER;
@@ -95,25 +138,50 @@ function answeredInStem(stem: string, block: Block, style: ListStyle): Attempted
   if (truthOf(mark, block.kind === 'trueFalse' || mark === '×') !== undefined) {
     return withoutOptions({ ...style, stem: stem.slice(0, -ending.length), answer: mark, kind: 'trueFalse' });
   }
-  const isStatement = /[^?][.。]$/.test(stem) && !/^(explain|describe|discuss|find|show|prove|write|name|give|state|list)\b/i.test(stem);
-  const blanks = isStatement ? [...stem.matchAll(BRACKETED_BLANK)].map(([, words = '']) => ({ accepted: words.split(',').map((word) => word.trim()) })) : [];
+  const isStatement =
+    /[^?][.。]$/.test(stem) &&
+    !/^(explain|describe|discuss|find|show|prove|write|name|give|state|list)\b/i.test(stem);
+  const blanks = isStatement
+    ? [...stem.matchAll(BRACKETED_BLANK)].map(([, words = '']) => ({
+        accepted: words.split(',').map((word) => word.trim()),
+      }))
+    : [];
   if (blanks.length === 0) return undefined;
-  return { content: contentOf('blank', { stem: style.toMarkdown(stem.replace(BRACKETED_BLANK, '___')), blanks }) };
+  return {
+    content: contentOf('blank', { stem: style.toMarkdown(stem.replace(BRACKETED_BLANK, '___')), blanks }),
+  };
 }
 
-function contentIn(block: Block, answers: string[], style: ListStyle, setAside: (lines: Line[]) => void): Attempted {
+function contentIn(
+  block: Block,
+  answers: string[],
+  style: ListStyle,
+  setAside: (lines: Line[]) => void,
+): Attempted {
   const stem = textOf(rawOf(block.stem));
   const [answer = ''] = answers;
-  const open = (asked: string, reference: string) => withoutOptions({ ...style, stem: asked, answer: reference, kind: block.kind });
-  if (block.loneSubItem && block.opening && !isAnswered(block)) return open(stem, textOf(block.options[0]?.lines));
+  const open = (asked: string, reference: string) =>
+    withoutOptions({ ...style, stem: asked, answer: reference, kind: block.kind });
+  if (block.loneSubItem && block.opening && !isAnswered(block))
+    return open(stem, textOf(block.options[0]?.lines));
   if (block.options.length > 0) return choice(stem, block, answers, style);
-  if (block.fields.blanks) return { content: contentOf('blank', { stem: style.toMarkdown(stem), blanks: exact.readBlanks(textOf(block.fields.blanks)) }) };
+  if (block.fields.blanks)
+    return {
+      content: contentOf('blank', {
+        stem: style.toMarkdown(stem),
+        blanks: exact.readBlanks(textOf(block.fields.blanks)),
+      }),
+    };
   if (style.exported) return { content: contentOf('open', { stem, referenceAnswer: answer }) };
 
   const [, head = '', listed] = /^([^]*?[\s?？。)）])[(]?A[.)．、]\s*([^]+)$/.exec(stem) ?? [];
   const inline = listed ? splitLettered(listed, 0, false) : [];
-  const asOptions = (texts: string[]) => ({ ...block, options: texts.map((text) => ({ lines: [text], marked: false })) });
-  if (inline.length > 2 || (inline.length === 2 && byLetters(answer, inline))) return choice(head.trim(), asOptions(inline), answers, style);
+  const asOptions = (texts: string[]) => ({
+    ...block,
+    options: texts.map((text) => ({ lines: [text], marked: false })),
+  });
+  if (inline.length > 2 || (inline.length === 2 && byLetters(answer, inline)))
+    return choice(head.trim(), asOptions(inline), answers, style);
 
   const list = closingList(block);
   if (list) {
@@ -122,7 +190,9 @@ function contentIn(block: Block, answers: string[], style: ListStyle, setAside: 
     const picked = choice(asked, asOptions(list.items), answers, style, numbered);
     if (!answer && !numbered && style.bulletsAreAnswers) {
       setAside(list.after);
-      const reference = list.items.map((item) => (list.items.length > 1 ? '- ' : '') + style.toMarkdown(item)).join('\n');
+      const reference = list.items
+        .map((item) => (list.items.length > 1 ? '- ' : '') + style.toMarkdown(item))
+        .join('\n');
       return { content: contentOf('open', { stem: style.toMarkdown(asked), referenceAnswer: reference }) };
     }
     if (list.items.length > 1 && (!picked.problem || (!answer && !numbered))) {
@@ -134,7 +204,8 @@ function contentIn(block: Block, answers: string[], style: ListStyle, setAside: 
     return { ...open(stem, answers.join('\n')), problem: 'The file gives different answers.' };
   }
   const attempted = (answer ? undefined : answeredInStem(stem, block, style)) ?? open(stem, answer);
-  const lostItsOptions = attempted.content.type === 'open' && /^[A-H]$/.test(answer) && stem.split('\n').length > 2;
+  const lostItsOptions =
+    attempted.content.type === 'open' && /^[A-H]$/.test(answer) && stem.split('\n').length > 2;
   return lostItsOptions ? { ...attempted, problem: notAnOption(answer) } : attempted;
 }
 

@@ -14,7 +14,10 @@ const FENCED_CODE = /(^```[^]*?^```)/m;
 /** Code fences mean the same in a text file, so they are left alone. */
 const escapeAroundCode = (text: string) =>
   text.includes('```')
-    ? text.split(FENCED_CODE).map((part, index) => (index % 2 ? part : escapePlainText(part))).join('')
+    ? text
+        .split(FENCED_CODE)
+        .map((part, index) => (index % 2 ? part : escapePlainText(part)))
+        .join('')
     : escapePlainText(text);
 
 /** Options never come alone, so a file with many single bullets under its questions is listing answers. */
@@ -29,10 +32,12 @@ function strayEntries(stray: Line[], style: ListStyle): FoundQuestion[] {
   const runs: Line[][] = [];
   for (const line of stray.sort((left, right) => left.line - right.line)) {
     const run = runs.at(-1);
-    if (run && run.length < STRAY_LINES_PER_ENTRY && line.line - (run.at(-1)?.line ?? 0) <= 3) run.push(line);
+    if (run && run.length < STRAY_LINES_PER_ENTRY && line.line - (run.at(-1)?.line ?? 0) <= 2) run.push(line);
     else runs.push([line]);
   }
-  return runs.map((run) => strayText(run[0]?.line ?? 1, style.toMarkdown(run.map(({ raw }) => raw.trim()).join('\n'))));
+  return runs.map((run) =>
+    strayText(run[0]?.line ?? 1, style.toMarkdown(run.map(({ raw }) => raw.trim()).join('\n'))),
+  );
 }
 
 interface ListOptions {

@@ -11,6 +11,7 @@ import {
   notAnOption,
   samePicks,
   splitLettered,
+  unreadAnswer,
   withoutOptions,
 } from '../answers';
 import { unguarded } from '../export/spreadsheet-guard';
@@ -111,7 +112,10 @@ function rowReader(table: Table, toMarkdown: (cell: string) => string): (row: Ro
       .map((option, at) => (starred.includes(at) ? option.slice(1).trim() : option))
       .filter(Boolean)
       .map(toMarkdown);
-    if (typeof picks === 'string') return { content: choiceOf(stem, options, null), problem: picks };
+    if (typeof picks === 'string') {
+      const explanation = toMarkdown(unreadAnswer(answers.filter(Boolean).join(', ')));
+      return { content: { ...choiceOf(stem, options, null), explanation }, problem: picks };
+    }
     const withoutEmptyColumns = picks.map((pick) => written.slice(0, pick).filter(Boolean).length);
     return { content: choiceOf(stem, options, withoutEmptyColumns) };
   }

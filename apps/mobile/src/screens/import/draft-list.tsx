@@ -38,13 +38,17 @@ export function DraftList({ job, openId, onOpen }: DraftListProps) {
   const leftOut = (counts?.all ?? 0) - accepted;
 
   const accept = useCallback(
-    (which: number | DraftGroup, wanted: boolean) => void runAction((store) => store.write((tx) => acceptDrafts(tx, id, which, wanted))),
+    (which: number | DraftGroup, wanted: boolean) =>
+      void runAction((store) => store.write((tx) => acceptDrafts(tx, id, which, wanted))),
     [id],
   );
 
   const add = () =>
     run(async (store) => {
-      const added = await store.change(({ count }) => `Added ${counted(count, 'question')}`, (tx) => applyImport(tx, id));
+      const added = await store.change(
+        ({ count }: { count: number; bankId: number }) => `Added ${counted(count, 'question')}`,
+        (tx) => applyImport(tx, id),
+      );
       goToTab('Library', { bankId: offerUndo(added).value.bankId });
     });
 
@@ -57,8 +61,16 @@ export function DraftList({ job, openId, onOpen }: DraftListProps) {
         <ActionMenu
           label="Import actions"
           actions={[
-            group !== 'problems' && { label: `Accept ${scope}`, icon: 'select', onPress: () => accept(group, true) },
-            group !== 'problems' && { label: `Drop ${scope}`, icon: 'minus', onPress: () => accept(group, false) },
+            group !== 'problems' && {
+              label: `Accept ${scope}`,
+              icon: 'select',
+              onPress: () => accept(group, true),
+            },
+            group !== 'problems' && {
+              label: `Drop ${scope}`,
+              icon: 'minus',
+              onPress: () => accept(group, false),
+            },
             { label: 'Change bank', icon: 'folderMove', onPress: () => setRetargeting(true) },
             {
               label: 'Discard import',
@@ -72,27 +84,42 @@ export function DraftList({ job, openId, onOpen }: DraftListProps) {
       footer={
         <>
           <Text variant="secondary" centered numberOfLines={2}>
-            {job.bankName === null ? 'Its bank has been deleted' : `To ${job.newBankName ? 'a new bank, ' : ''}${job.bankName}`}
+            {job.bankName === null
+              ? 'Its bank has been deleted'
+              : `To ${job.newBankName ? 'a new bank, ' : ''}${job.bankName}`}
             {leftOut > 0 && ` · ${leftOut.toLocaleString()} left out`}
           </Text>
           {job.bankName === null ? (
             <Button label="Choose another bank" onPress={() => setRetargeting(true)} />
           ) : (
-            <Button label={`Add ${accepted.toLocaleString()}`} disabled={accepted === 0} busy={busy} onPress={() => void add()} />
+            <Button
+              label={`Add ${accepted.toLocaleString()}`}
+              disabled={accepted === 0}
+              busy={busy}
+              onPress={() => void add()}
+            />
           )}
         </>
       }
     >
       <ChipRow>
         {GROUPS.map((one) => (
-          <Chip key={one.group} label={one.label} count={counts?.[one.group]} selected={one.group === group} onPress={() => setGroup(one.group)} />
+          <Chip
+            key={one.group}
+            label={one.label}
+            count={counts?.[one.group]}
+            selected={one.group === group}
+            onPress={() => setGroup(one.group)}
+          />
         ))}
       </ChipRow>
       <PagedList
         key={group}
         source={drafts}
         keyOf={(draft) => draft.id}
-        renderItem={(draft) => <DraftCard draft={draft} open={draft.id === openId} onOpen={onOpen} onAccept={accept} />}
+        renderItem={(draft) => (
+          <DraftCard draft={draft} open={draft.id === openId} onOpen={onOpen} onAccept={accept} />
+        )}
         empty={<Empty icon="right" title={GROUPS.find((one) => one.group === group)?.whenEmpty ?? ''} />}
       />
       {retargeting && <TargetSheet job={job} onClose={() => setRetargeting(false)} />}

@@ -31,7 +31,10 @@ export async function confirmDiscard({ id, fileName }: StoredImport): Promise<bo
     confirmLabel: 'Discard',
     destructive: true,
   });
-  return confirmed && ((await runAction((store) => store.write((tx) => discardImport(tx, id)).then(() => true))) ?? false);
+  return (
+    confirmed &&
+    ((await runAction((store) => store.write((tx) => discardImport(tx, id)).then(() => true))) ?? false)
+  );
 }
 
 async function confirmUndo({ id, fileName, remainingCount }: StoredImport): Promise<void> {
@@ -41,7 +44,11 @@ async function confirmUndo({ id, fileName, remainingCount }: StoredImport): Prom
     confirmLabel: 'Move to Trash',
     destructive: true,
   });
-  if (confirmed) await runChange((count) => `Moved ${counted(count, 'question')} to Trash`, (tx) => undoImport(tx, id));
+  if (confirmed)
+    await runChange(
+      (count: number) => `Moved ${counted(count, 'question')} to Trash`,
+      (tx) => undoImport(tx, id),
+    );
 }
 
 function StoredJobRow({ job }: { job: StoredImport }) {
@@ -50,9 +57,11 @@ function StoredJobRow({ job }: { job: StoredImport }) {
   const { id, status, bankName, targetBankId, remainingCount } = job;
   const applied = status === 'applied';
   const bank = bankName ?? 'a deleted bank';
-  const outcome = job.error ?? (applied ? `${counted(job.addedCount, 'question')} to ${bank}` : `For ${bank}`);
+  const outcome =
+    job.error ?? (applied ? `${counted(job.addedCount, 'question')} to ${bank}` : `For ${bank}`);
   const review = () => navigation.navigate('ImportReview', { importId: id });
-  const openBank = targetBankId !== null && bankName ? () => goToTab('Library', { bankId: targetBankId }) : undefined;
+  const openBank =
+    targetBankId !== null && bankName ? () => goToTab('Library', { bankId: targetBankId }) : undefined;
   return (
     <JobRow
       fileName={job.fileName}
@@ -64,8 +73,19 @@ function StoredJobRow({ job }: { job: StoredImport }) {
           label={`Actions for ${job.fileName}`}
           actions={[
             applied
-              ? { label: 'Undo import', icon: 'undo', destructive: true, disabled: remainingCount === 0, onPress: () => void confirmUndo(job) }
-              : { label: 'Discard', icon: 'trash', destructive: true, onPress: () => void confirmDiscard(job) },
+              ? {
+                  label: 'Undo import',
+                  icon: 'undo',
+                  destructive: true,
+                  disabled: remainingCount === 0,
+                  onPress: () => void confirmUndo(job),
+                }
+              : {
+                  label: 'Discard',
+                  icon: 'trash',
+                  destructive: true,
+                  onPress: () => void confirmDiscard(job),
+                },
           ]}
         />
       }
@@ -85,7 +105,9 @@ export function ImportList() {
       {jobs.slice(0, shown).map((job) => (
         <StoredJobRow key={job.id} job={job} />
       ))}
-      {jobs.length > shown && <Button variant="plain" label="Show older imports" onPress={() => setShown(shown + SHOWN_AT_ONCE)} />}
+      {jobs.length > shown && (
+        <Button variant="plain" label="Show older imports" onPress={() => setShown(shown + SHOWN_AT_ONCE)} />
+      )}
     </Column>
   );
 }

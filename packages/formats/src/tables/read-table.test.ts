@@ -1,0 +1,221 @@
+// Spreadsheets as people save them.
+import { toPlainText } from '@aqb/domain';
+import { describe, expect, it } from 'vitest';
+
+import { answerStyleChoices, csvTemplate, openPastedText, readQuestionFile, whatIsMissing } from '..';
+import { brief, briefly, read, workbookOf } from '../../testing/reading';
+
+const PLANET = 'Largest? [Mars / *Jupiter]';
+const held = (line, reason) => expect.stringMatching(new RegExp(`^line ${line}: .*${reason}`));
+const tableIn = async (text) => (await openPastedText(text)).tables[0];
+
+describe('layouts', () => {
+  it.each([
+    [
+      'ratios',
+      'stem,answer\nSimplify 6:9,2:3\nSimplify 4:8,1:2',
+      ['Simplify 6:9 = 2:3', 'Simplify 4:8 = 1:2'],
+    ],
+    ['answers that look like numbers', 'stem,answer\nx,007\ny,1/2\nz,1e3', ['x = 007', 'y = 1/2', 'z = 1e3']],
+    [
+      'several keys',
+      'stem,a,b,c,answer\nq,x,y,z,AC\nq,x,y,z,"A,C"\nq,x,y,z,a c',
+      Array(3).fill('q [*x / y / *z]'),
+    ],
+    [
+      'a title and empty rows',
+      'Week 3, astronomy\n\n;;;\nQUESTION;Option A;Option B;Correct Answer\n\nLargest?;Mars;Jupiter;b',
+      [PLANET],
+    ],
+    ["Excel's separator line", 'sep=;\nquestion;a;b;answer\nLargest?;Mars;Jupiter;B', [PLANET]],
+    [
+      'a space after each comma',
+      'question, a, b, answer\n"Largest, by mass?", Mars, Jupiter, B',
+      ['Largest, by mass? [Mars / *Jupiter]'],
+    ],
+    [
+      'Chinese headers',
+      '序号,题干（必填）,选项 A,选项B,正确答案,解析\n1,最大？,火星,木星,Ｂ,气态',
+      ['最大？ [火星 / *木星] // 气态'],
+    ],
+    [
+      "the option's text",
+      'question,a,b,answer\nLargest?,Mars,Jupiter,jupiter\nLargest?,Mars,Jupiter,B. Jupiter',
+      [PLANET, PLANET],
+    ],
+    [
+      'options that are numbers',
+      'question,a,b,answer\n1+1?,2,1,2\n5+5?,9,10,10',
+      ['1+1? [*2 / 1]', '5+5? [9 / *10]'],
+    ],
+    ['numbers from 1', 'question,a,b,answer\nq,x,y,1\nq,x,y,2', ['q [*x / y]', 'q [x / *y]']],
+    ['numbers from 0', 'question,a,b,answer\nq,x,y,1\nq,x,y,0', ['q [x / *y]', 'q [*x / y]']],
+    ['an index beside a letter', 'correct,question,a,b,correct_letter\n1,Largest?,Mars,Jupiter,B', [PLANET]],
+    [
+      'numbered answers and a correct one',
+      'Question,Answer 1,Answer 2,Time limit,Correct answer(s)\nLargest?,Mars,Jupiter,20,2',
+      [PLANET],
+    ],
+    [
+      'wrong answers',
+      'question,correct answer,incorrect 1,incorrect 2\nLargest?,Jupiter,Mars,Earth',
+      ['Largest? [Earth / *Jupiter / Mars]'],
+    ],
+    [
+      'options in one cell',
+      'question,options,answer\nLargest?,"A. Mars\nB. Jupiter",B\nLargest?,Mars|Jupiter,B',
+      [PLANET, PLANET],
+    ],
+    ['an empty option column', 'question,a,b,c,answer\nLargest?,Mars,,Jupiter,C', [PLANET]],
+    ['a starred option', 'question,a,b\nLargest?,Mars,*Jupiter', [PLANET]],
+    [
+      'no header',
+      'Largest?,Mars,Jupiter,B\nSmallest?,Mars,Jupiter,A',
+      [PLANET, 'Smallest? [*Mars / Jupiter]'],
+    ],
+    ['a repeated header', 'front,back\nuno,one\nfront,back\ndos,two', ['uno = one', 'dos = two']],
+    [
+      'quotes that are only text',
+      'question,answer\n"Hamlet" is by?,Shakespeare\n"a, b",c',
+      ['"Hamlet" is by? = Shakespeare', 'a, b = c'],
+    ],
+    [
+      'true or false, but not fluorine',
+      'question,answer\nIce floats.,TRUE\nFluorine?,F',
+      ['Ice floats. [*True / False]', 'Fluorine? = F'],
+    ],
+    [
+      'gaps',
+      'question,answer\n___ and ___,"f(a, b), Na|sodium"\n___?,|x|',
+      ['___ and ___ {f(a, b); Na|sodium}', '___? {|x|}'],
+    ],
+  ])('reads %s', async (_, csv, expected) => expect(await briefly('bank.csv', csv)).toEqual(expected));
+
+  it.each([
+    ['tabs', 'uno\tone, single\ndos\ttwo'],
+    ['bars', 'uno | one, single\ndos | two'],
+    ['a Markdown table', '| Term | Meaning |\n|---|---|\n| uno | one, single |\n| dos | two |'],
+  ])('reads cards parted by %s in a text file', async (_, text) =>
+    expect(await briefly('cards.txt', text)).toEqual(['uno = one, single', 'dos = two']),
+  );
+
+  it('keeps an empty line inside a cell, and a row that starts with #', async () => {
+    const found = await read('bank.csv', 'stem,answer\n"Given R=2\n\nFind 3R",6\n# of carpal bones?,8');
+    expect(found.map(({ line }) => line)).toEqual([2, 5]);
+    expect(found[0].question.stem).toBe('Given R=2\n\nFind 3R');
+    expect(toPlainText(found[1].question.stem)).toBe('# of carpal bones?');
+  });
+
+  it('keeps lines right across slices of a long file', async () => {
+    const found = await read('bank.csv', `stem,answer\n${'"two\nlines, here",x\n'.repeat(20_000)}`);
+    expect(found).toHaveLength(20_000);
+    expect(
+      found.every(({ line, question }, at) => line === 2 + 2 * at && question.stem === 'two\nlines, here'),
+    ).toBe(true);
+  });
+
+  it('shows characters as written and keeps formulas', async () => {
+    const [{ question }] = await read('bank.csv', 'stem,answer\n2*3*4 or **x** or $a*b*c$?,24');
+    expect(toPlainText(question.stem)).toBe('2*3*4 or **x** or $a*b*c$?');
+    expect(question.stem).toContain('$a*b*c$');
+  });
+
+  it('reads its own template', async () => {
+    const found = await read('template.csv', csvTemplate());
+    expect(found.map(({ question, problem }) => problem ?? question.type)).toEqual([
+      'choice',
+      'choice',
+      'choice',
+      'blank',
+      'open',
+    ]);
+    expect(brief(found[3])).toBe('Table salt is made of ___ and ___. {sodium|Na; chlorine|Cl}');
+    expect(found[0].question).toMatchObject({ tags: ['planets'], folder: ['Science', 'Space'] });
+  });
+});
+
+describe('what is held for review', () => {
+  it('holds a missing, unknown or contradicted answer', async () => {
+    const csv = 'question,a,b,answer,correct\nq,x,y,,\nq,x,y,E,\nq,x,y,A,B\nq,x,y,A,A';
+    expect(await briefly('bank.csv', csv)).toEqual([
+      held(2, 'No answer'),
+      held(3, '“E”'),
+      held(4, 'A and B'),
+      'q [*x / y]',
+    ]);
+  });
+
+  it('holds a row with an unquoted comma, with all its text', async () => {
+    const [found] = await read('bank.csv', 'question,answer\nParis, France is in?,Europe');
+    expect(brief(found)).toEqual(held(2, '3 cells'));
+    expect(found.question.explanation).toBe('Europe');
+  });
+
+  it('asks whether numbers start at 0 when the file does not say', async () => {
+    const table = await tableIn('question,a,b,c,answer\nq,x,y,z,1\nq,x,y,z,2');
+    const readAs = async (answerStyle) =>
+      (await readQuestionFile({ kind: 'tables', tables: [{ ...table, answerStyle }] })).map(brief);
+    expect(answerStyleChoices(table)).toEqual(['fromOne', 'fromZero']);
+    expect(await readAs(undefined)).toEqual([held(2, 'count from 0'), held(3, 'count from 0')]);
+    expect(await readAs('fromZero')).toEqual(['q [x / *y / z]', 'q [x / y / *z]']);
+  });
+
+  it('asks about columns that it does not know', async () => {
+    expect(whatIsMissing(await tableIn('Latin\tGender\tEnglish\nmensa\tf\ttable'))).toMatch(/answer/);
+  });
+});
+
+describe('workbooks', () => {
+  it('reads every sheet, taking the type from its name', async () => {
+    const found = await read(
+      'bank.xlsx',
+      workbookOf({
+        Choice: [
+          [],
+          ['Astronomy'],
+          ['Question', 'A', 'B', 'Answer'],
+          ['0.1 + 0.2?', 0.30000000000000004, 3, 'A'],
+          [],
+          [null, 'stray'],
+        ],
+        Empty: [],
+        判断题: [
+          ['题干', '答案'],
+          ['冰会浮起', 'T'],
+        ],
+        填空题: [
+          ['题干', '空 1', '空  2'],
+          ['两种元素', '氢', '氧'],
+        ],
+      }),
+    );
+    expect(found.map(brief)).toEqual([
+      '0.1 + 0.2? [*0.3 / 3]',
+      held(6, 'not part'),
+      '冰会浮起 [*正确 / 错误]',
+      '两种元素 {氢; 氧}',
+    ]);
+    expect(found[0]).toMatchObject({ sheet: 'Choice', line: 4 });
+  });
+});
+
+describe("Anki's text export", () => {
+  it('turns HTML into Markdown and follows the column settings', async () => {
+    const found = await read(
+      'deck.txt',
+      [
+        '#separator:tab\n#html:true\n#deck column:1\n#tags column:4',
+        'Maths::Algebra\tA <b>square</b> of *x*?\t<div>[$] a_1*b_2<br> &lt; c [/$]</div><div>x&nbsp;&amp; y</div>\tone two',
+        'Geography\t{{c1::Oslo::city}} is in {{c2::Norway}}\tNorth\t',
+      ].join('\n'),
+    );
+    expect(found.map(brief)).toEqual([
+      'A **square** of \\*x\\*? = \\(a_1*b_2 < c\\)\nx & y',
+      '___ is in ___ {Oslo; Norway} // North',
+    ]);
+    expect(found[0]).toMatchObject({
+      line: 5,
+      question: { tags: ['one', 'two'], folder: ['Maths', 'Algebra'] },
+    });
+  });
+});

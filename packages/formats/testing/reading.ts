@@ -1,0 +1,50 @@
+// Reads a file the way the app does, and writes each result as one line that a test can compare.
+import { strToU8, zipSync } from 'fflate';
+
+import { openQuestionFile, readQuestionFile, type FoundQuestion } from '../src';
+
+export async function read(name: string, content: string | Uint8Array): Promise<FoundQuestion[]> {
+  const bytes = typeof content === 'string' ? strToU8(content) : content;
+  return readQuestionFile(await openQuestionFile({ name, bytes }));
+}
+
+/** `stem [one / *two]`, `stem {accepted|also; second blank}`, `stem = reference`, or `line 3: problem`. */
+export function brief({ line, question, problem }: FoundQuestion): string {
+  if (problem) return `line ${line}: ${problem}`;
+  const { type, stem, options, correctKeys, blanks, referenceAnswer, explanation } = question;
+  const answer = {
+    choice: `[${options.map(({ key, text }) => (correctKeys.includes(key) ? '*' : '') + text).join(' / ')}]`,
+    blank: `{${blanks.map(({ accepted }) => accepted.join('|')).join('; ')}}`,
+    open: `= ${referenceAnswer}`,
+  }[type];
+  return `${stem} ${answer}${explanation && ` // ${explanation}`}`;
+}
+
+export const briefly = async (name: string, content: string | Uint8Array) =>
+  (await read(name, content)).map(brief);
+
+export const zipOf = (parts: Record<string, string>) =>
+  zipSync(Object.fromEntries(Object.entries(parts).map(([name, xml]) => [name, strToU8(xml)])));
+
+type Cell = string | number | null;
+
+export function workbookOf(sheets: Record<string, Cell[][]>): Uint8Array {
+  const cellXml = (cell: Cell, place: string) =>
+    typeof cell === 'string'
+      ? `<c r="${place}" t="inlineStr"><is><t>${cell}</t></is></c>`
+      : `<c r="${place}"><v>${cell}</v></c>`;
+  const rowXml = (cells: Cell[], row: number) =>
+    `<row r="${row}">${cells.map((cell, at) => (cell === null ? '' : cellXml(cell, String.fromCharCode(65 + at) + row))).join('')}</row>`;
+  const relationships = 'http://schemas.openxmlformats.org/officeDocument/2006/relationships';
+  const names = Object.keys(sheets);
+  return zipOf({
+    'xl/workbook.xml': `<workbook xmlns:r="${relationships}"><sheets>${names.map((name, at) => `<sheet name="${name}" sheetId="${at + 1}" r:id="r${at}"/>`).join('')}</sheets></workbook>`,
+    'xl/_rels/workbook.xml.rels': `<Relationships>${names.map((_, at) => `<Relationship Id="r${at}" Type="${relationships}/worksheet" Target="worksheets/sheet${at}.xml"/>`).join('')}</Relationships>`,
+    ...Object.fromEntries(
+      Object.values(sheets).map((rows, at) => [
+        `xl/worksheets/sheet${at}.xml`,
+        `<worksheet><sheetData>${rows.map((cells, row) => (cells.length > 0 ? rowXml(cells, row + 1) : '')).join('')}</sheetData></worksheet>`,
+      ]),
+    ),
+  });
+}
