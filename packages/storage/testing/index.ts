@@ -4,3 +4,4 @@ export * from './connection';
 export * from './device';
 export * from './files';
 export * from './visible-state';
+export * from './sample';
