@@ -26,7 +26,7 @@ test('every kind of block is drawn with native views, with its text inside Text'
 test('the WebView gets its field once the page is ready, and takes the height that the page reports', async () => {
   const postMessage = jest.fn();
   const onTap = jest.fn();
-  render(<FormulaView html="<p>\x</p>" look={{ '--size': '15px' }} spoken="x" onTap={onTap} />, {
+  render(<FormulaView blocks={['<p>\\x</p>']} look={{ '--size': '15px' }} spoken="x" onTap={onTap} />, {
     createNodeMock: () => ({ postMessage }),
   });
   const fromPage = (message) =>

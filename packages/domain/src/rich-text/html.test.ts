@@ -10,7 +10,7 @@ const htmlOf = (markdown: string) =>
   richTextToHtml(lexMasked(maskAtoms(markdown)), {
     formula: (tex) => (/^\w+$/.test(tex) ? `[${tex}]` : undefined),
     image: () => ({ label: 'Load' }),
-  });
+  }).join('');
 
 test.each([
   ['step one\nstep two', '<p>step one<br>step two</p>'],

@@ -15,8 +15,11 @@ export interface HtmlParts {
 
 const escapeHtml = (text: string) => text.replace(/[&<>"']/g, (character) => `&#${character.charCodeAt(0)};`);
 
-/** Links carry `data-link` and images `data-image`; the page reports a tap on either and never navigates. */
-export function richTextToHtml({ tokens, atoms }: ParsedRichText, parts: HtmlParts): string {
+/**
+ * One string for each block, so that a view can redraw only those that changed. Links carry `data-link` and
+ * images `data-image`; the page reports a tap on either and never navigates.
+ */
+export function richTextToHtml({ tokens, atoms }: ParsedRichText, parts: HtmlParts): string[] {
   const numberBlanks = atoms.some((atom) => atom.kind === 'blank' && atom.number > 1);
   const literal = (masked: string) => escapeHtml(unmask(masked, atoms));
   const scrollable = parts.passive ? '' : ' tabindex="0"';
@@ -87,5 +90,5 @@ export function richTextToHtml({ tokens, atoms }: ParsedRichText, parts: HtmlPar
     }
   }
 
-  return all(tokens);
+  return tokens.map(htmlOf).filter(Boolean);
 }

@@ -24,7 +24,7 @@ import { type FieldViewProps, openLink } from './field-view';
 
 /** A preview is drawn again at each keystroke, while all but one of its formulas stay the same. */
 const recent = new Map<string, string | undefined>();
-const MOST_REMEMBERED = 2_000;
+const MOST_REMEMBERED = 10_000;
 
 function typeset(tex: string, displayMode: boolean): string | undefined {
   const key = `${displayMode}${tex}`;
@@ -83,7 +83,7 @@ export function TypesetText({ markdown, field, textStyle, passive }: FieldViewPr
   const { uris, loadRemote } = useImageUris(markdown);
   const [zoomed, setZoomed] = useState<string>();
 
-  const html = useMemo(() => {
+  const blocks = useMemo(() => {
     const image = (source: string) => {
       const uri = uris[source];
       if (uri) return { uri };
@@ -101,7 +101,7 @@ export function TypesetText({ markdown, field, textStyle, passive }: FieldViewPr
   return (
     <>
       <FormulaView
-        html={html}
+        blocks={blocks}
         look={look}
         spoken={toReadableText(markdown)}
         onTap={passive ? undefined : tap}

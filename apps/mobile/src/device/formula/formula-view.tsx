@@ -13,7 +13,8 @@ const ONE_LINE = 24;
 export const embeddableUri = async (uri: string, mimeType: string): Promise<string> =>
   `data:${mimeType};base64,${await new File(uri).base64()}`;
 
-export function FormulaView({ html, look, spoken, onTap }: FormulaViewProps) {
+export function FormulaView({ blocks, look, spoken, onTap }: FormulaViewProps) {
+  const html = blocks.join('');
   const webView = useRef<WebView>(null);
   const [height, setHeight] = useState(ONE_LINE);
   const [loads, setLoads] = useState(0);

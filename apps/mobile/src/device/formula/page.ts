@@ -8,7 +8,8 @@ export type FormulaTap = { link: string } | { image: string };
 export type FormulaLook = Record<`--${string}`, string>;
 
 export interface FormulaViewProps {
-  html: string;
+  /** HTML, a paragraph, list or table at a time. */
+  blocks: string[];
   look: FormulaLook;
   /** The field in words, which a phone's screen reader gets in place of a page that ignores touches. */
   spoken: string;
@@ -22,6 +23,7 @@ export const FORMULA_STYLES = `${KATEX_STYLES}
 .typeset { display: flow-root; position: relative; font: var(--size)/var(--line) var(--face), system-ui, sans-serif; color: var(--text); overflow-wrap: anywhere; }
 .typeset :is(p, ul, ol, pre, blockquote, hr, .table, h1, h2, h3, h4, h5, h6) { margin: 0 0 8px; }
 .typeset :is(p, ul, ol, pre, blockquote, .table, h1, h2, h3, h4, h5, h6):last-child { margin-bottom: 0; }
+.typeset > .block + .block { margin-top: 8px; }
 .typeset :is(strong, th, h1, h2, h3, h4, h5, h6) { font-family: var(--bold-face), system-ui, sans-serif; font-weight: 600; font-synthesis-weight: none; }
 .typeset :is(h1, h2) { font-size: 20px; line-height: 1.3; }
 .typeset :is(h3, h4, h5, h6) { font-size: 1em; }

@@ -5,6 +5,7 @@ import { useState } from 'react';
 
 import { Empty, Failed, Loading, Screen } from '../../../components';
 import { newOptionKey } from '../../../components/questions';
+import { useGoToTab } from '../../../hooks/use-app-navigation';
 import { useDraft } from '../../../hooks/use-draft';
 import { useLiveQuery } from '../../../hooks/use-live-query';
 import type { ScreenProps, StackRoutes } from '../../../routes';
@@ -19,12 +20,16 @@ const emptyLike = ({ content, tags, place }: QuestionEdit): QuestionEdit => ({
   place,
 });
 
-export function EditorScreen({ route: { params }, navigation }: ScreenProps<'QuestionEditor'>) {
+export function EditorScreen({ route: { params, path }, navigation }: ScreenProps<'QuestionEditor'>) {
   const { bankId, folderId = null, questionId } = params;
   const [fresh, setFresh] = useState(() => ({
     round: 0,
     edit: emptyLike({ content: contentOf('choice'), tags: [], place: { bankId, folderId } }),
   }));
+
+  const goToTab = useGoToTab();
+  // After a reload or a link, the bank is not underneath to go back to.
+  const close = () => (path ? goToTab('Library', { bankId }) : navigation.goBack());
 
   function addAnother(last: QuestionEdit) {
     setFresh({ round: fresh.round + 1, edit: emptyLike(last) });
@@ -37,6 +42,7 @@ export function EditorScreen({ route: { params }, navigation }: ScreenProps<'Que
       params={params}
       blank={fresh.edit}
       onAddAnother={addAnother}
+      onClose={close}
     />
   );
 }
@@ -46,9 +52,10 @@ interface LoadedEditorProps {
   /** What a new question starts as. */
   blank: QuestionEdit;
   onAddAnother: (last: QuestionEdit) => void;
+  onClose: () => void;
 }
 
-function LoadedEditor({ params: { bankId, questionId, listing }, blank, onAddAnother }: LoadedEditorProps) {
+function LoadedEditor({ params: { bankId, questionId, listing }, blank, ...exits }: LoadedEditorProps) {
   const draftKey = questionId === undefined ? `new-question:${bankId}` : `question:${questionId}`;
   const draft = useDraft(draftKey, editDraftSchema);
   const { data, error, reload } = useLiveQuery(
@@ -91,7 +98,7 @@ function LoadedEditor({ params: { bankId, questionId, listing }, blank, onAddAno
       gone={gone}
       draft={{ ...draft, key: draftKey }}
       listing={listing}
-      onAddAnother={onAddAnother}
+      {...exits}
     />
   );
 }

@@ -26,6 +26,7 @@ interface QuestionEditorProps {
   draft: StoredDraft;
   listing: QuestionListing | undefined;
   onAddAnother: (last: QuestionEdit) => void;
+  onClose: () => void;
 }
 
 export function QuestionEditor({
@@ -36,6 +37,7 @@ export function QuestionEditor({
   draft,
   listing,
   onAddAnother,
+  onClose,
 }: QuestionEditorProps) {
   const navigation = useAppNavigation();
   const editing = useQuestionEdit(question?.id, saved, draft);
@@ -75,8 +77,7 @@ export function QuestionEditor({
   async function remove(id: number) {
     if (dirty && !(await confirmDiscard())) return;
     editing.discard();
-    if (await runChange('Deleted the question', (tx) => deleteQuestions(tx, { ids: [id] })))
-      navigation.goBack();
+    if (await runChange('Deleted the question', (tx) => deleteQuestions(tx, { ids: [id] }))) onClose();
   }
 
   async function restore(content: QuestionContent, number: number) {
@@ -92,6 +93,7 @@ export function QuestionEditor({
     <Screen
       title={question ? 'Edit question' : 'New question'}
       subtitle={bankName}
+      onBack={onClose}
       footer={<MarkdownToolbar />}
       actions={
         <>
@@ -112,12 +114,7 @@ export function QuestionEditor({
               },
             ]}
           />
-          <Button
-            variant="plain"
-            label="Save"
-            busy={editing.busy}
-            onPress={() => saveThen(() => navigation.goBack())}
-          />
+          <Button variant="plain" label="Save" busy={editing.busy} onPress={() => saveThen(onClose)} />
         </>
       }
     >
