@@ -22,6 +22,7 @@ export * from './questions/validation';
 export * from './refusal';
 export * from './rich-text';
 export * from './questions/filter';
+export * from './questions/duplicates';
 export * from './questions/excerpt';
 export * from './questions/replacing';
 export * from './records/stamps';

@@ -67,6 +67,7 @@ export async function findQuestions(
   limit = 50,
 ): Promise<{ items: ListedQuestion[]; total: number }> {
   const { total, where } = await match(db, filter);
+  if (total === 0) return { items: [], total };
   const key = raw(SORT_KEYS[sort].join());
   const follows = after && sql`(${key}) > (${joinSql(after.sortKey.map((part) => sql`${part}`))})`;
   const rows = await db.all<{ id: number; sortKey: string }>(sql`

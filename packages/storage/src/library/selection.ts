@@ -22,7 +22,7 @@ export function searchCondition(typed = ''): Sql | null {
 }
 
 /**
- * How SQLite should find the matches. `gather` starts from the tag's links or the search table, which is
+ * How SQLite should find the matches. `gather` starts from a folder, a tag's links or the search table, which is
  * best for all of them or for a few. `walk` tests questions one by one, which is best for the first of many.
  */
 export type Approach = 'gather' | 'walk';
@@ -34,9 +34,13 @@ function taggedWith(tagIds: readonly number[], approach: Approach): Sql {
     : sql`EXISTS (SELECT 1 FROM ${links} AND questionId = questions.id)`;
 }
 
-const UNTAGGED = sql`NOT EXISTS (
-  SELECT 1 FROM questionTags JOIN tags ON tags.id = tagId
-  WHERE questionId = questions.id AND questionTags.deleted = 0 AND tags.deleted = 0)`;
+/** An undone import can leave links to a deleted tag, which count for nothing. */
+function untagged(workspaceId: number, approach: Approach): Sql {
+  const tagIds = sql`(SELECT id FROM tags WHERE workspaceId = ${workspaceId} AND deleted = 0)`;
+  return approach === 'gather'
+    ? sql`questions.id NOT IN (SELECT questionId FROM questionTags WHERE tagId IN ${tagIds} AND deleted = 0)`
+    : sql`NOT EXISTS (SELECT 1 FROM questionTags WHERE questionId = questions.id AND +tagId IN ${tagIds} AND deleted = 0)`;
+}
 
 const oneOf = (column: Sql, values: readonly string[] = []) =>
   values.length > 0 && sql`${column} IN ${listOf(values)}`;
@@ -55,7 +59,7 @@ export function narrowingConditions(filter: QuestionFilter, approach: Approach):
     folderId !== undefined && sql`questions.folderId IN ${withSubfolders(folderId)}`,
     ...tagGroups.map((group) => taggedWith(group, approach)),
     excludedTagIds.length > 0 && sql`NOT ${taggedWith(excludedTagIds, approach)}`,
-    filter.untagged && UNTAGGED,
+    filter.untagged && untagged(filter.workspaceId, approach),
     oneOf(sql`questions.type`, filter.types),
     oneOf(sql`questions.source`, filter.sources),
     oneOf(sql`questions.lastResult`, filter.lastResults),
@@ -66,7 +70,8 @@ export function narrowingConditions(filter: QuestionFilter, approach: Approach):
 
 export function filterCondition(filter: QuestionFilter, approach: Approach = 'gather'): Sql {
   const search = searchCondition(filter.search);
-  const gathers = approach === 'gather' && (search !== null || !!filter.tagIds?.length);
+  const gathers =
+    approach === 'gather' && (search !== null || !!filter.tagIds?.length || filter.folderId !== undefined);
   return allOf(
     sql`questions.deleted = 0`,
     // The plus keeps SQLite from reading the whole bank through its index.

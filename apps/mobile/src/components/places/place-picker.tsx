@@ -34,7 +34,8 @@ interface PlacePickerProps {
 function withoutBranch(folders: readonly TreeFolder[], folderId: number | undefined): TreeFolder[] {
   const branch = new Set<number | null | undefined>([folderId]);
   for (const { id, parentId } of folders) if (branch.has(parentId)) branch.add(id);
-  return folders.filter(({ id }) => !branch.has(id));
+  const kept = folders.filter(({ id }) => !branch.has(id));
+  return kept.map((folder, index) => ({ ...folder, hasChildren: kept[index + 1]?.parentId === folder.id }));
 }
 
 export function PlacePicker({

@@ -8,9 +8,9 @@ import { Icon, type IconName } from '../icon';
 import { Tappable } from '../tappable';
 import { Text } from '../text';
 
-const INDENT = 12;
+const INDENT = 14;
 /** Deeper folders line up, so that their names still have room on a phone. */
-const DEEPEST_INDENT = 6;
+const DEEPEST_INDENT = 5;
 
 interface TreeRowProps {
   name: string;

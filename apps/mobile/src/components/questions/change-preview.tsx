@@ -70,7 +70,7 @@ export function ChangePreview({ edits, describe, notice, onAccepted, onDiscard }
       {notice}
       {edits.length > 0 && (
         <Row justify="space-between">
-          <Text variant="secondary">{`${accepted.length.toLocaleString()} of ${counted(edits.length, 'change')} chosen`}</Text>
+          <Text variant="secondary">{`${accepted.length.toLocaleString()} of ${edits.length.toLocaleString()} chosen`}</Text>
           <Button
             variant="plain"
             label={allChosen ? 'Choose none' : 'Choose all'}
@@ -105,7 +105,7 @@ export function ChangePreview({ edits, describe, notice, onAccepted, onDiscard }
         }}
       />
       <Row align="stretch" style={styles.buttons}>
-        <Button grow variant="tinted" label="Discard" disabled={busy} onPress={onDiscard} />
+        <Button variant="tinted" label="Discard" disabled={busy} onPress={onDiscard} />
         <Button
           grow
           label={`Accept ${accepted.length.toLocaleString()}`}

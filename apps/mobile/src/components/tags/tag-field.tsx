@@ -2,13 +2,12 @@
 import { foldForSearch, LIMITS, tagKey, tagNameSchema } from '@aqb/domain';
 import type { Tag } from '@aqb/storage';
 import { useImperativeHandle, useState, type Ref } from 'react';
-import { StyleSheet } from 'react-native';
 
 import { useTags } from '../../hooks/use-tags';
-import { space } from '../../theme';
 import { Chip } from '../chip';
-import { Column, Row } from '../layout';
+import { Column } from '../layout';
 import { TextField } from '../text-field';
+import { ChipWrap } from './chip-wrap';
 
 export interface TagFieldHandle {
   /** Takes a name that is still being typed, and gives all the names. A phone's Save button blurs no field. */
@@ -90,7 +89,7 @@ export function TagField({ value, onChange, label = 'Tags', ref }: TagFieldProps
         autoCapitalize="none"
         autoCorrect={false}
       />
-      <Row wrap gap="none" style={styles.chips} {...KEEPS_FOCUS}>
+      <ChipWrap {...KEEPS_FOCUS}>
         {value.map((chosen) => (
           <Chip
             key={chosen}
@@ -111,9 +110,7 @@ export function TagField({ value, onChange, label = 'Tags', ref }: TagFieldProps
           />
         ))}
         {isNew && <Chip icon="add" label={`Create “${name}”`} onPress={finish} />}
-      </Row>
+      </ChipWrap>
     </Column>
   );
 }
-
-const styles = StyleSheet.create({ chips: { columnGap: space.sm } });

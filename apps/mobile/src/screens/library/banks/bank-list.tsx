@@ -46,7 +46,7 @@ export function BankList({ route }: { route: DetailRoute<number> }) {
   const [sheet, openSheet] = useSheet();
 
   const createBank = () => openSheet((close) => <BankForm onClose={close} onCreated={route.open} />);
-  const importMaterial = () => (navigation.navigate as (name: string, params: object) => void)('Import', {});
+  const importMaterial = () => navigation.navigate('Import');
   const menus = (
     <>
       <ActionMenu

@@ -78,7 +78,7 @@ export function BrowserMenus({
               label: 'Import questions',
               icon: 'import',
               onPress: () =>
-                (navigation.navigate as (name: string, params: object) => void)('Import', {
+                navigation.navigate('Import', {
                   bankId,
                   folderId,
                 }),

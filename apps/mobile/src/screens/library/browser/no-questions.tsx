@@ -49,9 +49,7 @@ export function NoQuestions({ scope, onOpenAllBanks }: { scope: Scope; onOpenAll
       <Button
         variant="tinted"
         label="Import questions"
-        onPress={() =>
-          (navigation.navigate as (name: string, params: object) => void)('Import', { bankId, folderId })
-        }
+        onPress={() => navigation.navigate('Import', { bankId, folderId })}
       />
     </Empty>
   );

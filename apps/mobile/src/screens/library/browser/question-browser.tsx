@@ -6,11 +6,12 @@ import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { Button, Column, IconButton, Row, Screen } from '../../../components';
 import { onHardwareBack } from '../../../device/dismiss';
+import { useAction } from '../../../hooks/use-action';
 import { useAppNavigation, type DetailRoute } from '../../../hooks/use-app-navigation';
 import { useInView } from '../../../hooks/use-in-view';
 import { useTags } from '../../../hooks/use-tags';
 import { ALL_BANKS } from '../../../routes';
-import { runChange } from '../../../stores/actions';
+import { offerUndo } from '../../../stores/actions';
 import { openFolder, useLibraryView } from '../../../stores/library';
 import { useWorkspace } from '../../../stores/workspaces';
 import { space } from '../../../theme';
@@ -48,6 +49,7 @@ export function QuestionBrowser({ bank, route }: { bank?: Bank; route: DetailRou
   const { tree, folders, folderName, placeOf } = usePlaces(scope, folderId);
   const selecting = useSelection(listing, pages.total, pages.items);
   const [sheet, openSheet] = useSheet();
+  const { run, busy } = useAction();
   const treeFits = useWindowDimensions().width >= ROOM_FOR_TREE;
 
   const inMode = selecting.active || placing !== undefined;
@@ -63,10 +65,15 @@ export function QuestionBrowser({ bank, route }: { bank?: Bank; route: DetailRou
     setPlacing(selecting.chosen);
     selecting.stop();
   };
-  const place = async ({ selection }: Chosen, spot: Spot) => {
-    const label = (count: number) => `Reordered ${counted(count, 'question')}`;
-    if (await runChange(label, (tx) => reorderQuestions(tx, selection, spot))) leaveMode();
-  };
+  const place = ({ selection, count }: Chosen, spot: Spot) =>
+    run(async (store) => {
+      offerUndo(
+        await store.change(`Reordered ${counted(count, 'question')}`, (tx) =>
+          reorderQuestions(tx, selection, spot),
+        ),
+      );
+      leaveMode();
+    });
   const press = ({ id, bankId: ownBankId }: QuestionRow) =>
     placing
       ? place(placing, { before: id })
@@ -75,7 +82,7 @@ export function QuestionBrowser({ bank, route }: { bank?: Bank; route: DetailRou
     bank && navigation.navigate('QuestionEditor', { bankId: bank.id, folderId, listing });
 
   const footer = placing ? (
-    <ReorderBar onPlace={(spot) => place(placing, spot)} />
+    <ReorderBar busy={busy} onPlace={(spot) => place(placing, spot)} />
   ) : selecting.active ? (
     <BulkBar
       chosen={selecting.chosen}

@@ -11,6 +11,7 @@ import {
 import { StyleSheet } from 'react-native';
 
 import {
+  Button,
   Icon,
   type IconName,
   ListRow,
@@ -112,13 +113,14 @@ export function BulkBar({ chosen, bank, folderId, openSheet, onReorder, onDone }
     ));
 
   const tool = (icon: IconName, label: string, onPress: () => void, color: 'accent' | 'wrong' = 'accent') => (
-    <Tappable disabled={count === 0 || busy} onPress={() => onPress()} style={styles.tool}>
+    <Tappable disabled={count === 0} onPress={() => onPress()} style={styles.tool}>
       <Icon name={icon} size={22} color={color} />
       <Text variant="caption" color={color} numberOfLines={1} maxFontSizeMultiplier={1.2}>
         {label}
       </Text>
     </Tappable>
   );
+  if (busy) return <Button busy variant="tinted" label={`Changing ${questions(count)}…`} onPress={onDone} />;
   return (
     <Row gap="none" role="toolbar" aria-label="Selected questions">
       {tool('tag', 'Tag', () =>

@@ -1,5 +1,5 @@
 // Compares the copies of one question, and merges them into the one that the learner keeps.
-import { counted, isSameContent } from '@aqb/domain';
+import { alignOptions, counted } from '@aqb/domain';
 import { describePlace, mergeQuestions, type Question, readQuestions } from '@aqb/storage';
 import { useState } from 'react';
 
@@ -51,7 +51,7 @@ export function DuplicateComparison({ ids, onClose }: { ids: readonly number[]; 
 
   const renderCopy = (question: Question, index: number) => {
     const { id, content, tagIds } = question;
-    const differs = id !== keptId && kept && content && !isSameContent(kept, content);
+    const aligned = kept && content && alignOptions(content, kept);
     return (
       <Card>
         <Row justify="space-between" wrap>
@@ -77,11 +77,7 @@ export function DuplicateComparison({ ids, onClose }: { ids: readonly number[]; 
         {id === keptId && content && <QuestionView content={content} />}
         {id !== keptId && (
           <Column>
-            {differs ? (
-              <QuestionDiff before={kept} after={content} />
-            ) : (
-              <Text color="secondary">The same as the one that stays.</Text>
-            )}
+            {aligned && <QuestionDiff before={kept} after={aligned} />}
             {ids.length > 2 && (
               <Checkbox
                 label="Merge this copy"

@@ -3,15 +3,29 @@ import type { Spot } from '@aqb/storage';
 
 import { Button, Row, Text } from '../../../components';
 
-export function ReorderBar({ onPlace }: { onPlace: (spot: Spot) => void }) {
+export function ReorderBar({ busy, onPlace }: { busy: boolean; onPlace: (spot: Spot) => void }) {
   return (
     <>
       <Text variant="secondary" centered>
         Tap the question that should follow them, or choose an end.
       </Text>
       <Row align="stretch">
-        <Button grow variant="tinted" icon="arrowUp" label="To the start" onPress={() => onPlace('start')} />
-        <Button grow variant="tinted" icon="arrowDown" label="To the end" onPress={() => onPlace('end')} />
+        <Button
+          grow
+          variant="tinted"
+          icon="arrowUp"
+          label="To the start"
+          disabled={busy}
+          onPress={() => onPlace('start')}
+        />
+        <Button
+          grow
+          variant="tinted"
+          icon="arrowDown"
+          label="To the end"
+          disabled={busy}
+          onPress={() => onPlace('end')}
+        />
       </Row>
     </>
   );

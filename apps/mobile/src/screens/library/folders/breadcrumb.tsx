@@ -3,8 +3,8 @@ import { pathTo, type FolderTree } from '@aqb/storage';
 import { Fragment } from 'react';
 import { StyleSheet } from 'react-native';
 
-import { Chip, ChipRow, Icon, Row, Tappable, Text } from '../../../components';
-import { TOUCH_TARGET } from '../../../theme';
+import { Chip, ChipRow, Icon, IconButton, Row, Tappable, Text } from '../../../components';
+import { space, TOUCH_TARGET } from '../../../theme';
 
 /** The rest are a tap away, in the tree. */
 const MOST_CHILDREN = 20;
@@ -26,9 +26,11 @@ export function Breadcrumb({ folders, folderId, onOpen, onShowTree }: Breadcrumb
   const children = folders.filter(({ parentId }) => parentId === (folderId ?? null)).slice(0, MOST_CHILDREN);
   return (
     <ChipRow key={folderId}>
-      <Chip icon="folder" label="Folders" trailingIcon="chevronDown" onPress={onShowTree} />
-      {path.length > 0 && (
-        <Row gap="none" role="navigation" aria-label="Folder path">
+      {path.length === 0 ? (
+        <Chip icon="folder" label="Folders" trailingIcon="chevronDown" onPress={onShowTree} />
+      ) : (
+        <Row gap="none" role="navigation" aria-label="Folder path" style={styles.path}>
+          <IconButton icon="folder" label="Folders" onPress={onShowTree} />
           {crumbs.map(({ id, name }, index) => (
             <Fragment key={id ?? 'all'}>
               {index > 0 && <Icon name="chevronRight" size={14} color="secondary" />}
@@ -44,8 +46,7 @@ export function Breadcrumb({ folders, folderId, onOpen, onShowTree }: Breadcrumb
       {children.map(({ id, name, questionCount }) => (
         <Chip
           key={id}
-          label={name}
-          count={questionCount}
+          label={`${name} (${questionCount.toLocaleString()})`}
           trailingIcon="chevronRight"
           onPress={() => onOpen(id)}
         />
@@ -55,10 +56,11 @@ export function Breadcrumb({ folders, folderId, onOpen, onShowTree }: Breadcrumb
 }
 
 const styles = StyleSheet.create({
+  path: { marginLeft: -space.sm },
   crumb: {
     minHeight: TOUCH_TARGET,
     minWidth: TOUCH_TARGET,
-    maxWidth: 120,
+    maxWidth: 110,
     justifyContent: 'center',
     paddingHorizontal: 4,
   },

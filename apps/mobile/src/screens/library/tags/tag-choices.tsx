@@ -2,10 +2,9 @@
 import { foldForSearch } from '@aqb/domain';
 import type { Tag } from '@aqb/storage';
 import { useState, type ReactNode } from 'react';
-import { StyleSheet } from 'react-native';
 
-import { Chip, Column, Row, SearchField, Text } from '../../../components';
-import { space } from '../../../theme';
+import { Chip, Column, SearchField, Text } from '../../../components';
+import { ChipWrap } from '../../../components/tags/chip-wrap';
 
 interface ChipGroupProps {
   label: string;
@@ -21,14 +20,12 @@ export function ChipGroup({ label, above, children }: ChipGroupProps) {
         {label}
       </Text>
       {above}
-      <Row wrap gap="none" style={styles.chips}>
-        {children}
-      </Row>
+      <ChipWrap>{children}</ChipWrap>
     </Column>
   );
 }
 
-const MOST_SHOWN = 16;
+const MOST_SHOWN = 10;
 
 interface TagChoicesProps {
   label: string;
@@ -58,9 +55,8 @@ export function TagChoices({ label, tags, chosenIds, onPress }: TagChoicesProps)
       {shown.map((tag) => (
         <Chip
           key={tag.id}
-          label={tag.name}
+          label={tag.count === undefined ? tag.name : `${tag.name} (${tag.count.toLocaleString()})`}
           color={tag.color}
-          count={tag.count}
           selected={chosenIds?.includes(tag.id)}
           onPress={() => onPress(tag)}
         />
@@ -68,5 +64,3 @@ export function TagChoices({ label, tags, chosenIds, onPress }: TagChoicesProps)
     </ChipGroup>
   );
 }
-
-const styles = StyleSheet.create({ chips: { columnGap: space.sm } });

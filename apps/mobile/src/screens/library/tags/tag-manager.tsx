@@ -83,7 +83,7 @@ export function TagManager({ scope, onClose }: TagManagerProps) {
     <Sheet
       fill
       title="Tags"
-      subtitle={inBank ? 'Counted in this bank, changed everywhere' : 'Shared by questions and notes'}
+      subtitle={inBank ? 'Counts are for this bank' : 'Shared by questions and notes'}
       onClose={onClose}
     >
       <View style={styles.search}>
