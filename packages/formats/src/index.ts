@@ -1,9 +1,11 @@
-// Question files in and out. The page counter has its own entry point, `@aqb/formats/pages`.
+// Question files in and out. The app loads only this entry point, so that its bundler makes one lazy chunk.
 export { exportQuestions, type ExportFormat } from './export';
 export { csvTemplate } from './export/csv';
 export type { Checkpoint, FoundQuestion } from './found';
 export { readTypedList } from './lists/read-list';
+export { countPages, fileTypeOf } from './pages';
 export { openPastedText, openQuestionFile, readQuestionFile, type QuestionFile } from './question-file';
+export { columnsWith } from './tables/columns';
 export { answerStyleChoices, whatIsMissing } from './tables/read-table';
 export type { AnswerStyle, ColumnRole, Table } from './tables/table';
 export { decodeText, refuseIfTooLarge, type NamedBytes } from './text';

@@ -13,18 +13,29 @@ import { readWorkbook } from './tables/workbook';
 import { decodeText, extensionOf, refuseIfTooLarge, withUnixLineEnds, type NamedBytes } from './text';
 import { isZip } from './unzip';
 
-export type QuestionFile = { kind: 'tables'; tables: Table[] } | { kind: 'list'; text: string; markdown: boolean };
+export type QuestionFile =
+  { kind: 'tables'; tables: Table[] } | { kind: 'list'; text: string; markdown: boolean };
 
 const MAX_LINES = 2_000_000;
 const NOT_GIFT = 'GIFT files are not read. Export the questions from Moodle in Aiken format instead.';
-const NOT_XML = 'Moodle XML and other XML or HTML files are not read. Export the questions as Aiken or CSV instead.';
+const NOT_XML =
+  'Moodle XML and other XML or HTML files are not read. Export the questions as Aiken or CSV instead.';
 const UNREAD: [RegExp, string][] = [
-  [/^(apkg|colpkg)$/, 'Anki packages (.apkg) are not read. In Anki, choose Export, then “Notes in Plain Text”.'],
-  [/^(xls|ods|numbers)$/, 'Only XLSX workbooks are read, not .xls, .ods or .numbers. Save the file as XLSX or CSV.'],
+  [
+    /^(apkg|colpkg)$/,
+    'Anki packages (.apkg) are not read. In Anki, choose Export, then “Notes in Plain Text”.',
+  ],
+  [
+    /^(xls|ods|numbers)$/,
+    'Only XLSX workbooks are read, not .xls, .ods or .numbers. Save the file as XLSX or CSV.',
+  ],
   [/^gift$/, NOT_GIFT],
   [/^(xml|html?)$/, NOT_XML],
   [/^jsonl?$/, 'JSON files are not read. Save the questions as CSV or as a typed list.'],
-  [/^(pdf|docx?|pptx?|odt|rtf|png|jpe?g|webp|heic)$/, 'PDFs, documents and images are read by AI import. To import for free, copy the text and paste it here.'],
+  [
+    /^(pdf|docx?|pptx?|odt|rtf|png|jpe?g|webp|heic)$/,
+    'PDFs, documents and images are read by AI import. To import for free, copy the text and paste it here.',
+  ],
 ];
 const GIFT = /^::[^:\n]+::.*\{|(?:^|[\s?.])\{(?:\s*[=~][^{}]+|T|F|TRUE|FALSE)\}\s*$/m;
 const LIST_LINE = /^\s*(?:[(*]?[Bb][.)．、]|(?:answer|答案) ?[:：]|- \[[ x]\])/im;
@@ -33,9 +44,12 @@ const LOOKS_LIKE_MARKDOWN = /^(?:#{2,6} |\*\*\S|- \[[ x]\] )/m;
 async function openText(written: string, extension: string, checkpoint?: Checkpoint): Promise<QuestionFile> {
   const text = withUnixLineEnds(written);
   if (!/\S/.test(text)) throw new Refusal('There is no text to import.');
-  if (text.includes('\0')) throw new Refusal('This is not a text file or an XLSX workbook. Save it as CSV (UTF-8) or XLSX.');
+  if (text.includes('\0'))
+    throw new Refusal('This is not a text file: it holds NUL characters. Save it as CSV (UTF-8) or XLSX.');
   if (text.length > MAX_LINES && countLines(text) > MAX_LINES) {
-    throw new Refusal(`This file has over ${MAX_LINES.toLocaleString('en')} lines. Split it into smaller files.`);
+    throw new Refusal(
+      `This file has over ${MAX_LINES.toLocaleString('en')} lines. Split it into smaller files.`,
+    );
   }
   if (isOwnExport(text)) return { kind: 'list', text, markdown: true };
   if (isAnkiExport(text)) return { kind: 'tables', tables: [await readAnkiExport(text, checkpoint)] };
@@ -49,12 +63,23 @@ async function openText(written: string, extension: string, checkpoint?: Checkpo
   const isList = LIST_LINE.test(head);
   if (!fit.hasHeader && !isList && GIFT.test(head)) throw new Refusal(NOT_GIFT);
   // Prose has commas too, so without a header only tabs and bars make a text file a table.
-  const isEven = /^[ct]sv$/.test(extension) ? fit.evenness > 0 : fit.evenness >= (/[\t|]/.test(fit.delimiter) ? 0.7 : 1) && body.trim().includes('\n') || (fit.delimiter === '\t' && fit.evenness === 1);
-  if (declared || (fit.hasHeader && (!isList || fit.evenness > 0.5 || /^[ct]sv$/.test(extension))) || (isEven && (!isList || fit.evenness > 0.9))) {
+  const isEven = /^[ct]sv$/.test(extension)
+    ? fit.evenness > 0
+    : (fit.evenness >= (/[\t|]/.test(fit.delimiter) ? 0.7 : 1) && body.trim().includes('\n')) ||
+      (fit.delimiter === '\t' && fit.evenness === 1);
+  if (
+    declared ||
+    (fit.hasHeader && (!isList || fit.evenness > 0.5 || /^[ct]sv$/.test(extension))) ||
+    (isEven && (!isList || fit.evenness > 0.9))
+  ) {
     const rows = await parseDelimited(body, declared ?? fit.delimiter, declared ? 2 : 1, checkpoint);
     return { kind: 'tables', tables: [tableOf(rows)] };
   }
-  return { kind: 'list', text, markdown: extension ? /^(md|markdown)$/.test(extension) : LOOKS_LIKE_MARKDOWN.test(head) };
+  return {
+    kind: 'list',
+    text,
+    markdown: extension ? /^(md|markdown)$/.test(extension) : LOOKS_LIKE_MARKDOWN.test(head),
+  };
 }
 
 function countLines(text: string): number {
@@ -63,13 +88,18 @@ function countLines(text: string): number {
   return count;
 }
 
-export async function openQuestionFile({ name, bytes }: NamedBytes, checkpoint?: Checkpoint): Promise<QuestionFile> {
+export async function openQuestionFile(
+  { name, bytes }: NamedBytes,
+  checkpoint?: Checkpoint,
+): Promise<QuestionFile> {
   refuseIfTooLarge(bytes.length);
+  if (bytes.length === 0) throw new Refusal('This file is empty.');
   const extension = extensionOf(name);
   const unread = UNREAD.find(([extensions]) => extensions.test(extension));
   if (unread) throw new Refusal(unread[1]);
   if (!isZip(bytes)) {
-    if (extension === 'xlsx') throw new Refusal('This workbook needs a password, or is not really XLSX. Save an unlocked copy.');
+    if (extension === 'xlsx')
+      throw new Refusal('This workbook needs a password, or is not really XLSX. Save an unlocked copy.');
     return openText(decodeText(bytes), extension, checkpoint);
   }
   const tables = await readWorkbook(bytes, checkpoint);
@@ -82,11 +112,16 @@ export async function openPastedText(text: string, checkpoint?: Checkpoint): Pro
   return openText(text, '', checkpoint);
 }
 
-export async function readQuestionFile(file: QuestionFile, checkpoint?: Checkpoint): Promise<FoundQuestion[]> {
+export async function readQuestionFile(
+  file: QuestionFile,
+  checkpoint?: Checkpoint,
+): Promise<FoundQuestion[]> {
   if (file.kind === 'list') return readTypedList(file.text, { markdown: file.markdown, checkpoint });
   let results: FoundQuestion[] = [];
   for (const [index, table] of file.tables.entries()) {
-    results = results.concat(await readTable(table, (done) => checkpoint?.((index + done) / file.tables.length)));
+    results = results.concat(
+      await readTable(table, (done) => checkpoint?.((index + done) / file.tables.length)),
+    );
   }
   return results;
 }

@@ -29,9 +29,10 @@ export const zipOf = (parts: Record<string, string>) =>
 type Cell = string | number | null;
 
 export function workbookOf(sheets: Record<string, Cell[][]>): Uint8Array {
+  const strings: string[] = [];
   const cellXml = (cell: Cell, place: string) =>
     typeof cell === 'string'
-      ? `<c r="${place}" t="inlineStr"><is><t>${cell}</t></is></c>`
+      ? `<c r="${place}" t="s"><v>${strings.push(`<si><t>${cell}</t></si>`) - 1}</v></c>`
       : `<c r="${place}"><v>${cell}</v></c>`;
   const rowXml = (cells: Cell[], row: number) =>
     `<row r="${row}">${cells.map((cell, at) => (cell === null ? '' : cellXml(cell, String.fromCharCode(65 + at) + row))).join('')}</row>`;
@@ -46,5 +47,6 @@ export function workbookOf(sheets: Record<string, Cell[][]>): Uint8Array {
         `<worksheet><sheetData>${rows.map((cells, row) => (cells.length > 0 ? rowXml(cells, row + 1) : '')).join('')}</sheetData></worksheet>`,
       ]),
     ),
+    'xl/sharedStrings.xml': `<sst>${strings.join('')}</sst>`,
   });
 }

@@ -1,6 +1,7 @@
 // An answer key: numbered answers listed after the questions that they belong to.
 import { isAnswered, type Block } from './block';
 import type { Line } from './lines';
+import { opensQuestion } from './neighbours';
 
 interface KeyEntry {
   number: number;
@@ -10,7 +11,8 @@ interface KeyEntry {
 }
 
 const RANGE = /(\d{1,6}) ?[-–—~～]{1,2} ?(\d{1,6}) ?[.:：、]? ?([A-H√×TF](?:[ ,]?[A-H√×TF])*)/g;
-const SHORT_ENTRY = /(\d{1,6}) ?[.)）:：、．\-–]? ?([A-H]{1,8}|[a-h]|True|False|[TF√×对错]|正确|错误)(?![A-Za-z])/g;
+const SHORT_ENTRY =
+  /(\d{1,6}) ?[.)）:：、．\-–]? ?([A-H]{1,8}|[a-h]|True|False|[TF√×对错]|正确|错误)(?![A-Za-z])/g;
 
 const coveredBy = (pattern: RegExp, text: string) =>
   text.length < 5_000 && /^\d/.test(text) && /^[\s,;，；。.|]*$/.test(text.replace(pattern, ''));
@@ -21,15 +23,24 @@ export function shortEntries(source: Line): KeyEntry[] {
   if (coveredBy(RANGE, text)) {
     return [...text.matchAll(RANGE)].flatMap(([, from, to, run = '']) => {
       const count = Number(to) - Number(from) + 1;
-      const answers = [run.split(/[ ,]/), [...run.replace(/[ ,]/g, '')]].find(({ length }) => length === count);
+      const answers = [run.split(/[ ,]/), [...run.replace(/[ ,]/g, '')]].find(
+        ({ length }) => length === count,
+      );
       return answers?.map((answer, at) => ({ number: Number(from) + at, answer: [answer], source })) ?? [];
     });
   }
   if (!coveredBy(SHORT_ENTRY, text)) return [];
-  return [...text.matchAll(SHORT_ENTRY)].map(([, number, answer = '']) => ({ number: Number(number), answer: [answer], source }));
+  return [...text.matchAll(SHORT_ENTRY)].map(([, number, answer = '']) => ({
+    number: Number(number),
+    answer: [answer],
+    source,
+  }));
 }
 
-function grouped<Item>(items: Item[], numberOf: (item: Item) => number | undefined): Map<number | undefined, Item[]> {
+function grouped<Item>(
+  items: Item[],
+  numberOf: (item: Item) => number | undefined,
+): Map<number | undefined, Item[]> {
   const groups = new Map<number | undefined, Item[]>();
   for (const item of items) {
     const group = groups.get(numberOf(item));
@@ -43,7 +54,7 @@ function grouped<Item>(items: Item[], numberOf: (item: Item) => number | undefin
  * Reads the key that starts at `from` and hands its answers to `blocks`.
  * Returns where the key ends, and the lines that it could not place.
  */
-export function applyKey(lines: Line[], from: number, blocks: Block[], opensQuestion: (at: number) => boolean) {
+export function applyKey(lines: Line[], from: number, blocks: Block[]) {
   const numbered = blocks.some(({ opening }) => opening?.number !== undefined);
   const places = new Map(blocks.map((block, index) => [block, numbered ? block.opening?.number : index + 1]));
   const byNumber = grouped(blocks, (block) => places.get(block));
@@ -55,7 +66,7 @@ export function applyKey(lines: Line[], from: number, blocks: Block[], opensQues
   const goesOn = (heading: number) => {
     const next = heading + (lines[heading + 1]?.kind === 'blank' ? 2 : 1);
     const line = lines[next];
-    if (line?.kind === 'numbered') return hasRoomFor(line.number ?? 0) && !opensQuestion(next);
+    if (line?.kind === 'numbered') return hasRoomFor(line.number ?? 0) && !opensQuestion(lines, next);
     return line !== undefined && shortEntries(line).length > 0;
   };
   let at = from;
@@ -64,22 +75,29 @@ export function applyKey(lines: Line[], from: number, blocks: Block[], opensQues
     const added = shortEntries(line);
     if (added.length === 0 && line.kind === 'numbered') {
       const { number = 0 } = line;
-      if (opensQuestion(at) || !hasRoomFor(number)) {
-        if (open && line.style !== 'strong' && !opensQuestion(at) && byNumber.has(number)) {
+      if (opensQuestion(lines, at) || !hasRoomFor(number)) {
+        if (open && line.style !== 'strong' && !opensQuestion(lines, at) && byNumber.has(number)) {
           open.push(line.raw);
           continue;
         }
         break;
       }
-      added.push({ number, answer: [line.text.replace(/^(?:answer:|[【[]?答案[】\]:：])\s*/i, '')], source: line });
+      added.push({
+        number,
+        answer: [line.text.replace(/^(?:answer:|[【[]?答案[】\]:：])\s*/i, '')],
+        source: line,
+      });
       open = added[0]?.answer;
     } else if (added.length > 0) open = undefined;
-    else if (line.kind === 'label' && last && line.label === 'explanation') open = last.explanation = [line.text];
-    else if (line.kind === 'label' && last && line.label === 'answer' && !last.answer.join('')) open = last.answer = [line.text];
+    else if (line.kind === 'label' && last && line.label === 'explanation')
+      open = last.explanation = [line.text];
+    else if (line.kind === 'label' && last && line.label === 'answer' && !last.answer.join(''))
+      open = last.answer = [line.text];
     else if (line.kind === 'heading' || line.kind === 'rule' || line.kind === 'keyHeading') {
       open = undefined;
       // A key may repeat the paper's section headings. Any other heading starts more questions.
       if (line.kind === 'heading' && !goesOn(at)) break;
+      if (line.kind === 'heading') unplaced.push(line);
     } else if (open) open.push(line.raw);
     else if (line.kind === 'option' || line.kind === 'checkbox') break;
     else if (line.kind !== 'blank') unplaced.push(line);
@@ -92,7 +110,9 @@ export function applyKey(lines: Line[], from: number, blocks: Block[], opensQues
   for (const [number, given] of grouped(entries, (entry) => entry.number)) {
     // Where numbering restarts in each section, answers pair off only if none is missing.
     const all = byNumber.get(number) ?? [];
-    const owners = [all, all.filter((block) => !isAnswered(block))].find(({ length }) => length === given.length);
+    const owners = [all, all.filter((block) => !isAnswered(block))].find(
+      ({ length }) => length === given.length,
+    );
     for (const [nth, { answer, explanation, source }] of given.entries()) {
       const owner = owners?.[nth];
       if (!owner) unplaced.push(source);

@@ -4,6 +4,9 @@ import type { Label, Line } from './lines';
 
 export type Numbered = Extract<Line, { kind: 'numbered' }>;
 
+/** The part of a question that the latest line went to. */
+export type Field = 'stem' | 'option' | Label;
+
 export interface Block {
   line: number;
   /** The line that numbered or labelled it, if one did. */

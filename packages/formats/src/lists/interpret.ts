@@ -40,7 +40,7 @@ const KEY_IN_STEM =
   /（\s*([A-HＡ-Ｈ](?:[ ,，、]?[A-HＡ-Ｈ]){0,7})\s*）|(?<![A-Za-z])\(\s*([A-H](?:[ ,]?[A-H]){0,7})\s*\)(?=[.。]?$|[\u3400-\u9fff，。])/g;
 const TRUTH_IN_STEM = /\s?[(（]\s*([^\s()（）]{1,5})\s*[)）][.。]?$/;
 const BRACKETED_BLANK = /(?<=^|\s)\[([A-Za-z\u00c0-\uffff][^[\],\n]+(?:,[^[\]\n]+)?)\](?![([])/g;
-const INLINE_EXPLANATION = /\s*(?:[【[]解析[】\]][:：]?|解析[:：]|\bExplanation:)\s*/;
+const INLINE_EXPLANATION = /(?:[【[]解析[】\]][:：]?|解析[:：]|\bExplanation:)\s*/;
 
 /** The stem's closing list of bullets or numbers, with wrapped lines rejoined, and the text after it. */
 export function closingList({ stem }: Block): { head: Line[]; items: string[]; after: Line[] } | undefined {
@@ -216,7 +216,7 @@ export function interpret(block: Block, style: ListStyle, setAside: (lines: Line
   const answers = [textOf(fields.answer), ...block.keyed].filter(Boolean).map((written) => {
     const [answer = '', ...explanation] = style.exported ? [written] : written.split(INLINE_EXPLANATION);
     notes.unshift(...explanation);
-    return answer;
+    return answer.trim();
   });
   let attempted = contentIn(block, answers, style, setAside);
   // A worked solution with no separate answer is the reference answer.

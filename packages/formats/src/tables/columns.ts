@@ -9,13 +9,22 @@ const HEADER_WITHIN_ROWS = 30;
 const SAMPLE_ROWS = 200;
 
 const NAMES: [ColumnRole, RegExp][] = [
-  ['stem', /^(q|questions?(text|stem|title|body|content)?|stem|prompt|front|term|word|problem|题干|题目|问题|试题|(题目|试题|题干)(内容|名称|描述)|正面|題目|題幹|問題)$/],
-  ['answer', /^((correct|right)(answers?|options?|choices?)?(letters?|index|idx|number|no|keys?|text)?|(reference|model)?answers?(key|letter|index|idx|number|text)?|ans|keys?|back|definition|meaning|translation|(正确|参考|标准|正確|參考)?答案|正确选项|背面|释义)$/],
+  [
+    'stem',
+    /^(q|questions?(text|stem|title|body|content)?|stem|prompt|front|term|word|problem|题干|题目|问题|试题|(题目|试题|题干)(内容|名称|描述)|正面|題目|題幹|問題)$/,
+  ],
+  [
+    'answer',
+    /^((correct|right)(answers?|options?|choices?)?(letters?|index|idx|number|no|keys?|text)?|(reference|model)?answers?(key|letter|index|idx|number|text)?|ans|keys?|back|definition|meaning|translation|(正确|参考|标准|正確|參考)?答案|正确选项|背面|释义)$/,
+  ],
   ['wrongOption', /^((wrong|incorrect)(answer|option|choice)?|distractor|错误(答案|选项)|干扰项)[a-z\d]?$/],
   ['optionList', /^(options|choices|alternatives|选项|選項)$/],
   ['option', /^([a-j]|(option|opt|op|choice|alternative|选项|選項)([a-j]|\d\d?)?|[a-j](选项|项))$/],
   ['blank', /^(blank|gap|空|填空|第)\d\d?空?(答案)?$/],
-  ['explanation', /^((answer)?explanations?|rationale|feedback|reason(ing)?|solution|notes?|extra|comments?|(答案|试题|题目)?(解析|详解)|解释|备注)$/],
+  [
+    'explanation',
+    /^((answer)?explanations?|rationale|feedback|reason(ing)?|solution|notes?|extra|comments?|(答案|试题|题目)?(解析|详解)|解释|备注)$/,
+  ],
   ['type', /^((question|q)?type|kind|题型|(题目|试题)?类型|題型)$/],
   ['tags', /^(tags?|keywords?|labels|标签|知识点|標籤)$/],
   ['folder', /^(folder|category|topic|chapter|section|subject|deck|unit|文件夹|目录|章节|分类|科目)$/],
@@ -48,7 +57,14 @@ function rolesNamed(cells: string[]): ColumnRole[] {
 function isHeader({ cells }: Row): boolean {
   const roles = rolesNamed(cells);
   const named = roles.filter((role) => role !== 'ignored');
-  if (roles.includes('stem')) return named.length > 1 || cells.some((cell) => /^(questions?|stem|题干|题目)$/i.test(cell.trim()) && filledCells({ line: 0, cells }).length > 1);
+  if (roles.includes('stem'))
+    return (
+      named.length > 1 ||
+      cells.some(
+        (cell) =>
+          /^(questions?|stem|题干|题目)$/i.test(cell.trim()) && filledCells({ line: 0, cells }).length > 1,
+      )
+    );
   return roles.includes('answer') && named.length > 2;
 }
 
@@ -69,7 +85,12 @@ function rolesFromCells(allRows: Row[]): ColumnRole[] {
   if (last === undefined) return roles;
   const picksAnOption = (row: Row) => {
     const [answer, options] = [textAt(row, last), others.map((column) => textAt(row, column))];
-    return byLetters(answer, options) ?? byText(answer, options) ?? byNumbers(answer, options, 1) ?? byNumbers(answer, options, 0);
+    return (
+      byLetters(answer, options) ??
+      byText(answer, options) ??
+      byNumbers(answer, options, 1) ??
+      byNumbers(answer, options, 0)
+    );
   };
   if (others.length === 0) roles[last] = 'answer';
   else if (others.length > 1 && rows.filter(picksAnOption).length > rows.length / 2) {
@@ -87,4 +108,27 @@ export function tableOf(rows: Row[], sheet?: string): Table {
   if (roles.length === 2 && roles.includes('ignored')) roles[roles.indexOf('ignored')] = 'answer';
   const exported = names.some((name) => name.trim().toLowerCase() === EXPORTED_STEM_HEADER.toLowerCase());
   return { sheet, rows, cells: exported ? 'exported' : 'plain', header, roles };
+}
+
+const ORDINAL =
+  /^(?:option|opt|op|choice|alternative|answer|ans|blank|gap|[\u3400-\u9fff]*)([a-j]|\d\d?)[\u3400-\u9fff]*$/;
+
+/**
+ * The columns that have a role. Options and blanks come in the order of their names, wherever they stand,
+ * and a letter that has no column is -1, so that the answer "C" never lands on option D.
+ */
+export function columnsWith({ roles, rows, header }: Table, wanted: ColumnRole): number[] {
+  const columns = roles.flatMap((role, column) => (role === wanted ? [column] : []));
+  if (wanted !== 'option' && wanted !== 'blank') return columns;
+  const ordinals = columns.map(
+    (column) => ORDINAL.exec(bareName(rows[header]?.cells[column] ?? ''))?.[1] ?? '',
+  );
+  if (columns.length === 0 || ordinals.includes('') || new Set(ordinals).size < columns.length)
+    return columns;
+  const inOrder = [...ordinals].sort((left, right) => left.length - right.length || (left < right ? -1 : 1));
+  const letters = 'abcdefghij';
+  const wantedOrder = ordinals.every((ordinal) => letters.includes(ordinal))
+    ? [...letters.slice(0, letters.indexOf(inOrder.at(-1) ?? '') + 1)]
+    : inOrder;
+  return wantedOrder.map((ordinal) => columns[ordinals.indexOf(ordinal)] ?? -1);
 }

@@ -67,6 +67,12 @@ describe('layouts', () => {
       [PLANET, PLANET],
     ],
     ['an empty option column', 'question,a,b,c,answer\nLargest?,Mars,,Jupiter,C', [PLANET]],
+    ['columns in another order', 'answer,Option B,Option A,question\nB,Jupiter,Mars,Largest?', [PLANET]],
+    [
+      'a missing option column',
+      'question,a,b,d,answer\nq,x,y,z,C\nq,x,y,z,D',
+      [held(2, '“C”'), 'q [x / y / *z]'],
+    ],
     ['a starred option', 'question,a,b\nLargest?,Mars,*Jupiter', [PLANET]],
     [
       'no header',
@@ -166,6 +172,15 @@ describe('what is held for review', () => {
 });
 
 describe('workbooks', () => {
+  it('keeps text and row numbers across the slices of a long sheet', async () => {
+    const rows = Array.from({ length: 4_000 }, (_, at) =>
+      at % 7 ? [`问题 ${at + 2}`, `answer ${at + 2}`] : [],
+    );
+    const found = await read('bank.xlsx', workbookOf({ Long: [['question', 'answer'], ...rows] }));
+    expect(found).toHaveLength(rows.filter(({ length }) => length).length);
+    expect(found.filter((one) => brief(one) !== `问题 ${one.line} = answer ${one.line}`)).toEqual([]);
+  });
+
   it('reads every sheet, taking the type from its name', async () => {
     const found = await read(
       'bank.xlsx',

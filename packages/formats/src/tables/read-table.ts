@@ -19,7 +19,8 @@ import { found, quoted, ROWS_PER_SLICE, strayText } from '../found';
 import type { Attempted, Checkpoint, FoundQuestion } from '../found';
 import { acceptedAnswers, exact, splitAnswers, splitFolder, splitTags } from '../name-lists';
 import { likelyStyles, READ_AS } from './answer-style';
-import { columnsWith, filledCells } from './table';
+import { columnsWith } from './columns';
+import { filledCells } from './table';
 import type { AnswerStyle, ColumnRole, Row, Table } from './table';
 
 /** Rows looked at to settle the answer style, spread over the table. */

@@ -36,9 +36,6 @@ export interface Table {
   answerStyle?: AnswerStyle;
 }
 
-export const columnsWith = ({ roles }: Pick<Table, 'roles'>, wanted: ColumnRole): number[] =>
-  roles.flatMap((role, column) => (role === wanted ? [column] : []));
-
 export const filledCells = ({ cells }: Row): string[] => cells.filter((cell) => cell.trim() !== '');
 
 /** The number of cells that most rows have. */

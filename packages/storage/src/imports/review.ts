@@ -7,7 +7,14 @@ import type { Transaction } from '../core/transaction';
 import { createBank } from '../library/banks';
 import { addQuestions } from '../library/questions';
 import { markDuplicates } from './duplicates';
-import { forgetDrafts, importInReview, type ImportTarget, saveTarget, targetOfImport } from './jobs';
+import {
+  correctionKey,
+  forgetDrafts,
+  importInReview,
+  type ImportTarget,
+  saveTarget,
+  targetOfImport,
+} from './jobs';
 import { decodeDraft, draftsInBatches, encodeDraft } from './payload';
 
 export interface NewImportDraft {
@@ -91,6 +98,10 @@ export const countImportDrafts = (db: Reader, importId: number): Promise<DraftCo
   db.json(sql`
     SELECT json_object('all', count(*), 'problems', count(problem), 'duplicates', total(duplicate), 'accepted', total(accepted))
     FROM draftQuestions WHERE importId = ${importId}`);
+
+/** Corrections that were typed but not saved, which adding the drafts would lose. */
+export const countUnsavedCorrections = (db: Reader, importId: number): Promise<number> =>
+  db.count(sql`SELECT count(*) FROM drafts WHERE key LIKE ${correctionKey(importId, '%')}`);
 
 /** Accepts or drops one draft, or a whole group. A draft with a problem stays out. */
 export async function acceptDrafts(

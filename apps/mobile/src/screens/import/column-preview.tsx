@@ -7,7 +7,7 @@ import { Banner, Column, ListRow, RowGroup, Sheet, SwitchRow } from '../../compo
 
 const ROLES: Record<ColumnRole, { name: string; hint?: string }> = {
   stem: { name: 'Question' },
-  option: { name: 'Option', hint: 'Lettered in the order of the columns' },
+  option: { name: 'Option' },
   optionList: { name: 'All options', hint: 'Together in one cell' },
   wrongOption: { name: 'Wrong option', hint: 'The answer column holds the right one' },
   answer: { name: 'Answer', hint: 'Letters, numbers or text' },
@@ -28,12 +28,12 @@ const STYLES: Record<AnswerStyle, string> = {
 
 const SAMPLE_ROWS = 30;
 
-function describeColumns({ rows, header, roles }: Table) {
+function describeColumns({ rows, header, roles }: Table, optionColumns: number[]) {
   const sample = rows.slice(header + 1, header + 1 + SAMPLE_ROWS);
   const described = roles.map((role, column) => {
     const example = sample.map(({ cells }) => cells[column]?.trim()).find(Boolean) ?? '';
     const name = rows[header]?.cells[column]?.trim().slice(0, 40);
-    const letter = optionLetter(roles.slice(0, column).filter((earlier) => earlier === 'option').length);
+    const letter = optionLetter(optionColumns.indexOf(column));
     return {
       column,
       role,
@@ -48,6 +48,8 @@ function describeColumns({ rows, header, roles }: Table) {
 
 interface ColumnPreviewProps {
   table: Table;
+  /** The columns of options A, B, C… */
+  optionColumns: number[];
   /** Why the columns cannot be read as they are. */
   missing: string | undefined;
   /** The readings of the answer column that the file leaves open. */
@@ -55,9 +57,9 @@ interface ColumnPreviewProps {
   onChange: (table: Table) => void;
 }
 
-export function ColumnPreview({ table, missing, styleChoices, onChange }: ColumnPreviewProps) {
+export function ColumnPreview({ table, optionColumns, missing, styleChoices, onChange }: ColumnPreviewProps) {
   const [openColumn, setOpenColumn] = useState<number>();
-  const columns = describeColumns(table);
+  const columns = describeColumns(table, optionColumns);
   const open = columns.find(({ column }) => column === openColumn);
 
   function setRole(role: ColumnRole) {
@@ -69,7 +71,10 @@ export function ColumnPreview({ table, missing, styleChoices, onChange }: Column
     <Column gap="md">
       {missing && <Banner tone="partial" message={`${missing} Tap a column to say what it holds.`} />}
       {styleChoices.length > 0 && (
-        <RowGroup heading="What do the answers mean?" footnote="They can be read in more than one way, and the file does not settle it.">
+        <RowGroup
+          heading="What do the answers mean?"
+          footnote="They can be read in more than one way, and the file does not settle it."
+        >
           {styleChoices.map((answerStyle) => (
             <ListRow
               key={answerStyle}
@@ -99,10 +104,20 @@ export function ColumnPreview({ table, missing, styleChoices, onChange }: Column
         )}
       </RowGroup>
       {open && (
-        <Sheet title={open.title} subtitle={open.example || undefined} onClose={() => setOpenColumn(undefined)}>
+        <Sheet
+          title={open.title}
+          subtitle={open.example || undefined}
+          onClose={() => setOpenColumn(undefined)}
+        >
           <RowGroup>
             {(Object.keys(ROLES) as ColumnRole[]).map((role) => (
-              <ListRow key={role} title={ROLES[role].name} subtitle={ROLES[role].hint} checked={role === open.role} onPress={() => setRole(role)} />
+              <ListRow
+                key={role}
+                title={ROLES[role].name}
+                subtitle={ROLES[role].hint}
+                checked={role === open.role}
+                onPress={() => setRole(role)}
+              />
             ))}
           </RowGroup>
         </Sheet>

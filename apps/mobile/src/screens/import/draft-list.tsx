@@ -1,6 +1,12 @@
 // The drafts of one import, with "Add N".
 import { counted } from '@aqb/domain';
-import { acceptDrafts, applyImport, countImportDrafts, listImportDrafts } from '@aqb/storage';
+import {
+  acceptDrafts,
+  applyImport,
+  countImportDrafts,
+  countUnsavedCorrections,
+  listImportDrafts,
+} from '@aqb/storage';
 import type { DraftGroup, ImportDraft, StoredImport } from '@aqb/storage';
 import { useCallback, useState } from 'react';
 
@@ -9,6 +15,7 @@ import { useAction } from '../../hooks/use-action';
 import { useAppNavigation, useGoToTab } from '../../hooks/use-app-navigation';
 import { useLiveQuery, usePagedQuery } from '../../hooks/use-live-query';
 import { offerUndo, runAction } from '../../stores/actions';
+import { askToConfirm } from '../../stores/dialogs';
 import { DraftCard } from './draft-card';
 import { confirmDiscard } from './import-list';
 import { TargetSheet } from './target-sheet';
@@ -45,6 +52,13 @@ export function DraftList({ job, openId, onOpen }: DraftListProps) {
 
   const add = () =>
     run(async (store) => {
+      const unsaved = await store.read((db) => countUnsavedCorrections(db, id));
+      const question = {
+        title: 'Add without your changes?',
+        message: `You changed ${counted(unsaved, 'draft')} without saving.`,
+        confirmLabel: 'Add anyway',
+      };
+      if (unsaved > 0 && !(await askToConfirm(question))) return;
       const added = await store.change(
         ({ count }: { count: number; bankId: number }) => `Added ${counted(count, 'question')}`,
         (tx) => applyImport(tx, id),

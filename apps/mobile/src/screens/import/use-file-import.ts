@@ -31,7 +31,10 @@ export function useFileImport() {
     return run(work).catch((failure: unknown) => void setError(failure));
   }
 
-  const open = (fileName: string, load: (formats: typeof Formats, checkpoint: Checkpoint) => Promise<Formats.QuestionFile>) =>
+  const open = (
+    fileName: string,
+    load: (formats: typeof Formats, checkpoint: Checkpoint) => Promise<Formats.QuestionFile>,
+  ) =>
     attempt(async (checkpoint) => {
       setName(fileName);
       const formats = await loadFormats();
@@ -52,6 +55,7 @@ export function useFileImport() {
       opened?.file.kind === 'tables'
         ? opened.file.tables.map((table) => ({
             table,
+            optionColumns: opened.formats.columnsWith(table, 'option'),
             missing: opened.formats.whatIsMissing(table),
             styleChoices: opened.formats.answerStyleChoices(table),
           }))
@@ -69,7 +73,8 @@ export function useFileImport() {
     attempt(async (checkpoint) => {
       if (!opened) return undefined;
       const drafts = await opened.formats.readQuestionFile(opened.file, (done) => checkpoint(done / 2));
-      if (drafts.length === 0) throw new Refusal('There are no rows under the header. Fill some in, then choose the file again.');
+      if (drafts.length === 0)
+        throw new Refusal('There are no rows under the header. Fill some in, then choose the file again.');
       return getStore().write(async (tx) => {
         const id = await createImport(tx, { workspaceId, fileName: name, source: 'manual', target });
         await stageDrafts(tx, id, drafts, (done) => checkpoint(0.5 + done / 2));
@@ -89,7 +94,8 @@ export function useFileImport() {
     progress,
     error,
     chooseFile,
-    openText: (text: string) => open(PASTED_TEXT, (formats, checkpoint) => formats.openPastedText(text, checkpoint)),
+    openText: (text: string) =>
+      open(PASTED_TEXT, (formats, checkpoint) => formats.openPastedText(text, checkpoint)),
     changeTable,
     readIntoDrafts,
     cancel,

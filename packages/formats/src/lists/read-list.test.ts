@@ -1,0 +1,228 @@
+// Questions as people type them, and as they come out of documents.
+import fc from 'fast-check';
+import { describe, expect, it } from 'vitest';
+
+import { questionProblems } from '@aqb/domain';
+
+import { readTypedList } from '..';
+import { briefly } from '../../testing/reading';
+
+const PLANET = 'Largest? [Mars / *Jupiter]';
+const RED = 'Red? [*Mars / Venus]';
+const held = (line, reason) => expect.stringMatching(new RegExp(`^line ${line}: .*${reason}`));
+const stray = (line) => held(line, 'not part of a question');
+
+describe('text files', () => {
+  it.each([
+    ['Aiken', 'Largest planet?\nA. Mars\nB) Jupiter\nANSWER: B', ['Largest planet? [Mars / *Jupiter]']],
+    [
+      'Aiken with no empty lines',
+      'Largest?\nA)Mars\nB)Jupiter\nANSWER: B\nRed?\nA)Mars\nB)Venus\nANSWER: A',
+      [PLANET, RED],
+    ],
+    [
+      'an empty line after every line',
+      '1. Largest?\n\n(a) Mars\n\n(b) Jupiter\n\nAns. b\n\n2. Red?\n\na. Mars\n\nb. Venus\n\nCorrect answer: Mars',
+      [PLANET, RED],
+    ],
+    [
+      'stars and ticks',
+      '1) Largest?\na) Mars\n*b) Jupiter\n2) Red?\na. *Mars\nb. Venus\n3) Red?\nA. Mars ✓\nB. Venus',
+      [PLANET, RED, RED],
+    ],
+    ['pointers, which are not stars', '1. Value?\nA. *p\nB. &p\nAnswer: B', ['Value? [\\*p / *&p]']],
+    [
+      'options on one line',
+      '1. Largest?\nA. Mars  B. Jupiter\nAnswer: B\n2. Red? A. Mars B. Venus\nAnswer: A',
+      [PLANET, RED],
+    ],
+    [
+      'an initial in the last option',
+      'Who?\nA. Grant\nB. Ann C. Lee\nANSWER: B',
+      ['Who? [Grant / *Ann C. Lee]'],
+    ],
+    ['the answer in the stem', '1、最大的是（B）。\nA、火星\nB、木星', ['最大的是（ ）。 [火星 / *木星]']],
+    [
+      'the answer beside an id',
+      'T1A01 (B) [97.1]\nLargest?\nA. Mars\nB. Jupiter\n~~',
+      [`${PLANET} // T1A01 [97.1]`],
+    ],
+    [
+      'an answer with its reason',
+      'Q1. Largest?\nA. Mars\nB. Jupiter\nAnswer: B. It is a gas giant.',
+      [`${PLANET} // It is a gas giant.`],
+    ],
+    [
+      'Chinese labels',
+      '第1题 最大？\nＡ．火星 Ｂ．木星\n【答案】B【解析】气态',
+      ['最大？ [火星 / *木星] // 气态'],
+    ],
+    [
+      'a key at the end',
+      '1. Largest?\na. Mars\nb. Jupiter\n2. Red?\na. Mars\nb. Venus\nAnswers:\n1. b\n2. a',
+      [PLANET, RED],
+    ],
+    [
+      'a key on one line, with no heading',
+      '1. Largest?\nA. Mars\nB. Jupiter\n2. Red?\nA. Mars\nB. Venus\n\n1-2 BA',
+      [PLANET, RED],
+    ],
+    [
+      'a key of worked answers',
+      '1. Why?\n2. How?\n\nAnswer key\n1. Because\nof this.\n2. Slowly',
+      ['Why? = Because\nof this.', 'How? = Slowly'],
+    ],
+    [
+      'a key with explanations, then more questions',
+      '1. Largest?\nA. Mars\nB. Jupiter\n参考答案\n1.B\n解析：Gas.\n2. ___ is red.\n答案：Mars',
+      [`${PLANET} // Gas.`, '___ is red. {Mars}'],
+    ],
+    [
+      'numbering that restarts',
+      'Part 1\n1. Largest?\nA. Mars\nB. Jupiter\nPart 2\n1. Red?\nA. Mars\nB. Venus\nAnswers\nPart 1\n1. B\nPart 2\n1. A',
+      [stray(1), PLANET, stray(5), RED, stray(10)],
+    ],
+    [
+      'true or false',
+      '1. Ice floats. (True)\n2. Ice sinks.\nAnswer: false\n3. 冰会沉。（×）',
+      ['Ice floats. [*True / False]', 'Ice sinks. [True / *False]', '冰会沉。 [正确 / *错误]'],
+    ],
+    [
+      'Q and A',
+      'Q: Why?\nA: Because.\n\nQ: How?\nA: Slowly,\nwith care.',
+      ['Why? = Because.', 'How? = Slowly,\nwith care.'],
+    ],
+    [
+      'fill-ins',
+      '1. ___ and ___.\nAnswer: salt; pepper\n2. A [cat, kitten] purrs.',
+      ['___ and ___. {salt; pepper}', 'A ___ purrs. {cat|kitten}'],
+    ],
+    ['a solution in place of an answer', '1. Solve 2x = 6.\nSolution: x = 3', ['Solve 2x = 6. = x = 3']],
+    ['a lone sub-item', '1. Why?\n    a. Because.', ['Why? = Because.']],
+    [
+      'numbered options',
+      '1. Largest?\n1) Mars\n2) Jupiter\nAnswer: 2\n2. Red?\n1) Mars\n2) Venus\nAnswer: 1',
+      [PLANET, RED],
+    ],
+    [
+      'accepted answers as bullets',
+      'A: Space\n1. Largest?\n• Jupiter\nB: Colour\n2. Red?\n• Mars\n• The fourth\nplanet',
+      [stray(1), 'Largest? = Jupiter', stray(4), 'Red? = - Mars\n- The fourth planet'],
+    ],
+    ['a page break inside a question', '1. Largest?\nA. Mars\nPage 1 of 2\nB. Jupiter\nAnswer: B', [PLANET]],
+    [
+      'options that discuss themselves afterwards',
+      '1. Largest?\nA. Mars\nB. Jupiter\nAnswer: B\nExplanation: See:\nA. small\nB. big',
+      [`${PLANET} // See:\nA. small\nB. big`],
+    ],
+    [
+      'roman statements in the stem',
+      '1. True?\nI. one\nII. two\nA. I only\nB. both\nAnswer: B',
+      ['True?\nI. one\nII. two [I only / *both]'],
+    ],
+  ])('reads %s', async (_, text, expected) => expect(await briefly('list.txt', text)).toEqual(expected));
+
+  it.each([
+    ['no answer', '1. Largest?\nA. Mars\nB. Jupiter', [held(1, 'No answer')]],
+    ['bullets with no answer', '1. Largest?\n- Mars\n- Jupiter', [held(1, 'No answer')]],
+    [
+      'marks in brackets',
+      '1. Explain osmosis [with a diagram].\n2. Why? [5 marks]',
+      [held(1, 'No answer'), held(2, 'No answer')],
+    ],
+    ['an answer that is no option', '1. Largest?\nA. Mars\nB. Jupiter\nAnswer: E', [held(1, '“E”')]],
+    [
+      'a letter and text that disagree',
+      '1. Largest?\nA. Mars\nB. Jupiter\nAnswer: A. Jupiter',
+      [held(1, 'does not name')],
+    ],
+    ['a stem and a key that disagree', '1. 最大（A）\nA. 火星\nB. 木星\n答案\n1.B', [held(1, 'A and B')]],
+    ['a skipped letter', '1. Largest?\nA. Mars\nC. Jupiter\nD. Venus\nAnswer: C', [held(1, 'out of order')]],
+    [
+      'a key that cannot be paired',
+      '1. Largest?\nA. Mars\nB. Jupiter\n1. Red?\nA. Mars\nB. Venus\nAnswers\n1. A',
+      [held(1, 'No answer'), held(4, 'No answer'), stray(8)],
+    ],
+    [
+      'front matter',
+      'Mock exam\n\nLargest?\nA. Mars\nB. Jupiter\nAnswer: B\n\nGood luck!',
+      [stray(1), PLANET, stray(8)],
+    ],
+  ])('holds %s', async (_, text, expected) => expect(await briefly('list.txt', text)).toEqual(expected));
+});
+
+describe('Markdown files', () => {
+  it.each([
+    [
+      'checkboxes and a quoted explanation',
+      'Largest?\n\n- [ ] Mars\n- [x] Jupiter\n\n> Gas\n\nRed?\n- [X] Mars\n- [ ] Venus',
+      [`${PLANET} // > Gas`, RED],
+    ],
+    [
+      'headings as questions',
+      '## Largest?\n- [ ] Mars\n- [x] Jupiter\n## Red?\n- [x] Mars\n- [ ] Venus',
+      [PLANET, RED],
+    ],
+    [
+      'bold numbers and labels',
+      '**1. Largest?**\n\nA) Mars\nB) Jupiter\n\n**Answer:** B\n\n2. **Red?**\n- A. Mars\n- B. Venus\n\n**Answer: A) Mars**',
+      [PLANET, '**Red?** [*Mars / Venus]'],
+    ],
+    [
+      'code, and a folded answer with its own list',
+      '### 1. Output?\n\n```\n1. x\nA. y\n```\n\n- A: `1`\n- B: `2`\n\n<details><summary>Answer</summary>\n\n#### Answer: B\n\nSteps:\n\n1. one\n2. two\n\n</details>',
+      ['Output?\n\n```\n1. x\nA. y\n``` [`1` / *`2`] // Steps:\n\n1. one\n2. two'],
+    ],
+    [
+      'statements in the stem',
+      '1. Which hold?\n1. p\n2. q\nA. 1\nB. 2\nAnswer: A\n2. Red?\nA. Mars\nB. Venus\nAnswer: A',
+      ['Which hold?\n1. p\n2. q [*1 / 2]', RED],
+    ],
+    [
+      'steps in a worked answer',
+      '1. Solve.\nAnswer:\n1. add\n2. halve\n2. Why?\nAnswer: So.',
+      ['Solve. = 1. add\n2. halve', 'Why? = So.'],
+    ],
+  ])('reads %s', async (_, text, expected) => expect(await briefly('list.md', text)).toEqual(expected));
+});
+
+it('loses no word, and offers only valid questions, whatever the order of the lines', async () => {
+  const shapes = [
+    '1. #',
+    '2. #?',
+    'Q: #',
+    'A. #',
+    'B. #',
+    'A: #',
+    '*C. #',
+    '- [x] #',
+    '- [ ] #',
+    '• #',
+    'Answer: #',
+    'Answer: A',
+    'Explanation: #',
+    'Answers',
+    '1. B',
+    '## #',
+    '#',
+    '',
+    '---',
+    '```',
+    'Tags: #',
+    '> #',
+  ];
+  await fc.assert(
+    fc.asyncProperty(
+      fc.array(fc.constantFrom(...shapes), { maxLength: 14 }),
+      fc.boolean(),
+      async (chosen, markdown) => {
+        const text = chosen.map((shape, at) => shape.replace(/#(?=\??$)/, `word${at}x`)).join('\n');
+        const found = await readTypedList(text, { markdown });
+        for (const word of text.match(/word\d+x/g) ?? []) expect(JSON.stringify(found)).toContain(word);
+        for (const { question, problem } of found)
+          expect(problem ? [] : questionProblems(question)).toEqual([]);
+      },
+    ),
+    { seed: 5, numRuns: 5_000 },
+  );
+});
