@@ -21,7 +21,8 @@ export const SYNC_TABLES = `
     kind TEXT NOT NULL,
     id INTEGER NOT NULL,
     revision INTEGER NOT NULL,
-    noteStamp INTEGER,
+    updatedAt INTEGER,
+    deleted INTEGER NOT NULL,
     refusal TEXT,
     PRIMARY KEY (kind, id)
   ) WITHOUT ROWID;

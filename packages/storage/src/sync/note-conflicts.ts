@@ -1,7 +1,7 @@
 // A note that was edited on two devices is kept twice, one marked as the conflicted copy.
 import type { PortableRecord } from '@aqb/domain';
 
-import { listOf, raw, sql } from '../core/sql';
+import { listOf, raw, type Sql, sql } from '../core/sql';
 import type { Fields, Transaction } from '../core/transaction';
 import { toColumn } from '../records/columns';
 import { stagedFrom } from '../records/staging';
@@ -44,11 +44,31 @@ async function yieldPage(tx: Transaction, noteId: number): Promise<void> {
     WHERE noteId = ${noteId} AND uuid IN (SELECT uuid FROM stagedRecords WHERE ${stagedFrom('sync', 'noteElements')})`);
 }
 
+/** Once the server has purged a note, no device knows what another's next text grew from, so any difference is a conflict. */
+const forgetBases = (tx: Transaction, purged: (kind: 'notes' | 'workspaces') => Sql) =>
+  tx.run(sql`
+    DELETE FROM syncNotes WHERE noteId IN (${purged('notes')})
+      OR noteId IN (SELECT id FROM notes WHERE workspaceId IN (${purged('workspaces')}))`);
+
+/** For the notes of a push that has just landed. */
+export async function advanceNoteBases(tx: Transaction): Promise<void> {
+  await tx.run(sql`
+    INSERT OR REPLACE INTO syncNotes (noteId, baseStamp)
+    SELECT id, updatedAt FROM syncSent WHERE kind = 'notes' AND updatedAt IS NOT NULL AND refusal IS NULL`);
+  await forgetBases(tx, (kind) => sql`SELECT id FROM syncSent WHERE kind = ${kind} AND deleted`);
+}
+
 /** Runs `apply` on the staged records, first copying whichever side of a conflict it would overwrite or ignore. */
 export async function keepingBothNotes<Result>(
   tx: Transaction,
   apply: () => Promise<Result>,
 ): Promise<Result> {
+  await forgetBases(
+    tx,
+    (kind) => sql`
+    SELECT id FROM ${raw(kind)} WHERE uuid IN (
+      SELECT uuid FROM stagedRecords WHERE ${stagedFrom('sync', kind)} AND record ->> 'purged')`,
+  );
   const arriving = sql`(
     SELECT uuid, record FROM stagedRecords WHERE ${stagedFrom('sync', 'notes')} AND NOT record ->> 'purged'
   ) AS arriving`;

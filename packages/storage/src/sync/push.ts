@@ -15,13 +15,14 @@ import { markUnsynced } from '../records/marks';
 import { readRecords } from '../records/read';
 import type { Store } from '../store';
 import { queueMedia } from './media';
+import { advanceNoteBases } from './note-conflicts';
 import { UNTOUCHED_STARTERS } from './starter';
 import { abandonPush, readSyncState, saveSyncState } from './state';
 import type { SyncTransport } from './transport';
 
 // A type alias, because an interface would not fit where a row's fields are expected.
 type Mark = { kind: RecordKind; id: number; revision: number };
-type Sent = Mark & { noteStamp: number | null; refusal: string | null };
+type Sent = Mark & { updatedAt: number | null; deleted: boolean; refusal: string | null };
 
 interface Page {
   marks: Sent[];
@@ -57,7 +58,12 @@ async function readPage(db: Reader, after: Mark | undefined): Promise<Page> {
       const record = records.get(mark.id);
       const recordLength = JSON.stringify(record ?? '').length;
       const refusal = recordLength > SYNC_LIMITS.recordLength ? `${kind}: Too large to sync` : null;
-      const sent = { ...mark, noteStamp: (kind === 'notes' && record?.updatedAt) || null, refusal };
+      const sent = {
+        ...mark,
+        updatedAt: record?.updatedAt ?? null,
+        deleted: record?.deleted ?? false,
+        refusal,
+      };
       page.marks.push(sent);
       if (!record || refusal) continue;
       page.entries.push({ kind, record });
@@ -78,9 +84,10 @@ async function holdPage(
   if (reply.outcome !== 'held') throw new Error('The server did not take the page.');
   for (const { index, reason } of reply.refused) Object.assign(senders[index] ?? {}, { refusal: reason });
   await store.write(async (tx) => {
-    const refresh =
-      'revision = excluded.revision, noteStamp = excluded.noteStamp, refusal = excluded.refusal';
-    await tx.insertRows('syncSent', marks, `ON CONFLICT DO UPDATE SET ${refresh}`);
+    const refresh = ['revision', 'updatedAt', 'deleted', 'refusal'].map(
+      (column) => `${column} = excluded.${column}`,
+    );
+    await tx.insertRows('syncSent', marks, `ON CONFLICT DO UPDATE SET ${refresh.join()}`);
     await saveSyncState(tx, { pageIds: [...((await readSyncState(tx)).pageIds ?? []), pageId] });
     await queueMedia(tx, 'up', reply.missingMedia);
   });
@@ -115,11 +122,7 @@ async function noteLanded(
   tx: Transaction,
   { cursor, missingMedia }: PushReply & { outcome: 'landed' },
 ): Promise<void> {
-  // A deleted note's text was purged on arrival, so other devices have still not seen it.
-  await tx.run(sql`
-    INSERT OR REPLACE INTO syncNotes (noteId, baseStamp)
-    SELECT notes.id, noteStamp FROM syncSent CROSS JOIN notes USING (id) JOIN workspaces ON workspaces.id = workspaceId
-    WHERE syncSent.kind = 'notes' AND noteStamp IS NOT NULL AND refusal IS NULL AND NOT notes.deleted AND NOT workspaces.deleted`);
+  await advanceNoteBases(tx);
   await tx.run(
     sql`DELETE FROM unsynced WHERE (kind, id, revision) IN (SELECT kind, id, revision FROM syncSent WHERE refusal IS NULL)`,
   );

@@ -20,7 +20,7 @@ export const syncRecords = pgTable(
     deleted: boolean().notNull(),
     /** Its content is gone, because it or an owner of it is deleted. */
     purged: boolean().notNull().default(false),
-    media: text().$type<MediaId>().array(),
+    media: text().array().$type<MediaId[]>(),
     /** JSON, as text because jsonb cannot hold every character. */
     record: text().notNull(),
   },

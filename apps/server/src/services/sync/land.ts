@@ -11,7 +11,7 @@ import { addStoredBytes, MEGABYTE, removeUploads } from '../uploads';
 import { cursorAt, findPush, latestPush, type Push, seqOfCursor } from './history';
 import { fullMessage, type HeldRow } from './hold';
 import { purgeDeleted } from './purge';
-import { Freed, isAnyOf, lackedMedia, ofAccount } from './records';
+import { Freed, isAnyOf, keyedBy, lackedMedia, ofAccount } from './records';
 
 class OverLimit extends Error {}
 
@@ -23,12 +23,10 @@ async function storeRows(
   freed: Freed,
 ): Promise<void> {
   const texts = (pick: (row: HeldRow) => string | null) => sql`${sql.param(rows.map(pick))}::text[]`;
-  const replaced = ofAccount(
+  const replaced = keyedBy(
     userId,
-    isAnyOf(
-      syncRecords.id,
-      rows.map(({ id }) => id),
-    ),
+    syncRecords.id,
+    rows.map(({ id }) => id),
   );
   freed.add(await tx.delete(syncRecords).where(replaced).returning(Freed.COLUMNS));
   await tx.execute(sql`
@@ -62,9 +60,9 @@ async function land(tx: Db, { settings }: Backend, userId: string, since: string
   const repeated = await findPush(tx, userId, id);
   if (repeated) return { push: repeated, unused: [] };
   const afterSeq = (await latestPush(tx, userId)).lastSeq;
-  if ((await seqOfCursor(tx, userId, since)) !== afterSeq) return 'behind';
+  if ((await seqOfCursor(tx, userId, since)) !== afterSeq) return 'behind' as const;
   const held = (ids: string[]) => and(eq(syncPages.userId, userId), inArray(syncPages.id, ids));
-  if ((await tx.$count(syncPages, held(pageIds))) < pageIds.length) return 'expired';
+  if ((await tx.$count(syncPages, held(pageIds))) < pageIds.length) return 'expired' as const;
 
   const freed = new Freed();
   const touched = new Set<string>();

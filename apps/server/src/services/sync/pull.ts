@@ -7,17 +7,24 @@ import { syncRecords } from '../../db/schema/sync';
 import { cursorAt, latestPush, seqOfCursor } from './history';
 import { ofAccount, RECORD_BYTES } from './records';
 
-async function endOfPage(db: Db, userId: string, after: number): Promise<number | undefined> {
-  const sizes = await db
-    .select({ seq: syncRecords.seq, bytes: RECORD_BYTES })
+/** Pages are ranges of numbers, so that each costs the same however many records follow it. */
+async function endOfPage(db: Db, userId: string, after: number): Promise<number> {
+  const { seq } = syncRecords;
+  const [next] = await db
+    .select({ seq })
     .from(syncRecords)
-    .where(ofAccount(userId, gt(syncRecords.seq, after)))
-    .orderBy(syncRecords.seq)
-    .limit(SYNC_LIMITS.pageRecords);
+    .where(ofAccount(userId, gt(seq, after)))
+    .orderBy(seq)
+    .limit(1);
+  if (!next) return Infinity;
+  const end = next.seq + SYNC_LIMITS.pageRecords - 1;
+  const sizes = await db
+    .select({ seq, bytes: RECORD_BYTES })
+    .from(syncRecords)
+    .where(ofAccount(userId, between(seq, next.seq, end)))
+    .orderBy(seq);
   let length = 0;
-  return sizes.find(
-    ({ bytes }, index) => (length += bytes) > SYNC_LIMITS.pageLength || index + 1 === SYNC_LIMITS.pageRecords,
-  )?.seq;
+  return sizes.find(({ bytes }) => (length += bytes) > SYNC_LIMITS.pageLength)?.seq ?? end;
 }
 
 /** A `PullReply` as JSON, so that records pass through without being parsed. */
@@ -27,7 +34,7 @@ export const pullPage = (db: Db, userId: string, since?: string): Promise<string
       const latest = await latestPush(tx, userId);
       const known = await seqOfCursor(tx, userId, since);
       const after = known ?? 0;
-      const last = (await endOfPage(tx, userId, after)) ?? latest.lastSeq;
+      const last = Math.min(await endOfPage(tx, userId, after), latest.lastSeq);
       const rows = await tx
         .select({ kind: syncRecords.kind, purged: syncRecords.purged, record: syncRecords.record })
         .from(syncRecords)

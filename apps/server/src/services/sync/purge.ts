@@ -11,7 +11,7 @@ import { eq } from 'drizzle-orm';
 
 import type { Db } from '../../db/database';
 import { syncRecords } from '../../db/schema/sync';
-import { Freed, isAnyOf, ofAccount } from './records';
+import { Freed, keyedBy } from './records';
 
 type IdsByKind = Map<RecordKind, string[]>;
 
@@ -25,7 +25,7 @@ async function deletedAtOrAbove(tx: Db, userId: string, start: string[]): Promis
     const rows = await tx
       .select({ id, kind, ownerId, deleted })
       .from(syncRecords)
-      .where(ofAccount(userId, isAnyOf(id, level)));
+      .where(keyedBy(userId, id, level));
     for (const row of rows) if (row.deleted) found.get(row.kind)?.push(row.id);
     level = rows.flatMap((row) =>
       row.ownerId && !seen.has(row.ownerId) && seen.add(row.ownerId) ? row.ownerId : [],
@@ -49,7 +49,7 @@ async function withOwned(
     const rows = await tx
       .select({ id, answeredId })
       .from(syncRecords)
-      .where(ofAccount(userId, isAnyOf(ownerId, ownerIds), eq(kind, each)));
+      .where(keyedBy(userId, ownerId, ownerIds, eq(kind, each)));
     if (each === 'attempts' && sparesAttempts) {
       const answered = new Set(rows.map((row) => row.answeredId));
       doomed.set(
@@ -64,7 +64,7 @@ async function withOwned(
 async function empty(tx: Db, userId: string, doomed: IdsByKind, freed: Freed): Promise<void> {
   for (const [each, ids] of doomed) {
     if (ids.length === 0) continue;
-    const these = ofAccount(userId, isAnyOf(id, ids), eq(purged, false));
+    const these = keyedBy(userId, id, ids, eq(purged, false));
     if (!isTrashable(each)) freed.add(await tx.delete(syncRecords).where(these).returning(Freed.COLUMNS));
     // A question's own record holds no content.
     else if (each === 'questions') await tx.update(syncRecords).set({ purged: true }).where(these);
@@ -77,7 +77,7 @@ async function empty(tx: Db, userId: string, doomed: IdsByKind, freed: Freed): P
         await tx
           .update(syncRecords)
           .set({ purged: true, media: null, record: shell })
-          .where(ofAccount(userId, eq(id, row.id)));
+          .where(keyedBy(userId, id, [row.id]));
         freed.add([{ ...row, bytes: row.bytes - Buffer.byteLength(shell) }]);
       }
     }
