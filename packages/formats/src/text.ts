@@ -14,7 +14,9 @@ const SAMPLE_BYTES = 32_768;
 export function decodeText(bytes: Uint8Array): string {
   // chardet takes English UTF-8 with few accents for Latin-1, so it is asked only about what is not UTF-8.
   const text = legacyHookDecode(bytes);
-  return text.includes('\ufffd') ? legacyHookDecode(bytes, chardet.detect(bytes.subarray(0, SAMPLE_BYTES)) ?? undefined) : text;
+  return text.includes('\ufffd')
+    ? legacyHookDecode(bytes, chardet.detect(bytes.subarray(0, SAMPLE_BYTES)) ?? undefined)
+    : text;
 }
 
 export const withUnixLineEnds = (text: string): string => text.replace(/\r\n?/g, '\n');

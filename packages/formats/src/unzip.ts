@@ -11,7 +11,11 @@ const MAX_UNPACKED_MB = 200;
 export const isZip = (bytes: Uint8Array): boolean => bytes[0] === 0x50 && bytes[1] === 0x4b && bytes[2] === 3;
 
 /** Each wanted part's content, in pieces. */
-export async function unzipParts(bytes: Uint8Array, wanted: RegExp, checkpoint?: Checkpoint): Promise<Map<string, Uint8Array[]>> {
+export async function unzipParts(
+  bytes: Uint8Array,
+  wanted: RegExp,
+  checkpoint?: Checkpoint,
+): Promise<Map<string, Uint8Array[]>> {
   const parts = new Map<string, Uint8Array[]>();
   let unpacked = 0;
   let damaged = false;

@@ -13,7 +13,10 @@ const OPTION_LETTERS = Array.from({ length: LIMITS.maxOptions }, (_, index) => o
 const lines = (rows: string[][]) => (rows.length > 0 ? `${Papa.unparse(rows)}\r\n` : '');
 
 const header = (stem: string, letters: string[]) =>
-  BYTE_ORDER_MARK + lines([['Type', stem, ...letters.map((letter) => `Option ${letter}`), 'Answer', 'Explanation', 'Tags', 'Folder']]);
+  BYTE_ORDER_MARK +
+  lines([
+    ['Type', stem, ...letters.map((letter) => `Option ${letter}`), 'Answer', 'Explanation', 'Tags', 'Folder'],
+  ]);
 
 function answerCell({ type, options, correctKeys, blanks, referenceAnswer }: LooseQuestion): string {
   if (type === 'open') return referenceAnswer;
@@ -40,9 +43,31 @@ export const csvRows = (questions: LooseQuestion[]): string => lines(questions.m
 export const csvTemplate = (): string =>
   header('Question', OPTION_LETTERS.slice(0, 4)) +
   lines([
-    ['choice', 'Which planet is the largest?', 'Mars', 'Jupiter', 'Venus', 'Earth', 'B', 'Jupiter is 11 Earths wide.', 'planets', 'Science / Space'],
+    [
+      'choice',
+      'Which planet is the largest?',
+      'Mars',
+      'Jupiter',
+      'Venus',
+      'Earth',
+      'B',
+      'Jupiter is 11 Earths wide.',
+      'planets',
+      'Science / Space',
+    ],
     ['choice', 'Which of these are prime?', '2', '4', '7', '9', 'AC', '', 'numbers, primes', 'Maths'],
     ['true/false', 'Sound travels through a vacuum.', '', '', '', '', 'False', '', '', 'Science'],
-    ['blank', 'Table salt is made of ___ and ___.', '', '', '', '', 'sodium | Na; chlorine | Cl', '', '', 'Science'],
+    [
+      'blank',
+      'Table salt is made of ___ and ___.',
+      '',
+      '',
+      '',
+      '',
+      'sodium | Na; chlorine | Cl',
+      '',
+      '',
+      'Science',
+    ],
     ['open', 'Solve $x^2 = 9$.', '', '', '', '', '$x = 3$ or $x = -3$', '', '', 'Maths'],
   ]);

@@ -73,14 +73,12 @@ const content = fc.oneof(
       correctKeys: options.flatMap(([, correct], at) => (correct ? optionLetter(at) : [])),
     }),
   ),
-  fc
-    .tuple(text, listOf(listOf(text, 1, 3), 3, 3))
-    .map(([stem, blanks]) =>
-      contentOf('blank', {
-        stem,
-        blanks: blanks.slice(0, countBlankMarks(stem) || 2).map((accepted) => ({ accepted })),
-      }),
-    ),
+  fc.tuple(text, listOf(listOf(text, 1, 3), 3, 3)).map(([stem, blanks]) =>
+    contentOf('blank', {
+      stem,
+      blanks: blanks.slice(0, countBlankMarks(stem) || 2).map((accepted) => ({ accepted })),
+    }),
+  ),
   fc.tuple(text, text).map(([stem, referenceAnswer]) => contentOf('open', { stem, referenceAnswer })),
 );
 const question = fc

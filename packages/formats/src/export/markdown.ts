@@ -6,7 +6,8 @@ import { exact } from '../name-lists';
 export const EXPORT_MARK = '<!-- Ai Question Bank export -->';
 export const INDENT = '    ';
 
-const field = (opening: string, text: string) => `${opening} ${text.replace(/\r\n?/g, '\n').replace(/\n(?=[^\n])/g, `\n${INDENT}`)}\n`;
+const field = (opening: string, text: string) =>
+  `${opening} ${text.replace(/\r\n?/g, '\n').replace(/\n(?=[^\n])/g, `\n${INDENT}`)}\n`;
 
 function entry(question: LooseQuestion, number: number): string {
   const labelled = {
@@ -18,7 +19,9 @@ function entry(question: LooseQuestion, number: number): string {
   };
   return [
     `\n${field(`${number}.`, question.stem)}\n`,
-    ...question.options.map(({ key, text }) => field(question.correctKeys.includes(key) ? '- [x]' : '- [ ]', text)),
+    ...question.options.map(({ key, text }) =>
+      field(question.correctKeys.includes(key) ? '- [x]' : '- [ ]', text),
+    ),
     ...Object.entries(labelled).map(([label, text]) => (text ? field(`- ${label}:`, text) : '')),
   ].join('');
 }

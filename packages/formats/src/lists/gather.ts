@@ -197,6 +197,8 @@ class Gatherer {
     const takesOptions = field === 'stem' || field === 'option' || keyCameFirst;
     if (takesOptions && position === block.options.length) return block;
     if (position === 0) {
+      if (field === 'option' && this.pending.length === 0)
+        block.problem ??= `A second set of options follows on line ${line.line}.`;
       const inWorking = !takesOptions && !underNewStem && (block.opening || field === 'explanation');
       return inWorking ? undefined : this.startUnnumbered(line);
     }

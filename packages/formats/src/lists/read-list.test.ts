@@ -144,6 +144,11 @@ describe('text files', () => {
       [held(1, 'No answer'), held(4, 'No answer'), stray(8)],
     ],
     [
+      'lettered lines in the stem',
+      '1. Who said:\na. one\nb. two\nA. Ann\nB. Bo\nAnswers\n1. B',
+      [held(1, 'second set'), held(4, 'no question text')],
+    ],
+    [
       'front matter',
       'Mock exam\n\nLargest?\nA. Mars\nB. Jupiter\nAnswer: B\n\nGood luck!',
       [stray(1), PLANET, stray(8)],

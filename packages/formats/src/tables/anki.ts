@@ -5,8 +5,20 @@ import { bestDelimiter, parseDelimited } from './delimited';
 import { usualWidth, type ColumnRole, type Table } from './table';
 
 const SETTINGS = /^(?:#(?:separator|html|tags|columns|notetype|deck|if matches|\w+ column):.*\n+)+/i;
-const SEPARATORS: Record<string, string> = { tab: '\t', comma: ',', semicolon: ';', pipe: '|', colon: ':', space: ' ' };
-const COLUMN_SETTINGS: Record<string, ColumnRole> = { tags: 'tags', deck: 'folder', notetype: 'ignored', guid: 'ignored' };
+const SEPARATORS: Record<string, string> = {
+  tab: '\t',
+  comma: ',',
+  semicolon: ';',
+  pipe: '|',
+  colon: ':',
+  space: ' ',
+};
+const COLUMN_SETTINGS: Record<string, ColumnRole> = {
+  tags: 'tags',
+  deck: 'folder',
+  notetype: 'ignored',
+  guid: 'ignored',
+};
 
 export const isAnkiExport = (text: string): boolean => SETTINGS.test(text);
 
@@ -25,6 +37,15 @@ export async function readAnkiExport(text: string, checkpoint?: Checkpoint): Pro
   }
   // A note's first two fields are its front and back; any others add to the back.
   const fields: ColumnRole[] = ['stem', 'answer'];
-  const roles = Array.from({ length: usualWidth(rows) }, (_, column) => given[column] ?? fields.shift() ?? 'explanation');
-  return { rows, header: -1, roles, spacedTags: true, cells: setting('html')?.trim() === 'true' ? 'html' : 'plain' };
+  const roles = Array.from(
+    { length: usualWidth(rows) },
+    (_, column) => given[column] ?? fields.shift() ?? 'explanation',
+  );
+  return {
+    rows,
+    header: -1,
+    roles,
+    spacedTags: true,
+    cells: setting('html')?.trim() === 'true' ? 'html' : 'plain',
+  };
 }

@@ -20,7 +20,8 @@ export function likelyStyles(rows: { answer: string; options: string[] }[]): Ans
     return { style, picks, count: picks.filter(Boolean).length };
   });
   const best = readings.reduce((leader, reading) => (reading.count > leader.count ? reading : leader));
-  const readOnlyBy = (one: Picks[], other: Picks[]) => one.filter((picks, row) => picks && !other[row]).length;
+  const readOnlyBy = (one: Picks[], other: Picks[]) =>
+    one.filter((picks, row) => picks && !other[row]).length;
   const rivals = readings.filter(
     ({ picks }) =>
       picks.some((pick, row) => pick && best.picks[row] && !samePicks(pick, best.picks[row])) &&

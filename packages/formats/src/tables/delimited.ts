@@ -41,7 +41,12 @@ function parseSlice(slice: string, delimiter: string, firstLine: number, rows: R
   return reached;
 }
 
-export async function parseDelimited(text: string, delimiter: string, firstLine: number, checkpoint?: Checkpoint): Promise<Row[]> {
+export async function parseDelimited(
+  text: string,
+  delimiter: string,
+  firstLine: number,
+  checkpoint?: Checkpoint,
+): Promise<Row[]> {
   const rows: Row[] = [];
   let [at, line, sliceLength] = [0, firstLine, SLICE_LENGTH];
   while (at < text.length) {
@@ -57,7 +62,9 @@ export async function parseDelimited(text: string, delimiter: string, firstLine:
       // A typed row such as `"Hamlet" is by?,Shakespeare` has quotes that are only text.
       const typed = text.slice(at, endOfLine(text, at));
       if (typed.split('"').length % 2 === 0) {
-        throw new Refusal(`Line ${line} opens a quote (") that is not closed. Close or remove it, then import the file again.`);
+        throw new Refusal(
+          `Line ${line} opens a quote (") that is not closed. Close or remove it, then import the file again.`,
+        );
       }
       rows.push({ line: line++, cells: typed.trimEnd().split(delimiter) });
       at += typed.length;
@@ -81,7 +88,12 @@ export interface DelimiterFit {
 export function bestDelimiter(text: string): DelimiterFit {
   const sample = text.slice(0, SLICE_LENGTH / 2);
   const fits = DELIMITERS.map((delimiter) => {
-    const { data } = Papa.parse<string[]>(sample, { delimiter, newline: '\n', preview: 200, skipEmptyLines: 'greedy' });
+    const { data } = Papa.parse<string[]>(sample, {
+      delimiter,
+      newline: '\n',
+      preview: 200,
+      skipEmptyLines: 'greedy',
+    });
     const rows = data.map((cells) => ({ line: 0, cells }));
     const header = rows[headerIndex(rows)];
     const width = header?.cells.length ?? usualWidth(rows);

@@ -4,7 +4,7 @@ import type { LooseQuestion, QuestionType } from '@aqb/domain';
 import type { Reader } from '../core/reader';
 import { type Sql, sql } from '../core/sql';
 
-type Payload = [
+export type Payload = [
   type: QuestionType,
   stem: string,
   options: [key: string, text: string][],
@@ -16,23 +16,20 @@ type Payload = [
   folder: string[],
 ];
 
-export const encodeDraft = (question: LooseQuestion): string =>
-  JSON.stringify([
-    question.type,
-    question.stem,
-    question.options.map(({ key, text }) => [key, text]),
-    question.correctKeys,
-    question.blanks.map(({ accepted }) => accepted),
-    question.referenceAnswer,
-    question.explanation,
-    question.tags,
-    question.folder,
-  ] satisfies Payload);
+export const payloadOf = (question: LooseQuestion): Payload => [
+  question.type,
+  question.stem,
+  question.options.map(({ key, text }) => [key, text]),
+  question.correctKeys,
+  question.blanks.map(({ accepted }) => accepted),
+  question.referenceAnswer,
+  question.explanation,
+  question.tags,
+  question.folder,
+];
 
-export function decodeDraft(payload: string): LooseQuestion {
-  const [type, stem, options, correctKeys, blanks, referenceAnswer, explanation, tags, folder] = JSON.parse(
-    payload,
-  ) as Payload;
+export function questionOf(payload: Payload): LooseQuestion {
+  const [type, stem, options, correctKeys, blanks, referenceAnswer, explanation, tags, folder] = payload;
   return {
     type,
     stem,
@@ -49,9 +46,11 @@ export function decodeDraft(payload: string): LooseQuestion {
 /** The drafts that match, in order, in batches small enough to leave the interface free. */
 export async function* draftsInBatches(db: Reader, where: Sql) {
   for (let after: number | undefined = 0; after !== undefined;) {
-    const rows: { id: number; payload: string }[] = await db.all(sql`
-      SELECT id, payload FROM draftQuestions WHERE id > ${after} AND ${where} ORDER BY id LIMIT 1000`);
-    yield rows.map(({ id, payload }) => ({ id, question: decodeDraft(payload) }));
-    after = rows.at(-1)?.id;
+    // Joined as text, since the payloads are JSON already.
+    const rows: [id: number, payload: Payload][] = await db.json(sql`
+      SELECT '[' || coalesce(group_concat('[' || id || ',' || payload || ']'), '') || ']'
+      FROM (SELECT id, payload FROM draftQuestions WHERE id > ${after} AND ${where} ORDER BY id LIMIT 1000)`);
+    yield rows.map(([id, payload]) => ({ id, question: questionOf(payload) }));
+    after = rows.at(-1)?.[0];
   }
 }

@@ -15,7 +15,7 @@ import {
   saveTarget,
   targetOfImport,
 } from './jobs';
-import { decodeDraft, draftsInBatches, encodeDraft } from './payload';
+import { draftsInBatches, type Payload, payloadOf, questionOf } from './payload';
 
 export interface NewImportDraft {
   question: LooseQuestion;
@@ -36,25 +36,31 @@ export interface ImportDraft {
   line: number | null;
 }
 
-/** Hands a job its drafts and makes it ready for review. `checkpoint` may throw to cancel. */
+/** Told the share done between batches. It may wait, or throw to cancel. */
+type Checkpoint = (done: number) => void | Promise<void>;
+
+const ADDED_AT_ONCE = 2_000;
+
+/** Hands a job its drafts and makes it ready for review. */
 export async function stageDrafts(
   tx: Transaction,
   importId: number,
   drafts: readonly NewImportDraft[],
-  checkpoint?: (done: number) => void | Promise<void>,
+  checkpoint?: Checkpoint,
 ): Promise<void> {
   let staged = 0;
   for (const batch of inBatches(drafts)) {
     await checkpoint?.(staged / drafts.length);
-    const rows = batch.map(({ question, problem = null, sheet = null, line = null }) => ({
-      importId,
-      accepted: problem === null,
+    const rows = batch.map(({ question, problem, sheet, line }) => [
       problem,
       sheet,
       line,
-      payload: encodeDraft(question),
-    }));
-    await tx.insertRows('draftQuestions', rows);
+      payloadOf(question),
+    ]);
+    await tx.run(sql`
+      INSERT INTO draftQuestions (importId, accepted, problem, sheet, line, payload)
+      SELECT ${importId}, value ->> 0 IS NULL, value ->> 0, value ->> 1, value ->> 2, value -> 3
+      FROM json_each(${JSON.stringify(rows)})`);
     staged += batch.length;
   }
   await tx.run(sql`UPDATE importJobs SET status = 'ready', error = NULL WHERE id = ${importId}`);
@@ -81,7 +87,7 @@ export async function listImportDrafts(
     ORDER BY id LIMIT ${page.limit}`);
   return rows.map(({ payload, accepted, duplicate, ...row }) => ({
     ...row,
-    question: decodeDraft(payload),
+    question: questionOf(JSON.parse(payload) as Payload),
     accepted: accepted === 1,
     duplicate: duplicate === 1,
   }));
@@ -128,7 +134,7 @@ export async function reviseDraft(
   const [problem] = questionProblems(content);
   if (problem) throw new Refusal(problem.message);
   await tx.run(sql`
-    UPDATE draftQuestions SET payload = ${encodeDraft({ ...question, ...content })}, accepted = accepted OR problem IS NOT NULL, problem = NULL
+    UPDATE draftQuestions SET payload = ${JSON.stringify(payloadOf({ ...question, ...content }))}, accepted = accepted OR problem IS NOT NULL, problem = NULL
     WHERE id = ${draftId} AND importId = ${importId}`);
   await markDuplicates(tx, importId, draftId);
 }
@@ -143,6 +149,7 @@ export async function retargetImport(tx: Transaction, importId: number, target: 
 export async function applyImport(
   tx: Transaction,
   importId: number,
+  checkpoint?: Checkpoint,
 ): Promise<{ bankId: number; count: number }> {
   const job = await importInReview(tx, importId);
   const questions: LooseQuestion[] = [];
@@ -158,7 +165,12 @@ export async function applyImport(
     'bankId' in target
       ? target
       : { bankId: await createBank(tx, job.workspaceId, target.newBankName), folderId: null };
-  const [firstId = null] = await addQuestions(tx, place, questions, { source: job.source, importId });
+  const firstId = await tx.nextId('questions');
+  let added = 0;
+  for (const batch of inBatches(questions, ADDED_AT_ONCE)) {
+    await checkpoint?.(added / questions.length);
+    added += (await addQuestions(tx, place, batch, { source: job.source, importId })).length;
+  }
   await tx.run(sql`
     UPDATE importJobs SET status = 'applied', newBankName = NULL, targetBankId = ${place.bankId},
       firstQuestionId = ${firstId}, addedCount = ${questions.length}

@@ -32,7 +32,10 @@ export function decodeContent(text: string | null): QuestionContent | null {
     const stored = JSON.parse(text ?? '') as StoredContent;
     if (stored.v !== CONTENT_FORMAT || !stored.type || typeof stored.stem !== 'string') return null;
     return contentOf(stored.type, {
-      ...stored,
+      stem: stored.stem,
+      correctKeys: stored.correctKeys,
+      referenceAnswer: stored.referenceAnswer,
+      explanation: stored.explanation,
       options: stored.options?.map(([key, optionText]) => ({ key, text: optionText })),
       blanks: stored.blanks?.map((accepted) => ({ accepted })),
     });

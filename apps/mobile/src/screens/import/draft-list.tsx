@@ -11,13 +11,17 @@ import type { DraftGroup, ImportDraft, StoredImport } from '@aqb/storage';
 import { useCallback, useState } from 'react';
 
 import { ActionMenu, Button, Chip, ChipRow, Empty, PagedList, Screen, Text } from '../../components';
-import { useAction } from '../../hooks/use-action';
+
 import { useAppNavigation, useGoToTab } from '../../hooks/use-app-navigation';
 import { useLiveQuery, usePagedQuery } from '../../hooks/use-live-query';
+import { useSlowTask } from '../../hooks/use-slow-task';
 import { offerUndo, runAction } from '../../stores/actions';
+import { getStore } from '../../stores/database';
 import { askToConfirm } from '../../stores/dialogs';
+import { showError } from '../../stores/toasts';
 import { DraftCard } from './draft-card';
 import { confirmDiscard } from './import-list';
+import { JobRow } from './job-row';
 import { TargetSheet } from './target-sheet';
 
 const GROUPS: { group: DraftGroup; label: string; whenEmpty: string }[] = [
@@ -25,6 +29,14 @@ const GROUPS: { group: DraftGroup; label: string; whenEmpty: string }[] = [
   { group: 'problems', label: 'Problems', whenEmpty: 'No problems left' },
   { group: 'duplicates', label: 'Duplicates', whenEmpty: 'No duplicates' },
 ];
+
+async function mayLoseCorrections(importId: number): Promise<boolean> {
+  const unsaved = await getStore().read((db) => countUnsavedCorrections(db, importId));
+  const message = `You changed ${counted(unsaved, 'draft')} without saving.`;
+  return (
+    unsaved === 0 || askToConfirm({ title: 'Add without your changes?', message, confirmLabel: 'Add anyway' })
+  );
+}
 
 interface DraftListProps {
   job: StoredImport;
@@ -36,7 +48,7 @@ export function DraftList({ job, openId, onOpen }: DraftListProps) {
   const { id } = job;
   const navigation = useAppNavigation();
   const goToTab = useGoToTab();
-  const { run, busy } = useAction();
+  const { run, cancel, progress } = useSlowTask();
   const [group, setGroup] = useState<DraftGroup>('all');
   const [retargeting, setRetargeting] = useState(false);
   const drafts = usePagedQuery<ImportDraft>((db, page) => listImportDrafts(db, id, group, page), [id, group]);
@@ -50,21 +62,14 @@ export function DraftList({ job, openId, onOpen }: DraftListProps) {
     [id],
   );
 
-  const add = () =>
-    run(async (store) => {
-      const unsaved = await store.read((db) => countUnsavedCorrections(db, id));
-      const question = {
-        title: 'Add without your changes?',
-        message: `You changed ${counted(unsaved, 'draft')} without saving.`,
-        confirmLabel: 'Add anyway',
-      };
-      if (unsaved > 0 && !(await askToConfirm(question))) return;
-      const added = await store.change(
-        ({ count }: { count: number; bankId: number }) => `Added ${counted(count, 'question')}`,
-        (tx) => applyImport(tx, id),
-      );
-      goToTab('Library', { bankId: offerUndo(added).value.bankId });
-    });
+  async function add() {
+    if (!(await mayLoseCorrections(id))) return;
+    const label = ({ count }: { count: number; bankId: number }) => `Added ${counted(count, 'question')}`;
+    const added = await run((checkpoint) =>
+      getStore().change(label, (tx) => applyImport(tx, id, checkpoint)),
+    );
+    if (added) goToTab('Library', { bankId: offerUndo(added).value.bankId });
+  }
 
   const scope = group === 'duplicates' ? 'all duplicates' : 'all';
   return (
@@ -96,24 +101,33 @@ export function DraftList({ job, openId, onOpen }: DraftListProps) {
         />
       }
       footer={
-        <>
-          <Text variant="secondary" centered numberOfLines={2}>
-            {job.bankName === null
-              ? 'Its bank has been deleted'
-              : `To ${job.newBankName ? 'a new bank, ' : ''}${job.bankName}`}
-            {leftOut > 0 && ` · ${leftOut.toLocaleString()} left out`}
-          </Text>
-          {job.bankName === null ? (
-            <Button label="Choose another bank" onPress={() => setRetargeting(true)} />
-          ) : (
-            <Button
-              label={`Add ${accepted.toLocaleString()}`}
-              disabled={accepted === 0}
-              busy={busy}
-              onPress={() => void add()}
-            />
-          )}
-        </>
+        progress !== undefined ? (
+          <JobRow
+            fileName={job.fileName}
+            status={{ label: 'Adding', tone: 'accent' }}
+            progress={progress}
+            accessory={<Button variant="plain" label="Cancel" onPress={cancel} />}
+          />
+        ) : (
+          <>
+            <Text variant="secondary" centered numberOfLines={2}>
+              {job.bankName === null
+                ? 'Its bank has been deleted'
+                : `To ${job.newBankName ? 'a new bank, ' : ''}${job.bankName}`}
+              {leftOut > 0 && ` · ${leftOut.toLocaleString()} left out`}
+            </Text>
+            {job.bankName === null ? (
+              <Button label="Choose another bank" onPress={() => setRetargeting(true)} />
+            ) : (
+              <Button
+                label={`Add ${accepted.toLocaleString()}`}
+                disabled={accepted === 0}
+
+                onPress={() => void add().catch(showError)}
+              />
+            )}
+          </>
+        )
       }
     >
       <ChipRow>
