@@ -160,7 +160,10 @@ export function withoutOptions({
     if (blanks.length > 0)
       return { content: contentOf('blank', { stem, blanks, explanation: toMarkdown(answer) }) };
   }
-  const stem = toMarkdown(written);
+  // Chinese papers show a gap as empty brackets, which a true or false question has too.
+  const hasBracketGaps =
+    (kind ?? 'blank') === 'blank' && !/^[A-H]*$/.test(answer) && truthOf(answer, true) === undefined;
+  const stem = toMarkdown(hasBracketGaps ? written.replace(/（\s*）/g, '___') : written);
   const gaps = countBlankMarks(stem);
   const expectsTruth = kind === 'trueFalse' || /^(true or false|t\/f|true\/false)\b/i.test(written);
   const truth = kind === 'open' || kind === 'blank' ? undefined : truthOf(answer, expectsTruth);
@@ -184,11 +187,25 @@ export function withoutOptions({
 export function splitLettered(text: string, first: number, lowerCase: boolean): string[] {
   const parts: string[] = [];
   let start = 0;
-  for (const match of text.matchAll(/(?<=[\s;；])[(（]?([A-Za-zＡ-Ｈ])(?:[)）．、]|\.(?![A-Za-z]\.))/g)) {
+  for (const match of text.matchAll(
+    /(?<=[\s;；\u3400-\u9fff])[(（]?([A-Za-zＡ-Ｈ])(?:[)）．、]|\.(?![A-Za-z]\.))/g,
+  )) {
     const expected = optionLetter(first + parts.length + 1);
     if (match[1]?.normalize('NFKC') !== (lowerCase ? expected.toLowerCase() : expected)) continue;
     parts.push(text.slice(start, match.index).trim());
     start = match.index + match[0].length;
   }
   return [...parts, text.slice(start).trim()];
+}
+
+/** A stem that ends in its own options: `Largest? A. Mars B. Jupiter`. Two are believed only if the answer picks one. */
+export function optionsInStem(
+  written: string,
+  answer: string,
+): { stem: string; options: string[] } | undefined {
+  const first = /(?<=[\s?？。)）])\(?A[.)．、]\s*/.exec(written);
+  if (!first) return undefined;
+  const options = splitLettered(written.slice(first.index + first[0].length), 0, false);
+  const believed = options.length > 2 || (options.length === 2 && byLetters(answer, options));
+  return believed ? { stem: written.slice(0, first.index).trim(), options } : undefined;
 }

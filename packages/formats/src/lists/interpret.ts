@@ -1,5 +1,5 @@
 // Decides what kind of question a block is, and what its answer is.
-import { contentOf, foldAnswer } from '@aqb/domain';
+import { contentOf, foldAnswer, optionLetter } from '@aqb/domain';
 
 import {
   byLetters,
@@ -12,7 +12,7 @@ import {
   NO_ANSWER,
   notAnOption,
   samePicks,
-  splitLettered,
+  optionsInStem,
   truthOf,
   unreadAnswer,
   withoutOptions,
@@ -40,7 +40,8 @@ const KEY_IN_STEM =
   /（\s*([A-HＡ-Ｈ](?:[ ,，、]?[A-HＡ-Ｈ]){0,7})\s*）|(?<![A-Za-z])\(\s*([A-H](?:[ ,]?[A-H]){0,7})\s*\)(?=[.。]?$|[\u3400-\u9fff，。])/g;
 const TRUTH_IN_STEM = /\s?[(（]\s*([^\s()（）]{1,5})\s*[)）][.。]?$/;
 const BRACKETED_BLANK = /(?<=^|\s)\[([A-Za-z\u00c0-\uffff][^[\],\n]+(?:,[^[\]\n]+)?)\](?![([])/g;
-const INLINE_EXPLANATION = /(?:[【[]解析[】\]][:：]?|解析[:：]|\bExplanation:)\s*/;
+const INLINE_EXPLANATION =
+  /(?:[【[]解析[】\]][:：]?|解析[:：]|\bExplanation:|(?<=\s)(?=(?:PTS|DIF|REF):))\s*/;
 
 /** The stem's closing list of bullets or numbers, with wrapped lines rejoined, and the text after it. */
 export function closingList({ stem }: Block): { head: Line[]; items: string[]; after: Line[] } | undefined {
@@ -152,6 +153,16 @@ function answeredInStem(stem: string, block: Block, style: ListStyle): Attempted
   };
 }
 
+/** Options on lines of their own with no punctuation to mark them, which only the answer shows to be options. */
+function bareOptions(written: string, answer: string): { stem: string; options: string[] } | undefined {
+  const [stem = '', ...lines] = written.split('\n').map((line) => line.trim());
+  if (lines.length < 2 || lines.includes('')) return undefined;
+  if (lines.every((line, at) => line.startsWith(`${optionLetter(at)} `))) {
+    return { stem, options: lines.map((line) => line.slice(2).trim()) };
+  }
+  return /[?？.:]$/.test(stem) && lines.includes(answer) ? { stem, options: lines } : undefined;
+}
+
 function contentIn(
   block: Block,
   answers: string[],
@@ -174,14 +185,12 @@ function contentIn(
     };
   if (style.exported) return { content: contentOf('open', { stem, referenceAnswer: answer }) };
 
-  const [, head = '', listed] = /^([^]*?[\s?？。)）])[(]?A[.)．、]\s*([^]+)$/.exec(stem) ?? [];
-  const inline = listed ? splitLettered(listed, 0, false) : [];
   const asOptions = (texts: string[]) => ({
     ...block,
     options: texts.map((text) => ({ lines: [text], marked: false })),
   });
-  if (inline.length > 2 || (inline.length === 2 && byLetters(answer, inline)))
-    return choice(head.trim(), asOptions(inline), answers, style);
+  const inline = optionsInStem(stem, answer) ?? bareOptions(stem, answer);
+  if (inline) return choice(inline.stem, asOptions(inline.options), answers, style);
 
   const list = closingList(block);
   if (list) {

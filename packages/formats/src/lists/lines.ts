@@ -47,7 +47,7 @@ const KEY_HEADING =
 const SECTION =
   /^(?:[一二三四五六七八九十]{1,3}[、.．]|第[一二三四五六七八九十\d]{1,3}(?:部分|[章节卷])|(?:part|section|chapter|unit) (?:\d+|[ivx]+|[a-z])(?:$|\s?[:.\-–—])|(?:单项?选择?|多项?选择?|判断|填空|简答|选择)题[:：]?$)/i;
 const NAMED_NUMBER =
-  /^(?:(?:question|problem|q)\.? ?#?(\d{1,6})(?: ?[.):：\-–]|\s|$)|第 ?(\d{1,6}) ?题[.:：、]?|(?:question|q|问题?|题目) ?[:：]|q\.\s)\s*/i;
+  /^(?:(?:question|problem|q)(?: no[.:]?|\.)? ?#?(\d{1,6})(?: ?[.):：\-–]|\s|$)|第 ?(\d{1,6}) ?题[.:：、]?|(?:question|q|问题?|题目) ?[:：]|q\.\s)\s*/i;
 const NUMBER = /^([(（])?(\d{1,6}) ?(?:[)）、．]|\\?\.(?!\d)|\.(?=\d+[\u3400-\u9fff])|:\s)\s*/;
 const ID_AND_ANSWER = /^([A-Z]{0,4}\d[\w.-]{1,12}) +\(([A-H]{1,8})\) *(\[.*\])?$/;
 const OPTION =
@@ -56,7 +56,7 @@ const CHECKBOX = /^(?:(?:[-+*]|\d\.) +)?(?:\[([ xX✓✔]?)\](?!\()|[☐□]|([�
 const BULLET = /^(?:[-+*–] +|[•▪●◦·‣■\uf0b7\uf0a7]\s*)/;
 const RULE = /^(?:([-*=])(?: ?\1){2,}|~~|<\/details>)$/;
 const WRAPPER =
-  /^(?:<\/?(?:p|details|br ?\/?)>|<summary>(?:[^<]|<\/?(?:b|strong|i|em)>)*<\/summary>|<!--[^<>]*-->)+$/;
+  /^(?:<\/?(?:p|br ?\/?)>|<details[^<>]*>|<summary[^<>]*>(?:[^<]|<\/?(?:b|strong|i|em)>)*<\/summary>|<!--[^<>]*-->)+$/;
 const PAGE_NUMBER = /^(?:page \d+(?: of \d+)?|[-–] ?\d+ ?[-–]|第 ?\d+ ?页.{0,12})$/i;
 const FENCE = /^\s*(`{3,}(?!.*`)|~{3,})/;
 
@@ -179,7 +179,7 @@ export async function classifyLines(
     else if (fence || (marker && index < lastFence)) {
       fence = !fence ? marker : marker?.startsWith(fence) ? undefined : fence;
       lines.push({ kind: 'code', line, raw, text: '' });
-    } else if (!(markdown && WRAPPER.test(written) && !RULE.test(written)) && !isFooter(written)) {
+    } else if (!(markdown && WRAPPER.test(written)) && !isFooter(written)) {
       lines.push(Object.assign(shapeOf(written, markdown), { line, raw: raw.trimEnd() }));
     }
   }

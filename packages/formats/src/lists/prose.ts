@@ -8,6 +8,14 @@ function wrappedLines(above: string, prose: Line[]): number {
   return end < 0 ? prose.length : end;
 }
 
+/** Where the other options have a code block, the last has one too. */
+function throughCode(prose: Line[]): number {
+  const start = prose.findIndex(({ kind }) => kind !== 'blank');
+  if (prose[start]?.kind !== 'code') return 0;
+  const end = prose.findIndex(({ kind }, at) => at > start && kind !== 'code');
+  return end < 0 ? prose.length : end;
+}
+
 /**
  * Gives the field above as much as belongs to it, and the explanation what reads as one. Returns the rest.
  * `enclosed` says that more of this field's kind follows, so nothing in between can belong elsewhere.
@@ -22,6 +30,8 @@ export function placeProse(block: Block, field: Field, prose: Line[], enclosed: 
   let taken = 0;
   if (enclosed) taken = prose.length;
   else if (field === 'explanation' || (field === 'answer' && !isKey)) taken = withoutClosingTitle(prose);
+  else if (field === 'option' && block.options.at(-2)?.lines.some((raw) => raw.includes('```')))
+    taken = throughCode(prose);
   else if (!isKey) taken = wrappedLines(target.join(''), prose);
   for (const { raw } of prose.slice(0, taken)) target.push(raw);
 

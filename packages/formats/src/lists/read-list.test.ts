@@ -98,6 +98,14 @@ describe('text files', () => {
       ['___ and ___. {salt; pepper}', 'A ___ purrs. {cat|kitten}'],
     ],
     ['a solution in place of an answer', '1. Solve 2x = 6.\nSolution: x = 3', ['Solve 2x = 6. = x = 3']],
+    ['options run together in Chinese', '1.最大？\nA.火星B.木星\n答案:B', ['最大？ [火星 / *木星]']],
+    ['brackets as gaps', '1.首都是（ ）。\n答案：北京', ['首都是___。 {北京}']],
+    [
+      'options with no punctuation',
+      '1. Largest?\nMars\nJupiter\nAnswer: Jupiter\nQUESTION NO: 2\nRed?\nA Mars\nB Venus\nAnswer: A',
+      [PLANET, RED],
+    ],
+    ["a publisher's test bank", '1. Largest?\na. Mars\nb. Jupiter\nANS: B PTS: 1', [`${PLANET} // PTS: 1`]],
     ['a lone sub-item', '1. Why?\n    a. Because.', ['Why? = Because.']],
     [
       'numbered options',
@@ -177,6 +185,11 @@ describe('Markdown files', () => {
       'code, and a folded answer with its own list',
       '### 1. Output?\n\n```\n1. x\nA. y\n```\n\n- A: `1`\n- B: `2`\n\n<details><summary>Answer</summary>\n\n#### Answer: B\n\nSteps:\n\n1. one\n2. two\n\n</details>',
       ['Output?\n\n```\n1. x\nA. y\n``` [`1` / *`2`] // Steps:\n\n1. one\n2. two'],
+    ],
+    [
+      'options that are code',
+      'Q1. Which?\n\n- [ ] A\n\n```\nx\n```\n\n- [x] B\n\n```\ny\n```',
+      ['Which? [A\n\n```\nx\n``` / *B\n\n```\ny\n```]'],
     ],
     [
       'statements in the stem',

@@ -9,7 +9,7 @@ import { usualWidth, type Row } from './table';
 
 const SLICE_LENGTH = 65_536;
 const MAX_COLUMNS = 1_000;
-const DELIMITERS = ['\t', ',', ';', '|', ', ', '; ', '，'];
+const DELIMITERS = ['\t', ',', ';', '|', ', ', '; ', '，', ' - ', ' – '];
 const HAS_TEXT = /\S/;
 
 function lineBreaksIn(text: string, from: number, to: number): number {
@@ -99,7 +99,7 @@ export function bestDelimiter(text: string): DelimiterFit {
     const width = header?.cells.length ?? usualWidth(rows);
     const even = width > 1 ? rows.filter(({ cells }) => cells.length === width).length : 0;
     // After ", " a quote opens a cell only if the space is taken as part of the separator.
-    const bonus = delimiter.endsWith(' ') ? (sample.includes(`${delimiter}"`) ? 0.001 : -1) : 0;
+    const bonus = /^[,;] $/.test(delimiter) ? (sample.includes(`${delimiter}"`) ? 0.001 : -1) : 0;
     return { delimiter, hasHeader: header !== undefined, evenness: even / (rows.length || 1) + bonus };
   });
   const rank = (fit: DelimiterFit) => Number(fit.hasHeader) + fit.evenness;

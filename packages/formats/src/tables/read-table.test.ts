@@ -73,6 +73,7 @@ describe('layouts', () => {
       'question,a,b,d,answer\nq,x,y,z,C\nq,x,y,z,D',
       [held(2, '“C”'), 'q [x / y / *z]'],
     ],
+    ['options inside the question', 'question,answer\nLargest? A. Mars B. Jupiter,B', [PLANET]],
     ['a starred option', 'question,a,b\nLargest?,Mars,*Jupiter', [PLANET]],
     [
       'no header',
@@ -99,6 +100,7 @@ describe('layouts', () => {
 
   it.each([
     ['tabs', 'uno\tone, single\ndos\ttwo'],
+    ['dashes', 'uno - one, single\ndos - two'],
     ['bars', 'uno | one, single\ndos | two'],
     ['a Markdown table', '| Term | Meaning |\n|---|---|\n| uno | one, single |\n| dos | two |'],
   ])('reads cards parted by %s in a text file', async (_, text) =>

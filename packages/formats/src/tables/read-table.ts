@@ -10,6 +10,7 @@ import {
   NO_ANSWER,
   notAnOption,
   samePicks,
+  optionsInStem,
   splitLettered,
   unreadAnswer,
   withoutOptions,
@@ -139,6 +140,9 @@ function rowReader(table: Table, toMarkdown: (cell: string) => string): (row: Ro
         : choice(toMarkdown(stem), answers, options);
     }
     const answer = cells.joined(row, 'answer');
+    const inline = exported ? undefined : optionsInStem(stem, answer);
+    if (inline && byLetters(answer, inline.options))
+      return choice(toMarkdown(inline.stem), answers, inline.options);
     const wrong = cells.all(row, 'wrongOption').filter(Boolean);
     if (wrong.length > 0) {
       // Sorted, or the correct option would always come first.

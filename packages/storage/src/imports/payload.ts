@@ -1,4 +1,4 @@
-// A draft's question as it is stored: by position, since 50,000 sets of field names are slow to write.
+// A draft as it is stored: by position, since 50,000 sets of field names are slow to write.
 import type { LooseQuestion, QuestionType } from '@aqb/domain';
 
 import type { Reader } from '../core/reader';
@@ -14,9 +14,11 @@ export type Payload = [
   explanation: string,
   tags: string[],
   folder: string[],
+  line: number | null,
+  sheet: string | null,
 ];
 
-export const payloadOf = (question: LooseQuestion): Payload => [
+export const payloadOf = (question: LooseQuestion, line: number | null, sheet: string | null): Payload => [
   question.type,
   question.stem,
   question.options.map(({ key, text }) => [key, text]),
@@ -26,6 +28,8 @@ export const payloadOf = (question: LooseQuestion): Payload => [
   question.explanation,
   question.tags,
   question.folder,
+  line,
+  sheet,
 ];
 
 export function questionOf(payload: Payload): LooseQuestion {

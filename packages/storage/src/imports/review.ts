@@ -51,16 +51,16 @@ export async function stageDrafts(
   let staged = 0;
   for (const batch of inBatches(drafts)) {
     await checkpoint?.(staged / drafts.length);
-    const rows = batch.map(({ question, problem, sheet, line }) => [
-      problem,
-      sheet,
-      line,
-      payloadOf(question),
-    ]);
+    const firstId = 1 + (await tx.count(sql`SELECT max(id) FROM draftQuestions`));
+    const payloads = batch.map(({ question, line = null, sheet = null }) => payloadOf(question, line, sheet));
+    // Two statements, so that SQLite need not look inside each payload.
     await tx.run(sql`
-      INSERT INTO draftQuestions (importId, accepted, problem, sheet, line, payload)
-      SELECT ${importId}, value ->> 0 IS NULL, value ->> 0, value ->> 1, value ->> 2, value -> 3
-      FROM json_each(${JSON.stringify(rows)})`);
+      INSERT INTO draftQuestions (id, importId, accepted, payload)
+      SELECT ${firstId} + key, ${importId}, TRUE, value FROM json_each(${JSON.stringify(payloads)})`);
+    const problems = batch.flatMap(({ problem }, index) => (problem ? [[firstId + index, problem]] : []));
+    await tx.run(sql`
+      UPDATE draftQuestions SET accepted = FALSE, problem = item.value ->> 1
+      FROM json_each(${JSON.stringify(problems)}) AS item WHERE draftQuestions.id = item.value ->> 0`);
     staged += batch.length;
   }
   await tx.run(sql`UPDATE importJobs SET status = 'ready', error = NULL WHERE id = ${importId}`);
@@ -82,7 +82,7 @@ export async function listImportDrafts(
     duplicate: number;
   };
   const rows = await db.all<Row>(sql`
-    SELECT id, payload, accepted, duplicate, problem, sheet, line FROM draftQuestions
+    SELECT id, payload, accepted, duplicate, problem, payload ->> 9 AS line, payload ->> 10 AS sheet FROM draftQuestions
     WHERE importId = ${importId} AND id > ${page.after?.id ?? 0} AND ${raw(GROUPS[group])}
     ORDER BY id LIMIT ${page.limit}`);
   return rows.map(({ payload, accepted, duplicate, ...row }) => ({
@@ -130,11 +130,15 @@ export async function reviseDraft(
   question: LooseQuestion,
 ): Promise<void> {
   await importInReview(tx, importId);
+  const draft = await readImportDraft(tx, importId, draftId);
+  if (!draft) throw new Refusal('That draft is gone.');
   const content = tidyContent(question);
   const [problem] = questionProblems(content);
   if (problem) throw new Refusal(problem.message);
+  const payload = payloadOf({ ...question, ...content }, draft.line, draft.sheet);
   await tx.run(sql`
-    UPDATE draftQuestions SET payload = ${JSON.stringify(payloadOf({ ...question, ...content }))}, accepted = accepted OR problem IS NOT NULL, problem = NULL
+    UPDATE draftQuestions SET payload = ${JSON.stringify(payload)},
+      accepted = accepted OR problem IS NOT NULL, problem = NULL
     WHERE id = ${draftId} AND importId = ${importId}`);
   await markDuplicates(tx, importId, draftId);
 }

@@ -23,7 +23,5 @@ export const IMPORT_TABLES = `
     accepted INTEGER NOT NULL,
     duplicate INTEGER NOT NULL DEFAULT 0,
     problem TEXT,
-    sheet TEXT,
-    line INTEGER,
     payload TEXT NOT NULL
   );`;
