@@ -53,7 +53,8 @@ export function diffContents(before: QuestionContent, after: QuestionContent): F
     if (from !== to) diffs.push({ label, parts: diffWords(from, to) });
   };
   const replace = (label: string, from: string, to: string) => {
-    if (from !== to) diffs.push({ label, parts: [...diffWords(from, ''), ...diffWords('', to)] });
+    const gap: DiffPart[] = from && to ? [{ kind: 'same', text: ' ' }] : [];
+    if (from !== to) diffs.push({ label, parts: [...diffWords(from, ''), ...gap, ...diffWords('', to)] });
   };
   const placeIn = ({ options }: QuestionContent, key: string) =>
     options.findIndex((option) => option.key === key);

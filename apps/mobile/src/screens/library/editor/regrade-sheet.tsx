@@ -28,6 +28,7 @@ export function RegradeSheet({ questionId, onClose }: { questionId: number; onCl
   return (
     <Sheet
       title="Regrade past attempts?"
+      subtitle="The new key is saved"
       onClose={onClose}
       footer={
         <>

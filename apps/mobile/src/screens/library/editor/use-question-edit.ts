@@ -67,11 +67,13 @@ export function useQuestionEdit(questionId: number | undefined, saved: QuestionE
         await discardDraft(tx, draft.key);
         return saveQuestion(tx, questionId, version);
       });
-      if (changed.changeId !== null) offerUndo(changed);
       if (staying) discard();
       const { id, keyChanged } = changed.value;
       const record = keyChanged ? await store.read((db) => readAnswerRecord(db, id)) : undefined;
-      return { id, regradable: record?.attempts.some(({ regrade }) => regrade) ?? false };
+      const regradable = record?.attempts.some(({ regrade }) => regrade) ?? false;
+      // A toast would cover the offer to regrade.
+      if (changed.changeId !== null && !regradable) offerUndo(changed);
+      return { regradable };
     });
     closing.current = !!result && !staying;
     return result;
