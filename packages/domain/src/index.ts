@@ -9,6 +9,7 @@ export * from './notes/note';
 export * from './notes/paper';
 export * from './notes/shapes';
 export * from './practice/answer';
+export * from './practice/answering';
 export * from './practice/grading';
 export * from './practice/progress';
 export * from './practice/source';

@@ -52,7 +52,13 @@ export {
   type Submission,
   submitAnswer,
 } from './practice/attempts';
-export { countHistory, listHistory, readDailyResults } from './practice/history';
+export {
+  countHistory,
+  listHistory,
+  listHistoryDays,
+  listQuestionAttempts,
+  readDailyResults,
+} from './practice/history';
 export * from './practice/planning';
 export * from './practice/runs';
 export * from './store';

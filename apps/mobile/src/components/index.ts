@@ -1,11 +1,13 @@
 // The component kit. LOOK.md says when to use each part.
 export * from './action-menu';
+export * from './ai-warning';
 export * from './badge';
 export * from './banner';
 export * from './button';
 export * from './card';
 export * from './checkbox';
 export * from './chip';
+export * from './choice-sheet';
 export * from './crash-boundary';
 export * from './icon';
 export * from './layout';

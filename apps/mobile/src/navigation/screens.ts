@@ -16,6 +16,10 @@ import { ImportMaterial } from '../screens/import/import-material';
 import { ImportReview } from '../screens/import/import-review';
 
 // Practice
+import { PracticeScreen } from '../screens/practice/practice-screen';
+import { PracticeSetupScreen } from '../screens/practice/setup/practice-setup-screen';
+import { sourceFromLink } from '../screens/practice/setup/source-choices';
+import { AttemptScreen } from '../screens/review/attempt-detail';
 
 // Notes
 
@@ -37,7 +41,7 @@ interface Destination<Name extends keyof AppRoutes> {
 export const TAB_SCREENS: { [Name in keyof TabRoutes]: Destination<Name> & { icon: IconName } } = {
   Library: { component: LibraryTab, path: 'library', icon: 'library', parse: { bankId: Number } },
 
-  Review: { component: ReviewTab, path: 'review', icon: 'review' },
+  Review: { component: ReviewTab, path: 'review', parse: { openId: Number }, icon: 'review' },
 
   Notes: { component: NotesTab, path: 'notes', icon: 'note' },
 
@@ -55,9 +59,21 @@ export const STACK_SCREENS: { [Name in Exclude<keyof StackRoutes, 'Tabs'>]: Dest
   //
   // Import and export
   Import: { component: ImportMaterial, path: 'import', parse: { bankId: Number, folderId: Number } },
-  ImportReview: { component: ImportReview, path: 'import/:importId', parse: { importId: Number, draftId: Number } },
+  ImportReview: {
+    component: ImportReview,
+    path: 'import/:importId',
+    parse: { importId: Number, draftId: Number },
+  },
   //
   // Practice
+  PracticeSetup: {
+    component: PracticeSetupScreen,
+    path: 'practice',
+    parse: { source: sourceFromLink },
+    stringify: { source: JSON.stringify },
+  },
+  Practice: { component: PracticeScreen, path: 'practice/:runId', parse: { runId: Number } },
+  Attempt: { component: AttemptScreen, path: 'attempts/:attemptId', parse: { attemptId: Number } },
   //
   // Notes
   //

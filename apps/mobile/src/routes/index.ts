@@ -1,5 +1,5 @@
 // Every place in the app and its parameters. They travel in the URL, so keep them flat and small.
-import type { QuestionListing } from '@aqb/domain';
+import type { QuestionListing, PracticeSource } from '@aqb/domain';
 import type { NavigatorScreenParams } from '@react-navigation/native';
 import type { NativeStackScreenProps } from '@react-navigation/native-stack';
 
@@ -10,7 +10,8 @@ export const ALL_BANKS = 0;
 export type TabRoutes = {
   Library: { bankId?: number } | undefined;
 
-  Review: { attemptId?: string } | undefined;
+  /** `openId` is an attempt under History, and a question otherwise. */
+  Review: { segment?: 'wrong' | 'favorites' | 'history'; openId?: number } | undefined;
 
   Notes: { noteId?: string } | undefined;
 
@@ -30,6 +31,9 @@ export type StackRoutes = {
   ImportReview: { importId: number; draftId?: number };
 
   // Practice
+  PracticeSetup: { source?: PracticeSource } | undefined;
+  Practice: { runId: number };
+  Attempt: { attemptId: number };
 
   // Notes
 

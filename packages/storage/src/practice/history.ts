@@ -3,6 +3,7 @@ import type { AttemptFilter, DayTally, HistoryFilter } from '@aqb/domain';
 
 import type { Reader } from '../core/reader';
 import { allOf, listOf, raw, type Sql, sql } from '../core/sql';
+import { withMerged } from '../derived/progress';
 import { type AttemptEntry, readAttemptEntries } from './attempts';
 
 /** A condition on attempts, and equally on their daily rollup. */
@@ -27,10 +28,7 @@ export async function listHistory(
 ): Promise<AttemptEntry[]> {
   // The rollup names the days that hold matches, so a rare verdict or an old bank never scans the rest.
   // Each has at least one, so a page needs no more days than rows, beside the one that it starts in.
-  const days = await db.column<string>(sql`
-    SELECT DISTINCT day FROM dailyResults
-    WHERE attempts > 0 AND ${inBanks(filter)} AND ${attemptCondition({ ...filter, to: after?.day ?? filter.to })}
-    ORDER BY day DESC LIMIT ${limit + 1}`);
+  const days = await listHistoryDays(db, { ...filter, to: after?.day ?? filter.to }, limit + 1);
   const matches = allOf(
     sql`day IN ${listOf(days)} AND deleted = 0`,
     inBanks(filter),
@@ -45,6 +43,20 @@ export const countHistory = (db: Reader, filter: HistoryFilter): Promise<number>
   db.count(
     sql`SELECT sum(attempts) FROM dailyResults WHERE ${inBanks(filter)} AND ${attemptCondition(filter)}`,
   );
+
+/** The days that have attempts, newest first. */
+export const listHistoryDays = (db: Reader, filter: HistoryFilter, limit = -1): Promise<string[]> =>
+  db.column(sql`
+    SELECT DISTINCT day FROM dailyResults
+    WHERE attempts > 0 AND ${inBanks(filter)} AND ${attemptCondition(filter)} ORDER BY day DESC LIMIT ${limit}`);
+
+/** A question's attempts, newest first, with those of the questions that were merged into it. */
+export function listQuestionAttempts(db: Reader, questionId: number, limit: number): Promise<AttemptEntry[]> {
+  const order = raw('attempts.createdAt DESC, attempts.id DESC');
+  const ids = sql`
+    SELECT id FROM attempts WHERE questionId IN ${withMerged(questionId)} AND deleted = 0 ORDER BY ${order} LIMIT ${limit}`;
+  return readAttemptEntries(db, ids, order);
+}
 
 /** The days with graded attempts, oldest first, in one workspace or in all. */
 export const readDailyResults = (

@@ -28,12 +28,12 @@ const livePlaces = (where: Sql) => sql`
   CROSS JOIN banks ON banks.id = questions.bankId
   WHERE questions.deleted = 0 AND banks.deleted = 0 AND ${where}`;
 
-/** The latest few that still have a question to ask, most recently used first. */
-export const listUnfinishedRuns = (db: Reader, workspaceId: number): Promise<Run[]> =>
+/** Those that still have a question to ask, most recently used first. */
+export const listUnfinishedRuns = (db: Reader, workspaceId: number, limit = 1): Promise<Run[]> =>
   db.all(sql`
     ${RUNS} AND workspaceId = ${workspaceId} AND endedAt IS NULL
       AND EXISTS (${livePlaces(raw('place.key >= currentIndex'))})
-    ORDER BY practiceRuns.updatedAt DESC, practiceRuns.id DESC LIMIT 3`);
+    ORDER BY practiceRuns.updatedAt DESC, practiceRuns.id DESC LIMIT ${limit}`);
 
 export interface RunStep {
   run: Run;

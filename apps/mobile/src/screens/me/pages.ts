@@ -8,6 +8,7 @@ import { AppearancePage, useAppearanceLabel } from './appearance-page';
 // Account
 
 // Study
+import { StatisticsPage } from '../statistics/statistics-page';
 
 // Data
 import { StoragePage, useStorageLabel } from './storage/storage-page';
@@ -30,7 +31,7 @@ export const ME_GROUPS: { heading: string; pages: MePage[] }[] = [
   },
   {
     heading: 'Study',
-    pages: [],
+    pages: [{ id: 'statistics', title: 'Statistics', icon: 'chart', component: StatisticsPage }],
   },
   {
     heading: 'Data',

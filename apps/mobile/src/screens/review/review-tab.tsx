@@ -1,10 +1,59 @@
-// The Review tab.
-import { Empty, TabScreen } from '../../components';
+// The Review tab: wrong questions, favourites and past attempts, each with its detail.
+import { Column, Empty, ListDetail, SegmentedControl } from '../../components';
+import { useDetailRoute } from '../../hooks/use-app-navigation';
+import type { ScreenProps } from '../../routes';
+import { useWorkspace } from '../../stores/workspaces';
+import { space } from '../../theme';
+import { AttemptDetail } from './attempt-detail';
+import { HistoryList } from './history-list';
+import { QuestionDetail } from './question-detail';
+import { ReviewedQuestions } from './reviewed-questions';
 
-export function ReviewTab() {
+const SEGMENTS = [
+  { value: 'wrong', label: 'Wrong' },
+  { value: 'favorites', label: 'Favorites' },
+  { value: 'history', label: 'History' },
+] as const;
+
+export function ReviewTab({ navigation, route }: ScreenProps<'Review'>) {
+  const { id: workspaceId } = useWorkspace();
+  const segment = route.params?.segment ?? 'wrong';
+  const inHistory = segment === 'history';
+  const detail = useDetailRoute<number>('openId');
+
+  const switcher = (
+    <Column style={{ paddingHorizontal: space.md }}>
+      <SegmentedControl
+        label="Review"
+        options={SEGMENTS}
+        value={segment}
+        onChange={(next) => navigation.setParams({ segment: next, openId: undefined })}
+      />
+    </Column>
+  );
+  const shared = { workspaceId, detail, switcher };
+
   return (
-    <TabScreen title="Review">
-      <Empty icon="review" title="Nothing to review" />
-    </TabScreen>
+    <ListDetail
+      route={detail}
+      list={
+        inHistory ? (
+          <HistoryList key={workspaceId} {...shared} />
+        ) : (
+          <ReviewedQuestions key={`${workspaceId}${segment}`} set={segment} {...shared} />
+        )
+      }
+      renderDetail={(id) =>
+        inHistory ? <AttemptDetail attemptId={id} /> : <QuestionDetail questionId={id} />
+      }
+      placeholder={
+        <Empty
+          icon="review"
+          tone="neutral"
+          title="Nothing open"
+          message={`Choose ${inHistory ? 'an attempt' : 'a question'} from the list.`}
+        />
+      }
+    />
   );
 }

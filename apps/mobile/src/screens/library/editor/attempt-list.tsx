@@ -66,7 +66,7 @@ export function AttemptList({ question }: { question: Question }) {
           />
         }
         renderItem={(past) => (
-          <Card onPress={() => goToTab('Review', { attemptId: past.id as never })}>
+          <Card onPress={() => goToTab('Review', { segment: 'history', openId: past.id })}>
             <PastAnswerRow past={past} />
           </Card>
         )}

@@ -1,0 +1,39 @@
+// One attempt in a list: its question, verdict, bank and time.
+import { summarizeRichText } from '@aqb/domain';
+import type { AttemptEntry } from '@aqb/storage';
+
+import { Badge, VerdictBadge } from '../badge';
+import { Card } from '../card';
+import { Row } from '../layout';
+import { Text } from '../text';
+import { timeLabel } from '../timeline-row';
+
+interface AttemptCardProps {
+  attempt: AttemptEntry;
+  open?: boolean;
+  onPress: () => void;
+}
+
+export function AttemptCard({ attempt, open, onPress }: AttemptCardProps) {
+  const { content, verdict, questionDeleted, bankName, createdAt } = attempt;
+  return (
+    <Card open={open} onPress={onPress}>
+      <Text numberOfLines={2} color={content ? 'text' : 'secondary'}>
+        {content ? summarizeRichText(content.stem) : 'Text not available'}
+      </Text>
+      <Row>
+        <VerdictBadge verdict={verdict} />
+        <Row grow>
+          {questionDeleted ? (
+            <Badge label="question deleted" />
+          ) : (
+            <Text variant="secondary" numberOfLines={1} style={{ flex: 1 }}>
+              {bankName}
+            </Text>
+          )}
+        </Row>
+        <Text variant="secondary">{timeLabel(createdAt)}</Text>
+      </Row>
+    </Card>
+  );
+}

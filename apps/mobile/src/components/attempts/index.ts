@@ -1,0 +1,9 @@
+// Answers, their grades and the runs that they belong to.
+export * from './answer-review';
+export * from './attempt-card';
+export * from './favorite-button';
+export * from './option-list';
+export * from './tally-bar';
+export * from './unfinished-runs';
+export * from './verdict-control';
+export * from './wording';

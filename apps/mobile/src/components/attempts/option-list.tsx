@@ -1,0 +1,113 @@
+// The options of a choice question: to pick from, or marked against the key. Both are laid out alike, so nothing jumps.
+import { optionLetter, summarizeRichText, takesSeveralOptions, type QuestionContent } from '@aqb/domain';
+import { View } from 'react-native';
+
+import { radius, space, themedStyles, usePalette, type Tone } from '../../theme';
+import { Icon } from '../icon';
+import { Column } from '../layout';
+import { RichText } from '../rich-text';
+import { Tappable } from '../tappable';
+import { Text } from '../text';
+
+interface OptionListProps {
+  content: QuestionContent;
+  selectedKeys?: readonly string[];
+  /** Left out, the options are marked. */
+  onPick?: (key: string) => void;
+}
+
+function markOf(picked: boolean, correct: boolean) {
+  if (correct) return { tone: 'right', words: picked ? 'Your answer · correct' : 'Correct answer' } as const;
+  return picked ? ({ tone: 'wrong', words: 'Your answer · incorrect' } as const) : undefined;
+}
+
+export function OptionList({ content, selectedKeys = [], onPick }: OptionListProps) {
+  const styles = useStyles();
+  const colors = usePalette();
+  const several = takesSeveralOptions(content);
+  const surface = (tone: Tone | undefined, picked: boolean) => [
+    styles.option,
+    tone && {
+      backgroundColor: colors.tones[tone].tint,
+      borderColor: colors.tones[tone][picked ? 'text' : 'tint'],
+    },
+  ];
+
+  return (
+    <Column role={onPick ? (several ? 'group' : 'radiogroup') : 'list'} aria-label="Options">
+      {content.options.map(({ key, text }, index) => {
+        const letter = optionLetter(index);
+        const picked = selectedKeys.includes(key);
+        const mark = onPick ? undefined : markOf(picked, content.correctKeys.includes(key));
+        const chosen = picked && !mark;
+        const row = (
+          <>
+            <View
+              style={[
+                styles.letter,
+                several && styles.square,
+                chosen && styles.chosen,
+                mark && styles.marked,
+              ]}
+            >
+              <Text variant="label" color={chosen ? 'onSolid' : (mark?.tone ?? 'secondary')}>
+                {letter}
+              </Text>
+            </View>
+            <Column gap="none" grow>
+              <RichText markdown={text} passive={!!onPick} />
+              {mark && (
+                <Text variant="caption" color={mark.tone}>
+                  {mark.words}
+                </Text>
+              )}
+            </Column>
+            {mark && <Icon name={mark.tone} color={mark.tone} />}
+          </>
+        );
+        return onPick ? (
+          <Tappable
+            key={key}
+            role={several ? 'checkbox' : 'radio'}
+            aria-checked={picked}
+            aria-label={`${letter}. ${summarizeRichText(text, Infinity)}`}
+            onPress={() => onPick(key)}
+            style={surface(picked ? 'accent' : undefined, picked)}
+          >
+            {row}
+          </Tappable>
+        ) : (
+          <View key={key} role="listitem" style={surface(mark?.tone, picked)}>
+            {row}
+          </View>
+        );
+      })}
+    </Column>
+  );
+}
+
+const useStyles = themedStyles((colors) => ({
+  option: {
+    minHeight: 60,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: 12,
+    paddingHorizontal: 12,
+    paddingVertical: space.sm,
+    borderRadius: radius.card,
+    borderWidth: 2,
+    borderColor: colors.card,
+    backgroundColor: colors.card,
+  },
+  letter: {
+    minWidth: 30,
+    minHeight: 30,
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderRadius: radius.pill,
+    backgroundColor: colors.fill,
+  },
+  square: { borderRadius: radius.small },
+  chosen: { backgroundColor: colors.accentSolid },
+  marked: { backgroundColor: colors.card },
+}));

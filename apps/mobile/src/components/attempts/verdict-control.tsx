@@ -1,0 +1,45 @@
+// An attempt's verdict, which the learner can always set, with the AI's feedback if it has any.
+import type { Verdict } from '@aqb/domain';
+import { judgeAttempt, type Attempt } from '@aqb/storage';
+
+import { runAction } from '../../stores/actions';
+import { VERDICT_LOOKS } from '../badge';
+import { Banner } from '../banner';
+import { Column } from '../layout';
+import { RichText } from '../rich-text';
+import { GroupHeading } from '../row-group';
+import { SegmentedControl } from '../segmented-control';
+import { LabelledCard } from './answer-review';
+
+export const JUDGEMENTS = ['wrong', 'partial', 'right'] as const;
+export type Judgement = (typeof JUDGEMENTS)[number];
+
+const OPTIONS = JUDGEMENTS.map((value) => ({ value, label: VERDICT_LOOKS[value].label }));
+
+export const judge = (attemptId: number, verdict: Judgement) =>
+  runAction((store) => store.write((tx) => judgeAttempt(tx, attemptId, verdict)));
+
+export function VerdictControl({ attempt }: { attempt: Attempt }) {
+  const { id, verdict, aiFeedback, aiSample } = attempt;
+  return (
+    <>
+      {aiFeedback !== null && (
+        <LabelledCard label="AI feedback">
+          {aiSample && (
+            <Banner tone="partial" message="This is a sample, not a real grade. Set the verdict yourself." />
+          )}
+          <RichText markdown={aiFeedback} />
+        </LabelledCard>
+      )}
+      <Column>
+        <GroupHeading>{verdict === 'ungraded' ? 'Self grade' : 'Change the verdict'}</GroupHeading>
+        <SegmentedControl<Verdict>
+          label="Verdict"
+          options={OPTIONS}
+          value={verdict}
+          onChange={(chosen) => chosen !== 'ungraded' && void judge(id, chosen)}
+        />
+      </Column>
+    </>
+  );
+}

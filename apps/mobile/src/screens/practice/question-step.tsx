@@ -1,0 +1,94 @@
+// One question of a run, through its stages: answering, comparing for a self grade, and the result.
+import { takesSeveralOptions, type QuestionContent } from '@aqb/domain';
+import type { Question } from '@aqb/storage';
+import { useState } from 'react';
+
+import { AiWarning, Column, ScrollBody, Text } from '../../components';
+import { AnswerReview, toggleFavorite, VerdictControl } from '../../components/attempts';
+import { RichText } from '../../components/rich-text';
+import { useAppNavigation } from '../../hooks/use-app-navigation';
+import { useShortcuts } from '../../hooks/use-shortcuts';
+import { space } from '../../theme';
+import { BlankFields, ChoiceFields } from './answer-fields';
+import { OpenFields } from './open-fields';
+import { RunFrame } from './run-frame';
+import { AnswerBar, ResultBar, SelfGradeBar } from './step-bars';
+import { useAnswering, type StepProps } from './use-answering';
+
+const FIELDS = { choice: ChoiceFields, blank: BlankFields, open: OpenFields };
+
+function instructionFor(content: QuestionContent): string {
+  if (content.type === 'open') return 'Open-ended';
+  if (content.type === 'blank') return content.blanks.length > 1 ? 'Fill in the blanks' : 'Fill in the blank';
+  return takesSeveralOptions(content) ? 'Choose all that apply' : 'Choose one';
+}
+
+function wrongSetStanding({ inWrongSet, lastResult }: Question): string | null {
+  if (!inWrongSet) return null;
+  return lastResult === 'right'
+    ? 'One more right answer takes it off your Wrong list.'
+    : 'It stays on your Wrong list until you get it right twice in a row.';
+}
+
+export function QuestionStep(step: StepProps) {
+  const { run, question, attempt } = step;
+  const navigation = useAppNavigation();
+  const answering = useAnswering(step);
+  const [comparing, setComparing] = useState(false);
+  useShortcuts({ s: () => toggleFavorite(question) });
+
+  // An answer that cannot be read is never offered for editing, so it is never saved over.
+  const result = attempt && (attempt.verdict !== 'ungraded' || !attempt.answer) ? attempt : null;
+  const handedIn = result ?? (comparing ? attempt : null);
+  const content = handedIn?.content ?? step.content;
+  const standing = result && wrongSetStanding(question);
+  const Fields = FIELDS[content.type];
+
+  const submit = async () => {
+    const attemptId = await answering.submit();
+    setComparing(attemptId !== undefined && content.type === 'open');
+  };
+
+  const edit = () =>
+    navigation.navigate('QuestionEditor', { bankId: question.bankId, questionId: question.id });
+
+  function footer() {
+    if (result) return <ResultBar run={run} question={question} attempt={result} />;
+    if (handedIn) return <SelfGradeBar attempt={handedIn} />;
+    return <AnswerBar {...step} answering={answering} onSubmit={submit} />;
+  }
+
+  return (
+    <RunFrame
+      run={run}
+      answered={!!result}
+      footer={footer()}
+      actions={[{ label: 'Edit question', icon: 'edit', onPress: edit }]}
+    >
+      <ScrollBody>
+        <Column style={{ padding: space.xs }}>
+          <Text variant="label" color="secondary">
+            {instructionFor(content)}
+          </Text>
+          <RichText markdown={content.stem} size="large" />
+        </Column>
+        {handedIn ? (
+          <AnswerReview content={content} answer={handedIn.answer} />
+        ) : (
+          <Fields content={content} answering={answering} onSubmit={submit} />
+        )}
+        {result && (
+          <Column>
+            <VerdictControl attempt={result} />
+            {standing && (
+              <Text variant="secondary" style={{ paddingHorizontal: space.md }}>
+                {standing}
+              </Text>
+            )}
+          </Column>
+        )}
+        {handedIn && <AiWarning />}
+      </ScrollBody>
+    </RunFrame>
+  );
+}

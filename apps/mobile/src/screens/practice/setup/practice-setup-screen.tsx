@@ -1,0 +1,140 @@
+// Practice setup: which questions, in what order, and how many.
+import { counted, type PracticeSource } from '@aqb/domain';
+import { measureSource, startRun, type RunPlan } from '@aqb/storage';
+import { useState } from 'react';
+
+import {
+  Button,
+  Column,
+  Empty,
+  Failed,
+  GroupHeading,
+  ListRow,
+  Loading,
+  RowGroup,
+  Screen,
+  ScrollBody,
+  SegmentedControl,
+  Text,
+} from '../../../components';
+import { UnfinishedRuns } from '../../../components/attempts';
+import { useAction } from '../../../hooks/use-action';
+import { useGoToTab } from '../../../hooks/use-app-navigation';
+import { useLiveQuery } from '../../../hooks/use-live-query';
+import { useShortcuts } from '../../../hooks/use-shortcuts';
+import type { ScreenProps } from '../../../routes';
+import { useRunPreferences } from '../../../stores/run-preferences';
+import { useWorkspace } from '../../../stores/workspaces';
+import { CountField, countFrom } from './count-field';
+import { SourceFields } from './source-fields';
+import { readSourceChoices, titleOf } from './source-choices';
+
+const TITLE = 'Practice setup';
+const ORDERS = [
+  { value: 'sequential', label: 'Sequential' },
+  { value: 'shuffled', label: 'Shuffled' },
+] as const;
+
+function NoBank() {
+  const goToTab = useGoToTab();
+  return (
+    <Empty
+      icon="library"
+      title="Nothing to practise yet"
+      message="Practice needs a question bank, and this workspace has none."
+    >
+      <Button label="Go to Library" onPress={() => goToTab('Library')} />
+    </Empty>
+  );
+}
+
+export function PracticeSetupScreen({ navigation, route }: ScreenProps<'PracticeSetup'>) {
+  const { id: workspaceId, bankCount } = useWorkspace();
+  const given = route.params?.source;
+  const source: PracticeSource = given?.workspaceId === workspaceId ? given : { workspaceId };
+  const preferences = useRunPreferences();
+  const [typedCount, setTypedCount] = useState(String(preferences.count ?? ''));
+  const [fromStart, setFromStart] = useState(false);
+  const action = useAction();
+  const choices = useLiveQuery((db) => readSourceChoices(db, source), [workspaceId, source.bankId]);
+  const size = useLiveQuery((db) => measureSource(db, source), [source]);
+
+  const { total = 0, remaining = 0 } = size.data ?? {};
+  const canContinue = !preferences.shuffled && remaining > 0 && remaining < total;
+  const order: RunPlan['order'] = preferences.shuffled
+    ? 'shuffled'
+    : canContinue && !fromStart
+      ? 'continued'
+      : 'sequential';
+  const available = order === 'continued' ? remaining : total;
+  const count = countFrom(typedCount);
+  const ready = available > 0 && count !== undefined && !size.loading;
+
+  const open = (runId: number) => navigation.replace('Practice', { runId });
+  const start = () =>
+    action.run(async (store) => {
+      if (!ready || !choices.data) return;
+      const plan = { title: titleOf(source, choices.data), source, order, count };
+      useRunPreferences.setState({ count });
+      open(await store.write((tx) => startRun(tx, plan)));
+    });
+  useShortcuts({ Enter: start });
+
+  const error = choices.error ?? size.error;
+  if (bankCount === 0 || error || !choices.data || !size.data) {
+    const retry = () => [choices, size].forEach((query) => query.reload());
+    const waiting = error ? <Failed error={error} onRetry={retry} /> : <Loading />;
+    return <Screen title={TITLE}>{bankCount === 0 ? <NoBank /> : waiting}</Screen>;
+  }
+
+  const length = Math.min(count ?? available, available);
+  return (
+    <Screen
+      title={TITLE}
+      footer={
+        <>
+          <Text variant="secondary" centered aria-live="polite">
+            {total === 0
+              ? 'No questions match. Choose another source.'
+              : `${length.toLocaleString()} of ${counted(total, 'question')}`}
+          </Text>
+          <Button label="Start" icon="play" disabled={!ready} busy={action.busy} onPress={start} />
+        </>
+      }
+    >
+      <ScrollBody>
+        <UnfinishedRuns most={3} onResume={open} />
+        <SourceFields
+          source={source}
+          choices={choices.data}
+          onChange={(next) => navigation.setParams({ source: next })}
+        />
+        <Column>
+          <GroupHeading>Order</GroupHeading>
+          <SegmentedControl
+            label="Order"
+            options={ORDERS}
+            value={preferences.shuffled ? 'shuffled' : 'sequential'}
+            onChange={(value) => useRunPreferences.setState({ shuffled: value === 'shuffled' })}
+          />
+          {canContinue && (
+            <RowGroup>
+              <ListRow
+                title="Continue where you stopped"
+                subtitle={`At question ${(total - remaining + 1).toLocaleString()} of ${total.toLocaleString()}`}
+                checked={!fromStart}
+                onPress={() => setFromStart(false)}
+              />
+              <ListRow
+                title="Start from the first question"
+                checked={fromStart}
+                onPress={() => setFromStart(true)}
+              />
+            </RowGroup>
+          )}
+        </Column>
+        <CountField value={typedCount} onChange={setTypedCount} onSubmit={start} />
+      </ScrollBody>
+    </Screen>
+  );
+}

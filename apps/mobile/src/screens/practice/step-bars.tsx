@@ -1,0 +1,131 @@
+// The bar under a question. The main button keeps its place from stage to stage, under the thumb.
+import { isEmptyAnswer, optionLetter, type QuestionContent } from '@aqb/domain';
+import type { Attempt, Question, Run } from '@aqb/storage';
+import { useEffect } from 'react';
+import { AccessibilityInfo, Platform, StyleSheet } from 'react-native';
+
+import { Button, Column, Icon, Row, Tappable, Text, VERDICT_LOOKS } from '../../components';
+import { FavoriteButton, judge, JUDGEMENTS, scoreLabel } from '../../components/attempts';
+import { hasKeyboard } from '../../device/shortcuts';
+import { useIsWide } from '../../hooks/use-is-wide';
+import { useShortcuts } from '../../hooks/use-shortcuts';
+import { radius, space, usePalette } from '../../theme';
+import { move } from './run-frame';
+import type { Answering, StepProps } from './use-answering';
+
+function KeyHints({ children }: { children: string }) {
+  if (!useIsWide() || !hasKeyboard()) return null;
+  return (
+    <Text variant="caption" color="secondary" centered>
+      {children} · S favorite · ← → move
+    </Text>
+  );
+}
+
+function answerKeys({ type, options }: QuestionContent): string {
+  if (type === 'open') return 'T type  ·  Ctrl+Enter self grade';
+  return type === 'blank' ? 'Enter submit' : `A–${optionLetter(options.length - 1)} choose  ·  Enter submit`;
+}
+
+interface AnswerBarProps extends StepProps {
+  answering: Answering;
+  onSubmit: () => void;
+}
+
+export function AnswerBar({ run, question, content, answering, onSubmit }: AnswerBarProps) {
+  const open = content.type === 'open';
+  // An open-ended question may be answered in the head and then checked.
+  const ready = answering.loaded && (open || !isEmptyAnswer(answering.answer));
+  useShortcuts({ Enter: ready ? onSubmit : undefined });
+  return (
+    <>
+      <Row>
+        <FavoriteButton question={question} />
+        <Button label="Skip" variant="tinted" onPress={() => move(run, 'next')} style={styles.side} />
+        <Button label={open ? 'Self grade' : 'Submit'} grow disabled={!ready} onPress={onSubmit} />
+      </Row>
+      <KeyHints>{answerKeys(content)}</KeyHints>
+    </>
+  );
+}
+
+export function SelfGradeBar({ attempt }: { attempt: Attempt }) {
+  const { tones } = usePalette();
+  useShortcuts(
+    Object.fromEntries(JUDGEMENTS.map((verdict, index) => [index + 1, () => judge(attempt.id, verdict)])),
+  );
+  return (
+    <>
+      <Text variant="label" color="secondary" centered>
+        How close is yours to the reference answer?
+      </Text>
+      <Row>
+        {JUDGEMENTS.map((verdict) => {
+          const { label, icon, tone } = VERDICT_LOOKS[verdict];
+          return (
+            <Tappable
+              key={verdict}
+              onPress={() => judge(attempt.id, verdict)}
+              style={[styles.judgement, { backgroundColor: tones[tone].tint }]}
+            >
+              <Icon name={icon} size={18} color={tone} />
+              <Text variant="strong" color={tone}>
+                {label}
+              </Text>
+            </Tappable>
+          );
+        })}
+      </Row>
+      <KeyHints>1 wrong · 2 partial · 3 right</KeyHints>
+    </>
+  );
+}
+
+export function ResultBar({ run, question, attempt }: { run: Run; question: Question; attempt: Attempt }) {
+  const { label, icon, tone } = VERDICT_LOOKS[attempt.verdict];
+  const sample = attempt.gradedBy === 'ai' && attempt.aiSample;
+  const score = `${sample ? 'Sample' : 'Score'} ${scoreLabel(attempt.score)}`;
+  const next = () => move(run, 'next');
+  const last = run.index === run.length - 1;
+  useShortcuts({ Enter: next });
+  // Phones do not read out an alert for having appeared.
+  useEffect(() => {
+    if (Platform.OS !== 'web') AccessibilityInfo.announceForAccessibility(`${label}. ${score}`);
+  }, [label, score]);
+
+  return (
+    <>
+      <Row>
+        <FavoriteButton question={question} />
+        <Row role="alert" aria-label="Result" style={styles.side}>
+          <Icon name={icon} size={28} color={tone} />
+          <Column gap="none">
+            <Text variant="title" color={tone}>
+              {label}
+            </Text>
+            <Text variant="caption" color="secondary">
+              {score}
+            </Text>
+          </Column>
+        </Row>
+        <Button label={last ? 'Finish' : 'Next'} grow onPress={next} />
+      </Row>
+      <KeyHints>{last ? 'Enter finish' : 'Enter next'}</KeyHints>
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  side: { minWidth: 104 },
+  judgement: {
+    flex: 1,
+    minHeight: 48,
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignContent: 'center',
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: space.xs,
+    borderRadius: radius.card,
+  },
+});

@@ -1,0 +1,92 @@
+// A wrong or favourite question to read through, with its key, its notes and its latest attempts.
+import { listQuestionAttempts, readQuestion } from '@aqb/storage';
+import { parseISO } from 'date-fns/parseISO';
+
+import {
+  AiWarning,
+  Card,
+  dayLabel,
+  Empty,
+  Failed,
+  IconButton,
+  ListRow,
+  Loading,
+  RowGroup,
+  Screen,
+  ScrollBody,
+  timeLabel,
+  VERDICT_LOOKS,
+} from '../../components';
+import { FavoriteButton } from '../../components/attempts';
+import { QuestionView } from '../../components/questions';
+import { useAppNavigation } from '../../hooks/use-app-navigation';
+import { useLiveQuery } from '../../hooks/use-live-query';
+
+const LATEST_ATTEMPTS = 10;
+
+function LatestAttempts({ questionId }: { questionId: number }) {
+  const navigation = useAppNavigation();
+  const attempts = useLiveQuery(
+    (db) => listQuestionAttempts(db, questionId, LATEST_ATTEMPTS),
+    [questionId],
+  ).data;
+  if (!attempts?.length) return null;
+  return (
+    <RowGroup heading="Latest attempts">
+      {attempts.map(({ id, verdict, day, createdAt }) => (
+        <ListRow
+          key={id}
+          title={VERDICT_LOOKS[verdict].label}
+          icon={VERDICT_LOOKS[verdict].icon}
+          iconColor={VERDICT_LOOKS[verdict].tone}
+          value={`${dayLabel(parseISO(day))}, ${timeLabel(createdAt)}`}
+          onPress={() => navigation.navigate('Attempt', { attemptId: id })}
+        />
+      ))}
+    </RowGroup>
+  );
+}
+
+export function QuestionDetail({ questionId }: { questionId: number }) {
+  const navigation = useAppNavigation();
+  const { data, error, reload } = useLiveQuery((db) => readQuestion(db, questionId), [questionId]);
+  const question = data?.deleted ? null : data;
+
+  function body() {
+    if (error) return <Failed error={error} onRetry={reload} />;
+    if (question === undefined) return <Loading />;
+    if (!question?.content) {
+      const title = question ? 'This question cannot be read' : 'This question has been deleted';
+      return <Empty icon="alert" tone="neutral" title={title} message="Choose another from the list." />;
+    }
+    return (
+      <ScrollBody>
+        <Card>
+          <QuestionView content={question.content} />
+        </Card>
+        <LatestAttempts questionId={questionId} />
+        {question.source !== 'manual' && <AiWarning />}
+      </ScrollBody>
+    );
+  }
+
+  return (
+    <Screen
+      title="Question"
+      actions={
+        question && (
+          <>
+            <FavoriteButton question={question} />
+            <IconButton
+              icon="edit"
+              label="Edit question"
+              onPress={() => navigation.navigate('QuestionEditor', { bankId: question.bankId, questionId })}
+            />
+          </>
+        )
+      }
+    >
+      {body()}
+    </Screen>
+  );
+}

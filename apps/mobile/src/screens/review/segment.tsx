@@ -1,0 +1,63 @@
+// The frame that Review's three lists share: the segments above, and Practise below.
+import type { PracticeSource } from '@aqb/domain';
+import { listBanks } from '@aqb/storage';
+import { useState, type ReactNode } from 'react';
+
+import { Button, ChipRow, ChoiceChip, TabScreen } from '../../components';
+import { useAppNavigation, type DetailRoute } from '../../hooks/use-app-navigation';
+import { useLiveQuery } from '../../hooks/use-live-query';
+
+export interface SegmentProps {
+  workspaceId: number;
+  detail: DetailRoute<number>;
+  /** The control that switches between segments. */
+  switcher: ReactNode;
+}
+
+/** The bank that a list is narrowed to, if it still exists, and the chip that chooses it. */
+export function useBankFilter(workspaceId: number) {
+  const [chosenId, setChosenId] = useState<number>();
+  const banks = useLiveQuery((db) => listBanks(db, workspaceId, 'name'), [workspaceId]).data ?? [];
+  const bankId = banks.find(({ id }) => id === chosenId)?.id;
+  const choices = [
+    { value: undefined, label: 'All banks' },
+    ...banks.map(({ id, name }) => ({ value: id, label: name })),
+  ];
+  return {
+    banks,
+    bankId,
+    chip: <ChoiceChip title="Bank" choices={choices} value={bankId} onChange={setChosenId} />,
+  };
+}
+
+interface SegmentFrameProps extends Pick<SegmentProps, 'switcher'> {
+  subtitle?: string;
+  actions?: ReactNode;
+  /** Chips that narrow the list. */
+  filters: ReactNode;
+  /** What Practise starts from. */
+  source: PracticeSource;
+  children: ReactNode;
+}
+
+export function SegmentFrame({ switcher, subtitle, actions, filters, source, children }: SegmentFrameProps) {
+  const navigation = useAppNavigation();
+  return (
+    <TabScreen
+      title="Review"
+      subtitle={subtitle}
+      actions={actions}
+      footer={
+        <Button
+          label="Practise"
+          icon="play"
+          onPress={() => navigation.navigate('PracticeSetup', { source })}
+        />
+      }
+    >
+      {switcher}
+      {filters && <ChipRow>{filters}</ChipRow>}
+      {children}
+    </TabScreen>
+  );
+}
