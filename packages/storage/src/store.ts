@@ -4,7 +4,7 @@ import type { Host, SqlConnection } from './core/host';
 import { Reader } from './core/reader';
 import { Transaction } from './core/transaction';
 import { refreshDerived } from './derived';
-import { migrate } from './schema/migrations';
+import { formatOf, migrate } from './schema/migrations';
 import { recordChange } from './undo/history';
 
 export interface Changed<Value> {
@@ -18,7 +18,6 @@ type Listener = (tablesWritten: ReadonlySet<string>) => void;
 
 // The web build has no WAL and keeps its rollback journal, which is as safe.
 const PRAGMAS = `
-  PRAGMA auto_vacuum = INCREMENTAL;
   PRAGMA journal_mode = WAL;
   PRAGMA synchronous = FULL;
   PRAGMA cache_size = -16000;
@@ -35,6 +34,8 @@ export class Store {
   ) {}
 
   static async open(connection: SqlConnection, host: Host): Promise<Store> {
+    // Setting this is a write, and a database must still open when the disk is full.
+    if ((await formatOf(connection)) === 0) await connection.exec('PRAGMA auto_vacuum = INCREMENTAL');
     await connection.exec(PRAGMAS);
     await migrate(connection);
     return new Store(connection, host);

@@ -2,6 +2,7 @@
 import type { RecordKind } from '@aqb/domain';
 
 import { holdsAnyWork, pruneBackups, writeBackup } from '../backup/back-up';
+import { countHoldings, type Holdings } from '../backup/holdings';
 import { between, type OnProgress } from '../core/chores';
 import { raw, sql } from '../core/sql';
 import type { Transaction } from '../core/transaction';
@@ -20,6 +21,8 @@ export interface Restored {
   written: Partial<Record<RecordKind, number>>;
   /** Records whose parent is neither in what was restored nor on the device. */
   leftOut: number;
+  /** Of the whole device, afterwards. */
+  holdings: Holdings;
 }
 
 export async function stagePages(
@@ -102,7 +105,11 @@ export async function restoreRecords(
       await plan.finish?.(tx);
       await clearStaged(tx, 'archive');
       const counts = Object.entries(written).map(([kind, ids]) => [kind, ids.length]);
-      return { written: Object.fromEntries(counts) as Restored['written'], leftOut: orphaned };
+      return {
+        written: Object.fromEntries(counts) as Restored['written'],
+        leftOut: orphaned,
+        holdings: await countHoldings(tx),
+      };
     });
   } catch (error) {
     // On a full disk this can fail too, and upkeep then does it later.

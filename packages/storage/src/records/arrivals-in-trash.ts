@@ -9,7 +9,7 @@ const LABELS: Record<TrashableKind, string> = {
   workspaces: 'name',
   banks: 'name',
   folders: 'name',
-  questions: `'Deleted on another device'`,
+  questions: `'Deleted questions'`,
   notes: 'title',
 };
 

@@ -40,11 +40,11 @@ export function RestoreSheet({
     <Sheet title={title} subtitle={subtitle} onClose={onClose} footer={footer}>
       <Card>
         <Row wrap>
-          {Object.entries({ Banks: banks, Questions: questions, Attempts: attempts, Notes: notes }).map(
+          {Object.entries({ Bank: banks, Question: questions, Attempt: attempts, Note: notes }).map(
             ([name, count]) => (
               <Column key={name} accessible gap="none" align="center" style={styles.figure}>
                 <Text variant="heading">{count.toLocaleString('en')}</Text>
-                <Text variant="secondary">{name}</Text>
+                <Text variant="secondary">{count === 1 ? name : `${name}s`}</Text>
               </Column>
             ),
           )}

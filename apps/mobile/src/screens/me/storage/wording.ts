@@ -22,13 +22,11 @@ export function describeHoldings({ banks, questions, attempts, notes }: Holdings
   return parts.join(', ') || 'no banks or notes';
 }
 
-export function describeRestore({ written, leftOut }: Restored): string {
-  const { banks = 0, questions = 0, attempts = 0, notes = 0 } = written;
-  const named = banks + questions + attempts + notes > 0;
+export function describeRestore({ written, leftOut, holdings }: Restored): string {
   const outcome =
     Object.keys(written).length === 0
-      ? 'Nothing to restore: it is all here already.'
-      : `Restored${named ? ` ${describeHoldings({ banks, questions, attempts, notes })}` : ''}.`;
+      ? `Done. You have ${describeHoldings(holdings)}; nothing was missing.`
+      : `Restored. You now have ${describeHoldings(holdings)}.`;
   return leftOut === 0
     ? outcome
     : `${outcome} ${counted(leftOut, 'record')} belonged to nothing and stayed out.`;
