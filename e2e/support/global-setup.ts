@@ -2,5 +2,7 @@
 import { SHARED_PORT, startServer } from './server';
 
 export default async function startSharedServer() {
-  return (await startServer(SHARED_PORT)).stop;
+  const { dataDir, stop } = await startServer(SHARED_PORT);
+  process.env.E2E_DATA_DIR = dataDir;
+  return stop;
 }

@@ -1,6 +1,7 @@
 // What every browser test imports.
 export { expect } from '@playwright/test';
 
+export * from './account';
 export * from './fixtures';
 export * from './library';
 export * from './importing';

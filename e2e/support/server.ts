@@ -1,10 +1,11 @@
 // Starts the built server on an empty data folder.
-import { spawn } from 'node:child_process';
+import { execFile, spawn } from 'node:child_process';
 import { once } from 'node:events';
 import { mkdtemp, rm } from 'node:fs/promises';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 import { fileURLToPath } from 'node:url';
+import { promisify } from 'node:util';
 
 const COMMAND = fileURLToPath(new URL('../../bin/ai-question-bank.js', import.meta.url));
 
@@ -13,8 +14,15 @@ export const urlOf = (port: number) => `http://localhost:${port}`;
 
 export interface RunningServer {
   url: string;
+  dataDir: string;
   stop: () => Promise<void>;
 }
+
+/** Runs one of the operator's commands on the server that all tests share. */
+export const operate = (...args: string[]) =>
+  promisify(execFile)(process.execPath, [COMMAND, ...args], {
+    env: { ...process.env, DATA_DIR: process.env.E2E_DATA_DIR },
+  });
 
 export async function startServer(
   port: number,
@@ -34,6 +42,7 @@ export async function startServer(
   });
   return {
     url,
+    dataDir: folder,
     stop: () => {
       child.kill();
       return exited;

@@ -5,6 +5,7 @@ import { useEffect } from 'react';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 
 import { CrashBoundary } from './components';
+import { StoreSheetHost } from './components/account/store-sheet';
 import { DialogHost } from './components/dialog-host';
 import { LayerHost } from './components/layers';
 import { ToastHost } from './components/toast-host';
@@ -38,6 +39,7 @@ export function App() {
                 <StartUp>
                   <AppNavigator />
                 </StartUp>
+                <StoreSheetHost />
                 <DialogHost />
               </LayerHost>
             </CrashBoundary>

@@ -4,6 +4,7 @@ import { useEffect, type ReactNode } from 'react';
 
 import { Button, Empty, Failed, Loading } from '../components';
 import { useUpkeep } from '../hooks/use-upkeep';
+import { resumeAccount } from '../stores/account';
 import {
   openDatabase,
   openDatabaseAgain,
@@ -12,6 +13,7 @@ import {
   useDatabase,
 } from '../stores/database';
 import { askToConfirm } from '../stores/dialogs';
+import { keepInSync } from '../stores/sync';
 import { describeHoldings, momentLabel } from './me/storage/wording';
 
 export function StartUp({ children }: { children: ReactNode }) {
@@ -19,6 +21,8 @@ export function StartUp({ children }: { children: ReactNode }) {
   useEffect(() => {
     if (!useDatabase.getState().store) void openDatabase();
   }, []);
+  useEffect(() => void resumeAccount(), []);
+  useEffect(() => store && keepInSync(store), [store]);
   useUpkeep(store);
 
   if (store) return children;

@@ -9,11 +9,12 @@ interface Settings {
   appearance: Appearance;
   /** The workspace last chosen. It may have been deleted since, so screens use `useWorkspace`. */
   workspaceId: number | null;
+  syncOn: boolean;
 }
 
 /** Change a setting with `useSettings.setState({ appearance })`. */
 export const useSettings = create<Settings>()(
-  persist((): Settings => ({ appearance: 'system', workspaceId: null }), {
+  persist((): Settings => ({ appearance: 'system', workspaceId: null, syncOn: false }), {
     name: 'settings',
     storage: createJSONStorage(() => AsyncStorage),
   }),

@@ -62,3 +62,10 @@ export type LedgerQuery = z.infer<typeof ledgerQuerySchema>;
 /** Newest first. `next` is the `before` of the following page. */
 export const ledgerPageSchema = z.object({ entries: z.array(ledgerEntrySchema), next: z.int().nullable() });
 export type LedgerPage = z.infer<typeof ledgerPageSchema>;
+
+/** As people type it: the scheme and a closing slash are optional. */
+export const serverAddressSchema = z
+  .string()
+  .trim()
+  .transform((typed) => (typed.includes('://') ? typed : `https://${typed}`).replace(/\/$/, '').toLowerCase())
+  .pipe(z.string().regex(/^https?:\/\/[^\s/?#@]+$/, 'Enter an address such as https://study.example.org.'));

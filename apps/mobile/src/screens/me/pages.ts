@@ -6,6 +6,10 @@ import { AboutPage } from './about-page';
 import { AppearancePage, useAppearanceLabel } from './appearance-page';
 
 // Account
+import { AccountPage, useAccountLabel } from './account/account-page';
+import { FeedbackPage } from './account/feedback-page';
+import { ServerPage, useServerLabel } from './account/server-page';
+import { SyncPage, useSyncLabel } from './account/sync-page';
 
 // Study
 import { StatisticsPage } from '../statistics/statistics-page';
@@ -27,7 +31,11 @@ export interface MePage {
 export const ME_GROUPS: { heading: string; pages: MePage[] }[] = [
   {
     heading: 'Account',
-    pages: [],
+    pages: [
+      { id: 'account', title: 'Account', icon: 'user', component: AccountPage, useValue: useAccountLabel },
+      { id: 'sync', title: 'Sync', icon: 'cloud', component: SyncPage, useValue: useSyncLabel },
+      { id: 'server', title: 'Server', icon: 'server', component: ServerPage, useValue: useServerLabel },
+    ],
   },
   {
     heading: 'Study',
@@ -49,6 +57,7 @@ export const ME_GROUPS: { heading: string; pages: MePage[] }[] = [
         component: AppearancePage,
         useValue: useAppearanceLabel,
       },
+      { id: 'feedback', title: 'Feedback', icon: 'chat', component: FeedbackPage },
       { id: 'about', title: 'About', icon: 'info', component: AboutPage },
     ],
   },

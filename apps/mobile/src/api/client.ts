@@ -1,0 +1,59 @@
+// The one HTTP client. Every failure leaves it as an ApiError, worded for the learner.
+import { type ApiErrorBody, apiErrorSchema, Refusal } from '@aqb/domain';
+import axios, { type AxiosRequestConfig, isAxiosError } from 'axios';
+
+/** `details` is missing when no answer came from the server. */
+export class ApiError extends Refusal {
+  constructor(
+    message: string,
+    readonly details?: ApiErrorBody,
+  ) {
+    super(message);
+  }
+}
+
+/** A token only ever goes to the server that it came with. */
+export interface Session {
+  server: string;
+  token: string;
+}
+
+let current: { session: Session; onEnded: () => void } | undefined;
+
+export function setSession(session: Session | null, onEnded: () => void): void {
+  current = session ? { session, onEnded } : undefined;
+}
+
+export const SLOW_CALL = { timeout: 10 * 60_000 };
+const client = axios.create({ timeout: 30_000 });
+
+/** A call that needs no account. */
+export async function callServer<Reply>(server: string, config: AxiosRequestConfig): Promise<Reply> {
+  try {
+    return (await client.request<Reply>({ ...config, baseURL: server })).data;
+  } catch (error) {
+    if (!isAxiosError(error)) throw error;
+    if (!error.response) throw new ApiError('The server cannot be reached. Check your connection.');
+    const details = apiErrorSchema.safeParse(error.response.data).data;
+    throw new ApiError(
+      details?.message ?? `The server answered with error ${error.response.status}.`,
+      details,
+    );
+  }
+}
+
+export async function callAsLearner<Reply>(config: AxiosRequestConfig): Promise<Reply> {
+  const caller = current;
+  if (!caller) throw new ApiError('Sign in to continue.');
+  const { server, token } = caller.session;
+  try {
+    return await callServer<Reply>(server, {
+      ...config,
+      headers: { ...config.headers, Authorization: `Bearer ${token}` },
+    });
+  } catch (error) {
+    if (error instanceof ApiError && error.details?.code === 'signed_out' && current === caller)
+      caller.onEnded();
+    throw error;
+  }
+}

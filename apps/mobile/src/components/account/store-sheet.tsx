@@ -1,0 +1,96 @@
+// The Store: a credit pack and the monthly plan. It opens over any screen.
+import { type Account, counted, type Product, type ProductList } from '@aqb/domain';
+import { useEffect, useState } from 'react';
+
+import { useAction } from '../../hooks/use-action';
+import { updateAccount, useAccount } from '../../stores/account';
+import { billing, closeStore, useStoreSheet } from '../../stores/billing';
+import { describeError, showToast } from '../../stores/toasts';
+import { Badge } from '../badge';
+import { Banner } from '../banner';
+import { Button } from '../button';
+import { ListRow, RowGroup } from '../row-group';
+import { Sheet } from '../sheet';
+import { Loading } from '../states';
+
+export function StoreSheetHost() {
+  const { open, reason } = useStoreSheet();
+  const account = useAccount((state) => state.account);
+  return open && account ? <StoreSheet account={account} reason={reason} /> : null;
+}
+
+function StoreSheet({ account, reason }: { account: Account; reason?: string }) {
+  const [shelf, setShelf] = useState<{ list?: ProductList; error?: unknown }>({});
+  const { run, busy } = useAction();
+  const loading = !shelf.list && !shelf.error;
+  useEffect(() => {
+    if (!loading) return;
+    Promise.all([billing.getProducts(), billing.entitlements().then(updateAccount)]).then(
+      ([list]) => setShelf({ list }),
+      (error: unknown) => setShelf({ error }),
+    );
+  }, [loading]);
+
+  const settle = (work: () => Promise<Account | null>, done: string) =>
+    void run(async () => {
+      const settled = await work();
+      if (!settled) return;
+      updateAccount(settled);
+      showToast(done);
+    });
+
+  const renderProduct = ({ id, kind, title, credits }: Product) => (
+    <ListRow
+      key={id}
+      icon={kind === 'pack' ? 'coins' : 'crown'}
+      title={title}
+      subtitle={`${counted(credits, 'credit')}${kind === 'pack' ? ', which never expire' : ' every month'}`}
+      accessory={
+        kind === 'subscription' && account.proRenewsAt ? (
+          <Badge tone="right" label="Active" />
+        ) : (
+          <Button
+            variant="tinted"
+            label={kind === 'pack' ? 'Buy' : 'Subscribe'}
+            spokenLabel={`${kind === 'pack' ? 'Buy' : 'Subscribe to'} ${title}`}
+            disabled={busy || !shelf.list?.canPurchase}
+            onPress={() => settle(() => billing.purchase(id), `Bought ${title}`)}
+          />
+        )
+      }
+    />
+  );
+
+  return (
+    <Sheet title="Store" subtitle={`You have ${counted(account.balance, 'credit')}`} onClose={closeStore}>
+      {reason && <Banner tone="partial" message={reason} />}
+      {loading && <Loading />}
+      {!!shelf.error && (
+        <Banner
+          tone="wrong"
+          message={describeError(shelf.error)}
+          action={{ label: 'Try again', onPress: () => setShelf({}) }}
+        />
+      )}
+      {shelf.list && (
+        <>
+          <RowGroup
+            footnote={
+              shelf.list.canPurchase
+                ? 'Purchases are made in a sandbox, and cost no money.'
+                : 'This server sells no credits. Ask whoever runs it for more.'
+            }
+          >
+            {shelf.list.products.map(renderProduct)}
+          </RowGroup>
+          <Button
+            variant="plain"
+            label="Restore purchases"
+            disabled={busy}
+            onPress={() => settle(billing.restore, 'Purchases restored')}
+          />
+        </>
+      )}
+    </Sheet>
+  );
+}

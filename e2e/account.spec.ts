@@ -1,0 +1,60 @@
+import { button, expect, expectAccessible, openMePage, signUp, test } from './support';
+import { operate } from './support/server';
+
+test('@check-12 a sandbox purchase raises the balance and joins the ledger', async ({ page, context }) => {
+  await page.goto('/');
+  await openMePage(page, 'Account');
+  await expectAccessible(page, 'account-signed-out');
+  await signUp(page);
+  await button(page, 'Store').click();
+  const store = page.getByRole('dialog', { name: 'Store' });
+
+  await button(page, 'Buy Credit pack').click();
+  await button(page, 'Cancel').click();
+  await expect(store).toContainText('You have 0 credits');
+  await expectAccessible(page, 'store');
+
+  await button(page, 'Buy Credit pack').click();
+  await button(page, 'Confirm').click();
+  await expect(store).toContainText('You have 1,200 credits');
+  await button(page, 'Subscribe to Premium').click();
+  await button(page, 'Confirm').click();
+  await expect(store).toContainText('You have 5,700 credits');
+  await button(page, 'Restore purchases').click();
+  await expect(page.getByText('Purchases restored')).toBeVisible();
+  await store.getByRole('button', { name: 'Close' }).click();
+  await expect(page.getByText('+1,200')).toBeVisible();
+  await expect(page.getByText('+4,500')).toBeVisible();
+  await expect(page.getByText(/^Renews on/)).toBeVisible();
+  await expectAccessible(page, 'account');
+
+  await context.route(/\/(account|credits\/ledger)$/, (route) => route.abort());
+  await page.reload();
+  await expect(page.getByText('this is as it last stood')).toBeVisible();
+  await expect(page.getByText('+1,200')).toBeVisible();
+});
+
+test('feedback waits for a sign-in, and a wrong server address changes nothing', async ({ page }) => {
+  await page.goto('/');
+  await openMePage(page, 'Feedback');
+  await page.getByRole('textbox').fill('More <b>contrast</b>, please');
+  await expect(button(page, 'Send')).toBeDisabled();
+  await expectAccessible(page, 'feedback');
+
+  const email = await signUp(page);
+  await openMePage(page, 'Server');
+  await page.getByRole('textbox', { name: 'Address' }).fill('my server');
+  await button(page, 'Check and save').click();
+  await expect(page.getByText('Enter an address such as')).toBeVisible();
+  await expectAccessible(page, 'server');
+
+  await openMePage(page, 'Feedback');
+  await button(page, 'Send').click();
+  await expect(page.getByText('Your feedback was sent')).toBeVisible();
+  expect((await operate('feedback')).stdout).toMatch(new RegExp(`${email}[^@]*More <b>contrast</b>, please`));
+
+  await openMePage(page, 'Account');
+  await button(page, 'Sign out').click();
+  await page.getByRole('dialog').getByRole('button', { name: 'Sign out' }).click();
+  await expect(button(page, 'Sign in')).toBeVisible();
+});
