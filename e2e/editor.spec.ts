@@ -263,6 +263,9 @@ test('@banks fixing a key offers a regrade, and history shows versions, picks an
     await expect(history).not.toContainText('In the Wrong set');
     await expect(history.getByRole('progressbar', { name: 'Option B, correct: 1 pick' })).toBeVisible();
     await expectAccessible(page, 'editor-attempts');
+    await history.getByRole('button', { name: /^56/ }).click();
+    await expect(page.getByText('What is 7×8?', { exact: true }).filter({ visible: true })).toBeVisible();
+    await button(page, 'Back').click();
   });
 
   await test.step('a restored key offers again, and the offer keeps', async () => {

@@ -15,7 +15,7 @@ import {
   Row,
   Text,
 } from '../../../components';
-import { useGoToTab } from '../../../hooks/use-app-navigation';
+import { useAppNavigation } from '../../../hooks/use-app-navigation';
 import { useLiveQuery } from '../../../hooks/use-live-query';
 import { space } from '../../../theme';
 import { PastAnswerRow } from './past-answer-row';
@@ -23,7 +23,7 @@ import { RegradeSheet } from './regrade-sheet';
 
 export function AttemptList({ question }: { question: Question }) {
   const { id, content, rightCount, wrongCount, inWrongSet } = question;
-  const goToTab = useGoToTab();
+  const navigation = useAppNavigation();
   const { data: record, error, reload } = useLiveQuery((db) => readAnswerRecord(db, id), [id]);
   const [regrading, setRegrading] = useState(false);
   const graded = rightCount + wrongCount;
@@ -66,7 +66,7 @@ export function AttemptList({ question }: { question: Question }) {
           />
         }
         renderItem={(past) => (
-          <Card onPress={() => goToTab('Review', { segment: 'history', openId: past.id })}>
+          <Card onPress={() => navigation.push('Attempt', { attemptId: past.id })}>
             <PastAnswerRow past={past} />
           </Card>
         )}
