@@ -17,7 +17,7 @@ import { runOperatorTask } from '../src/services/operator';
 import { signUpAt, type TestUser } from './client';
 
 const POSTGRES = process.env.TEST_DATABASE_URL;
-export const INSTANCES = POSTGRES ? 2 : 1;
+const INSTANCES = POSTGRES ? 2 : 1;
 
 /** PGlite's first start takes seconds, so it is done once and copied. */
 async function copyEmptyDatabase(dataDir: string): Promise<void> {
