@@ -91,3 +91,4 @@ export * from './check/check';
 export { measureSpace, type SpaceUsed } from './check/space';
 export type { RecordScope } from './records/scope';
 export * from './undo/wording';
+export * from './practice/tutor';

@@ -1,11 +1,13 @@
 // Buying credits. The app stores' billing would be a second implementation of `Billing`.
-import { type Account, type ProductId, type ProductList, PRODUCTS } from '@aqb/domain';
+import { type Account, counted, type ProductId, type ProductList, PRODUCTS } from '@aqb/domain';
 import { randomUUID } from 'expo-crypto';
 import { create } from 'zustand';
 
 import { fetchAccount } from '../api/account';
+import { ApiError } from '../api/client';
 import { fetchProducts, recordPurchase, restorePurchases } from '../api/store';
 import { askToConfirm } from './dialogs';
+import { describeError } from './toasts';
 
 /** What a learner owns is the account as the server has it. */
 export interface Billing {
@@ -42,3 +44,14 @@ export const useStoreSheet = create<{ open: boolean; reason?: string }>(() => ({
 /** `reason` says why it opened by itself, as when the balance is too low. */
 export const openStore = (reason?: string): void => useStoreSheet.setState({ open: true, reason });
 export const closeStore = (): void => useStoreSheet.setState({ open: false }, true);
+
+/** Opens the Store when the balance was too low. Otherwise it words the failure, with its refund. */
+export function explainPaidFailure(error: unknown): string | null {
+  const details = error instanceof ApiError ? error.details : undefined;
+  if (details?.code === 'low_balance') {
+    openStore(details.message);
+    return null;
+  }
+  const refund = details?.refunded ? ` Refunded: ${counted(details.refunded, 'credit')}.` : '';
+  return describeError(error) + refund;
+}

@@ -50,7 +50,7 @@ function StoreSheet({ account, reason }: { account: Account; reason?: string }) 
           <Badge tone="right" label="Active" />
         ) : (
           <Button
-            variant="tinted"
+            variant="plain"
             label={kind === 'pack' ? 'Buy' : 'Subscribe'}
             spokenLabel={`${kind === 'pack' ? 'Buy' : 'Subscribe to'} ${title}`}
             disabled={busy || !shelf.list?.canPurchase}

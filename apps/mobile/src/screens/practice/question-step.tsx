@@ -1,9 +1,10 @@
 // One question of a run, through its stages: answering, comparing for a self grade, and the result.
-import { takesSeveralOptions, type QuestionContent } from '@aqb/domain';
+import { isEmptyAnswer, takesSeveralOptions, type QuestionContent } from '@aqb/domain';
 import type { Question } from '@aqb/storage';
 import { useState } from 'react';
 
 import { AiWarning, Column, ScrollBody, Text } from '../../components';
+import { AttemptAiActions } from '../../components/ai/attempt-ai-actions';
 import { AnswerReview, toggleFavorite, VerdictControl } from '../../components/attempts';
 import { RichText } from '../../components/rich-text';
 import { useAppNavigation } from '../../hooks/use-app-navigation';
@@ -87,6 +88,13 @@ export function QuestionStep(step: StepProps) {
             )}
           </Column>
         )}
+        <AttemptAiActions
+          attemptId={attempt?.id}
+          saveAnswer={handedIn ? undefined : answering.saveUngraded}
+          grading={
+            content.type === 'open' && !result ? { hasAnswer: !isEmptyAnswer(answering.answer) } : undefined
+          }
+        />
         {handedIn && <AiWarning />}
       </ScrollBody>
     </RunFrame>

@@ -1,4 +1,5 @@
 // One past attempt: the question as it was, the answer given, and its grade.
+import { isEmptyAnswer } from '@aqb/domain';
 import { readAttempt, type Attempt } from '@aqb/storage';
 import { parseISO } from 'date-fns/parseISO';
 
@@ -20,6 +21,7 @@ import {
   VerdictBadge,
   Column,
 } from '../../components';
+import { AttemptAiActions } from '../../components/ai/attempt-ai-actions';
 import {
   AnswerReview,
   durationLabel,
@@ -83,6 +85,16 @@ function AttemptBody({ attempt }: { attempt: Attempt }) {
       )}
       <VerdictControl attempt={attempt} />
       <Facts attempt={attempt} />
+      {content && answer && (
+        <AttemptAiActions
+          attemptId={attempt.id}
+          grading={
+            content.type === 'open' && verdict === 'ungraded'
+              ? { hasAnswer: !isEmptyAnswer(answer) }
+              : undefined
+          }
+        />
+      )}
       <AiWarning />
     </ScrollBody>
   );

@@ -3,6 +3,7 @@ import type { MenuAction } from '../../../components';
 import { ExportSheet } from '../../../components/export-sheet';
 import type { Chosen } from '../browser/use-selection';
 import type { OpenSheet } from '../use-sheet';
+import { AiEditSheet } from './ai-edit-sheet';
 import { ReplaceSheet } from './replace-sheet';
 
 /** `name` is their bank's or folder's. */
@@ -12,6 +13,11 @@ export function useTextActions(chosen: Chosen, name = 'Questions', openSheet: Op
       label: 'Find and replace',
       icon: 'search',
       onPress: () => openSheet((close) => <ReplaceSheet chosen={chosen} onClose={close} />),
+    },
+    {
+      label: 'AI edit',
+      icon: 'sparkles',
+      onPress: () => openSheet((close) => <AiEditSheet chosen={chosen} onClose={close} />),
     },
     {
       label: 'Export',

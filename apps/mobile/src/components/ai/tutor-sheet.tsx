@@ -1,0 +1,114 @@
+// The tutor: the question, the thread as bubbles, and a bar to write in.
+import { counted, CREDIT_PRICES } from '@aqb/domain';
+import { listTutorMessages, readAttempt, type TutorMessage } from '@aqb/storage';
+import { useRef } from 'react';
+import { ActivityIndicator, ScrollView, View } from 'react-native';
+import { z } from 'zod';
+
+import { useDraft } from '../../hooks/use-draft';
+import { useLiveQuery } from '../../hooks/use-live-query';
+import { usePaidAction } from '../../hooks/use-paid-action';
+import { askTutor } from '../../stores/ai';
+import { radius, space, themedStyles } from '../../theme';
+import { AiWarning } from '../ai-warning';
+import { Badge } from '../badge';
+import { IconButton } from '../button';
+import { Card } from '../card';
+import { Column, Row } from '../layout';
+import { RichText } from '../rich-text';
+import { Sheet } from '../sheet';
+import { Text } from '../text';
+import { TextField } from '../text-field';
+import { PaidStatus } from './paid-status';
+
+const messageSchema = z.string();
+
+function Bubble({ role, text, sample }: Omit<TutorMessage, 'id'>) {
+  const styles = useStyles();
+  return (
+    <View style={[styles.bubble, styles[role]]}>
+      {sample === 1 && <Badge tone="partial" label="Sample, not a real AI" />}
+      {role === 'tutor' ? <RichText markdown={text} /> : <Text>{text}</Text>}
+    </View>
+  );
+}
+
+export function TutorSheet({ attemptId, onClose }: { attemptId: number; onClose: () => void }) {
+  const styles = useStyles();
+  const scroller = useRef<ScrollView>(null);
+  const { data: attempt } = useLiveQuery((db) => readAttempt(db, attemptId), [attemptId]);
+  const { data: thread = [] } = useLiveQuery((db) => listTutorMessages(db, attemptId), [attemptId]);
+  const draft = useDraft(`tutor:${attemptId}`, messageSchema);
+  const typed = draft.value ?? '';
+  const ask = usePaidAction((store) => askTutor(store, attemptId, typed).then(draft.discard));
+
+  const inputBar = (
+    <>
+      <PaidStatus action={ask} />
+      <Row align="flex-end">
+        <Column grow>
+          <TextField
+            label="Message"
+            hideLabel
+            placeholder="Ask about this question"
+            multiline
+            style={styles.input}
+            editable={draft.loaded && !ask.busy}
+            value={ask.busy ? '' : typed}
+            onChangeText={draft.set}
+          />
+        </Column>
+        <IconButton
+          icon="send"
+          label="Send"
+          disabled={ask.busy || !!ask.unavailable || !typed.trim()}
+          onPress={ask.start}
+        />
+      </Row>
+    </>
+  );
+
+  return (
+    <Sheet
+      fill
+      title="Tutor"
+      subtitle={`${counted(CREDIT_PRICES.tutorReply, 'credit')} a reply`}
+      onClose={onClose}
+      footer={inputBar}
+    >
+      <ScrollView
+        ref={scroller}
+        focusable
+        keyboardShouldPersistTaps="handled"
+        contentContainerStyle={styles.thread}
+        onContentSizeChange={() => thread.length > 0 && scroller.current?.scrollToEnd({ animated: false })}
+      >
+        {attempt?.content && (
+          <Card>
+            <RichText markdown={attempt.content.stem} />
+          </Card>
+        )}
+        <Column role="log" aria-label="Thread">
+          {thread.map(({ id, ...message }) => (
+            <Bubble key={id} {...message} />
+          ))}
+          {ask.busy && <Bubble role="user" text={typed} sample={0} />}
+          {ask.busy && (
+            <ActivityIndicator aria-label="The tutor is writing" style={[styles.bubble, styles.waiting]} />
+          )}
+        </Column>
+        <AiWarning />
+      </ScrollView>
+    </Sheet>
+  );
+}
+
+const useStyles = themedStyles((colors) => ({
+  thread: { padding: space.md, gap: space.md },
+  bubble: { maxWidth: '88%', padding: space.sm + space.xs, gap: space.xs, borderRadius: radius.card },
+  user: { alignSelf: 'flex-end', backgroundColor: colors.tones.accent.tint },
+  // A typeset reply has no width of its own.
+  tutor: { width: '88%', backgroundColor: colors.card },
+  waiting: { alignSelf: 'flex-start', backgroundColor: colors.card },
+  input: { minHeight: 44, maxHeight: 120 },
+}));

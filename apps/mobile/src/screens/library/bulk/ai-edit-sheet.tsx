@@ -1,0 +1,109 @@
+// AI edit: a change request, then a preview of every question that would change.
+import { counted, editPrice, LIMITS } from '@aqb/domain';
+import { discardDraft, readDraft } from '@aqb/storage';
+import { StyleSheet } from 'react-native';
+import { z } from 'zod';
+
+import { AiWarning, Banner, Button, Column, Sheet, TextField } from '../../../components';
+import { PaidStatus } from '../../../components/ai/paid-status';
+import { SampleNotice } from '../../../components/ai/sample-notice';
+import { ChangePreview } from '../../../components/questions/change-preview';
+import { useDraft } from '../../../hooks/use-draft';
+import { useLiveQuery } from '../../../hooks/use-live-query';
+import { usePaidAction } from '../../../hooks/use-paid-action';
+import { runAction } from '../../../stores/actions';
+import { editPreviewKey, editPreviewSchema, previewAiEdit } from '../../../stores/ai';
+import { useWorkspace } from '../../../stores/workspaces';
+import type { Chosen } from '../browser/use-selection';
+
+interface AiEditSheetProps {
+  chosen: Chosen;
+  onClose: () => void;
+}
+
+const promptSchema = z.string();
+
+export function AiEditSheet({ chosen, onClose }: AiEditSheetProps) {
+  const key = editPreviewKey(useWorkspace().id);
+  const { data: stored } = useLiveQuery((db) => readDraft(db, key), [key]);
+  if (stored === undefined) return null;
+  const preview = editPreviewSchema.safeParse(stored).data;
+  if (!preview) return <RequestForm chosen={chosen} onClose={onClose} />;
+
+  const finish = () => {
+    onClose();
+    void runAction((store) => store.write((tx) => discardDraft(tx, key)));
+  };
+  const notice = (
+    <Column>
+      {preview.sample && <SampleNotice />}
+      {preview.failed > 0 && (
+        <Banner
+          tone="neutral"
+          message={`The AI gave nothing usable for ${counted(preview.failed, 'question')}, at no cost.`}
+        />
+      )}
+      <AiWarning />
+    </Column>
+  );
+  return (
+    <Sheet fill title="Preview" subtitle={`“${preview.prompt}”`} onClose={onClose}>
+      <ChangePreview
+        edits={preview.edits}
+        describe={(questions) => `AI edited ${questions}`}
+        notice={notice}
+        onAccepted={finish}
+        onDiscard={finish}
+      />
+    </Sheet>
+  );
+}
+
+function RequestForm({ chosen: { selection, count }, onClose }: AiEditSheetProps) {
+  const workspaceId = useWorkspace().id;
+  const draft = useDraft('ai-edit-request', promptSchema);
+  const prompt = draft.value ?? '';
+  const edit = usePaidAction((store) =>
+    previewAiEdit(store, workspaceId, selection, prompt).then(draft.discard),
+  );
+  const tooMany = count > LIMITS.editedQuestions;
+  const ready = !edit.unavailable && !tooMany && count > 0 && prompt.trim() !== '';
+
+  return (
+    <Sheet
+      title="AI edit"
+      subtitle={counted(count, 'question')}
+      onClose={onClose}
+      footer={
+        <Button
+          icon="sparkles"
+          label={tooMany ? 'Preview' : `Preview for ${counted(editPrice(count), 'credit')}`}
+          disabled={!ready}
+          busy={edit.busy}
+          onPress={edit.start}
+        />
+      }
+    >
+      {tooMany && (
+        <Banner
+          tone="partial"
+          message={`AI edit takes at most ${LIMITS.editedQuestions} questions at a time. Select some, or open a smaller folder.`}
+        />
+      )}
+      <TextField
+        label="What should change?"
+        placeholder="Make the explanations shorter"
+        hint="Nothing changes until you accept the preview."
+        multiline
+        maxLength={LIMITS.editPrompt}
+        style={styles.prompt}
+        editable={draft.loaded && !edit.busy}
+        value={prompt}
+        onChangeText={draft.set}
+      />
+      <PaidStatus action={edit} />
+    </Sheet>
+  );
+}
+
+const styles = StyleSheet.create({ prompt: { minHeight: 88 } });
