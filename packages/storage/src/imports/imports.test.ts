@@ -53,7 +53,10 @@ it('keeps drafts and corrections over a restart, then adds the accepted ones to 
     await storage.acceptDrafts(tx, id, 'all', true);
     await storage.acceptDrafts(tx, id, second.id, false);
     await expect(storage.reviseDraft(tx, id, third.id, third.question)).rejects.toThrow('correct');
+    await storage.saveDraft(tx, storage.correctionKey(id, third.id), loose('three'));
+    expect(await storage.countUnsavedCorrections(tx, id)).toBe(1);
     await storage.reviseDraft(tx, id, third.id, loose('three'));
+    expect(await storage.countUnsavedCorrections(tx, id)).toBe(0);
   });
   await before.store.close();
 

@@ -4,6 +4,7 @@ import { type LooseQuestion, questionProblems, Refusal, tidyContent } from '@aqb
 import type { Reader } from '../core/reader';
 import { inBatches, raw, sql } from '../core/sql';
 import type { Transaction } from '../core/transaction';
+import { discardDraft } from '../drafts';
 import { createBank } from '../library/banks';
 import { addQuestions } from '../library/questions';
 import { markDuplicates } from './duplicates';
@@ -140,6 +141,7 @@ export async function reviseDraft(
     UPDATE draftQuestions SET payload = ${JSON.stringify(payload)},
       accepted = accepted OR problem IS NOT NULL, problem = NULL
     WHERE id = ${draftId} AND importId = ${importId}`);
+  await discardDraft(tx, correctionKey(importId, draftId));
   await markDuplicates(tx, importId, draftId);
 }
 
