@@ -18,6 +18,7 @@ import {
   Text,
   type MenuAction,
 } from '../../../components';
+import { UnfinishedRuns } from '../../../components/attempts';
 import { useAppNavigation, type DetailRoute } from '../../../hooks/use-app-navigation';
 import { useLiveQuery } from '../../../hooks/use-live-query';
 import { ALL_BANKS } from '../../../routes';
@@ -97,6 +98,7 @@ export function BankList({ route }: { route: DetailRoute<number> }) {
       <PagedList
         source={{ ...banks, items: banks.data }}
         keyOf={({ id }) => id}
+        header={<UnfinishedRuns style={styles.unfinished} />}
         renderItem={(bank) => (
           <BankCard
             bank={bank}
@@ -160,6 +162,7 @@ function BankCard({
 
 const useStyles = themedStyles((colors) => ({
   tools: { paddingLeft: space.md, paddingRight: space.sm, paddingBottom: space.xs },
+  unfinished: { paddingBottom: space.md },
   search: {
     flex: 1,
     minHeight: TOUCH_TARGET + 2,

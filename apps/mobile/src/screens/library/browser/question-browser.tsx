@@ -100,9 +100,7 @@ export function QuestionBrowser({ bank, route }: { bank?: Bank; route: DetailRou
         icon="play"
         label="Practise"
         disabled={pages.total === 0}
-        onPress={() =>
-          (navigation.navigate as (name: string, params: object) => void)('PracticeSetup', { source: filter })
-        }
+        onPress={() => navigation.navigate('PracticeSetup', { source: filter })}
       />
     </Row>
   );

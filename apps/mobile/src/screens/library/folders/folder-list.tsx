@@ -36,7 +36,7 @@ export function FolderList({ bank, tree, onChosen }: FolderListProps) {
       label={`Practise ${name}`}
       disabled={questionCount === 0}
       onPress={() =>
-        (navigation.navigate as (name: string, params: object) => void)('PracticeSetup', {
+        navigation.navigate('PracticeSetup', {
           source: { workspaceId: bank.workspaceId, bankId: bank.id, folderId },
         })
       }

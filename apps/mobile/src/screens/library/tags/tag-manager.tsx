@@ -50,7 +50,7 @@ export function TagManager({ scope, onClose }: TagManagerProps) {
             label={`Practise ${tag.name}`}
             disabled={tag.questionCount === 0}
             onPress={() =>
-              (navigation.navigate as (name: string, params: object) => void)('PracticeSetup', {
+              navigation.navigate('PracticeSetup', {
                 source: { ...scope, tagIds: [tag.id] },
               })
             }
