@@ -6,4 +6,5 @@ export * from './fixtures';
 export * from './library';
 export * from './importing';
 export * from './looks';
+export * from './practice';
 export * from './steps';

@@ -15,9 +15,8 @@ const sourceCondition = ({ answered, ...filter }: PracticeSource): Sql =>
     filterCondition(filter),
     answered &&
       sql`questions.id IN (
-        SELECT coalesce(asked.mergedIntoId, asked.id) FROM questions AS asked WHERE EXISTS (
-          SELECT 1 FROM attempts INDEXED BY attemptsByQuestion
-          WHERE questionId = asked.id AND attempts.deleted = 0 AND ${attemptCondition(answered)}))`,
+        SELECT coalesce(asked.mergedIntoId, asked.id) FROM questions AS asked WHERE asked.id IN (
+          SELECT questionId FROM attempts WHERE attempts.deleted = 0 AND ${attemptCondition(answered)}))`,
   );
 
 /** Questions beyond the furthest one that was answered in this source's last sequential run. */

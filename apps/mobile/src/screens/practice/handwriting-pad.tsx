@@ -70,11 +70,16 @@ export function HandwritingPad({ strokes, onChange }: HandwritingPadProps) {
         <Row grow />
         <IconButton
           icon="undo"
-          label="Undo"
+          label="Undo handwriting"
           disabled={strokes.length + earlier.length === 0}
           onPress={undo}
         />
-        <IconButton icon="trash" label="Clear" disabled={strokes.length === 0} onPress={() => change([])} />
+        <IconButton
+          icon="trash"
+          label="Clear handwriting"
+          disabled={strokes.length === 0}
+          onPress={() => change([])}
+        />
       </Row>
     </View>
   );

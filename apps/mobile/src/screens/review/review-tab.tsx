@@ -1,4 +1,6 @@
 // The Review tab: wrong questions, favourites and past attempts, each with its detail.
+import { useEffect, useRef } from 'react';
+
 import { Column, Empty, ListDetail, SegmentedControl } from '../../components';
 import { useDetailRoute } from '../../hooks/use-app-navigation';
 import type { ScreenProps } from '../../routes';
@@ -20,6 +22,14 @@ export function ReviewTab({ navigation, route }: ScreenProps<'Review'>) {
   const segment = route.params?.segment ?? 'wrong';
   const inHistory = segment === 'history';
   const detail = useDetailRoute<number>('openId');
+
+  // What is open belongs to the workspace that it was opened in.
+  const openedIn = useRef(workspaceId);
+  const { close } = detail;
+  useEffect(() => {
+    if (openedIn.current !== workspaceId) close();
+    openedIn.current = workspaceId;
+  }, [workspaceId, close]);
 
   const switcher = (
     <Column style={{ paddingHorizontal: space.md }}>
