@@ -16,4 +16,5 @@ const project = (platform) => {
   };
 };
 
-module.exports = { projects: ['ios', 'android'].map(project), testTimeout: 240_000, maxWorkers: 2 };
+// One process: in a worker, the broad rule above would have Babel compile its own dependencies as it loads.
+module.exports = { projects: ['ios', 'android'].map(project), testTimeout: 240_000, maxWorkers: 1 };

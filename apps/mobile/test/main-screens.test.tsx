@@ -18,4 +18,18 @@ test('a question is written, practised and found among the mistakes', async () =
   await press('button', 'Save');
   await find('heading', 'Biology');
   expect(await screen.findByText('Where is ATP made?')).toBeOnTheScreen();
+
+  await press('button', 'Practise');
+  await press('button', 'Start');
+  await press('radio', 'B. Ribosomes');
+  await press('button', 'Submit');
+  await press('button', 'Finish');
+  await find('heading', 'Summary');
+  await press('button', 'Done');
+
+  await press('tab', 'Review');
+  expect(await find('radio', /^Wrong/)).toBeChecked();
+  expect(await screen.findByText('Where is ATP made?')).toBeOnTheScreen();
+  await press('radio', 'History');
+  expect(await find('heading', 'Today')).toBeOnTheScreen();
 });

@@ -7,7 +7,8 @@ import { App } from '../src/app';
 
 export const find = (role: string, name: string | RegExp) => screen.findByRole(role, { name });
 
-export const press = async (role: string, name: string | RegExp) => userEvent.press(await find(role, name));
+export const press = async (role: string, name: string | RegExp) =>
+  userEvent.press(await screen.findByRole(role, { name, disabled: false }));
 
 export const type = async (label: string, text: string) =>
   fireEvent.changeText(await screen.findByLabelText(label), text);

@@ -1,5 +1,5 @@
 // Runs what the learner asked for, and tells them how it went.
-import { undoChange, type Changed, type Store, type Transaction } from '@aqb/storage';
+import { describeUndo, undoChange, type Changed, type Store, type Transaction } from '@aqb/storage';
 
 import { getStore } from './database';
 import { showError, showToast } from './toasts';
@@ -16,11 +16,7 @@ export async function runAction<Value>(work: (store: Store) => Promise<Value>): 
 
 export function undoWithToast(changeId: number): Promise<void> {
   return runAction(async (store) => {
-    const { label, skipped } = await store.write((tx) => undoChange(tx, changeId));
-    const count = Object.values(skipped).reduce((sum, records) => sum + records, 0);
-    const left =
-      count === 1 ? '1 item was left as it is' : `${count.toLocaleString()} items were left as they are`;
-    showToast(count === 0 ? `Undone: ${label}` : `Undone: ${label}. ${left}, having changed since.`);
+    showToast(describeUndo(await store.write((tx) => undoChange(tx, changeId))));
   });
 }
 
