@@ -92,3 +92,4 @@ export { measureSpace, type SpaceUsed } from './check/space';
 export type { RecordScope } from './records/scope';
 export * from './undo/wording';
 export * from './practice/tutor';
+export * from './imports/ai-jobs';

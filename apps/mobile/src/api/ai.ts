@@ -4,7 +4,7 @@ import {
   type EditReply,
   type EditRequest,
   type GradeReply,
-  type GradeRequest,
+  type GradeRequest, type ImportJob, type ImportRequest,
   type TutorReply,
   type TutorRequest,
 } from '@aqb/domain';
@@ -19,3 +19,7 @@ const post =
 export const requestEdit = post<EditRequest, EditReply>(API_PATHS.aiEdit);
 export const requestGrade = post<GradeRequest, GradeReply>(API_PATHS.aiGrade);
 export const requestTutorReply = post<TutorRequest, TutorReply>(API_PATHS.aiTutor);
+
+export const requestImport = post<ImportRequest, ImportJob>(API_PATHS.aiImport);
+
+export const fetchImport = (id: string): Promise<ImportJob> => callAsLearner({ url: `${API_PATHS.aiImport}/${id}` });

@@ -5,6 +5,7 @@ import { useEffect, type ReactNode } from 'react';
 import { Button, Empty, Failed, Loading } from '../components';
 import { useUpkeep } from '../hooks/use-upkeep';
 import { resumeAccount } from '../stores/account';
+import { followAiImports } from '../stores/ai-imports';
 import {
   openDatabase,
   openDatabaseAgain,
@@ -23,6 +24,7 @@ export function StartUp({ children }: { children: ReactNode }) {
   }, []);
   useEffect(() => void resumeAccount(), []);
   useEffect(() => store && keepInSync(store), [store]);
+  useEffect(() => store && followAiImports(store), [store]);
   useUpkeep(store);
 
   if (store) return children;

@@ -1,5 +1,5 @@
 // Buying credits. The app stores' billing would be a second implementation of `Billing`.
-import { type Account, counted, type ProductId, type ProductList, PRODUCTS } from '@aqb/domain';
+import { type Account, type ProductId, type ProductList, PRODUCTS } from '@aqb/domain';
 import { randomUUID } from 'expo-crypto';
 import { create } from 'zustand';
 
@@ -45,13 +45,12 @@ export const useStoreSheet = create<{ open: boolean; reason?: string }>(() => ({
 export const openStore = (reason?: string): void => useStoreSheet.setState({ open: true, reason });
 export const closeStore = (): void => useStoreSheet.setState({ open: false }, true);
 
-/** Opens the Store when the balance was too low. Otherwise it words the failure, with its refund. */
+/** Opens the Store when the balance was too low. Otherwise it words the failure; the server's words name the refund. */
 export function explainPaidFailure(error: unknown): string | null {
   const details = error instanceof ApiError ? error.details : undefined;
   if (details?.code === 'low_balance') {
     openStore(details.message);
     return null;
   }
-  const refund = details?.refunded ? ` Refunded: ${counted(details.refunded, 'credit')}.` : '';
-  return describeError(error) + refund;
+  return describeError(error);
 }

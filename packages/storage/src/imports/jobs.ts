@@ -17,6 +17,10 @@ export interface StoredImport {
   source: QuestionSource;
   status: ImportStatus;
   error: string | null;
+  /** From 0 to 1, while an AI import runs. */
+  progress: number | null;
+  /** Its drafts came from the stand-in model. */
+  sample: 0 | 1;
   newBankName: string | null;
   targetBankId: number | null;
   targetFolderId: number | null;

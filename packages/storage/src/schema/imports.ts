@@ -7,6 +7,11 @@ export const IMPORT_TABLES = `
     source TEXT NOT NULL,
     status TEXT NOT NULL,
     error TEXT,
+    -- For an AI import: its ImportRequest and whose account runs it, its progress, and whether a stand-in wrote it.
+    request TEXT,
+    accountId TEXT,
+    progress REAL,
+    sample INTEGER NOT NULL DEFAULT 0,
     -- Until its drafts are added, a job for a new bank has only that bank's name.
     newBankName TEXT,
     targetBankId INTEGER REFERENCES banks,

@@ -11,6 +11,7 @@ import type { DraftGroup, ImportDraft, StoredImport } from '@aqb/storage';
 import { useCallback, useState } from 'react';
 
 import { ActionMenu, Button, Chip, ChipRow, Empty, PagedList, Screen, Text } from '../../components';
+import { AiNotice } from '../../components/ai/ai-notice';
 
 import { useAppNavigation, useGoToTab } from '../../hooks/use-app-navigation';
 import { useLiveQuery, usePagedQuery } from '../../hooks/use-live-query';
@@ -144,6 +145,7 @@ export function DraftList({ job, openId, onOpen }: DraftListProps) {
       <PagedList
         key={group}
         source={drafts}
+        header={job.source === 'manual' ? undefined : <AiNotice sample={job.sample === 1} />}
         keyOf={(draft) => draft.id}
         renderItem={(draft) => (
           <DraftCard draft={draft} open={draft.id === openId} onOpen={onOpen} onAccept={accept} />

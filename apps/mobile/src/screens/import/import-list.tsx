@@ -7,6 +7,7 @@ import { ActionMenu, Button, Column, dayLabel, Failed, GroupHeading, timeLabel }
 import { useAppNavigation, useGoToTab } from '../../hooks/use-app-navigation';
 import { useLiveQuery } from '../../hooks/use-live-query';
 import { runAction, runChange } from '../../stores/actions';
+import { canRetryImport, retryImport } from '../../stores/ai-imports';
 import { askToConfirm } from '../../stores/dialogs';
 import { useWorkspace } from '../../stores/workspaces';
 import { JobRow, type JobStatus } from './job-row';
@@ -67,11 +68,13 @@ function StoredJobRow({ job }: { job: StoredImport }) {
       fileName={job.fileName}
       status={applied && remainingCount === 0 ? REMOVED : STATUSES[status]}
       detail={`${outcome} · ${dayLabel(job.createdAt)}, ${timeLabel(job.createdAt)}`}
+      progress={job.progress ?? undefined}
       onPress={status === 'ready' ? review : applied ? openBank : undefined}
       accessory={
         <ActionMenu
           label={`Actions for ${job.fileName}`}
           actions={[
+            status === 'failed' && canRetryImport(id) && { label: 'Try again', icon: 'refresh', onPress: () => void runAction(retryImport) },
             applied
               ? {
                   label: 'Undo import',

@@ -5,7 +5,10 @@ import { z } from 'zod';
 import { Banner, ListRow, RowGroup, Screen, ScrollBody } from '../../components';
 import { useDraft } from '../../hooks/use-draft';
 import type { ScreenProps } from '../../routes';
+import type { Material } from '../../stores/ai-imports';
 import { describeError, showError } from '../../stores/toasts';
+import { AiSetup } from './ai-setup';
+import { AiSources } from './ai-sources';
 import { FileSetup, RunningJob } from './file-setup';
 import { ImportList } from './import-list';
 import { PasteSheet } from './paste-sheet';
@@ -18,6 +21,7 @@ export function ImportMaterial({ route, navigation }: ScreenProps<'Import'>) {
   const reading = useFileImport();
   const pasted = useDraft('import:pasted', pastedSchema);
   const [pasting, setPasting] = useState(false);
+  const [material, setMaterial] = useState<Material>();
   const busy = reading.progress !== undefined;
 
   function review(importId: number) {
@@ -26,8 +30,10 @@ export function ImportMaterial({ route, navigation }: ScreenProps<'Import'>) {
     reading.close();
   }
 
+  const place = bankId === undefined ? null : { bankId, folderId };
+  if (material) return <AiSetup material={material} place={place} onClose={() => setMaterial(undefined)} />;
   if (reading.file) {
-    return <FileSetup reading={reading} place={bankId === undefined ? null : { bankId, folderId }} onStaged={review} />;
+    return <FileSetup reading={reading} place={place} onStaged={review} />;
   }
   return (
     <Screen title="Import material">
@@ -45,6 +51,7 @@ export function ImportMaterial({ route, navigation }: ScreenProps<'Import'>) {
           />
           <ListRow icon="download" title="Get the template" subtitle="A spreadsheet to fill in" chevron={false} onPress={() => void saveTemplate().catch(showError)} />
         </RowGroup>
+        <AiSources onPicked={setMaterial} />
         <ImportList />
       </ScrollBody>
       {pasting && pasted.loaded && (

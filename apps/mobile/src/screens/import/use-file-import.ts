@@ -12,7 +12,7 @@ import { useWorkspace } from '../../stores/workspaces';
 export const PASTED_TEXT = 'Pasted text';
 
 /** The readers are large, so they load on first use. */
-const loadFormats = () => import('@aqb/formats');
+export const loadFormats = () => import('@aqb/formats');
 
 export async function saveTemplate(): Promise<void> {
   const content = (await loadFormats()).csvTemplate();

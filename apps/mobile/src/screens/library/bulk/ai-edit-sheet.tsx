@@ -4,9 +4,9 @@ import { discardDraft, readDraft } from '@aqb/storage';
 import { StyleSheet } from 'react-native';
 import { z } from 'zod';
 
-import { AiWarning, Banner, Button, Column, Sheet, TextField } from '../../../components';
+import { Banner, Button, Column, Sheet, TextField } from '../../../components';
+import { AiNotice } from '../../../components/ai/ai-notice';
 import { PaidStatus } from '../../../components/ai/paid-status';
-import { SampleNotice } from '../../../components/ai/sample-notice';
 import { ChangePreview } from '../../../components/questions/change-preview';
 import { useDraft } from '../../../hooks/use-draft';
 import { useLiveQuery } from '../../../hooks/use-live-query';
@@ -36,14 +36,13 @@ export function AiEditSheet({ chosen, onClose }: AiEditSheetProps) {
   };
   const notice = (
     <Column>
-      {preview.sample && <SampleNotice />}
       {preview.failed > 0 && (
         <Banner
           tone="neutral"
           message={`The AI gave nothing usable for ${counted(preview.failed, 'question')}, at no cost.`}
         />
       )}
-      <AiWarning />
+      <AiNotice sample={preview.sample} />
     </Column>
   );
   return (

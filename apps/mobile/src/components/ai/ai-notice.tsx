@@ -1,0 +1,14 @@
+// Heads a list of what the AI wrote: the warning and, on a server with no model, that it is canned.
+import { space } from '../../theme';
+import { AiWarning } from '../ai-warning';
+import { Banner } from '../banner';
+import { Column } from '../layout';
+
+export function AiNotice({ sample }: { sample: boolean }) {
+  return (
+    <Column style={{ paddingBottom: space.sm }}>
+      {sample && <Banner tone="partial" title="Sample output" message="This server has no AI model, so a stand-in did this." />}
+      <AiWarning />
+    </Column>
+  );
+}

@@ -1,0 +1,149 @@
+import type { Page } from '@playwright/test';
+
+import { pdfOf } from '../apps/server/testing/documents';
+import {
+  button, chooseFromMenu, expect, expectAccessible, heading, importBank, openMePage, openTab, questionRows, signUp, test,
+} from './support';
+
+const OPEN_QUESTION = 'question,answer\nWhy is the sky blue?,Short waves scatter most.';
+
+const typedQuestion = (n: number) => `${n}. What is ${n} + ${n}?\nA. ${2 * n}\nB. ${2 * n + 1}\nAnswer: A\n`;
+
+async function chooseDocument(page: Page, name: string, bytes: Uint8Array) {
+  const chooser = page.waitForEvent('filechooser');
+  await page.getByRole('button', { name: /^Choose a document/ }).click();
+  await (await chooser).setFiles({ name, mimeType: 'application/pdf', buffer: Buffer.from(bytes) });
+}
+
+async function answerOpenQuestion(page: Page) {
+  await importBank(page, 'Optics', OPEN_QUESTION);
+  await button(page, 'Practise').click();
+  await button(page, /^Start/).click();
+  await page.getByRole('textbox', { name: 'Your answer' }).fill('Because of scattering');
+}
+
+async function expectBalance(page: Page, credits: number) {
+  await page.goto('/me');
+  await expect(page.getByText(`${credits} credits`).first()).toBeVisible();
+}
+
+test('@check-5 a two-page PDF becomes drafts for 20 credits, across a restart', async ({ page }) => {
+  await page.goto('/');
+  await signUp(page, 500);
+  await page.goto('/import');
+  await chooseDocument(page, 'book.pdf', await pdfOf(Array(201).fill('page')));
+  await expect(page.getByText('This file has 201 pages')).toBeVisible();
+
+  const pages = [[1, 2], [3, 4]].map((numbers) => numbers.map(typedQuestion).join('\n'));
+  await chooseDocument(page, 'Sums.pdf', await pdfOf(pages));
+  await expect(page.getByText('Estimate: 20 credits')).toBeVisible();
+  await expectAccessible(page, 'ai-import');
+
+  await page.route('**/media?*', (route) => route.abort(), { times: 1 });
+  await button(page, 'Start import').click();
+  await expect(page.getByText(/The upload failed/)).toBeVisible();
+  const started = page.waitForResponse('**/ai/import');
+  await chooseFromMenu(page, 'Actions for Sums.pdf', 'Try again');
+  await started;
+  await page.reload();
+
+  await page.getByRole('button', { name: /Sums.pdf.*To review/ }).click();
+  await expect(page.getByText('Sample output')).toBeVisible();
+  await expect(page.getByText('AI output may be wrong').last()).toBeVisible();
+  await page.getByRole('checkbox').last().click();
+  await expectAccessible(page, 'ai-import-review');
+  await button(page, 'Add 3').click();
+  await expect(heading(page, 'Sums')).toBeVisible();
+  await expect(questionRows(page)).toHaveCount(3);
+  await expectBalance(page, 480);
+});
+
+test('@check-6 AI edit changes nothing until its preview is accepted', async ({ page }) => {
+  await page.goto('/');
+  await signUp(page, 100);
+  const rows = [1, 2, 3, 4, 5].map((n) => `Question ${n},yes,no,A,A long explanation`);
+  await importBank(page, 'Five', ['question,a,b,answer,explanation', ...rows].join('\n'));
+  const search = page.getByRole('searchbox').last();
+  const requestEdit = async () => {
+    await page.getByRole('textbox', { name: 'What should change?' }).fill('make explanations shorter');
+    await button(page, 'Preview for 15 credits').click();
+    await expect(button(page, 'Accept 5')).toBeVisible();
+  };
+
+  await button(page, 'Select').click();
+  await button(page, 'Select all').click();
+  await button(page, 'More').click();
+  await button(page, 'AI edit').click();
+  await requestEdit();
+  await expect(page.getByText('Sample output')).toBeVisible();
+  await expectAccessible(page, 'ai-edit-preview');
+
+  await page.reload();
+  await chooseFromMenu(page, 'Bank options', 'AI edit');
+  await button(page, 'Discard').click();
+  await search.fill('sample');
+  await expect(questionRows(page)).toHaveCount(0);
+
+  await search.fill('');
+  await expect(questionRows(page)).toHaveCount(5);
+  await chooseFromMenu(page, 'Bank options', 'AI edit');
+  await requestEdit();
+  await page.getByRole('dialog').getByRole('checkbox').first().click();
+  await button(page, 'Accept 4').click();
+  await search.fill('sample');
+  await expect(questionRows(page)).toHaveCount(4);
+  await button(page, 'Undo').click();
+  await expect(questionRows(page)).toHaveCount(0);
+  await expectBalance(page, 70);
+});
+
+test('@check-7 offline, AI is disabled and self grade works', async ({ page, context }) => {
+  await page.goto('/');
+  await signUp(page);
+  await answerOpenQuestion(page);
+  await expect(button(page, /^AI grade/)).toBeEnabled();
+  await context.setOffline(true);
+  await expect(button(page, /^AI grade/)).toBeDisabled();
+  await expect(button(page, 'Tutor')).toBeDisabled();
+  await expect(page.getByText('You are offline.')).toBeVisible();
+  await button(page, 'Self grade').click();
+  await button(page, 'Right').click();
+  await expect(page.getByRole('alert', { name: 'Result' })).toContainText('Right');
+});
+
+test('@check-8 a low balance opens the Store, and AI grade and the tutor work once there are credits', async ({ page }) => {
+  await page.goto('/');
+  await signUp(page, 2);
+  await answerOpenQuestion(page);
+  await button(page, /^AI grade/).click();
+  const store = page.getByRole('dialog', { name: 'Store' });
+  await expect(store).toContainText('You have 2 credits');
+  await expect(page.getByRole('alert', { name: 'Result' })).toBeHidden();
+
+  await button(page, 'Buy Credit pack').click();
+  await button(page, 'Confirm').click();
+  await expect(store).toContainText('You have 1,202 credits');
+  await store.getByRole('button', { name: 'Close' }).click();
+
+  // The server grades it, but its answer is lost on the way.
+  await page.route('**/ai/grade', (route) => route.fetch().then(() => route.abort()), { times: 1 });
+  await button(page, /^AI grade/).click();
+  await button(page, 'Try again').click();
+  await expect(page.getByRole('alert', { name: 'Result' })).toContainText('PartialSample 70');
+  await expectAccessible(page, 'ai-grade');
+
+  await button(page, 'Tutor').click();
+  await page.getByRole('textbox', { name: 'Message' }).fill('Why not violet?');
+  await button(page, 'Send').click();
+  await expect(page.getByRole('log')).toContainText('Sample, not a real AI');
+  await expectAccessible(page, 'tutor');
+
+  await page.goto('/review?segment=history');
+  await page.getByRole('button', { name: /Why is the sky blue/ }).click();
+  await button(page, 'Tutor · 2').click();
+  await expect(page.getByRole('log')).toContainText('Why not violet?');
+  await page.getByRole('dialog').getByRole('button', { name: 'Close' }).click();
+  await openTab(page, 'Library');
+  await openMePage(page, 'Account');
+  await expect(page.getByText('1,195 credits').last()).toBeVisible();
+});
