@@ -35,10 +35,7 @@ const closeSheet = (page: Page) => button(page, 'Close').click();
 const undo = (page: Page) => button(page, 'Undo').click();
 const search = (page: Page, text: string) =>
   page.getByRole('searchbox', { name: 'Search questions' }).fill(text);
-const expectStems = (page: Page, ...starts: string[]) =>
-  expect(questionRows(page))
-    .toContainText(starts)
-    .then(() => expectCount(page, starts.length));
+const expectOnlyRow = (page: Page, text: string) => expect(questionRows(page)).toHaveText([new RegExp(text)]);
 const expectCount = (page: Page, count: number) => expect(questionRows(page)).toHaveCount(count);
 
 /** The list recycles its rows, so only their place on the screen says which is first. */
@@ -106,7 +103,7 @@ test('banks and folders @banks', async ({ page }) => {
     await expect(button(page, /^Next/)).toBeVisible();
     await page.goto('/library?bankId=1');
     await showFolders(page);
-    await expect(radio(page, 'Physiology')).toContainText('1 practised · 0% right · 1 wrong');
+    await expect(radio(page, 'Physiology')).toContainText(/1 wrong.*1 practised · 0% right/);
     await expectAccessible(page, 'folders');
     await radio(page, 'Kidney').click();
     await expectCount(page, 2);
@@ -142,6 +139,22 @@ test('banks and folders @banks', async ({ page }) => {
     await closeSheet(page);
     await expect(bankCard(page, 'Medicine (copy)')).toContainText('6 questions');
   });
+
+  await test.step('move a bank to another workspace, with its tags', async () => {
+    await button(page, 'Workspace: My studies').click();
+    await button(page, 'New workspace').click();
+    await answerPrompt(page, 'Finals', 'Create');
+    await button(page, 'Workspace: Finals').click();
+    await radio(page, 'My studies').click();
+    await chooseFromMenu(page, 'Options for Medicine (copy)', 'Move to workspace');
+    await button(page, /^Finals/).click();
+    await expect(bankCard(page, 'Medicine (copy)')).toBeHidden();
+    await button(page, 'Workspace: My studies').click();
+    await radio(page, 'Finals').click();
+    await openBank(page, 'Medicine (copy)');
+    await checkbox(page, 'exam').click();
+    await expectCount(page, 2);
+  });
 });
 
 test('tags and finding @banks', async ({ page }) => {
@@ -156,12 +169,12 @@ test('tags and finding @banks', async ({ page }) => {
     await expectCount(page, 2);
     await takeScreenshots(page, 'search');
     await search(page, '"stores bile" -hormone');
-    await expectStems(page, 'Option B: Bone stores bile');
+    await expectOnlyRow(page, 'Option B: Bone stores bile');
     await search(page, 'renin zebra');
     await button(page, 'Look in all banks').click();
     await expect(heading(page, 'All banks')).toBeVisible();
     await search(page, 'renin');
-    await expectStems(page, 'Fill in the blank · Medicine');
+    await expectOnlyRow(page, 'Fill in the blank · Medicine');
     await openBank(page, 'Medicine');
     await button(page, 'Clear search and filters').click();
   });
@@ -182,7 +195,7 @@ test('tags and finding @banks', async ({ page }) => {
     await checkbox(filters, 'Untagged').click();
     await checkbox(filters, 'Open-ended').click();
     await button(page, 'Show 1 question').click();
-    await expectStems(page, 'Describe Ödem');
+    await expectOnlyRow(page, 'Describe Ödem');
 
     await button(page, 'Practise').click();
     await expect(page.getByText('1 of 1 question')).toBeVisible();
@@ -307,6 +320,6 @@ test('bulk work @banks', async ({ page }) => {
     await expect(heading(page, 'No duplicates')).toBeVisible();
     await closeSheet(page);
     await search(page, '"put 3 to"');
-    await expectStems(page, 'Sparedrill');
+    await expectOnlyRow(page, 'Sparedrill');
   });
 });
