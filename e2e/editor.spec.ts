@@ -224,9 +224,7 @@ test('@banks the toolbar formats a field, and the preview shows it as the learne
   });
 });
 
-test('@banks fixing a key offers a regrade, and history shows versions, picks and notes', async ({
-  page,
-}) => {
+test('@banks fixing a key offers a regrade, and history shows versions and picks', async ({ page }) => {
   await startFirstQuestion(page);
   await writeChoice(page, 'What is 7×8?', ['54', '56']);
   await tick(page, 'A').click();

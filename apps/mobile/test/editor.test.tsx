@@ -1,5 +1,12 @@
-// The editor when its question changes underneath it, as a sync or a damaged disk can make happen.
-import { addQuestions, createBank, deleteQuestions, listBanks, rewriteQuestions } from '@aqb/storage';
+// The editor with records that come from elsewhere: a sync, a damaged disk, a linked note.
+import {
+  addQuestions,
+  createBank,
+  createLinkedNote,
+  deleteQuestions,
+  listBanks,
+  rewriteQuestions,
+} from '@aqb/storage';
 import { choiceQuestion, sql } from '@aqb/storage/testing';
 import { act, screen } from '@testing-library/react-native';
 
@@ -39,4 +46,14 @@ test('an unreadable question is read-only', async () => {
   await screen.findByText('{"v":1,"stem":"Is 7');
   expect(screen.queryByRole('button', { name: 'Save' })).toBeNull();
   expect(screen.queryByLabelText('Question')).toBeNull();
+});
+
+test('history lists the notes that link to the question', async () => {
+  await openEditor();
+  await write(async (tx) => {
+    await tx.update('notes', sql`id = ${await createLinkedNote(tx, 1, 'rich')}`, { title: 'Small primes' });
+  });
+  await press('button', 'History');
+  await press('radio', 'Notes');
+  expect(await screen.findByText('Small primes')).toBeOnTheScreen();
 });
