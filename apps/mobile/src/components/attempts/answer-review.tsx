@@ -79,7 +79,7 @@ function WorkedAnswer({ content, answer }: MarkingProps) {
           />
         )}
         {imageIds?.map((id, index) => (
-          <StoredImage key={id} id={id} label={`Your image ${index + 1}`} />
+          <StoredImage key={id} id={id} label={`Your image ${index + 1}`} maxHeight={160} />
         ))}
       </LabelledCard>
       <LabelledCard label="Reference answer" beside>

@@ -1,4 +1,4 @@
-// The options of a choice question: to pick from, or marked against the key. Both are laid out alike, so nothing jumps.
+// The options of a choice question: to pick from, or marked against the key.
 import { optionLetter, summarizeRichText, takesSeveralOptions, type QuestionContent } from '@aqb/domain';
 import { View } from 'react-native';
 
