@@ -220,6 +220,7 @@ test('a full disk is explained, keeps the input and changes nothing @storage', a
   await page.getByRole('textbox', { name: 'Reference answer', exact: true }).fill('long '.repeat(15_000));
   await button(page, 'Save').click();
   await expect(page.getByText('out of storage space').first()).toBeVisible();
+  await expect(button(page, 'Save')).toBeEnabled();
   await expect(stem).toHaveValue('Typed on a full disk');
 
   await setQuota();

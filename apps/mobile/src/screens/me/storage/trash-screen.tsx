@@ -21,6 +21,7 @@ import { useLiveQuery } from '../../../hooks/use-live-query';
 import { runAction } from '../../../stores/actions';
 import { askToConfirm } from '../../../stores/dialogs';
 import { showToast } from '../../../stores/toasts';
+import { READING_WIDTH, themedStyles } from '../../../theme';
 
 const KINDS: Record<TrashableKind, { noun: string; icon: IconName }> = {
   workspaces: { noun: 'Workspace', icon: 'workspace' },
@@ -101,6 +102,7 @@ function EntryCard({ entry }: { entry: TrashEntry }) {
 }
 
 export function TrashScreen() {
+  const styles = useStyles();
   const { data: entries, error, reload } = useLiveQuery(listTrash, []);
   const emptyButton = !!entries?.length && (
     <Button
@@ -113,19 +115,25 @@ export function TrashScreen() {
   );
   return (
     <Screen title="Trash" actions={emptyButton}>
-      <PagedList
-        source={{ items: entries, error, reload }}
-        keyOf={({ id }) => id}
-        renderItem={(entry) => <EntryCard entry={entry} />}
-        empty={
-          <Empty
-            icon="trash"
-            tone="neutral"
-            title="Trash is empty"
-            message={`Whatever you delete waits here for ${LIMITS.trashDays} days, and can be restored.`}
-          />
-        }
-      />
+      <Column grow style={styles.list}>
+        <PagedList
+          source={{ items: entries, error, reload }}
+          keyOf={({ id }) => id}
+          renderItem={(entry) => <EntryCard entry={entry} />}
+          empty={
+            <Empty
+              icon="trash"
+              tone="neutral"
+              title="Trash is empty"
+              message={`Whatever you delete waits here for ${LIMITS.trashDays} days, and can be restored.`}
+            />
+          }
+        />
+      </Column>
     </Screen>
   );
 }
+
+const useStyles = themedStyles(() => ({
+  list: { width: '100%', maxWidth: READING_WIDTH, alignSelf: 'center' },
+}));
