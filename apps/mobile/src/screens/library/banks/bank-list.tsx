@@ -26,6 +26,7 @@ import { useLibraryView } from '../../../stores/library';
 import { useWorkspace } from '../../../stores/workspaces';
 import { radius, space, themedStyles, TOUCH_TARGET } from '../../../theme';
 import { RecentChanges } from '../recent-changes';
+import { SortMenu } from '../sort-menu';
 import { TagManager } from '../tags/tag-manager';
 import { useSheet } from '../use-sheet';
 import { bankActions } from './bank-actions';
@@ -84,14 +85,11 @@ export function BankList({ route }: { route: DetailRoute<number> }) {
             <Icon name="search" size={18} color="secondary" />
             <Text color="secondary">Search all banks</Text>
           </Tappable>
-          <ActionMenu
-            icon="sort"
+          <SortMenu
             label="Sort banks"
-            actions={(Object.keys(SORT_NAMES) as BankSort[]).map((bankSort) => ({
-              label: SORT_NAMES[bankSort],
-              checked: bankSort === sort,
-              onPress: () => useLibraryView.setState({ bankSort }),
-            }))}
+            names={SORT_NAMES}
+            value={sort}
+            onChange={(bankSort) => useLibraryView.setState({ bankSort })}
           />
         </Row>
       )}

@@ -4,10 +4,11 @@ import { listTagsInUse, type Tag } from '@aqb/storage';
 import { useEffect, type ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 
-import { ActionMenu, Chip, ChipRow, Column, IconButton, Row, SearchField } from '../../../components';
+import { Chip, ChipRow, Column, IconButton, Row, SearchField } from '../../../components';
 import { useLiveQuery } from '../../../hooks/use-live-query';
 import { type Scope, setNarrowing, useLibraryView, useNarrowing } from '../../../stores/library';
 import { space } from '../../../theme';
+import { SortMenu } from '../sort-menu';
 import { useSheet } from '../use-sheet';
 import { FilterSheet } from './filter-sheet';
 import { filterChoices, hasFilters, switchTag } from './narrowing';
@@ -68,14 +69,11 @@ export function FilterBar({ scope, tags, children }: FilterBarProps) {
           filled={hasFilters(narrowing)}
           onPress={() => openSheet((close) => <FilterSheet scope={scope} onClose={close} />)}
         />
-        <ActionMenu
-          icon="sort"
+        <SortMenu
           label="Sort questions"
-          actions={(Object.keys(SORT_NAMES) as QuestionSort[]).map((questionSort) => ({
-            label: SORT_NAMES[questionSort],
-            checked: questionSort === sort,
-            onPress: () => useLibraryView.setState({ questionSort }),
-          }))}
+          names={SORT_NAMES}
+          value={sort}
+          onChange={(questionSort) => useLibraryView.setState({ questionSort })}
         />
       </Row>
       {children}

@@ -8,6 +8,13 @@ export interface Chosen {
   count: number;
 }
 
+export interface BulkSheetProps {
+  chosen: Chosen;
+  /** The change was made, so selecting can end. */
+  onDone: () => void;
+  onClose: () => void;
+}
+
 interface Ticks {
   /** Whether `ids` are the exceptions to everything that matches. */
   all: boolean;

@@ -9,16 +9,10 @@ import { useAction } from '../../../hooks/use-action';
 import { useLiveQuery } from '../../../hooks/use-live-query';
 import { offerUndo } from '../../../stores/actions';
 import { toggled } from '../browser/narrowing';
-import type { Chosen } from '../browser/use-selection';
+import type { BulkSheetProps } from '../browser/use-selection';
 import { TagChoices } from '../tags/tag-choices';
 
-interface RetagSheetProps {
-  chosen: Chosen;
-  onDone: () => void;
-  onClose: () => void;
-}
-
-export function RetagSheet({ chosen: { selection, count }, onDone, onClose }: RetagSheetProps) {
+export function RetagSheet({ chosen: { selection, count }, onDone, onClose }: BulkSheetProps) {
   const { run, busy } = useAction();
   const field = useRef<TagFieldHandle>(null);
   const [names, setNames] = useState<string[]>([]);

@@ -10,20 +10,14 @@ import { useAction } from '../../../hooks/use-action';
 import { useDraft } from '../../../hooks/use-draft';
 import { offerUndo } from '../../../stores/actions';
 import { describeError } from '../../../stores/toasts';
-import type { Chosen } from '../browser/use-selection';
+import type { BulkSheetProps } from '../browser/use-selection';
 
 const SIDES = [
   { value: 'before', label: 'Before the question' },
   { value: 'after', label: 'After the question' },
 ] as const;
 
-interface StemSheetProps {
-  chosen: Chosen;
-  onDone: () => void;
-  onClose: () => void;
-}
-
-export function StemSheet({ chosen: { selection, count }, onDone, onClose }: StemSheetProps) {
+export function StemSheet({ chosen: { selection, count }, onDone, onClose }: BulkSheetProps) {
   const { run, busy } = useAction();
   const draft = useDraft('stem-addition', z.string());
   const [side, setSide] = useState<'before' | 'after'>('before');
