@@ -57,6 +57,7 @@ import MessageCircle from 'lucide-react-native/icons/message-circle';
 import Mic from 'lucide-react-native/icons/mic';
 import Minus from 'lucide-react-native/icons/minus';
 import Moon from 'lucide-react-native/icons/moon';
+import MousePointer2 from 'lucide-react-native/icons/mouse-pointer-2';
 import NotebookPen from 'lucide-react-native/icons/notebook-pen';
 import Palette from 'lucide-react-native/icons/palette';
 import Pause from 'lucide-react-native/icons/pause';
@@ -64,6 +65,7 @@ import PenLine from 'lucide-react-native/icons/pen-line';
 import Pencil from 'lucide-react-native/icons/pencil';
 import Play from 'lucide-react-native/icons/play';
 import Plus from 'lucide-react-native/icons/plus';
+import RectangleHorizontal from 'lucide-react-native/icons/rectangle-horizontal';
 import Redo2 from 'lucide-react-native/icons/redo-2';
 import RefreshCw from 'lucide-react-native/icons/refresh-cw';
 import RotateCcw from 'lucide-react-native/icons/rotate-ccw';
@@ -86,6 +88,7 @@ import Trash2 from 'lucide-react-native/icons/trash-2';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import Type from 'lucide-react-native/icons/type';
 import Undo2 from 'lucide-react-native/icons/undo-2';
+import Unlink from 'lucide-react-native/icons/unlink';
 import UserRound from 'lucide-react-native/icons/user-round';
 import WifiOff from 'lucide-react-native/icons/wifi-off';
 import X from 'lucide-react-native/icons/x';
@@ -154,6 +157,7 @@ const ICONS = {
   pause: Pause,
   pen: PenLine,
   play: Play,
+  pointer: MousePointer2,
   redo: Redo2,
   refresh: RefreshCw,
   restore: RotateCcw,
@@ -177,10 +181,12 @@ const ICONS = {
   sun: Sun,
   table: Table,
   tag: Tag,
+  tape: RectangleHorizontal,
   text: Type,
   trash: Trash2,
   undo: Undo2,
   ungraded: CircleDashed,
+  unlink: Unlink,
   user: UserRound,
   workspace: Layers,
   wrong: CircleX,

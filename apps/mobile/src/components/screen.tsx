@@ -2,7 +2,7 @@
 import { BottomTabBarHeightContext } from '@react-navigation/bottom-tabs';
 import { NavigationContext } from '@react-navigation/native';
 import { createContext, useContext, useState, type ReactNode, type Ref } from 'react';
-import { View } from 'react-native';
+import { View, type ScrollViewProps } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import {
@@ -78,16 +78,19 @@ interface ScrollBodyProps {
   fullWidth?: boolean;
   /** Turn it off while the learner draws. */
   scrollEnabled?: boolean;
+  onScroll?: ScrollViewProps['onScroll'];
   ref?: Ref<KeyboardAwareScrollViewRef>;
 }
 
 /** A screen's scrolling content, with the page's margins. It keeps the field in use clear of the keyboard. */
-export function ScrollBody({ children, fullWidth, scrollEnabled, ref }: ScrollBodyProps) {
+export function ScrollBody({ children, fullWidth, scrollEnabled, onScroll, ref }: ScrollBodyProps) {
   const styles = useStyles();
   const footerHeight = useContext(FooterHeightContext);
   return (
     <KeyboardAwareScrollView
       ref={ref}
+      onScroll={onScroll}
+      scrollEventThrottle={16}
       bottomOffset={footerHeight + space.lg}
       scrollEnabled={scrollEnabled}
       keyboardShouldPersistTaps="handled"

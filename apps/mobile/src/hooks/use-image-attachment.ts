@@ -2,23 +2,11 @@
 import type { MediaId } from '@aqb/domain';
 import { storeMedia } from '@aqb/storage';
 import { useLayoutEffect, useRef } from 'react';
-import { Linking } from 'react-native';
 
 import { takeTemporaryFile } from '../device/file-uri';
 import { type ImageOrigin, pickImage } from '../device/image-picker';
-import { askToConfirm } from '../stores/dialogs';
+import { explainDenial } from '../stores/permissions';
 import { useAction } from './use-action';
-
-async function offerSettings(origin: ImageOrigin): Promise<void> {
-  const what = origin === 'camera' ? 'Camera' : 'Photos';
-  const confirmed = await askToConfirm({
-    title: `${what} access is off`,
-    message: `To add a picture, allow ${what} for Ai Question Bank in Settings. Everything else works without it.`,
-    confirmLabel: 'Open Settings',
-    cancelLabel: 'Not now',
-  });
-  if (confirmed) await Linking.openSettings();
-}
 
 /** `onAdd` is the one from the newest render, as the learner may go on typing while a picture is scaled. */
 export function useImageAttachment(onAdd: (id: MediaId, size: { width: number; height: number }) => void) {
@@ -29,7 +17,8 @@ export function useImageAttachment(onAdd: (id: MediaId, size: { width: number; h
   const attach = (origin: ImageOrigin) =>
     void run(async (store) => {
       const picked = await pickImage(origin);
-      if (picked === 'denied') return offerSettings(origin);
+      if (picked === 'denied')
+        return explainDenial(origin === 'camera' ? 'Camera' : 'Photos', 'add a picture');
       if (picked === 'cancelled') return;
       const { uri, extension, width, height } = picked;
       latest.current(await storeMedia(store, await takeTemporaryFile(uri), extension), { width, height });

@@ -22,6 +22,7 @@ import { sourceFromLink } from '../screens/practice/setup/source-choices';
 import { AttemptScreen } from '../screens/review/attempt-detail';
 
 // Notes
+import { NoteScreen } from '../screens/notes/note-screen';
 
 // Account and AI
 
@@ -76,6 +77,7 @@ export const STACK_SCREENS: { [Name in Exclude<keyof StackRoutes, 'Tabs'>]: Dest
   Attempt: { component: AttemptScreen, path: 'attempts/:attemptId', parse: { attemptId: Number } },
   //
   // Notes
+  Note: { component: NoteScreen, path: 'note/:note' },
   //
   // Account and AI
   //

@@ -13,7 +13,7 @@ export type TabRoutes = {
   /** `openId` is an attempt under History, and a question otherwise. */
   Review: { segment?: 'wrong' | 'favorites' | 'history'; openId?: number } | undefined;
 
-  Notes: { noteId?: string } | undefined;
+  Notes: { note?: string } | undefined;
 
   Me: { page?: string } | undefined;
 };
@@ -36,6 +36,8 @@ export type StackRoutes = {
   Attempt: { attemptId: number };
 
   // Notes
+  /** `note` is from `noteKey`. */
+  Note: { note: string };
 
   // Account and AI
 

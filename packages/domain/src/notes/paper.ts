@@ -28,3 +28,34 @@ export interface PaperEdit {
   before: PaperElement | null;
   after: PaperElement | null;
 }
+
+/** By UUID. */
+export type PaperElements = ReadonlyMap<string, PaperElement>;
+export type PaperStroke = Extract<PaperElement, { type: 'stroke' }>;
+/** Everything but ink has a frame, by which it is moved and resized. */
+export type FramedElement = Exclude<PaperElement, PaperStroke>;
+export type Frame = Pick<FramedElement, 'x' | 'y' | 'width' | 'height'>;
+
+export function applyPaperEdits(elements: PaperElements, edits: Iterable<PaperEdit>): PaperElements {
+  const edited = new Map(elements);
+  for (const { uuid, after } of edits) {
+    if (after) edited.set(uuid, after);
+    else edited.delete(uuid);
+  }
+  return edited;
+}
+
+export const reversedEdits = (edits: readonly PaperEdit[]): PaperEdit[] =>
+  edits.map(({ uuid, before, after }) => ({ uuid, before: after, after: before })).reverse();
+
+/** Lowest first. Two devices may have given the same order, and then the UUID decides. */
+export const inStackingOrder = (elements: PaperElements): [uuid: string, element: PaperElement][] =>
+  [...elements].sort(
+    ([oneId, one], [otherId, other]) => one.order - other.order || (oneId < otherId ? -1 : 1),
+  );
+
+export function nextOrder(elements: PaperElements): number {
+  let highest = 0;
+  for (const { order } of elements.values()) highest = Math.max(highest, order);
+  return highest + 1;
+}

@@ -1,11 +1,12 @@
 // The timeline of notes, filtered and a page at a time.
-import type { NoteKind } from '@aqb/domain';
+import { type NoteKind, summarizeRichText } from '@aqb/domain';
 
 import type { Reader } from '../core/reader';
 import { allOf, sql } from '../core/sql';
 import { withMerged } from '../derived/progress';
 import { searchCondition } from '../library/selection';
 import type { Tag } from '../library/tags';
+import { decodeSnapshot } from './codec';
 import { NOTE_TAG_IDS } from './notes';
 
 export interface NoteFilter {
@@ -70,3 +71,32 @@ export const listTagsOfNotes = (db: Reader, workspaceId: number): Promise<Tag[]>
       SELECT 1 FROM noteTags JOIN notes ON notes.id = noteId
       WHERE tagId = tags.id AND noteTags.deleted = 0 AND notes.deleted = 0)
     ORDER BY name COLLATE NOCASE`);
+
+export interface NotedQuestion {
+  id: number;
+  /** The start of its stem, as its latest snapshot has it. */
+  summary: string;
+}
+
+/** The questions that a workspace's notes are linked to, deleted ones too, newest first. */
+export async function listNotedQuestions(
+  db: Reader,
+  { workspaceId, search }: Pick<NoteFilter, 'workspaceId' | 'search'>,
+  { after, limit }: { after?: NotedQuestion; limit: number },
+): Promise<NotedQuestion[]> {
+  const matches = searchCondition(search);
+  const rows = await db.all<{ keptId: number; snapshot: string }>(sql`
+    SELECT coalesce(mergedIntoId, questionId) AS keptId, snapshot, max(noteLinks.updatedAt)
+    FROM noteLinks JOIN notes ON notes.id = noteId JOIN questions ON questions.id = questionId
+    WHERE ${allOf(
+      sql`noteLinks.deleted = 0 AND notes.deleted = 0 AND workspaceId = ${workspaceId}`,
+      after && sql`keptId < ${after.id}`,
+      matches &&
+        sql`EXISTS (SELECT 1 FROM questionSearch WHERE questionSearch.questionId = coalesce(mergedIntoId, noteLinks.questionId) AND ${matches})`,
+    )}
+    GROUP BY keptId ORDER BY keptId DESC LIMIT ${limit}`);
+  return rows.map(({ keptId: id, snapshot }) => ({
+    id,
+    summary: summarizeRichText(decodeSnapshot(snapshot)?.stem ?? ''),
+  }));
+}

@@ -4,6 +4,7 @@ import {
   mediaIdsIn,
   type PaperEdit,
   type PaperElement,
+  type PaperElements,
   paperElementSchema,
   parseOrRefuse,
   Refusal,
@@ -16,21 +17,19 @@ import { decodeElement } from './codec';
 import { editableNote, UNREADABLE_NOTE } from './notes';
 
 export interface PaperPage {
-  /** By UUID, in stacking order. */
-  elements: Map<string, PaperElement>;
+  elements: PaperElements;
   /** Some elements could not be read, so the page must be shown read-only. */
   damaged: boolean;
 }
 
 export async function readPaperPage(db: Reader, noteId: number): Promise<PaperPage> {
   const rows = await db.all<{ uuid: string; element: string }>(
-    sql`SELECT uuid, element FROM noteElements WHERE noteId = ${noteId} AND deleted = 0 ORDER BY uuid`,
+    sql`SELECT uuid, element FROM noteElements WHERE noteId = ${noteId} AND deleted = 0`,
   );
   const readable = rows.flatMap(({ uuid, element: stored }) => {
     const element = decodeElement(stored);
     return element ? [[uuid, element] as const] : [];
   });
-  readable.sort(([, one], [, other]) => one.order - other.order);
   return { elements: new Map(readable), damaged: readable.length < rows.length };
 }
 
@@ -38,21 +37,16 @@ export async function readPaperPage(db: Reader, noteId: number): Promise<PaperPa
 const encode = (element: PaperElement | null) =>
   JSON.stringify(element && parseOrRefuse(paperElementSchema, element));
 
-export interface PaperSaved {
-  /** The note's stamp before and after, by which an editor tells its own changes from others'. */
-  previousStamp: number;
-  stamp: number;
-  /** An element had been changed elsewhere. That one was kept, and the edited one was added beside it. */
-  keptBoth: boolean;
-}
-
-/** Its cost does not depend on how full the page is. */
+/**
+ * Its cost does not depend on how full the page is. `keptBoth` says that an element had been changed
+ * elsewhere: that one was left as it is, and the edited one was added beside it.
+ */
 export async function editPaper(
   tx: Transaction,
   noteId: number,
   edits: readonly PaperEdit[],
-): Promise<PaperSaved> {
-  const { updatedAt: previousStamp } = await editableNote(tx, noteId);
+): Promise<{ keptBoth: boolean }> {
+  await editableNote(tx, noteId);
   let keptBoth = false;
   for (const { uuid, before, after } of edits) {
     if (after?.type === 'text' && after.text.length > LIMITS.fieldLength) {
@@ -74,10 +68,9 @@ export async function editPaper(
       await tx.insertOne('noteElements', { ...(!row && { uuid }), noteId, type: after.type, element });
     }
   }
-  const stamp = Math.max(tx.now, previousStamp + 1);
-  await tx.run(sql`UPDATE notes SET updatedAt = ${stamp} WHERE id = ${noteId}`);
+  await tx.run(sql`UPDATE notes SET updatedAt = max(${tx.now}, updatedAt + 1) WHERE id = ${noteId}`);
   await tx.noteChanged('notes', [noteId], ['updatedAt']);
-  return { previousStamp, stamp, keptBoth };
+  return { keptBoth };
 }
 
 /** A removed element names no file, but the open page can still undo it. Clean-up spares files that are fresh. */

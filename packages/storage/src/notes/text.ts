@@ -1,8 +1,8 @@
 // Saves a note's title and Markdown as they are typed, and keeps earlier versions.
-import { LIMITS, type NoteText, Refusal, sameNoteText } from '@aqb/domain';
+import { LIMITS, type NoteText, Refusal, sameNoteText, summarizeRichText } from '@aqb/domain';
 
 import type { Reader } from '../core/reader';
-import { sql } from '../core/sql';
+import { allOf, sql } from '../core/sql';
 import type { Transaction } from '../core/transaction';
 import { decodeBody, encodeBody } from './codec';
 import { createNote, editableNote, type Note, readNote, UNREADABLE_NOTE } from './notes';
@@ -27,11 +27,26 @@ export async function readNoteVersion(db: Reader, id: number): Promise<NoteVersi
   return row ? { id, title: row.title, createdAt: row.createdAt, markdown: decodeBody(row.body) } : null;
 }
 
-/** Newest first, without their text. */
-export const listNoteVersions = (db: Reader, noteId: number): Promise<Omit<NoteVersion, 'markdown'>[]> =>
-  db.all(sql`
-    SELECT id, title, createdAt FROM noteVersions WHERE noteId = ${noteId} AND deleted = 0
+export interface NoteVersionSummary extends Omit<NoteVersion, 'markdown'> {
+  summary: string;
+}
+
+/** Newest first. */
+export async function listNoteVersions(
+  db: Reader,
+  noteId: number,
+  { after, limit = -1 }: { after?: NoteVersionSummary; limit?: number } = {},
+): Promise<NoteVersionSummary[]> {
+  const rows = await db.all<NoteVersionSummary>(sql`
+    SELECT id, title, createdAt,
+      coalesce(iif(json_valid(body), substr(body ->> 'markdown', 1, 1000), NULL), '') AS summary
+    FROM noteVersions WHERE id IN (
+      SELECT id FROM noteVersions
+      WHERE ${allOf(sql`noteId = ${noteId} AND deleted = 0`, after && sql`(createdAt, id) < (${after.createdAt}, ${after.id})`)}
+      ORDER BY createdAt DESC, id DESC LIMIT ${limit})
     ORDER BY createdAt DESC, id DESC`);
+  return rows.map((row) => ({ ...row, summary: summarizeRichText(row.summary) }));
+}
 
 async function keepVersion(tx: Transaction, { id, kind, title, markdown, updatedAt }: Note & NoteText) {
   if (kind === 'paper' || title + markdown === '') return;

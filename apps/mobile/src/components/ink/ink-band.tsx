@@ -1,4 +1,4 @@
-// One band of a page's ink on screen. Only this and its painter import Skia, and they load on first use.
+// One band of a page's ink on screen.
 import type { Stroke } from '@aqb/domain';
 import { SkiaPictureView, type SkPicture } from '@shopify/react-native-skia';
 import { useEffect, useLayoutEffect, useRef, useState } from 'react';
@@ -6,7 +6,7 @@ import { useEffect, useLayoutEffect, useRef, useState } from 'react';
 import { usePalette } from '../../theme';
 import { InkPainter, type BandFrame } from './ink-painter';
 
-export interface InkBandProps extends BandFrame {
+interface InkBandProps extends BandFrame {
   strokes: readonly Stroke[];
   live: Stroke | undefined;
 }

@@ -1,10 +1,45 @@
-// The Notes tab.
-import { Empty, TabScreen } from '../../components';
+// The Notes tab: the timeline, with the open note beside it or over it.
+import type { NoteKind } from '@aqb/domain';
+import { useState } from 'react';
+
+import { Empty, ListDetail } from '../../components';
+import { useDetailRoute } from '../../hooks/use-app-navigation';
+import { noteKey } from '../../routes/note-key';
+import { getStore } from '../../stores/database';
+import { NoteEditor } from './note-editor';
+import { NO_FILTERS } from './note-filters';
+import { NoteTimeline } from './note-timeline';
 
 export function NotesTab() {
+  const route = useDetailRoute('note');
+  // Here and not in the timeline, which a rotation may take off the screen.
+  const [filters, setFilters] = useState(NO_FILTERS);
+  const start = (kind: NoteKind) => {
+    setFilters(NO_FILTERS);
+    route.open(noteKey({ kind, uuid: getStore().host.newUuid() }));
+  };
+
   return (
-    <TabScreen title="Notes">
-      <Empty icon="note" title="No notes yet" />
-    </TabScreen>
+    <ListDetail
+      route={route}
+      list={
+        <NoteTimeline
+          filters={filters}
+          onFilter={setFilters}
+          openKey={route.openId}
+          onOpen={route.open}
+          onStart={start}
+        />
+      }
+      renderDetail={(key) => <NoteEditor openKey={key} onMove={route.open} onClose={route.close} />}
+      placeholder={
+        <Empty
+          icon="note"
+          tone="neutral"
+          title="No note open"
+          message="Choose a note, or start one with +."
+        />
+      }
+    />
   );
 }

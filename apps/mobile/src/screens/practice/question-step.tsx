@@ -6,6 +6,7 @@ import { useState } from 'react';
 import { AiWarning, Column, ScrollBody, Text } from '../../components';
 import { AttemptAiActions } from '../../components/ai/attempt-ai-actions';
 import { AnswerReview, toggleFavorite, VerdictControl } from '../../components/attempts';
+import { QuestionNotes } from '../../components/notes/question-notes';
 import { RichText } from '../../components/rich-text';
 import { useAppNavigation } from '../../hooks/use-app-navigation';
 import { useShortcuts } from '../../hooks/use-shortcuts';
@@ -96,6 +97,7 @@ export function QuestionStep(step: StepProps) {
           }
         />
         {handedIn && <AiWarning />}
+        <QuestionNotes questionId={question.id} />
       </ScrollBody>
     </RunFrame>
   );

@@ -18,6 +18,7 @@ import {
   VERDICT_LOOKS,
 } from '../../components';
 import { FavoriteButton } from '../../components/attempts';
+import { QuestionNotes } from '../../components/notes/question-notes';
 import { QuestionView } from '../../components/questions';
 import { useAppNavigation } from '../../hooks/use-app-navigation';
 import { useLiveQuery } from '../../hooks/use-live-query';
@@ -64,6 +65,7 @@ export function QuestionDetail({ questionId }: { questionId: number }) {
         <Card>
           <QuestionView content={question.content} />
         </Card>
+        <QuestionNotes questionId={questionId} />
         <LatestAttempts questionId={questionId} />
         {question.source !== 'manual' && <AiWarning />}
       </ScrollBody>

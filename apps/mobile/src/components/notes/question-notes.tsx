@@ -1,0 +1,72 @@
+// A question's notes, with the ways to start one and to link one. They open over the current screen.
+import type { NoteKind } from '@aqb/domain';
+import { createLinkedNote, linkNote, listNotes, readNote, type NoteSummary } from '@aqb/storage';
+import { useState } from 'react';
+
+import { useAction } from '../../hooks/use-action';
+import { useAppNavigation } from '../../hooks/use-app-navigation';
+import { useLiveQuery } from '../../hooks/use-live-query';
+import { useTags } from '../../hooks/use-tags';
+import { noteKey } from '../../routes/note-key';
+import { runChange } from '../../stores/actions';
+import { describeError } from '../../stores/toasts';
+import { useWorkspace } from '../../stores/workspaces';
+import { Banner } from '../banner';
+import { Chip } from '../chip';
+import { Column, Row } from '../layout';
+import { GroupHeading } from '../row-group';
+import { Empty } from '../states';
+import { NoteRow } from './note-row';
+import { SearchSheet } from './search-sheet';
+
+export function QuestionNotes({ questionId }: { questionId: number }) {
+  const workspaceId = useWorkspace().id;
+  const navigation = useAppNavigation();
+  const tags = useTags();
+  const { run } = useAction();
+  const [linking, setLinking] = useState(false);
+  const notes = useLiveQuery((db) => listNotes(db, { workspaceId, questionId }), [workspaceId, questionId]);
+
+  const start = (kind: NoteKind) =>
+    run(async (store) => {
+      const note = await store.write(async (tx) =>
+        readNote(tx, await createLinkedNote(tx, questionId, kind)),
+      );
+      if (note) navigation.push('Note', { note: noteKey(note) });
+    });
+  const link = ({ id }: NoteSummary) => {
+    setLinking(false);
+    void runChange('Linked a note', (tx) => linkNote(tx, id, questionId));
+  };
+
+  return (
+    <Column role="group" aria-label="Notes on this question">
+      <GroupHeading>Notes</GroupHeading>
+      {!!notes.error && <Banner tone="wrong" message={describeError(notes.error)} />}
+      {!notes.loading &&
+        notes.data?.map((note) => (
+          <NoteRow
+            key={note.id}
+            note={note}
+            tags={tags}
+            onPress={() => navigation.push('Note', { note: noteKey(note) })}
+          />
+        ))}
+      <Row wrap style={{ rowGap: 0 }}>
+        <Chip icon="add" color="blue" label="New note" onPress={() => start('rich')} />
+        <Chip icon="pen" color="blue" label="Paper note" onPress={() => start('paper')} />
+        <Chip icon="link" color="blue" label="Link a note" onPress={() => setLinking(true)} />
+      </Row>
+      {linking && (
+        <SearchSheet<NoteSummary>
+          title="Link a note"
+          searchLabel="Search notes"
+          query={(db, search, page) => listNotes(db, { workspaceId, search }, page)}
+          renderItem={(note) => <NoteRow note={note} tags={tags} onPress={() => link(note)} />}
+          empty={<Empty icon="note" title="No notes yet" message="Close this and choose “New note”." />}
+          onClose={() => setLinking(false)}
+        />
+      )}
+    </Column>
+  );
+}

@@ -1,0 +1,64 @@
+// Records and plays voice clips. The microphone is asked for here and nowhere else.
+import type { MediaExtension } from '@aqb/domain';
+import { createAudioPlayer, requestRecordingPermissionsAsync, setAudioModeAsync } from 'expo-audio';
+
+import { takeTemporaryFile } from './file-uri';
+import { CLIP_EXTENSION, newRecorder } from './recorder';
+
+const BIT_RATE = 64_000;
+
+export interface Clip {
+  bytes: Uint8Array;
+  extension: MediaExtension;
+  durationSec: number;
+}
+
+export interface Recording {
+  seconds(): number;
+  finish(): Promise<Clip>;
+}
+
+/** iOS plays through the earpiece for as long as recording is allowed. */
+const allowRecording = (allowsRecording: boolean) =>
+  setAudioModeAsync({ allowsRecording, playsInSilentMode: true });
+
+export async function startRecording(): Promise<Recording | 'denied'> {
+  if (!(await requestRecordingPermissionsAsync()).granted) return 'denied';
+  await allowRecording(true);
+  const recorder = newRecorder(BIT_RATE);
+  await recorder.prepareToRecordAsync();
+  recorder.record();
+  const seconds = () => recorder.getStatus().durationMillis / 1000;
+  return {
+    seconds,
+    async finish() {
+      // Stopping resets it.
+      const durationSec = seconds();
+      await recorder.stop();
+      await allowRecording(false);
+      if (!recorder.uri) throw new Error('The recorder made no file.');
+      return { bytes: await takeTemporaryFile(recorder.uri), extension: CLIP_EXTENSION, durationSec };
+    },
+  };
+}
+
+interface PlaybackListener {
+  onProgress: (seconds: number) => void;
+  onEnd: (failed: boolean) => void;
+}
+
+/** Plays until the result is called. */
+export function playClip(uri: string, { onProgress, onEnd }: PlaybackListener): () => void {
+  const player = createAudioPlayer({ uri }, { updateInterval: 250 });
+  const subscription = player.addListener('playbackStatusUpdate', ({ currentTime, didJustFinish, error }) => {
+    if (didJustFinish || error) onEnd(!!error);
+    else onProgress(currentTime);
+  });
+  player.play();
+  return () => {
+    subscription.remove();
+    player.pause();
+    player.remove();
+    player.release();
+  };
+}

@@ -1,0 +1,127 @@
+// The top of a note: its title, its tags and the questions that it is linked to.
+import { LIMITS, summarizeRichText } from '@aqb/domain';
+import { findQuestions, linkNote, listNoteLinks, tagNote, type ListedQuestion } from '@aqb/storage';
+import { useRef, useState } from 'react';
+import { TextInput } from 'react-native';
+
+import { Banner, Button, Chip, Column, Empty, Row, Sheet } from '../../components';
+import { releaseToolbar } from '../../components/rich-text';
+import { TagField, type TagFieldHandle } from '../../components/tags/tag-field';
+import { useLiveQuery } from '../../hooks/use-live-query';
+import { useTags } from '../../hooks/use-tags';
+import { runAction, runChange } from '../../stores/actions';
+import type { OpenNote } from '../../stores/notes/open-note';
+import { describeError } from '../../stores/toasts';
+import { textStyles, themedStyles, TOUCH_TARGET, usePalette } from '../../theme';
+import { LinkedQuestion } from './linked-question';
+import type { NoteViewProps } from './note-frame';
+import { QuestionChooser } from './question-chooser';
+
+export function NoteHeading({
+  note,
+  state: { address, stored, text, readOnly },
+}: Omit<NoteViewProps, 'onClose'>) {
+  const styles = useStyles();
+  const colors = usePalette();
+  const [sheet, setSheet] = useState<'tags' | 'link'>();
+  const noteId = stored?.id;
+  const links = useLiveQuery(async (db) => (noteId ? listNoteLinks(db, noteId) : []), [noteId]);
+  const tags = useTags()?.filter(({ id }) => stored?.tagIds.includes(id)) ?? [];
+  const { workspaceId } = stored ?? address;
+
+  return (
+    <Column>
+      <Column gap="none">
+        <TextInput
+          aria-label="Title"
+          placeholder="Title"
+          placeholderTextColor={colors.secondary}
+          keyboardAppearance={colors.scheme}
+          maxLength={LIMITS.noteTitle}
+          readOnly={readOnly}
+          value={text.title}
+          onChangeText={(title) => note.setText({ title })}
+          onFocus={releaseToolbar}
+          style={styles.title}
+        />
+        <Row wrap style={styles.chips}>
+          {tags.map(({ id, name, color }) => (
+            <Chip key={id} label={name} color={color} disabled={readOnly} onPress={() => setSheet('tags')} />
+          ))}
+          {!readOnly && (
+            <>
+              <Chip icon="tag" label="Tags" onPress={() => setSheet('tags')} />
+              <Chip icon="link" label="Link a question" onPress={() => setSheet('link')} />
+            </>
+          )}
+        </Row>
+      </Column>
+      {!!links.error && <Banner tone="wrong" message={describeError(links.error)} />}
+      {links.data?.map((link) => (
+        <LinkedQuestion key={link.id} link={link} readOnly={readOnly} />
+      ))}
+
+      {sheet === 'tags' && (
+        <NoteTagsSheet
+          note={note}
+          initial={tags.map(({ name }) => name)}
+          onClose={() => setSheet(undefined)}
+        />
+      )}
+      {sheet === 'link' && (
+        <QuestionChooser<ListedQuestion>
+          title="Link a question"
+          query={async (db, search, { after, limit }) =>
+            (await findQuestions(db, { filter: { workspaceId, search }, sort: 'newest' }, after, limit)).items
+          }
+          summaryOf={({ content }) => summarizeRichText(content?.stem ?? '')}
+          empty={
+            <Empty icon="library" title="No questions yet" message="Add some to a bank in the Library." />
+          }
+          onChoose={({ id }) =>
+            runChange('Linked a question', async (tx) => linkNote(tx, await note.idIn(tx), id))
+          }
+          onClose={() => setSheet(undefined)}
+        />
+      )}
+    </Column>
+  );
+}
+
+function NoteTagsSheet({
+  note,
+  initial,
+  onClose,
+}: {
+  note: OpenNote;
+  initial: string[];
+  onClose: () => void;
+}) {
+  const field = useRef<TagFieldHandle>(null);
+  const [names, setNames] = useState(initial);
+  const change = (chosen: string[]) => {
+    setNames(chosen);
+    void runAction((store) => store.write(async (tx) => tagNote(tx, await note.idIn(tx), chosen)));
+  };
+  const close = () => {
+    field.current?.finish();
+    onClose();
+  };
+  return (
+    <Sheet title="Tag this note" onClose={close} footer={<Button label="Done" onPress={close} />}>
+      <TagField ref={field} value={names} onChange={change} />
+    </Sheet>
+  );
+}
+
+const useStyles = themedStyles((colors) => ({
+  title: {
+    ...textStyles.heading,
+    minHeight: TOUCH_TARGET,
+    padding: 0,
+    color: colors.text,
+    outlineStyle: 'solid',
+    outlineWidth: 0,
+  },
+  chips: { rowGap: 0 },
+}));

@@ -1,0 +1,53 @@
+// A rich note, to read or to write in Markdown.
+import { useState } from 'react';
+
+import { IconButton, ScrollBody } from '../../components';
+import { BesidePreview, MarkdownField, MarkdownToolbar } from '../../components/rich-text';
+import { NoteBody } from './note-body';
+import { NoteFrame, type NoteViewProps } from './note-frame';
+import { NoteHeading } from './note-heading';
+
+export function RichNote(props: NoteViewProps) {
+  const { note, state } = props;
+  const { markdown } = state.text;
+  const [wantsToWrite, setWantsToWrite] = useState(markdown === '' || state.unsaved);
+  const writing = wantsToWrite && !state.readOnly;
+  const heading = <NoteHeading note={note} state={state} />;
+  const body = !state.readOnly && <NoteBody markdown={markdown} />;
+
+  const toggle = !state.readOnly && (
+    <IconButton
+      icon={writing ? 'eye' : 'edit'}
+      label={writing ? 'Read' : 'Edit'}
+      onPress={() => setWantsToWrite(!writing)}
+    />
+  );
+  return (
+    <NoteFrame {...props} action={toggle} footer={writing && <MarkdownToolbar />}>
+      {writing ? (
+        <BesidePreview preview={body}>
+          {() => (
+            <>
+              {heading}
+              <MarkdownField
+                primary
+                hideLabel
+                label="Note"
+                placeholder="Write in Markdown. Put a formula between dollar signs, as in $E = mc^2$."
+                preview={false}
+                minHeight={320}
+                value={markdown}
+                onChange={(typed) => note.setText({ markdown: typed })}
+              />
+            </>
+          )}
+        </BesidePreview>
+      ) : (
+        <ScrollBody>
+          {heading}
+          {body}
+        </ScrollBody>
+      )}
+    </NoteFrame>
+  );
+}

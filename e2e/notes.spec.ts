@@ -1,0 +1,204 @@
+// Rich and paper notes: writing, linking from practice, and what survives a reload.
+import type { Page } from '@playwright/test';
+
+import {
+  button,
+  chooseFromMenu,
+  createBank,
+  expect,
+  expectAccessible,
+  heading,
+  openTab,
+  test,
+} from './support';
+
+const FIXTURE_IMAGE = 'apps/mobile/assets/icon.png';
+
+const field = (page: Page, name: string) => page.getByRole('textbox', { name, exact: true });
+const shown = (page: Page, text: string) => page.getByText(text, { exact: true }).filter({ visible: true });
+const ink = (page: Page, strokes: string) => page.getByRole('img', { name: `Ink, ${strokes}` });
+const chooseTool = (page: Page, name: string) => page.getByRole('switch', { name, exact: true }).click();
+
+async function showTimeline(page: Page) {
+  if (await button(page, 'Back').isVisible()) await button(page, 'Back').click();
+}
+
+async function startNote(page: Page, kind: string) {
+  await page.goto('/notes');
+  await chooseFromMenu(page, 'New note', kind);
+}
+
+async function pickImage(page: Page) {
+  const chooser = page.waitForEvent('filechooser');
+  await chooseFromMenu(page, 'Add image', 'Choose from library');
+  await (await chooser).setFiles(FIXTURE_IMAGE);
+}
+
+/** Drags the mouse through points in page units. */
+async function drag(page: Page, ...points: [number, number][]) {
+  const { x, y, width } = (await page.getByTestId('page').boundingBox())!;
+  for (const [index, [across, down]] of points.entries()) {
+    await page.mouse.move(x + (across * width) / 1000, y + (down * width) / 1000, { steps: index ? 4 : 1 });
+    if (index === 0) await page.mouse.down();
+  }
+  await page.mouse.up();
+}
+
+test('a rich note is saved as it is typed, with tags, versions and undo @storage', async ({ page }) => {
+  await startNote(page, 'Rich note');
+  await field(page, 'Note').waitFor();
+  await showTimeline(page);
+  await expect(heading(page, 'No notes yet')).toBeVisible();
+
+  await chooseFromMenu(page, 'New note', 'Rich note');
+  const text = '## Clearance\n$C = \\frac{UV}{P}$\n\n| Drug | Site |\n| - | - |\n| Furosemide | Loop |';
+  await field(page, 'Title').fill('Kidney');
+  await field(page, 'Note').fill(text);
+  const size = page.viewportSize()!;
+  for (const width of [1000, 400, size.width]) await page.setViewportSize({ ...size, width });
+  await expect(field(page, 'Note')).toHaveValue(text);
+  await button(page, 'Tags').click();
+  await field(page, 'Tags').fill('renal');
+  await button(page, 'Done').click();
+  await expect(button(page, 'renal')).toBeVisible();
+  await expect(shown(page, 'Saved')).toBeVisible();
+  await expectAccessible(page, 'note-writing');
+
+  await page.reload();
+  await expect(page.locator('.katex')).toBeVisible();
+  await button(page, 'Edit').click();
+  await field(page, 'Note').fill('A slip');
+  await chooseFromMenu(page, 'Note actions', 'Versions');
+  await page
+    .getByRole('dialog')
+    .getByRole('button', { name: /Clearance/ })
+    .click();
+  await expectAccessible(page, 'note-version');
+  await button(page, 'Restore this version').click();
+  await expect(field(page, 'Note')).toHaveValue(text);
+
+  await chooseFromMenu(page, 'Note actions', 'Delete note');
+  await expect(heading(page, 'No notes yet')).toBeVisible();
+  await button(page, 'Undo').click();
+  await page.getByRole('checkbox', { name: 'renal' }).click();
+  await page.getByRole('searchbox').fill('furosemide');
+  await expect(button(page, /^Kidney/)).toBeVisible();
+  await expectAccessible(page, 'notes');
+  await page.getByRole('searchbox').fill('liver');
+  await expect(heading(page, 'No matching notes')).toBeVisible();
+});
+
+test('a note made during practice keeps the question and is found by it @check-9', async ({ page }) => {
+  await page.goto('/');
+  await createBank(page, 'Anatomy');
+  await button(page, 'New question').click();
+  await field(page, 'Question').fill('Name this bone');
+  await pickImage(page);
+  await expect(field(page, 'Question')).toHaveValue(/media:/);
+  await field(page, 'Option A').fill('Femur');
+  await field(page, 'Option B').fill('Tibia');
+  await page.getByRole('checkbox', { name: 'Option A is correct' }).click();
+  await button(page, 'Save').click();
+  await button(page, 'Practise').click();
+  await button(page, 'Start').click();
+
+  await button(page, 'New note').click();
+  const snapshot = page.getByRole('group', { name: 'Linked question' });
+  await expect(snapshot).toContainText('Name this bone');
+  await expect(snapshot.getByRole('button', { name: /^Zoom/ })).toBeVisible();
+  await field(page, 'Title').fill('Leg bones');
+  await expect(shown(page, 'Saved')).toBeVisible();
+  await expectAccessible(page, 'note-from-practice');
+  await button(page, 'Back').click();
+  await expect(button(page, /^Leg bones/)).toBeVisible();
+
+  await startNote(page, 'Rich note');
+  await field(page, 'Title').fill('Unrelated');
+  await showTimeline(page);
+  await openTab(page, 'Notes');
+  await expect(button(page, /^Unrelated/)).toBeVisible();
+  await button(page, 'Filter by question').click();
+  await page
+    .getByRole('dialog')
+    .getByRole('button', { name: /^Name this bone/ })
+    .click();
+  await expect(button(page, /^Unrelated/)).toBeHidden();
+  await button(page, /^Leg bones/).click();
+  await button(page, 'Open in Anatomy').click();
+  await expect(field(page, 'Option A')).toHaveValue('Femur');
+});
+
+test('a paper note keeps text, ink, tape and voice @check-10 @storage', async ({ page }) => {
+  await startNote(page, 'Paper note');
+  await button(page, 'Record voice').click();
+  await button(page, 'Add text box').click();
+  await field(page, 'Text box').fill('Loop of Henle');
+
+  await chooseTool(page, 'Pen');
+  await expect(ink(page, '0 strokes')).toHaveAttribute('aria-busy', 'false');
+  const blank = await ink(page, '0 strokes').locator('canvas').count();
+  await drag(page, [100, 600], [200, 500], [300, 620], [400, 500]);
+  await chooseTool(page, 'Shapes');
+  await drag(page, [560, 450], [900, 458], [895, 650], [552, 645], [558, 460]);
+  await chooseTool(page, 'Highlighter');
+  await drag(page, [80, 560], [450, 560]);
+  await chooseTool(page, 'Eraser');
+  await drag(page, [700, 400], [700, 500]);
+  await expect(ink(page, '2 strokes')).toBeVisible();
+  await button(page, 'Undo').click();
+  expect(await ink(page, '3 strokes').locator('canvas').count()).toBeGreaterThan(blank);
+  await chooseTool(page, 'Tape');
+  await drag(page, [270, 95], [380, 95]);
+  await button(page, /^Stop recording, 0:(0[5-9]|[1-5]\d)/).click();
+  await expect(button(page, /^Play voice clip/)).toBeVisible();
+  await expect(shown(page, 'Saved')).toBeVisible();
+
+  await page.reload();
+  await expect(button(page, 'Text box: Loop of Henle')).toBeVisible();
+  await expect(ink(page, '3 strokes').locator('canvas')).toBeVisible();
+  await expectAccessible(page, 'paper-note');
+  await button(page, 'Peek under tape').click();
+  await expect(button(page, 'Peek under tape')).toHaveAttribute('aria-expanded', 'true');
+  await button(page, /^Play voice clip, 0:(0[5-9]|[1-5]\d)/).click();
+  await expect(button(page, /^Stop voice clip/)).toHaveText(/0:0[1-4]/);
+
+  await pickImage(page);
+  const image = button(page, 'Image');
+  const before = (await image.boundingBox())!;
+  await page.getByTestId('resize').hover();
+  const corner = (await page.getByTestId('resize').boundingBox())!;
+  await page.mouse.down();
+  await page.mouse.move(corner.x - 60, corner.y, { steps: 8 });
+  await page.mouse.up();
+  await expect.poll(async () => (await image.boundingBox())!.width).toBeLessThan(before.width - 40);
+  await page.mouse.move(corner.x - 100, corner.y - 100);
+  await page.mouse.down();
+  await page.mouse.move(corner.x, corner.y - 100, { steps: 8 });
+  await page.mouse.up();
+  await expect.poll(async () => (await image.boundingBox())!.x).toBeGreaterThan(before.x + 40);
+  await button(page, 'Delete selected').click();
+  await expect(image).toBeHidden();
+
+  await showTimeline(page);
+  await page.getByRole('searchbox').fill('henle');
+  await expect(button(page, /^Paper note.*Loop of Henle/)).toBeVisible();
+});
+
+test('a denied microphone brings guidance, and the rest keeps working', async ({ page }) => {
+  // The test browser is started so that it grants every request, so the refusal is put in its place.
+  await page.addInitScript(() => {
+    navigator.mediaDevices.getUserMedia = () => {
+      document.documentElement.dataset.microphone = 'asked';
+      return Promise.reject(new DOMException('Permission denied', 'NotAllowedError'));
+    };
+  });
+  await startNote(page, 'Paper note');
+  await button(page, 'Record voice').waitFor();
+  await expect(page.locator('html')).not.toHaveAttribute('data-microphone');
+  await button(page, 'Record voice').click();
+  await expect(page.getByRole('dialog', { name: 'Microphone access is off' })).toContainText('settings');
+  await button(page, 'OK').click();
+  await button(page, 'Add text box').click();
+  await field(page, 'Text box').fill('Still works');
+  await expect(shown(page, 'Saved')).toBeVisible();
+});

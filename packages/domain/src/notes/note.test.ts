@@ -1,0 +1,66 @@
+import fc from 'fast-check';
+import { describe, expect, it } from 'vitest';
+
+import { PAGE_WIDTH } from '../ink';
+import { sectionsOf } from './note';
+import { applyPaperEdits, inStackingOrder, reversedEdits } from './paper';
+import { frameForNew, moved, pageHeight, resized, tapeAlong } from './paper-layout';
+
+describe('the sections of a long note', () => {
+  it('add up to the note, and never cut code or a formula', () => {
+    const filler = 'x'.repeat(2_500);
+    const whole = [
+      `\`\`\`\n${filler}\n\n$$\n\nb\n\`\`\``,
+      `$$\n${filler}\n\nb\n$$`,
+      `\\[${filler}\n\nb\\]`,
+      filler,
+    ];
+    const property = fc.property(
+      fc.array(fc.constantFrom(...whole), { minLength: 8, maxLength: 20 }),
+      (blocks) => {
+        const sections = sectionsOf(blocks.join('\n\n'));
+        expect(sections.join('')).toBe(blocks.join('\n\n'));
+        expect(sections.length).toBeGreaterThan(2);
+        for (const section of sections) expect(whole.some((block) => section.startsWith(block))).toBe(true);
+      },
+    );
+    fc.assert(property, { seed: 4, numRuns: 30 });
+  });
+});
+
+describe('a paper page', () => {
+  const image = { type: 'image', order: 1, x: 50, y: 50, width: 400, height: 300 };
+
+  it('keeps what is moved or resized on the page, and an image in proportion', () => {
+    const drag = fc.integer({ min: -3_000, max: 3_000 });
+    const property = fc.property(drag, drag, drag, (dx, dy, stretch) => {
+      const { x, y, width, height } = resized(moved(image, dx, dy), stretch, dy);
+      expect(Math.min(x, y, PAGE_WIDTH - x - width)).toBeGreaterThanOrEqual(0);
+      expect(width / height).toBeCloseTo(4 / 3);
+    });
+    fc.assert(property, { seed: 4 });
+  });
+
+  it('puts a new element below those in view, and grows past the lowest', () => {
+    const elements = new Map([['a', image]]);
+    expect(frameForNew(elements, 0, { width: 300, height: 100 })).toMatchObject({ x: 50, y: 400 });
+    expect(pageHeight(elements)).toBe(2_000);
+    expect(pageHeight(new Map([['a', moved(image, 0, 4_000)]]))).toBe(6_000);
+  });
+
+  it('lays tape over a drag, or a short strip at a tap', () => {
+    expect(tapeAlong([200, 100, 600, 110])).toEqual({ x: 165, y: 65, width: 470, height: 80 });
+    expect(tapeAlong([990, 10])).toEqual({ x: 700, y: 0, width: 300, height: 70 });
+  });
+
+  it('stacks alike whichever element arrived first, also after an undo', () => {
+    const page = new Map([
+      ['b', image],
+      ['a', image],
+      ['c', { ...image, order: 0 }],
+    ]);
+    const removal = [{ uuid: 'c', before: page.get('c'), after: null }];
+    const undone = applyPaperEdits(applyPaperEdits(page, removal), reversedEdits(removal));
+    expect(inStackingOrder(undone).map(([uuid]) => uuid)).toEqual(['c', 'a', 'b']);
+  });
+});

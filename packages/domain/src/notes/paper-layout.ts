@@ -1,0 +1,66 @@
+// Where things go on a paper note, and how they move.
+import { boundsOfPoints, boundsOfStroke, PAGE_WIDTH, pointsOf } from '../ink';
+import type { Frame, FramedElement, PaperElements } from './paper';
+
+const SMALLEST = { width: 120, height: 50 };
+const DEFAULT_TAPE_WIDTH = 300;
+export const TAPE_HEIGHT = 70;
+const MARGIN = 50;
+
+const SHORTEST_PAGE = 2_000;
+const LONGEST_PAGE = 200_000;
+const GROWTH = 1_000;
+
+const within = (value: number, least: number, most: number) => Math.max(least, Math.min(most, value));
+
+/** There is always room to go on below `lowest`, or below the lowest element. */
+export function pageHeight(elements: PaperElements, lowest = 0): number {
+  for (const element of elements.values()) {
+    lowest = Math.max(
+      lowest,
+      element.type === 'stroke' ? boundsOfStroke(element).bottom : element.y + element.height,
+    );
+  }
+  return within((Math.ceil(lowest / GROWTH) + 1) * GROWTH, SHORTEST_PAGE, LONGEST_PAGE);
+}
+
+export const moved = <Moved extends Frame>(frame: Moved, dx: number, dy: number): Moved => ({
+  ...frame,
+  x: Math.round(within(frame.x + dx, 0, PAGE_WIDTH - frame.width)),
+  y: Math.round(within(frame.y + dy, 0, LONGEST_PAGE - frame.height)),
+});
+
+/** By its bottom right corner. An image keeps its proportions. */
+export function resized(element: FramedElement, dx: number, dy: number): FramedElement {
+  const width = within(element.width + dx, SMALLEST.width, PAGE_WIDTH - element.x);
+  const height =
+    element.type === 'image'
+      ? (element.height * width) / element.width
+      : Math.max(SMALLEST.height, element.height + dy);
+  return { ...element, width, height };
+}
+
+/** The first place from `top` down where a new element hides no other, or `top` if that is far off. */
+export function frameForNew(
+  elements: PaperElements,
+  top: number,
+  size: Pick<Frame, 'width' | 'height'>,
+): Frame {
+  const frames = [...elements.values()]
+    .filter((element) => element.type !== 'stroke')
+    .sort((one, other) => one.y - other.y);
+  const first = Math.round(Math.max(0, top)) + MARGIN;
+  let y = first;
+  for (const other of frames) {
+    const inTheWay = other.x < MARGIN + size.width && other.y < y + size.height && other.y + other.height > y;
+    if (inTheWay) y = other.y + other.height + MARGIN;
+  }
+  return { ...size, x: MARGIN, y: y - first < GROWTH ? y : first };
+}
+
+/** A strip over all that a drag passed. A tap lays a short one. */
+export function tapeAlong(points: readonly number[]): Frame {
+  const { left, top, right, bottom } = boundsOfPoints(pointsOf(points), TAPE_HEIGHT / 2);
+  const width = right - left < SMALLEST.width ? DEFAULT_TAPE_WIDTH : Math.min(right - left, PAGE_WIDTH);
+  return moved({ x: (left + right - width) / 2, y: top, width, height: bottom - top }, 0, 0);
+}
