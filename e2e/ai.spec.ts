@@ -2,7 +2,17 @@ import type { Page } from '@playwright/test';
 
 import { pdfOf } from '../apps/server/testing/documents';
 import {
-  button, chooseFromMenu, expect, expectAccessible, heading, importBank, openMePage, openTab, questionRows, signUp, test,
+  button,
+  chooseFromMenu,
+  expect,
+  expectAccessible,
+  heading,
+  importBank,
+  openMePage,
+  openTab,
+  questionRows,
+  signUp,
+  test,
 } from './support';
 
 const OPEN_QUESTION = 'question,answer\nWhy is the sky blue?,Short waves scatter most.';
@@ -34,7 +44,10 @@ test('@check-5 a two-page PDF becomes drafts for 20 credits, across a restart', 
   await chooseDocument(page, 'book.pdf', await pdfOf(Array(201).fill('page')));
   await expect(page.getByText('This file has 201 pages')).toBeVisible();
 
-  const pages = [[1, 2], [3, 4]].map((numbers) => numbers.map(typedQuestion).join('\n'));
+  const pages = [
+    [1, 2],
+    [3, 4],
+  ].map((numbers) => numbers.map(typedQuestion).join('\n'));
   await chooseDocument(page, 'Sums.pdf', await pdfOf(pages));
   await expect(page.getByText('Estimate: 20 credits')).toBeVisible();
   await expectAccessible(page, 'ai-import');
@@ -111,7 +124,9 @@ test('@check-7 offline, AI is disabled and self grade works', async ({ page, con
   await expect(page.getByRole('alert', { name: 'Result' })).toContainText('Right');
 });
 
-test('@check-8 a low balance opens the Store, and AI grade and the tutor work once there are credits', async ({ page }) => {
+test('@check-8 a low balance opens the Store, and AI grade and the tutor work once there are credits', async ({
+  page,
+}) => {
   await page.goto('/');
   await signUp(page, 2);
   await answerOpenQuestion(page);

@@ -74,7 +74,7 @@ export async function signUpAt(urls: string[]) {
     delete: call('DELETE'),
     upload(fileName: string, content: string | Uint8Array, purpose = 'sync') {
       const form = new FormData();
-      form.append('file', new Blob([content]), fileName);
+      form.append('file', new Blob([Buffer.from(content)]), fileName);
       return call('POST')(`${API_PATHS.media}?purpose=${purpose}`, form);
     },
   };

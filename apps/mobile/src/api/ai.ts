@@ -4,7 +4,9 @@ import {
   type EditReply,
   type EditRequest,
   type GradeReply,
-  type GradeRequest, type ImportJob, type ImportRequest,
+  type GradeRequest,
+  type ImportJob,
+  type ImportRequest,
   type TutorReply,
   type TutorRequest,
 } from '@aqb/domain';
@@ -22,4 +24,5 @@ export const requestTutorReply = post<TutorRequest, TutorReply>(API_PATHS.aiTuto
 
 export const requestImport = post<ImportRequest, ImportJob>(API_PATHS.aiImport);
 
-export const fetchImport = (id: string): Promise<ImportJob> => callAsLearner({ url: `${API_PATHS.aiImport}/${id}` });
+export const fetchImport = (id: string): Promise<ImportJob> =>
+  callAsLearner({ url: `${API_PATHS.aiImport}/${id}` });

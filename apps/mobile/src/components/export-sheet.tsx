@@ -36,7 +36,9 @@ export function ExportSheet({ name, selection, onClose }: ExportSheetProps) {
   const save = (wanted: number[]) =>
     run(async (checkpoint) => {
       const { exportQuestions } = await import('@aqb/formats');
-      const content = await exportQuestions(readForExport(getStore(), wanted), format, (written) => checkpoint(written / wanted.length));
+      const content = await exportQuestions(readForExport(getStore(), wanted), format, (written) =>
+        checkpoint(written / wanted.length),
+      );
       const { mimeType } = FORMATS.find((one) => one.format === format) ?? FORMATS[0];
       await shareFile({ name: `${name.slice(0, 60)}.${format}`, mimeType, content });
       onClose();

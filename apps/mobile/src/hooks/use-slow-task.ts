@@ -31,7 +31,9 @@ export function useSlowTask() {
     };
     try {
       await letDraw(0);
-      return await work((done) => (started.cancelled || Date.now() - drewAt > SLICE_MS ? letDraw(done) : undefined));
+      return await work((done) =>
+        started.cancelled || Date.now() - drewAt > SLICE_MS ? letDraw(done) : undefined,
+      );
     } catch (error) {
       if (error instanceof Cancelled) return undefined;
       throw error;

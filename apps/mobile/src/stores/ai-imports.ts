@@ -1,7 +1,16 @@
 // Sends files for AI import, and follows their jobs for as long as the app is open.
 import { type ImportJob, type ImportMode, importPrice, type ImportRequest } from '@aqb/domain';
 import {
-  createImport, discardImport, failImport, failInterruptedUploads, followAiImport, type ImportTarget, listAwaitedImports, noteUploadProgress, queueAiImport, type Store,
+  createImport,
+  discardImport,
+  failImport,
+  failInterruptedUploads,
+  followAiImport,
+  type ImportTarget,
+  listAwaitedImports,
+  noteUploadProgress,
+  queueAiImport,
+  type Store,
 } from '@aqb/storage';
 
 import { fetchImport, requestImport } from '../api/ai';
@@ -30,13 +39,25 @@ export interface AiImportOrder {
 /** Only the latest is kept for a retry, since it holds the whole file. */
 let latest: { id: number; order: AiImportOrder } | undefined;
 
-async function upload(store: Store, id: number, { material, mode, requestedCount }: AiImportOrder): Promise<void> {
+async function upload(
+  store: Store,
+  id: number,
+  { material, mode, requestedCount }: AiImportOrder,
+): Promise<void> {
   const accountId = useAccount.getState().account?.userId ?? '';
-  const report = (part: number) => void store.write((tx) => noteUploadProgress(tx, id, part)).catch(showError);
+  const report = (part: number) =>
+    void store.write((tx) => noteUploadProgress(tx, id, part)).catch(showError);
   try {
     const { id: uploadId } = await uploadFile(material.name, material.bytes, 'ai', report);
     const maxCredits = importPrice(mode, material.pages, requestedCount);
-    const request = { requestId: store.host.newUuid(), uploadId, fileName: material.name, mode, requestedCount, maxCredits };
+    const request = {
+      requestId: store.host.newUuid(),
+      uploadId,
+      fileName: material.name,
+      mode,
+      requestedCount,
+      maxCredits,
+    };
     await store.write((tx) => queueAiImport(tx, id, accountId, request));
   } catch (error) {
     await store.write((tx) => failImport(tx, id, `The upload failed. ${describeError(error)}`));

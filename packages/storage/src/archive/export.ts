@@ -54,7 +54,8 @@ async function writeRecords(db: Reader, zip: ZipWriter, scope: RecordScope, onPr
       await onProgress(progress);
     }
     unreadable += invalid.length;
-    if (invalid.length > 0) await zip.addCompressed(`unreadable/${kind}-${unreadable}.json`, jsonBytes(invalid));
+    if (invalid.length > 0)
+      await zip.addCompressed(`unreadable/${kind}-${unreadable}.json`, jsonBytes(invalid));
   }
   return { pages, media, unreadable };
 }
@@ -80,7 +81,10 @@ async function describeScope(db: Reader, scope: RecordScope) {
   if (scope.kind === 'everything') return { name: null, holdings: await countHoldings(db) };
   return {
     name: await db.value<string>(sql`SELECT name FROM ${raw(scope.kind)} WHERE id = ${scope.id}`),
-    holdings: await countHoldings(db, scope.kind === 'banks' ? { bankId: scope.id } : { workspaceId: scope.id }),
+    holdings: await countHoldings(
+      db,
+      scope.kind === 'banks' ? { bankId: scope.id } : { workspaceId: scope.id },
+    ),
   };
 }
 
@@ -114,7 +118,11 @@ export async function discardExports(host: Host, olderThan = 0): Promise<void> {
   }
 }
 
-export const exportArchive = (store: Store, scope: RecordScope, onProgress = ignoreProgress): Promise<Exported> =>
+export const exportArchive = (
+  store: Store,
+  scope: RecordScope,
+  onProgress = ignoreProgress,
+): Promise<Exported> =>
   asChore(store, async () => {
     const { host } = store;
     await discardExports(host);

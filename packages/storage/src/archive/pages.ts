@@ -1,5 +1,12 @@
 // The records of a scope, a page at a time, in a form that any device can restore.
-import { checkRecord, type PortableRecord, RECORD_KINDS, type RecordKind, shellOf, stampsOf } from '@aqb/domain';
+import {
+  checkRecord,
+  type PortableRecord,
+  RECORD_KINDS,
+  type RecordKind,
+  shellOf,
+  stampsOf,
+} from '@aqb/domain';
 
 import type { Reader } from '../core/reader';
 import { inBatches, listOf, raw, type Sql, sql } from '../core/sql';
@@ -63,7 +70,8 @@ const outsideShellOf = (kind: RecordKind, record: PortableRecord): PortableRecor
 
 export async function* pagesOf(db: Reader, scope: RecordScope): AsyncGenerator<Page> {
   let parts: Part[] = [];
-  for (const kind of RECORD_KINDS) parts.push({ kind, ids: await listRecordIds(db, kind, scope), outside: false });
+  for (const kind of RECORD_KINDS)
+    parts.push({ kind, ids: await listRecordIds(db, kind, scope), outside: false });
   if (scope.kind !== 'everything') parts = await closeOver(db, parts);
 
   const total = parts.reduce((sum, { ids }) => sum + ids.length, 0);

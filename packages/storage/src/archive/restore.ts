@@ -31,7 +31,9 @@ export const restoreArchive = (
     const lacking = manifest.media.filter((id) => sizesHere.get(id) !== mediaBytes(id));
     const lackingBytes = lacking.reduce((sum, id) => sum + mediaBytes(id), 0);
     if (!(await hasRoomFor(host, lackingBytes + RECORD_COPIES * recordBytes))) {
-      throw new Refusal(`“${fileName}” is too large for the space left on this device. Nothing was restored.`);
+      throw new Refusal(
+        `“${fileName}” is too large for the space left on this device. Nothing was restored.`,
+      );
     }
 
     const added: MediaId[] = [];

@@ -67,7 +67,7 @@ function widen(entry: ZipEntry, extras: Uint8Array): ZipEntry {
 export async function readZipDirectory(source: FileSource): Promise<Map<string, ZipEntry>> {
   const bytes = await readDirectoryBytes(source);
   const entries = new Map<string, ZipEntry>();
-  for (let at = 0; at < bytes.length; ) {
+  for (let at = 0; at < bytes.length;) {
     const field = (offset: number, width: 2 | 4) => numberAt(bytes, at + offset, width);
     if (field(0, 4) !== SIGNATURE.centralHeader) throw new BrokenZip('its list of files cannot be read');
     const nameEnd = at + CENTRAL_HEADER_BYTES + field(28, 2);

@@ -23,7 +23,9 @@ function pack(fields: readonly Field[]): Uint8Array {
   let at = 0;
   for (const field of fields) {
     if (!Array.isArray(field)) packed.set(field, at);
-    else for (let byte = 0; byte < field[0]; byte++) packed[at + byte] = Math.floor(field[1] / 256 ** byte) % 256;
+    else
+      for (let byte = 0; byte < field[0]; byte++)
+        packed[at + byte] = Math.floor(field[1] / 256 ** byte) % 256;
     at += widthOf(field);
   }
   return packed;

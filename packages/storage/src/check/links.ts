@@ -12,7 +12,9 @@ const RECOVERED_BANK = 'Recovered';
 const OPTIONAL = ['parentId', 'folderId', 'mergedIntoId', 'conflictOfId'];
 
 const namesNothing = (kind: RecordKind, field: string, target: RecordKind) =>
-  raw(`${field} IS NOT NULL AND NOT EXISTS (SELECT 1 FROM ${target} AS named WHERE named.id = ${kind}.${field})`);
+  raw(
+    `${field} IS NOT NULL AND NOT EXISTS (SELECT 1 FROM ${target} AS named WHERE named.id = ${kind}.${field})`,
+  );
 
 async function recoveredBank(tx: Transaction): Promise<number> {
   const workspaceId = await ensureWorkspace(tx);
@@ -36,7 +38,9 @@ async function mend(tx: Transaction, kind: RecordKind, field: string, broken: Sq
   if (!(await tx.first(sql`SELECT 1 FROM ${raw(kind)} WHERE ${broken} LIMIT 1`))) return 0;
   const replacement = await replacementFor(tx, kind, field);
   if (replacement !== undefined) return (await tx.update(kind, broken, { [field]: replacement })).length;
-  await tx.run(sql`DELETE FROM unsynced WHERE kind = ${kind} AND id IN (SELECT id FROM ${raw(kind)} WHERE ${broken})`);
+  await tx.run(
+    sql`DELETE FROM unsynced WHERE kind = ${kind} AND id IN (SELECT id FROM ${raw(kind)} WHERE ${broken})`,
+  );
   return tx.run(sql`DELETE FROM ${raw(kind)} WHERE ${broken}`);
 }
 
@@ -44,7 +48,9 @@ async function mend(tx: Transaction, kind: RecordKind, field: string, broken: Sq
 async function returnStraysToTrash(tx: Transaction): Promise<number> {
   let count = 0;
   for (const kind of TRASHABLE_KINDS) {
-    await tx.run(sql`UPDATE ${raw(kind)} SET trashId = NULL WHERE trashId IS NOT NULL AND trashId NOT IN (SELECT id FROM trash)`);
+    await tx.run(
+      sql`UPDATE ${raw(kind)} SET trashId = NULL WHERE trashId IS NOT NULL AND trashId NOT IN (SELECT id FROM trash)`,
+    );
     const ids = await tx.json<number[]>(sql`
       SELECT json_group_array(id) FROM ${raw(kind)}
       WHERE deleted AND NOT purged AND trashId IS NULL AND ${raw(kind === 'questions' ? 'mergedIntoId IS NULL' : 'TRUE')}`);

@@ -18,7 +18,8 @@ export interface SpaceUsed {
   other: number;
 }
 
-export const totalBytes = (files: readonly ListedFile[]): number => files.reduce((sum, { bytes }) => sum + bytes, 0);
+export const totalBytes = (files: readonly ListedFile[]): number =>
+  files.reduce((sum, { bytes }) => sum + bytes, 0);
 
 const isVoice = ({ id }: MediaFile) => MEDIA_TYPES[mediaExtension(id)]?.startsWith('audio/');
 

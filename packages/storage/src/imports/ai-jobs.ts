@@ -9,17 +9,27 @@ import { stageDrafts } from './review';
 const RUNNING = sql`status IN ('queued', 'uploading', 'processing')`;
 
 export async function noteUploadProgress(tx: Transaction, id: number, progress: number): Promise<void> {
-  await tx.run(sql`UPDATE importJobs SET status = 'uploading', progress = ${progress} WHERE id = ${id} AND ${RUNNING}`);
+  await tx.run(
+    sql`UPDATE importJobs SET status = 'uploading', progress = ${progress} WHERE id = ${id} AND ${RUNNING}`,
+  );
 }
 
 /** Stored before it is sent, so that a restart asks for the same job and never pays for a second. */
-export async function queueAiImport(tx: Transaction, id: number, accountId: string, request: ImportRequest): Promise<void> {
+export async function queueAiImport(
+  tx: Transaction,
+  id: number,
+  accountId: string,
+  request: ImportRequest,
+): Promise<void> {
   await tx.run(sql`
     UPDATE importJobs SET status = 'queued', progress = 0, accountId = ${accountId}, request = ${JSON.stringify(request)}
     WHERE id = ${id}`);
 }
 
-export async function listAwaitedImports(db: Reader, accountId: string): Promise<{ id: number; request: ImportRequest }[]> {
+export async function listAwaitedImports(
+  db: Reader,
+  accountId: string,
+): Promise<{ id: number; request: ImportRequest }[]> {
   const rows = await db.all<{ id: number; request: string }>(
     sql`SELECT id, request FROM importJobs WHERE accountId = ${accountId} AND ${RUNNING}`,
   );
@@ -27,7 +37,9 @@ export async function listAwaitedImports(db: Reader, accountId: string): Promise
 }
 
 export async function failImport(tx: Transaction, id: number, error: string): Promise<void> {
-  await tx.run(sql`UPDATE importJobs SET status = 'failed', progress = NULL, error = ${error} WHERE id = ${id} AND ${RUNNING}`);
+  await tx.run(
+    sql`UPDATE importJobs SET status = 'failed', progress = NULL, error = ${error} WHERE id = ${id} AND ${RUNNING}`,
+  );
 }
 
 /** For the start of the app: an upload does not survive it. */
@@ -44,6 +56,10 @@ export async function followAiImport(tx: Transaction, id: number, job: ImportJob
   const stillWanted = await tx.run(sql`
     UPDATE importJobs SET status = ${job.status}, progress = ${progress}, sample = ${job.sample} WHERE id = ${id} AND ${RUNNING}`);
   if (stillWanted && job.status === 'ready') {
-    await stageDrafts(tx, id, job.drafts.map(({ payload, problem }) => ({ question: payload, problem })));
+    await stageDrafts(
+      tx,
+      id,
+      job.drafts.map(({ payload, problem }) => ({ question: payload, problem })),
+    );
   }
 }

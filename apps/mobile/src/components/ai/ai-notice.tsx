@@ -7,7 +7,13 @@ import { Column } from '../layout';
 export function AiNotice({ sample }: { sample: boolean }) {
   return (
     <Column style={{ paddingBottom: space.sm }}>
-      {sample && <Banner tone="partial" title="Sample output" message="This server has no AI model, so a stand-in did this." />}
+      {sample && (
+        <Banner
+          tone="partial"
+          title="Sample output"
+          message="This server has no AI model, so a stand-in did this."
+        />
+      )}
       <AiWarning />
     </Column>
   );

@@ -40,7 +40,8 @@ export function AiSetup({ material, place, onClose }: AiSetupProps) {
     if (!target) return;
     // The server would refuse it too, but only after the upload.
     if (estimate > balance) await refreshAccount();
-    if (estimate > (useAccount.getState().account?.balance ?? 0)) return openStore(`This import needs ${counted(estimate, 'credit')}.`);
+    if (estimate > (useAccount.getState().account?.balance ?? 0))
+      return openStore(`This import needs ${counted(estimate, 'credit')}.`);
     await startAiImport(store, { workspaceId, material, mode, requestedCount, target });
     onClose();
   });
@@ -51,7 +52,13 @@ export function AiSetup({ material, place, onClose }: AiSetupProps) {
         Estimate: {counted(estimate, 'credit')}, of your {balance.toLocaleString()}. It never costs more.
       </Text>
       <PaidStatus action={importing} />
-      <Button label="Start import" icon="sparkles" busy={importing.busy} disabled={!ready || !!importing.unavailable} onPress={importing.start} />
+      <Button
+        label="Start import"
+        icon="sparkles"
+        busy={importing.busy}
+        disabled={!ready || !!importing.unavailable}
+        onPress={importing.start}
+      />
     </>
   );
 
@@ -60,7 +67,13 @@ export function AiSetup({ material, place, onClose }: AiSetupProps) {
       <ScrollBody>
         <RowGroup heading="What to do">
           {MODES.map((each) => (
-            <ListRow key={each.mode} title={each.title} subtitle={each.subtitle} checked={each.mode === mode} onPress={() => setMode(each.mode)} />
+            <ListRow
+              key={each.mode}
+              title={each.title}
+              subtitle={each.subtitle}
+              checked={each.mode === mode}
+              onPress={() => setMode(each.mode)}
+            />
           ))}
         </RowGroup>
         {mode === 'generate' && (

@@ -23,17 +23,45 @@ async function pickMaterial(): Promise<Material | null> {
 export function AiSources({ onPicked }: { onPicked: (material: Material) => void }) {
   const unavailable = useUnavailableReason();
   const { run, busy } = useAction();
-  const take = (pick: () => Promise<Material | null>) => void run(pick).then((material) => material && onPicked(material));
+  const take = (pick: () => Promise<Material | null>) =>
+    void run(pick).then((material) => material && onPicked(material));
   const image = useImageAttachment((id) =>
-    take(async () => ({ name: `Photo.${mediaExtension(id)}`, bytes: await deviceFiles.read(mediaPath(id)), pages: 1 })),
+    take(async () => ({
+      name: `Photo.${mediaExtension(id)}`,
+      bytes: await deviceFiles.read(mediaPath(id)),
+      pages: 1,
+    })),
   );
   const disabled = unavailable !== null || busy || image.busy;
 
   return (
-    <RowGroup heading="With AI" footnote={unavailable ? `AI is unavailable. ${unavailable}` : 'Finds the questions in study material, or writes new ones. Costs credits.'}>
-      <ListRow icon="sparkles" title="Choose a document" subtitle="PDF, Word, PowerPoint, Excel, text or an image" disabled={disabled} onPress={() => take(pickMaterial)} />
-      <ListRow icon="image" title="Choose a photo" disabled={disabled} onPress={() => image.attach('library')} />
-      <ListRow icon="camera" title="Take a photo" disabled={disabled} onPress={() => image.attach('camera')} />
+    <RowGroup
+      heading="With AI"
+      footnote={
+        unavailable
+          ? `AI is unavailable. ${unavailable}`
+          : 'Finds the questions in study material, or writes new ones. Costs credits.'
+      }
+    >
+      <ListRow
+        icon="sparkles"
+        title="Choose a document"
+        subtitle="PDF, Word, PowerPoint, Excel, text or an image"
+        disabled={disabled}
+        onPress={() => take(pickMaterial)}
+      />
+      <ListRow
+        icon="image"
+        title="Choose a photo"
+        disabled={disabled}
+        onPress={() => image.attach('library')}
+      />
+      <ListRow
+        icon="camera"
+        title="Take a photo"
+        disabled={disabled}
+        onPress={() => image.attach('camera')}
+      />
     </RowGroup>
   );
 }

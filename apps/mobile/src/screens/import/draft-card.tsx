@@ -8,7 +8,9 @@ import { Badge, Card, Checkbox, Column, Icon, Row, Text } from '../../components
 function answerOf({ type, options, correctKeys, blanks, referenceAnswer }: QuestionContent): string {
   if (type === 'open') return summarizeRichText(referenceAnswer);
   if (type === 'blank') return blanks.map(({ accepted }) => accepted.join(' or ')).join('; ');
-  const correct = options.flatMap(({ key, text }, index) => (correctKeys.includes(key) ? `${optionLetter(index)}. ${summarizeRichText(text)}` : []));
+  const correct = options.flatMap(({ key, text }, index) =>
+    correctKeys.includes(key) ? `${optionLetter(index)}. ${summarizeRichText(text)}` : [],
+  );
   return correct.join('; ');
 }
 
@@ -31,7 +33,16 @@ export const DraftCard = memo(function DraftCard({ draft, open, onOpen, onAccept
     <Card
       open={open}
       onPress={() => onOpen(id)}
-      accessory={problem === null && <Checkbox hideLabel label={`Accept ${stem}`} checked={accepted} onChange={(checked) => onAccept(id, checked)} />}
+      accessory={
+        problem === null && (
+          <Checkbox
+            hideLabel
+            label={`Accept ${stem}`}
+            checked={accepted}
+            onChange={(checked) => onAccept(id, checked)}
+          />
+        )
+      }
     >
       <Text variant="strong" color={accepted || problem ? 'text' : 'secondary'} numberOfLines={2}>
         {stem}
@@ -39,13 +50,21 @@ export const DraftCard = memo(function DraftCard({ draft, open, onOpen, onAccept
       <Row gap="xs" align="flex-start">
         <Icon name={problem ? 'alert' : 'check'} size={16} color={problem ? 'partial' : 'right'} />
         <Column grow>
-          <Text variant="secondary" color={problem ? 'partial' : 'secondary'} numberOfLines={problem ? undefined : 1}>
+          <Text
+            variant="secondary"
+            color={problem ? 'partial' : 'secondary'}
+            numberOfLines={problem ? undefined : 1}
+          >
             {problem ?? answerOf(question)}
           </Text>
         </Column>
       </Row>
       <Row wrap>
-        {problem ? <Badge label="Tap to fix" tone="partial" /> : <Badge label={QUESTION_TYPE_NAMES[question.type]} />}
+        {problem ? (
+          <Badge label="Tap to fix" tone="partial" />
+        ) : (
+          <Badge label={QUESTION_TYPE_NAMES[question.type]} />
+        )}
         {draft.duplicate && <Badge label="Already in the bank" tone="accent" icon="copy" />}
         <Text variant="secondary">{placeInFile(draft)}</Text>
       </Row>

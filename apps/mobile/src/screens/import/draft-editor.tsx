@@ -19,14 +19,25 @@ interface DraftEditorProps {
 }
 
 export function DraftEditor({ importId, draftId, onClose }: DraftEditorProps) {
-  const { data: draft, error, loading, reload } = useLiveQuery((db) => readImportDraft(db, importId, draftId), [importId, draftId]);
+  const {
+    data: draft,
+    error,
+    loading,
+    reload,
+  } = useLiveQuery((db) => readImportDraft(db, importId, draftId), [importId, draftId]);
   const correction = useDraft(correctionKey(importId, draftId), looseQuestionSchema);
   if (draft && !loading && correction.loaded) {
     return <DraftForm importId={importId} draft={draft} correction={correction} onClose={onClose} />;
   }
   return (
     <Screen title="Edit draft">
-      {error ? <Failed error={error} onRetry={reload} /> : draft === null ? <Empty icon="file" title="This draft is gone" /> : <Loading />}
+      {error ? (
+        <Failed error={error} onRetry={reload} />
+      ) : draft === null ? (
+        <Empty icon="file" title="This draft is gone" />
+      ) : (
+        <Loading />
+      )}
     </Screen>
   );
 }
@@ -69,9 +80,15 @@ function DraftForm({ importId, draft, correction, onClose }: DraftFormProps) {
     >
       <ScrollBody>
         {draft.problem && <Banner tone="partial" message={draft.problem} />}
-        <QuestionForm value={question} onChange={(content) => correction.set({ ...question, ...content })} problems={tried ? problems : []} />
+        <QuestionForm
+          value={question}
+          onChange={(content) => correction.set({ ...question, ...content })}
+          problems={tried ? problems : []}
+        />
         <TagField value={question.tags} onChange={(tags) => correction.set({ ...question, tags })} />
-        {question.folder.length > 0 && <Text variant="secondary">Goes into the folder {question.folder.join(' › ')}.</Text>}
+        {question.folder.length > 0 && (
+          <Text variant="secondary">Goes into the folder {question.folder.join(' › ')}.</Text>
+        )}
       </ScrollBody>
     </Screen>
   );

@@ -30,7 +30,9 @@ interface FileSetupProps {
 export function FileSetup({ reading, place, onStaged }: FileSetupProps) {
   const { name, sheets, progress, error } = reading;
   const choice = useTargetChoice(place, bankNameFor(name));
-  const unsettled = sheets.findIndex(({ table, styleChoices }) => styleChoices.length > 0 && !table.answerStyle);
+  const unsettled = sheets.findIndex(
+    ({ table, styleChoices }) => styleChoices.length > 0 && !table.answerStyle,
+  );
   const [shown, setShown] = useState(Math.max(0, unsettled));
   const [asked, setAsked] = useState(false);
   const sheet = sheets[shown];
@@ -46,7 +48,13 @@ export function FileSetup({ reading, place, onStaged }: FileSetupProps) {
     if (importId) onStaged(importId);
   }
 
-  const complaint = error ? describeError(error) : asked ? (choice.error ? 'Say where the questions go.' : blocker) : undefined;
+  const complaint = error
+    ? describeError(error)
+    : asked
+      ? choice.error
+        ? 'Say where the questions go.'
+        : blocker
+      : undefined;
   return (
     <Screen
       title={name}
@@ -68,7 +76,13 @@ export function FileSetup({ reading, place, onStaged }: FileSetupProps) {
         {sheets.length > 1 && (
           <Row wrap>
             {sheets.map(({ table }, index) => (
-              <Chip key={index} icon="table" label={table.sheet ?? ''} selected={index === shown} onPress={() => setShown(index)} />
+              <Chip
+                key={index}
+                icon="table"
+                label={table.sheet ?? ''}
+                selected={index === shown}
+                onPress={() => setShown(index)}
+              />
             ))}
           </Row>
         )}

@@ -74,7 +74,12 @@ function StoredJobRow({ job }: { job: StoredImport }) {
         <ActionMenu
           label={`Actions for ${job.fileName}`}
           actions={[
-            status === 'failed' && canRetryImport(id) && { label: 'Try again', icon: 'refresh', onPress: () => void runAction(retryImport) },
+            status === 'failed' &&
+              canRetryImport(id) && {
+                label: 'Try again',
+                icon: 'refresh',
+                onPress: () => void runAction(retryImport),
+              },
             applied
               ? {
                   label: 'Undo import',

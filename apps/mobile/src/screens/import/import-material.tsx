@@ -38,10 +38,21 @@ export function ImportMaterial({ route, navigation }: ScreenProps<'Import'>) {
   return (
     <Screen title="Import material">
       <ScrollBody>
-        {!!reading.error && <Banner tone="wrong" title="Nothing was imported" message={describeError(reading.error)} />}
+        {!!reading.error && (
+          <Banner tone="wrong" title="Nothing was imported" message={describeError(reading.error)} />
+        )}
         {busy && <RunningJob reading={reading} />}
-        <RowGroup heading="Questions that you have" footnote="Read on this device: free, offline and with no account.">
-          <ListRow icon="import" title="Choose a file" subtitle="CSV, Excel, text, Markdown or Anki text" disabled={busy} onPress={() => void reading.chooseFile()} />
+        <RowGroup
+          heading="Questions that you have"
+          footnote="Read on this device: free, offline and with no account."
+        >
+          <ListRow
+            icon="import"
+            title="Choose a file"
+            subtitle="CSV, Excel, text, Markdown or Anki text"
+            disabled={busy}
+            onPress={() => void reading.chooseFile()}
+          />
           <ListRow
             icon="text"
             title="Paste text"
@@ -49,7 +60,13 @@ export function ImportMaterial({ route, navigation }: ScreenProps<'Import'>) {
             disabled={busy}
             onPress={() => setPasting(true)}
           />
-          <ListRow icon="download" title="Get the template" subtitle="A spreadsheet to fill in" chevron={false} onPress={() => void saveTemplate().catch(showError)} />
+          <ListRow
+            icon="download"
+            title="Get the template"
+            subtitle="A spreadsheet to fill in"
+            chevron={false}
+            onPress={() => void saveTemplate().catch(showError)}
+          />
         </RowGroup>
         <AiSources onPicked={setMaterial} />
         <ImportList />

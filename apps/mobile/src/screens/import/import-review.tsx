@@ -30,8 +30,16 @@ export function ImportReview({ route }: ScreenProps<'ImportReview'>) {
     <ListDetail
       route={detail}
       list={<DraftList job={job} openId={detail.openId} onOpen={detail.open} />}
-      renderDetail={(draftId) => <DraftEditor key={draftId} importId={importId} draftId={draftId} onClose={detail.close} />}
-      placeholder={<Empty icon="edit" title="Check before you add" message="Choose a draft to read or correct it, or untick it to leave it out." />}
+      renderDetail={(draftId) => (
+        <DraftEditor key={draftId} importId={importId} draftId={draftId} onClose={detail.close} />
+      )}
+      placeholder={
+        <Empty
+          icon="edit"
+          title="Check before you add"
+          message="Choose a draft to read or correct it, or untick it to leave it out."
+        />
+      }
     />
   );
 }

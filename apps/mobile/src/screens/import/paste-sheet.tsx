@@ -12,7 +12,11 @@ interface PasteSheetProps {
 
 export function PasteSheet({ text, onChange, onDone, onClose }: PasteSheetProps) {
   return (
-    <Sheet title="Paste text" onClose={onClose} footer={<Button label="Continue" disabled={!text.trim()} onPress={onDone} />}>
+    <Sheet
+      title="Paste text"
+      onClose={onClose}
+      footer={<Button label="Continue" disabled={!text.trim()} onPress={onDone} />}
+    >
       <TextField
         label="Questions"
         hint="A typed list with its answers, or rows copied from a spreadsheet."

@@ -13,7 +13,11 @@ const KINDS = [
 
 /** A bank is named after its file until the learner types a name. */
 export const bankNameFor = (fileName: string): string =>
-  fileName.replace(/\.\w+$/, '').replaceAll('_', ' ').slice(0, LIMITS.bankName).trim();
+  fileName
+    .replace(/\.\w+$/, '')
+    .replaceAll('_', ' ')
+    .slice(0, LIMITS.bankName)
+    .trim();
 
 /** Keeps both answers while the learner switches between them. `confirm` gives the target, or shows what is missing. */
 export function useTargetChoice(initial: Place | null, suggestedName: string) {
@@ -22,7 +26,12 @@ export function useTargetChoice(initial: Place | null, suggestedName: string) {
   const [place, setPlace] = useState(initial);
   const [tried, setTried] = useState(false);
   const name = typedName ?? suggestedName;
-  const problem = kind === 'new' ? bankNameSchema.safeParse(name).error?.issues[0]?.message : place ? undefined : 'Choose a bank.';
+  const problem =
+    kind === 'new'
+      ? bankNameSchema.safeParse(name).error?.issues[0]?.message
+      : place
+        ? undefined
+        : 'Choose a bank.';
 
   function confirm(): ImportTarget | null {
     setTried(true);
