@@ -26,21 +26,30 @@ export const briefly = async (name: string, content: string | Uint8Array) =>
 export const zipOf = (parts: Record<string, string>) =>
   zipSync(Object.fromEntries(Object.entries(parts).map(([name, xml]) => [name, strToU8(xml)])));
 
-type Cell = string | number | null;
+/** A number may come with the index of its style in `formats`. */
+type Cell = string | number | null | [value: number, style: number];
 
-export function workbookOf(sheets: Record<string, Cell[][]>): Uint8Array {
+/** A format is the number of a built-in one, or its code as XML writes it. */
+export function workbookOf(sheets: Record<string, Cell[][]>, formats: (number | string)[] = [0]): Uint8Array {
   const strings: string[] = [];
   const cellXml = (cell: Cell, place: string) =>
     typeof cell === 'string'
       ? `<c r="${place}" t="s"><v>${strings.push(`<si><t>${cell}</t></si>`) - 1}</v></c>`
-      : `<c r="${place}"><v>${cell}</v></c>`;
+      : typeof cell === 'number'
+        ? `<c r="${place}"><v>${cell}</v></c>`
+        : `<c r="${place}" s="${cell?.[1]}"><v>${cell?.[0]}</v></c>`;
+  const codes = formats.map((code, at) =>
+    typeof code === 'string' ? `<numFmt numFmtId="${164 + at}" formatCode="${code}"/>` : '',
+  );
+  const styles = formats.map((code, at) => `<xf numFmtId="${typeof code === 'string' ? 164 + at : code}"/>`);
   const rowXml = (cells: Cell[], row: number) =>
     `<row r="${row}">${cells.map((cell, at) => (cell === null ? '' : cellXml(cell, String.fromCharCode(65 + at) + row))).join('')}</row>`;
   const relationships = 'http://schemas.openxmlformats.org/officeDocument/2006/relationships';
   const names = Object.keys(sheets);
   return zipOf({
     'xl/workbook.xml': `<workbook xmlns:r="${relationships}"><sheets>${names.map((name, at) => `<sheet name="${name}" sheetId="${at + 1}" r:id="r${at}"/>`).join('')}</sheets></workbook>`,
-    'xl/_rels/workbook.xml.rels': `<Relationships>${names.map((_, at) => `<Relationship Id="r${at}" Type="${relationships}/worksheet" Target="worksheets/sheet${at}.xml"/>`).join('')}</Relationships>`,
+    'xl/_rels/workbook.xml.rels': `<Relationships>${names.map((_, at) => `<Relationship Id="r${at}" Type="${relationships}/worksheet" Target="worksheets/sheet${at}.xml"/>`).join('')}<Relationship Id="styles" Type="${relationships}/styles" Target="styles.xml"/></Relationships>`,
+    'xl/styles.xml': `<styleSheet><numFmts>${codes.join('')}</numFmts><cellXfs>${styles.join('')}</cellXfs></styleSheet>`,
     ...Object.fromEntries(
       Object.values(sheets).map((rows, at) => [
         `xl/worksheets/sheet${at}.xml`,

@@ -183,6 +183,28 @@ describe('workbooks', () => {
     expect(found.filter((one) => brief(one) !== `问题 ${one.line} = answer ${one.line}`)).toEqual([]);
   });
 
+  it.each([
+    [0.5, 9, '50%'],
+    [0.75, 12, '3/4'],
+    [2.5, 2, '2.50'],
+    [7, '000', '007'],
+    [9.81, '0.0&quot; m/s²&quot;', '9.8 m/s²'],
+    [46418, 'd mmmm yyyy', '31 January 2027'],
+    [46418, 14, '2027-01-31'],
+    [0.1 + 0.2, 'General', '0.3'],
+  ])('reads %d in format %s as it is shown', async (stored, format, shown) => {
+    const sheet = workbookOf(
+      {
+        One: [
+          ['question', 'answer'],
+          ['How much?', [stored, 1]],
+        ],
+      },
+      [0, format],
+    );
+    expect(await briefly('bank.xlsx', sheet)).toEqual([`How much? = ${shown}`]);
+  });
+
   it('reads every sheet, taking the type from its name', async () => {
     const found = await read(
       'bank.xlsx',

@@ -1,11 +1,12 @@
 // Cuts a workbook into small ones. read-excel-file parses a whole workbook in one go, which would freeze the
 // screen for a large one, and inflates large parts in a Worker, which Hermes lacks.
-import { DecodeUTF8, strToU8, zipSync } from 'fflate';
+import { DecodeUTF8, strFromU8, strToU8, zipSync } from 'fflate';
 
 import { Refusal } from '@aqb/domain';
 
 import { ROWS_PER_SLICE, type Checkpoint } from '../found';
 import { joinBytes, unzipParts } from '../unzip';
+import { showingNumbers } from './number-formats';
 
 const SHEET_PART = /^xl\/worksheets\/[^/]+\.xml$/;
 const STRINGS_PART = /^xl\/sharedStrings\.xml$/i;
@@ -45,6 +46,8 @@ export async function* workbookSlices(bytes: Uint8Array, checkpoint?: Checkpoint
     if (SHEET_PART.test(name)) frame[name] = strToU8('<worksheet><sheetData></sheetData></worksheet>');
     else if (name !== stringsName && !name.endsWith('calcChain.xml')) frame[name] = joinBytes(pieces);
   }
+  const textOf = (name: string) => strFromU8(frame[name] ?? new Uint8Array());
+  const showNumbers = showingNumbers(textOf('xl/workbook.xml'), textOf('xl/styles.xml'));
 
   for (const [nth, name] of sheetNames.entries()) {
     const sheet = await elementsOf(parts.get(name) ?? [], 'row', 'sheetData', () =>
@@ -67,7 +70,7 @@ export async function* workbookSlices(bytes: Uint8Array, checkpoint?: Checkpoint
           (_, opening: string, index: string) =>
             opening + (used.push(strings.items[Number(index)] ?? '<si/>') - 1),
         );
-      const slice = { ...frame, [name]: strToU8(before + rows + sheet.after) };
+      const slice = { ...frame, [name]: strToU8(before + showNumbers(rows) + sheet.after) };
       if (stringsName) slice[stringsName] = strToU8(strings.before + used.join('') + strings.after);
       yield { archive: zipSync(slice, { level: 0 }).slice().buffer, rowsAbove: rowsAbove ?? start };
     }
