@@ -10,8 +10,9 @@ import { button, openTab } from './steps';
 export async function openMePage(page: Page, title: string) {
   await openTab(page, 'Me');
   const row = page.getByRole('button', { name: new RegExp(`^${title}`) }).first();
-  // On a phone another page may cover the list. A second press of the tab goes back to it.
-  if (!(await row.isVisible())) await openTab(page, 'Me');
+  // On a phone another page may cover the list.
+  await expect(row.or(button(page, 'Back')).first()).toBeVisible();
+  if (!(await row.isVisible())) await button(page, 'Back').click();
   await row.click();
 }
 

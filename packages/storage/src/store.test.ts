@@ -98,6 +98,15 @@ describe('undo', () => {
     expect(await store.read((db) => listTags(db, workspaceId))).toMatchObject([{ name: 'kept' }]);
   });
 
+  it('stays on offer when a later change blocks all of it', async () => {
+    const [id] = (await add(choiceQuestion('First'))).value;
+    const [second, third] = [await edit(id, 'Second'), await edit(id, 'Third')];
+    expect((await undo(second)).skipped).toEqual({ questions: 1 });
+    await undo(third);
+    await undo(second);
+    expect(await find('first')).toEqual([id]);
+  });
+
   it('offers the latest changes after a restart', async () => {
     const folder = scratchFolder();
     const first = await openDevice(folder);

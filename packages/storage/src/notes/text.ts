@@ -5,7 +5,8 @@ import type { Reader } from '../core/reader';
 import { allOf, sql } from '../core/sql';
 import type { Transaction } from '../core/transaction';
 import { decodeBody, encodeBody } from './codec';
-import { createNote, editableNote, type Note, readNote, UNREADABLE_NOTE } from './notes';
+import { copyAsConflicted } from './conflicted-copy';
+import { editableNote, type Note, readNote, UNREADABLE_NOTE } from './notes';
 
 const VERSION_INTERVAL_MS = 5 * 60_000;
 /** Losing this many characters in one save may be a slip, such as typing over a selection. */
@@ -77,20 +78,6 @@ async function writeText(tx: Transaction, id: number, { title, markdown }: NoteT
   await tx.update('notes', sql`id = ${id}`, { title, body: encodeBody(markdown) });
 }
 
-async function copyBeside(tx: Transaction, { id, workspaceId, kind, tagIds }: Note): Promise<number> {
-  const noteId = await createNote(tx, workspaceId, kind);
-  await tx.update('notes', sql`id = ${noteId}`, { conflictOfId: id });
-  await tx.insert(
-    'noteTags',
-    tagIds.map((tagId) => ({ noteId, tagId })),
-  );
-  const links = await tx.all<{ noteId: number; questionId: number; snapshot: string }>(
-    sql`SELECT ${noteId} AS noteId, questionId, snapshot FROM noteLinks WHERE noteId = ${id} AND deleted = 0`,
-  );
-  await tx.insert('noteLinks', links);
-  return noteId;
-}
-
 export interface NoteSave {
   /** What the editor last read or saved. */
   base: NoteText;
@@ -110,7 +97,7 @@ export async function saveNoteText(tx: Transaction, id: number, save: NoteSave):
   if (found?.kind === 'rich') {
     const stored = { title: found.title, markdown: found.markdown ?? '' };
     if (found.deleted || !(sameNoteText(stored, base) || sameNoteText(stored, text))) {
-      const copyId = await copyBeside(tx, found);
+      const copyId = await copyAsConflicted(tx, found, { title: '', body: encodeBody('') });
       await writeText(tx, copyId, text);
       return copyId;
     }

@@ -2,7 +2,8 @@
 import type { PortableRecord } from '@aqb/domain';
 
 import { listOf, raw, type Sql, sql } from '../core/sql';
-import type { Fields, Transaction } from '../core/transaction';
+import type { Transaction } from '../core/transaction';
+import { copyAsConflicted } from '../notes/conflicted-copy';
 import { toColumn } from '../records/columns';
 import { stagedFrom } from '../records/staging';
 
@@ -15,25 +16,6 @@ interface LocalNote {
   updatedAt: number;
   baseStamp: number | null;
   incoming: string;
-}
-
-const COPIED = {
-  noteElements: 'type, element',
-  noteTags: 'tagId',
-  noteLinks: 'questionId, snapshot',
-} as const;
-
-async function copyNote(tx: Transaction, { id, workspaceId, kind }: LocalNote, text: Fields): Promise<void> {
-  const noteId = await tx.insertOne('notes', { workspaceId, kind, conflictOfId: id, ...text });
-  for (const table of ['noteElements', 'noteTags', 'noteLinks'] as const) {
-    const rows = await tx.all<Fields>(
-      sql`SELECT ${raw(COPIED[table])} FROM ${raw(table)} WHERE noteId = ${id} AND deleted = 0`,
-    );
-    await tx.insert(
-      table,
-      rows.map((row) => ({ ...row, noteId })),
-    );
-  }
 }
 
 /** The page as it is here becomes the copy, so wherever the two pages clash the original can take the other's. */
@@ -83,11 +65,11 @@ export async function keepingBothNotes<Result>(
     const theirs = { title: toColumn(incoming.title), body: toColumn(incoming.body) };
     if (local.kind === 'paper') {
       if (local.baseStamp === null && local.updatedAt === incoming.updatedAt) continue;
-      await copyNote(tx, local, ours);
+      await copyAsConflicted(tx, local, ours);
       await yieldPage(tx, local.id);
       mergedPages.push(local.id);
     } else if (ours.title !== theirs.title || ours.body !== theirs.body) {
-      await copyNote(tx, local, incoming.updatedAt >= local.updatedAt ? ours : theirs);
+      await copyAsConflicted(tx, local, incoming.updatedAt >= local.updatedAt ? ours : theirs);
     }
   }
 

@@ -11,6 +11,8 @@ export interface UndoResult {
   label: string;
   /** How many records of each kind were left as they are, because they changed, were purged or gained contents. */
   skipped: Partial<Record<RecordKind, number>>;
+  /** All of it was skipped. It stays on offer, for when the change in its way has been undone. */
+  blocked?: true;
 }
 
 class IdsByKind extends Map<RecordKind, Set<number>> {
@@ -43,6 +45,7 @@ async function reverse(
 /** Whether a record fits is only known once every step is reversed, so this tries again without those that don't. */
 async function reverseWhatFits(tx: Transaction, steps: Step[], skipped: IdsByKind): Promise<IdsByKind> {
   await tx.run(sql`SAVEPOINT undo`);
+  const stepsBefore = tx.steps.length;
   for (;;) {
     const placed = new IdsByKind();
     for (const step of steps) {
@@ -58,6 +61,7 @@ async function reverseWhatFits(tx: Transaction, steps: Step[], skipped: IdsByKin
     }
     if (allFit) return placed;
     await tx.run(sql`ROLLBACK TO undo`);
+    tx.steps.length = stepsBefore;
   }
 }
 
@@ -79,14 +83,17 @@ export async function undoChange(tx: Transaction, changeId: number): Promise<Und
     sql`SELECT step FROM changeSteps WHERE changeId = ${changeId} ORDER BY id DESC`,
   );
   const skipped = new IdsByKind();
+  const stepsBefore = tx.steps.length;
   const placed = await reverseWhatFits(
     tx,
     stored.map((step) => JSON.parse(step) as Step),
     skipped,
   );
   await trashUncreated(tx, placed, label);
+  const counts = [...skipped].filter(([, ids]) => ids.size > 0).map(([kind, ids]) => [kind, ids.size]);
+  const result: UndoResult = { label, skipped: Object.fromEntries(counts) };
+  if (tx.steps.length === stepsBefore && counts.length > 0) return { ...result, blocked: true };
   await tx.run(sql`UPDATE changes SET undone = 1 WHERE id = ${changeId}`);
   await tx.run(sql`DELETE FROM changeSteps WHERE changeId = ${changeId}`);
-  const counts = [...skipped].filter(([, ids]) => ids.size > 0).map(([kind, ids]) => [kind, ids.size]);
-  return { label, skipped: Object.fromEntries(counts) };
+  return result;
 }

@@ -16,11 +16,11 @@ const NOUNS: Partial<Record<RecordKind, string>> = {
   noteLinks: 'note link',
 };
 
-export function describeUndo({ label, skipped }: UndoResult): string {
+export function describeUndo({ label, skipped, blocked }: UndoResult): string {
   const parts = Object.entries(skipped).map(([kind, count]) =>
     counted(count, NOUNS[kind as RecordKind] ?? 'item'),
   );
   return parts.length === 0
     ? `Undone: ${label}`
-    : `Undone: ${label}. Skipped because of later changes: ${parts.join(', ')}.`;
+    : `${blocked ? 'Not undone' : 'Undone'}: ${label}. Skipped because of later changes: ${parts.join(', ')}.`;
 }
