@@ -6,7 +6,7 @@ import { Empty, ListDetail } from '../../components';
 import { useDetailRoute } from '../../hooks/use-app-navigation';
 import { noteKey } from '../../routes/note-key';
 import { getStore } from '../../stores/database';
-import { NoteEditor } from './note-editor';
+import { NotePane } from './note-pane';
 import { NO_FILTERS } from './note-filters';
 import { NoteTimeline } from './note-timeline';
 
@@ -31,7 +31,7 @@ export function NotesTab() {
           onStart={start}
         />
       }
-      renderDetail={(key) => <NoteEditor openKey={key} onMove={route.open} onClose={route.close} />}
+      renderDetail={(key) => <NotePane openKey={key} onMove={route.open} onClose={route.close} />}
       placeholder={
         <Empty
           icon="note"

@@ -9,14 +9,14 @@ import { RichNote } from './rich-note';
 
 const PaperNote = lazy(() => import('./paper/paper-note').then((loaded) => ({ default: loaded.PaperNote })));
 
-interface NoteEditorProps {
+interface NotePaneProps {
   openKey: string;
   /** The note goes on under another key, as a conflicted copy. */
   onMove: (key: string) => void;
   onClose: () => void;
 }
 
-export function NoteEditor({ openKey, onMove, onClose }: NoteEditorProps) {
+export function NotePane({ openKey, onMove, onClose }: NotePaneProps) {
   const { note, state } = useOpenNote(openKey);
   const { address, stored, unsaved, readError } = state;
   const currentKey = noteKey(address);
