@@ -360,7 +360,7 @@ describe('bulk work', () => {
     const copying = await change(storage.copyQuestions, { ids: [original] }, top);
     await write(storage.mergeQuestions, [[copying.value[0], original]]);
     expect(storage.describeUndo(await undo(copying))).toBe(
-      'Undone: Change. Skipped because of later changes: 1 question.',
+      'Not undone: Change. Skipped because of later changes: 1 question.',
     );
     expect(await stems()).toEqual(['Q']);
   });
