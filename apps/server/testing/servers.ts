@@ -79,4 +79,3 @@ export async function startTestServer(settings: NodeJS.ProcessEnv = {}) {
     },
   };
 }
-export type TestServer = Awaited<ReturnType<typeof startTestServer>>;

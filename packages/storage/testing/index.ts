@@ -1,5 +1,5 @@
 // Storage on Node, for tests and benchmarks.
-export { listOf, raw, sql } from '../src/core/sql';
+export { raw, sql } from '../src/core/sql';
 export * from './connection';
 export * from './device';
 export * from './files';
