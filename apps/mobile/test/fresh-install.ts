@@ -6,6 +6,7 @@ import { cleanup, configure } from '@testing-library/react-native';
 import { Dimensions } from 'react-native';
 
 import { useDatabase } from '../src/stores/database';
+import { useOpenDialogs } from '../src/stores/dialogs';
 import { deviceFolder } from './sqlite';
 
 // The first render compiles React Native's components as it meets them.
@@ -20,6 +21,7 @@ afterEach(async () => {
   cleanup();
   await useDatabase.getState().store?.close();
   useDatabase.setState({}, true);
+  useOpenDialogs.setState({ dialogs: [] });
   await AsyncStorage.clear();
   rmSync(deviceFolder, { recursive: true, force: true });
 });

@@ -10,7 +10,18 @@ jest.mock('expo-crypto', () => ({
   ...jest.requireActual('expo-crypto'),
   randomUUID: require('node:crypto').randomUUID,
   digest: (algorithm, bytes) => require('node:crypto').subtle.digest(algorithm, bytes),
+  getRandomValues: (bytes) => require('node:crypto').randomFillSync(bytes),
+  digestStringAsync: async (_algorithm, text, { encoding }) =>
+    require('node:crypto').createHash('sha256').update(text).digest(encoding),
 }));
+jest.mock('expo-secure-store', () => {
+  const items = new Map();
+  return {
+    getItemAsync: async (key) => items.get(key) ?? null,
+    setItemAsync: async (key, value) => void items.set(key, value),
+    deleteItemAsync: async (key) => void items.delete(key),
+  };
+});
 jest.mock('expo-font', () => ({ ...jest.requireActual('expo-font'), useFonts: () => [true, null] }));
 jest.mock('@react-native-async-storage/async-storage', () =>
   require('@react-native-async-storage/async-storage/jest/async-storage-mock'),

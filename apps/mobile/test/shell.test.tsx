@@ -1,9 +1,10 @@
 // The frame of the app, on the code that only phones run.
 import { listWorkspaces } from '@aqb/storage';
-import { screen } from '@testing-library/react-native';
-import { Platform } from 'react-native';
+import { act, screen } from '@testing-library/react-native';
+import { Platform, TextInput } from 'react-native';
 
 import { getStore } from '../src/stores/database';
+import { askToConfirm } from '../src/stores/dialogs';
 import { chooseFromMenu, find, press, pressAndroidBack, resizeWindow, startApp, type } from './steps';
 
 const heading = (name: string) => screen.queryByRole('heading', { name });
@@ -33,6 +34,22 @@ test('a workspace is created, and renamed from the system menu', async () => {
   expect((await getStore().read(listWorkspaces)).map(({ name }) => name)).toEqual(['My studies', 'Tax law']);
 });
 
+test('a field in a sheet is never handed its old text after a keystroke', async () => {
+  await startApp();
+  await press('button', 'Workspace: My studies');
+  await press('button', 'New workspace');
+  const drawField = TextInput.prototype.render;
+  const draw = jest.spyOn(TextInput.prototype, 'render');
+  const values = [];
+  draw.mockImplementation(function () {
+    values.push(this.props.value);
+    return drawField.call(this);
+  });
+  await type('Name', '法');
+  draw.mockRestore();
+  expect(new Set(values)).toEqual(new Set(['法']));
+});
+
 test('an open page stays open as the window changes between one pane and two', async () => {
   await startApp();
   await resizeWindow(1180, 820);
@@ -58,6 +75,20 @@ if (Platform.OS === 'android') {
 
     await press('button', 'About');
     await find('heading', 'About');
+    await pressAndroidBack();
+    expect(await find('heading', 'Me')).toBeOnTheScreen();
+  });
+
+  test('Back closes a sheet before the page that began to listen after it', async () => {
+    await startApp();
+    await resizeWindow(1180, 820);
+    await press('tab', 'Me');
+    await press('button', 'About');
+    act(() => void askToConfirm({ title: 'Sure?', confirmLabel: 'Yes' }));
+    await resizeWindow(390, 844);
+    await pressAndroidBack();
+    expect(heading('Sure?')).toBeNull();
+    expect(heading('About')).toBeOnTheScreen();
     await pressAndroidBack();
     expect(await find('heading', 'Me')).toBeOnTheScreen();
   });

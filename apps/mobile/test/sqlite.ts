@@ -4,6 +4,7 @@ import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 
 import Database from 'better-sqlite3';
+import { Platform } from 'react-native';
 
 export const deviceFolder = mkdtempSync(join(tmpdir(), 'aqb-phone-'));
 
@@ -11,7 +12,9 @@ export const deviceFolder = mkdtempSync(join(tmpdir(), 'aqb-phone-'));
 const copyOf = (rows) => Array.from(rows, (row) => ({ ...row }));
 
 function execute(statement, params) {
-  const bound = params.map((value) => (Number.isInteger(value) ? BigInt(value) : value));
+  // On iOS expo-sqlite binds every number as a float, as better-sqlite3 does. On Android whole ones are integers.
+  const isBoundAsInteger = (value) => Platform.OS === 'android' && Number.isInteger(value);
+  const bound = params.map((value) => (isBoundAsInteger(value) ? BigInt(value) : value));
   if (!statement.reader) return { changes: statement.run(...bound).changes, getAllAsync: async () => [] };
   const rows = copyOf(statement.all(...bound));
   return { changes: statement.readonly ? 0 : rows.length, getAllAsync: async () => rows };

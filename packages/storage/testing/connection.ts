@@ -6,7 +6,7 @@ import Database from 'better-sqlite3';
 import { type Databases, databasesAsFiles, type SqlConnection, type SqlValue } from '../src';
 import { folderFiles } from './files';
 
-// better-sqlite3 binds every number as a float, which the app's driver does not.
+// better-sqlite3 binds every number as a float. On Android and the web, the driver does not.
 const bind = (params: SqlValue[]) =>
   params.map((value) => (Number.isInteger(value) ? BigInt(value as number) : value));
 

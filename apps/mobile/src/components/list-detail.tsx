@@ -1,10 +1,8 @@
 // A list with its detail: side by side when wide, one at a time when narrow.
-import { createContext, useEffect, useMemo, type ReactNode } from 'react';
+import { createContext, useMemo, type ReactNode } from 'react';
 import { View } from 'react-native';
 
-import { onHardwareBack } from '../device/dismiss';
 import type { DetailRoute } from '../hooks/use-app-navigation';
-import { useInView } from '../hooks/use-in-view';
 import { useIsWide } from '../hooks/use-is-wide';
 import { themedStyles } from '../theme';
 
@@ -36,14 +34,10 @@ export function ListDetail<Id extends string | number>({
   placeholder,
 }: ListDetailProps<Id>) {
   const styles = useStyles();
-  const inView = useInView();
   const isOpen = openId !== undefined;
   const split = useIsWide() && (isOpen || !!placeholder);
   const coversList = isOpen && !split;
   const covering = useMemo<Pane>(() => ({ side: 'whole', backToList: close }), [close]);
-
-  // After a link or a rotation there is no list in the stack for Android's Back to return to.
-  useEffect(() => (coversList && inView ? onHardwareBack(close) : undefined), [coversList, inView, close]);
 
   return (
     <View style={styles.panes}>

@@ -1,15 +1,25 @@
 // The frame of every screen: safe areas, the header, and a footer that stays above the keyboard.
 import { BottomTabBarHeightContext } from '@react-navigation/bottom-tabs';
 import { NavigationContext } from '@react-navigation/native';
-import { createContext, useContext, useState, type ReactNode, type Ref } from 'react';
+import {
+  createContext,
+  useContext,
+  useEffect,
+  useEffectEvent,
+  useState,
+  type ReactNode,
+  type Ref,
+} from 'react';
 import { View, type ScrollViewProps } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import { onHardwareBack } from '../device/dismiss';
 import {
   KeyboardAwareScrollView,
   KeyboardStickyView,
   type KeyboardAwareScrollViewRef,
 } from '../device/keyboard';
+import { useInView } from '../hooks/use-in-view';
 import { READING_WIDTH, space, themedStyles } from '../theme';
 import { IconButton } from './button';
 import { Header } from './header';
@@ -22,7 +32,7 @@ export interface ScreenFrameProps {
   subtitle?: string;
   /** Takes the place of the back button. */
   leading?: ReactNode;
-  /** Replaces what the back button does. */
+  /** Replaces what the back button does, and Android's Back. */
   onBack?: () => void;
   actions?: ReactNode;
   /** Pinned to the bottom, and to the top of the keyboard. */
@@ -40,7 +50,12 @@ export function Screen({ title, subtitle, leading, onBack, actions, footer, chil
 
   const inTabs = tabBarHeight !== undefined;
   const leavesRoute = !inTabs && pane?.side !== 'right';
-  const back = onBack ?? pane?.backToList ?? (leavesRoute ? navigation?.goBack : undefined);
+  const ownBack = onBack ?? pane?.backToList;
+  const back = ownBack ?? (leavesRoute ? navigation?.goBack : undefined);
+  const takesBack = useInView() && ownBack !== undefined;
+  const goBack = useEffectEvent(() => ownBack?.());
+  useEffect(() => (takesBack ? onHardwareBack(() => goBack()) : undefined), [takesBack]);
+
   const safeArea = {
     paddingTop: insets.top,
     paddingLeft: pane?.side === 'right' ? 0 : insets.left,

@@ -1,5 +1,5 @@
 // Text inputs: a labelled field with its error, and the rounded search field.
-import { useState, type ReactNode, type Ref } from 'react';
+import { useEffect, useState, type ReactNode, type Ref } from 'react';
 import { TextInput, View, type TextInputProps } from 'react-native';
 
 import { fonts, radius, space, themedStyles, TOUCH_TARGET, usePalette } from '../theme';
@@ -18,6 +18,26 @@ export function FieldError({ message }: { message?: string | null }) {
         {message}
       </Text>
     </Row>
+  );
+}
+
+/**
+ * A sheet's content gets its owner's state one render late. Shown that stale value, a phone's field would take
+ * each keystroke back and enter it again, which moves the caret and breaks composing, as of Chinese.
+ */
+function Input({ value, onChangeText, ...input }: TextInputProps & { ref?: Ref<TextInput> }) {
+  const [justTyped, setJustTyped] = useState<string>();
+  // eslint-disable-next-line react-hooks/set-state-in-effect -- It has to last for exactly one render.
+  useEffect(() => setJustTyped(undefined), [justTyped]);
+  return (
+    <TextInput
+      {...input}
+      value={value === undefined ? undefined : (justTyped ?? value)}
+      onChangeText={(text) => {
+        setJustTyped(text);
+        onChangeText?.(text);
+      }}
+    />
   );
 }
 
@@ -54,7 +74,7 @@ export function TextField({
         </Text>
       )}
       <View style={[styles.box, focused && styles.focused, !!error && styles.invalid]}>
-        <TextInput
+        <Input
           aria-label={label}
           placeholderTextColor={colors.secondary}
           keyboardAppearance={colors.scheme}
@@ -91,7 +111,7 @@ export function SearchField({ label, value, onChangeText, autoFocus }: SearchFie
   return (
     <View style={[styles.box, styles.search, focused && styles.focused]}>
       <Icon name="search" size={18} color="secondary" />
-      <TextInput
+      <Input
         role="searchbox"
         aria-label={label}
         placeholder={label}

@@ -1,17 +1,30 @@
 // The platform's ways of backing out of something: Android's Back button here, Escape in a browser.
 import { BackHandler, Keyboard, type View } from 'react-native';
 
-/** The newest listener alone is called. Returns a function that stops listening. */
+let openLayers = 0;
+
+/** For layers. The newest listener alone is called. Returns a function that stops listening. */
 export function onDismissRequest(dismiss: () => void): () => void {
   const subscription = BackHandler.addEventListener('hardwareBackPress', () => {
     dismiss();
     return true;
   });
-  return () => subscription.remove();
+  openLayers++;
+  return () => {
+    subscription.remove();
+    openLayers--;
+  };
 }
 
-/** Android's Back button alone. A browser's Back button goes through the URL. */
-export const onHardwareBack = onDismissRequest;
+/** For screens, which give way to any layer, even an older one. A browser's Back button goes through the URL. */
+export function onHardwareBack(back: () => void): () => void {
+  const subscription = BackHandler.addEventListener('hardwareBackPress', () => {
+    if (openLayers > 0) return false;
+    back();
+    return true;
+  });
+  return () => subscription.remove();
+}
 
 /** Takes the keyboard from the screen that a layer is about to cover. */
 export const releaseFocus = (): (() => void) => {

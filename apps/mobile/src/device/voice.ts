@@ -1,11 +1,13 @@
 // Records and plays voice clips. The microphone is asked for here and nowhere else.
 import type { MediaExtension } from '@aqb/domain';
 import { createAudioPlayer, requestRecordingPermissionsAsync, setAudioModeAsync } from 'expo-audio';
+import { activateKeepAwakeAsync, deactivateKeepAwake } from 'expo-keep-awake';
 
 import { takeTemporaryFile } from './file-uri';
 import { CLIP_EXTENSION, newRecorder } from './recorder';
 
 const BIT_RATE = 64_000;
+const RECORDING = 'recording';
 
 export interface Clip {
   bytes: Uint8Array;
@@ -18,9 +20,11 @@ export interface Recording {
   finish(): Promise<Clip>;
 }
 
+let audioMode: Promise<void> | undefined;
+
 /** iOS plays through the earpiece for as long as recording is allowed. */
 const allowRecording = (allowsRecording: boolean) =>
-  setAudioModeAsync({ allowsRecording, playsInSilentMode: true });
+  (audioMode = setAudioModeAsync({ allowsRecording, playsInSilentMode: true }));
 
 export async function startRecording(): Promise<Recording | 'denied'> {
   if (!(await requestRecordingPermissionsAsync()).granted) return 'denied';
@@ -28,12 +32,16 @@ export async function startRecording(): Promise<Recording | 'denied'> {
   const recorder = newRecorder(BIT_RATE);
   await recorder.prepareToRecordAsync();
   recorder.record();
+  // The screen locking by itself would end the clip. A browser may refuse, and records all the same.
+  const awake = activateKeepAwakeAsync(RECORDING);
+  awake.catch(() => undefined);
   const seconds = () => recorder.getStatus().durationMillis / 1000;
   return {
     seconds,
     async finish() {
       // Stopping resets it.
       const durationSec = seconds();
+      awake.then(() => deactivateKeepAwake(RECORDING)).catch(() => undefined);
       await recorder.stop();
       await allowRecording(false);
       if (!recorder.uri) throw new Error('The recorder made no file.');
@@ -54,8 +62,11 @@ export function playClip(uri: string, { onProgress, onEnd }: PlaybackListener): 
     if (didJustFinish || error) onEnd(!!error);
     else onProgress(currentTime);
   });
-  player.play();
+  let stopped = false;
+  // Until a mode has been set, an iPhone's silent switch mutes the clip.
+  (audioMode ?? allowRecording(false)).then(() => stopped || player.play()).catch(() => onEnd(true));
   return () => {
+    stopped = true;
     subscription.remove();
     player.pause();
     player.remove();

@@ -16,6 +16,8 @@ const Tabs = createBottomTabNavigator();
 
 // Screens draw their own headers.
 const NO_HEADER = { headerShown: false };
+// iOS 26 would take a rightward swipe from anywhere as Back, even on a page that is being written on.
+const STACK_OPTIONS = { ...NO_HEADER, fullScreenGestureEnabled: false };
 
 const guarded = ({ children }: { children: ReactElement }) => <CrashBoundary>{children}</CrashBoundary>;
 
@@ -40,7 +42,7 @@ function TabsScreen() {
           navigationKey={tab[0] === 'Me' ? undefined : workspaceKey}
         >
           {() => (
-            <Stack.Navigator screenOptions={NO_HEADER} screenLayout={guarded}>
+            <Stack.Navigator screenOptions={STACK_OPTIONS} screenLayout={guarded}>
               {stackScreen(tab)}
             </Stack.Navigator>
           )}
@@ -63,7 +65,7 @@ export function AppNavigator() {
 
   return (
     <NavigationContainer theme={theme} linking={linking} documentTitle={{ enabled: false }}>
-      <Stack.Navigator screenOptions={NO_HEADER} screenLayout={guarded}>
+      <Stack.Navigator screenOptions={STACK_OPTIONS} screenLayout={guarded}>
         <Stack.Screen name="Tabs" component={TabsScreen} />
         {Object.entries<{ component: unknown }>(STACK_SCREENS).map(stackScreen)}
       </Stack.Navigator>

@@ -1,7 +1,10 @@
 // What storage needs from the device that it runs on.
 export type SqlValue = string | number | null;
 
-/** One open SQLite database. Storage never has two calls on it under way at once. */
+/**
+ * One open SQLite database. Storage never has two calls on it under way at once. iOS binds whole numbers
+ * as floats, so SQL that divides a parameter or joins it to text has to cast it.
+ */
 export interface SqlConnection {
   /** Runs statements that take no parameters. */
   exec(script: string): Promise<void>;

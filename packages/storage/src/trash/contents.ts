@@ -48,7 +48,7 @@ export function listTrash(db: Reader): Promise<TrashEntry[]> {
   });
   return db.all(sql`
     SELECT trash.id, kind, label, deletedAt, questionCount,
-      max(0, (${TRASH_TERM + DAY - 1} - ${ageInTrash(db.host.now())}) / ${DAY}) AS daysLeft,
+      max(0, CAST((${TRASH_TERM + DAY - 1} - ${ageInTrash(db.host.now())}) / ${DAY} AS INTEGER)) AS daysLeft,
       coalesce(banks.name, workspaces.name) AS place,
       CASE WHEN workspaces.deleted AND workspaces.trashId IS NOT trash.id THEN workspaces.name
         WHEN banks.deleted AND banks.trashId IS NOT trash.id THEN banks.name END AS deletedPlace

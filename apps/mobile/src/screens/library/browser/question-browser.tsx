@@ -1,14 +1,12 @@
 // Browses, searches and selects the questions of a bank, or of all banks when none is given.
 import { counted, type QuestionListing } from '@aqb/domain';
 import { type Bank, reorderQuestions, type Spot } from '@aqb/storage';
-import { useEffect, useEffectEvent, useMemo, useState } from 'react';
+import { useMemo, useState } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { Button, Column, IconButton, Row, Screen } from '../../../components';
-import { onHardwareBack } from '../../../device/dismiss';
 import { useAction } from '../../../hooks/use-action';
 import { useAppNavigation, type DetailRoute } from '../../../hooks/use-app-navigation';
-import { useInView } from '../../../hooks/use-in-view';
 import { useTags } from '../../../hooks/use-tags';
 import { ALL_BANKS } from '../../../routes';
 import { offerUndo } from '../../../stores/actions';
@@ -57,9 +55,6 @@ export function QuestionBrowser({ bank, route }: { bank?: Bank; route: DetailRou
     selecting.stop();
     setPlacing(undefined);
   };
-  const goBack = useEffectEvent(leaveMode);
-  const inView = useInView();
-  useEffect(() => (inMode && inView ? onHardwareBack(() => goBack()) : undefined), [inMode, inView]);
 
   const startPlacing = () => {
     setPlacing(selecting.chosen);
@@ -112,6 +107,7 @@ export function QuestionBrowser({ bank, route }: { bank?: Bank; route: DetailRou
   return (
     <Screen
       title={inMode ? modeTitle : name}
+      onBack={inMode ? leaveMode : undefined}
       leading={
         inMode ? (
           <IconButton
