@@ -10,10 +10,11 @@ import { button, openTab } from './steps';
 export async function openMePage(page: Page, title: string) {
   await openTab(page, 'Me');
   const row = page.getByRole('button', { name: new RegExp(`^${title}`) }).first();
-  // On a phone another page may cover the list.
-  await expect(row.or(button(page, 'Back')).first()).toBeVisible();
-  if (!(await row.isVisible())) await button(page, 'Back').click();
-  await row.click();
+  // On a phone another page may cover the list, or be on its way out.
+  await expect(async () => {
+    if (!(await row.isVisible())) await button(page, 'Back').click({ timeout: 2_000 });
+    await row.click({ timeout: 2_000 });
+  }).toPass({ timeout: 30_000 });
 }
 
 async function fillSignInPage(page: Page, email: string, action: string) {
