@@ -25,6 +25,11 @@ export default defineConfig({
   },
   projects: [
     { name: 'phone', use: { viewport: { width: 390, height: 844 }, hasTouch: true } },
-    { name: 'tablet', use: { viewport: { width: 1180, height: 820 }, hasTouch: true } },
+    // What storage and sync keep does not depend on the screen, so only the acceptance checks among them run twice.
+    {
+      name: 'tablet',
+      grepInvert: /^(?!.*@check).*@(storage|sync)/,
+      use: { viewport: { width: 1180, height: 820 }, hasTouch: true },
+    },
   ],
 });
