@@ -15,6 +15,9 @@ import { connectionTo } from './sqlite-connection';
 const POOL_FOLDER = 'expo-sqlite';
 const POOL_HEADER_BYTES = 4096;
 
+/** A browser charges for each read or write of a page, more than for its size. It applies to a new database only. */
+const PAGE_BYTES = 32_768;
+
 const behind = new WeakMap<SqlConnection, SQLiteDatabase>();
 
 const load = async (path: string) => deserializeDatabaseAsync(await deviceFiles.read(path));
@@ -29,6 +32,7 @@ async function deleteMain() {
 export const deviceDatabases: Databases = {
   async openMain() {
     const database = await openDatabaseAsync(MAIN_DATABASE);
+    await database.execAsync(`PRAGMA page_size = ${PAGE_BYTES}`);
     const connection = connectionTo(database);
     behind.set(connection, database);
     return connection;
@@ -52,6 +56,11 @@ export const deviceDatabases: Databases = {
   },
 
   saveCopy: (connection, path) => save(behind.get(connection) as SQLiteDatabase, path),
+
+  async copyMain(inTurn, path) {
+    const bytes = await inTurn((connection) => (behind.get(connection) as SQLiteDatabase).serializeAsync());
+    await deviceFiles.write(path, bytes);
+  },
 
   // SQLite will not read a file whose header is damaged, so its bytes are taken from the pool.
   async moveMainTo(path) {

@@ -3,6 +3,8 @@ import { useCallback, useEffect, useRef, useState } from 'react';
 
 /** Work between two chances to draw. */
 const SLICE_MS = 40;
+/** Showing progress draws the screen again, which can cost as much as a slice of work. */
+const PROGRESS_EVERY_MS = 250;
 
 class Cancelled extends Error {}
 
@@ -23,8 +25,12 @@ export function useSlowTask() {
     if (task.current) return undefined;
     const started = (task.current = { cancelled: false });
     let drewAt = 0;
+    let reportedAt = 0;
     const letDraw = async (done: number) => {
-      setProgress(done);
+      if (Date.now() - reportedAt > PROGRESS_EVERY_MS) {
+        reportedAt = Date.now();
+        setProgress(done);
+      }
       await new Promise((resolve) => setTimeout(resolve));
       drewAt = Date.now();
       if (started.cancelled) throw new Cancelled();

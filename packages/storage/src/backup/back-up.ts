@@ -29,10 +29,11 @@ export async function writeBackup(source: Source, reason: Backup['reason']): Pro
   const { host } = source;
   const number = ((await listBackups(host))[0]?.number ?? 0) + 1;
   try {
-    await source.exclusive(async (connection) => {
-      await requireRoomFor(host, await databaseBytes(new Reader(connection, host)));
-      await host.databases.saveCopy(connection, UNFINISHED);
-    });
+    await requireRoomFor(
+      host,
+      await source.exclusive((connection) => databaseBytes(new Reader(connection, host))),
+    );
+    await host.databases.copyMain((work) => source.exclusive(work), UNFINISHED);
     await withCopy(host, UNFINISHED, forgetSync);
     const backup = await withCopy(host, UNFINISHED, async (db): Promise<Backup> => {
       await requireSound(db);

@@ -23,6 +23,14 @@ export const databasesAsFiles = ({ files, connect, absolutePath }: Driver): Data
     await connection.run('VACUUM INTO ?', [absolutePath(path)]);
   },
 
+  // With a write-ahead log, a second connection sees one moment while the first goes on reading and writing.
+  async copyMain(inTurn, path) {
+    const [mode] = await inTurn((main) => main.all<{ journal_mode: string }>('PRAGMA journal_mode', []));
+    if (mode?.journal_mode !== 'wal') return inTurn((main) => this.saveCopy(main, path));
+    const second = await connect(MAIN_DATABASE);
+    await this.saveCopy(second, path).finally(() => second.close());
+  },
+
   async moveMainTo(path) {
     for (const suffix of SUFFIXES) {
       if (await files.exists(MAIN_DATABASE + suffix))

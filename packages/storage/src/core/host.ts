@@ -49,6 +49,9 @@ export interface FileStore {
   freeBytes(): Promise<number>;
 }
 
+/** Runs work that has the main database's connection to itself. */
+export type InTurn = <Value>(work: (connection: SqlConnection) => Promise<Value>) => Promise<Value>;
+
 /** The device's main database, and copies of it that are kept as files. */
 export interface Databases {
   openMain(): Promise<SqlConnection>;
@@ -56,6 +59,8 @@ export interface Databases {
   openCopy(path: string): Promise<SqlConnection>;
   /** Replaces the file at `path` with a consistent copy of an open database. */
   saveCopy(connection: SqlConnection, path: string): Promise<void>;
+  /** As `saveCopy`, for the main database while it is in use. It keeps other work waiting as little as it can. */
+  copyMain(inTurn: InTurn, path: string): Promise<void>;
   /** Moves the closed main database, byte for byte, to files whose paths start with `path`. */
   moveMainTo(path: string): Promise<void>;
   /** Puts a copy in the place of the closed main database. The file is used up. */

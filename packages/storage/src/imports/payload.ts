@@ -54,7 +54,7 @@ export async function* draftsInBatches(db: Reader, where: Sql) {
     const rows: [id: number, payload: Payload][] = await db.json(sql`
       SELECT '[' || coalesce(group_concat('[' || id || ',' || payload || ']'), '') || ']'
       FROM (SELECT id, payload FROM draftQuestions WHERE id > ${after} AND ${where} ORDER BY id LIMIT 1000)`);
-    yield rows.map(([id, payload]) => ({ id, question: questionOf(payload) }));
+    if (rows.length > 0) yield rows.map(([id, payload]) => ({ id, question: questionOf(payload) }));
     after = rows.at(-1)?.[0];
   }
 }

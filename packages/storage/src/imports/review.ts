@@ -40,8 +40,6 @@ export interface ImportDraft {
 /** Told the share done between batches. It may wait, or throw to cancel. */
 type Checkpoint = (done: number) => void | Promise<void>;
 
-const ADDED_AT_ONCE = 2_000;
-
 /** Hands a job its drafts and makes it ready for review. */
 export async function stageDrafts(
   tx: Transaction,
@@ -158,13 +156,9 @@ export async function applyImport(
   checkpoint?: Checkpoint,
 ): Promise<{ bankId: number; count: number }> {
   const job = await importInReview(tx, importId);
-  const questions: LooseQuestion[] = [];
-  for await (const batch of draftsInBatches(tx, sql`importId = ${importId} AND accepted`)) {
-    for (const { question } of batch) questions.push(question);
-  }
-  if (questions.length === 0) throw new Refusal('Accept at least one question.');
-  // First, so that the questions reuse the drafts' room in the file.
-  await forgetDrafts(tx, importId);
+  const accepted = sql`importId = ${importId} AND accepted`;
+  const count = await tx.count(sql`SELECT count(*) FROM draftQuestions WHERE ${accepted}`);
+  if (count === 0) throw new Refusal('Accept at least one question.');
 
   const target = targetOfImport(job);
   const place =
@@ -173,16 +167,21 @@ export async function applyImport(
       : { bankId: await createBank(tx, job.workspaceId, target.newBankName), folderId: null };
   const firstId = await tx.nextId('questions');
   let added = 0;
-  for (const batch of inBatches(questions, ADDED_AT_ONCE)) {
-    await checkpoint?.(added / questions.length);
-    added += (await addQuestions(tx, place, batch, { source: job.source, importId })).length;
+  for await (const batch of draftsInBatches(tx, accepted)) {
+    await checkpoint?.(added / count);
+    // First, so that the questions reuse the drafts' room in the file.
+    await tx.run(sql`
+      DELETE FROM draftQuestions WHERE ${accepted} AND id BETWEEN ${batch[0]?.id ?? 0} AND ${batch.at(-1)?.id ?? 0}`);
+    const questions = batch.map(({ question }) => question);
+    added += (await addQuestions(tx, place, questions, { source: job.source, importId })).length;
   }
+  await forgetDrafts(tx, importId);
   await tx.run(sql`
     UPDATE importJobs SET status = 'applied', newBankName = NULL, targetBankId = ${place.bankId},
-      firstQuestionId = ${firstId}, addedCount = ${questions.length}
+      firstQuestionId = ${firstId}, addedCount = ${count}
     WHERE id = ${importId}`);
 
   const waiting = sql`SELECT id FROM importJobs WHERE status = 'ready' AND targetBankId = ${place.bankId}`;
   for (const otherId of await tx.column<number>(waiting)) await markDuplicates(tx, otherId);
-  return { bankId: place.bankId, count: questions.length };
+  return { bankId: place.bankId, count };
 }
