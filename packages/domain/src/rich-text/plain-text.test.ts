@@ -90,7 +90,8 @@ describe('escapePlainText', () => {
 test.each([
   ['Solve $\\frac{x+1}{2} \\le \\sqrt{y^2}$', 'Solve (x+1)/2 ≤ √y²'],
   ['$\\text{H}_2\\text{O}$ at $90^\\circ$,\n$e^{i\\pi}$', 'H₂O at 90°, e^(iπ)'],
-  ['$\\sqrt[3]{\\text{vol}} = \\frac12$ $\\ce{NaCl}$', '³√vol = 1/2 NaCl'],
+  ['$\\sqrt[3]{\\text{vol}} = \\frac12$ $\\ce{NaCl}$', '³√(vol) = 1/2 NaCl'],
+  ['$\\sqrt{2gh}$ $\\frac{1}{2}mv^2$ $\\frac{b}{2a}$ $\\vec x$', '√(2gh) (1/2)mv² b/(2a) x'],
   [`![](${IMAGE})`, '[Image]'],
   ['word '.repeat(100), `${'word '.repeat(40).trim()}…`],
 ])('the summary of %j', (markdown, summary) => expect(summarizeRichText(markdown)).toBe(summary));

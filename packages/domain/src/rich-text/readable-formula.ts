@@ -22,6 +22,9 @@ const SCRIPTS = {
 const MAX_DEPTH = 4;
 
 const grouped = (term: string) => (/^[^\s+\-*/=·×]*$/.test(term) ? term : `(${term})`);
+/** Under a root or a bar even a product needs brackets: √2gh would read as gh times √2. */
+const enclosed = (term: string) =>
+  /^(?:[\d.]+|d?\S(?:[²³]|[\^_]\w)?|\([^()]*\))$/.test(term) ? term : `(${term})`;
 
 function script(sign: keyof typeof SCRIPTS, term: string): string {
   const { from, to } = SCRIPTS[sign];
@@ -33,6 +36,7 @@ export function readableFormula(tex: string): string {
   let text = tex
     .replace(/\\\\/g, '; ')
     .replace(SILENT, '')
+    .replace(/\\(?:vec|mathbf) (?=\w)/g, '')
     .replace(/\\[dt]?frac ?(\d)(\d)/g, '$1/$2')
     .replace(/\\q?quad|\\[,;:! ]|(?<!\\)&/g, ' ')
     .replace(/\\([a-zA-Z]+)/g, (command, name: string) => SYMBOLS.get(name) ?? command);
@@ -43,11 +47,14 @@ export function readableFormula(tex: string): string {
       .replace(/([\^_])\{([^{}]*)\}/g, (_, sign: '^' | '_', term: string) => script(sign, term))
       .replace(
         /\\sqrt(?:\[(\w+)\])?\{([^{}]*)\}/g,
-        (_, root = '', term: string) => `${script('^', root)}√${grouped(term)}`,
+        (_, root = '', term: string) => `${script('^', root)}√${enclosed(term)}`,
       )
       .replace(
-        /\\[dt]?frac\{([^{}]*)\}\{([^{}]*)\}/g,
-        (_, top: string, bottom: string) => `${grouped(top)}/${grouped(bottom)}`,
+        /\\[dt]?frac\{([^{}]*)\}\{([^{}]*)\}(?=([a-zA-Zα-ω(]?))/g,
+        (_, top: string, bottom: string, factor: string) => {
+          const fraction = `${grouped(top)}/${enclosed(bottom)}`;
+          return factor ? `(${fraction})` : fraction;
+        },
       );
   }
   return text
