@@ -33,10 +33,8 @@ test('Back, a reload and a restart keep the place and the appearance', async ({ 
   await expectAccessible(page, 'me');
   await button(page, 'About').click();
   await expectAccessible(page, 'about');
-  if (test.info().project.name === 'phone') {
-    await page.goBack();
-    await expect(heading(page, 'About')).toBeHidden();
-  }
+  await page.goBack();
+  await expect(heading(page, 'About')).toBeHidden();
 
   await button(page, /^Appearance/).click();
   await expectAccessible(page, 'appearance');

@@ -1,8 +1,9 @@
 // A list with its detail: side by side when wide, one at a time when narrow.
-import { createContext, useMemo, type ReactNode } from 'react';
+import { createContext, useMemo, useState, type ReactNode } from 'react';
 import { View } from 'react-native';
 
 import type { DetailRoute } from '../hooks/use-app-navigation';
+import { useInView } from '../hooks/use-in-view';
 import { useIsWide } from '../hooks/use-is-wide';
 import { themedStyles } from '../theme';
 
@@ -38,6 +39,12 @@ export function ListDetail<Id extends string | number>({
   const split = useIsWide() && (isOpen || !!placeholder);
   const coversList = isOpen && !split;
   const covering = useMemo<Pane>(() => ({ side: 'whole', backToList: close }), [close]);
+
+  // A list that waits below in the stack costs nothing until it is first shown.
+  const inView = useInView();
+  const [seen, setSeen] = useState(inView);
+  if (inView && !seen) setSeen(true);
+  if (!seen) return null;
 
   return (
     <View style={styles.panes}>

@@ -1,5 +1,11 @@
 // Typed ways to move around the app.
-import { CommonActions, StackActions, useNavigation, useRoute } from '@react-navigation/native';
+import {
+  CommonActions,
+  StackActions,
+  useNavigation,
+  useRoute,
+  type NavigationState,
+} from '@react-navigation/native';
 import type { NativeStackNavigationProp } from '@react-navigation/native-stack';
 import { useCallback } from 'react';
 
@@ -33,8 +39,9 @@ export interface DetailRoute<Id> {
 }
 
 /**
- * Keeps what a list has open in one of its route's parameters. A narrow screen opens it by pushing the
- * same route again, so the back swipe, Android's Back and the browser's Back all return to the list.
+ * Keeps what a list has open in one of its route's parameters, with the bare list below it in the stack, so the
+ * back swipe, Android's Back and the browser's Back all return to the list. A narrow screen pushes the same
+ * route again. A wide tab slips the bare list underneath, so that the list on show keeps its place.
  */
 export function useDetailRoute<Id extends string | number = string>(param: string): DetailRoute<Id> {
   const navigation = useNavigation();
@@ -43,23 +50,40 @@ export function useDetailRoute<Id extends string | number = string>(param: strin
 
   const openId = idIn(params, param) as Id | undefined;
 
+  const listIsBelow = useCallback(() => {
+    const below = navigation.getState()?.routes.at(-2);
+    return below?.name === name && idIn(below.params, param) === undefined;
+  }, [navigation, name, param]);
+
   const open = useCallback(
     (id: Id) => {
       const opened = { ...params, [param]: id };
-      const inPlace = wide || openId !== undefined;
-      navigation.dispatch(inPlace ? CommonActions.setParams(opened) : StackActions.push(name, opened));
+      if (openId === undefined && !wide) navigation.dispatch(StackActions.push(name, opened));
+      else if (openId === undefined && navigation.getParent() && !listIsBelow())
+        navigation.dispatch(restack([{ name, params }], opened));
+      else navigation.dispatch(CommonActions.setParams(opened));
     },
-    [navigation, name, params, param, openId, wide],
+    [navigation, name, params, param, openId, wide, listIsBelow],
   );
 
   const close = useCallback(() => {
-    const below = navigation.getState()?.routes.at(-2);
-    const listIsBelow = below?.name === name && idIn(below.params, param) === undefined;
-    navigation.dispatch(listIsBelow ? StackActions.pop() : CommonActions.setParams({ [param]: undefined }));
-  }, [navigation, name, param]);
+    if (!listIsBelow()) navigation.dispatch(CommonActions.setParams({ [param]: undefined }));
+    else
+      navigation.dispatch(
+        wide && navigation.getParent() ? restack([], { ...params, [param]: undefined }) : StackActions.pop(),
+      );
+  }, [navigation, params, param, wide, listIsBelow]);
 
   return { openId, open, close };
 }
+
+/** Replaces what lies below the top route, which stays mounted and takes `params`. */
+const restack = (below: { name: string; params?: object }[], params: object) => (state: NavigationState) =>
+  CommonActions.reset({
+    ...state,
+    index: below.length,
+    routes: [...below, ...state.routes.slice(-1).map((top) => ({ ...top, params }))],
+  });
 
 const idIn = (params: object | undefined, param: string) =>
   (params as Record<string, unknown> | undefined)?.[param];
