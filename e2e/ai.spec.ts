@@ -56,7 +56,7 @@ test('@check-5 a two-page PDF becomes drafts for 20 credits, across a restart', 
   await button(page, 'Start import').click();
   await expect(page.getByText(/The upload failed/)).toBeVisible();
   const started = page.waitForResponse('**/ai/import');
-  await chooseFromMenu(page, 'Actions for Sums.pdf', 'Try again');
+  await button(page, 'Try again').click();
   await started;
   await page.reload();
 

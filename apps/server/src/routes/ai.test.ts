@@ -211,7 +211,7 @@ describe('an import', () => {
     const job = await endedJob(user, request.requestId);
     expect(job).toMatchObject({
       status: 'failed',
-      error: 'The AI is not available.',
+      error: 'The AI is not available. Your credits were refunded.',
       creditsCharged: 0,
       drafts: [],
     });

@@ -1,21 +1,18 @@
 // What the AI can do for one answer: grade it, and talk it through.
-import { counted, CREDIT_PRICES } from '@aqb/domain';
 import { listTutorMessages } from '@aqb/storage';
 import { useState } from 'react';
 
 import { useLiveQuery } from '../../hooks/use-live-query';
-import { usePaidAction } from '../../hooks/use-paid-action';
-import { gradeWithAi } from '../../stores/ai';
 import { Button } from '../button';
 import { Column, Row } from '../layout';
+import { AiGradeButton, useAiGrade, type SaveAnswer } from './ai-grade';
 import { PaidStatus } from './paid-status';
 import { TutorSheet } from './tutor-sheet';
 
 interface AttemptAiActionsProps {
   /** Missing while the answer has not been stored. */
   attemptId?: number;
-  /** Stores the answer as it stands, ungraded. Undefined after a failure. */
-  saveAnswer?: () => Promise<number | undefined>;
+  saveAnswer?: SaveAnswer;
   /** Offers "AI grade", which is enabled once there is an answer. */
   grading?: { hasAnswer: boolean };
 }
@@ -30,10 +27,7 @@ export function AttemptAiActions({
     async (db) => (attemptId ? listTutorMessages(db, attemptId) : []),
     [attemptId],
   );
-  const grade = usePaidAction(async (store) => {
-    const savedId = await saveAnswer();
-    if (savedId !== undefined) await gradeWithAi(store, savedId);
-  });
+  const grade = useAiGrade(saveAnswer);
 
   return (
     <Column>
@@ -47,18 +41,7 @@ export function AttemptAiActions({
           disabled={!!grade.unavailable && thread.length === 0}
           onPress={() => void saveAnswer().then(setDiscussed)}
         />
-        {grading && (
-          <Button
-            grow
-            variant="tinted"
-            icon="sparkles"
-            label="AI grade"
-            spokenLabel={`AI grade, ${counted(CREDIT_PRICES.grade, 'credit')}`}
-            busy={grade.busy}
-            disabled={!!grade.unavailable || !grading.hasAnswer}
-            onPress={grade.start}
-          />
-        )}
+        {grading && <AiGradeButton grade={grade} hasAnswer={grading.hasAnswer} style={{ flex: 1 }} />}
       </Row>
       <PaidStatus action={grade} />
       {discussed !== undefined && (

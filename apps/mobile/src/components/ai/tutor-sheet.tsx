@@ -88,6 +88,11 @@ export function TutorSheet({ attemptId, onClose }: { attemptId: number; onClose:
             <RichText markdown={attempt.content.stem} />
           </Card>
         )}
+        {thread.length === 0 && !ask.busy && (
+          <Text color="secondary" centered>
+            Ask for a hint, or why an answer is right.
+          </Text>
+        )}
         <Column role="log" aria-label="Thread">
           {thread.map(({ id, ...message }) => (
             <Bubble key={id} {...message} />

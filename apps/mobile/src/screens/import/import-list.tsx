@@ -70,16 +70,11 @@ function StoredJobRow({ job }: { job: StoredImport }) {
       detail={`${outcome} · ${dayLabel(job.createdAt)}, ${timeLabel(job.createdAt)}`}
       progress={job.progress ?? undefined}
       onPress={status === 'ready' ? review : applied ? openBank : undefined}
+      onRetry={status === 'failed' && canRetryImport(id) ? () => void runAction(retryImport) : undefined}
       accessory={
         <ActionMenu
           label={`Actions for ${job.fileName}`}
           actions={[
-            status === 'failed' &&
-              canRetryImport(id) && {
-                label: 'Try again',
-                icon: 'refresh',
-                onPress: () => void runAction(retryImport),
-              },
             applied
               ? {
                   label: 'Undo import',

@@ -1,8 +1,8 @@
 // One import as a card: its file, its status, and its progress while it runs.
 import type { ReactNode } from 'react';
 
-import { Badge, Card, Column, Icon, ProgressBar, Row, Text } from '../../components';
-import type { Tone } from '../../theme';
+import { Badge, Button, Card, Column, Icon, ProgressBar, Row, Text } from '../../components';
+import { space, type Tone } from '../../theme';
 
 export interface JobStatus {
   label: string;
@@ -16,11 +16,12 @@ interface JobRowProps {
   /** From 0 to 1, while it runs. */
   progress?: number;
   onPress?: () => void;
+  onRetry?: () => void;
   /** Its cancel button or menu. */
   accessory?: ReactNode;
 }
 
-export function JobRow({ fileName, status, detail, progress, onPress, accessory }: JobRowProps) {
+export function JobRow({ fileName, status, detail, progress, onPress, onRetry, accessory }: JobRowProps) {
   return (
     <Card onPress={onPress} accessory={accessory}>
       <Row>
@@ -34,6 +35,15 @@ export function JobRow({ fileName, status, detail, progress, onPress, accessory 
       </Row>
       {detail && <Text variant="secondary">{detail}</Text>}
       {progress !== undefined && <ProgressBar label={`${status.label} ${fileName}`} value={progress} />}
+      {onRetry && (
+        <Button
+          variant="tinted"
+          icon="refresh"
+          label="Try again"
+          onPress={onRetry}
+          style={{ marginTop: space.xs }}
+        />
+      )}
     </Card>
   );
 }

@@ -28,8 +28,8 @@ function instructionFor(content: QuestionContent): string {
 function wrongSetStanding({ inWrongSet, lastResult }: Question): string | null {
   if (!inWrongSet) return null;
   return lastResult === 'right'
-    ? 'One more right answer takes it off your Wrong list.'
-    : 'It stays on your Wrong list until you get it right twice in a row.';
+    ? 'One more right answer takes it out of the Wrong set.'
+    : 'It stays in the Wrong set until you get it right twice in a row.';
 }
 
 export function QuestionStep(step: StepProps) {
@@ -92,9 +92,7 @@ export function QuestionStep(step: StepProps) {
         <AttemptAiActions
           attemptId={attempt?.id}
           saveAnswer={handedIn ? undefined : answering.saveUngraded}
-          grading={
-            content.type === 'open' && !result ? { hasAnswer: !isEmptyAnswer(answering.answer) } : undefined
-          }
+          grading={handedIn && !result ? { hasAnswer: !isEmptyAnswer(answering.answer) } : undefined}
         />
         {handedIn && <AiWarning />}
         <QuestionNotes questionId={question.id} />

@@ -5,6 +5,8 @@ import { useEffect } from 'react';
 import { AccessibilityInfo, Platform, StyleSheet } from 'react-native';
 
 import { Button, Column, Icon, Row, Tappable, Text, VERDICT_LOOKS } from '../../components';
+import { AiGradeButton, useAiGrade } from '../../components/ai/ai-grade';
+import { PaidStatus } from '../../components/ai/paid-status';
 import { FavoriteButton, judge, JUDGEMENTS, scoreLabel } from '../../components/attempts';
 import { hasKeyboard } from '../../device/shortcuts';
 import { useIsWide } from '../../hooks/use-is-wide';
@@ -36,13 +38,28 @@ export function AnswerBar({ run, question, content, answering, onSubmit }: Answe
   const open = content.type === 'open';
   // An open-ended question may be answered in the head and then checked.
   const ready = answering.loaded && (open || !isEmptyAnswer(answering.answer));
+  const grade = useAiGrade(answering.saveUngraded);
   useShortcuts({ Enter: ready ? onSubmit : undefined });
   return (
     <>
-      <Row>
+      {!!grade.failure && <PaidStatus action={grade} />}
+      <Row wrap>
         <FavoriteButton question={question} />
-        <Button label="Skip" variant="tinted" onPress={() => move(run, 'next')} style={styles.side} />
-        <Button label={open ? 'Self grade' : 'Submit'} grow disabled={!ready} onPress={onSubmit} />
+        <Button
+          label="Skip"
+          variant={open ? 'plain' : 'tinted'}
+          onPress={() => move(run, 'next')}
+          style={!open && styles.side}
+        />
+        {open && (
+          <AiGradeButton grade={grade} hasAnswer={!isEmptyAnswer(answering.answer)} style={styles.wide} />
+        )}
+        <Button
+          label={open ? 'Self grade' : 'Submit'}
+          disabled={!ready || grade.busy}
+          onPress={onSubmit}
+          style={styles.wide}
+        />
       </Row>
       <KeyHints>{answerKeys(content)}</KeyHints>
     </>
@@ -117,6 +134,7 @@ export function ResultBar({ run, question, attempt }: { run: Run; question: Ques
 
 const styles = StyleSheet.create({
   side: { minWidth: 104 },
+  wide: { flexGrow: 1 },
   judgement: {
     flex: 1,
     minHeight: 48,

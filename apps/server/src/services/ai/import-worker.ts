@@ -96,7 +96,7 @@ export async function runImport(backend: Backend, key: JobKey, signal: AbortSign
     (error: unknown): Outcome => {
       // The server is stopping, so the queue will hand the job out again.
       if (signal.aborted) throw error;
-      return { error: explainFailure(backend, error) };
+      return { error: `${explainFailure(backend, error)} Your credits were refunded.` };
     },
   );
   await endJob(backend, job, outcome);

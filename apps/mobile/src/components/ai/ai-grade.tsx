@@ -1,0 +1,36 @@
+// Having the AI grade an open-ended answer: the paid action, and its button.
+import { counted, CREDIT_PRICES } from '@aqb/domain';
+import type { StyleProp, ViewStyle } from 'react-native';
+
+import { usePaidAction, type PaidAction } from '../../hooks/use-paid-action';
+import { gradeWithAi } from '../../stores/ai';
+import { Button } from '../button';
+
+/** Resolves to the id of the answer's attempt, storing it first if need be. Undefined after a failure. */
+export type SaveAnswer = () => Promise<number | undefined>;
+
+export const useAiGrade = (saveAnswer: SaveAnswer) =>
+  usePaidAction(async (store) => {
+    const attemptId = await saveAnswer();
+    if (attemptId !== undefined) await gradeWithAi(store, attemptId);
+  });
+
+interface AiGradeButtonProps {
+  grade: PaidAction;
+  hasAnswer: boolean;
+  style: StyleProp<ViewStyle>;
+}
+
+export function AiGradeButton({ grade, hasAnswer, style }: AiGradeButtonProps) {
+  return (
+    <Button
+      variant="tinted"
+      label="AI grade"
+      spokenLabel={`AI grade, ${counted(CREDIT_PRICES.grade, 'credit')}`}
+      busy={grade.busy}
+      disabled={!!grade.unavailable || !hasAnswer}
+      onPress={grade.start}
+      style={style}
+    />
+  );
+}
