@@ -14,6 +14,7 @@ import { Pressable, StyleSheet, View } from 'react-native';
 import { create } from 'zustand';
 
 import { onDismissRequest, releaseFocus } from '../device/dismiss';
+import { clearToast } from '../stores/toasts';
 import { usePalette } from '../theme';
 
 /** Oldest first; setting a key again keeps its place. */
@@ -65,6 +66,7 @@ export function Layer({ onDismiss, dimmed, children }: LayerProps) {
 
   useEffect(() => onDismissRequest(() => dismiss()), []);
   useLayoutEffect(() => {
+    clearToast();
     const restoreFocus = releaseFocus();
     return () => {
       changeLayers((layers) => layers.delete(id));

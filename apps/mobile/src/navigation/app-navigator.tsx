@@ -1,10 +1,16 @@
 // The four tabs, and the stack of screens that cover them.
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
-import { DefaultTheme, NavigationContainer, type Theme } from '@react-navigation/native';
+import {
+  DefaultTheme,
+  NavigationContainer,
+  type NavigationState,
+  type Theme,
+} from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
-import { useMemo, type ComponentType, type ReactElement } from 'react';
+import { useMemo, useRef, type ComponentType, type ReactElement } from 'react';
 
 import { CrashBoundary } from '../components';
+import { clearToast } from '../stores/toasts';
 import { useWorkspace } from '../stores/workspaces';
 import { usePalette } from '../theme';
 import { linking } from './linking';
@@ -63,8 +69,21 @@ export function AppNavigator() {
     [colors],
   );
 
+  // A toast outlasts going back, where it tells what was saved, but not going on to a new screen.
+  const depth = useRef(0);
+  const followDepth = (state?: NavigationState) => {
+    if (!state) return;
+    if (state.index > depth.current) clearToast();
+    depth.current = state.index;
+  };
+
   return (
-    <NavigationContainer theme={theme} linking={linking} documentTitle={{ enabled: false }}>
+    <NavigationContainer
+      theme={theme}
+      linking={linking}
+      onStateChange={followDepth}
+      documentTitle={{ enabled: false }}
+    >
       <Stack.Navigator screenOptions={STACK_OPTIONS} screenLayout={guarded}>
         <Stack.Screen name="Tabs" component={TabsScreen} />
         {Object.entries<{ component: unknown }>(STACK_SCREENS).map(stackScreen)}

@@ -23,6 +23,9 @@ export function showToast(message: string, action?: ToastAction): void {
   });
 }
 
+/** For when the learner has moved on to something that a leftover toast would cover. */
+export const clearToast = (): void => Toast.hide();
+
 /** A refusal is already written for the learner; anything else is introduced as a fault. */
 export function describeError(error: unknown): string {
   if (error instanceof Refusal) return error.message;

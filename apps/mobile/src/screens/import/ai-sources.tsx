@@ -9,6 +9,7 @@ import { useAction } from '../../hooks/use-action';
 import { useImageAttachment } from '../../hooks/use-image-attachment';
 import { useUnavailableReason } from '../../stores/account';
 import type { Material } from '../../stores/ai-imports';
+import { clearToast } from '../../stores/toasts';
 import { loadFormats } from './use-file-import';
 
 async function pickMaterial(): Promise<Material | null> {
@@ -23,8 +24,11 @@ async function pickMaterial(): Promise<Material | null> {
 export function AiSources({ onPicked }: { onPicked: (material: Material) => void }) {
   const unavailable = useUnavailableReason();
   const { run, busy } = useAction();
-  const take = (pick: () => Promise<Material | null>) =>
+  const take = (pick: () => Promise<Material | null>) => {
+    // The last file's refusal would seem to be about this one.
+    clearToast();
     void run(pick).then((material) => material && onPicked(material));
+  };
   const image = useImageAttachment((id) =>
     take(async () => ({
       name: `Photo.${mediaExtension(id)}`,
