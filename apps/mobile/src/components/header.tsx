@@ -29,14 +29,14 @@ export function Header({ title, subtitle, leading, actions }: HeaderProps) {
           role="heading"
           variant="title"
           centered
-          numberOfLines={1}
+          numberOfLines={2}
           maxFontSizeMultiplier={1.5}
           style={styles.title}
         >
           {title}
         </Text>
         {!!subtitle && (
-          <Text variant="caption" color="secondary" centered numberOfLines={1} maxFontSizeMultiplier={1.5}>
+          <Text variant="caption" color="secondary" centered numberOfLines={2} maxFontSizeMultiplier={1.5}>
             {subtitle}
           </Text>
         )}

@@ -205,8 +205,11 @@ interface IconProps {
 /** Decoration only: the control or text beside it carries the label. */
 export function Icon({ name, size = 20, color = 'text', filled = false }: IconProps) {
   const Glyph = ICONS[name];
-  const ink = inkColor(usePalette(), color);
-  return <Glyph aria-hidden size={size} color={ink} fill={filled ? ink : 'none'} style={KEEP_SIZE} />;
+  const colors = usePalette();
+  const ink = inkColor(colors, color);
+  // Orange is brown at the strength of text, so a star takes the vivid shade inside its outline.
+  const inside = name === 'star' ? colors.tones.partial.vivid : ink;
+  return <Glyph aria-hidden size={size} color={ink} fill={filled ? inside : 'none'} style={KEEP_SIZE} />;
 }
 
 const KEEP_SIZE = { flexShrink: 0 };

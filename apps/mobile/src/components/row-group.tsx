@@ -87,15 +87,17 @@ export function ListRow({
   const content = (
     <>
       {icon && <Icon name={icon} color={destructive ? 'wrong' : iconColor} />}
-      <Column gap="none" grow>
-        <Text color={destructive ? 'wrong' : 'text'}>{title}</Text>
-        {!!subtitle && <Text variant="secondary">{subtitle}</Text>}
-      </Column>
-      {!!value && (
-        <Text color="secondary" style={styles.value}>
-          {value}
-        </Text>
-      )}
+      <View style={styles.words}>
+        <Column gap="none" style={[styles.shrinking, !!subtitle && styles.explained]}>
+          <Text color={destructive ? 'wrong' : 'text'}>{title}</Text>
+          {!!subtitle && <Text variant="secondary">{subtitle}</Text>}
+        </Column>
+        {!!value && (
+          <Text color="secondary" style={styles.shrinking}>
+            {value}
+          </Text>
+        )}
+      </View>
       {checked && <Icon name="check" color="accent" />}
       {chevron && <Icon name="chevronRight" size={18} color="secondary" />}
     </>
@@ -174,7 +176,17 @@ const useStyles = themedStyles((colors) => ({
     borderRadius: radius.card,
   },
   beforeAccessory: { paddingRight: space.sm },
-  value: { maxWidth: '50%', textAlign: 'right' },
+  // A value that does not fit beside the title goes under it.
+  words: {
+    flex: 1,
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+    columnGap: 12,
+  },
+  shrinking: { flexShrink: 1 },
+  explained: { flexGrow: 1, flexBasis: '50%' },
   accessory: { paddingRight: space.sm },
   switch: { pointerEvents: 'none', paddingRight: space.sm },
 }));

@@ -32,7 +32,12 @@ export function SegmentedControl<Value extends string>({
             style={styles.target}
           >
             <View style={[styles.segment, chosen && styles.chosen]}>
-              <Text variant="label" color={chosen ? 'text' : 'secondary'} centered>
+              <Text
+                variant="label"
+                color={chosen ? 'text' : 'secondary'}
+                centered
+                maxFontSizeMultiplier={1.5}
+              >
                 {option.label}
               </Text>
             </View>

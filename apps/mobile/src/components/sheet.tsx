@@ -73,7 +73,7 @@ function Panel({ title, subtitle, onClose, leading, footer, fill, children }: Sh
       style={styles.overlay}
     >
       <View
-        style={[styles.overlay, wide ? styles.centred : styles.docked, { paddingTop: insets.top + space.lg }]}
+        style={[styles.overlay, wide ? styles.centred : styles.docked, { paddingTop: insets.top + space.sm }]}
       >
         <Animated.View
           ref={panel}

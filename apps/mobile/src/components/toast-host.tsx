@@ -23,7 +23,9 @@ function ToastCard({ type, text1 = '', props: { action }, hide }: ToastProps) {
       <View role={type === 'error' ? 'alert' : 'status'} style={styles.toast}>
         <View style={styles.message}>
           {type === 'error' && <Icon name="error" color="wrong" />}
-          <Text style={styles.text}>{text1}</Text>
+          <Text maxFontSizeMultiplier={1.5} style={styles.text}>
+            {text1}
+          </Text>
         </View>
         {action && (
           <Button

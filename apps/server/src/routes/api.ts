@@ -53,7 +53,11 @@ export const apiRoutes: FastifyPluginAsync<ApiOptions> = async (app, { backend, 
     },
     transform: jsonSchemaTransform,
   });
-  await app.register(swaggerUi, { routePrefix: '/docs' });
+  await app.register(swaggerUi, {
+    routePrefix: '/docs',
+    uiConfig: { layout: 'BaseLayout' },
+    theme: { title: 'Ai Question Bank API' },
+  });
 
   app.get(API_PATHS.health, { schema: { summary: 'Whether the server is up' } }, () => ({ status: 'ok' }));
 

@@ -44,7 +44,7 @@ export function QuestionList({ pages, tags, selecting, placeOf, onPress, empty }
   return (
     <>
       {pages.total > 0 && (
-        <Row gap="xs" style={styles.summary}>
+        <Row wrap gap="xs" style={styles.summary}>
           <Text variant="secondary" aria-live="polite" style={styles.count}>
             {selecting?.ranging ? 'Tap the other end of the range' : counted(pages.total, 'question')}
           </Text>
@@ -78,5 +78,5 @@ const styles = StyleSheet.create({
     paddingLeft: space.md + space.xs,
     paddingRight: space.sm + space.xs,
   },
-  count: { flex: 1 },
+  count: { flexGrow: 1, flexShrink: 1, flexBasis: 100 },
 });

@@ -9,6 +9,7 @@ import { QuestionForm, QuestionView } from '../../../components/questions';
 import { BesidePreview, MarkdownToolbar } from '../../../components/rich-text';
 import { TagField, type TagFieldHandle } from '../../../components/tags/tag-field';
 import { useAppNavigation } from '../../../hooks/use-app-navigation';
+import { useShortcuts } from '../../../hooks/use-shortcuts';
 import { runChange } from '../../../stores/actions';
 import { askToConfirm } from '../../../stores/dialogs';
 import { HistorySheet } from './history-sheet';
@@ -58,6 +59,8 @@ export function QuestionEditor({
     if (result?.regradable) setAfterRegrade(() => () => proceed(whole));
     else if (result) proceed(whole);
   }
+
+  useShortcuts({ Enter: editing.busy ? undefined : () => void saveThen(onClose) });
 
   async function onceSaved(proceed: () => void) {
     if (!dirty) return proceed();

@@ -91,7 +91,7 @@ function AccountDetails({ account: { email, balance, isPro, proRenewsAt } }: { a
       <RowGroup>
         {proRenewsAt && (
           <ListRow
-            icon="stop"
+            icon="close"
             title="Stop Premium"
             destructive
             disabled={!online}
