@@ -6,7 +6,6 @@ import ArrowUp from 'lucide-react-native/icons/arrow-up';
 import ArrowUpDown from 'lucide-react-native/icons/arrow-up-down';
 import Bold from 'lucide-react-native/icons/bold';
 import BookOpen from 'lucide-react-native/icons/book-open';
-import Calendar from 'lucide-react-native/icons/calendar';
 import Camera from 'lucide-react-native/icons/camera';
 import ChartColumn from 'lucide-react-native/icons/chart-column';
 import Check from 'lucide-react-native/icons/check';
@@ -36,7 +35,6 @@ import Folder from 'lucide-react-native/icons/folder';
 import FolderInput from 'lucide-react-native/icons/folder-input';
 import FolderPlus from 'lucide-react-native/icons/folder-plus';
 import Funnel from 'lucide-react-native/icons/funnel';
-import GripVertical from 'lucide-react-native/icons/grip-vertical';
 import HardDrive from 'lucide-react-native/icons/hard-drive';
 import Heading from 'lucide-react-native/icons/heading';
 import Highlighter from 'lucide-react-native/icons/highlighter';
@@ -60,7 +58,6 @@ import Moon from 'lucide-react-native/icons/moon';
 import MousePointer2 from 'lucide-react-native/icons/mouse-pointer-2';
 import NotebookPen from 'lucide-react-native/icons/notebook-pen';
 import Palette from 'lucide-react-native/icons/palette';
-import Pause from 'lucide-react-native/icons/pause';
 import PenLine from 'lucide-react-native/icons/pen-line';
 import Pencil from 'lucide-react-native/icons/pencil';
 import Play from 'lucide-react-native/icons/play';
@@ -75,7 +72,6 @@ import Server from 'lucide-react-native/icons/server';
 import Shapes from 'lucide-react-native/icons/shapes';
 import Share from 'lucide-react-native/icons/share';
 import ShoppingBag from 'lucide-react-native/icons/shopping-bag';
-import Shuffle from 'lucide-react-native/icons/shuffle';
 import Sigma from 'lucide-react-native/icons/sigma';
 import Sparkles from 'lucide-react-native/icons/sparkles';
 import Square from 'lucide-react-native/icons/square';
@@ -107,7 +103,6 @@ const ICONS = {
   backup: DatabaseBackup,
   bold: Bold,
   book: BookOpen,
-  calendar: Calendar,
   camera: Camera,
   chart: ChartColumn,
   chat: MessageCircle,
@@ -133,7 +128,6 @@ const ICONS = {
   folderAdd: FolderPlus,
   folderMove: FolderInput,
   formula: Sigma,
-  grip: GripVertical,
   heading: Heading,
   highlighter: Highlighter,
   history: History,
@@ -154,7 +148,6 @@ const ICONS = {
   offline: WifiOff,
   palette: Palette,
   partial: CircleMinus,
-  pause: Pause,
   pen: PenLine,
   play: Play,
   pointer: MousePointer2,
@@ -169,7 +162,6 @@ const ICONS = {
   server: Server,
   shapes: Shapes,
   share: Share,
-  shuffle: Shuffle,
   signIn: LogIn,
   signOut: LogOut,
   sort: ArrowUpDown,
