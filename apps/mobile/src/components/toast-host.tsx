@@ -43,7 +43,8 @@ function ToastCard({ type, text1 = '', props: { action }, hide }: ToastProps) {
 }
 
 const draw = (toast: ToastProps) => toast.isVisible && <ToastCard {...toast} />;
-const KINDS = { info: draw, error: draw };
+// The library starts on `success`, where its own empty card would be an invisible stop for the Tab key.
+const KINDS = { info: draw, error: draw, success: draw };
 
 export function ToastHost() {
   const { bottom } = useSafeAreaInsets();
