@@ -38,8 +38,8 @@ export const nodeHost = (folder: string, clock: TestClock = { offset: 0, timeZon
 /** The database is in memory unless `folder` is given, and then opening that folder again is a restart. */
 export async function openDevice(folder?: string) {
   const clock: TestClock = { offset: 0, timeZone: 'UTC' };
-  const connection = openConnection(folder && join(folder, 'questions.db'));
-  const store = await Store.open(connection, nodeHost(folder ?? scratchFolder(), clock));
+  const host = nodeHost(folder ?? scratchFolder(), clock);
+  const store = await Store.open(folder ? await host.databases.openMain() : openConnection(), host);
   return { store, clock, workspaceId: await store.write(ensureWorkspace) };
 }
 
