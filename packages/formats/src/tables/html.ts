@@ -1,7 +1,7 @@
 // Turns the HTML of an Anki field into Markdown.
 import { NodeHtmlMarkdown } from 'node-html-markdown';
 
-import { escapePlainText } from '@aqb/domain';
+import { escapePlainText, Refusal } from '@aqb/domain';
 
 const NOTHING = [/(?!)/, ''] as const;
 // Typed as a string, but handed to String#replace, which takes a function too.
@@ -9,6 +9,9 @@ const ESCAPE = escapePlainText as unknown as string;
 const CLOSERS: Record<string, string> = { '[$]': '[/$]', '\\(': '\\)', '[$$]': '[/$$]', '\\[': '\\]' };
 const OPENER = /\[\$\$?\]|\\[([]/g;
 const LONGEST_FORMULA = 5_000;
+/** The converter's time grows steeply with the tags that are left open. */
+const MOST_UNCLOSED = 200;
+const NEEDS_CLOSING = /<(?!(?:br|hr|img|wbr|p|li|t[dhr])\b)[a-z]/gi;
 
 const converter = new NodeHtmlMarkdown(
   // The library's own escaping would spoil formulas and gaps.
@@ -48,5 +51,12 @@ function withPlainFormulas(field: string): string {
   return plain + html.slice(done);
 }
 
-export const htmlToMarkdown = (html: string): string =>
-  html && converter.translate(withPlainFormulas(html)).replaceAll('\u00a0', ' ').trim();
+export function htmlToMarkdown(html: string): string {
+  const count = (pattern: RegExp) => html.match(pattern)?.length ?? 0;
+  if (count(NEEDS_CLOSING) - count(/<\//g) > MOST_UNCLOSED) {
+    throw new Refusal(
+      `A card has a field with over ${MOST_UNCLOSED} unclosed HTML tags. Mend it in Anki, or export without HTML.`,
+    );
+  }
+  return html && converter.translate(withPlainFormulas(html)).replaceAll('\u00a0', ' ').trim();
+}
