@@ -25,7 +25,8 @@ async function changePageOf(name, change) {
   );
   await store.close();
   const bytes = readFileSync(join(folder, 'questions.db'));
-  change(bytes.subarray((page - 1) * 4096, page * 4096));
+  const pageSize = bytes.readUInt16BE(16);
+  change(bytes.subarray((page - 1) * pageSize, page * pageSize));
   writeFileSync(join(folder, 'questions.db'), bytes);
   ({ store } = await openDevice(folder));
 }
