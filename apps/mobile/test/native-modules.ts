@@ -49,3 +49,6 @@ jest.mock('expo-network', () => ({
   addNetworkStateListener: jest.fn(),
   getNetworkStateAsync: async () => ({ isConnected: true }),
 }));
+
+// Its timer would start a backup at a chance moment of a slow test, and that can outlive the test.
+jest.mock('../src/hooks/use-upkeep', () => ({ useUpkeep: () => undefined }));
