@@ -7,6 +7,7 @@ import { Chip, ChipRow, Empty, SearchField } from '../../components';
 import { useLiveQuery } from '../../hooks/use-live-query';
 import { useWorkspace } from '../../stores/workspaces';
 import { space } from '../../theme';
+import { toggled } from '../library/browser/narrowing';
 import { QuestionChooser } from './question-chooser';
 
 export interface NoteFilters {
@@ -53,19 +54,15 @@ export function NoteFilterBar({ filters, onChange }: NoteFilterBarProps) {
             onPress={() => setChoosing(true)}
           />
         )}
-        {tags?.map(({ id, name, color }) => {
-          const selected = tagIds.includes(id);
-          const toggled = selected ? tagIds.filter((each) => each !== id) : [...tagIds, id];
-          return (
-            <Chip
-              key={id}
-              label={name}
-              color={color}
-              selected={selected}
-              onPress={() => change({ tagIds: toggled })}
-            />
-          );
-        })}
+        {tags?.map(({ id, name, color }) => (
+          <Chip
+            key={id}
+            label={name}
+            color={color}
+            selected={tagIds.includes(id)}
+            onPress={() => change({ tagIds: toggled(tagIds, id) })}
+          />
+        ))}
       </ChipRow>
       {choosing && (
         <QuestionChooser<NotedQuestion>

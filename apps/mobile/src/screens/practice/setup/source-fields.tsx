@@ -3,6 +3,7 @@ import type { PracticeSource } from '@aqb/domain';
 import { useState } from 'react';
 
 import { Chip, ChoiceRow, Column, GroupHeading, Row, RowGroup, SegmentedControl } from '../../../components';
+import { toggled } from '../../library/browser/narrowing';
 import { inheritedConditions, type SourceChoices } from './source-choices';
 
 const SETS = [
@@ -81,19 +82,15 @@ export function SourceFields({ source, choices: { banks, folders, tags }, onChan
               onPress={() => onChange(without)}
             />
           ))}
-          {shownTags.map(({ id, name, color }) => {
-            const selected = tagIds.includes(id);
-            const toggled = selected ? tagIds.filter((each) => each !== id) : [...tagIds, id];
-            return (
-              <Chip
-                key={id}
-                label={name}
-                color={color}
-                selected={selected}
-                onPress={() => change({ tagIds: toggled })}
-              />
-            );
-          })}
+          {shownTags.map(({ id, name, color }) => (
+            <Chip
+              key={id}
+              label={name}
+              color={color}
+              selected={tagIds.includes(id)}
+              onPress={() => change({ tagIds: toggled(tagIds, id) })}
+            />
+          ))}
           {shownTags.length < tags.length && (
             <Chip
               label="More tags"
