@@ -13,6 +13,7 @@ export interface Arrival {
 }
 
 const PRIVATE_FOLDER = { recursive: true, mode: 0o700 };
+const WHOLE = { recursive: true, force: true };
 
 export class FileStore {
   private readonly incoming: string;
@@ -56,13 +57,21 @@ export class FileStore {
     return rm(this.pathOf(userId, id), { force: true });
   }
 
-  /** Removes what a killed process was still receiving. */
+  /** Takes all of an account's files out of use in one step, and returns the function that removes them. */
+  async setAside(userId: string): Promise<() => Promise<void>> {
+    const [folder, aside] = [join(this.folder, userId), join(this.incoming, userId)];
+    for (const path of [folder, this.incoming]) await mkdir(path, PRIVATE_FOLDER);
+    await rename(folder, aside);
+    return () => rm(aside, WHOLE);
+  }
+
+  /** Removes what a killed process was still receiving, or had set aside. */
   async removeArrivalsBefore(time: Date): Promise<void> {
     await mkdir(this.incoming, PRIVATE_FOLDER);
     for (const name of await readdir(this.incoming)) {
       const path = join(this.incoming, name);
       const file = await stat(path).catch(() => null);
-      if (file && file.mtime < time) await rm(path, { force: true });
+      if (file && file.mtime < time) await rm(path, WHOLE);
     }
   }
 }

@@ -6,10 +6,20 @@ import { request as httpRequest } from 'node:http';
 import { join } from 'node:path';
 
 import { API_PATHS, LIMITS, SERVER_PATH_PREFIXES } from '@aqb/domain';
-import { eq } from 'drizzle-orm';
+import { createWorkspace, listWorkspaces } from '@aqb/storage';
+import { eq, sql } from 'drizzle-orm';
 import { afterAll, describe, expect, it } from 'vitest';
 
-import { booksOf, send, startTestServer } from '../../testing';
+import {
+  booksOf,
+  endedJob,
+  gradeRequest,
+  importRequest,
+  send,
+  startTestServer,
+  submitSignIn,
+} from '../../testing';
+import { openSyncDevice } from '../../testing/sync-device';
 import { subscriptions } from '../db/schema/credits';
 import { uploads } from '../db/schema/uploads';
 import { runUpkeep } from '../services/background';
@@ -184,4 +194,45 @@ it('keeps feedback once, and prints it without control characters', async () => 
   expect((await user.post(API_PATHS.feedback, { ...feedback, message: ' ' })).status).toBe(400);
   const report = await runOperatorTask(backend.db, { name: 'feedback' });
   expect(report.replace(/^\S+/, '')).toBe(`  ${user.email}  web 1.0.0\n    Line one\n    Line  two`);
+});
+
+it('deletes an account with all its rows and files, and leaves its devices and other accounts whole', async () => {
+  const [user, other] = [await server.signUp(50), await server.signUp()];
+  const device = await openSyncDevice(user);
+  await device.store.write((tx) => createWorkspace(tx, 'Physics'));
+  await device.sync();
+  const { id } = (await other.upload('figure.png', 'the same bytes')).body;
+  await user.upload('figure.png', 'the same bytes');
+  await buy(user, 'premium_monthly');
+  await user.post(API_PATHS.aiGrade, gradeRequest());
+  await user.post(API_PATHS.feedback, { requestId: randomUUID(), message: 'Bye', appVersion: '1' });
+  await user.post(API_PATHS.syncPush, { step: 'hold', pageId: randomUUID(), entries: [] });
+  const job = (await user.post(API_PATHS.aiImport, await importRequest(user, 'a.txt', 'Ice floats.'))).body;
+  await endedJob(user, job.id);
+  await submitSignIn(server.url, { email: user.email });
+  await submitSignIn(server.url, { email: user.email, password: 'a wrong password' });
+
+  const tables = (await backend.db.execute(sql`select tablename from pg_tables where schemaname = 'public'`))
+    .rows;
+  async function tablesNaming({ userId, email }) {
+    const named = [];
+    for (const { tablename } of tables) {
+      const found = sql`select from ${sql.identifier(tablename)} as t where t::text ~ ${`${userId}|${email}`}`;
+      if ((await backend.db.execute(found)).rows.length > 0) named.push(tablename);
+    }
+    return named;
+  }
+  expect(await tablesNaming(user)).toHaveLength(tables.length);
+  expect((await user.delete(API_PATHS.account)).status).toBe(204);
+  expect(await tablesNaming(user)).toEqual([]);
+  const files = await readdir(backend.settings.MEDIA_DIR, { recursive: true });
+  expect(files.filter((path) => path.includes(user.userId))).toEqual([]);
+  expect((await other.get(`/media/${id}`)).status).toBe(200);
+  await expect(device.sync()).rejects.toThrow('401');
+  expect((await submitSignIn(server.url, { email: user.email, intent: 'sign-up' })).status).toBe(303);
+
+  await device.sync({ as: other });
+  const second = await openSyncDevice(other);
+  await second.sync();
+  expect(await second.store.read(listWorkspaces)).toMatchObject([{ name: 'Physics' }]);
 });

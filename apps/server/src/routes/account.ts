@@ -8,7 +8,7 @@ import {
 } from '@aqb/domain';
 import type { FastifyPluginAsyncZod } from 'fastify-type-provider-zod';
 
-import { readAccount } from '../services/accounts';
+import { deleteAccount, readAccount } from '../services/accounts';
 import { closeSession } from '../services/auth/sessions';
 import { saveFeedback } from '../services/feedback';
 import { readLedger } from '../services/ledger';
@@ -19,6 +19,15 @@ export const accountRoutes: FastifyPluginAsyncZod = async (app) => {
     API_PATHS.account,
     { schema: { summary: 'The account and its balance', response: { 200: accountSchema } } },
     ({ backend, userId }) => readAccount(backend.db, userId),
+  );
+
+  app.delete(
+    API_PATHS.account,
+    { schema: { summary: 'Delete the account and all that the server holds for it', response: NO_CONTENT } },
+    async ({ backend, userId }, reply) => {
+      await deleteAccount(backend, userId);
+      return reply.code(204).send();
+    },
   );
 
   app.get(

@@ -1,11 +1,12 @@
-// Reading an account, and taking its lock.
+// Reading an account, taking its lock, and deleting it.
 import type { Account } from '@aqb/domain';
 import { and, eq, gt, or } from 'drizzle-orm';
 
 import { NOW, type Db } from '../db/database';
-import { users } from '../db/schema/accounts';
+import { signInAttempts, users } from '../db/schema/accounts';
 import { subscriptions } from '../db/schema/credits';
 import { ApiFailure } from '../failure';
+import type { Backend } from './backend';
 
 const noSuchAccount = () => new ApiFailure('signed_out', 'This account no longer exists.');
 
@@ -27,4 +28,15 @@ export async function lockAccount(tx: Db, userId: string): Promise<typeof users.
   const [user] = await tx.select().from(users).where(eq(users.id, userId)).for('no key update');
   if (!user) throw noSuchAccount();
   return user;
+}
+
+/** Every table that names the account follows its row. */
+export async function deleteAccount({ db, files }: Backend, userId: string): Promise<void> {
+  const removeFiles = await db.transaction(async (tx) => {
+    const { email } = await lockAccount(tx, userId);
+    await tx.delete(signInAttempts).where(eq(signInAttempts.email, email));
+    await tx.delete(users).where(eq(users.id, userId));
+    return files.setAside(userId);
+  });
+  await removeFiles();
 }
