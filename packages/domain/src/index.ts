@@ -3,6 +3,7 @@ export * from './api';
 export * from './folding';
 export * from './ink';
 export * from './limits';
+export * from './lists';
 export * from './media';
 export * from './names';
 export * from './notes/note';

@@ -1,4 +1,5 @@
 // Narrows the timeline by words, tags and linked question.
+import { toggled } from '@aqb/domain';
 import { listNotedQuestions, listTagsOfNotes, type NotedQuestion } from '@aqb/storage';
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
@@ -7,7 +8,6 @@ import { Chip, ChipRow, Empty, SearchField } from '../../components';
 import { useLiveQuery } from '../../hooks/use-live-query';
 import { useWorkspace } from '../../stores/workspaces';
 import { space } from '../../theme';
-import { toggled } from '../library/browser/narrowing';
 import { QuestionChooser } from './question-chooser';
 
 export interface NoteFilters {

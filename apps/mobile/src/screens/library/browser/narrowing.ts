@@ -1,10 +1,7 @@
 // The choices that narrow a list of questions, by name, and how each is switched on and off.
-import { QUESTION_TYPE_NAMES } from '@aqb/domain';
+import { QUESTION_TYPE_NAMES, toggled } from '@aqb/domain';
 
 import type { Narrowing } from '../../../stores/library';
-
-export const toggled = <Item>(items: readonly Item[] = [], item: Item): Item[] =>
-  items.includes(item) ? items.filter((each) => each !== item) : [...items, item];
 
 export interface FilterChoice {
   label: string;

@@ -1,5 +1,5 @@
 // Compares the copies of one question, and merges them into the one that the learner keeps.
-import { alignOptions, counted } from '@aqb/domain';
+import { alignOptions, counted, toggled } from '@aqb/domain';
 import { describePlace, mergeQuestions, type Question, readQuestions } from '@aqb/storage';
 import { useState } from 'react';
 
@@ -21,7 +21,6 @@ import { useAction } from '../../../hooks/use-action';
 import { useLiveQuery } from '../../../hooks/use-live-query';
 import { useTags } from '../../../hooks/use-tags';
 import { offerUndo } from '../../../stores/actions';
-import { toggled } from '../browser/narrowing';
 
 export const describeMerge = (count: number): string => `Merged ${counted(count, 'duplicate')}`;
 

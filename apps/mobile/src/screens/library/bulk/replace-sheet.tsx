@@ -1,12 +1,11 @@
 // Find and replace: what to look for, then a preview of every question that would change.
-import { counted, REPLACEABLE_PARTS, type ReplaceablePart, type Replacement } from '@aqb/domain';
+import { counted, REPLACEABLE_PARTS, type ReplaceablePart, type Replacement, toggled } from '@aqb/domain';
 import { previewReplacement, type ProposedEdit } from '@aqb/storage';
 import { useState } from 'react';
 
 import { Button, Checkbox, Chip, Row, Sheet, TextField } from '../../../components';
 import { ChangePreview } from '../../../components/questions/change-preview';
 import { useAction } from '../../../hooks/use-action';
-import { toggled } from '../browser/narrowing';
 import type { Chosen } from '../browser/use-selection';
 import { ChipGroup } from '../tags/tag-choices';
 

@@ -1,5 +1,5 @@
 // Adds tags to the chosen questions and takes others off, as one change.
-import { counted } from '@aqb/domain';
+import { counted, toggled } from '@aqb/domain';
 import { listTagsOnSelection, retagQuestions } from '@aqb/storage';
 import { useRef, useState } from 'react';
 
@@ -8,7 +8,6 @@ import { TagField, type TagFieldHandle } from '../../../components/tags/tag-fiel
 import { useAction } from '../../../hooks/use-action';
 import { useLiveQuery } from '../../../hooks/use-live-query';
 import { offerUndo } from '../../../stores/actions';
-import { toggled } from '../browser/narrowing';
 import type { BulkSheetProps } from '../browser/use-selection';
 import { TagChoices } from '../tags/tag-choices';
 

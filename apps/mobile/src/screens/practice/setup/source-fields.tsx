@@ -1,9 +1,8 @@
 // Chooses the questions of a run: all, wrong or favourite ones, narrowed by bank, folder and tags.
-import type { PracticeSource } from '@aqb/domain';
+import { toggled, type PracticeSource } from '@aqb/domain';
 import { useState } from 'react';
 
 import { Chip, ChoiceRow, Column, GroupHeading, Row, RowGroup, SegmentedControl } from '../../../components';
-import { toggled } from '../../library/browser/narrowing';
 import { inheritedConditions, type SourceChoices } from './source-choices';
 
 const SETS = [
