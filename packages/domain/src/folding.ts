@@ -1,6 +1,7 @@
 // Ways to compare text that people typed: strictly for answers, loosely for search.
 const PLAIN_ASCII = /^[\x20-\x7e]*$/;
-const WIDE_OR_HALF_WIDTH = /[\uff00-\uffef]+/g;
+/** Wide and half-width forms, and what text copied from a PDF has for plain letters: `ﬁ`, `µ` and `⼈`. */
+const LOOK_ALIKES = /[\uff00-\uffef\ufb00-\ufb06\u00b5\u2f00-\u2fd5]+/g;
 const INVISIBLE = /[\u00ad\u200b-\u200f\u202a-\u202e\u2060-\u2064\u2066-\u2069\ufeff]/g;
 const ACCENTS = /[\u0300-\u036f]/g;
 
@@ -10,16 +11,17 @@ function foldForm(text: string): string {
   return (
     text
       // NFKC on these blocks alone: over the whole text it would turn 10² into 102.
-      .replace(WIDE_OR_HALF_WIDTH, (run) => run.normalize('NFKC'))
+      .replace(LOOK_ALIKES, (run) => run.normalize('NFKC'))
       .replace(INVISIBLE, '')
       .replace(/[\u2018\u2019\u201a\u201b\u02bc]/g, "'")
       .replace(/[\u201c-\u201f]/g, '"')
+      .replace(/[\u2010-\u2013\u2212]/g, '-')
       .toLowerCase()
       .replace(/ς/g, 'σ')
   );
 }
 
-/** Ignores case, width, curly quotes, invisible characters and spacing. Accents count. */
+/** Ignores case, width, curly quotes, the kind of dash, invisible characters and spacing. Accents count. */
 export const foldAnswer = (text: string): string => squeeze(foldForm(text).normalize('NFC'));
 
 /** As `foldAnswer`, and ignores accents too. */

@@ -8,7 +8,7 @@ export type KindOfQuestion = 'choice' | 'trueFalse' | 'blank' | 'open';
 
 const KINDS: [KindOfQuestion, RegExp][] = [
   ['trueFalse', /true\W{0,4}(or\W)?false|^t\/?f$|判断|判斷|是非/i],
-  ['blank', /fill|blank|cloze|^fib$|填空/i],
+  ['blank', /fill|blank|cloze|^completion$|^fib$|填空/i],
   ['choice', /choice|^(mcq?|single|multiple)$|单选|多选|选择|單選|多選|選擇/i],
   ['open', /^open|essay|short.?answer|worked|简答|问答|论述|计算题|解答题|簡答/i],
 ];
@@ -55,7 +55,7 @@ export function byLetters(answer: string, options: readonly string[]): Picks {
 }
 
 export function byNumbers(answer: string, options: readonly string[], first: 0 | 1): Picks {
-  if (!/[\d０-９]/.test(answer)) return null;
+  if (!/[\d０-９①-⑨]/.test(answer)) return null;
   const parts = keyParts(answer);
   if (!parts.every((part) => /^\d(\.0+)?$/.test(part))) return null;
   return within(
@@ -114,12 +114,18 @@ export const disagreeing = (readings: number[][]): string =>
 export const choiceOf = (stem: string, options: string[], picks: Picks) =>
   contentOf('choice', { stem, options: letteredOptions(options), correctKeys: picks?.map(optionLetter) });
 
+const TRUE = /^(true|正确|正確|对|對|√|✓|✔)$/;
+const FALSE = /^(false|错误|錯誤|错|錯|✗|✘)$/;
+/** As a spreadsheet writes them in other languages. In lower case they are a vocabulary card's answer. */
+const SHEET_TRUE = /^(WAHR|VRAI|VERDADERO|VERDADEIRO|VERO|WAAR|ИСТИНА)$/;
+const SHEET_FALSE = /^(FALSCH|FAUX|FALSO|ONWAAR|ЛОЖЬ)$/;
+
 /** `F` may be fluorine, so the short forms count only where true or false is expected. */
 export function truthOf(answer: string, expected: boolean): boolean | undefined {
-  if (answer.length > 6) return undefined;
+  if (answer.length > 10) return undefined;
   const word = answer.toLowerCase().replace(/[.。]$/, '');
-  if (/^(true|正确|正確|对|對|√|✓|✔)$/.test(word) || (expected && /^(t|y|yes|是)$/.test(word))) return true;
-  if (/^(false|错误|錯誤|错|錯|✗|✘)$/.test(word) || (expected && /^(f|n|no|否|x|×)$/.test(word)))
+  if (SHEET_TRUE.test(answer) || TRUE.test(word) || (expected && /^(t|y|yes|是)$/.test(word))) return true;
+  if (SHEET_FALSE.test(answer) || FALSE.test(word) || (expected && /^(f|n|no|否|x|×)$/.test(word)))
     return false;
   return undefined;
 }
@@ -134,6 +140,7 @@ function blanksFor(answer: string, gaps: number) {
   return (parts ?? [answer]).map(acceptedAnswers);
 }
 
+const OTHER_GAP = /（\s*）|＿{2,}|(?<!\w)__(?!\w)/g;
 const CLOZE = /\{\{c\d+::([^{}]*(?:\{[^{}]*\}[^{}]*)*)\}\}/g;
 
 interface Unlettered {
@@ -163,7 +170,7 @@ export function withoutOptions({
   // Chinese papers show a gap as empty brackets, which a true or false question has too.
   const hasBracketGaps =
     (kind ?? 'blank') === 'blank' && !/^[A-H]*$/.test(answer) && truthOf(answer, true) === undefined;
-  const stem = toMarkdown(hasBracketGaps ? written.replace(/（\s*）/g, '___') : written);
+  const stem = toMarkdown(hasBracketGaps ? written.replace(OTHER_GAP, '___') : written);
   const gaps = countBlankMarks(stem);
   const expectsTruth = kind === 'trueFalse' || /^(true or false|t\/f|true\/false)\b/i.test(written);
   const truth = kind === 'open' || kind === 'blank' ? undefined : truthOf(answer, expectsTruth);
@@ -198,14 +205,21 @@ export function splitLettered(text: string, first: number, lowerCase: boolean): 
   return [...parts, text.slice(start).trim()];
 }
 
-/** A stem that ends in its own options: `Largest? A. Mars B. Jupiter`. Two are believed only if the answer picks one. */
+const FIRST_OPTION = /(?<=[\s?？。)）])\(?A[.)．、]\s*/;
+const FIRST_SMALL_OPTION = /(?<=\s)\(?a[.)]\s+/;
+
+/**
+ * A stem that ends in its own options: `Largest? A. Mars B. Jupiter`. Two, or any in lower case, may be the
+ * question's parts, and are believed only if the answer picks one.
+ */
 export function optionsInStem(
   written: string,
   answer: string,
 ): { stem: string; options: string[] } | undefined {
-  const first = /(?<=[\s?？。)）])\(?A[.)．、]\s*/.exec(written);
+  const first = FIRST_OPTION.exec(written) ?? FIRST_SMALL_OPTION.exec(written);
   if (!first) return undefined;
-  const options = splitLettered(written.slice(first.index + first[0].length), 0, false);
-  const believed = options.length > 2 || (options.length === 2 && byLetters(answer, options));
+  const lowerCase = first[0].includes('a');
+  const options = splitLettered(written.slice(first.index + first[0].length), 0, lowerCase);
+  const believed = (options.length > 2 && !lowerCase) || (options.length > 1 && byLetters(answer, options));
   return believed ? { stem: written.slice(0, first.index).trim(), options } : undefined;
 }

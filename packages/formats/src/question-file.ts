@@ -5,6 +5,7 @@ import type { Checkpoint, FoundQuestion } from './found';
 import { isOwnExport } from './lists/lines';
 import { readTypedList } from './lists/read-list';
 import { isAnkiExport, readAnkiExport } from './tables/anki';
+import { readCards } from './tables/cards';
 import { tableOf } from './tables/columns';
 import { bestDelimiter, parseDelimited } from './tables/delimited';
 import { readTable } from './tables/read-table';
@@ -39,6 +40,9 @@ const UNREAD: [RegExp, string][] = [
 ];
 const GIFT = /^::[^:\n]+::.*\{|(?:^|[\s?.])\{(?:\s*[=~][^{}]+|T|F|TRUE|FALSE)\}\s*$/m;
 const LIST_LINE = /^\s*(?:[(*]?[Bb][.)．、]|(?:answer|答案) ?[:：]|- \[[ x]\])/im;
+/** Word puts a tab after each number and letter of a list. */
+const TABBED_OPTION = /^[ \t]*\(?[Bb][.)]\t/m;
+const MARKDOWN_LIST = /^(?:#{2,6} |\*\*)(?:question|(?:correct )?answer|\d+\.)/im;
 const LOOKS_LIKE_MARKDOWN = /^(?:#{2,6} |\*\*\S|- \[[ x]\] )/m;
 
 async function openText(written: string, extension: string, checkpoint?: Checkpoint): Promise<QuestionFile> {
@@ -67,10 +71,15 @@ async function openText(written: string, extension: string, checkpoint?: Checkpo
     ? fit.evenness > 0
     : (fit.evenness >= (/[\t|]/.test(fit.delimiter) ? 0.7 : 1) && body.trim().includes('\n')) ||
       (fit.delimiter === '\t' && fit.evenness === 1);
+  const cards =
+    declared || fit.hasHeader || (isEven && body.trim().includes('\n'))
+      ? undefined
+      : await readCards(text, checkpoint);
+  if (cards) return { kind: 'tables', tables: [tableOf(cards)] };
   if (
     declared ||
     (fit.hasHeader && (!isList || fit.evenness > 0.5 || /^[ct]sv$/.test(extension))) ||
-    (isEven && (!isList || fit.evenness > 0.9))
+    (isEven && (!isList || (fit.evenness > 0.9 && !TABBED_OPTION.test(head))))
   ) {
     const rows = await parseDelimited(body, declared ?? fit.delimiter, declared ? 2 : 1, checkpoint);
     return { kind: 'tables', tables: [tableOf(rows)] };
@@ -78,7 +87,8 @@ async function openText(written: string, extension: string, checkpoint?: Checkpo
   return {
     kind: 'list',
     text,
-    markdown: extension ? /^(md|markdown)$/.test(extension) : LOOKS_LIKE_MARKDOWN.test(head),
+    markdown:
+      /^(md|markdown)$/.test(extension) || (extension ? MARKDOWN_LIST : LOOKS_LIKE_MARKDOWN).test(head),
   };
 }
 

@@ -16,7 +16,7 @@ const SILENT = /\\(?:(?:begin|end)\{[a-zA-Z*]+\}|(?:left|right|[bB]igg?|displays
 const STYLED =
   /\\(?:text[a-z]{0,2}|math[a-z]{2,4}|operatorname|boldsymbol|ce|vec|hat|bar|overline|underline)\{([^{}]*)\}/g;
 const SCRIPTS = {
-  '^': { from: '0123456789+-=()niT°′', to: '⁰¹²³⁴⁵⁶⁷⁸⁹⁺⁻⁼⁽⁾ⁿⁱᵀ°′' },
+  '^': { from: '0123456789+-−=()niT°′', to: '⁰¹²³⁴⁵⁶⁷⁸⁹⁺⁻⁻⁼⁽⁾ⁿⁱᵀ°′' },
   _: { from: '0123456789+-=()aeijnx', to: '₀₁₂₃₄₅₆₇₈₉₊₋₌₍₎ₐₑᵢⱼₙₓ' },
 };
 const MAX_DEPTH = 4;
@@ -26,7 +26,8 @@ const grouped = (term: string) => (/^[^\s+\-*/=·×]*$/.test(term) ? term : `(${
 const enclosed = (term: string) =>
   /^(?:[\d.]+|d?\S(?:[²³]|[\^_]\w)?|\([^()]*\))$/.test(term) ? term : `(${term})`;
 
-function script(sign: keyof typeof SCRIPTS, term: string): string {
+/** As `²` or `₂` where Unicode has the characters, and otherwise as `^(…)` or `_(…)`. */
+export function raisedOrLowered(sign: keyof typeof SCRIPTS, term: string): string {
   const { from, to } = SCRIPTS[sign];
   const small = [...term].map((character) => to[from.indexOf(character)]);
   return small.every(Boolean) ? small.join('') : `${sign}${term.length > 1 ? `(${term})` : term}`;
@@ -44,10 +45,10 @@ export function readableFormula(tex: string): string {
   for (let depth = 0; depth < MAX_DEPTH && text.includes('{'); depth += 1) {
     text = text
       .replace(STYLED, '$1')
-      .replace(/([\^_])\{([^{}]*)\}/g, (_, sign: '^' | '_', term: string) => script(sign, term))
+      .replace(/([\^_])\{([^{}]*)\}/g, (_, sign: '^' | '_', term: string) => raisedOrLowered(sign, term))
       .replace(
         /\\sqrt(?:\[(\w+)\])?\{([^{}]*)\}/g,
-        (_, root = '', term: string) => `${script('^', root)}√${enclosed(term)}`,
+        (_, root = '', term: string) => `${raisedOrLowered('^', root)}√${enclosed(term)}`,
       )
       .replace(
         /\\[dt]?frac\{([^{}]*)\}\{([^{}]*)\}(?=([a-zA-Zα-ω(]?))/g,
@@ -58,7 +59,9 @@ export function readableFormula(tex: string): string {
       );
   }
   return text
-    .replace(/(?<![\\_])([\^_])([^\s(_\\{])/g, (_, sign: '^' | '_', term: string) => script(sign, term))
+    .replace(/(?<![\\_])([\^_])([^\s(_\\{])/g, (_, sign: '^' | '_', term: string) =>
+      raisedOrLowered(sign, term),
+    )
     .replace(/\\([^a-zA-Z])|[{}]/g, '$1')
     .replace(/\\/g, ' ')
     .replace(/\s+/g, ' ')

@@ -14,12 +14,36 @@ const RANGE = /(\d{1,6}) ?[-–—~～]{1,2} ?(\d{1,6}) ?[.:：、]? ?([A-H√×
 const SHORT_ENTRY =
   /(\d{1,6}) ?[.)）:：、．\-–]? ?([A-H]{1,8}|[a-h]|True|False|[TF√×对错]|正确|错误)(?![A-Za-z])/g;
 
+/** A row of numbers over a row of letters, as a table pastes. */
+const KEY_TABLE =
+  /^(?:题号|題號|question|no\.)[ \t]+(\d[\d \t]*)\n(?:答案|answer)[ \t]+([A-H√×][A-H√× \t]*)$/gim;
+
+/** Rewrites each such table as a line of entries, and keeps the count of lines. */
+export const withKeyTablesAsLines = (text: string): string =>
+  text.replace(KEY_TABLE, (table, top: string, bottom: string) => {
+    const [numbers = [], answers = []] = [top, bottom].map((row) => row.trim().split(/\s+/));
+    if (numbers.length !== answers.length) return table;
+    return `${numbers.map((number, at) => `${number}.${answers[at]}`).join(' ')}\n`;
+  });
+
+export const isBareAnswer = (line?: Line): boolean => line?.kind === 'text' && /^[A-H]{1,8}$/.test(line.text);
+
+/** Letters with no numbers pair off only when there is one for each question. */
+function applyBareKey(lines: Line[], from: number, blocks: Block[]) {
+  let end = from;
+  while (isBareAnswer(lines[end]) || lines[end]?.kind === 'blank') end++;
+  const answers = lines.slice(from, end).filter(isBareAnswer);
+  if (answers.length !== blocks.length) return { end, unplaced: answers };
+  answers.forEach(({ text }, at) => blocks[at]?.keyed.push(text));
+  return { end, unplaced: [] };
+}
+
 const coveredBy = (pattern: RegExp, text: string) =>
   text.length < 5_000 && /^\d/.test(text) && /^[\s,;，；。.|]*$/.test(text.replace(pattern, ''));
 
 /** The entries of a line that holds nothing else: `1. B`, `1.A 2.C` or `1-5 ABCDA`. */
 export function shortEntries(source: Line): KeyEntry[] {
-  const text = source.raw.trim();
+  const text = source.kind === 'label' && source.label === 'answer' ? source.text : source.raw.trim();
   if (coveredBy(RANGE, text)) {
     return [...text.matchAll(RANGE)].flatMap(([, from, to, run = '']) => {
       const count = Number(to) - Number(from) + 1;
@@ -55,6 +79,8 @@ function grouped<Item>(
  * Returns where the key ends, and the lines that it could not place.
  */
 export function applyKey(lines: Line[], from: number, blocks: Block[]) {
+  if (isBareAnswer(lines[lines[from]?.kind === 'blank' ? from + 1 : from]))
+    return applyBareKey(lines, from, blocks);
   const numbered = blocks.some(({ opening }) => opening?.number !== undefined);
   const places = new Map(blocks.map((block, index) => [block, numbered ? block.opening?.number : index + 1]));
   const byNumber = grouped(blocks, (block) => places.get(block));
@@ -84,7 +110,7 @@ export function applyKey(lines: Line[], from: number, blocks: Block[]) {
       }
       added.push({
         number,
-        answer: [line.text.replace(/^(?:answer:|[【[]?答案[】\]:：])\s*/i, '')],
+        answer: [line.text.replace(/^(?:(?:correct )?answer:|[【[]?答案[】\]:：])\s*/i, '')],
         source: line,
       });
       open = added[0]?.answer;

@@ -36,4 +36,5 @@ const isFull = (raw: string) =>
 
 /** Whether a line carries on the option or list item above it. */
 export const continues = (above: string, line: Line): boolean =>
-  line.kind === 'code' || (line.kind === 'text' && (/^(\s|[a-z])/.test(line.raw) || isFull(above)));
+  line.kind === 'code' ||
+  (line.kind === 'text' && (above === '' || /^(\s|[a-z])/.test(line.raw) || isFull(above)));

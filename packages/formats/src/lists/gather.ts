@@ -1,7 +1,7 @@
 // Gathers classified lines into one block for each question, and sets aside the text that belongs to none.
 import { kindNamed, splitLettered, type KindOfQuestion } from '../answers';
 import { ROWS_PER_SLICE, type Checkpoint } from '../found';
-import { applyKey, shortEntries } from './answer-key';
+import { applyKey, isBareAnswer, shortEntries } from './answer-key';
 import { isAnswered, type Block, type Field, type Numbered } from './block';
 import type { Label, Line } from './lines';
 import {
@@ -10,10 +10,11 @@ import {
   isAnswerLabel,
   isFirstOption,
   LOOKAROUND,
+  opensQuestion,
   startsStatements,
   stemStart,
 } from './neighbours';
-import { placeProse } from './prose';
+import { endsInSentence, passageStart, placeProse } from './prose';
 
 type OptionLine = Extract<Line, { kind: 'option' | 'checkbox' }>;
 
@@ -33,8 +34,11 @@ class Gatherer {
   private sectionKind?: KindOfQuestion;
   /** The blocks before this index have had their key. */
   private keyedUpTo = 0;
+  private readonly hasBareExplanations: boolean;
 
-  constructor(private readonly lines: Line[]) {}
+  constructor(private readonly lines: Line[]) {
+    this.hasBareExplanations = endsInSentence(lines);
+  }
 
   /** Takes the line at `at`, and returns the index of the next one to take. */
   take(at: number, line: Line): number {
@@ -65,7 +69,11 @@ class Gatherer {
   }
 
   private startUnnumbered(firstOfBody: Line): Block {
-    const stem = this.pending.splice(stemStart(this.pending, !!this.block && this.field === 'explanation'));
+    const { block, pending } = this;
+    const underExplanation = !!block && this.field === 'explanation';
+    let start = stemStart(pending, underExplanation);
+    if (!underExplanation && !this.hasBareExplanations) start = passageStart(pending, start, block);
+    const stem = pending.splice(start);
     return this.start((stem.find(({ kind }) => kind !== 'blank') ?? firstOfBody).line, stem);
   }
 
@@ -85,17 +93,17 @@ class Gatherer {
     if (!first) return false;
     if (line.kind !== 'keyHeading') {
       const awaitsKey = first.options.length > 0 && !isAnswered(first) && this.field !== 'stem';
-      return (
-        awaitsKey &&
-        /^1\D/.test(line.raw) &&
-        shortEntries(line).length > 0 &&
-        !isFirstOption(following(this.lines, at))
-      );
+      if (!awaitsKey) return false;
+      const entries = shortEntries(line);
+      // "Answers: 1-B, 2-A" under a lone question is that of a matching question.
+      const isKey = line.kind !== 'label' || (entries.length > 1 && first !== this.block);
+      return isKey && entries[0]?.number === 1 && !isFirstOption(following(this.lines, at));
     }
     const next = this.lines
       .slice(at + 1, at + 5)
       .find(({ kind }) => !['blank', 'heading', 'rule'].includes(kind));
     if (next && shortEntries(next).length > 0) return true;
+    if (isBareAnswer(next)) return first !== this.block && !isAnswered(first);
     if (next?.kind !== 'numbered') return false;
     if (!this.block || isAnswered(this.block)) return true;
     // Under a lone unanswered question, "答案：" and a numbered list are its worked answer.
@@ -149,6 +157,13 @@ class Gatherer {
       this.takeLabel({ ...line, text: '' }, /^answer/i.test(line.text) ? 'answer' : 'explanation');
     } else if (headsAnswer(this.lines, at, line)) {
       this.start(line.line, asStem(line));
+    } else if (
+      this.block &&
+      this.field === 'stem' &&
+      !line.raw.startsWith('#') &&
+      opensQuestion(this.lines, at)
+    ) {
+      this.pending.push({ ...line, kind: 'text' });
     } else {
       this.close();
       this.sectionKind = kindNamed(line.text);
@@ -157,6 +172,9 @@ class Gatherer {
   }
 
   private takeOption(at: number, line: OptionLine): void {
+    // A stem such as "A. fumigatus is what?"
+    if (line.kind === 'option' && isAsking(line) && isFirstOption(line) && isFirstOption(this.lines[at + 1]))
+      return void this.pending.push({ ...line, kind: 'text' });
     const prose = this.pending.slice(-LOOKAROUND);
     const afterParagraph =
       prose.some(({ kind }) => kind === 'text') && prose.some(({ kind }) => kind === 'blank');
@@ -173,7 +191,8 @@ class Gatherer {
     const texts = mayShare ? splitLettered(line.text, position, line.lowerCase) : [line.text];
     this.optionsShareLines = texts.length > 1;
     this.settle(true);
-    block.loneSubItem = isLast && position === 0 && line.lowerCase && texts.length === 1;
+    const answersQ = block.opening !== undefined && /^Q\. /.test(block.opening.raw);
+    block.loneSubItem = isLast && position === 0 && (line.lowerCase || answersQ) && texts.length === 1;
     for (const [index, text] of texts.entries())
       block.options.push({ lines: [text], marked: line.marked && index === 0 });
     this.field = 'option';

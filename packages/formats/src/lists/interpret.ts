@@ -21,6 +21,7 @@ import { found, type Attempted, type FoundQuestion } from '../found';
 import { exact, splitFolder, splitTags } from '../name-lists';
 import { continues, isAnswered, rawOf, type Block } from './block';
 import type { Line } from './lines';
+import { separateRunIns } from './run-ins';
 
 export interface ListStyle {
   /** Our own export, where nothing is left to infer. */
@@ -41,7 +42,7 @@ const KEY_IN_STEM =
 const TRUTH_IN_STEM = /\s?[(（]\s*([^\s()（）]{1,5})\s*[)）][.。]?$/;
 const BRACKETED_BLANK = /(?<=^|\s)\[([A-Za-z\u00c0-\uffff][^[\],\n]+(?:,[^[\]\n]+)?)\](?![([])/g;
 const INLINE_EXPLANATION =
-  /(?:[【[]解析[】\]][:：]?|解析[:：]|\bExplanation:|(?<=\s)(?=(?:PTS|DIF|REF):))\s*/;
+  /(?:[【[]解析[】\]][:：]?|解析[:：]|\bExplanation:|(?<=\s)(?=(?:PTS|DIF|REF):|我的答案))\s*/;
 
 /** The stem's closing list of bullets or numbers, with wrapped lines rejoined, and the text after it. */
 export function closingList({ stem }: Block): { head: Line[]; items: string[]; after: Line[] } | undefined {
@@ -153,6 +154,14 @@ function answeredInStem(stem: string, block: Block, style: ListStyle): Attempted
   };
 }
 
+/** `① one ② two`, which are statements in the stem unless the answer is one of the marks. */
+function circledOptions(written: string, answer: string): { stem: string; options: string[] } | undefined {
+  if (!/^[①-⑧]$/.test(answer)) return undefined;
+  const [stem = '', ...options] = written.split(/[①-⑧]/).map((part) => part.trim());
+  const inOrder = '①②③④⑤⑥⑦⑧'.startsWith(written.replace(/[^①-⑧]/g, ''));
+  return inOrder && options.length > 1 ? { stem, options } : undefined;
+}
+
 /** Options on lines of their own with no punctuation to mark them, which only the answer shows to be options. */
 function bareOptions(written: string, answer: string): { stem: string; options: string[] } | undefined {
   const [stem = '', ...lines] = written.split('\n').map((line) => line.trim());
@@ -192,6 +201,9 @@ function contentIn(
   const inline = optionsInStem(stem, answer) ?? bareOptions(stem, answer);
   if (inline) return choice(inline.stem, asOptions(inline.options), answers, style);
 
+  const circled = circledOptions(stem, answer);
+  if (circled) return choice(circled.stem, asOptions(circled.options), answers, style, true);
+
   const list = closingList(block);
   if (list) {
     const asked = textOf(rawOf(list.head));
@@ -219,6 +231,7 @@ function contentIn(
 }
 
 export function interpret(block: Block, style: ListStyle, setAside: (lines: Line[]) => void): FoundQuestion {
+  if (!style.exported) separateRunIns(block);
   const { fields } = block;
   block.kind = kindNamed(textOf(fields.type)) ?? block.kind;
   const notes = [textOf(fields.explanation), block.opening?.reference ?? ''];

@@ -24,11 +24,11 @@ export type Line = Shape & { line: number; raw: string; text: string };
 const LABELS: [Label, string][] = [
   [
     'explanation',
-    'explanations?|rationale|reason|feedback|solution|working|(?:答案|试题)?解析|详解|解释|分析|解答?',
+    'explanations?(?:/reference)?|erklärung|explication|explicación|explicação|spiegazione|пояснение|解説|해설|rationale|reason|feedback|solution|working|(?:答案|试题)?解析|详解|解释|分析|解答?',
   ],
   [
     'answer',
-    '(?:the )?(?:correct|right|model|reference|sample|suggested) (?:answer|option|choice)(?:s|\\(s\\))?|answers?|ans|correct|key|(?:正确|参考|标准|正確|參考)?答案|答',
+    '(?:the )?(?:correct|right|model|reference|sample|suggested) (?:answer|option|choice)(?:s|\\(s\\))?|answers?|ans|correct|key|(?:richtige )?antwort|(?:bonne )?réponse|respuesta(?: correcta)?|resposta(?: correta)?|gabarito|risposta|(?:правильный )?ответ|正解|정답|(?:正确|参考|标准|正確|參考)?答案|答',
   ],
   ['blanks', 'blanks'],
   ['tags', 'tags?|标签|知识点'],
@@ -37,13 +37,19 @@ const LABELS: [Label, string][] = [
 ];
 const LABEL_NAMES = LABELS.map(([, names]) => `(${names})`).join('|');
 const LABEL = new RegExp(
-  `^(?:[-*>✅] ?)?(?:[【[](?=[^:：\\]】]{1,20}[\\]】]))?(?:${LABEL_NAMES})(?: ?[:：=]|[】\\]] ?[:：]?|(?<=ans)\\.| [-–] )\\s*`,
+  `^(?:[-*>✅] ?)?(?:[【[](?=[^:：\\]】]{1,20}[\\]】]))?(?:${LABEL_NAMES})(?:\\s?[:：=]|[】\\]] ?[:：]?|(?<=ans)\\.| [-–] )\\s*`,
   'i',
 );
 const UNPUNCTUATED_ANSWER =
   /^(?:(?:[Tt]he )?(?:[Cc]orrect )?(?:[Aa]nswer|ANSWER|Ans)(?: is)? |(?:正确)?答案[是为]? ?)(\(?[A-H]{1,8}\)?)[.。]?$/;
-const KEY_HEADING =
-  /^(?:[一二三四五六七八九十]+、)?[【[]?(?:answer (?:key|sheet)s?|(?:correct )?answers(?: and explanations)?|key|solutions|(?:参考|标准|正确|參考)?答案(?:[与及和]解析)?)[】\]]?[:：]?$/i;
+const PART = '(?:chapter|unit|part|section|test|quiz) \\d+';
+const KEY_NAMES =
+  '(?:answer (?:key|sheet)s?|(?:correct )?answers)(?: (?:and|&|with) (?:explanations|rationales?|solutions))?';
+const KEY_HEADING = new RegExp(
+  `^(?:(?:${PART}\\W{1,3})?${KEY_NAMES}(?:\\W{1,3}(?:for |to )?${PART}\\)?)?|key|solutions|(?:[一二三四五六七八九十]+、)?[【[]?(?:参考|标准|正确|參考)?答案(?:[与及和]解析)?[】\\]]?)[:：]?$`,
+  'i',
+);
+const TEST_BANK_SECTION = /^(?:MULTIPLE CHOICE|TRUE\/FALSE|COMPLETION|MATCHING|SHORT ANSWER|ESSAY)$/;
 const SECTION =
   /^(?:[一二三四五六七八九十]{1,3}[、.．]|第[一二三四五六七八九十\d]{1,3}(?:部分|[章节卷])|(?:part|section|chapter|unit) (?:\d+|[ivx]+|[a-z])(?:$|\s?[:.\-–—])|(?:单项?选择?|多项?选择?|判断|填空|简答|选择)题[:：]?$)/i;
 const NAMED_NUMBER =
@@ -69,7 +75,7 @@ function shapeOf(written: string, markdown: boolean): Shape & { text: string } {
   const hashes = markdown ? /^#{1,6}(?! of )\s*/.exec(written)?.[0] : undefined;
   // Bold around a number, letter or label is decoration: `**Answer:** B`, `**1. Why?**`.
   const bare = halfWidth(written.slice(hashes?.length));
-  const unbolded = bare.replace(/^((?:[-*>] )?)\*\*([^*]+)\*\*/, '$1$2');
+  const unbolded = bare.replace(/^((?:[-*>✅] )?)\*\*([^*]+)\*\*/, '$1$2');
   const after = (match: RegExpExecArray) => unbolded.slice(match[0].length);
 
   if (KEY_HEADING.test(unbolded)) return { kind: 'keyHeading', text: '' };
@@ -114,7 +120,8 @@ function shapeOf(written: string, markdown: boolean): Shape & { text: string } {
       text: after(match),
     };
   }
-  if (hashes || SECTION.test(unbolded)) return { kind: 'heading', text: unbolded };
+  if (hashes || SECTION.test(unbolded) || TEST_BANK_SECTION.test(unbolded))
+    return { kind: 'heading', text: unbolded };
   if ((match = OPTION.exec(unbolded))) {
     const letter = match[2] ?? match[3] ?? '';
     const position = letter.toUpperCase().charCodeAt(0) - 65;
@@ -130,6 +137,9 @@ function shapeOf(written: string, markdown: boolean): Shape & { text: string } {
   if ((match = BULLET.exec(written))) return { kind: 'bullet', text: written.slice(match[0].length) };
   return { kind: 'text', text: written };
 }
+
+/** Whether a line has no number, letter, label or other mark of a list. */
+export const isProse = (raw: string): boolean => shapeOf(raw.trim(), true).kind === 'text';
 
 const EXPORTED_FIELD = /^(?:(\d+)\.|- \[([ xX])\]|- (Answer|Blanks|Explanation|Tags|Folder):)(?: |$)/;
 

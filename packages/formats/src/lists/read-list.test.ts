@@ -9,6 +9,7 @@ import { briefly } from '../../testing/reading';
 
 const PLANET = 'Largest? [Mars / *Jupiter]';
 const RED = 'Red? [*Mars / Venus]';
+const BOTH = '1. Largest?\nA. Mars\nB. Jupiter\n2. Red?\nA. Mars\nB. Venus\n';
 const held = (line, reason) => expect.stringMatching(new RegExp(`^line ${line}: .*${reason}`));
 const stray = (line) => held(line, 'not part of a question');
 
@@ -128,6 +129,55 @@ describe('text files', () => {
       '1. True?\nI. one\nII. two\nA. I only\nB. both\nAnswer: B',
       ['True?\nI. one\nII. two [I only / *both]'],
     ],
+    ['a list pasted from Word', `${BOTH.replaceAll('. ', '.\t')}Answer Key\n1.\tB\n2.\tA`, [PLANET, RED]],
+    ['a key after its label', `${BOTH}Answers: 1-B, 2-A`, [PLANET, RED]],
+    ['a key that names its chapter', `${BOTH}Answer Key - Chapter 1\n1. (b)\n2. (a)`, [PLANET, RED]],
+    ['a key as a table', `${BOTH}参考答案\n题号\t1\t2\n答案\tB\tA`, [PLANET, RED]],
+    ['a key of bare letters', `${BOTH}ANSWER KEY:\nB\nA`, [PLANET, RED]],
+    [
+      'a key with reasons',
+      `${BOTH}Answers and Rationales\nQ1. B - Gas.\nQ2. Correct answer: A. Rust.`,
+      [`${PLANET} // Gas.`, `${RED} // Rust.`],
+    ],
+    [
+      'options in two columns, or under their letters',
+      '1. Largest?\na.\tMars\tc.\tVenus\nb.\tJupiter\td.\tEarth\nANS: C\n2. Red?\na.\nMars\nb.\nVenus\nANS: A',
+      ['Largest? [Mars / Jupiter / *Venus / Earth]', RED],
+    ],
+    [
+      'TRUE/FALSE as a section, and as part of a stem',
+      'TRUE/FALSE\n1. Ice floats.\nANS: T\n2. Ice sinks.\nTRUE/FALSE\nANS: F',
+      [stray(1), 'Ice floats. [*True / False]', 'Ice sinks.\nTRUE/FALSE [True / *False]'],
+    ],
+    [
+      'an answer at the end of the line',
+      '1. Largest? a) Mars b) Jupiter Answer: b\n2. 2+2? (Ans: 4)\n3. 最大？A.火星 B.木星 答案：B',
+      [PLANET, '2+2? = 4', '最大？ [火星 / *木星]'],
+    ],
+    [
+      'Quizlet cards with options',
+      'Largest?\nA. Mars\nB. Jupiter\tB. Jupiter\nRed?\nA. Mars\nB. Venus\tMars',
+      [PLANET, RED],
+    ],
+    ['circled options', '1. Largest?\n① Mars ② Jupiter\nAnswer: ②', [PLANET]],
+    ['short gaps', '1.首都是__，最大的是＿＿。\n答案：北京；上海', ['首都是___，最大的是___。 {北京; 上海}']],
+    ['German labels', '1. Largest?\na) Mars\nb) Jupiter\nAntwort: b\nErklärung: Gas', [`${PLANET} // Gas`]],
+    ['Q. and A.', 'Q. Why?\nA. Because.', ['Why? = Because.']],
+    [
+      'a stem that starts like an option',
+      'A. niger is?\nA. Mould\nB. Moss\nANSWER: A',
+      ['A. niger is? [*Mould / Moss]'],
+    ],
+    [
+      'unnumbered stems of several paragraphs',
+      'Mock exam\n\nIt is far.\n\nLargest?\nA. Mars\nB. Jupiter\nANSWER: B\n\nIt is near.\n\nIt is dry.\n\nRed?\nA. Mars\nB. Venus\nANSWER: A',
+      [stray(1), `It is far.\n\n${PLANET}`, `It is near.\n\nIt is dry.\n\n${RED}`],
+    ],
+    [
+      'Markdown that was saved as text',
+      '### Question 1\nLargest?\nA) Mars\nB) Jupiter\n✅ **Answer: B**',
+      [PLANET],
+    ],
   ])('reads %s', async (_, text, expected) => expect(await briefly('list.txt', text)).toEqual(expected));
 
   it.each([
@@ -160,6 +210,22 @@ describe('text files', () => {
       'front matter',
       'Mock exam\n\nLargest?\nA. Mars\nB. Jupiter\nAnswer: B\n\nGood luck!',
       [stray(1), PLANET, stray(8)],
+    ],
+    [
+      'bare letters that are too few',
+      `${BOTH}Answers\nB`,
+      [held(1, 'No answer'), held(4, 'No answer'), stray(8)],
+    ],
+    ['a stem that asks for an answer', '1. Explain your Answer: be brief', [held(1, 'No answer')]],
+    [
+      'a paragraph that may explain the question above',
+      'Largest?\nA. Mars\nB. Jupiter\nANSWER: B\n\nJupiter is a giant.\n\nRed?\nA. Mars\nB. Venus\nANSWER: A',
+      [PLANET, stray(6), RED],
+    ],
+    [
+      'paragraphs in a file that ends with one',
+      'Largest?\nA. Mars\nB. Jupiter\nANSWER: B\n\nIt is gas.\n\nRed?\nA. Mars\nB. Venus\nANSWER: A\n\nIt is rust.',
+      [PLANET, stray(6), RED, stray(13)],
     ],
   ])('holds %s', async (_, text, expected) => expect(await briefly('list.txt', text)).toEqual(expected));
 });

@@ -3,6 +3,7 @@ import { escapePlainText, toPlainText } from '@aqb/domain';
 
 import { ROWS_PER_SLICE, strayText, type Checkpoint, type FoundQuestion } from '../found';
 import { withUnixLineEnds } from '../text';
+import { withKeyTablesAsLines } from './answer-key';
 import { isAnswered, type Block } from './block';
 import { gatherBlocks } from './gather';
 import { closingList, interpret, type ListStyle } from './interpret';
@@ -51,7 +52,10 @@ export async function readTypedList(text: string, options: ListOptions = {}): Pr
   const { checkpoint } = options;
   const exported = isOwnExport(text);
   const markdown = exported || Boolean(options.markdown);
-  const lines = await classifyLines(withUnixLineEnds(text), markdown, (done) => checkpoint?.(done * 0.4));
+  const unix = withUnixLineEnds(text);
+  const lines = await classifyLines(exported ? unix : withKeyTablesAsLines(unix), markdown, (done) =>
+    checkpoint?.(done * 0.4),
+  );
   const { blocks, stray } = await gatherBlocks(lines, (done) => checkpoint?.(0.4 + done * 0.2));
   const style: ListStyle = {
     exported,

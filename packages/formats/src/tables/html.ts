@@ -1,7 +1,7 @@
 // Turns the HTML of an Anki field into Markdown.
 import { NodeHtmlMarkdown } from 'node-html-markdown';
 
-import { escapePlainText, Refusal } from '@aqb/domain';
+import { escapePlainText, raisedOrLowered, Refusal } from '@aqb/domain';
 
 const NOTHING = [/(?!)/, ''] as const;
 // Typed as a string, but handed to String#replace, which takes a function too.
@@ -22,7 +22,12 @@ const converter = new NodeHtmlMarkdown(
     bulletMarker: '-',
     emDelimiter: '*',
   },
-  { div: { surroundingNewlines: 1 }, br: { content: '\n', recurse: false } },
+  {
+    div: { surroundingNewlines: 1 },
+    br: { content: '\n', recurse: false },
+    sup: { postprocess: ({ content }) => raisedOrLowered('^', content) },
+    sub: { postprocess: ({ content }) => raisedOrLowered('_', content) },
+  },
 );
 
 /** Anki's editor leaves tags inside formulas, and has a notation of its own for them. */

@@ -1,5 +1,5 @@
 // Turns a table's rows into questions, following its column roles.
-import { contentOf, escapePlainText, optionLetter, toPlainText } from '@aqb/domain';
+import { contentOf, countBlankMarks, escapePlainText, optionLetter, toPlainText } from '@aqb/domain';
 
 import {
   byLetters,
@@ -27,6 +27,7 @@ import type { AnswerStyle, ColumnRole, Row, Table } from './table';
 /** Rows looked at to settle the answer style, spread over the table. */
 const STYLE_SAMPLE = 1_000;
 const LETTER_PREFIX = /^[(（]?([A-Ja-j])[.)）:：、．]\s*(?=\S)/;
+const ANKI_IMAGE = /<img\s[^<>]*src="?(?!"|https?:)/i;
 const MARKDOWN_RULE = /^:?-{3,}:?$/;
 
 function cellReader(table: Table) {
@@ -103,7 +104,11 @@ function rowReader(table: Table, toMarkdown: (cell: string) => string): (row: Ro
   const styles = answerStyles(table);
   const exported = table.cells === 'exported';
   const sheetKind = kindNamed(table.sheet ?? '');
-  const toPlain = table.cells === 'html' ? (cell: string) => toPlainText(toMarkdown(cell)) : undefined;
+  // Nobody types the subscript of H₂O.
+  const toPlain =
+    table.cells === 'html'
+      ? (cell: string) => toPlainText(toMarkdown(cell.replace(/<\/?sub>/g, '')))
+      : undefined;
 
   function choice(stem: string, answers: string[], written: string[]): Attempted {
     const starred = answers.some(Boolean)
@@ -122,21 +127,23 @@ function rowReader(table: Table, toMarkdown: (cell: string) => string): (row: Ro
     return { content: choiceOf(stem, options, withoutEmptyColumns) };
   }
 
+  /** Templates often put a fill-in's answers in the option columns: one to a gap, or one gap's alternatives. */
+  function fillIn(written: string, texts: string[]): Attempted {
+    const stem = toMarkdown(written);
+    const each = texts.filter(Boolean).map(acceptedAnswers);
+    const blanks =
+      countBlankMarks(stem) === 1 ? [{ accepted: each.flatMap(({ accepted }) => accepted) }] : each;
+    return { content: contentOf('blank', { stem, blanks }) };
+  }
+
   function contentIn(row: Row): Attempted {
     const stem = cells.joined(row, 'stem');
     const answers = cells.all(row, 'answer');
     const options = cells.options(row);
     const kind = kindNamed(cells.joined(row, 'type')) ?? sheetKind;
-    const blanksIn = (texts: string[]) => ({
-      content: contentOf('blank', {
-        stem: toMarkdown(stem),
-        blanks: texts.filter(Boolean).map(acceptedAnswers),
-      }),
-    });
     if (options.some(Boolean)) {
-      // Templates often put a fill-in's answers in the option columns.
       return kind === 'blank' && !answers.some(Boolean)
-        ? blanksIn(options)
+        ? fillIn(stem, options)
         : choice(toMarkdown(stem), answers, options);
     }
     const answer = cells.joined(row, 'answer');
@@ -150,7 +157,10 @@ function rowReader(table: Table, toMarkdown: (cell: string) => string): (row: Ro
       const picks = sorted.flatMap((option, at) => (answers.includes(option) ? [at] : []));
       return { content: choiceOf(toMarkdown(stem), sorted.map(toMarkdown), picks) };
     }
-    if (cells.joined(row, 'blank')) return blanksIn(cells.all(row, 'blank'));
+    if (cells.joined(row, 'blank')) {
+      const blanks = cells.all(row, 'blank').filter(Boolean).map(acceptedAnswers);
+      return { content: contentOf('blank', { stem: toMarkdown(stem), blanks }) };
+    }
     if (exported && kind === 'blank')
       return { content: contentOf('blank', { stem, blanks: exact.readBlanks(answer) }) };
     if (exported && kind === 'open') return { content: contentOf('open', { stem, referenceAnswer: answer }) };
@@ -171,6 +181,10 @@ function rowReader(table: Table, toMarkdown: (cell: string) => string): (row: Ro
     content.explanation = notes.filter(Boolean).join('\n\n');
     if (extra.length > 0) {
       attempted.problem = `This row has ${row.cells.length} cells where the others have ${table.roles.length}, so its text may be in the wrong fields. A cell that holds the separator needs quotes.`;
+    }
+    if (table.cells === 'html' && ANKI_IMAGE.test(cells.joined(row, 'stem'))) {
+      attempted.problem ??=
+        'The question shows an image that Anki’s text export leaves out. Add it in the editor.';
     }
     const tags = cells.joined(row, 'tags', ',');
     const folder = cells.joined(row, 'folder', '/');
@@ -207,8 +221,12 @@ export async function readTable(table: Table, checkpoint?: Checkpoint): Promise<
       continue;
     let result = index < table.header ? undefined : read(row);
     // Without a question's text, the row is shown whole, ignored columns too.
-    if (!result?.question.stem && !result?.question.correctKeys.length)
-      result = strayText(row.line, escapePlainText(filledCells(row).join('\n')));
+    if (!result?.question.stem && !result?.question.correctKeys.length) {
+      const text = filledCells(row).join('\n');
+      // A template's unused rows hold only their number.
+      if (/^\d+$/.test(text) && row.cells[0] === text) continue;
+      result = strayText(row.line, escapePlainText(text));
+    }
     if (table.sheet) result.sheet = table.sheet;
     results.push(result);
   }

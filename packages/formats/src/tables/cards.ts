@@ -1,0 +1,46 @@
+// Flashcards as Quizlet exports them or as people jot them down: no header, no quoting and no labels.
+import { ROWS_PER_SLICE, type Checkpoint } from '../found';
+import { isProse } from '../lists/lines';
+import type { Row } from './table';
+
+/** Only the first one on a line counts, so a definition may hold more. */
+const AFTER_TERM = [/\t/, /(?<=^.{1,80}) [-–—=] /, /(?<=^.{1,80})(?:: |：)/, /(?<=^.{1,80}),(?=[^\s\d])/];
+const ASKS = /[?？]\s*$/;
+const SAMPLE_LENGTH = 8_000;
+const FEWEST_CARDS = 3;
+
+const holdsForMost = <Item>(items: Item[], test: (item: Item, at: number) => boolean) =>
+  items.length >= FEWEST_CARDS && items.filter(test).length >= items.length * 0.9;
+
+function cut(written: string, separator: RegExp): string[] {
+  const match = separator.exec(written);
+  return match ? [written.slice(0, match.index), written.slice(match.index + match[0].length)] : [written];
+}
+
+/** Undefined when the text is not cards: a term and its definition to a line, or a question with its answer below. */
+export async function readCards(text: string, checkpoint?: Checkpoint): Promise<Row[] | undefined> {
+  // Quizlet can part cards with semicolons.
+  const between = text.trim().includes('\n') ? '\n' : ';';
+  const sample = text
+    .slice(0, SAMPLE_LENGTH)
+    .split(between)
+    .filter((written) => written.trim());
+  if (!holdsForMost(sample, isProse)) return undefined;
+  const separator = AFTER_TERM.find((pattern) => holdsForMost(sample, (written) => pattern.test(written)));
+  const alternates = (written: string, at: number) => ASKS.test(written) !== ASKS.test(sample[at + 1] ?? '?');
+  if (!separator && !(sample.length > FEWEST_CARDS && holdsForMost(sample, alternates))) return undefined;
+
+  const rows: Row[] = [];
+  const pieces = text.split(between);
+  for (const [index, written] of pieces.entries()) {
+    if (index % ROWS_PER_SLICE === 0) await checkpoint?.(index / pieces.length);
+    if (!written.trim()) continue;
+    const above = rows.at(-1)?.cells;
+    const line = between === '\n' ? index + 1 : 1;
+    if (separator) rows.push({ line, cells: cut(written, separator) });
+    else if (!above || ASKS.test(written) || !ASKS.test(above[0] ?? ''))
+      rows.push({ line, cells: [written] });
+    else above[1] = above[1] ? `${above[1]}\n${written}` : written;
+  }
+  return rows;
+}

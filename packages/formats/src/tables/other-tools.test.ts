@@ -1,0 +1,80 @@
+// Files from spreadsheets in other languages, from Quizlet and Anki, and from quiz templates.
+import { expect, it } from 'vitest';
+
+import { briefly } from '../../testing/reading';
+
+it.each([
+  'Frage;Antwort A;Antwort B;Richtige Antwort;Erklärung',
+  'Énoncé;Réponse A;Réponse B;Bonne réponse;Explication',
+  'Pregunta;Opción A;Opción B;Respuesta correcta;Explicación',
+  'Questão;Alternativa A;Alternativa B;Gabarito;Explicação',
+  'Вопрос;Вариант 1;Вариант 2;Правильный ответ;Пояснение',
+  '問題;選択肢1;選択肢2;正解;解説',
+  '문제;보기1;보기2;정답;해설',
+])('reads the header %s', async (header) => {
+  expect(await briefly('bank.csv', `${header}\nPi?;2,72;3,14;B;About`)).toEqual([
+    'Pi? [2,72 / *3,14] // About',
+  ]);
+});
+
+it('tells a spreadsheet’s true and false from vocabulary', async () => {
+  expect(await briefly('bank.csv', 'Rund.;WAHR\nFlach.;FALSCH\ntrue;wahr')).toEqual([
+    'Rund. [*True / False]',
+    'Flach. [True / *False]',
+    'true = wahr',
+  ]);
+});
+
+it('does not take the card for “question” as a header', async () => {
+  expect(await briefly('words.csv', 'perro,dog\npregunta,question\ngato,cat')).toEqual([
+    'perro = dog',
+    'pregunta = question',
+    'gato = cat',
+  ]);
+});
+
+it.each([
+  ['tabs and semicolons', 'ATP\tenergy, stored;DNA\tgenes;RNA\tcopies;'],
+  ['commas and semicolons', 'ATP,energy, stored;DNA,genes;RNA,copies;'],
+  ['commas', 'ATP,energy, stored\nDNA,genes\nRNA,copies\n'],
+  ['colons', 'ATP: energy, stored\n\nDNA: genes\n\nRNA: copies'],
+  ['dashes', 'ATP — energy, stored\nDNA - genes\nRNA – copies'],
+])('reads cards parted by %s', async (_, text) => {
+  expect(await briefly('cards.txt', text)).toEqual(['ATP = energy, stored', 'DNA = genes', 'RNA = copies']);
+});
+
+it('reads questions with their answers below, but not with unmarked options', async () => {
+  expect(await briefly('cards.txt', 'Why?\nBecause.\n\nHow?\nSlowly.')).toEqual([
+    'Why? = Because.',
+    'How? = Slowly.',
+  ]);
+  expect(await briefly('cards.txt', 'Largest?\nMars\nJupiter\nRed?\nMars\nVenus')).toEqual([
+    'line 1: This text is not part of a question.',
+  ]);
+});
+
+it('keeps Anki’s powers, and holds a question whose image is not in the file', async () => {
+  const notes = [
+    '10<sup>3</sup> is?\t1000',
+    '{{c1::H<sub>2</sub>O}} is wet\t',
+    'This? <img src="a.jpg">\tAorta',
+  ];
+  expect(await briefly('deck.txt', `#separator:tab\n#html:true\n${notes.join('\n')}`)).toEqual([
+    '10³ is? = 1000',
+    '___ is wet {H2O}',
+    expect.stringMatching(/^line 5: .*image/),
+  ]);
+});
+
+it('reads a template’s starred answers and alternatives, and skips its unused rows', async () => {
+  const rows = [
+    'No.,Question,Type,Answer 1,Answer 2',
+    '1,Largest?,,Mars,*Jupiter',
+    '2,Salt is ___,fill-in,NaCl,halite',
+    '3,,,,',
+  ];
+  expect(await briefly('bank.csv', rows.join('\n'))).toEqual([
+    'Largest? [Mars / *Jupiter]',
+    'Salt is ___ {NaCl|halite}',
+  ]);
+});
