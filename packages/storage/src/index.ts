@@ -78,7 +78,7 @@ export { listSetAside, type SetAsideFile, setMainAside } from './backup/set-asid
 export { type Opening, openStorage, recoverFrom } from './backup/start-up';
 export type { OnProgress } from './core/chores';
 export * from './core/database-files';
-export { isDamage } from './core/failures';
+export { isDamage, isOutOfSpace, NO_SPACE_MESSAGE } from './core/failures';
 export { holdingMedia } from './media/clean-up';
 export { reclaimSpace, runUpkeep } from './upkeep';
 export { exportArchive, type Exported } from './archive/export';

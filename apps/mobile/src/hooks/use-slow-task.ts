@@ -1,4 +1,4 @@
-// Runs long work on the interface's own thread without freezing it, with progress and cancel.
+// Runs long work without freezing the interface, with progress and cancel.
 import { useCallback, useEffect, useRef, useState } from 'react';
 
 /** Work between two chances to draw. */
@@ -8,10 +8,11 @@ const PROGRESS_EVERY_MS = 250;
 
 class Cancelled extends Error {}
 
+/** Takes the share done. It throws once the task is cancelled, and may ask for a pause. */
 export type Checkpoint = (done: number) => Promise<void> | undefined;
 
-/** Leaving the screen cancels. `run` resolves to undefined after a cancel, and rejects with any other failure. */
-export function useSlowTask() {
+/** `run` resolves to undefined after a cancel or while another run is under way, and rejects with any failure. */
+export function useCancellable(pause: () => Promise<void> | undefined) {
   /** From 0 to 1 while it runs. */
   const [progress, setProgress] = useState<number>();
   const task = useRef<{ cancelled: boolean }>(undefined);
@@ -19,35 +20,47 @@ export function useSlowTask() {
   const cancel = useCallback(() => {
     if (task.current) task.current.cancelled = true;
   }, []);
-  useEffect(() => cancel, [cancel]);
 
-  const run = useCallback(async <Value>(work: (checkpoint: Checkpoint) => Promise<Value>) => {
-    if (task.current) return undefined;
-    const started = (task.current = { cancelled: false });
-    let drewAt = 0;
-    let reportedAt = 0;
-    const letDraw = async (done: number) => {
-      if (Date.now() - reportedAt > PROGRESS_EVERY_MS) {
-        reportedAt = Date.now();
-        setProgress(done);
+  const run = useCallback(
+    async <Value>(work: (checkpoint: Checkpoint) => Promise<Value>) => {
+      if (task.current) return undefined;
+      const started = (task.current = { cancelled: false });
+      let reportedAt = 0;
+      const checkpoint: Checkpoint = (done) => {
+        if (started.cancelled) throw new Cancelled();
+        if (Date.now() - reportedAt > PROGRESS_EVERY_MS) {
+          reportedAt = Date.now();
+          setProgress(done);
+        }
+        return pause();
+      };
+      try {
+        await checkpoint(0);
+        return await work(checkpoint);
+      } catch (error) {
+        if (error instanceof Cancelled) return undefined;
+        throw error;
+      } finally {
+        task.current = undefined;
+        setProgress(undefined);
       }
-      await new Promise((resolve) => setTimeout(resolve));
-      drewAt = Date.now();
-      if (started.cancelled) throw new Cancelled();
-    };
-    try {
-      await letDraw(0);
-      return await work((done) =>
-        started.cancelled || Date.now() - drewAt > SLICE_MS ? letDraw(done) : undefined,
-      );
-    } catch (error) {
-      if (error instanceof Cancelled) return undefined;
-      throw error;
-    } finally {
-      task.current = undefined;
-      setProgress(undefined);
-    }
-  }, []);
+    },
+    [pause],
+  );
 
   return { run, cancel, progress };
+}
+
+let drewAt = 0;
+
+function letDraw(): Promise<void> | undefined {
+  if (Math.abs(Date.now() - drewAt) < SLICE_MS) return undefined;
+  return new Promise((resolve) => setTimeout(resolve)).then(() => void (drewAt = Date.now()));
+}
+
+/** For work on the interface's own thread, such as reading a file. Leaving the screen cancels it. */
+export function useSlowTask() {
+  const task = useCancellable(letDraw);
+  useEffect(() => task.cancel, [task.cancel]);
+  return task;
 }

@@ -1,14 +1,12 @@
 // Brief messages at the foot of the screen.
 import { Refusal } from '@aqb/domain';
+import { isOutOfSpace, NO_SPACE_MESSAGE } from '@aqb/storage';
 import Toast from 'react-native-toast-message';
 
 export interface ToastAction {
   label: string;
   onPress: () => void;
 }
-
-/** How SQLite, browsers, Android and iOS word a full disk. */
-const OUT_OF_SPACE = /disk is full|storage quota|no space left|enough space/i;
 
 const GLANCE_MS = 3500;
 const READ_AND_ACT_MS = 8000;
@@ -29,10 +27,8 @@ export const clearToast = (): void => Toast.hide();
 /** A refusal is already written for the learner; anything else is introduced as a fault. */
 export function describeError(error: unknown): string {
   if (error instanceof Refusal) return error.message;
-  const detail = error instanceof Error ? error.message : String(error);
-  if (OUT_OF_SPACE.test(detail))
-    return 'This device is out of space, so nothing was saved. Free some space and try again.';
-  return `Something went wrong: ${detail}`;
+  if (isOutOfSpace(error)) return NO_SPACE_MESSAGE;
+  return `Something went wrong: ${error instanceof Error ? error.message : String(error)}`;
 }
 
 export function showError(error: unknown): void {

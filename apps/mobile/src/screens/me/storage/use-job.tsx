@@ -1,13 +1,12 @@
 // Runs a long job behind a sheet that shows its progress and can cancel it.
 import type { OnProgress, Store } from '@aqb/storage';
-import { useRef, useState } from 'react';
+import { useState } from 'react';
 
 import { Button, ProgressBar, Sheet, Text } from '../../../components';
 import { letInterfaceRun } from '../../../device/pacing';
+import { useCancellable } from '../../../hooks/use-slow-task';
 import { getStore } from '../../../stores/database';
 import { describeError, showToast } from '../../../stores/toasts';
-
-class Cancelled extends Error {}
 
 interface Job<Value> {
   title: string;
@@ -16,48 +15,42 @@ interface Job<Value> {
   work: (store: Store, onProgress: OnProgress) => Promise<Value>;
 }
 
-type Shown = { title: string } & ({ percent: number; cancelling?: boolean } | { reason: string });
-
 export type RunJob = <Value>(job: Job<Value>) => Promise<Value | undefined>;
 
-/** Render `sheet`. `run` resolves to undefined when the job fails or is cancelled, having said so. */
+/**
+ * Render `sheet`. `run` resolves to undefined when the job fails or is cancelled, having said so. Leaving the
+ * screen does not cancel.
+ */
 export function useJob() {
-  const [shown, setShown] = useState<Shown>();
-  const cancelled = useRef(false);
+  const task = useCancellable(letInterfaceRun);
+  const [shown, setShown] = useState<{ title: string; cancelling?: boolean; failure?: string }>();
+  const dismiss = () => setShown(undefined);
 
   const run: RunJob = async ({ title, failureTitle, work }) => {
-    let percent = 0;
-    cancelled.current = false;
-    setShown({ title, percent });
+    if (task.progress !== undefined) return undefined;
+    setShown({ title });
     try {
-      const value = await work(getStore(), (fraction) => {
-        if (cancelled.current) throw new Cancelled();
-        if (Math.floor(fraction * 100) > percent)
-          setShown({ title, percent: (percent = Math.floor(fraction * 100)) });
-        return letInterfaceRun();
-      });
-      setShown(undefined);
-      return value;
+      const finished = await task.run(async (checkpoint) => ({ value: await work(getStore(), checkpoint) }));
+      if (!finished) showToast('Cancelled');
+      dismiss();
+      return finished?.value;
     } catch (error) {
-      if (error instanceof Cancelled) showToast('Cancelled');
-      setShown(
-        error instanceof Cancelled ? undefined : { title: failureTitle, reason: describeError(error) },
-      );
+      setShown({ title: failureTitle, failure: describeError(error) });
       return undefined;
     }
   };
 
   function cancel() {
-    cancelled.current = true;
+    task.cancel();
     setShown((current) => current && { ...current, cancelling: true });
   }
-  const dismiss = () => setShown(undefined);
 
+  const done = task.progress ?? 0;
   const sheet =
     shown &&
-    ('reason' in shown ? (
+    (shown.failure ? (
       <Sheet title={shown.title} onClose={dismiss} footer={<Button label="OK" onPress={dismiss} />}>
-        <Text role="alert">{shown.reason}</Text>
+        <Text role="alert">{shown.failure}</Text>
       </Sheet>
     ) : (
       <Sheet
@@ -65,8 +58,8 @@ export function useJob() {
         onClose={cancel}
         footer={<Button label="Cancel" variant="tinted" busy={shown.cancelling} onPress={cancel} />}
       >
-        <ProgressBar label={shown.title} value={shown.percent / 100} />
-        <Text variant="secondary">{shown.percent}% · Keep the app open until this is done.</Text>
+        <ProgressBar label={shown.title} value={done} />
+        <Text variant="secondary">{Math.floor(done * 100)}% · Keep the app open until this is done.</Text>
       </Sheet>
     ));
   return { run, sheet, busy: shown !== undefined };
