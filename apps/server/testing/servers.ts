@@ -42,7 +42,7 @@ async function createPostgresDatabase(serverUrl: string): Promise<string> {
 
 /** The settings of a server with an empty database and data folder of its own. */
 export async function freshEnvironment(settings: NodeJS.ProcessEnv = {}) {
-  const DATA_DIR = await mkdtemp(join(tmpdir(), 'aqb-server-'));
+  const DATA_DIR = settings.DATA_DIR ?? (await mkdtemp(join(tmpdir(), 'aqb-server-')));
   if (!POSTGRES) await copyEmptyDatabase(DATA_DIR);
   const DATABASE_URL = POSTGRES && (await createPostgresDatabase(POSTGRES));
   const WEB_DIR = join(DATA_DIR, 'web');

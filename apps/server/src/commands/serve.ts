@@ -1,13 +1,12 @@
 // Runs the server until it is told to stop.
-import { once } from 'node:events';
-
 import { Refusal } from '@aqb/domain';
 
 import { readSettings } from '../config';
 import { startServer } from '../server';
 
 export async function serve(): Promise<void> {
-  const stopRequested = Promise.race(['SIGINT', 'SIGTERM'].map((signal) => once(process, signal)));
+  // The listeners stay: the lock file's library ends the process at once on a signal that only it hears.
+  const stopRequested = new Promise((resolve) => process.on('SIGINT', resolve).on('SIGTERM', resolve));
   const server = await startServer(readSettings(process.env));
   console.log(`Ai Question Bank is at ${server.url}`);
   try {

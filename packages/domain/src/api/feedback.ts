@@ -3,7 +3,7 @@ import { z } from 'zod';
 
 import { requestIdSchema } from './account';
 
-export const FEEDBACK_LENGTH = 5_000;
+const FEEDBACK_LENGTH = 5_000;
 
 export const feedbackMessageSchema = z
   .string()

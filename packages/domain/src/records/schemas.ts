@@ -5,6 +5,7 @@ import { LIMITS } from '../limits';
 import { TAG_COLORS } from '../names';
 import { answerSchema, gradeSchema } from '../practice/answer';
 import { questionSourceSchema } from '../questions/content';
+import { LINK_ENDS } from './references';
 import type { RecordKind } from './stamps';
 
 const uuid = z.guid();
@@ -21,7 +22,7 @@ const record = link.extend({ id: uuid });
 /** A purged record is an empty shell: its name or content is gone. */
 const trashable = record.extend({ deletionAt: time, purged: z.boolean() });
 
-export const RECORD_SCHEMAS = {
+const RECORD_SCHEMAS = {
   workspaces: trashable.extend({ name: text(LIMITS.workspaceName) }),
   banks: trashable.extend({
     workspaceId: uuid,
@@ -98,13 +99,19 @@ export type PortableRecord = z.infer<typeof link> & Record<string, unknown>;
 
 export const fieldsOf = (kind: RecordKind): string[] => Object.keys(RECORD_SCHEMAS[kind].shape);
 
+/** Sets a link's id from its ends, in place. */
+export function withLinkId(kind: RecordKind, record: PortableRecord): PortableRecord {
+  record.id = LINK_ENDS[kind]?.map((end) => record[end]).join(':') ?? record.id;
+  return record;
+}
+
 /** The record without unknown fields, or what is wrong with it. */
 export function checkRecord(
   kind: RecordKind,
   value: unknown,
 ): { record: PortableRecord } | { problem: string } {
   const result = RECORD_SCHEMAS[kind].safeParse(value);
-  if (result.success) return { record: result.data };
+  if (result.success) return { record: withLinkId(kind, result.data) };
   const [issue] = result.error.issues;
   return { problem: `${[kind, ...(issue?.path ?? [])].join('.')}: ${issue?.message}` };
 }

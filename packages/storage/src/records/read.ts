@@ -1,5 +1,5 @@
 // Reads records in the form that they have in archives and on the server.
-import { fieldsOf, LINK_ENDS, type PortableRecord, type RecordKind } from '@aqb/domain';
+import { fieldsOf, isLink, type PortableRecord, type RecordKind, withLinkId } from '@aqb/domain';
 
 import type { Reader } from '../core/reader';
 import { listOf, raw, sql } from '../core/sql';
@@ -12,9 +12,8 @@ export async function readRecords(
   kind: RecordKind,
   ids: readonly number[],
 ): Promise<Map<number, PortableRecord>> {
-  const ends = LINK_ENDS[kind];
   const fields = fieldsOf(kind);
-  const columns = fields.map((field) => (field === 'id' && !ends ? 'uuid AS id' : field));
+  const columns = fields.map((field) => (field === 'id' && !isLink(kind) ? 'uuid AS id' : field));
   const rows = await db.all<Record<string, unknown> & { localId: number }>(sql`
     SELECT id AS localId, ${raw(columns.join())} FROM ${raw(kind)} WHERE ${raw(kind)}.id IN ${listOf(ids)} ORDER BY localId`);
   const records = await translateReferences(
@@ -25,6 +24,7 @@ export async function readRecords(
         sql`SELECT json_group_array(json_array(id, uuid)) FROM ${raw(target)} WHERE id IN ${listOf(keys)}`,
       ),
   );
-  if (ends) for (const record of records) record.id = ends.map((end) => record[end]).join(':');
-  return new Map(rows.map(({ localId }, index) => [localId, records[index] as PortableRecord]));
+  return new Map(
+    rows.map(({ localId }, index) => [localId, withLinkId(kind, records[index] as PortableRecord)]),
+  );
 }

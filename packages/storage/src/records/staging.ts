@@ -4,7 +4,8 @@ import { checkRecord, LINK_ENDS, type RecordKind, Refusal, targetOf } from '@aqb
 import { raw, type Sql, sql } from '../core/sql';
 import type { Transaction } from '../core/transaction';
 
-export type RecordSource = 'archive' | 'sync';
+/** `slice` is the part of a pull that one transaction is applying. */
+export type RecordSource = 'archive' | 'sync' | 'slice';
 
 export const stagedFrom = (source: RecordSource, kind: RecordKind): Sql =>
   sql`source = ${source} AND kind = ${kind}`;
@@ -19,9 +20,7 @@ export async function stageRecords(
   const rows = values.map((value) => {
     const checked = checkRecord(kind, value);
     if ('problem' in checked) throw new Refusal(`A record is damaged (${checked.problem}).`);
-    const { record } = checked;
-    const uuid = LINK_ENDS[kind]?.map((end) => record[end]).join(':') ?? record.id;
-    return { source, kind, uuid, record: JSON.stringify(record) };
+    return { source, kind, uuid: checked.record.id, record: JSON.stringify(checked.record) };
   });
   await tx.insertRows('stagedRecords', rows, 'ON CONFLICT DO UPDATE SET record = excluded.record');
 }
@@ -38,6 +37,10 @@ function matchingRow(kind: RecordKind): string {
     .map((end, index) => `${end} = (SELECT id FROM ${targetOf(kind, end)} WHERE uuid = ${halves[index]})`)
     .join(' AND ');
 }
+
+/** A condition on `stagedRecords`. */
+export const hasLocalRow = (kind: RecordKind): Sql =>
+  raw(`EXISTS (SELECT 1 FROM ${kind} WHERE ${matchingRow(kind)})`);
 
 /** Gives each staged record its row's id, or the id that its row will get, so that records can name later ones. */
 export async function assignLocalIds(tx: Transaction, source: RecordSource, kind: RecordKind): Promise<void> {

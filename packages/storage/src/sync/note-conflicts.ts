@@ -1,14 +1,17 @@
 // A note that was edited on two devices is kept twice, one marked as the conflicted copy.
 import type { PortableRecord } from '@aqb/domain';
 
-import { listOf, raw, type Sql, sql } from '../core/sql';
+import { listOf, raw, type Sql, sql, type SqlInput } from '../core/sql';
 import type { Transaction } from '../core/transaction';
 import { copyAsConflicted } from '../notes/conflicted-copy';
 import { toColumn } from '../records/columns';
 import { stagedFrom } from '../records/staging';
 
+type Text = Record<'title' | 'body', SqlInput>;
+
 interface LocalNote {
   id: number;
+  uuid: string;
   workspaceId: number;
   kind: string;
   title: string;
@@ -23,14 +26,28 @@ async function yieldPage(tx: Transaction, noteId: number): Promise<void> {
   await tx.run(sql`UPDATE notes SET updatedAt = 0 WHERE id = ${noteId}`);
   await tx.run(sql`
     UPDATE noteElements SET updatedAt = 0
-    WHERE noteId = ${noteId} AND uuid IN (SELECT uuid FROM stagedRecords WHERE ${stagedFrom('sync', 'noteElements')})`);
+    WHERE noteId = ${noteId} AND uuid IN (SELECT uuid FROM stagedRecords WHERE ${stagedFrom('slice', 'noteElements')})`);
 }
 
-/** Once the server has purged a note, no device knows what another's next text grew from, so any difference is a conflict. */
+/** Once the server has purged a note, no device knows what another's next text grew from, so a difference is a conflict unless the note itself shows otherwise. */
 const forgetBases = (tx: Transaction, purged: (kind: 'notes' | 'workspaces') => Sql) =>
   tx.run(sql`
     DELETE FROM syncNotes WHERE noteId IN (${purged('notes')})
       OR noteId IN (SELECT id FROM notes WHERE workspaceId IN (${purged('workspaces')}))`);
+
+/** Whether a version, here or arriving, shows that an edit began from this text. */
+const wasEditedFrom = (tx: Transaction, { id, uuid }: LocalNote, { title, body }: Text) =>
+  tx.first(sql`
+    SELECT 1 FROM noteVersions WHERE noteId = ${id} AND (title, body) = (${title}, ${body})
+    UNION ALL SELECT 1 FROM stagedRecords WHERE ${stagedFrom('slice', 'noteVersions')}
+      AND (record ->> 'noteId', record ->> 'title', record ->> 'body') = (${uuid}, ${title}, ${body})`);
+
+/** Whether the arriving page holds every element of the one here, unchanged. */
+const isContained = async (tx: Transaction, { id }: LocalNote) =>
+  !(await tx.first(sql`
+    SELECT 1 FROM noteElements WHERE noteId = ${id} AND NOT EXISTS (
+      SELECT 1 FROM stagedRecords WHERE ${stagedFrom('slice', 'noteElements')}
+        AND uuid = noteElements.uuid AND record ->> 'updatedAt' = noteElements.updatedAt)`));
 
 /** For the notes of a push that has just landed. */
 export async function advanceNoteBases(tx: Transaction): Promise<void> {
@@ -49,13 +66,13 @@ export async function keepingBothNotes<Result>(
     tx,
     (kind) => sql`
     SELECT id FROM ${raw(kind)} WHERE uuid IN (
-      SELECT uuid FROM stagedRecords WHERE ${stagedFrom('sync', kind)} AND record ->> 'purged')`,
+      SELECT uuid FROM stagedRecords WHERE ${stagedFrom('slice', kind)} AND record ->> 'purged')`,
   );
   const arriving = sql`(
-    SELECT uuid, record FROM stagedRecords WHERE ${stagedFrom('sync', 'notes')} AND NOT record ->> 'purged'
+    SELECT uuid, record FROM stagedRecords WHERE ${stagedFrom('slice', 'notes')} AND NOT record ->> 'purged'
   ) AS arriving`;
   const changedOnBoth = await tx.all<LocalNote>(sql`
-    SELECT id, workspaceId, kind, title, body, updatedAt, baseStamp, record AS incoming
+    SELECT id, uuid, workspaceId, kind, title, body, updatedAt, baseStamp, record AS incoming
     FROM ${arriving} JOIN notes USING (uuid) LEFT JOIN syncNotes ON noteId = id
     WHERE NOT purged AND updatedAt IS NOT baseStamp AND record ->> 'updatedAt' IS NOT baseStamp`);
   const mergedPages: number[] = [];
@@ -63,13 +80,17 @@ export async function keepingBothNotes<Result>(
     const incoming = JSON.parse(local.incoming) as PortableRecord;
     const ours = { title: local.title, body: local.body };
     const theirs = { title: toColumn(incoming.title), body: toColumn(incoming.body) };
+    const baseIsUnknown = local.baseStamp === null;
     if (local.kind === 'paper') {
-      if (local.baseStamp === null && local.updatedAt === incoming.updatedAt) continue;
+      if (baseIsUnknown && local.updatedAt === incoming.updatedAt) continue;
+      if (baseIsUnknown && ours.title === theirs.title && (await isContained(tx, local))) continue;
       await copyAsConflicted(tx, local, ours);
       await yieldPage(tx, local.id);
       mergedPages.push(local.id);
     } else if (ours.title !== theirs.title || ours.body !== theirs.body) {
-      await copyAsConflicted(tx, local, incoming.updatedAt >= local.updatedAt ? ours : theirs);
+      const loser = incoming.updatedAt >= local.updatedAt ? ours : theirs;
+      if (!(baseIsUnknown && (await wasEditedFrom(tx, local, loser))))
+        await copyAsConflicted(tx, local, loser);
     }
   }
 

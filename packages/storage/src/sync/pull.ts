@@ -1,4 +1,4 @@
-// Brings in what other devices have pushed. It is applied only once all of it is here.
+// Brings in what other devices have pushed. None of it is applied until all of it is here.
 import { mediaIdsIn, type PullReply, RECORD_KINDS, type RecordKind, TRASHABLE_KINDS } from '@aqb/domain';
 
 import { raw, sql } from '../core/sql';
@@ -11,6 +11,7 @@ import type { Store } from '../store';
 import { purgeRecords } from '../trash/purge';
 import { queueMedia } from './media';
 import { keepingBothNotes } from './note-conflicts';
+import { FIRST_SLICE, forLaterSlices, returnOrphans, takeSlice } from './slices';
 import { dropUntouchedStarter } from './starter';
 import { abandonPush, readSyncState, saveSyncState } from './state';
 import type { SyncTransport } from './transport';
@@ -47,7 +48,7 @@ async function resendWhatWasPurged(tx: Transaction): Promise<void> {
   for (const kind of TRASHABLE_KINDS) {
     if (
       await tx.first(
-        sql`SELECT 1 FROM stagedRecords WHERE ${stagedFrom('sync', kind)} AND record ->> 'purged' LIMIT 1`,
+        sql`SELECT 1 FROM stagedRecords WHERE ${stagedFrom('slice', kind)} AND record ->> 'purged' LIMIT 1`,
       )
     ) {
       purgedKinds.push(kind);
@@ -71,38 +72,49 @@ async function purgeLateArrivals(tx: Transaction): Promise<void> {
   await purgeRecords(tx, 'banks', await purgedWith('banks', 'questions', 'folders', 'bankId'));
 }
 
-/** Resolves to whether what arrived needs records that this device has purged, and that only a full pull brings. */
-async function applyPulled(tx: Transaction): Promise<boolean> {
-  await resendWhatWasPurged(tx);
-  const { refilled, orphaned } = await keepingBothNotes(tx, () => applyStaged(tx, 'sync', { mode: 'sync' }));
-  const { orphans = 0 } = await readSyncState(tx);
-  await saveSyncState(tx, { orphans: orphaned });
-  await purgeLateArrivals(tx);
-  await dropUntouchedStarter(tx);
-  return refilled || orphaned > orphans;
+async function applySlice(tx: Transaction): Promise<void> {
+  const { refilled } = await applyStaged(tx, 'slice', { mode: 'sync' });
+  await returnOrphans(tx);
+  if (refilled) await saveSyncState(tx, { refilled });
 }
 
-export async function pullChanges(store: Store, transport: SyncTransport): Promise<void> {
+/** Cut off between two slices, it carries on in the next round, before anything is pushed. */
+async function applyPulled(store: Store): Promise<void> {
+  await store.write(async (tx) => {
+    await takeSlice(tx, FIRST_SLICE);
+    await resendWhatWasPurged(tx);
+    await keepingBothNotes(tx, () => applySlice(tx));
+  });
+  await forLaterSlices(store, (ids) => store.write((tx) => takeSlice(tx, ids).then(() => applySlice(tx))));
+}
+
+/** Resolves to whether everything must be pulled again, because what arrived needs records that were purged here. */
+async function finishPull(tx: Transaction, cursor: string, mayRepeat: boolean): Promise<boolean> {
+  const before = await readSyncState(tx);
+  const orphans = await tx.count(sql`SELECT count(*) FROM stagedRecords WHERE source = 'sync'`);
+  const repeats = mayRepeat && (before.refilled === true || orphans > (before.orphans ?? 0));
+  await purgeLateArrivals(tx);
+  await dropUntouchedStarter(tx);
+  await saveSyncState(tx, {
+    cursor,
+    orphans,
+    refilled: undefined,
+    stagedCursor: repeats ? FROM_THE_START : undefined,
+  });
+  return repeats;
+}
+
+export async function pullChanges(store: Store, transport: SyncTransport, mayRepeat = true): Promise<void> {
   const { cursor, stagedCursor } = await store.read(readSyncState);
   let since = stagedCursor ?? cursor;
-  let pulledTwice = false;
-  for (;;) {
-    const page = await transport.pull(since || undefined);
-    if (page.cursor === cursor && since === cursor) return;
-    const from = since;
-    await store.write((tx) => stagePage(tx, from, page));
+  let page: PullReply;
+  do {
+    page = await transport.pull(since || undefined);
+    if (stagedCursor === undefined && since === cursor && page.cursor === cursor) return;
+    await store.write((tx) => stagePage(tx, since, page));
     since = page.cursor;
-    if (page.more) continue;
-
-    const again = await store.write(async (tx) => {
-      const needsEverything = (await applyPulled(tx)) && !pulledTwice;
-      await saveSyncState(tx, {
-        cursor: page.cursor,
-        stagedCursor: needsEverything ? FROM_THE_START : undefined,
-      });
-      return needsEverything;
-    });
-    if (!again) return;
-    [since, pulledTwice] = [FROM_THE_START, true];
-  }
+  } while (page.more);
+  await applyPulled(store);
+  if (await store.write((tx) => finishPull(tx, page.cursor, mayRepeat)))
+    await pullChanges(store, transport, false);
 }

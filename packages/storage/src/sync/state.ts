@@ -11,6 +11,8 @@ export interface SyncState {
   stagedCursor?: string;
   /** How many pulled records stay staged, waiting for a parent. */
   orphans?: number;
+  /** The pull under way has brought back something that was purged here. */
+  refilled?: boolean;
   /** The pages that the server holds for the push under way. */
   pageIds?: string[];
   /** The server was asked to land them, and its answer is not known. */

@@ -12,7 +12,7 @@ import {
 } from '@aqb/domain';
 import { and, eq, lt, sum } from 'drizzle-orm';
 
-import { daysFromNow, storableText } from '../../db/database';
+import { daysFromNow } from '../../db/database';
 import { syncPages } from '../../db/schema/sync';
 import { ApiFailure } from '../../failure';
 import { lockAccount } from '../accounts';
@@ -39,7 +39,7 @@ function rowOf(kind: RecordKind, record: PortableRecord): HeldRow {
   const json = JSON.stringify(record);
   const owner = ownerOf(kind);
   return {
-    id: storableText(record.id),
+    id: record.id,
     kind,
     ownerId: owner && (record[owner.field] as string),
     answeredId: kind === 'attempts' ? (record.versionId as string) : null,

@@ -1,6 +1,6 @@
 // One page of what an account's devices have pushed since a cursor.
 import { type PortableRecord, shellOf, SYNC_LIMITS } from '@aqb/domain';
-import { between, gt } from 'drizzle-orm';
+import { between, gt, sql } from 'drizzle-orm';
 
 import type { Db } from '../../db/database';
 import { syncRecords } from '../../db/schema/sync';
@@ -18,13 +18,28 @@ async function endOfPage(db: Db, userId: string, after: number): Promise<number>
     .limit(1);
   if (!next) return Infinity;
   const end = next.seq + SYNC_LIMITS.pageRecords - 1;
-  const sizes = await db
-    .select({ seq, bytes: RECORD_BYTES })
+  const { rows } = await db.execute<{ seq: string }>(sql`
+    select seq from (
+      select seq, sum(${RECORD_BYTES}) over (order by seq) as length
+      from ${syncRecords} where ${ofAccount(userId, between(seq, next.seq, end))}
+    ) as page where length > ${SYNC_LIMITS.pageLength} order by seq limit 1`);
+  return Number(rows[0]?.seq ?? end);
+}
+
+/** The entries as JSON. Fetching costs by the row, so they come as lines of one value, each after its `purged` flag. */
+async function entriesBetween(db: Db, userId: string, first: number, last: number): Promise<string[]> {
+  const [page] = await db
+    .select({
+      lines: sql<string | null>`string_agg(
+        purged::int || '{"kind":"' || kind || '","record":' || record || '}', chr(10) order by seq)`,
+    })
     .from(syncRecords)
-    .where(ofAccount(userId, between(seq, next.seq, end)))
-    .orderBy(seq);
-  let length = 0;
-  return sizes.find(({ bytes }) => (length += bytes) > SYNC_LIMITS.pageLength)?.seq ?? end;
+    .where(ofAccount(userId, between(syncRecords.seq, first, last)));
+  return (page?.lines?.split('\n') ?? []).map((line) => {
+    if (line.startsWith('0')) return line.slice(1);
+    const { kind, record } = JSON.parse(line.slice(1)) as { kind: string; record: PortableRecord };
+    return JSON.stringify({ kind, record: shellOf(record) });
+  });
 }
 
 /** A `PullReply` as JSON, so that records pass through without being parsed. */
@@ -35,15 +50,7 @@ export const pullPage = (db: Db, userId: string, since?: string): Promise<string
       const known = await seqOfCursor(tx, userId, since);
       const after = known ?? 0;
       const last = Math.min(await endOfPage(tx, userId, after), latest.lastSeq);
-      const rows = await tx
-        .select({ kind: syncRecords.kind, purged: syncRecords.purged, record: syncRecords.record })
-        .from(syncRecords)
-        .where(ofAccount(userId, between(syncRecords.seq, after + 1, last)))
-        .orderBy(syncRecords.seq);
-      const entries = rows.map(({ kind, purged, record }) => {
-        const json = purged ? JSON.stringify(shellOf(JSON.parse(record) as PortableRecord)) : record;
-        return `{"kind":"${kind}","record":${json}}`;
-      });
+      const entries = await entriesBetween(tx, userId, after + 1, last);
       const page = {
         reset: known === undefined,
         cursor: cursorAt(latest, last),

@@ -53,7 +53,11 @@ const answer = async (device, key) => {
 const writeNote = async (device, markdown) => {
   const id = await idOf(device, 'notes', 'N');
   await write(device, async (tx) =>
-    storage.saveNoteText(tx, id, { base: await storage.readNote(tx, id), text: { title: 'N', markdown } }),
+    storage.saveNoteText(tx, id, {
+      base: await storage.readNote(tx, id),
+      text: { title: 'N', markdown },
+      startsEdit: true,
+    }),
   );
 };
 const deleteLaw = async (device) => {
@@ -145,6 +149,37 @@ it('copies a note only when both devices edited it, and only once', async () => 
     ['from one', 1],
     ['from two', 0],
   ]);
+});
+
+it('makes no copy of a note that was deleted, restored and added to', async () => {
+  const paperId = await write(one, (tx) => storage.createNote(tx, one.workspaceId, 'paper'));
+  const after = { type: 'text', order: 1, x: 0, y: 0, width: 100, height: 100, color: 'black', text: 'Box' };
+  const draw = () =>
+    write(one, (tx) => storage.editPaper(tx, paperId, [{ uuid: tx.host.newUuid(), before: null, after }]));
+  await draw();
+  for (const [id, addTo] of [
+    [await idOf(one, 'notes', 'N'), () => writeNote(one, 'second')],
+    [paperId, draw],
+  ]) {
+    await settle(one, two);
+    await write(one, (tx) => storage.deleteNote(tx, id));
+    await settle(one, two);
+    await restoreLatest(one);
+    await addTo();
+    expect((await settle(one, two)).notes).toMatchObject([{ conflicted: 0 }, { conflicted: 0 }]);
+  }
+});
+
+it('keeps an edit that the device which restores a note never saw', async () => {
+  await writeNote(one, 'unseen');
+  await one.sync();
+  const id = await idOf(one, 'notes', 'N');
+  await write(one, (tx) => storage.deleteNote(tx, id));
+  await settle(one, two);
+  await restoreLatest(two);
+  await writeNote(two, 'from two');
+  const { notes } = await settle(two, one);
+  expect(notes.map(({ markdown }) => markdown).sort()).toEqual(['from two', 'unseen']);
 });
 
 it('makes no copy when only the answer to a push was lost', async () => {
@@ -336,4 +371,20 @@ it('carries more than a page of records, from where a dropped connection left of
       await device.sync({ network: dropsEvery(period) }).catch(() => {});
   }
   expect((await visibleState(two.store)).questions).toHaveLength(2_101);
+});
+
+it('lets the learner work between the slices of a large pull, and finishes one that was cut off', async () => {
+  const ids = await add(one, ...Array.from({ length: 1_100 }, (_, n) => `Bulk ${n}`));
+  await write(one, (tx) => storage.mergeQuestions(tx, [[ids.at(-1), ids[0]]]));
+  await one.sync();
+  const count = (db) => db.count(raw('SELECT count(*) FROM questionSearch'));
+  const turn = two.store.write.bind(two.store);
+  two.store.write = async (work) =>
+    (await two.store.read(count)) > 1 ? Promise.reject(new Error('Closed')) : turn(work);
+  await expect(two.sync()).rejects.toThrow('Closed');
+  two.store.write = turn;
+  expect(await two.store.read(count)).toBeLessThan(600);
+  expect(await two.store.read((db) => db.all(raw('PRAGMA foreign_key_check')))).toEqual([]);
+  await add(two, 'Meanwhile');
+  expect((await settle(two, one)).questions).toHaveLength(1_101);
 });
