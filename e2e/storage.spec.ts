@@ -205,7 +205,7 @@ test('a full disk is explained, keeps the input and changes nothing @storage', a
   await setQuota(1);
   await page.reload();
   await expect(button(page, 'New question')).toBeVisible();
-  // Only a very large write shows the fault that device/sqlite-vfs.web.js mends, so check that it is in the build.
+  // Only a very large write shows the fault that device/browser-sqlite/pool-vfs.js mends, so check that it is in the build.
   expect(await (await page.request.get(page.workers()[0].url())).text()).toContain('QuotaExceededError');
 
   const stem = page.getByRole('textbox', { name: 'Question', exact: true });

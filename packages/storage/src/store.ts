@@ -20,7 +20,7 @@ type Listener = (tablesWritten: ReadonlySet<string>) => void;
 const PRAGMAS = `
   PRAGMA journal_mode = WAL;
   PRAGMA synchronous = FULL;
-  PRAGMA cache_size = -16000;
+  PRAGMA cache_size = -64000;
   PRAGMA temp_store = MEMORY;
   PRAGMA foreign_keys = OFF;`;
 

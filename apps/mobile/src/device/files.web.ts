@@ -19,7 +19,7 @@ async function locate(path: string, create = false) {
   return { name, folder: await folderAt(names, create) };
 }
 
-async function handleAt(path: string, create = false) {
+export async function handleAt(path: string, create = false) {
   const { folder, name } = await locate(path, create);
   return (await folder.getFileHandle(name, { create })) as Movable;
 }
@@ -31,19 +31,25 @@ function ignoreMissing(error: unknown): undefined {
 /** Stays on disk until it is read. */
 export const blobAt = async (path: string): Promise<Blob> => (await handleAt(path)).getFile();
 
+/** The browser writes to a swap file, which replaces the content on `close`. */
+const streamTo = async (path: string) => (await handleAt(path, true)).createWritable();
+
+/** A blob is copied by the browser, and never passes through the page's memory. */
+export async function writeWhole(path: string, content: Blob | Uint8Array<ArrayBuffer>): Promise<void> {
+  const stream = await streamTo(path);
+  try {
+    await stream.write(content);
+    await stream.close();
+  } catch (error) {
+    if (!(await deviceFiles.exists(path))) await deviceFiles.remove(path);
+    throw error;
+  }
+}
+
 export const deviceFiles: FileStore = {
   read: async (path) => new Uint8Array(await (await blobAt(path)).arrayBuffer()),
 
-  async write(path, bytes) {
-    const sink = await deviceFiles.create(path);
-    try {
-      await sink.write(bytes);
-      await sink.close();
-    } catch (error) {
-      if (!(await deviceFiles.exists(path))) await deviceFiles.remove(path);
-      throw error;
-    }
-  },
+  write: (path, bytes) => writeWhole(path, bytes as Uint8Array<ArrayBuffer>),
 
   // A first write that was cut short leaves an empty file.
   exists: async (path) => Boolean((await blobAt(path).catch(ignoreMissing))?.size),
@@ -70,9 +76,8 @@ export const deviceFiles: FileStore = {
     await (await handleAt(from)).move(folder, name);
   },
 
-  // The browser writes to a swap file, which replaces the content on `close`.
   async create(path) {
-    const stream = await (await handleAt(path, true)).createWritable();
+    const stream = await streamTo(path);
     return { write: (bytes) => stream.write(bytes as Uint8Array<ArrayBuffer>), close: () => stream.close() };
   },
 

@@ -72,9 +72,9 @@ describe('making backups', () => {
   });
 
   it('lists none that was interrupted or came out wrong', async () => {
-    const { saveCopy } = host.databases;
-    vi.spyOn(host.databases, 'saveCopy').mockImplementationOnce(async (connection, path) => {
-      await saveCopy(connection, path);
+    const { copyMain } = host.databases;
+    vi.spyOn(host.databases, 'copyMain').mockImplementationOnce(async (inTurn, path) => {
+      await copyMain(inTurn, path);
       overwrite(join(folder, path), 100_000, 120_000);
     });
     await expect(storage.backUpNow(store)).rejects.toThrow('damaged');

@@ -15,9 +15,7 @@ const WORKING_COPY = `${BACKUP_FOLDER}/restoring.part`;
 async function stageBackup(store: Store, backup: Backup, onProgress: OnProgress): Promise<void> {
   const { host } = store;
   try {
-    await withCopy(host, backupPath(backup), (_, original) =>
-      host.databases.saveCopy(original, WORKING_COPY),
-    );
+    await host.databases.duplicate(backupPath(backup), WORKING_COPY);
     await withCopy(host, WORKING_COPY, async (db, copy) => {
       await migrate(copy);
       await stagePages(store, pagesOf(db, { kind: 'everything' }), onProgress);

@@ -7,7 +7,7 @@ import { formatOf, migrate, MIGRATIONS } from '../schema/migrations';
 import { Store } from '../store';
 import { writeBackup } from './back-up';
 import { type Backup, BACKUP_FOLDER, backupPath, listBackups } from './catalogue';
-import { isSoundCopy, withCopy } from './copies';
+import { isSoundCopy } from './copies';
 import { listSetAside, setMainAside } from './set-aside';
 
 export type Opening =
@@ -64,7 +64,8 @@ export async function openStorage(host: Host, { startEmpty = false } = {}): Prom
 export async function recoverFrom(host: Host, backup: Backup): Promise<void> {
   const { databases } = host;
   const path = `${BACKUP_FOLDER}/recovered.part`;
-  await withCopy(host, backupPath(backup), (_, connection) => databases.saveCopy(connection, path))
+  await databases
+    .duplicate(backupPath(backup), path)
     .then(() => databases.replaceMainWith(path))
     .catch(explainFailure);
 }

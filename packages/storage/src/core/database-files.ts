@@ -12,39 +12,51 @@ interface Driver {
   absolutePath(path: string): string;
 }
 
-export const databasesAsFiles = ({ files, connect, absolutePath }: Driver): Databases => ({
-  async openMain() {
-    const connection = await connect(MAIN_DATABASE);
-    // Larger pages make a search's scan a sixth quicker. It applies to a new database only.
-    await connection.exec('PRAGMA page_size = 16384');
-    return connection;
-  },
-  openCopy: connect,
-
-  async saveCopy(connection, path) {
+export function databasesAsFiles({ files, connect, absolutePath }: Driver): Databases {
+  async function removeAt(path: string): Promise<void> {
     for (const suffix of SUFFIXES) await files.remove(path + suffix);
+  }
+
+  async function saveCopy(connection: SqlConnection, path: string): Promise<void> {
+    await removeAt(path);
     // This makes the folder. SQLite accepts an empty file as the target.
     await (await files.create(path)).close();
     await connection.run('VACUUM INTO ?', [absolutePath(path)]);
-  },
+  }
 
-  // With a write-ahead log, a second connection sees one moment while the first goes on reading and writing.
-  async copyMain(inTurn, path) {
-    const [mode] = await inTurn((main) => main.all<{ journal_mode: string }>('PRAGMA journal_mode', []));
-    if (mode?.journal_mode !== 'wal') return inTurn((main) => this.saveCopy(main, path));
-    const second = await connect(MAIN_DATABASE);
-    await this.saveCopy(second, path).finally(() => second.close());
-  },
+  async function duplicate(from: string, to: string): Promise<void> {
+    const connection = await connect(from);
+    await saveCopy(connection, to).finally(() => connection.close());
+  }
 
-  async moveMainTo(path) {
-    for (const suffix of SUFFIXES) {
-      if (await files.exists(MAIN_DATABASE + suffix))
-        await files.rename(MAIN_DATABASE + suffix, path + suffix);
-    }
-  },
+  return {
+    async openMain() {
+      const connection = await connect(MAIN_DATABASE);
+      // Larger pages make a search's scan a sixth quicker. It applies to a new database only.
+      await connection.exec('PRAGMA page_size = 16384');
+      return connection;
+    },
+    openCopy: connect,
+    duplicate,
 
-  async replaceMainWith(path) {
-    for (const suffix of SUFFIXES) await files.remove(MAIN_DATABASE + suffix);
-    await files.rename(path, MAIN_DATABASE);
-  },
-});
+    // With a write-ahead log, a second connection sees one moment while the first goes on reading and writing.
+    async copyMain(inTurn, path) {
+      const [mode] = await inTurn((main) => main.all<{ journal_mode: string }>('PRAGMA journal_mode', []));
+      return mode?.journal_mode === 'wal'
+        ? duplicate(MAIN_DATABASE, path)
+        : inTurn((main) => saveCopy(main, path));
+    },
+
+    async moveMainTo(path) {
+      for (const suffix of SUFFIXES) {
+        if (await files.exists(MAIN_DATABASE + suffix))
+          await files.rename(MAIN_DATABASE + suffix, path + suffix);
+      }
+    },
+
+    async replaceMainWith(path) {
+      await removeAt(MAIN_DATABASE);
+      await files.rename(path, MAIN_DATABASE);
+    },
+  };
+}

@@ -55,11 +55,10 @@ export type InTurn = <Value>(work: (connection: SqlConnection) => Promise<Value>
 /** The device's main database, and copies of it that are kept as files. */
 export interface Databases {
   openMain(): Promise<SqlConnection>;
-  /** What is written to it is in the file once it is closed. */
   openCopy(path: string): Promise<SqlConnection>;
-  /** Replaces the file at `path` with a consistent copy of an open database. */
-  saveCopy(connection: SqlConnection, path: string): Promise<void>;
-  /** As `saveCopy`, for the main database while it is in use. It keeps other work waiting as little as it can. */
+  /** Replaces the file at `to` with the closed copy at `from`. */
+  duplicate(from: string, to: string): Promise<void>;
+  /** Replaces the file at `path` with one moment of the main database, while other work on that goes on. */
   copyMain(inTurn: InTurn, path: string): Promise<void>;
   /** Moves the closed main database, byte for byte, to files whose paths start with `path`. */
   moveMainTo(path: string): Promise<void>;

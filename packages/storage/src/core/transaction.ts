@@ -1,8 +1,8 @@
 // The single write path: it stamps records, marks them for sync and notes how to undo each change.
 import { isLink, type RecordKind, stampOf, stampsOf } from '@aqb/domain';
 
+import { type Fields, insertion, unpacking, updating } from './batches';
 import type { SqlValue } from './host';
-import { cell, type Fields, insertion } from './insertion';
 import { Reader } from './reader';
 import { inBatches, joinSql, listOf, raw, Sql, sql, type SqlInput, toSqlValue } from './sql';
 
@@ -101,13 +101,12 @@ export class Transaction extends Reader {
 
   /** Gives each record its own values. Every row has an `id` and the same other fields. */
   async updateEach(kind: RecordKind, rows: readonly (Fields & { id: number })[]): Promise<number[]> {
-    const fields = Object.keys(rows[0] ?? {}).filter((field) => field !== 'id');
-    const values = fields.map((_, index) => raw(cell(index + 1)));
     const changed: number[] = [];
     for (const batch of inBatches(rows)) {
-      const items = batch.map((row) => [row.id, ...fields.map((field) => toSqlValue(row[field] ?? null))]);
-      const source = sql`json_each(${JSON.stringify(items)}) AS item CROSS JOIN ${raw(`${kind} WHERE ${kind}.id = ${cell(0)}`)}`;
-      changed.push(...(await this.change(kind, fields, values, source)));
+      const { columns, items } = unpacking(batch);
+      const { id = null, ...values } = columns;
+      const source = sql`${items} CROSS JOIN ${raw(`${kind} WHERE ${kind}.id`)} = ${id}`;
+      changed.push(...(await this.change(kind, Object.keys(values), Object.values(values), source)));
     }
     return changed;
   }
@@ -144,14 +143,14 @@ export class Transaction extends Reader {
     const stamps = new Set(
       fields.filter((field) => field !== 'trashId').map((field) => stampOf(kind, field)),
     );
-    const assignments = joinSql([
-      ...fields.map((field, index) => raw(`${field} = ${cell(1 + fields.length + index)}`)),
-      ...[...stamps].map((stamp) => sql`${raw(stamp)} = max(${this.now}, ${raw(stamp)} + 1)`),
-    ]);
+    const restamping = [...stamps].map((stamp) => sql`${raw(stamp)} = max(${this.now}, ${raw(stamp)} + 1)`);
     for (const batch of inBatches(rows, 5_000)) {
-      await this.run(sql`
-        UPDATE ${raw(kind)} SET ${assignments} FROM json_each(${JSON.stringify(batch)}) AS item
-        WHERE ${raw(`${kind}.id = ${cell(0)}`)}`);
+      const patches = batch.map((row) => {
+        const patch: Fields = { id: row[0] };
+        fields.forEach((field, index) => (patch[field] = row[1 + fields.length + index] ?? null));
+        return patch;
+      });
+      await this.run(updating(kind, patches, restamping));
     }
     const ids = rows.map(([id]) => id);
     this.steps.push({ kind, fields, rows });

@@ -1,6 +1,7 @@
 // Keeps each question's search text and type in step with its current version.
 import { foldForSearch, mediaIdsIn, type QuestionContent, toPlainText } from '@aqb/domain';
 
+import { type Fields, updating } from '../core/batches';
 import { inBatches, listOf, raw, sql } from '../core/sql';
 import type { Transaction } from '../core/transaction';
 import { decodeContent } from '../library/content-codec';
@@ -39,10 +40,10 @@ export async function refreshQuestionSearch(tx: Transaction, questionIds: readon
       SELECT questions.id, iif(questions.deleted, NULL, bankId) AS liveBankId, type, content
       FROM questions JOIN questionVersions ON questionVersions.id = versionId
       WHERE questions.id IN ${listOf(batch)}`);
-    const retyped: [id: number, type: string][] = [];
+    const retyped: Fields[] = [];
     const searchRows = rows.map(({ id, liveBankId, type, content: stored }) => {
       const content = decodeContent(stored);
-      if (content && content.type !== type) retyped.push([id, content.type]);
+      if (content && content.type !== type) retyped.push({ id, type: content.type });
       return { questionId: id, liveBankId, ...(content ? searchRowOf(content) : { images: null, text: '' }) };
     });
     await tx.insertRows(
@@ -50,9 +51,6 @@ export async function refreshQuestionSearch(tx: Transaction, questionIds: readon
       searchRows,
       'ON CONFLICT DO UPDATE SET liveBankId = excluded.liveBankId, images = excluded.images, text = excluded.text',
     );
-    if (retyped.length === 0) continue;
-    await tx.run(sql`
-      UPDATE questions SET type = item.value ->> 1 FROM json_each(${JSON.stringify(retyped)}) AS item
-      WHERE questions.id = item.value ->> 0`);
+    if (retyped.length > 0) await tx.run(updating('questions', retyped));
   }
 }

@@ -1,10 +1,7 @@
-// Builds the one statement that inserts a whole batch of rows, passed to SQLite as a JSON array.
+// Statements that write a whole batch of rows, which is passed to SQLite as one JSON array.
 import { joinSql, raw, type Sql, sql, type SqlInput, toSqlValue } from './sql';
 
 export type Fields = Record<string, SqlInput>;
-
-/** A value of the row that `json_each(…) AS item` is at. */
-export const cell = (index: number): string => `item.value ->> ${index}`;
 
 /** An expression for a column whose values are all alike, or are whole numbers in even steps, as ids are. */
 function patternOf(rows: readonly Fields[], field: string): Sql | undefined {
@@ -17,12 +14,12 @@ function patternOf(rows: readonly Fields[], field: string): Sql | undefined {
   return even ? sql`${start} + ${step} * item.key` : undefined;
 }
 
-/** `defaults` are expressions for the columns that the rows leave out. */
-export function insertion(table: string, rows: readonly Fields[], defaults: Record<string, Sql> = {}): Sql {
-  const columns = { ...defaults };
+/** An expression for each field of the rows, and the `json_each(…) AS item` that they read from. */
+export function unpacking(rows: readonly Fields[]): { columns: Record<string, Sql>; items: Sql } {
+  const columns: Record<string, Sql> = {};
   const varying: string[] = [];
   for (const field of Object.keys(rows[0] ?? {})) {
-    columns[field] = patternOf(rows, field) ?? raw(cell(varying.push(field) - 1));
+    columns[field] = patternOf(rows, field) ?? raw(`item.value ->> ${varying.push(field) - 1}`);
   }
   // A lone column goes as a flat list, which spares SQLite from parsing each row a second time.
   const lone = varying.length === 1 ? varying[0] : undefined;
@@ -30,8 +27,24 @@ export function insertion(table: string, rows: readonly Fields[], defaults: Reco
   const items = rows.map((row) =>
     lone ? toSqlValue(row[lone] ?? null) : varying.map((field) => toSqlValue(row[field] ?? null)),
   );
+  return { columns, items: sql`json_each(${JSON.stringify(items)}) AS item` };
+}
+
+/** `defaults` are expressions for the columns that the rows leave out. */
+export function insertion(table: string, rows: readonly Fields[], defaults: Record<string, Sql> = {}): Sql {
+  const { columns: given, items } = unpacking(rows);
+  const columns = { ...defaults, ...given };
   // Without the WHERE, SQLite would read an upsert's ON as part of a join.
   return sql`
     INSERT INTO ${raw(`${table} (${Object.keys(columns).join()})`)} SELECT ${joinSql(Object.values(columns))}
-    FROM json_each(${JSON.stringify(items)}) AS item WHERE TRUE`;
+    FROM ${items} WHERE TRUE`;
+}
+
+/** Every row has an `id`. `also` are further assignments. */
+export function updating(table: string, rows: readonly Fields[], also: readonly Sql[] = []): Sql {
+  const { columns, items } = unpacking(rows);
+  const { id, ...values } = columns;
+  const assignments = Object.entries(values).map(([field, value]) => sql`${raw(field)} = ${value}`);
+  return sql`
+    UPDATE ${raw(table)} SET ${joinSql([...assignments, ...also])} FROM ${items} WHERE ${raw(table)}.id = ${id ?? null}`;
 }

@@ -1,9 +1,7 @@
 // expo-sqlite's file layer for browsers, made to report a full disk. metro.config.js puts it in the original's place.
 // The original lets the browser's exception fly through SQLite, which leaves the open database in a broken state.
-import { AccessHandlePoolVFS } from 'expo-sqlite-original-vfs';
-
-const SQLITE_IOERR = 10;
-const SQLITE_FULL = 13;
+import { AccessHandlePoolVFS } from 'wa-sqlite/AccessHandlePoolVFS';
+import { SQLITE_FULL, SQLITE_IOERR } from 'wa-sqlite/sqlite-constants';
 
 for (const name of ['jWrite', 'jTruncate', 'jSync']) {
   const original = AccessHandlePoolVFS.prototype[name];
