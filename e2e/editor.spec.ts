@@ -130,7 +130,7 @@ test('@banks the editor writes all three types, and keeps a draft through a resi
     await chooseType(page, 'Open-ended');
     await field(page, 'Question').fill('Why is the sky blue?');
     await button(page, 'Save').click();
-    await expect(page.getByText('Write a reference answer.')).toBeVisible();
+    await expect(page.getByText('Write a reference answer.', { exact: true })).toBeVisible();
     await field(page, 'Reference answer').fill('Short waves scatter more.');
     await button(page, 'Save').click();
   });

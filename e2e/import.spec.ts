@@ -46,7 +46,7 @@ test('a spreadsheet is mapped, reviewed, corrected over a reload, added and undo
 
   await row(page, /hottest.*No answer is given.*Line 5/).click();
   await button(page, 'Save draft').click();
-  await expect(page.getByText('Mark at least one option as correct.')).toBeVisible();
+  await expect(page.getByRole('alert').getByText('Mark at least one option as correct.')).toBeVisible();
   await expectAccessible(page, 'import-draft');
   await page.getByRole('checkbox', { name: /\bC\b/ }).click();
   await button(page, 'Save draft').click();

@@ -8,6 +8,7 @@ import { CrashBoundary } from './components';
 import { StoreSheetHost } from './components/account/store-sheet';
 import { DialogHost } from './components/dialog-host';
 import { LayerHost } from './components/layers';
+import { TextScale } from './components/text-scale';
 import { ToastHost } from './components/toast-host';
 import { GestureRoot } from './device/gesture-root';
 import { KeyboardProvider } from './device/keyboard';
@@ -34,16 +35,18 @@ export function App() {
         <KeyboardProvider>
           <PaletteContext value={colors}>
             <StatusBar style={colors.scheme === 'dark' ? 'light' : 'dark'} />
-            <CrashBoundary>
-              <LayerHost>
-                <StartUp>
-                  <AppNavigator />
-                </StartUp>
-                <StoreSheetHost />
-                <DialogHost />
-              </LayerHost>
-            </CrashBoundary>
-            <ToastHost />
+            <TextScale>
+              <CrashBoundary>
+                <LayerHost>
+                  <StartUp>
+                    <AppNavigator />
+                  </StartUp>
+                  <StoreSheetHost />
+                  <DialogHost />
+                </LayerHost>
+              </CrashBoundary>
+              <ToastHost />
+            </TextScale>
           </PaletteContext>
         </KeyboardProvider>
       </SafeAreaProvider>

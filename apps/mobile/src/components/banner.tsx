@@ -1,9 +1,9 @@
 // A tinted notice within a screen, with an optional action.
 import { StyleSheet } from 'react-native';
 
-import { radius, space, usePalette, type Tone } from '../theme';
+import { radius, space, TOUCH_TARGET, usePalette, type Tone } from '../theme';
 import { Icon, type IconName } from './icon';
-import { Column, Row } from './layout';
+import { Beside, Column, Row } from './layout';
 import { Tappable } from './tappable';
 import { Text } from './text';
 
@@ -29,31 +29,38 @@ export function Banner({ message, title, tone = 'accent', icon = TONE_ICONS[tone
   return (
     <Row role={tone === 'wrong' ? 'alert' : undefined} style={[styles.banner, { backgroundColor: tint }]}>
       <Icon name={icon} size={18} color={tone} />
-      <Column gap="none" grow style={styles.words}>
-        {!!title && <Text variant="strong">{title}</Text>}
-        <Text variant="secondary" color="text">
-          {message}
-        </Text>
-      </Column>
-      {action && (
-        <Tappable onPress={() => action.onPress()} style={styles.action}>
-          <Text variant="strong" color={tone} centered>
-            {action.label}
+      <Beside
+        style={styles.content}
+        aside={
+          action && (
+            <Tappable onPress={() => action.onPress()} style={styles.action}>
+              <Text variant="strong" color={tone}>
+                {action.label}
+              </Text>
+            </Tappable>
+          )
+        }
+      >
+        <Column gap="none" style={styles.words}>
+          {!!title && <Text variant="strong">{title}</Text>}
+          <Text variant="secondary" color="text">
+            {message}
           </Text>
-        </Tappable>
-      )}
+        </Column>
+      </Beside>
     </Row>
   );
 }
 
 const styles = StyleSheet.create({
   banner: { paddingHorizontal: 12, borderRadius: radius.card },
+  content: { flex: 1, rowGap: 0 },
   words: { paddingVertical: 10 },
   action: {
-    minHeight: 44,
-    minWidth: 44,
-    maxWidth: '40%',
+    minHeight: TOUCH_TARGET,
+    minWidth: TOUCH_TARGET,
+    maxWidth: '100%',
     justifyContent: 'center',
-    paddingHorizontal: space.xs,
+    paddingRight: space.xs,
   },
 });

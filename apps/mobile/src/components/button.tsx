@@ -1,10 +1,13 @@
 // Buttons with a word, and buttons with only an icon.
+import type { ReactNode } from 'react';
 import { ActivityIndicator, StyleSheet, type StyleProp, type ViewStyle } from 'react-native';
 
 import { radius, space, TOUCH_TARGET, usePalette, type Palette } from '../theme';
 import { Icon, type IconName } from './icon';
+import { Row } from './layout';
 import { Tappable } from './tappable';
 import { inkColor, Text, type InkColor } from './text';
+import { useTextScale } from './text-scale';
 
 interface ButtonProps {
   label: string;
@@ -16,7 +19,7 @@ interface ButtonProps {
   disabled?: boolean;
   /** Shows a spinner and ignores presses. */
   busy?: boolean;
-  /** Shares a row equally with its siblings. */
+  /** Shares a `ButtonRow` equally with its siblings. */
   grow?: boolean;
   /** Read out in place of the label, where that alone is ambiguous. */
   spokenLabel?: string;
@@ -42,6 +45,7 @@ export function Button({
   style,
 }: ButtonProps) {
   const colors = usePalette();
+  const { scale } = useTextScale();
   const ink = variant === 'solid' ? 'onSolid' : destructive ? 'wrong' : 'accent';
   return (
     <Tappable
@@ -52,7 +56,7 @@ export function Button({
       style={[
         styles.button,
         variant === 'plain' && styles.plain,
-        grow && styles.grow,
+        grow && { flexGrow: 1, flexShrink: 1, flexBasis: 110 * scale },
         { backgroundColor: background(colors, variant, destructive) },
         style,
       ]}
@@ -66,6 +70,15 @@ export function Button({
         {label}
       </Text>
     </Tappable>
+  );
+}
+
+/** Buttons side by side, or one above the other when large text needs the width. */
+export function ButtonRow({ children, style }: { children: ReactNode; style?: StyleProp<ViewStyle> }) {
+  return (
+    <Row wrap align="stretch" style={style}>
+      {children}
+    </Row>
   );
 }
 
@@ -116,6 +129,7 @@ const styles = StyleSheet.create({
   button: {
     minHeight: 48,
     minWidth: TOUCH_TARGET,
+    maxWidth: '100%',
     flexDirection: 'row',
     alignItems: 'center',
     justifyContent: 'center',
@@ -125,6 +139,5 @@ const styles = StyleSheet.create({
     borderRadius: radius.card,
   },
   plain: { minHeight: TOUCH_TARGET, paddingHorizontal: space.sm },
-  grow: { flex: 1 },
   label: { flexShrink: 1 },
 });

@@ -7,6 +7,7 @@ import { radius, space, TOUCH_TARGET, usePalette } from '../theme';
 import { Icon, type IconName } from './icon';
 import { Tappable } from './tappable';
 import { Text } from './text';
+import { useTextScale } from './text-scale';
 
 interface ChipProps {
   label: string;
@@ -35,6 +36,7 @@ export function Chip({
   spokenLabel,
 }: ChipProps) {
   const colors = usePalette();
+  const maxWidth = 260 * useTextScale().scale;
   const ink = color ?? (selected ? 'blue' : 'grey');
   const shade = colors.tags[ink];
   const leadingIcon = color && selected ? 'check' : icon;
@@ -50,7 +52,7 @@ export function Chip({
       <View
         style={[
           styles.pill,
-          { backgroundColor: shade.tint, borderColor: selected ? shade.text : shade.tint },
+          { maxWidth, backgroundColor: shade.tint, borderColor: selected ? shade.text : shade.tint },
         ]}
       >
         {leadingIcon ? (
@@ -83,7 +85,13 @@ export function ChipRow({ children }: { children: ReactNode }) {
 }
 
 const styles = StyleSheet.create({
-  target: { minHeight: TOUCH_TARGET, minWidth: TOUCH_TARGET, maxWidth: 260, justifyContent: 'center' },
+  target: {
+    minHeight: TOUCH_TARGET,
+    minWidth: TOUCH_TARGET,
+    maxWidth: '100%',
+    justifyContent: 'center',
+    paddingVertical: 3,
+  },
   pill: {
     minHeight: 32,
     flexDirection: 'row',

@@ -4,8 +4,7 @@ import { useState, type ReactNode } from 'react';
 
 import { useOpenDialogs, type ConfirmRequest, type NameRequest } from '../stores/dialogs';
 import { describeError } from '../stores/toasts';
-import { Button } from './button';
-import { Row } from './layout';
+import { Button, ButtonRow } from './button';
 import { Sheet } from './sheet';
 import { Text } from './text';
 import { TextField } from './text-field';
@@ -36,10 +35,10 @@ interface PromptProps {
 function Prompt({ request, onConfirm, onCancel, busy, children }: PromptProps) {
   const { title, message, confirmLabel, cancelLabel = 'Cancel', destructive } = request;
   const buttons = (
-    <Row align="stretch">
+    <ButtonRow>
       <Button grow variant="tinted" label={cancelLabel} onPress={onCancel} />
       <Button grow label={confirmLabel} destructive={destructive} busy={busy} onPress={onConfirm} />
-    </Row>
+    </ButtonRow>
   );
   return (
     <Sheet title={title} onClose={onCancel} footer={buttons}>

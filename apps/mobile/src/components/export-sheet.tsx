@@ -14,6 +14,7 @@ import { Button } from './button';
 import { ProgressBar } from './progress-bar';
 import { ListRow, RowGroup } from './row-group';
 import { Sheet } from './sheet';
+import { FailedPart } from './states';
 
 const FORMATS = [
   { format: 'csv', title: 'CSV', subtitle: 'For a spreadsheet', icon: 'table', mimeType: 'text/csv' },
@@ -28,7 +29,11 @@ interface ExportSheetProps {
 }
 
 export function ExportSheet({ name, selection, onClose }: ExportSheetProps) {
-  const { data: ids, error: loadError } = useLiveQuery((db) => selectedIds(db, selection), [selection]);
+  const {
+    data: ids,
+    error: loadError,
+    reload,
+  } = useLiveQuery((db) => selectedIds(db, selection), [selection]);
   const [format, setFormat] = useState<ExportFormat>('csv');
   const [error, setError] = useState<unknown>();
   const { run, progress } = useSlowTask();
@@ -44,7 +49,6 @@ export function ExportSheet({ name, selection, onClose }: ExportSheetProps) {
       onClose();
     }).catch(setError);
 
-  const failure = error ?? loadError;
   return (
     <Sheet
       title="Export"
@@ -73,7 +77,8 @@ export function ExportSheet({ name, selection, onClose }: ExportSheetProps) {
         ))}
       </RowGroup>
       {progress !== undefined && <ProgressBar label="Exporting" value={progress} />}
-      {!!failure && progress === undefined && <Banner tone="wrong" message={describeError(failure)} />}
+      {!!error && progress === undefined && <Banner tone="wrong" message={describeError(error)} />}
+      <FailedPart title="The questions could not be loaded" error={loadError} onRetry={reload} />
     </Sheet>
   );
 }

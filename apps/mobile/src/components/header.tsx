@@ -4,6 +4,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { space } from '../theme';
 import { Text } from './text';
+import { TextScale } from './text-scale';
 
 interface HeaderProps {
   title: string;
@@ -15,43 +16,38 @@ interface HeaderProps {
 export function Header({ title, subtitle, leading, actions }: HeaderProps) {
   const [leadingWidth, setLeadingWidth] = useState(0);
   const [actionsWidth, setActionsWidth] = useState(0);
-  // Pads the narrower side to centre the title, and gives that room up first to a long title.
-  const balance = (width: number) => <View style={{ width: Math.max(0, width), flexShrink: 1000 }} />;
+  // Pads the narrower side to centre the title, with whatever room the title leaves.
+  const balance = (width: number) => <View style={{ maxWidth: Math.max(0, width), flexGrow: 1000 }} />;
 
   return (
-    <View style={styles.header}>
-      <View style={styles.side} onLayout={(event) => setLeadingWidth(event.nativeEvent.layout.width)}>
-        {leading}
-      </View>
-      {balance(actionsWidth - leadingWidth)}
-      <View style={styles.titles}>
-        <Text
-          role="heading"
-          variant="title"
-          centered
-          numberOfLines={2}
-          maxFontSizeMultiplier={1.5}
-          style={styles.title}
-        >
-          {title}
-        </Text>
-        {!!subtitle && (
-          <Text variant="caption" color="secondary" centered numberOfLines={2} maxFontSizeMultiplier={1.5}>
-            {subtitle}
+    <TextScale within="bar">
+      <View style={styles.header}>
+        <View style={styles.side} onLayout={(event) => setLeadingWidth(event.nativeEvent.layout.width)}>
+          {leading}
+        </View>
+        {balance(actionsWidth - leadingWidth)}
+        <View style={styles.titles}>
+          <Text role="heading" variant="title" centered numberOfLines={2} style={styles.title}>
+            {title}
           </Text>
-        )}
+          {!!subtitle && (
+            <Text variant="caption" color="secondary" centered numberOfLines={2}>
+              {subtitle}
+            </Text>
+          )}
+        </View>
+        {balance(leadingWidth - actionsWidth)}
+        <View style={styles.side} onLayout={(event) => setActionsWidth(event.nativeEvent.layout.width)}>
+          {actions}
+        </View>
       </View>
-      {balance(leadingWidth - actionsWidth)}
-      <View style={styles.side} onLayout={(event) => setActionsWidth(event.nativeEvent.layout.width)}>
-        {actions}
-      </View>
-    </View>
+    </TextScale>
   );
 }
 
 const styles = StyleSheet.create({
   header: { minHeight: 52, flexDirection: 'row', alignItems: 'center', paddingHorizontal: space.sm },
   side: { flexDirection: 'row', alignItems: 'center' },
-  titles: { flexGrow: 1, flexShrink: 1, paddingHorizontal: space.sm },
+  titles: { flexGrow: 1, flexShrink: 1, padding: space.xs },
   title: { fontSize: 17 },
 });

@@ -23,4 +23,5 @@ export * from './tab-screen';
 export * from './tappable';
 export * from './text';
 export * from './text-field';
+export * from './text-scale';
 export * from './timeline-row';

@@ -8,6 +8,7 @@ import { Icon, type IconName } from './icon';
 import { Column, Divider } from './layout';
 import { Tappable } from './tappable';
 import { Text, type InkColor } from './text';
+import { useTextScale } from './text-scale';
 
 export function GroupHeading({ children }: { children: string }) {
   return (
@@ -83,10 +84,12 @@ export function ListRow({
   chevron = !!onPress && checked === undefined && !destructive && !accessory,
 }: ListRowProps) {
   const styles = useStyles();
+  // The largest text needs the icon's room to keep its words whole.
+  const showsIcon = useTextScale().scale <= 2;
   const style = [styles.main, { paddingLeft: space.md * (depth + 1) }, !!accessory && styles.beforeAccessory];
   const content = (
     <>
-      {icon && <Icon name={icon} color={destructive ? 'wrong' : iconColor} />}
+      {icon && showsIcon && <Icon name={icon} color={destructive ? 'wrong' : iconColor} />}
       <View style={styles.words}>
         <Column gap="none" style={[styles.shrinking, !!subtitle && styles.explained]}>
           <Text color={destructive ? 'wrong' : 'text'}>{title}</Text>

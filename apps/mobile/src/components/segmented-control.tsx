@@ -4,6 +4,7 @@ import { View } from 'react-native';
 import { radius, space, themedStyles, TOUCH_TARGET } from '../theme';
 import { Tappable } from './tappable';
 import { Text } from './text';
+import { TextScale } from './text-scale';
 
 interface SegmentedControlProps<Value extends string> {
   label: string;
@@ -20,31 +21,28 @@ export function SegmentedControl<Value extends string>({
 }: SegmentedControlProps<Value>) {
   const styles = useStyles();
   return (
-    <View role="radiogroup" aria-label={label} style={styles.track}>
-      {options.map((option) => {
-        const chosen = option.value === value;
-        return (
-          <Tappable
-            key={option.value}
-            role="radio"
-            aria-checked={chosen}
-            onPress={() => onChange(option.value)}
-            style={styles.target}
-          >
-            <View style={[styles.segment, chosen && styles.chosen]}>
-              <Text
-                variant="label"
-                color={chosen ? 'text' : 'secondary'}
-                centered
-                maxFontSizeMultiplier={1.5}
-              >
-                {option.label}
-              </Text>
-            </View>
-          </Tappable>
-        );
-      })}
-    </View>
+    <TextScale within="bar">
+      <View role="radiogroup" aria-label={label} style={styles.track}>
+        {options.map((option) => {
+          const chosen = option.value === value;
+          return (
+            <Tappable
+              key={option.value}
+              role="radio"
+              aria-checked={chosen}
+              onPress={() => onChange(option.value)}
+              style={styles.target}
+            >
+              <View style={[styles.segment, chosen && styles.chosen]}>
+                <Text variant="label" color={chosen ? 'text' : 'secondary'} centered>
+                  {option.label}
+                </Text>
+              </View>
+            </Tappable>
+          );
+        })}
+      </View>
+    </TextScale>
   );
 }
 

@@ -4,6 +4,7 @@ import { ActivityIndicator, ScrollView, View } from 'react-native';
 
 import { describeError } from '../stores/toasts';
 import { radius, space, themedStyles, usePalette, type Tone } from '../theme';
+import { Banner } from './banner';
 import { Button } from './button';
 import { Icon, type IconName } from './icon';
 import { Column } from './layout';
@@ -70,6 +71,19 @@ export function Failed({ error, title = 'This could not be loaded', onRetry }: F
     <Empty icon="alert" tone="wrong" title={title} message={describeError(error)}>
       {onRetry && <Button label="Try again" variant="tinted" onPress={onRetry} />}
     </Empty>
+  );
+}
+
+/** For a failed read that leaves the rest of a screen usable. Draws nothing without an error. */
+export function FailedPart({ error, title, onRetry }: Required<FailedProps>) {
+  if (!error) return null;
+  return (
+    <Banner
+      tone="wrong"
+      title={title}
+      message={describeError(error)}
+      action={{ label: 'Try again', onPress: onRetry }}
+    />
   );
 }
 

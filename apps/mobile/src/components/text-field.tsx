@@ -7,6 +7,7 @@ import { IconButton } from './button';
 import { Icon } from './icon';
 import { Column, Row } from './layout';
 import { Text } from './text';
+import { useTextScale } from './text-scale';
 
 /** The message under a field. Draws nothing when there is none. */
 export function FieldError({ message }: { message?: string | null }) {
@@ -26,11 +27,13 @@ export function FieldError({ message }: { message?: string | null }) {
  * each keystroke back and enter it again, which moves the caret and breaks composing, as of Chinese.
  */
 function Input({ value, onChangeText, ...input }: TextInputProps & { ref?: Ref<TextInput> }) {
+  const { limit } = useTextScale();
   const [justTyped, setJustTyped] = useState<string>();
   // eslint-disable-next-line react-hooks/set-state-in-effect -- It has to last for exactly one render.
   useEffect(() => setJustTyped(undefined), [justTyped]);
   return (
     <TextInput
+      maxFontSizeMultiplier={limit}
       {...input}
       value={value === undefined ? undefined : (justTyped ?? value)}
       onChangeText={(text) => {
@@ -97,7 +100,7 @@ export function TextField({
 }
 
 interface SearchFieldProps {
-  /** Also the placeholder, such as "Search questions". */
+  /** Also the placeholder, where it fits, such as "Search questions". */
   label: string;
   value: string;
   onChangeText: (text: string) => void;
@@ -107,6 +110,7 @@ interface SearchFieldProps {
 export function SearchField({ label, value, onChangeText, autoFocus }: SearchFieldProps) {
   const styles = useStyles();
   const colors = usePalette();
+  const { scale } = useTextScale();
   const [focused, setFocused] = useState(false);
   return (
     <View style={[styles.box, styles.search, focused && styles.focused]}>
@@ -114,7 +118,7 @@ export function SearchField({ label, value, onChangeText, autoFocus }: SearchFie
       <Input
         role="searchbox"
         aria-label={label}
-        placeholder={label}
+        placeholder={scale > 1.2 ? 'Search' : label}
         placeholderTextColor={colors.secondary}
         keyboardAppearance={colors.scheme}
         value={value}

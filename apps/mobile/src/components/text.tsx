@@ -3,6 +3,7 @@ import type { TagColor } from '@aqb/domain';
 import { Text as PlainText, type TextProps as PlainTextProps } from 'react-native';
 
 import { textStyles, usePalette, type Palette, type Shade, type Tone } from '../theme';
+import { useTextScale } from './text-scale';
 
 /** A colour for text and icons: a role, a tone or a tag's colour. */
 export type InkColor = 'text' | 'secondary' | 'onSolid' | Tone | TagColor;
@@ -21,16 +22,24 @@ interface TextProps extends PlainTextProps {
   centered?: boolean;
 }
 
+/** Both platforms enlarge headings less than body text, to about this size. */
+const LARGEST_POINTS = 56;
+
 export function Text({
   variant = 'body',
   color = variant === 'secondary' ? 'secondary' : 'text',
   centered,
+  numberOfLines,
   style,
   ...rest
 }: TextProps) {
   const ink = inkColor(usePalette(), color);
+  const { scale, limit = Infinity } = useTextScale();
   return (
     <PlainText
+      maxFontSizeMultiplier={Math.min(limit, LARGEST_POINTS / textStyles[variant].fontSize)}
+      // Larger text gets more lines, so that it is cut short no sooner.
+      numberOfLines={numberOfLines && Math.floor(numberOfLines * scale)}
       {...rest}
       style={[textStyles[variant], { color: ink }, centered && { textAlign: 'center' }, style]}
     />

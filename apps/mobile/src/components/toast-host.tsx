@@ -10,6 +10,7 @@ import { FLOATING_SHADOW, PaletteContext, PALETTES, radius, space } from '../the
 import { Button } from './button';
 import { Icon } from './icon';
 import { Text } from './text';
+import { TextScale, useTextScale } from './text-scale';
 
 const TAB_BAR_HEIGHT = 56;
 const FOOTER_HEIGHT = 76;
@@ -20,24 +21,24 @@ function ToastCard({ type, text1 = '', props: { action }, hide }: ToastProps) {
   useEffect(() => AccessibilityInfo.announceForAccessibility(text1), [text1]);
   return (
     <PaletteContext value={PALETTES.dark}>
-      <View role={type === 'error' ? 'alert' : 'status'} style={styles.toast}>
-        <View style={styles.message}>
-          {type === 'error' && <Icon name="error" color="wrong" />}
-          <Text maxFontSizeMultiplier={1.5} style={styles.text}>
-            {text1}
-          </Text>
+      <TextScale within="pinned">
+        <View role={type === 'error' ? 'alert' : 'status'} style={styles.toast}>
+          <View style={styles.message}>
+            {type === 'error' && <Icon name="error" color="wrong" />}
+            <Text style={styles.text}>{text1}</Text>
+          </View>
+          {action && (
+            <Button
+              variant="plain"
+              label={action.label}
+              onPress={() => {
+                hide();
+                action.onPress();
+              }}
+            />
+          )}
         </View>
-        {action && (
-          <Button
-            variant="plain"
-            label={action.label}
-            onPress={() => {
-              hide();
-              action.onPress();
-            }}
-          />
-        )}
-      </View>
+      </TextScale>
     </PaletteContext>
   );
 }
@@ -50,11 +51,13 @@ export function ToastHost() {
   const { bottom } = useSafeAreaInsets();
   // The library's own keyboard avoidance is for iOS only.
   const covered = useKeyboardHeight() || bottom + TAB_BAR_HEIGHT;
+  // With large text a footer's buttons stack.
+  const footer = FOOTER_HEIGHT * Math.min(useTextScale().scale, 2);
   return (
     <Toast
       config={KINDS}
       position="bottom"
-      bottomOffset={covered + FOOTER_HEIGHT}
+      bottomOffset={covered + footer}
       avoidKeyboard={false}
       swipeable={false}
     />

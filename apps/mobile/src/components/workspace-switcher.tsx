@@ -68,7 +68,7 @@ export function WorkspaceSwitcher() {
     <>
       <Tappable aria-label={`Workspace: ${current.name}`} onPress={() => setOpen(true)} style={styles.target}>
         <View style={styles.pill}>
-          <Text variant="label" numberOfLines={1} maxFontSizeMultiplier={1.3} style={styles.name}>
+          <Text variant="label" numberOfLines={1} style={styles.name}>
             {current.name}
           </Text>
           <Icon name="chevronDown" size={14} color="secondary" />
@@ -116,7 +116,7 @@ const useStyles = themedStyles((colors) => ({
   target: {
     minHeight: TOUCH_TARGET,
     minWidth: TOUCH_TARGET,
-    maxWidth: 120,
+    maxWidth: 116,
     justifyContent: 'center',
     marginLeft: space.sm,
   },

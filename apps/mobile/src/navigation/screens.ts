@@ -7,26 +7,14 @@ import { LibraryTab } from '../screens/library/library-tab';
 import { MeTab } from '../screens/me/me-tab';
 import { NotesTab } from '../screens/notes/notes-tab';
 import { ReviewTab } from '../screens/review/review-tab';
-
-// Question editor
 import { EditorScreen } from '../screens/library/editor/editor-screen';
-
-// Import and export
 import { ImportMaterial } from '../screens/import/import-material';
 import { ImportReview } from '../screens/import/import-review';
-
-// Practice
 import { PracticeScreen } from '../screens/practice/practice-screen';
 import { PracticeSetupScreen } from '../screens/practice/setup/practice-setup-screen';
 import { sourceFromLink } from '../screens/practice/setup/source-choices';
 import { AttemptScreen } from '../screens/review/attempt-detail';
-
-// Notes
 import { NoteScreen } from '../screens/notes/note-screen';
-
-// Account and AI
-
-// Storage
 import { BackupsScreen } from '../screens/me/storage/backups-screen';
 import { TrashScreen } from '../screens/me/storage/trash-screen';
 
@@ -41,32 +29,24 @@ interface Destination<Name extends keyof AppRoutes> {
 
 export const TAB_SCREENS: { [Name in keyof TabRoutes]: Destination<Name> & { icon: IconName } } = {
   Library: { component: LibraryTab, path: 'library', icon: 'library', parse: { bankId: Number } },
-
   Review: { component: ReviewTab, path: 'review', parse: { openId: Number }, icon: 'review' },
-
   Notes: { component: NotesTab, path: 'notes', icon: 'note' },
-
   Me: { component: MeTab, path: 'me', icon: 'user' },
 };
 
 export const STACK_SCREENS: { [Name in Exclude<keyof StackRoutes, 'Tabs'>]: Destination<Name> } = {
-  // Question editor
   QuestionEditor: {
     component: EditorScreen,
     path: 'question',
     parse: { bankId: Number, questionId: Number, folderId: Number, listing: JSON.parse },
     stringify: { listing: JSON.stringify },
   },
-  //
-  // Import and export
   Import: { component: ImportMaterial, path: 'import', parse: { bankId: Number, folderId: Number } },
   ImportReview: {
     component: ImportReview,
     path: 'import/:importId',
     parse: { importId: Number, draftId: Number },
   },
-  //
-  // Practice
   PracticeSetup: {
     component: PracticeSetupScreen,
     path: 'practice',
@@ -75,13 +55,7 @@ export const STACK_SCREENS: { [Name in Exclude<keyof StackRoutes, 'Tabs'>]: Dest
   },
   Practice: { component: PracticeScreen, path: 'practice/:runId', parse: { runId: Number } },
   Attempt: { component: AttemptScreen, path: 'attempts/:attemptId', parse: { attemptId: Number } },
-  //
-  // Notes
   Note: { component: NoteScreen, path: 'note/:note' },
-  //
-  // Account and AI
-  //
-  // Storage
   Trash: { component: TrashScreen, path: 'trash' },
   Backups: { component: BackupsScreen, path: 'backups' },
 };

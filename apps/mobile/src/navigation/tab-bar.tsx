@@ -3,7 +3,7 @@ import { BottomTabBarHeightCallbackContext, type BottomTabBarProps } from '@reac
 import { useContext } from 'react';
 import { View } from 'react-native';
 
-import { Icon, Tappable, Text } from '../components';
+import { Icon, Tappable, Text, TextScale } from '../components';
 import { useIsWide } from '../hooks/use-is-wide';
 import { space, themedStyles } from '../theme';
 import { TAB_SCREENS } from './screens';
@@ -14,39 +14,41 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps) {
   const reportHeight = useContext(BottomTabBarHeightCallbackContext);
 
   return (
-    <View
-      role="tablist"
-      aria-label="Sections"
-      onLayout={(event) => reportHeight?.(event.nativeEvent.layout.height)}
-      style={[
-        styles.bar,
-        { paddingBottom: insets.bottom, paddingLeft: insets.left, paddingRight: insets.right },
-      ]}
-    >
-      {Object.entries(TAB_SCREENS).map(([name, { icon }], index) => {
-        const selected = index === state.index;
-        const color = selected ? 'accent' : 'secondary';
-        const open = () => {
-          // The tab's stack listens for this, and returns to its list on a second press.
-          navigation.emit({ type: 'tabPress', target: state.routes[index]?.key, canPreventDefault: true });
-          if (!selected) navigation.navigate(`${name}Tab`);
-        };
-        return (
-          <Tappable
-            key={name}
-            role="tab"
-            aria-selected={selected}
-            onPress={open}
-            style={[styles.tab, wide && styles.wideTab]}
-          >
-            <Icon name={icon} size={22} color={color} />
-            <Text variant={wide ? 'label' : 'caption'} color={color} maxFontSizeMultiplier={1.4}>
-              {name}
-            </Text>
-          </Tappable>
-        );
-      })}
-    </View>
+    <TextScale within="bar">
+      <View
+        role="tablist"
+        aria-label="Sections"
+        onLayout={(event) => reportHeight?.(event.nativeEvent.layout.height)}
+        style={[
+          styles.bar,
+          { paddingBottom: insets.bottom, paddingLeft: insets.left, paddingRight: insets.right },
+        ]}
+      >
+        {Object.entries(TAB_SCREENS).map(([name, { icon }], index) => {
+          const selected = index === state.index;
+          const color = selected ? 'accent' : 'secondary';
+          const open = () => {
+            // The tab's stack listens for this, and returns to its list on a second press.
+            navigation.emit({ type: 'tabPress', target: state.routes[index]?.key, canPreventDefault: true });
+            if (!selected) navigation.navigate(`${name}Tab`);
+          };
+          return (
+            <Tappable
+              key={name}
+              role="tab"
+              aria-selected={selected}
+              onPress={open}
+              style={[styles.tab, wide && styles.wideTab]}
+            >
+              <Icon name={icon} size={22} color={color} />
+              <Text variant={wide ? 'label' : 'caption'} color={color}>
+                {name}
+              </Text>
+            </Tappable>
+          );
+        })}
+      </View>
+    </TextScale>
   );
 }
 

@@ -9,39 +9,24 @@ export const ALL_BANKS = 0;
 /** The four tabs. Their parameters say what is open beside the list, or over it on a phone. */
 export type TabRoutes = {
   Library: { bankId?: number } | undefined;
-
   /** `openId` is an attempt under History, and a question otherwise. */
   Review: { segment?: 'wrong' | 'favorites' | 'history'; openId?: number } | undefined;
-
   Notes: { note?: string } | undefined;
-
   Me: { page?: string } | undefined;
 };
 
 /** Screens that cover the tabs. */
 export type StackRoutes = {
   Tabs: NavigatorScreenParams<TabStacks> | undefined;
-
-  // Question editor
   /** Without `questionId` it writes a new question into `folderId`. Previous and next follow `listing`. */
   QuestionEditor: { bankId: number; questionId?: number; folderId?: number; listing?: QuestionListing };
-
-  // Import and export
   Import: { bankId?: number; folderId?: number } | undefined;
   ImportReview: { importId: number; draftId?: number };
-
-  // Practice
   PracticeSetup: { source?: PracticeSource } | undefined;
   Practice: { runId: number };
   Attempt: { attemptId: number };
-
-  // Notes
   /** `note` is from `noteKey`. */
   Note: { note: string };
-
-  // Account and AI
-
-  // Storage
   Trash: undefined;
   Backups: undefined;
 };

@@ -8,8 +8,8 @@ import { useLiveQuery } from '../../hooks/use-live-query';
 import { useOpenFolders } from '../../hooks/use-open-folders';
 import { useWorkspace } from '../../stores/workspaces';
 import { space } from '../../theme';
-import { Button } from '../button';
-import { Column, Row } from '../layout';
+import { Button, ButtonRow } from '../button';
+import { Column } from '../layout';
 import { PagedList } from '../paged-list';
 import { ListRow, RowGroup } from '../row-group';
 import { Sheet } from '../sheet';
@@ -111,10 +111,10 @@ export function PlacePicker({
     </Column>
   );
   const footer = (
-    <Row align="stretch">
+    <ButtonRow>
       <Button grow variant="tinted" icon="folderAdd" label="New folder" onPress={addFolder} />
       <Button grow label={confirmLabel} busy={busy} onPress={() => onPick(place)} />
-    </Row>
+    </ButtonRow>
   );
 
   return (

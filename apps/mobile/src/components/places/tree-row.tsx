@@ -7,6 +7,7 @@ import { ICON_TARGET, IconButton } from '../button';
 import { Icon, type IconName } from '../icon';
 import { Tappable } from '../tappable';
 import { Text } from '../text';
+import { useTextScale } from '../text-scale';
 
 const INDENT = 14;
 /** Deeper folders line up, so that their names still have room on a phone. */
@@ -36,6 +37,8 @@ export function TreeRow({
   accessory,
 }: TreeRowProps) {
   const styles = useStyles();
+  // With the largest text the controls go under the name.
+  const flexBasis = TOUCH_TARGET + 70 * useTextScale().scale;
   const ink = current ? 'accent' : 'secondary';
   return (
     <View
@@ -45,25 +48,27 @@ export function TreeRow({
         { paddingLeft: Math.min(depth, DEEPEST_INDENT) * INDENT },
       ]}
     >
-      {branch ? (
-        <IconButton
-          icon={branch.unfolded ? 'chevronDown' : 'chevronRight'}
-          label={`${branch.unfolded ? 'Collapse' : 'Expand'} ${name}`}
-          color={ink}
-          onPress={() => branch.onChange(!branch.unfolded)}
-        />
-      ) : (
-        <View style={ICON_TARGET}>
-          <Icon name={icon} color={ink} />
-        </View>
-      )}
-      <Tappable role="radio" aria-checked={current} onPress={() => onPress()} style={styles.main}>
-        <Text variant={current ? 'strong' : 'body'} color={current ? 'accent' : 'text'} numberOfLines={2}>
-          {name}
-        </Text>
-        {children}
-      </Tappable>
-      {accessory}
+      <View style={[styles.named, { flexBasis }]}>
+        {branch ? (
+          <IconButton
+            icon={branch.unfolded ? 'chevronDown' : 'chevronRight'}
+            label={`${branch.unfolded ? 'Collapse' : 'Expand'} ${name}`}
+            color={ink}
+            onPress={() => branch.onChange(!branch.unfolded)}
+          />
+        ) : (
+          <View style={ICON_TARGET}>
+            <Icon name={icon} color={ink} />
+          </View>
+        )}
+        <Tappable role="radio" aria-checked={current} onPress={() => onPress()} style={styles.main}>
+          <Text variant={current ? 'strong' : 'body'} color={current ? 'accent' : 'text'} numberOfLines={2}>
+            {name}
+          </Text>
+          {children}
+        </Tappable>
+      </View>
+      <View style={styles.controls}>{accessory}</View>
     </View>
   );
 }
@@ -71,11 +76,15 @@ export function TreeRow({
 const useStyles = themedStyles((colors) => ({
   row: {
     flexDirection: 'row',
+    flexWrap: 'wrap',
     alignItems: 'center',
+    justifyContent: 'flex-end',
     borderRadius: radius.card,
     backgroundColor: colors.card,
   },
   current: { backgroundColor: colors.tones.accent.tint },
+  named: { flexGrow: 1, flexShrink: 1, flexDirection: 'row', alignItems: 'center' },
+  controls: { flexDirection: 'row' },
   main: {
     flex: 1,
     minHeight: TOUCH_TARGET + space.xs,

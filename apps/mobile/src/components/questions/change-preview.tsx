@@ -7,14 +7,15 @@ import { StyleSheet } from 'react-native';
 import { useAction } from '../../hooks/use-action';
 import { offerUndo } from '../../stores/actions';
 import { READING_WIDTH, space } from '../../theme';
-import { Button } from '../button';
+import { Button, ButtonRow } from '../button';
 import { Card } from '../card';
 import { CheckMark } from '../checkbox';
-import { Column, Row } from '../layout';
+import { Beside, Column, Row } from '../layout';
 import { PagedList } from '../paged-list';
 import { Empty } from '../states';
 import { Text } from '../text';
 import { FieldError } from '../text-field';
+import { TextScale } from '../text-scale';
 import { QuestionDiff } from './question-diff';
 
 interface ChangePreviewProps {
@@ -69,14 +70,17 @@ export function ChangePreview({ edits, describe, notice, onAccepted, onDiscard }
     <Column gap="none">
       {notice}
       {edits.length > 0 && (
-        <Row justify="space-between">
+        <Beside
+          aside={
+            <Button
+              variant="plain"
+              label={allChosen ? 'Choose none' : 'Choose all'}
+              onPress={() => setDeclined(new Set(allChosen ? valid.map(({ id }) => id) : []))}
+            />
+          }
+        >
           <Text variant="secondary">{`${accepted.length.toLocaleString()} of ${edits.length.toLocaleString()} chosen`}</Text>
-          <Button
-            variant="plain"
-            label={allChosen ? 'Choose none' : 'Choose all'}
-            onPress={() => setDeclined(new Set(allChosen ? valid.map(({ id }) => id) : []))}
-          />
-        </Row>
+        </Beside>
       )}
     </Column>
   );
@@ -87,7 +91,14 @@ export function ChangePreview({ edits, describe, notice, onAccepted, onDiscard }
         source={{ items: edits }}
         keyOf={({ id }) => id}
         header={header}
-        empty={<Empty icon="search" tone="neutral" title="Nothing would change" />}
+        empty={
+          <Empty
+            icon="search"
+            tone="neutral"
+            title="Nothing would change"
+            message="Discard this, and ask in other words."
+          />
+        }
         renderItem={({ id, before, after, problem }) => {
           const checked = !problem && !declined.has(id);
           return (
@@ -104,16 +115,18 @@ export function ChangePreview({ edits, describe, notice, onAccepted, onDiscard }
           );
         }}
       />
-      <Row align="stretch" style={styles.buttons}>
-        <Button variant="tinted" label="Discard" disabled={busy} onPress={onDiscard} />
-        <Button
-          grow
-          label={`Accept ${accepted.length.toLocaleString()}`}
-          disabled={accepted.length === 0}
-          busy={busy}
-          onPress={accept}
-        />
-      </Row>
+      <TextScale within="pinned">
+        <ButtonRow style={styles.buttons}>
+          <Button grow variant="tinted" label="Discard" disabled={busy} onPress={onDiscard} />
+          <Button
+            grow
+            label={`Accept ${accepted.length.toLocaleString()}`}
+            disabled={accepted.length === 0}
+            busy={busy}
+            onPress={accept}
+          />
+        </ButtonRow>
+      </TextScale>
     </Column>
   );
 }

@@ -12,11 +12,13 @@ import { MarkdownField } from '../rich-text';
 import { Tappable } from '../tappable';
 import { Text } from '../text';
 import { FieldError } from '../text-field';
+import { useTextScale } from '../text-scale';
 import { newOptionKey, problemAt, type QuestionFormProps } from './form-parts';
 
 export function OptionsFields({ value, onChange, problems, previews }: QuestionFormProps) {
   const styles = useStyles();
   const { options, correctKeys } = value;
+  const side = 34 + 18 * (useTextScale().scale - 1);
   const [addedKey, setAddedKey] = useState<string>();
   function add() {
     const key = newOptionKey();
@@ -48,10 +50,10 @@ export function OptionsFields({ value, onChange, problems, previews }: QuestionF
               aria-label={`${name} is correct`}
               aria-checked={correct}
               onPress={() => onChange(toggleCorrect(value, key))}
-              style={ICON_TARGET}
+              style={[ICON_TARGET, { width: side + 10, height: side + 10 }]}
             >
-              <View style={[styles.letter, correct && styles.correct]}>
-                <Text variant="strong" color={correct ? 'right' : 'secondary'} maxFontSizeMultiplier={1.4}>
+              <View style={[styles.letter, { width: side, height: side }, correct && styles.correct]}>
+                <Text variant="strong" color={correct ? 'right' : 'secondary'}>
                   {optionLetter(index)}
                 </Text>
               </View>
@@ -111,8 +113,6 @@ export function OptionsFields({ value, onChange, problems, previews }: QuestionF
 
 const useStyles = themedStyles((colors) => ({
   letter: {
-    width: 34,
-    height: 34,
     alignItems: 'center',
     justifyContent: 'center',
     borderRadius: radius.pill,

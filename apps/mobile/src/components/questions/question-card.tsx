@@ -85,8 +85,10 @@ export function QuestionCard({
             <Text variant="caption" color="secondary" numberOfLines={1} style={styles.facts}>
               {facts.filter(Boolean).join(' · ')}
             </Text>
-            <TagBadges tagIds={tagIds} tags={tags} />
-            {lastResult !== 'none' && <VerdictBadge verdict={lastResult} />}
+            <Row wrap gap="xs" style={styles.badges}>
+              <TagBadges tagIds={tagIds} tags={tags} />
+              {lastResult !== 'none' && <VerdictBadge verdict={lastResult} />}
+            </Row>
           </Row>
         </Column>
       </Row>
@@ -98,5 +100,7 @@ const useStyles = themedStyles((colors) => ({
   stem: { flex: 1, fontFamily: fonts.medium },
   star: { paddingTop: 3 },
   facts: { flexGrow: 1, flexShrink: 1 },
+  // They go to a line of their own together.
+  badges: { maxWidth: '100%' },
   match: { color: colors.text, backgroundColor: colors.tags.orange.tint, fontFamily: fonts.semibold },
 }));

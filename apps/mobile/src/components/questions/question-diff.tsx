@@ -19,7 +19,7 @@ function shortened({ kind, text }: DiffPart): string {
 const spoken = (parts: DiffPart[]) =>
   parts.map((part) => (part.kind === 'same' ? shortened(part) : ` (${part.kind}: ${part.text}) `)).join('');
 
-export function WordDiff({ parts }: { parts: DiffPart[] }) {
+function WordDiff({ parts }: { parts: DiffPart[] }) {
   const styles = useStyles();
   return (
     <Text role="group" aria-label={spoken(parts)}>

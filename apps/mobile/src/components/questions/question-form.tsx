@@ -3,7 +3,7 @@ import { makeBlank, QUESTION_TYPE_NAMES, questionTypeSchema, withStem, withType 
 import { useRef } from 'react';
 
 import { Button } from '../button';
-import { Column, Row } from '../layout';
+import { Beside, Column } from '../layout';
 import { MarkdownField, type MarkdownFieldHandle } from '../rich-text';
 import { SegmentedControl } from '../segmented-control';
 import { Text } from '../text';
@@ -44,12 +44,9 @@ export function QuestionForm({ autoFocus, ...form }: QuestionFormProps & { autoF
           preview={previews}
         />
         {value.type === 'blank' && (
-          <Row>
-            <Column grow>
-              <Text variant="secondary">Select the words to hide, or type ___ for each gap.</Text>
-            </Column>
-            <Button variant="tinted" label="Make blank" onPress={blankOutSelection} />
-          </Row>
+          <Beside aside={<Button variant="tinted" label="Make blank" onPress={blankOutSelection} />}>
+            <Text variant="secondary">Select the words to hide, or type ___ for each gap.</Text>
+          </Beside>
         )}
       </Column>
       {value.type === 'choice' && <OptionsFields {...form} />}

@@ -4,7 +4,7 @@ import type { ReactNode } from 'react';
 
 import { radius, themedStyles } from '../../theme';
 import { Icon } from '../icon';
-import { Column, Row } from '../layout';
+import { Beside, Column, Row } from '../layout';
 import { RichText } from '../rich-text';
 import { Text } from '../text';
 
@@ -40,17 +40,21 @@ export function QuestionView({ content }: { content: QuestionContent }) {
                 <Text variant="strong" color={correct ? 'right' : 'secondary'} style={styles.letter}>
                   {optionLetter(index)}
                 </Text>
-                <Column grow>
+                <Beside
+                  style={styles.words}
+                  aside={
+                    correct && (
+                      <Row gap="xs" style={styles.mark}>
+                        <Icon name="right" size={16} color="right" />
+                        <Text variant="label" color="right">
+                          Correct
+                        </Text>
+                      </Row>
+                    )
+                  }
+                >
                   <RichText markdown={text} />
-                </Column>
-                {correct && (
-                  <Row gap="xs" style={styles.mark}>
-                    <Icon name="right" size={16} color="right" />
-                    <Text variant="label" color="right">
-                      Correct
-                    </Text>
-                  </Row>
-                )}
+                </Beside>{' '}
               </Row>
             );
           })}
@@ -86,5 +90,6 @@ const useStyles = themedStyles((colors) => ({
   },
   correct: { borderColor: colors.tones.right.tint, backgroundColor: colors.tones.right.tint },
   letter: { minWidth: 14 },
+  words: { flex: 1, alignItems: 'flex-start' },
   mark: { minHeight: 22 },
 }));

@@ -1,13 +1,14 @@
 // A field drawn with the platform's own text, by react-native-marked.
 import { type Atom, isMediaId, readableFormula, RichTextTokenizer, splitAtoms, unmask } from '@aqb/domain';
 import { isValidElement, useMemo, type ReactNode } from 'react';
-import { ScrollView, Text, View } from 'react-native';
+import { ScrollView, Text, View, type ViewStyle } from 'react-native';
 import { useMarkdown, type RendererInterface } from 'react-native-marked';
 
 import { fonts, radius, space, textStyles, themedStyles } from '../../theme';
 import { Badge } from '../badge';
 import { RemoteImage, remoteImageLabel, StoredImage } from '../images/picture';
 import { Column, Divider, Row } from '../layout';
+import { useTextScale } from '../text-scale';
 import { Bold, Italic } from './emphasis';
 import { type FieldViewProps, openLink } from './field-view';
 
@@ -31,6 +32,7 @@ const isImage = (node: ReactNode) => isValidElement(node) && node.type === Embed
 function rendererFor(
   { field: { atoms }, textStyle, passive }: Omit<FieldViewProps, 'markdown'>,
   styles: ReturnType<typeof useStyles>,
+  scale: number,
 ): RendererInterface {
   let keys = 0;
   const base = [textStyle, styles.ink];
@@ -69,6 +71,17 @@ function rendererFor(
     />
   );
   const blocks = (children: ReactNode[]) => <Column key={keys++}>{children}</Column>;
+  const sideways = (frame: ViewStyle, inner: ViewStyle, content: ReactNode) => (
+    <ScrollView
+      key={keys++}
+      horizontal
+      tabIndex={passive ? undefined : 0}
+      style={frame}
+      contentContainerStyle={inner}
+    >
+      {content}
+    </ScrollView>
+  );
   const tableRow = (cells: ReactNode[][], rowIndex: number) => (
     <Row key={rowIndex} gap="none" align="stretch" style={rowIndex === 0 && styles.tinted}>
       {cells.map((cell, index) => {
@@ -124,17 +137,12 @@ function rendererFor(
         {inline(content)}
       </Text>
     ),
-    code: (source) => (
-      <ScrollView
-        key={keys++}
-        horizontal
-        tabIndex={passive ? undefined : 0}
-        style={styles.codeBlock}
-        contentContainerStyle={styles.codeContent}
-      >
-        <Text style={[textStyles.mono, styles.ink]}>{unmask(source, atoms)}</Text>
-      </ScrollView>
-    ),
+    code: (source) =>
+      sideways(
+        styles.codeBlock,
+        styles.codeContent,
+        <Text style={[textStyles.mono, styles.ink]}>{unmask(source, atoms)}</Text>,
+      ),
     list: (ordered, items, _listStyle, _textStyle, start = 1) => (
       <Column key={keys++} gap="xs" role="list">
         {items.map((item, index) => (
@@ -145,30 +153,26 @@ function rendererFor(
         ))}
       </Column>
     ),
-    table: (header, rows) => (
-      <ScrollView
-        key={keys++}
-        horizontal
-        tabIndex={passive ? undefined : 0}
-        style={styles.scroller}
-        contentContainerStyle={styles.tableContent}
-      >
-        <View style={[styles.table, { width: header.length * MIN_COLUMN_WIDTH }]}>
+    table: (header, rows) =>
+      sideways(
+        styles.scroller,
+        styles.tableContent,
+        <View style={[styles.table, { width: header.length * MIN_COLUMN_WIDTH * scale }]}>
           {[header, ...rows].map(tableRow)}
-        </View>
-      </ScrollView>
-    ),
+        </View>,
+      ),
   };
 }
 
 export function MarkedText({ field, textStyle, passive }: FieldViewProps) {
   const styles = useStyles();
+  const { scale } = useTextScale();
   const options = useMemo(
     () => ({
       tokenizer: new RichTextTokenizer(),
-      renderer: rendererFor({ field, textStyle, passive }, styles),
+      renderer: rendererFor({ field, textStyle, passive }, styles, scale),
     }),
-    [field, textStyle, passive, styles],
+    [field, textStyle, passive, styles, scale],
   );
   return <Column>{useMarkdown(field.masked, options)}</Column>;
 }

@@ -1,15 +1,27 @@
 // Corrects one draft before it is added.
 import { looseQuestionSchema, questionProblems, tidyContent } from '@aqb/domain';
 import { correctionKey, readImportDraft, reviseDraft, type ImportDraft } from '@aqb/storage';
-import { useState } from 'react';
+import { useRef, useState } from 'react';
 
-import { Banner, Button, Empty, Failed, Loading, Row, Screen, ScrollBody, Text } from '../../components';
+import {
+  Banner,
+  Button,
+  ButtonRow,
+  Empty,
+  Failed,
+  Loading,
+  Screen,
+  ScrollBody,
+  Text,
+} from '../../components';
 import { QuestionForm } from '../../components/questions';
 import { MarkdownToolbar } from '../../components/rich-text';
-import { TagField } from '../../components/tags/tag-field';
+import { TagField, type TagFieldHandle } from '../../components/tags/tag-field';
 import { useAction } from '../../hooks/use-action';
 import { useDraft } from '../../hooks/use-draft';
 import { useLiveQuery } from '../../hooks/use-live-query';
+import { useShortcuts } from '../../hooks/use-shortcuts';
+import { showToast } from '../../stores/toasts';
 import { placeInFile } from './draft-card';
 
 interface DraftEditorProps {
@@ -34,7 +46,7 @@ export function DraftEditor({ importId, draftId, onClose }: DraftEditorProps) {
       {error ? (
         <Failed error={error} onRetry={reload} />
       ) : draft === null ? (
-        <Empty icon="file" title="This draft is gone" />
+        <Empty icon="file" title="This draft is gone" message="Choose another from the list." />
       ) : (
         <Loading />
       )}
@@ -50,6 +62,7 @@ interface DraftFormProps extends Omit<DraftEditorProps, 'draftId'> {
 function DraftForm({ importId, draft, correction, onClose }: DraftFormProps) {
   const { run, busy } = useAction();
   const [tried, setTried] = useState(false);
+  const tagField = useRef<TagFieldHandle>(null);
   const question = correction.value ?? draft.question;
   const problems = questionProblems(tidyContent(question));
 
@@ -60,9 +73,12 @@ function DraftForm({ importId, draft, correction, onClose }: DraftFormProps) {
 
   function save() {
     setTried(true);
-    if (problems.length > 0) return;
-    void run((store) => store.write((tx) => reviseDraft(tx, importId, draft.id, question)).then(leave));
+    const [problem] = problems;
+    if (problem) return showToast(`Not saved yet. ${problem.message}`);
+    const whole = { ...question, tags: tagField.current?.finish() ?? question.tags };
+    void run((store) => store.write((tx) => reviseDraft(tx, importId, draft.id, whole)).then(leave));
   }
+  useShortcuts({ Enter: busy ? undefined : save });
 
   return (
     <Screen
@@ -71,10 +87,10 @@ function DraftForm({ importId, draft, correction, onClose }: DraftFormProps) {
       footer={
         <>
           <MarkdownToolbar />
-          <Row>
+          <ButtonRow>
             {correction.value && <Button grow variant="tinted" label="Revert" onPress={leave} />}
             <Button grow label="Save draft" busy={busy} onPress={save} />
-          </Row>
+          </ButtonRow>
         </>
       }
     >
@@ -85,7 +101,11 @@ function DraftForm({ importId, draft, correction, onClose }: DraftFormProps) {
           onChange={(content) => correction.set({ ...question, ...content })}
           problems={tried ? problems : []}
         />
-        <TagField value={question.tags} onChange={(tags) => correction.set({ ...question, tags })} />
+        <TagField
+          ref={tagField}
+          value={question.tags}
+          onChange={(tags) => correction.set({ ...question, tags })}
+        />
         {question.folder.length > 0 && (
           <Text variant="secondary">Goes into the folder {question.folder.join(' › ')}.</Text>
         )}

@@ -10,9 +10,18 @@ import {
 import type { DraftGroup, ImportDraft, StoredImport } from '@aqb/storage';
 import { useCallback, useState } from 'react';
 
-import { ActionMenu, Button, Chip, ChipRow, Empty, PagedList, Screen, Text } from '../../components';
+import {
+  ActionMenu,
+  Button,
+  Chip,
+  ChipRow,
+  Empty,
+  PagedList,
+  Screen,
+  Text,
+  TextScale,
+} from '../../components';
 import { AiNotice } from '../../components/ai/ai-notice';
-
 import { useAppNavigation, useGoToTab } from '../../hooks/use-app-navigation';
 import { useLiveQuery, usePagedQuery } from '../../hooks/use-live-query';
 import { useSlowTask } from '../../hooks/use-slow-task';
@@ -111,7 +120,7 @@ export function DraftList({ job, openId, onOpen }: DraftListProps) {
           />
         ) : (
           <>
-            <Text variant="secondary" centered numberOfLines={2}>
+            <Text variant="secondary" centered>
               {job.bankName === null
                 ? 'Its bank has been deleted'
                 : `To ${job.newBankName ? 'a new bank, ' : ''}${job.bankName}`}
@@ -123,7 +132,6 @@ export function DraftList({ job, openId, onOpen }: DraftListProps) {
               <Button
                 label={`Add ${accepted.toLocaleString()}`}
                 disabled={accepted === 0}
-
                 onPress={() => void add().catch(showError)}
               />
             )}
@@ -131,17 +139,19 @@ export function DraftList({ job, openId, onOpen }: DraftListProps) {
         )
       }
     >
-      <ChipRow>
-        {GROUPS.map((one) => (
-          <Chip
-            key={one.group}
-            label={one.label}
-            count={counts?.[one.group]}
-            selected={one.group === group}
-            onPress={() => setGroup(one.group)}
-          />
-        ))}
-      </ChipRow>
+      <TextScale within="pinned">
+        <ChipRow>
+          {GROUPS.map((one) => (
+            <Chip
+              key={one.group}
+              label={one.label}
+              count={counts?.[one.group]}
+              selected={one.group === group}
+              onPress={() => setGroup(one.group)}
+            />
+          ))}
+        </ChipRow>
+      </TextScale>
       <PagedList
         key={group}
         source={drafts}

@@ -3,7 +3,8 @@ import { counted } from '@aqb/domain';
 import type { Place } from '@aqb/storage';
 import { useState } from 'react';
 
-import { Banner, Button, Chip, Row, Screen, ScrollBody } from '../../components';
+import { Banner, Button, Chip, Screen, ScrollBody } from '../../components';
+import { ChipWrap } from '../../components/tags/chip-wrap';
 import { describeError } from '../../stores/toasts';
 import { ColumnPreview } from './column-preview';
 import { JobRow } from './job-row';
@@ -74,7 +75,7 @@ export function FileSetup({ reading, place, onStaged }: FileSetupProps) {
       <ScrollBody>
         <TargetPicker choice={choice} />
         {sheets.length > 1 && (
-          <Row wrap>
+          <ChipWrap>
             {sheets.map(({ table }, index) => (
               <Chip
                 key={index}
@@ -84,7 +85,7 @@ export function FileSetup({ reading, place, onStaged }: FileSetupProps) {
                 onPress={() => setShown(index)}
               />
             ))}
-          </Row>
+          </ChipWrap>
         )}
         {sheet && <ColumnPreview {...sheet} onChange={(table) => reading.changeTable(shown, table)} />}
       </ScrollBody>

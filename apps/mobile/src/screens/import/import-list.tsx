@@ -3,7 +3,16 @@ import { counted, type ImportStatus } from '@aqb/domain';
 import { discardImport, listImports, undoImport, type StoredImport } from '@aqb/storage';
 import { useState } from 'react';
 
-import { ActionMenu, Button, Column, dayLabel, Failed, GroupHeading, timeLabel } from '../../components';
+import {
+  ActionMenu,
+  Button,
+  Column,
+  dayLabel,
+  Failed,
+  FailedPart,
+  GroupHeading,
+  timeLabel,
+} from '../../components';
 import { useAppNavigation, useGoToTab } from '../../hooks/use-app-navigation';
 import { useLiveQuery } from '../../hooks/use-live-query';
 import { runAction, runChange } from '../../stores/actions';
@@ -96,15 +105,18 @@ function StoredJobRow({ job }: { job: StoredImport }) {
   );
 }
 
-export function ImportList() {
+/** Either the imports that have been added, or those that are still under way or waiting. */
+export function ImportList({ added }: { added: boolean }) {
   const workspaceId = useWorkspace().id;
-  const { data: jobs, error, reload } = useLiveQuery((db) => listImports(db, workspaceId), [workspaceId]);
+  const { data, error, reload } = useLiveQuery((db) => listImports(db, workspaceId), [workspaceId]);
   const [shown, setShown] = useState(SHOWN_AT_ONCE);
-  if (error) return <Failed error={error} onRetry={reload} />;
+  const jobs = data?.filter(({ status }) => (status === 'applied') === added);
+  if (error && added)
+    return <FailedPart title="Your imports could not be loaded" error={error} onRetry={reload} />;
   if (!jobs?.length) return null;
   return (
     <Column>
-      <GroupHeading>Imports</GroupHeading>
+      <GroupHeading>{added ? 'Past imports' : 'Unfinished'}</GroupHeading>
       {jobs.slice(0, shown).map((job) => (
         <StoredJobRow key={job.id} job={job} />
       ))}

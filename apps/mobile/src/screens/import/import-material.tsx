@@ -42,6 +42,7 @@ export function ImportMaterial({ route, navigation }: ScreenProps<'Import'>) {
           <Banner tone="wrong" title="Nothing was imported" message={describeError(reading.error)} />
         )}
         {busy && <RunningJob reading={reading} />}
+        <ImportList added={false} />
         <RowGroup
           heading="Questions that you have"
           footnote="Read on this device: free, offline and with no account."
@@ -69,7 +70,7 @@ export function ImportMaterial({ route, navigation }: ScreenProps<'Import'>) {
           />
         </RowGroup>
         <AiSources onPicked={setMaterial} />
-        <ImportList />
+        <ImportList added />
       </ScrollBody>
       {pasting && pasted.loaded && (
         <PasteSheet

@@ -1,8 +1,8 @@
 // Import review: the drafts of a file or an AI job, beside the one being corrected.
 import { readImport } from '@aqb/storage';
 
-import { Empty, Failed, ListDetail, Loading, Screen } from '../../components';
-import { useDetailRoute } from '../../hooks/use-app-navigation';
+import { Button, Empty, Failed, ListDetail, Loading, Screen } from '../../components';
+import { useDetailRoute, useGoToTab } from '../../hooks/use-app-navigation';
 import { useLiveQuery } from '../../hooks/use-live-query';
 import type { ScreenProps } from '../../routes';
 import { DraftEditor } from './draft-editor';
@@ -10,6 +10,7 @@ import { DraftList } from './draft-list';
 
 export function ImportReview({ route }: ScreenProps<'ImportReview'>) {
   const { importId } = route.params;
+  const goToTab = useGoToTab();
   const detail = useDetailRoute<number>('draftId');
   const { data: job, error, reload } = useLiveQuery((db) => readImport(db, importId), [importId]);
 
@@ -21,7 +22,9 @@ export function ImportReview({ route }: ScreenProps<'ImportReview'>) {
         ) : job === undefined ? (
           <Loading />
         ) : (
-          <Empty icon="import" title="Nothing to review" message="This import has been added or discarded." />
+          <Empty icon="import" title="Nothing to review" message="This import has been added or discarded.">
+            <Button variant="tinted" label="Open the Library" onPress={() => goToTab('Library')} />
+          </Empty>
         )}
       </Screen>
     );

@@ -1,7 +1,7 @@
 // One import as a card: its file, its status, and its progress while it runs.
 import type { ReactNode } from 'react';
 
-import { Badge, Button, Card, Column, Icon, ProgressBar, Row, Text } from '../../components';
+import { Badge, Beside, Button, Card, Column, Icon, ProgressBar, Row, Text } from '../../components';
 import { space, type Tone } from '../../theme';
 
 export interface JobStatus {
@@ -24,15 +24,16 @@ interface JobRowProps {
 export function JobRow({ fileName, status, detail, progress, onPress, onRetry, accessory }: JobRowProps) {
   return (
     <Card onPress={onPress} accessory={accessory}>
-      <Row>
-        <Icon name="file" color="secondary" />
-        <Column grow>
-          <Text variant="strong" numberOfLines={1} ellipsizeMode="middle">
-            {fileName}
-          </Text>
-        </Column>
-        <Badge label={status.label} tone={status.tone} />
-      </Row>
+      <Beside aside={<Badge label={status.label} tone={status.tone} />}>
+        <Row>
+          <Icon name="file" color="secondary" />
+          <Column grow>
+            <Text variant="strong" numberOfLines={2}>
+              {fileName}
+            </Text>
+          </Column>
+        </Row>
+      </Beside>
       {detail && <Text variant="secondary">{detail}</Text>}
       {progress !== undefined && <ProgressBar label={`${status.label} ${fileName}`} value={progress} />}
       {onRetry && (

@@ -5,12 +5,11 @@ import { useState } from 'react';
 
 import {
   Badge,
+  Beside,
   Button,
   Card,
-  Column,
   Empty,
   PagedList,
-  Row,
   Sheet,
   Text,
   timeLabel,
@@ -46,23 +45,24 @@ export function RecentChanges({ onClose }: { onClose: () => void }) {
         renderItem={({ id, label, createdAt, undone }, index) => (
           <TimelineRow time={createdAt} previousTime={changes.data?.[index - 1]?.createdAt}>
             <Card>
-              <Row>
-                <Column grow gap="none">
-                  <Text color={undone ? 'secondary' : 'text'}>{label}</Text>
-                  <Text variant="secondary">{timeLabel(createdAt)}</Text>
-                </Column>
-                {undone ? (
-                  <Badge label="Undone" />
-                ) : (
-                  <Button
-                    variant="plain"
-                    label="Undo"
-                    spokenLabel={`Undo: ${label}`}
-                    busy={undoingId === id}
-                    onPress={() => undo(id)}
-                  />
-                )}
-              </Row>
+              <Beside
+                aside={
+                  undone ? (
+                    <Badge label="Undone" />
+                  ) : (
+                    <Button
+                      variant="plain"
+                      label="Undo"
+                      spokenLabel={`Undo: ${label}`}
+                      busy={undoingId === id}
+                      onPress={() => undo(id)}
+                    />
+                  )
+                }
+              >
+                <Text color={undone ? 'secondary' : 'text'}>{label}</Text>
+                <Text variant="secondary">{timeLabel(createdAt)}</Text>
+              </Beside>
             </Card>
           </TimelineRow>
         )}

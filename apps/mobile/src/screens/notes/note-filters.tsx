@@ -5,6 +5,7 @@ import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { Chip, ChipRow, Empty, SearchField } from '../../components';
+import { TagChips } from '../../components/tags/tag-chips';
 import { useLiveQuery } from '../../hooks/use-live-query';
 import { useWorkspace } from '../../stores/workspaces';
 import { space } from '../../theme';
@@ -54,15 +55,11 @@ export function NoteFilterBar({ filters, onChange }: NoteFilterBarProps) {
             onPress={() => setChoosing(true)}
           />
         )}
-        {tags?.map(({ id, name, color }) => (
-          <Chip
-            key={id}
-            label={name}
-            color={color}
-            selected={tagIds.includes(id)}
-            onPress={() => change({ tagIds: toggled(tagIds, id) })}
-          />
-        ))}
+        <TagChips
+          tags={tags}
+          chosenIds={tagIds}
+          onPress={({ id }) => change({ tagIds: toggled(tagIds, id) })}
+        />
       </ChipRow>
       {choosing && (
         <QuestionChooser<NotedQuestion>

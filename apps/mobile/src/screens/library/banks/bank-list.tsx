@@ -11,12 +11,13 @@ import {
   dayLabel,
   Empty,
   Icon,
+  type MenuAction,
   PagedList,
   Row,
   TabScreen,
   Tappable,
   Text,
-  type MenuAction,
+  TextScale,
 } from '../../../components';
 import { UnfinishedRuns } from '../../../components/attempts';
 import { useAppNavigation, type DetailRoute } from '../../../hooks/use-app-navigation';
@@ -80,18 +81,22 @@ export function BankList({ route }: { route: DetailRoute<number> }) {
   return (
     <TabScreen title="Library" actions={menus}>
       {!!banks.data?.length && (
-        <Row gap="xs" style={styles.tools}>
-          <Tappable onPress={() => route.open(ALL_BANKS)} style={styles.search}>
-            <Icon name="search" size={18} color="secondary" />
-            <Text color="secondary">Search all banks</Text>
-          </Tappable>
-          <SortMenu
-            label="Sort banks"
-            names={SORT_NAMES}
-            value={sort}
-            onChange={(bankSort) => useLibraryView.setState({ bankSort })}
-          />
-        </Row>
+        <TextScale within="pinned">
+          <Row gap="xs" style={styles.tools}>
+            <Tappable onPress={() => route.open(ALL_BANKS)} style={styles.search}>
+              <Icon name="search" size={18} color="secondary" />
+              <Text color="secondary" style={styles.prompt}>
+                Search all banks
+              </Text>
+            </Tappable>
+            <SortMenu
+              label="Sort banks"
+              names={SORT_NAMES}
+              value={sort}
+              onChange={(bankSort) => useLibraryView.setState({ bankSort })}
+            />
+          </Row>
+        </TextScale>
       )}
       <PagedList
         source={{ ...banks, items: banks.data }}
@@ -161,6 +166,7 @@ function BankCard({
 const useStyles = themedStyles((colors) => ({
   tools: { paddingLeft: space.md, paddingRight: space.sm, paddingBottom: space.xs },
   unfinished: { paddingBottom: space.md },
+  prompt: { flexShrink: 1 },
   search: {
     flex: 1,
     minHeight: TOUCH_TARGET + 2,

@@ -1,10 +1,11 @@
-// Above a list of questions: the search field, filters and sorting, then chips for tags and active filters.
+// Above a list of questions: the search field with filters and sorting, and chips for tags and active filters.
 import type { QuestionSort } from '@aqb/domain';
 import { listTagsInUse, type Tag } from '@aqb/storage';
-import { useEffect, type ReactNode } from 'react';
+import { useEffect } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { Chip, ChipRow, Column, IconButton, Row, SearchField } from '../../../components';
+import { TagChips } from '../../../components/tags/tag-chips';
 import { useLiveQuery } from '../../../hooks/use-live-query';
 import { type Scope, setNarrowing, useLibraryView, useNarrowing } from '../../../stores/library';
 import { space } from '../../../theme';
@@ -22,19 +23,41 @@ const SORT_NAMES: Record<QuestionSort, string> = {
 /** The filter sheet finds the others by name. */
 const MOST_TAG_CHIPS = 20;
 
-interface FilterBarProps {
-  scope: Scope;
-  tags: readonly Tag[] | undefined;
-  /** Between the search field and the chips. */
-  children?: ReactNode;
-}
-
-export function FilterBar({ scope, tags, children }: FilterBarProps) {
+export function SearchBar({ scope }: { scope: Scope }) {
   const narrowing = useNarrowing(scope);
   const sort = useLibraryView((view) => view.questionSort);
-  const { data: inUse = [] } = useLiveQuery((db) => listTagsInUse(db, scope), [scope]);
   const [sheet, openSheet] = useSheet();
-  const { search = '', tagIds = [], excludedTagIds = [] } = narrowing;
+  return (
+    <Row gap="none" style={styles.tools}>
+      <Column grow style={styles.search}>
+        <SearchField
+          label="Search questions"
+          value={narrowing.search ?? ''}
+          onChangeText={(typed) => setNarrowing(scope, { ...narrowing, search: typed })}
+          autoFocus={scope.bankId === undefined}
+        />
+      </Column>
+      <IconButton
+        icon="filter"
+        label="Filters"
+        filled={hasFilters(narrowing)}
+        onPress={() => openSheet((close) => <FilterSheet scope={scope} onClose={close} />)}
+      />
+      <SortMenu
+        label="Sort questions"
+        names={SORT_NAMES}
+        value={sort}
+        onChange={(questionSort) => useLibraryView.setState({ questionSort })}
+      />
+      {sheet}
+    </Row>
+  );
+}
+
+export function FilterChips({ scope, tags }: { scope: Scope; tags: readonly Tag[] | undefined }) {
+  const narrowing = useNarrowing(scope);
+  const { data: inUse = [] } = useLiveQuery((db) => listTagsInUse(db, scope), [scope]);
+  const { tagIds = [], excludedTagIds = [] } = narrowing;
 
   // A tag that was deleted or merged has no chip left with which to switch it off.
   useEffect(() => {
@@ -52,64 +75,33 @@ export function FilterBar({ scope, tags, children }: FilterBarProps) {
   const excluded = tags?.filter(({ id }) => excludedTagIds.includes(id)) ?? [];
   const offered = tags?.filter(({ id }) => offeredIds.has(id) && !excludedTagIds.includes(id)) ?? [];
 
+  if (active.length + excluded.length + offered.length === 0) return null;
   return (
-    <Column gap="none">
-      <Row gap="none" style={styles.tools}>
-        <Column grow style={styles.search}>
-          <SearchField
-            label="Search questions"
-            value={search}
-            onChangeText={(typed) => setNarrowing(scope, { ...narrowing, search: typed })}
-            autoFocus={scope.bankId === undefined}
-          />
-        </Column>
-        <IconButton
-          icon="filter"
-          label="Filters"
-          filled={hasFilters(narrowing)}
-          onPress={() => openSheet((close) => <FilterSheet scope={scope} onClose={close} />)}
+    <ChipRow>
+      {active.map(({ label, switched }) => (
+        <Chip
+          key={label}
+          label={label}
+          selected
+          trailingIcon="close"
+          onPress={() => setNarrowing(scope, switched)}
         />
-        <SortMenu
-          label="Sort questions"
-          names={SORT_NAMES}
-          value={sort}
-          onChange={(questionSort) => useLibraryView.setState({ questionSort })}
+      ))}
+      {excluded.map(({ id, name }) => (
+        <Chip
+          key={id}
+          label={`Not ${name}`}
+          selected
+          trailingIcon="close"
+          onPress={() => setNarrowing(scope, switchTag(narrowing, 'excludedTagIds', id))}
         />
-      </Row>
-      {children}
-      {active.length + excluded.length + offered.length > 0 && (
-        <ChipRow>
-          {active.map(({ label, switched }) => (
-            <Chip
-              key={label}
-              label={label}
-              selected
-              trailingIcon="close"
-              onPress={() => setNarrowing(scope, switched)}
-            />
-          ))}
-          {excluded.map(({ id, name }) => (
-            <Chip
-              key={id}
-              label={`Not ${name}`}
-              selected
-              trailingIcon="close"
-              onPress={() => setNarrowing(scope, switchTag(narrowing, 'excludedTagIds', id))}
-            />
-          ))}
-          {offered.map(({ id, name, color }) => (
-            <Chip
-              key={id}
-              label={name}
-              color={color}
-              selected={tagIds.includes(id)}
-              onPress={() => setNarrowing(scope, switchTag(narrowing, 'tagIds', id))}
-            />
-          ))}
-        </ChipRow>
-      )}
-      {sheet}
-    </Column>
+      ))}
+      <TagChips
+        tags={offered}
+        chosenIds={tagIds}
+        onPress={({ id }) => setNarrowing(scope, switchTag(narrowing, 'tagIds', id))}
+      />
+    </ChipRow>
   );
 }
 

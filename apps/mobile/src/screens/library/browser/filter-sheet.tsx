@@ -2,7 +2,7 @@
 import { counted } from '@aqb/domain';
 import { countQuestions, listTagsInUse } from '@aqb/storage';
 
-import { Button, Chip, Row, SegmentedControl, Sheet } from '../../../components';
+import { Button, ButtonRow, Chip, FailedPart, SegmentedControl, Sheet } from '../../../components';
 import { useLiveQuery } from '../../../hooks/use-live-query';
 import { type Scope, setNarrowing } from '../../../stores/library';
 import { ChipGroup, TagChoices } from '../tags/tag-choices';
@@ -17,11 +17,11 @@ const TAG_MATCHES = [
 export function FilterSheet({ scope, onClose }: { scope: Scope; onClose: () => void }) {
   const { filter, narrowing } = useFilter(scope);
   const { data: total } = useLiveQuery((db) => countQuestions(db, filter), [filter]);
-  const { data: tags = [] } = useLiveQuery((db) => listTagsInUse(db, scope), [scope]);
+  const { data: tags = [], error, reload } = useLiveQuery((db) => listTagsInUse(db, scope), [scope]);
   const { search, tagIds = [], excludedTagIds = [], tagMatch = 'any' } = narrowing;
 
   const footer = (
-    <Row align="stretch">
+    <ButtonRow>
       <Button
         variant="tinted"
         label="Reset"
@@ -33,10 +33,11 @@ export function FilterSheet({ scope, onClose }: { scope: Scope; onClose: () => v
         label={`Show ${total === undefined ? 'questions' : counted(total, 'question')}`}
         onPress={onClose}
       />
-    </Row>
+    </ButtonRow>
   );
   return (
     <Sheet title="Filters" onClose={onClose} footer={footer}>
+      <FailedPart title="Tags could not be loaded" error={error} onRetry={reload} />
       <TagChoices
         label="With tags"
         tags={tags}

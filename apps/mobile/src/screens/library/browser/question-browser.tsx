@@ -4,7 +4,7 @@ import { type Bank, reorderQuestions, type Spot } from '@aqb/storage';
 import { useMemo, useState } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
-import { Button, Column, IconButton, Row, Screen } from '../../../components';
+import { Button, ButtonRow, Column, IconButton, Row, Screen, TextScale } from '../../../components';
 import { useAction } from '../../../hooks/use-action';
 import { useAppNavigation, type DetailRoute } from '../../../hooks/use-app-navigation';
 import { useTags } from '../../../hooks/use-tags';
@@ -19,7 +19,7 @@ import { Breadcrumb } from '../folders/breadcrumb';
 import { FolderList, FolderSheet } from '../folders/folder-list';
 import { useSheet } from '../use-sheet';
 import { BrowserMenus } from './browser-menus';
-import { FilterBar } from './filter-bar';
+import { FilterChips, SearchBar } from './filter-bar';
 import { NoQuestions } from './no-questions';
 import { QuestionList } from './question-list';
 import { useFilter } from './use-filter';
@@ -48,7 +48,8 @@ export function QuestionBrowser({ bank, route }: { bank?: Bank; route: DetailRou
   const selecting = useSelection(listing, pages.total, pages.items);
   const [sheet, openSheet] = useSheet();
   const { run, busy } = useAction();
-  const treeFits = useWindowDimensions().width >= ROOM_FOR_TREE;
+  const { width, fontScale } = useWindowDimensions();
+  const treeFits = width >= ROOM_FOR_TREE * Math.max(1, fontScale / 1.3);
 
   const inMode = selecting.active || placing !== undefined;
   const leaveMode = () => {
@@ -88,7 +89,7 @@ export function QuestionBrowser({ bank, route }: { bank?: Bank; route: DetailRou
       onDone={leaveMode}
     />
   ) : (
-    <Row align="stretch">
+    <ButtonRow>
       {bank && <Button grow variant="tinted" label="New question" onPress={newQuestion} />}
       <Button
         grow
@@ -97,7 +98,20 @@ export function QuestionBrowser({ bank, route }: { bank?: Bank; route: DetailRou
         disabled={pages.total === 0}
         onPress={() => navigation.navigate('PracticeSetup', { source: filter })}
       />
-    </Row>
+    </ButtonRow>
+  );
+  const filters = (
+    <>
+      {bank && !treeFits && folders.length > 0 && (
+        <Breadcrumb
+          folders={folders}
+          folderId={folderId}
+          onOpen={(id) => openFolder(bank.id, id)}
+          onShowTree={() => openSheet((close) => <FolderSheet bank={bank} onClose={close} />)}
+        />
+      )}
+      <FilterChips scope={scope} tags={tags} />
+    </>
   );
   const name = bank?.name ?? 'All banks';
   const modeTitle = placing
@@ -138,18 +152,12 @@ export function QuestionBrowser({ bank, route }: { bank?: Bank; route: DetailRou
           </View>
         )}
         <Column grow gap="none">
-          <FilterBar scope={scope} tags={tags}>
-            {bank && !treeFits && folders.length > 0 && (
-              <Breadcrumb
-                folders={folders}
-                folderId={folderId}
-                onOpen={(id) => openFolder(bank.id, id)}
-                onShowTree={() => openSheet((close) => <FolderSheet bank={bank} onClose={close} />)}
-              />
-            )}
-          </FilterBar>
+          <TextScale within="pinned">
+            <SearchBar scope={scope} />
+          </TextScale>
           <QuestionList
             pages={pages}
+            filters={filters}
             tags={tags}
             selecting={placing ? undefined : selecting}
             placeOf={placeOf}

@@ -1,10 +1,10 @@
-// The rows of a list of questions, under a line with their count and the ways to select them.
+// The rows of a list of questions, under their filters, their count and the ways to select them.
 import { counted } from '@aqb/domain';
 import type { Tag } from '@aqb/storage';
 import type { ReactElement } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
-import { Button, Chip, PagedList, Row, Text } from '../../../components';
+import { Button, Chip, PagedList, Row, Text, TextScale } from '../../../components';
 import { QuestionCard } from '../../../components/questions/question-card';
 import { space, TOUCH_TARGET } from '../../../theme';
 import type { QuestionPages, QuestionRow } from './use-question-pages';
@@ -12,6 +12,8 @@ import type { Selecting } from './use-selection';
 
 interface QuestionListProps {
   pages: QuestionPages;
+  /** Rows of chips, from edge to edge. */
+  filters: ReactElement;
   tags: readonly Tag[] | undefined;
   /** Left out while rows cannot be selected. */
   selecting?: Selecting;
@@ -19,6 +21,9 @@ interface QuestionListProps {
   onPress: (question: QuestionRow) => void;
   empty: ReactElement;
 }
+
+/** In a lower window, or with larger text, the controls scroll away with the rows to leave them room. */
+const ROOM_TO_PIN = 620;
 
 function SelectControls({ selecting, total }: { selecting: Selecting; total: number }) {
   if (!selecting.active) return <Button variant="plain" label="Select" onPress={selecting.selectNone} />;
@@ -40,9 +45,20 @@ function SelectControls({ selecting, total }: { selecting: Selecting; total: num
   );
 }
 
-export function QuestionList({ pages, tags, selecting, placeOf, onPress, empty }: QuestionListProps) {
-  return (
-    <>
+export function QuestionList({
+  pages,
+  filters,
+  tags,
+  selecting,
+  placeOf,
+  onPress,
+  empty,
+}: QuestionListProps) {
+  const { height, fontScale } = useWindowDimensions();
+  const pinned = height >= ROOM_TO_PIN * fontScale;
+  const controls = (
+    <TextScale within="pinned">
+      {filters}
       {pages.total > 0 && (
         <Row wrap gap="xs" style={styles.summary}>
           <Text variant="secondary" aria-live="polite" style={styles.count}>
@@ -51,7 +67,13 @@ export function QuestionList({ pages, tags, selecting, placeOf, onPress, empty }
           {selecting && <SelectControls selecting={selecting} total={pages.total} />}
         </Row>
       )}
+    </TextScale>
+  );
+  return (
+    <>
+      {pinned && controls}
       <PagedList
+        header={pinned ? undefined : <View style={styles.scrolling}>{controls}</View>}
         source={pages}
         keyOf={({ id }) => id}
         empty={empty}
@@ -72,6 +94,8 @@ export function QuestionList({ pages, tags, selecting, placeOf, onPress, empty }
 }
 
 const styles = StyleSheet.create({
+  // Takes back the list's margins.
+  scrolling: { marginHorizontal: -space.md, marginTop: -space.sm, marginBottom: space.sm },
   summary: {
     minHeight: TOUCH_TARGET,
     marginBottom: -space.xs,

@@ -1,10 +1,9 @@
 // AI edit: a change request, then a preview of every question that would change.
 import { counted, editPrice, LIMITS } from '@aqb/domain';
 import { discardDraft, readDraft } from '@aqb/storage';
-import { StyleSheet } from 'react-native';
 import { z } from 'zod';
 
-import { Banner, Button, Column, Sheet, TextField } from '../../../components';
+import { Banner, Button, Column, Failed, Loading, Sheet, TextField } from '../../../components';
 import { AiNotice } from '../../../components/ai/ai-notice';
 import { PaidStatus } from '../../../components/ai/paid-status';
 import { ChangePreview } from '../../../components/questions/change-preview';
@@ -25,8 +24,14 @@ const promptSchema = z.string();
 
 export function AiEditSheet({ chosen, onClose }: AiEditSheetProps) {
   const key = editPreviewKey(useWorkspace().id);
-  const { data: stored } = useLiveQuery((db) => readDraft(db, key), [key]);
-  if (stored === undefined) return null;
+  const { data: stored, error, reload } = useLiveQuery((db) => readDraft(db, key), [key]);
+  if (stored === undefined) {
+    return (
+      <Sheet title="AI edit" onClose={onClose}>
+        {error ? <Failed error={error} onRetry={reload} /> : <Loading />}
+      </Sheet>
+    );
+  }
   const preview = editPreviewSchema.safeParse(stored).data;
   if (!preview) return <RequestForm chosen={chosen} onClose={onClose} />;
 
@@ -95,7 +100,6 @@ function RequestForm({ chosen: { selection, count }, onClose }: AiEditSheetProps
         hint="Nothing changes until you accept the preview."
         multiline
         maxLength={LIMITS.editPrompt}
-        style={styles.prompt}
         editable={draft.loaded && !edit.busy}
         value={prompt}
         onChangeText={draft.set}
@@ -104,5 +108,3 @@ function RequestForm({ chosen: { selection, count }, onClose }: AiEditSheetProps
     </Sheet>
   );
 }
-
-const styles = StyleSheet.create({ prompt: { minHeight: 88 } });

@@ -21,9 +21,11 @@ import {
   Sheet,
   Tappable,
   Text,
+  TextScale,
 } from '../../../components';
 import { useAction } from '../../../hooks/use-action';
 import { offerUndo } from '../../../stores/actions';
+import { TOUCH_TARGET } from '../../../theme';
 import type { Chosen } from '../browser/use-selection';
 import { PlaceChange } from '../place-change';
 import type { OpenSheet } from '../use-sheet';
@@ -115,25 +117,34 @@ export function BulkBar({ chosen, bank, folderId, openSheet, onReorder, onDone }
   const tool = (icon: IconName, label: string, onPress: () => void, color: 'accent' | 'wrong' = 'accent') => (
     <Tappable disabled={count === 0} onPress={() => onPress()} style={styles.tool}>
       <Icon name={icon} size={22} color={color} />
-      <Text variant="caption" color={color} numberOfLines={1} maxFontSizeMultiplier={1.2}>
+      <Text variant="caption" color={color} numberOfLines={1}>
         {label}
       </Text>
     </Tappable>
   );
   if (busy) return <Button busy variant="tinted" label={`Changing ${questions(count)}…`} onPress={onDone} />;
   return (
-    <Row gap="none" role="toolbar" aria-label="Selected questions">
-      {tool('tag', 'Tag', () =>
-        openSheet((close) => <RetagSheet chosen={chosen} onDone={onDone} onClose={close} />),
-      )}
-      {tool('folderMove', 'Move', move)}
-      {tool('star', 'Favorite', () => star(true))}
-      {tool('trash', 'Delete', () => change('Deleted', (tx) => deleteQuestions(tx, selection)), 'wrong')}
-      {tool('more', 'More', showOthers)}
-    </Row>
+    <TextScale within="bar">
+      <Row gap="none" role="toolbar" aria-label="Selected questions">
+        {tool('tag', 'Tag', () =>
+          openSheet((close) => <RetagSheet chosen={chosen} onDone={onDone} onClose={close} />),
+        )}
+        {tool('folderMove', 'Move', move)}
+        {tool('star', 'Favorite', () => star(true))}
+        {tool('trash', 'Delete', () => change('Deleted', (tx) => deleteQuestions(tx, selection)), 'wrong')}
+        {tool('more', 'More', showOthers)}
+      </Row>
+    </TextScale>
   );
 }
 
 const styles = StyleSheet.create({
-  tool: { flex: 1, minHeight: 48, alignItems: 'center', justifyContent: 'center', gap: 2 },
+  tool: {
+    flexGrow: 1,
+    minWidth: TOUCH_TARGET,
+    minHeight: 48,
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: 2,
+  },
 });

@@ -3,11 +3,12 @@ import { counted, toggled } from '@aqb/domain';
 import { listTagsOnSelection, retagQuestions } from '@aqb/storage';
 import { useRef, useState } from 'react';
 
-import { Button, Sheet } from '../../../components';
+import { Button, FailedPart, Sheet } from '../../../components';
 import { TagField, type TagFieldHandle } from '../../../components/tags/tag-field';
 import { useAction } from '../../../hooks/use-action';
 import { useLiveQuery } from '../../../hooks/use-live-query';
 import { offerUndo } from '../../../stores/actions';
+import { showToast } from '../../../stores/toasts';
 import type { BulkSheetProps } from '../browser/use-selection';
 import { TagChoices } from '../tags/tag-choices';
 
@@ -16,12 +17,12 @@ export function RetagSheet({ chosen: { selection, count }, onDone, onClose }: Bu
   const field = useRef<TagFieldHandle>(null);
   const [names, setNames] = useState<string[]>([]);
   const [remove, setRemove] = useState<number[]>([]);
-  const { data: present = [] } = useLiveQuery((db) => listTagsOnSelection(db, selection), []);
+  const { data: present = [], error, reload } = useLiveQuery((db) => listTagsOnSelection(db, selection), []);
 
   const apply = () =>
     run(async (store) => {
       const add = field.current?.finish() ?? names;
-      if (add.length + remove.length === 0) return;
+      if (add.length + remove.length === 0) return showToast('Type a tag to add, or choose one to remove.');
       const verb = remove.length === 0 ? 'Tagged' : add.length === 0 ? 'Untagged' : 'Retagged';
       offerUndo(
         await store.change(
@@ -40,6 +41,7 @@ export function RetagSheet({ chosen: { selection, count }, onDone, onClose }: Bu
       footer={<Button label="Apply" busy={busy} onPress={apply} />}
     >
       <TagField ref={field} label="Tags to add" value={names} onChange={setNames} />
+      <FailedPart title="Their tags could not be loaded" error={error} onRetry={reload} />
       <TagChoices
         label="Tags to remove"
         tags={present}

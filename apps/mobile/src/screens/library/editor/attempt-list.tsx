@@ -6,6 +6,7 @@ import { useState } from 'react';
 import {
   Badge,
   Banner,
+  Beside,
   Card,
   Column,
   Empty,
@@ -89,13 +90,14 @@ function OptionPicks({ content: { options, correctKeys }, picks, attempts }: Opt
     const name = `Option ${optionLetter(index)}${correct ? ', correct' : ''}`;
     return (
       <Column key={key} gap="xs">
-        <Row>
-          <Text numberOfLines={1} style={{ flexShrink: 1 }}>
-            {optionLetter(index)}. {summarizeRichText(text)}
-          </Text>
-          <Row grow>{correct && <Icon name="right" size={16} color="right" />}</Row>
-          <Text variant="secondary">{counted(count, 'pick')}</Text>
-        </Row>
+        <Beside aside={<Text variant="secondary">{counted(count, 'pick')}</Text>}>
+          <Row>
+            <Text numberOfLines={1} style={{ flexShrink: 1 }}>
+              {optionLetter(index)}. {summarizeRichText(text)}
+            </Text>
+            {correct && <Icon name="right" size={16} color="right" />}
+          </Row>
+        </Beside>
         <ProgressBar
           label={`${name}: ${counted(count, 'pick')}`}
           value={count / attempts}

@@ -1,11 +1,11 @@
 // Loads a question and its draft, and decides whether it can be edited.
-import { contentOf, editDraftSchema, type QuestionEdit, withType } from '@aqb/domain';
+import { contentOf, editDraftSchema, LIMITS, type QuestionEdit, withType } from '@aqb/domain';
 import { readBank, readEditable } from '@aqb/storage';
 import { useState } from 'react';
 
-import { Empty, Failed, Loading, Screen } from '../../../components';
+import { Button, Empty, Failed, Loading, Screen } from '../../../components';
 import { newOptionKey } from '../../../components/questions';
-import { useGoToTab } from '../../../hooks/use-app-navigation';
+import { useAppNavigation, useGoToTab } from '../../../hooks/use-app-navigation';
 import { useDraft } from '../../../hooks/use-draft';
 import { useLiveQuery } from '../../../hooks/use-live-query';
 import type { ScreenProps, StackRoutes } from '../../../routes';
@@ -56,6 +56,7 @@ interface LoadedEditorProps {
 }
 
 function LoadedEditor({ params: { bankId, questionId, listing }, blank, ...exits }: LoadedEditorProps) {
+  const navigation = useAppNavigation();
   const draftKey = questionId === undefined ? `new-question:${bankId}` : `question:${questionId}`;
   const draft = useDraft(draftKey, editDraftSchema);
   const { data, error, reload } = useLiveQuery(
@@ -84,8 +85,10 @@ function LoadedEditor({ params: { bankId, questionId, listing }, blank, ...exits
           icon="trash"
           tone="neutral"
           title={questionId === undefined ? 'This bank was deleted' : 'This question was deleted'}
-          message="Look for it in Trash, under Me → Storage."
-        />
+          message={`Trash keeps it for ${LIMITS.trashDays} days.`}
+        >
+          <Button variant="tinted" label="Open Trash" onPress={() => navigation.navigate('Trash')} />
+        </Empty>
       </Screen>
     );
   }

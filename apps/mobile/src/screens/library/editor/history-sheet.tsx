@@ -4,7 +4,7 @@ import type { Question } from '@aqb/storage';
 import { useState } from 'react';
 import { View } from 'react-native';
 
-import { ScrollBody, SegmentedControl, Sheet } from '../../../components';
+import { ScrollBody, SegmentedControl, Sheet, Text } from '../../../components';
 import { QuestionNotes } from '../../../components/notes/question-notes';
 import { space } from '../../../theme';
 import { AttemptList } from './attempt-list';
@@ -35,6 +35,9 @@ export function HistorySheet({ question, onRestore, onClose }: HistorySheetProps
       {part === 'notes' && (
         <ScrollBody>
           <QuestionNotes questionId={question.id} />
+          <Text variant="secondary">
+            A linked note keeps the question’s text and images, even once the question is deleted.
+          </Text>
         </ScrollBody>
       )}
     </Sheet>

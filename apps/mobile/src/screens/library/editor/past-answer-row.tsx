@@ -2,7 +2,7 @@
 import { summarizeRichText } from '@aqb/domain';
 import type { PastAnswer } from '@aqb/storage';
 
-import { Column, dayLabel, Icon, Row, Text, timeLabel, VerdictBadge } from '../../../components';
+import { Beside, dayLabel, Icon, Row, Text, timeLabel, VerdictBadge } from '../../../components';
 
 /** Options go by their text, since their letters may have changed. */
 function answerInWords({ answer, content }: PastAnswer): string {
@@ -23,19 +23,20 @@ export function PastAnswerRow({ past, withRegrade }: { past: PastAnswer; withReg
   const partly = [past, regrade].some((grade) => grade?.verdict === 'partial');
   const scores = [past, ...(regrade ? [regrade] : [])].map(({ score }) => Math.round(score)).join(' → ');
   return (
-    <Row wrap>
-      <Column gap="none" grow style={{ minWidth: 110 }}>
-        <Text numberOfLines={2}>{answerInWords(past)}</Text>
-        <Text variant="secondary">
-          {dayLabel(past.createdAt)}, {timeLabel(past.createdAt)}
-          {partly && ` · score ${scores}`}
-        </Text>
-      </Column>
-      <Row gap="xs">
-        <VerdictBadge verdict={past.verdict} />
-        {regrade && <Icon name="arrowRight" size={14} color="secondary" />}
-        {regrade && <VerdictBadge verdict={regrade.verdict} />}
-      </Row>
-    </Row>
+    <Beside
+      aside={
+        <Row wrap gap="xs" style={{ maxWidth: '100%' }}>
+          <VerdictBadge verdict={past.verdict} />
+          {regrade && <Icon name="arrowRight" size={14} color="secondary" />}
+          {regrade && <VerdictBadge verdict={regrade.verdict} />}
+        </Row>
+      }
+    >
+      <Text numberOfLines={2}>{answerInWords(past)}</Text>
+      <Text variant="secondary">
+        {dayLabel(past.createdAt)}, {timeLabel(past.createdAt)}
+        {partly && ` · score ${scores}`}
+      </Text>
+    </Beside>
   );
 }

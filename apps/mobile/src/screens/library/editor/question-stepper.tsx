@@ -2,7 +2,7 @@
 import { counted, type QuestionListing } from '@aqb/domain';
 import { neighboursOf, type Question } from '@aqb/storage';
 
-import { Button, IconButton, Row } from '../../../components';
+import { Button, IconButton, Row, TextScale } from '../../../components';
 import { useLiveQuery } from '../../../hooks/use-live-query';
 import { useWorkspace } from '../../../stores/workspaces';
 import { space } from '../../../theme';
@@ -23,29 +23,31 @@ export function QuestionStepper({ question, listing, onStep, onShowHistory }: Qu
   const attempts = question.rightCount + question.wrongCount;
 
   return (
-    <Row gap="none" justify="space-between" style={{ paddingHorizontal: space.sm }}>
-      <Button
-        variant="plain"
-        icon="history"
-        label={attempts > 0 ? `History · ${counted(attempts, 'attempt')}` : 'History'}
-        spokenLabel="History"
-        onPress={onShowHistory}
-        style={{ flexShrink: 1 }}
-      />
-      <Row gap="none">
-        <IconButton
-          icon="chevronUp"
-          label="Previous question"
-          disabled={!previous}
-          onPress={() => previous && onStep(previous)}
+    <TextScale within="bar">
+      <Row gap="none" justify="space-between" style={{ paddingHorizontal: space.sm }}>
+        <Button
+          variant="plain"
+          icon="history"
+          label={attempts > 0 ? `History · ${counted(attempts, 'attempt')}` : 'History'}
+          spokenLabel="History"
+          onPress={onShowHistory}
+          style={{ flexShrink: 1 }}
         />
-        <IconButton
-          icon="chevronDown"
-          label="Next question"
-          disabled={!next}
-          onPress={() => next && onStep(next)}
-        />
+        <Row gap="none">
+          <IconButton
+            icon="chevronUp"
+            label="Previous question"
+            disabled={!previous}
+            onPress={() => previous && onStep(previous)}
+          />
+          <IconButton
+            icon="chevronDown"
+            label="Next question"
+            disabled={!next}
+            onPress={() => next && onStep(next)}
+          />
+        </Row>
       </Row>
-    </Row>
+    </TextScale>
   );
 }

@@ -55,9 +55,11 @@ export function useQuestionEdit(questionId: number | undefined, saved: QuestionE
   async function save(version: QuestionEdit, label: string, { staying }: { staying: boolean }) {
     if (closing.current) return undefined;
     Keyboard.dismiss();
-    if (questionProblems(tidyContent(version.content)).length > 0) {
+    const [problem] = questionProblems(tidyContent(version.content));
+    if (problem) {
       setChecked(true);
-      showToast('Not saved yet. See the marked fields.');
+      // The marked field may be out of sight.
+      showToast(`Not saved yet. ${problem.message}`);
       return undefined;
     }
     closing.current = true;

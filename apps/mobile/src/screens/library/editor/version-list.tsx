@@ -4,13 +4,13 @@ import { listQuestionVersions, type QuestionVersion } from '@aqb/storage';
 
 import {
   Badge,
+  Beside,
   Button,
   Card,
   Column,
   dayLabel,
   Empty,
   PagedList,
-  Row,
   Text,
   timeLabel,
 } from '../../../components';
@@ -37,24 +37,29 @@ export function VersionList({ questionId, onRestore }: VersionListProps) {
       renderItem={({ number, createdAt, current, content, previous }) => (
         <Card>
           <Column>
-            <Row>
-              <Column gap="none" grow>
-                <Text variant="title">Version {number}</Text>
-                <Text variant="secondary">
-                  {dayLabel(createdAt)}, {timeLabel(createdAt)}
-                </Text>
-              </Column>
-              {current && <Badge tone="accent" label="Current" />}
-              {!current && content && onRestore && (
-                <Button
-                  variant="plain"
-                  icon="restore"
-                  label="Restore"
-                  spokenLabel={`Restore version ${number}`}
-                  onPress={() => onRestore(content, number)}
-                />
-              )}
-            </Row>
+            <Beside
+              aside={
+                current ? (
+                  <Badge tone="accent" label="Current" />
+                ) : (
+                  content &&
+                  onRestore && (
+                    <Button
+                      variant="plain"
+                      icon="restore"
+                      label="Restore"
+                      spokenLabel={`Restore version ${number}`}
+                      onPress={() => onRestore(content, number)}
+                    />
+                  )
+                )
+              }
+            >
+              <Text variant="title">Version {number}</Text>
+              <Text variant="secondary">
+                {dayLabel(createdAt)}, {timeLabel(createdAt)}
+              </Text>
+            </Beside>
             {!content && <Text variant="secondary">This version cannot be read.</Text>}
             {content &&
               (previous ? (

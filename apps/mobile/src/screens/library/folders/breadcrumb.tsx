@@ -3,7 +3,7 @@ import { pathTo, type FolderTree } from '@aqb/storage';
 import { Fragment } from 'react';
 import { StyleSheet } from 'react-native';
 
-import { Chip, ChipRow, Icon, IconButton, Row, Tappable, Text } from '../../../components';
+import { Chip, ChipRow, Icon, IconButton, Row, Tappable, Text, useTextScale } from '../../../components';
 import { space, TOUCH_TARGET } from '../../../theme';
 
 /** The rest are a tap away, in the tree. */
@@ -18,6 +18,7 @@ interface BreadcrumbProps {
 }
 
 export function Breadcrumb({ folders, folderId, onOpen, onShowTree }: BreadcrumbProps) {
+  const maxWidth = 110 * useTextScale().scale;
   const path = pathTo(folders, folderId);
   const crumbs = [
     { id: undefined, name: path.length > MOST_CRUMBS ? 'All › …' : 'All' },
@@ -34,7 +35,10 @@ export function Breadcrumb({ folders, folderId, onOpen, onShowTree }: Breadcrumb
           {crumbs.map(({ id, name }, index) => (
             <Fragment key={id ?? 'all'}>
               {index > 0 && <Icon name="chevronRight" size={14} color="secondary" />}
-              <Tappable onPress={() => (id === folderId ? onShowTree() : onOpen(id))} style={styles.crumb}>
+              <Tappable
+                onPress={() => (id === folderId ? onShowTree() : onOpen(id))}
+                style={[styles.crumb, { maxWidth }]}
+              >
                 <Text variant="label" color={id === folderId ? 'text' : 'accent'} numberOfLines={1} centered>
                   {name}
                 </Text>
@@ -60,7 +64,6 @@ const styles = StyleSheet.create({
   crumb: {
     minHeight: TOUCH_TARGET,
     minWidth: TOUCH_TARGET,
-    maxWidth: 110,
     justifyContent: 'center',
     paddingHorizontal: 4,
   },

@@ -3,8 +3,9 @@ import { foldForSearch } from '@aqb/domain';
 import type { Tag } from '@aqb/storage';
 import { useState, type ReactNode } from 'react';
 
-import { Chip, Column, SearchField, Text } from '../../../components';
+import { Column, SearchField, Text } from '../../../components';
 import { ChipWrap } from '../../../components/tags/chip-wrap';
+import { TagChips } from '../../../components/tags/tag-chips';
 
 interface ChipGroupProps {
   label: string;
@@ -52,15 +53,7 @@ export function TagChoices({ label, tags, chosenIds, onPress }: TagChoicesProps)
   );
   return (
     <ChipGroup label={label} above={searchField}>
-      {shown.map((tag) => (
-        <Chip
-          key={tag.id}
-          label={tag.count === undefined ? tag.name : `${tag.name} (${tag.count.toLocaleString()})`}
-          color={tag.color}
-          selected={chosenIds?.includes(tag.id)}
-          onPress={() => onPress(tag)}
-        />
-      ))}
+      <TagChips tags={shown} chosenIds={chosenIds} onPress={onPress} />
     </ChipGroup>
   );
 }

@@ -70,7 +70,7 @@ export function TagManager({ scope, onClose }: TagManagerProps) {
     </Card>
   );
   const empty = search ? (
-    <Empty icon="search" tone="neutral" title="No tag has that name" />
+    <Empty icon="search" tone="neutral" title="No tag has that name" message="Try fewer letters." />
   ) : (
     <Empty
       icon="tag"

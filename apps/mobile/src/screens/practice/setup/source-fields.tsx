@@ -3,6 +3,7 @@ import { toggled, type PracticeSource } from '@aqb/domain';
 import { useState } from 'react';
 
 import { Chip, ChoiceRow, Column, GroupHeading, Row, RowGroup, SegmentedControl } from '../../../components';
+import { TagChips } from '../../../components/tags/tag-chips';
 import { inheritedConditions, type SourceChoices } from './source-choices';
 
 const SETS = [
@@ -81,15 +82,11 @@ export function SourceFields({ source, choices: { banks, folders, tags }, onChan
               onPress={() => onChange(without)}
             />
           ))}
-          {shownTags.map(({ id, name, color }) => (
-            <Chip
-              key={id}
-              label={name}
-              color={color}
-              selected={tagIds.includes(id)}
-              onPress={() => change({ tagIds: toggled(tagIds, id) })}
-            />
-          ))}
+          <TagChips
+            tags={shownTags}
+            chosenIds={tagIds}
+            onPress={({ id }) => change({ tagIds: toggled(tagIds, id) })}
+          />
           {shownTags.length < tags.length && (
             <Chip
               label="More tags"
