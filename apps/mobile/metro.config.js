@@ -7,6 +7,10 @@ require('./formula-styles');
 
 const config = getDefaultConfig(__dirname);
 config.resolver.assetExts.push('wasm');
+// A module runs when it is first used, so a start runs only what its first screen needs.
+config.transformer.getTransformOptions = async () => ({
+  transform: { experimentalImportSupport: true, inlineRequires: true },
+});
 
 // expo-sqlite does not export its browser build of SQLite, which src/device/browser-sqlite builds on.
 const WA_SQLITE = join(dirname(require.resolve('expo-sqlite/package.json')), 'web');

@@ -16,11 +16,16 @@ import { keepAppOffline } from './device/offline-start';
 import { useChosenPalette } from './hooks/use-chosen-palette';
 import { AppNavigator } from './navigation/app-navigator';
 import { StartUp } from './screens/start-up';
+import { openDatabase, useDatabase } from './stores/database';
 import { showToast } from './stores/toasts';
 import { FONT_FILES, PaletteContext } from './theme';
 
 export function App() {
   const colors = useChosenPalette();
+  // The database opens while the fonts load.
+  useEffect(() => {
+    if (!useDatabase.getState().store) void openDatabase();
+  }, []);
   const [fontsLoaded, fontError] = useFonts(FONT_FILES);
   const ready = fontsLoaded || fontError !== null;
   useEffect(() => {

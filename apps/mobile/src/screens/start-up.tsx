@@ -6,22 +6,13 @@ import { Button, Empty, Failed, Loading } from '../components';
 import { useUpkeep } from '../hooks/use-upkeep';
 import { resumeAccount } from '../stores/account';
 import { followAiImports } from '../stores/ai-imports';
-import {
-  openDatabase,
-  openDatabaseAgain,
-  recoverDatabase,
-  startWithEmptyDatabase,
-  useDatabase,
-} from '../stores/database';
+import { openDatabaseAgain, recoverDatabase, startWithEmptyDatabase, useDatabase } from '../stores/database';
 import { askToConfirm } from '../stores/dialogs';
 import { keepInSync } from '../stores/sync';
 import { describeHoldings, momentLabel } from './me/storage/wording';
 
 export function StartUp({ children }: { children: ReactNode }) {
   const { store, obstacle } = useDatabase();
-  useEffect(() => {
-    if (!useDatabase.getState().store) void openDatabase();
-  }, []);
   useEffect(() => void resumeAccount(), []);
   useEffect(() => store && keepInSync(store), [store]);
   useEffect(() => store && followAiImports(store), [store]);

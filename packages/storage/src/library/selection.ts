@@ -64,7 +64,8 @@ export function narrowingConditions(filter: QuestionFilter, approach: Approach):
     oneOf(sql`questions.source`, filter.sources),
     oneOf(sql`questions.lastResult`, filter.lastResults),
     filter.favorite && sql`questions.favorite = 1`,
-    filter.inWrongSet && sql`questions.inWrongSet = 1`,
+    // The second term lets SQLite read the practised questions alone.
+    filter.inWrongSet && sql`questions.inWrongSet = 1 AND questions.lastResult <> 'none'`,
   ].filter((condition) => condition instanceof Sql);
 }
 
