@@ -20,6 +20,9 @@ export const endSession = (): Promise<void> => callAsLearner({ method: 'DELETE',
 
 export const fetchAccount = (): Promise<Account> => callAsLearner({ url: API_PATHS.account });
 
+export const requestAccountDeletion = (): Promise<void> =>
+  callAsLearner({ method: 'DELETE', url: API_PATHS.account });
+
 export const fetchLedger = (before?: number): Promise<LedgerPage> =>
   callAsLearner({ url: API_PATHS.ledger, params: { before } });
 

@@ -36,7 +36,7 @@ export async function callServer<Reply>(server: string, config: AxiosRequestConf
     if (!error.response) throw new ApiError('The server cannot be reached. Check your connection.');
     const details = apiErrorSchema.safeParse(error.response.data).data;
     throw new ApiError(
-      details?.message ?? `The server answered with error ${error.response.status}.`,
+      details?.message ?? `The server answered with error ${error.response.status}. Try again later.`,
       details,
     );
   }

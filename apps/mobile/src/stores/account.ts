@@ -4,13 +4,20 @@ import AsyncStorage from '@react-native-async-storage/async-storage';
 import { create } from 'zustand';
 import { createJSONStorage, persist } from 'zustand/middleware';
 
-import { endSession, fetchAccount, fetchHealth, fetchLedger, startSession } from '../api/account';
+import {
+  endSession,
+  fetchAccount,
+  fetchHealth,
+  fetchLedger,
+  requestAccountDeletion,
+  startSession,
+} from '../api/account';
 import { type Session, setSession } from '../api/client';
 import { DEFAULT_SERVER } from '../device/addresses';
 import { watchConnectivity } from '../device/connectivity';
 import { secrets } from '../device/secrets';
 import { openSignInWindow } from '../device/sign-in-window';
-import { showToast } from './toasts';
+import { showError, showToast } from './toasts';
 
 interface AccountState {
   /** Null for the default. */
@@ -48,7 +55,7 @@ async function forgetSession(): Promise<void> {
 
 function onSessionEnded(): void {
   void forgetSession();
-  showToast('You were signed out. Sign in again under Me.');
+  showToast('You were signed out.', { label: 'Sign in', onPress: () => void signIn().catch(showError) });
 }
 
 /** Takes in what a call said of the account, unless it has been left since. */
@@ -98,6 +105,15 @@ export async function signOut(): Promise<void> {
   const revoked = endSession().catch(() => undefined);
   await forgetSession();
   await revoked;
+}
+
+/** Removes all that the server holds of the account. The device keeps its own data. */
+export async function deleteAccount(typedEmail: string): Promise<void> {
+  if (typedEmail.toLowerCase() !== useAccount.getState().account?.email.toLowerCase())
+    throw new Refusal('That is not this account’s email address.');
+  await requestAccountDeletion();
+  await forgetSession();
+  showToast('Your account was deleted.');
 }
 
 /** Null goes back to the default. An account belongs to one server, so changing it signs out. */

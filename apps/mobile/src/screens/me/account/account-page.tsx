@@ -1,13 +1,14 @@
 // Me → Account: who is signed in, their credits and where those went.
-import { type Account, counted, type LedgerReason } from '@aqb/domain';
+import { type Account, counted } from '@aqb/domain';
 import { format } from 'date-fns/format';
-import { useEffect, useState } from 'react';
+import { useCallback, useEffect, useState } from 'react';
 
 import { endSubscription } from '../../../api/store';
-import { Banner, Button, ListRow, RowGroup, Screen, ScrollBody } from '../../../components';
+import { Banner, ListRow, Loading, RowGroup, Screen, ScrollBody } from '../../../components';
 import { SignInPrompt } from '../../../components/account/sign-in-prompt';
 import { useAction } from '../../../hooks/use-action';
 import {
+  deleteAccount,
   loadLedger,
   refreshAccount,
   signOut,
@@ -16,21 +17,9 @@ import {
   useConnectivity,
 } from '../../../stores/account';
 import { openStore } from '../../../stores/billing';
-import { askToConfirm } from '../../../stores/dialogs';
-import { momentLabel } from '../storage/wording';
-
-const REASONS: Record<LedgerReason, string> = {
-  pack: 'Credit pack',
-  subscription: 'Premium',
-  import: 'AI import',
-  edit: 'AI edit',
-  grade: 'AI grade',
-  tutor: 'Tutor reply',
-  refund: 'Refund',
-  grant: 'Gift',
-};
-
-const signed = (delta: number) => `${delta < 0 ? '−' : '+'}${Math.abs(delta).toLocaleString()}`;
+import { askForName, askToConfirm } from '../../../stores/dialogs';
+import { describeError } from '../../../stores/toasts';
+import { LedgerList } from './ledger-list';
 
 export const useAccountLabel = () =>
   useAccount(({ account }) => (account ? counted(account.balance, 'credit') : 'Signed out'));
@@ -59,27 +48,44 @@ async function confirmCancelling() {
   if (await askToConfirm(question)) updateAccount(await endSubscription());
 }
 
-function AccountDetails({ account: { email, balance, isPro, proRenewsAt } }: { account: Account }) {
+const confirmDeleting = ({ email, balance }: Account) =>
+  askForName({
+    title: 'Delete account?',
+    message: `Your ${counted(balance, 'credit')} and everything that you synced are removed from the server, for good. Your banks, attempts and notes stay on this device. Type “${email}” to confirm.`,
+    label: 'Email',
+    confirmLabel: 'Delete',
+    destructive: true,
+    save: deleteAccount,
+  });
+
+function AccountDetails({ account }: { account: Account }) {
+  const { email, balance, isPro, proRenewsAt } = account;
   const ledger = useAccount((state) => state.ledger);
   const { online } = useConnectivity();
-  const [stale, setStale] = useState(false);
-  const { run, busy } = useAction();
+  const [failure, setFailure] = useState<string | null>(null);
+  const { run } = useAction();
+  const refresh = useCallback(
+    () =>
+      Promise.all([refreshAccount(), loadLedger()])
+        .then(() => null, describeError)
+        .then(setFailure),
+    [],
+  );
   useEffect(() => {
-    if (online)
-      Promise.all([refreshAccount(), loadLedger()]).then(
-        () => setStale(false),
-        () => setStale(true),
-      );
-  }, [online, balance]);
+    if (online) void refresh();
+  }, [online, balance, refresh]);
 
+  const problem = online ? failure : 'You are offline.';
   const renewal = proRenewsAt ? `Renews on ${format(proRenewsAt, 'd MMMM yyyy')}` : 'Ends with this period';
   return (
     <ScrollBody>
-      {(stale || !online) && (
+      {problem && (
         <Banner
           icon="offline"
           tone="neutral"
-          message="The server cannot be reached, so this is as it last stood."
+          title="Shown as it last stood"
+          message={problem}
+          action={online ? { label: 'Try again', onPress: refresh } : undefined}
         />
       )}
       <RowGroup>
@@ -89,6 +95,7 @@ function AccountDetails({ account: { email, balance, isPro, proRenewsAt } }: { a
         <ListRow icon="store" title="Store" disabled={!online} onPress={() => openStore()} />
       </RowGroup>
       <RowGroup>
+        <ListRow icon="signOut" title="Sign out" chevron={false} onPress={() => void run(confirmSignOut)} />
         {proRenewsAt && (
           <ListRow
             icon="close"
@@ -98,30 +105,15 @@ function AccountDetails({ account: { email, balance, isPro, proRenewsAt } }: { a
             onPress={() => void run(confirmCancelling)}
           />
         )}
-        <ListRow icon="signOut" title="Sign out" destructive onPress={() => void run(confirmSignOut)} />
-      </RowGroup>
-      <RowGroup heading="Ledger">
-        {ledger?.entries.map(({ id, reason, delta, createdAt }) => (
-          <ListRow
-            key={id}
-            title={REASONS[reason]}
-            subtitle={momentLabel(Date.parse(createdAt))}
-            value={signed(delta)}
-          />
-        ))}
-        {!ledger?.entries.length && (
-          <ListRow title="No entries yet" subtitle="Credits that you buy or spend are listed here." />
-        )}
-      </RowGroup>
-      {!!ledger?.next && (
-        <Button
-          variant="plain"
-          label="Show older entries"
-          busy={busy}
+        <ListRow
+          icon="trash"
+          title="Delete account"
+          destructive
           disabled={!online}
-          onPress={() => void run(() => loadLedger({ older: true }))}
+          onPress={() => void confirmDeleting(account)}
         />
-      )}
+      </RowGroup>
+      {ledger ? <LedgerList ledger={ledger} /> : !problem && <Loading />}
     </ScrollBody>
   );
 }

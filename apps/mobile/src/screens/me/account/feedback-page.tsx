@@ -10,7 +10,8 @@ import { sendFeedback } from '../../../api/account';
 import { Banner, Button, Screen, ScrollBody, TextField } from '../../../components';
 import { useAction } from '../../../hooks/use-action';
 import { useDraft } from '../../../hooks/use-draft';
-import { useUnavailableReason } from '../../../stores/account';
+import { signIn, useConnectivity, useUnavailableReason } from '../../../stores/account';
+import { runAction } from '../../../stores/actions';
 import { showToast } from '../../../stores/toasts';
 
 /** The id changes with the text, so that sending the same words again delivers them once. */
@@ -19,6 +20,7 @@ const draftSchema = z.object({ message: z.string(), requestId: z.string() });
 export function FeedbackPage() {
   const draft = useDraft('feedback', draftSchema);
   const unavailable = useUnavailableReason();
+  const { online } = useConnectivity();
   const [error, setError] = useState<string>();
   const { run, busy } = useAction();
   const { message = '', requestId = '' } = draft.value ?? {};
@@ -51,7 +53,11 @@ export function FeedbackPage() {
     >
       <ScrollBody>
         {unavailable && (
-          <Banner tone="neutral" message={`${unavailable} What you write is kept until you can send it.`} />
+          <Banner
+            tone="neutral"
+            message={`You are ${online ? 'signed out' : 'offline'}. What you write is kept until you can send it.`}
+            action={online ? { label: 'Sign in', onPress: () => void runAction(signIn) } : undefined}
+          />
         )}
         {draft.loaded && (
           <TextField
@@ -62,7 +68,10 @@ export function FeedbackPage() {
             style={styles.message}
             value={message}
             error={error}
-            onChangeText={(text) => draft.set({ message: text, requestId: randomUUID() })}
+            onChangeText={(text) => {
+              setError(undefined);
+              draft.set({ message: text, requestId: randomUUID() });
+            }}
           />
         )}
       </ScrollBody>

@@ -41,7 +41,7 @@ function SyncControls({ accountId }: { accountId: string }) {
   const { online } = useConnectivity();
   const { running, failure } = useSyncRound();
   const { data: status } = useLiveQuery(readSyncStatus, []);
-  const lastSync = status?.syncedAt ? `Last synced ${momentLabel(status.syncedAt)}` : 'Not synced yet';
+  const lastSync = status?.syncedAt ? `Last synced: ${momentLabel(status.syncedAt)}` : 'Not synced yet';
 
   return (
     <ScrollBody>
