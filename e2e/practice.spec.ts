@@ -7,7 +7,6 @@ import {
   answerChoice,
   answerPrompt,
   button,
-  chooseFromMenu,
   expect,
   expectAccessible,
   heading,
@@ -194,7 +193,7 @@ test('an answer is typed, handwritten and photographed, then self graded and see
   await expect(ink('2 strokes')).toBeVisible();
 
   const chooser = page.waitForEvent('filechooser');
-  await chooseFromMenu(page, 'Add image', 'Choose from library');
+  await button(page, 'Attach an image').click();
   await (
     await chooser
   ).setFiles({
@@ -205,7 +204,8 @@ test('an answer is typed, handwritten and photographed, then self graded and see
   await expect(button(page, 'Zoom: Your image 1')).toBeVisible();
   await expectAccessible(page, 'practice-open');
 
-  await button(page, 'Self grade').click();
+  // "Right" takes the place of "Self grade", and the second tap must not reach it.
+  await button(page, 'Self grade').dblclick({ delay: 60 });
   await expect(shown(page, 'A parallel through one corner')).toBeVisible();
   await expectAccessible(page, 'practice-self-grade');
   await button(page, 'Partial').click();

@@ -7,7 +7,7 @@ import * as ImagePicker from 'expo-image-picker';
 import { AccessibilityInfo } from 'react-native';
 
 import { getStore } from '../src/stores/database';
-import { chooseFromMenu, find, press, startApp, type } from './steps';
+import { find, press, startApp, type } from './steps';
 
 jest.mock('expo-image-picker', () => ({
   requestMediaLibraryPermissionsAsync: jest.fn(async () => ({ granted: false })),
@@ -59,7 +59,7 @@ test('photos are asked for only on a pick, and after a denial the answer can sti
   await type('Your answer', 'Blue light scatters most.');
   expect(ImagePicker.requestMediaLibraryPermissionsAsync).not.toHaveBeenCalled();
 
-  await chooseFromMenu('Add image', 'Choose from library');
+  await press('button', 'Attach an image');
   expect(await find('button', 'Open Settings')).toBeOnTheScreen();
   await press('button', 'Not now');
   expect(ImagePicker.launchImageLibraryAsync).not.toHaveBeenCalled();

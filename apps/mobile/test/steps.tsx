@@ -1,14 +1,20 @@
 // Steps through the shared parts of the app, as a learner takes them on a phone.
 import { MenuView } from '@react-native-menu/menu';
-import { act, fireEvent, render, screen, userEvent, within } from '@testing-library/react-native';
-import { DeviceEventEmitter, Dimensions } from 'react-native';
+import { act, fireEvent, render, screen, userEvent, waitFor, within } from '@testing-library/react-native';
+import { DeviceEventEmitter, Dimensions, StyleSheet } from 'react-native';
 
 import { App } from '../src/app';
 
 export const find = (role: string, name: string | RegExp) => screen.findByRole(role, { name });
 
-export const press = async (role: string, name: string | RegExp) =>
-  userEvent.press(await screen.findByRole(role, { name, disabled: false }));
+const takesTouches = (view) =>
+  !view || (StyleSheet.flatten(view.props.style)?.pointerEvents !== 'none' && takesTouches(view.parent));
+
+export async function press(role: string, name: string | RegExp) {
+  const control = await screen.findByRole(role, { name, disabled: false });
+  await waitFor(() => expect(takesTouches(control)).toBe(true));
+  await userEvent.press(control);
+}
 
 export const type = async (label: string, text: string) =>
   fireEvent.changeText(await screen.findByLabelText(label), text);

@@ -9,6 +9,7 @@ export * from './checkbox';
 export * from './chip';
 export * from './choice-sheet';
 export * from './crash-boundary';
+export * from './double-tap-guard';
 export * from './icon';
 export * from './layout';
 export * from './list-detail';

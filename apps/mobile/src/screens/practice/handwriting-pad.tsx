@@ -1,9 +1,9 @@
-// A sheet to write an answer on by hand. It opens on request, so a typed answer never loads the ink renderer.
+// A sheet to write an answer on by hand. Its tools are above it, where they stay as it grows.
 import { inkDepth, type Brush, type Stroke } from '@aqb/domain';
 import { useMemo, useState } from 'react';
 import { View } from 'react-native';
 
-import { Divider, IconButton, ListRow, Row, RowGroup } from '../../components';
+import { Divider, IconButton, Row } from '../../components';
 import { InkCanvas } from '../../components/ink';
 import { radius, space, themedStyles } from '../../theme';
 
@@ -18,18 +18,9 @@ interface HandwritingPadProps {
 
 export function HandwritingPad({ strokes, onChange }: HandwritingPadProps) {
   const styles = useStyles();
-  const [open, setOpen] = useState(strokes.length > 0);
   const [erasing, setErasing] = useState(false);
   const [earlier, setEarlier] = useState<Stroke[][]>([]);
   const depth = useMemo(() => inkDepth(strokes), [strokes]);
-
-  if (!open) {
-    return (
-      <RowGroup>
-        <ListRow title="Write by hand" icon="pen" chevron={false} onPress={() => setOpen(true)} />
-      </RowGroup>
-    );
-  }
 
   function change(next: Stroke[]) {
     setEarlier([...earlier, strokes]);
@@ -43,15 +34,6 @@ export function HandwritingPad({ strokes, onChange }: HandwritingPadProps) {
 
   return (
     <View style={styles.pad}>
-      <InkCanvas
-        label="Your handwriting"
-        strokes={strokes}
-        height={Math.min(SHEET.most, Math.max(SHEET.least, depth + SHEET.roomBelow))}
-        tool={erasing ? 'eraser' : PEN}
-        onDraw={(stroke) => change([...strokes, stroke])}
-        onErase={(gone) => change(strokes.filter((stroke) => !gone.includes(stroke)))}
-      />
-      <Divider />
       <Row gap="xs" style={styles.tools}>
         <IconButton
           icon="pen"
@@ -81,6 +63,15 @@ export function HandwritingPad({ strokes, onChange }: HandwritingPadProps) {
           onPress={() => change([])}
         />
       </Row>
+      <Divider />
+      <InkCanvas
+        label="Your handwriting"
+        strokes={strokes}
+        height={Math.min(SHEET.most, Math.max(SHEET.least, depth + SHEET.roomBelow))}
+        tool={erasing ? 'eraser' : PEN}
+        onDraw={(stroke) => change([...strokes, stroke])}
+        onErase={(gone) => change(strokes.filter((stroke) => !gone.includes(stroke)))}
+      />
     </View>
   );
 }

@@ -1,22 +1,32 @@
 // Where an open-ended question is answered: typed, handwritten or photographed, in any mix.
 import { AI_LIMITS, type MediaId } from '@aqb/domain';
-import { useRef } from 'react';
+import { useRef, useState } from 'react';
 import type { TextInput } from 'react-native';
 
-import { Card, Column, IconButton, Row, Text, TextField } from '../../components';
-import { AddImageMenu, StoredImage } from '../../components/images';
+import { Card, Column, IconButton, ListRow, Row, RowGroup, TextField } from '../../components';
+import { StoredImage } from '../../components/images';
+import { useImageAttachment } from '../../hooks/use-image-attachment';
 import { useShortcuts } from '../../hooks/use-shortcuts';
 import { space } from '../../theme';
 import type { FieldsProps } from './answer-fields';
 import { HandwritingPad } from './handwriting-pad';
 
+const IMAGE_SOURCES = [
+  { from: 'camera', title: 'Take a photo', icon: 'camera' },
+  { from: 'library', title: 'Attach an image', icon: 'image' },
+] as const;
+
 export function OpenFields({ answering: { loaded, answer, change } }: FieldsProps) {
   const { typedAnswer = '', inkStrokes = [], imageIds = [] } = answer;
   const input = useRef<TextInput>(null);
+  // The pad opens on request, so a typed answer never loads the ink renderer.
+  const [padOpen, setPadOpen] = useState(false);
+  if (inkStrokes.length > 0 && !padOpen) setPadOpen(true);
+  const without = (id: MediaId) => imageIds.filter((each) => each !== id);
+  const { attach, busy } = useImageAttachment((id) => change({ imageIds: [...without(id), id] }));
   useShortcuts({ t: () => input.current?.focus() });
   if (!loaded) return null;
 
-  const without = (id: MediaId) => imageIds.filter((each) => each !== id);
   const full = imageIds.length >= AI_LIMITS.answerImages;
   return (
     <>
@@ -28,16 +38,12 @@ export function OpenFields({ answering: { loaded, answer, change } }: FieldsProp
         onChangeText={(text) => change({ typedAnswer: text })}
         style={{ minHeight: 132 }}
       />
-      <HandwritingPad strokes={inkStrokes} onChange={(strokes) => change({ inkStrokes: strokes })} />
-      <Card style={{ paddingVertical: space.xs, paddingRight: space.xs }}>
-        <Row>
-          <Text style={{ flex: 1 }}>
-            {full ? `An answer holds up to ${AI_LIMITS.answerImages} images` : 'Images of your working'}
-          </Text>
-          <AddImageMenu disabled={full} onAdd={(id) => change({ imageIds: [...without(id), id] })} />
-        </Row>
-        {imageIds.map((id, index) => (
-          <Row key={id} align="flex-start" style={{ paddingBottom: space.sm }}>
+      {padOpen && (
+        <HandwritingPad strokes={inkStrokes} onChange={(strokes) => change({ inkStrokes: strokes })} />
+      )}
+      {imageIds.map((id, index) => (
+        <Card key={id} style={{ paddingRight: space.xs }}>
+          <Row align="flex-start">
             <Column grow>
               <StoredImage id={id} label={`Your image ${index + 1}`} maxHeight={160} />
             </Column>
@@ -48,8 +54,16 @@ export function OpenFields({ answering: { loaded, answer, change } }: FieldsProp
               onPress={() => change({ imageIds: without(id) })}
             />
           </Row>
+        </Card>
+      ))}
+      <RowGroup footnote={full ? `An answer holds up to ${AI_LIMITS.answerImages} images.` : undefined}>
+        {!padOpen && (
+          <ListRow title="Write by hand" icon="pen" chevron={false} onPress={() => setPadOpen(true)} />
+        )}
+        {IMAGE_SOURCES.map(({ from, ...row }) => (
+          <ListRow key={from} {...row} chevron={false} disabled={full || busy} onPress={() => attach(from)} />
         ))}
-      </Card>
+      </RowGroup>
     </>
   );
 }

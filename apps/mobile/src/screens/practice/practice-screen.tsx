@@ -26,7 +26,11 @@ export function PracticeScreen({ route }: ScreenProps<'Practice'>) {
     const title =
       question && !question.deleted ? 'This question cannot be read' : 'This question has been deleted';
     return (
-      <RunFrame run={run} footer={<Button label="Next" onPress={() => move(run, 'next')} />}>
+      <RunFrame
+        run={run}
+        stage="unavailable"
+        footer={<Button label="Next" onPress={() => move(run, 'next')} />}
+      >
         <Empty icon="alert" tone="neutral" title={title} message="Go on to the next one." />
       </RunFrame>
     );

@@ -3,7 +3,7 @@ import { isEmptyAnswer, takesSeveralOptions, type QuestionContent } from '@aqb/d
 import type { Question } from '@aqb/storage';
 import { useState } from 'react';
 
-import { AiWarning, Column, ScrollBody, Text } from '../../components';
+import { AiWarning, Column, DoubleTapGuard, ScrollBody, Text } from '../../components';
 import { AttemptAiActions } from '../../components/ai/attempt-ai-actions';
 import { AnswerReview, toggleFavorite, VerdictControl } from '../../components/attempts';
 import { QuestionNotes } from '../../components/notes/question-notes';
@@ -63,7 +63,7 @@ export function QuestionStep(step: StepProps) {
   return (
     <RunFrame
       run={run}
-      answered={!!result}
+      stage={result ? 'result' : handedIn ? 'comparing' : 'answering'}
       footer={footer()}
       actions={[{ label: 'Edit question', icon: 'edit', onPress: edit }]}
     >
@@ -80,14 +80,14 @@ export function QuestionStep(step: StepProps) {
           <Fields content={content} answering={answering} onSubmit={submit} />
         )}
         {result && (
-          <Column>
+          <DoubleTapGuard>
             <VerdictControl attempt={result} />
             {standing && (
               <Text variant="secondary" style={{ paddingHorizontal: space.md }}>
                 {standing}
               </Text>
             )}
-          </Column>
+          </DoubleTapGuard>
         )}
         <AttemptAiActions
           attemptId={attempt?.id}

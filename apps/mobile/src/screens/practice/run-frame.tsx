@@ -3,7 +3,7 @@ import { finishRun, moveInRun, type Run } from '@aqb/storage';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { ActionMenu, ProgressBar, Screen, type MenuAction } from '../../components';
+import { ActionMenu, DoubleTapGuard, ProgressBar, Screen, type MenuAction } from '../../components';
 import { useShortcuts } from '../../hooks/use-shortcuts';
 import { runAction } from '../../stores/actions';
 import { READING_WIDTH, space } from '../../theme';
@@ -13,14 +13,14 @@ export const move = (run: Run, direction: 'next' | 'previous'): void =>
 
 interface RunFrameProps {
   run: Run;
-  /** The question on show has its verdict. */
-  answered?: boolean;
+  /** Each has buttons of its own in the footer. */
+  stage: 'answering' | 'comparing' | 'result' | 'unavailable';
   actions?: MenuAction[];
   footer: ReactNode;
   children: ReactNode;
 }
 
-export function RunFrame({ run, answered, actions = [], footer, children }: RunFrameProps) {
+export function RunFrame({ run, stage, actions = [], footer, children }: RunFrameProps) {
   const { id, title, index, length } = run;
   const previous = () => move(run, 'previous');
   const finish = () => void runAction((store) => store.write((tx) => finishRun(tx, id)));
@@ -30,7 +30,7 @@ export function RunFrame({ run, answered, actions = [], footer, children }: RunF
     <Screen
       title={`${(index + 1).toLocaleString()} of ${length.toLocaleString()}`}
       subtitle={title}
-      footer={footer}
+      footer={<DoubleTapGuard key={`${index} ${stage}`}>{footer}</DoubleTapGuard>}
       actions={
         <ActionMenu
           label="Run actions"
@@ -43,7 +43,7 @@ export function RunFrame({ run, answered, actions = [], footer, children }: RunF
       }
     >
       <View style={styles.progress}>
-        <ProgressBar label="Progress of the run" value={(index + Number(!!answered)) / length} />
+        <ProgressBar label="Progress of the run" value={(index + Number(stage === 'result')) / length} />
       </View>
       {children}
     </Screen>

@@ -10,7 +10,18 @@ import {
 } from '@aqb/storage';
 import { StyleSheet, View } from 'react-native';
 
-import { Button, Card, Column, Empty, GroupHeading, PagedList, Row, Screen, Text } from '../../components';
+import {
+  Button,
+  Card,
+  Column,
+  DoubleTapGuard,
+  Empty,
+  GroupHeading,
+  PagedList,
+  Row,
+  Screen,
+  Text,
+} from '../../components';
 import { AttemptCard, durationLabel, TallyBar } from '../../components/attempts';
 import { useAction } from '../../hooks/use-action';
 import { useAppNavigation } from '../../hooks/use-app-navigation';
@@ -68,12 +79,14 @@ export function RunSummary({ run }: { run: Run }) {
       title="Summary"
       subtitle={run.title}
       footer={
-        <Row align="stretch">
-          {mistakes > 0 && (
-            <Button label={`Retry ${counted(mistakes, 'mistake')}`} variant="tinted" grow onPress={retry} />
-          )}
-          <Button label="Done" grow onPress={navigation.goBack} />
-        </Row>
+        <DoubleTapGuard>
+          <Row align="stretch">
+            {mistakes > 0 && (
+              <Button label={`Retry ${counted(mistakes, 'mistake')}`} variant="tinted" grow onPress={retry} />
+            )}
+            <Button label="Done" grow onPress={navigation.goBack} />
+          </Row>
+        </DoubleTapGuard>
       }
     >
       <View style={styles.list}>

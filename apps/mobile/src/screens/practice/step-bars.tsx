@@ -15,6 +15,9 @@ import { radius, space, usePalette } from '../../theme';
 import { move } from './run-frame';
 import type { Answering, StepProps } from './use-answering';
 
+/** Any larger, and three verdicts would not fit side by side. */
+const BAR_TEXT_SCALE = 1.4;
+
 function KeyHints({ children }: { children: string }) {
   if (!useIsWide() || !hasKeyboard()) return null;
   return (
@@ -36,13 +39,13 @@ interface AnswerBarProps extends StepProps {
 
 export function AnswerBar({ run, question, content, answering, onSubmit }: AnswerBarProps) {
   const open = content.type === 'open';
-  // An open-ended question may be answered in the head and then checked.
-  const ready = answering.loaded && (open || !isEmptyAnswer(answering.answer));
   const grade = useAiGrade(answering.saveUngraded);
+  // An open-ended question may be answered in the head and then checked.
+  const ready = answering.loaded && !grade.busy && (open || !isEmptyAnswer(answering.answer));
   useShortcuts({ Enter: ready ? onSubmit : undefined });
   return (
     <>
-      {!!grade.failure && <PaidStatus action={grade} />}
+      {!!grade.failure && !grade.unavailable && <PaidStatus action={grade} />}
       <Row wrap>
         <FavoriteButton question={question} />
         <Button
@@ -56,7 +59,7 @@ export function AnswerBar({ run, question, content, answering, onSubmit }: Answe
         )}
         <Button
           label={open ? 'Self grade' : 'Submit'}
-          disabled={!ready || grade.busy}
+          disabled={!ready}
           onPress={onSubmit}
           style={styles.wide}
         />
@@ -73,7 +76,7 @@ export function SelfGradeBar({ attempt }: { attempt: Attempt }) {
   );
   return (
     <>
-      <Text variant="label" color="secondary" centered>
+      <Text variant="label" color="secondary" centered maxFontSizeMultiplier={BAR_TEXT_SCALE}>
         How close is yours to the reference answer?
       </Text>
       <Row>
@@ -86,7 +89,7 @@ export function SelfGradeBar({ attempt }: { attempt: Attempt }) {
               style={[styles.judgement, { backgroundColor: tones[tone].tint }]}
             >
               <Icon name={icon} size={18} color={tone} />
-              <Text variant="strong" color={tone}>
+              <Text variant="strong" color={tone} maxFontSizeMultiplier={BAR_TEXT_SCALE}>
                 {label}
               </Text>
             </Tappable>
@@ -117,10 +120,10 @@ export function ResultBar({ run, question, attempt }: { run: Run; question: Ques
         <Row role="alert" aria-label="Result" style={styles.side}>
           <Icon name={icon} size={28} color={tone} />
           <Column gap="none">
-            <Text variant="title" color={tone}>
+            <Text variant="title" color={tone} maxFontSizeMultiplier={BAR_TEXT_SCALE}>
               {label}
             </Text>
-            <Text variant="caption" color="secondary">
+            <Text variant="caption" color="secondary" maxFontSizeMultiplier={BAR_TEXT_SCALE}>
               {score}
             </Text>
           </Column>

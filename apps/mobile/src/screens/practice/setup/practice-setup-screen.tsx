@@ -6,6 +6,7 @@ import { useState } from 'react';
 import {
   Button,
   Column,
+  DoubleTapGuard,
   Empty,
   Failed,
   GroupHeading,
@@ -92,14 +93,14 @@ export function PracticeSetupScreen({ navigation, route }: ScreenProps<'Practice
     <Screen
       title={TITLE}
       footer={
-        <>
+        <DoubleTapGuard>
           <Text variant="secondary" centered aria-live="polite">
             {total === 0
               ? 'No questions match. Choose another source.'
               : `${length.toLocaleString()} of ${counted(total, 'question')}`}
           </Text>
           <Button label="Start" icon="play" disabled={!ready} busy={action.busy} onPress={start} />
-        </>
+        </DoubleTapGuard>
       }
     >
       <ScrollBody>

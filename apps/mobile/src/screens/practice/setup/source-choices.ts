@@ -21,10 +21,10 @@ export async function readSourceChoices(db: Reader, { workspaceId, bankId }: Pra
 
 export type SourceChoices = Awaited<ReturnType<typeof readSourceChoices>>;
 
-/** Such as "Wrong · Physics · Optics". */
+/** Such as "Wrong questions · Physics · Optics". */
 export function titleOf(source: PracticeSource, { banks, folders, tags }: SourceChoices): string {
   const parts = [
-    source.inWrongSet && 'Wrong',
+    source.inWrongSet && 'Wrong questions',
     source.favorite && 'Favorites',
     source.answered && 'History',
     banks.find(({ id }) => id === source.bankId)?.name,
