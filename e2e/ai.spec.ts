@@ -33,7 +33,7 @@ async function answerOpenQuestion(page: Page) {
 }
 
 async function expectBalance(page: Page, credits: number) {
-  await page.goto('/me');
+  await openTab(page, 'Me');
   await expect(page.getByText(`${credits} credits`).first()).toBeVisible();
 }
 
@@ -158,7 +158,6 @@ test('@check-8 a low balance opens the Store, and AI grade and the tutor work on
   await button(page, 'Tutor · 2').click();
   await expect(page.getByRole('log')).toContainText('Why not violet?');
   await page.getByRole('dialog').getByRole('button', { name: 'Close' }).click();
-  await openTab(page, 'Library');
   await openMePage(page, 'Account');
   await expect(page.getByText('1,195 credits').last()).toBeVisible();
 });

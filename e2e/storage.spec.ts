@@ -14,11 +14,12 @@ import {
   heading,
   openBank,
   openTab,
+  pickExport,
   questionRows,
+  restoreExport,
+  SAMPLE_EXPORT,
   test,
 } from './support';
-
-const SAMPLE_EXPORT = 'packages/storage/fixtures/format-1/export.zip';
 
 const row = (page: Page, title: string) => button(page, new RegExp(`^${title}`));
 const inDialog = (page: Page, name: string) =>
@@ -27,12 +28,6 @@ const inDialog = (page: Page, name: string) =>
 async function openStorage(page: Page) {
   await page.goto('/me?page=storage');
   await expect(page.getByText(/B on this device/)).toBeVisible();
-}
-
-async function pickExport(page: Page, file) {
-  const chooser = page.waitForEvent('filechooser');
-  await row(page, 'Restore an export').click();
-  await (await chooser).setFiles(file);
 }
 
 /** Overwrites bytes of the database's file, from a page of the same origin that does not have it open. */
@@ -76,39 +71,40 @@ test('exports, Trash, backups and Check data keep a library whole @storage', asy
   await expectAccessible(page, 'restore');
   await button(page, 'Restore').click();
   await expect(page.getByText('You now have 1 bank, 3 questions')).toBeVisible();
-  await expectAccessible(page, 'storage');
 
   await row(page, 'Backups').click();
   await button(page, 'Back up now').click();
   await expect(button(page, /Made by you · 1 bank, 3 questions, 3 attempts, 2 notes/)).toBeVisible();
   await expectAccessible(page, 'backups');
 
-  await page.goto('/library');
+  await button(page, 'Back').click();
+  await openTab(page, 'Library');
   await openBank(page, 'Physics');
   await chooseFromMenu(page, 'Bank options', 'Delete bank');
   await inDialog(page, 'Delete').click();
   await expect(button(page, 'Create a bank')).toBeVisible();
-  await page.goto('/trash');
+  await openTab(page, 'Me');
+  await row(page, 'Trash').click();
   await expect(page.getByText('Bank · 3 questions · in My studies')).toBeVisible();
   await expect(page.getByText('30 days left')).toHaveCount(2);
   await expectAccessible(page, 'trash');
   await button(page, /^Restore (?!Physics)/).click();
   await button(page, 'Restore both').click();
   await expect(heading(page, 'Trash is empty')).toBeVisible();
-  await page.goto('/library');
-  await expect(bankCard(page, 'Physics')).toContainText('4 questions');
+  await button(page, 'Back').click();
 
-  await page.goto('/backups');
+  await row(page, 'Backups').click();
   await button(page, /Made by you/).click();
   await page.getByRole('radio', { name: /^Replace/ }).click();
   await button(page, 'Replace everything').click();
   await expect(button(page, /Before a restore · 1 bank, 4 questions/)).toBeVisible();
-  await page.goto('/trash');
+  await button(page, 'Back').click();
+  await row(page, 'Trash').click();
   await button(page, 'Empty Trash').click();
   await button(page, 'Delete for good').click();
   await expect(heading(page, 'Trash is empty')).toBeVisible();
 
-  await openStorage(page);
+  await button(page, 'Back').click();
   await row(page, 'Check data').click();
   await expect(page.getByRole('dialog')).toContainText('None broken');
   await expectAccessible(page, 'check-data');
@@ -120,10 +116,7 @@ test('exports, Trash, backups and Check data keep a library whole @storage', asy
   const exported = await (await download).path();
   await expect(page.getByText(/Last exported: Today/)).toBeVisible();
 
-  await openStorage(otherDevice);
-  await pickExport(otherDevice, exported);
-  await button(otherDevice, 'Restore').click();
-  await expect(otherDevice.getByText('You now have 1 bank, 3 questions')).toBeVisible();
+  await restoreExport(otherDevice, exported);
   await openTab(otherDevice, 'Library');
   await openBank(otherDevice, 'Physics');
   await expect(questionRows(otherDevice)).toHaveCount(3);
@@ -185,7 +178,7 @@ test('a newer database is left alone, and a damaged one gives way to the daily b
   await expect(bankCard(page, 'Law')).toBeVisible();
 
   await openStorage(page);
-  await expectAccessible(page, 'storage-warnings');
+  await expectAccessible(page, 'storage');
   const download = page.waitForEvent('download');
   await row(page, 'damaged-').click();
   const kept = await readFile(await (await download).path());

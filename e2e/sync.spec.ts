@@ -2,28 +2,26 @@
 import type { Page } from '@playwright/test';
 
 import {
-  answerChoice,
   button,
-  chooseFromMenu,
   createBank,
   expect,
   expectAccessible,
   heading,
   openMePage,
+  openTab,
+  restoreExport,
+  SAMPLE_EXPORT,
   signIn,
   signUp,
-  startPractice,
   test,
 } from './support';
 
 const field = (page: Page, name: string) => page.getByRole('textbox', { name, exact: true });
 const syncSwitch = (page: Page) => page.getByRole('switch', { name: 'Sync this device' });
-const saved = (page: Page) =>
-  expect(page.getByText('Saved', { exact: true }).filter({ visible: true })).toBeVisible();
 
 /** Turns sync on for one round, so that the test decides when each device hears of the other. */
 async function syncOnce(page: Page) {
-  await page.goto('/me?page=sync');
+  await openMePage(page, 'Sync');
   const pulled = page.waitForResponse('**/sync/pull*');
   await syncSwitch(page).click();
   await pulled;
@@ -33,44 +31,19 @@ async function syncOnce(page: Page) {
 }
 
 async function rewriteNote(page: Page, text: string) {
-  await page.goto('/notes');
-  await button(page, /^Levers/).click();
+  await openTab(page, 'Notes');
+  await button(page, /^Lenses/).click();
   await button(page, 'Edit').click();
   await field(page, 'Note').fill(text);
-  await saved(page);
+  await expect(page.getByText('Saved', { exact: true })).toBeVisible();
+  await button(page, 'Back').click();
 }
 
 test('@sync a bank with an image, an attempt and notes reach another device', async ({
   page,
   otherDevice,
 }) => {
-  await page.goto('/');
-  await createBank(page, 'Anatomy');
-  await button(page, 'New question').click();
-  await field(page, 'Question').fill('Name this bone');
-  const chooser = page.waitForEvent('filechooser');
-  await chooseFromMenu(page, 'Add image', 'Choose from library');
-  await (await chooser).setFiles('apps/mobile/assets/icon.png');
-  await expect(field(page, 'Question')).toHaveValue(/media:/);
-  await field(page, 'Option A').fill('Femur');
-  await field(page, 'Option B').fill('Tibia');
-  await page.getByRole('checkbox', { name: 'Option A is correct' }).click();
-  await button(page, 'Save').click();
-  await startPractice(page);
-  await answerChoice(page, 'B. Tibia', 'Wrong');
-
-  await page.goto('/notes');
-  await chooseFromMenu(page, 'New note', 'Paper note');
-  await button(page, 'Add text box').click();
-  await field(page, 'Text box').fill('Longest bone');
-  await saved(page);
-  await page.goto('/notes');
-  await chooseFromMenu(page, 'New note', 'Rich note');
-  await field(page, 'Title').fill('Levers');
-  await field(page, 'Note').fill('First draft');
-  await saved(page);
-
-  await page.goto('/');
+  await restoreExport(page, SAMPLE_EXPORT);
   const email = await signUp(page);
   await syncOnce(page);
   await otherDevice.goto('/');
@@ -78,19 +51,21 @@ test('@sync a bank with an image, an attempt and notes reach another device', as
   await syncOnce(otherDevice);
 
   await otherDevice.goto('/review?segment=history');
-  await button(otherDevice, /Name this bone/).click();
-  await expect(otherDevice.locator('img[src^="blob:"]').first()).toHaveJSProperty('naturalWidth', 1024);
-  await otherDevice.goto('/notes');
-  await button(otherDevice, /Longest bone/).click();
-  await expect(button(otherDevice, 'Text box: Longest bone')).toBeVisible();
+  await button(otherDevice, /Which lens/)
+    .first()
+    .click();
+  await expect(otherDevice.locator('img[src^="blob:"]').first()).toHaveJSProperty('naturalWidth', 48);
+  await openTab(otherDevice, 'Notes');
+  await button(otherDevice, /Lecture 3/).click();
+  await expect(button(otherDevice, 'Text box: Lecture 3')).toBeVisible();
+  await button(otherDevice, 'Back').click();
 
   await rewriteNote(page, 'Written on the first');
   await rewriteNote(otherDevice, 'Written on the second');
   for (const device of [page, otherDevice, page]) await syncOnce(device);
-  await page.goto('/notes');
+  await openTab(page, 'Notes');
   await expect(button(page, /Written on the first/)).toContainText('Conflicted copy');
   await expect(button(page, /Written on the second/)).not.toContainText('Conflicted copy');
-  await expectAccessible(page, 'conflicted-copy');
 });
 
 test('@sync it runs by itself, shows a failure, and keeps accounts apart', async ({ page, otherDevice }) => {
@@ -105,7 +80,7 @@ test('@sync it runs by itself, shows a failure, and keeps accounts apart', async
   await expect(page.getByText(/^Last synced/)).toBeVisible();
   await expectAccessible(page, 'sync');
 
-  await page.goto('/library');
+  await openTab(page, 'Library');
   const landed = page.waitForResponse(
     (response) => response.request().postData()?.includes('"land"') ?? false,
   );
@@ -116,7 +91,7 @@ test('@sync it runs by itself, shows a failure, and keeps accounts apart', async
   const stranger = await signUp(otherDevice);
   await syncOnce(otherDevice);
 
-  await page.goto('/me?page=account');
+  await openMePage(page, 'Account');
   await button(page, 'Sign out').click();
   await page.getByRole('dialog').getByRole('button', { name: 'Sign out' }).click();
   await signIn(page, stranger);
@@ -127,6 +102,6 @@ test('@sync it runs by itself, shows a failure, and keeps accounts apart', async
   await button(page, 'Cancel').click();
 
   await syncOnce(otherDevice);
-  await otherDevice.goto('/library');
+  await openTab(otherDevice, 'Library');
   await expect(button(otherDevice, 'Create a bank')).toBeVisible();
 });

@@ -2,6 +2,7 @@
 export { expect } from '@playwright/test';
 
 export * from './account';
+export * from './archives';
 export * from './fixtures';
 export * from './library';
 export * from './importing';
