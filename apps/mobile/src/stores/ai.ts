@@ -15,6 +15,7 @@ import {
   addTutorExchange,
   applyAiGrade,
   discardDraft,
+  judgeAttempt,
   listTutorMessages,
   mediaPath,
   readAttempt,
@@ -64,9 +65,12 @@ async function presentAttempt(store: Store, attemptId: number) {
 }
 
 export async function gradeWithAi(store: Store, attemptId: number): Promise<void> {
-  await payOnce(store, requestGrade, await presentAttempt(store, attemptId), (tx, reply) =>
-    applyAiGrade(tx, attemptId, reply),
-  );
+  await payOnce(store, requestGrade, await presentAttempt(store, attemptId), async (tx, reply) => {
+    const verdict = (await readAttempt(tx, attemptId))?.verdict;
+    await applyAiGrade(tx, attemptId, reply);
+    // A verdict that the learner set while waiting still stands.
+    if (verdict && verdict !== 'ungraded') await judgeAttempt(tx, attemptId, verdict);
+  });
 }
 
 export async function askTutor(store: Store, attemptId: number, typed: string): Promise<void> {

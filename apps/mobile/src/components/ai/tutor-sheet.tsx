@@ -11,12 +11,13 @@ import { usePaidAction } from '../../hooks/use-paid-action';
 import { askTutor } from '../../stores/ai';
 import { radius, space, themedStyles } from '../../theme';
 import { AiWarning } from '../ai-warning';
+import { LabelledCard, QuestionText } from '../attempts';
 import { Badge } from '../badge';
 import { IconButton } from '../button';
-import { Card } from '../card';
 import { Column, Row } from '../layout';
 import { RichText } from '../rich-text';
 import { Sheet } from '../sheet';
+import { Failed } from '../states';
 import { Text } from '../text';
 import { TextField } from '../text-field';
 import { PaidStatus } from './paid-status';
@@ -37,7 +38,11 @@ export function TutorSheet({ attemptId, onClose }: { attemptId: number; onClose:
   const styles = useStyles();
   const scroller = useRef<ScrollView>(null);
   const { data: attempt } = useLiveQuery((db) => readAttempt(db, attemptId), [attemptId]);
-  const { data: thread = [] } = useLiveQuery((db) => listTutorMessages(db, attemptId), [attemptId]);
+  const {
+    data: thread = [],
+    error,
+    reload,
+  } = useLiveQuery((db) => listTutorMessages(db, attemptId), [attemptId]);
   const draft = useDraft(`tutor:${attemptId}`, messageSchema);
   const typed = draft.value ?? '';
   const ask = usePaidAction((store) => askTutor(store, attemptId, typed).then(draft.discard));
@@ -79,16 +84,24 @@ export function TutorSheet({ attemptId, onClose }: { attemptId: number; onClose:
       <ScrollView
         ref={scroller}
         focusable
+        role="group"
+        aria-label="Conversation"
         keyboardShouldPersistTaps="handled"
         contentContainerStyle={styles.thread}
-        onContentSizeChange={() => thread.length > 0 && scroller.current?.scrollToEnd({ animated: false })}
+        onContentSizeChange={() =>
+          (thread.length > 0 || ask.busy) && scroller.current?.scrollToEnd({ animated: false })
+        }
       >
         {attempt?.content && (
-          <Card>
-            <RichText markdown={attempt.content.stem} />
-          </Card>
+          <LabelledCard label="Question">
+            <QuestionText
+              stem={attempt.content.stem}
+              options={attempt.content.options.map(({ text }) => text)}
+            />
+          </LabelledCard>
         )}
-        {thread.length === 0 && !ask.busy && (
+        {!!error && <Failed error={error} onRetry={reload} />}
+        {thread.length === 0 && !ask.busy && !error && (
           <Text color="secondary" centered>
             Ask for a hint, or why an answer is right.
           </Text>

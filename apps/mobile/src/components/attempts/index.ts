@@ -3,6 +3,7 @@ export * from './answer-review';
 export * from './attempt-card';
 export * from './favorite-button';
 export * from './option-list';
+export * from './question-text';
 export * from './tally-bar';
 export * from './unfinished-runs';
 export * from './verdict-control';

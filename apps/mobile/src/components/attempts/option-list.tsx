@@ -50,7 +50,11 @@ export function OptionList({ content, selectedKeys = [], onPick }: OptionListPro
                 mark && styles.marked,
               ]}
             >
-              <Text variant="label" color={chosen ? 'onSolid' : (mark?.tone ?? 'secondary')}>
+              <Text
+                variant="label"
+                color={chosen ? 'onSolid' : (mark?.tone ?? 'secondary')}
+                maxFontSizeMultiplier={1.5}
+              >
                 {letter}
               </Text>
             </View>

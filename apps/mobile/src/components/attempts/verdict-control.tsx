@@ -22,7 +22,7 @@ export const judge = (attemptId: number, verdict: Judgement) =>
 export function VerdictControl({ attempt }: { attempt: Attempt }) {
   const { id, verdict, aiFeedback, aiSample } = attempt;
   return (
-    <>
+    <Column gap="md">
       {aiFeedback !== null && (
         <LabelledCard label="AI feedback">
           {aiSample && (
@@ -40,6 +40,6 @@ export function VerdictControl({ attempt }: { attempt: Attempt }) {
           onChange={(chosen) => chosen !== 'ungraded' && void judge(id, chosen)}
         />
       </Column>
-    </>
+    </Column>
   );
 }

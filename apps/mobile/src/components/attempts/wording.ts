@@ -1,5 +1,9 @@
 // Words for grades and times.
 import type { Grade } from '@aqb/domain';
+import type { Attempt } from '@aqb/storage';
+import { parseISO } from 'date-fns/parseISO';
+
+import { dayLabel, timeLabel } from '../timeline-row';
 
 export const GRADER_LABELS: Record<Grade['gradedBy'], string> = { local: 'The app', ai: 'AI', self: 'You' };
 
@@ -15,6 +19,10 @@ export function durationLabel(seconds: number): string {
     ? `${minutes} min ${seconds % 60} s`
     : `${Math.floor(minutes / 60)} h ${minutes % 60} min`;
 }
+
+/** By its stored date, which stays as it was when the learner changes time zone. */
+export const answeredLabel = ({ day, createdAt }: Pick<Attempt, 'day' | 'createdAt'>): string =>
+  `${dayLabel(parseISO(day))}, ${timeLabel(createdAt)}`;
 
 export const blankLabel = (index: number, count: number): string =>
   count > 1 ? `Blank ${index + 1}` : 'Your answer';

@@ -16,7 +16,7 @@ export function MeTab() {
   const list = (
     <TabScreen title="Me">
       <ScrollBody>
-        {ME_GROUPS.filter(({ pages }) => pages.length > 0).map(({ heading, pages }) => (
+        {ME_GROUPS.map(({ heading, pages }) => (
           <RowGroup key={heading} heading={heading}>
             {pages.map(({ id, title, icon, useValue }) => (
               <PageRow

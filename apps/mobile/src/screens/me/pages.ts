@@ -2,19 +2,13 @@
 import type { ComponentType } from 'react';
 
 import type { IconName } from '../../components';
+import { StatisticsPage } from '../statistics/statistics-page';
 import { AboutPage } from './about-page';
-import { AppearancePage, useAppearanceLabel } from './appearance-page';
-
-// Account
 import { AccountPage, useAccountLabel } from './account/account-page';
 import { FeedbackPage } from './account/feedback-page';
 import { ServerPage, useServerLabel } from './account/server-page';
 import { SyncPage, useSyncLabel } from './account/sync-page';
-
-// Study
-import { StatisticsPage } from '../statistics/statistics-page';
-
-// Data
+import { AppearancePage, useAppearanceLabel } from './appearance-page';
 import { StoragePage, useStorageLabel } from './storage/storage-page';
 
 export interface MePage {

@@ -1,10 +1,9 @@
 // A linked question as the note keeps it, with the way to the question itself while there is one.
-import { optionLetter } from '@aqb/domain';
 import { unlinkNote, type NoteLink } from '@aqb/storage';
 import { memo, useState } from 'react';
 
 import { Column, Icon, IconButton, Row, Tappable, Text } from '../../components';
-import { RichText } from '../../components/rich-text';
+import { QuestionText } from '../../components/attempts';
 import { useAppNavigation } from '../../hooks/use-app-navigation';
 import { runAction, runChange } from '../../stores/actions';
 import { switchWorkspace } from '../../stores/workspaces';
@@ -68,20 +67,10 @@ export const LinkedQuestion = memo(function LinkedQuestion({ link, readOnly }: L
       {!folded && (
         <Column style={styles.snapshot}>
           {snapshot ? (
-            <RichText markdown={snapshot.stem} />
+            <QuestionText stem={snapshot.stem} options={snapshot.options} />
           ) : (
             <Text color="secondary">The copy of this question cannot be read.</Text>
           )}
-          {snapshot?.options.map((option, index) => (
-            <Row key={index} align="flex-start">
-              <Text variant="strong" color="secondary">
-                {optionLetter(index)}
-              </Text>
-              <Column grow>
-                <RichText markdown={option} />
-              </Column>
-            </Row>
-          ))}
         </Column>
       )}
     </Column>

@@ -4,6 +4,7 @@ import { useState } from 'react';
 
 import { Empty, ListDetail } from '../../components';
 import { useDetailRoute } from '../../hooks/use-app-navigation';
+import { useWorkspaceChange } from '../../hooks/use-workspace-change';
 import { noteKey } from '../../routes/note-key';
 import { getStore } from '../../stores/database';
 import { NotePane } from './note-pane';
@@ -14,6 +15,10 @@ export function NotesTab() {
   const route = useDetailRoute('note');
   // Here and not in the timeline, which a rotation may take off the screen.
   const [filters, setFilters] = useState(NO_FILTERS);
+  useWorkspaceChange(() => {
+    setFilters(NO_FILTERS);
+    route.close();
+  });
   const start = (kind: NoteKind) => {
     setFilters(NO_FILTERS);
     route.open(noteKey({ kind, uuid: getStore().host.newUuid() }));

@@ -1,13 +1,12 @@
 // One past attempt: the question as it was, the answer given, and its grade.
 import { isEmptyAnswer } from '@aqb/domain';
 import { readAttempt, type Attempt } from '@aqb/storage';
-import { parseISO } from 'date-fns/parseISO';
 
 import {
   AiWarning,
   Badge,
   Banner,
-  dayLabel,
+  Column,
   Empty,
   Failed,
   ListRow,
@@ -16,13 +15,12 @@ import {
   RowGroup,
   Screen,
   ScrollBody,
-  timeLabel,
   VERDICT_LOOKS,
   VerdictBadge,
-  Column,
 } from '../../components';
 import { AttemptAiActions } from '../../components/ai/attempt-ai-actions';
 import {
+  answeredLabel,
   AnswerReview,
   durationLabel,
   GRADER_LABELS,
@@ -39,7 +37,7 @@ const ATTEMPT_GONE = (
 );
 
 function Facts({ attempt }: { attempt: Attempt }) {
-  const { verdict, score, gradedBy, aiSample, firstGrade, durationSec, day, createdAt } = attempt;
+  const { verdict, score, gradedBy, aiSample, firstGrade, durationSec } = attempt;
   const graderOf = (grader: typeof gradedBy) =>
     grader === 'ai' && aiSample ? 'A sample, not a real AI' : GRADER_LABELS[grader];
   const graded = verdict !== 'ungraded';
@@ -54,7 +52,7 @@ function Facts({ attempt }: { attempt: Attempt }) {
         />
       )}
       <ListRow title="Time taken" value={durationLabel(durationSec)} />
-      <ListRow title="Answered" value={`${dayLabel(parseISO(day))}, ${timeLabel(createdAt)}`} />
+      <ListRow title="Answered" value={answeredLabel(attempt)} />
     </RowGroup>
   );
 }
@@ -84,7 +82,6 @@ function AttemptBody({ attempt }: { attempt: Attempt }) {
         <Banner tone="neutral" message="The text of this question is no longer available." />
       )}
       <VerdictControl attempt={attempt} />
-      <Facts attempt={attempt} />
       {content && answer && (
         <AttemptAiActions
           attemptId={attempt.id}
@@ -96,6 +93,7 @@ function AttemptBody({ attempt }: { attempt: Attempt }) {
         />
       )}
       <AiWarning />
+      <Facts attempt={attempt} />
     </ScrollBody>
   );
 }

@@ -1,5 +1,5 @@
 // Review → History: every attempt along a timeline, narrowed by verdict, bank and date.
-import { counted, verdictSchema, type HistoryFilter, type Verdict } from '@aqb/domain';
+import { verdictSchema, type HistoryFilter, type Verdict } from '@aqb/domain';
 import { countHistory, listHistory, listHistoryDays, type AttemptEntry } from '@aqb/storage';
 import { parseISO } from 'date-fns/parseISO';
 import { useState } from 'react';
@@ -54,7 +54,8 @@ export function HistoryList({ workspaceId, detail, switcher }: SegmentProps) {
   return (
     <SegmentFrame
       switcher={switcher}
-      subtitle={counted(total ?? 0, 'attempt')}
+      total={total}
+      noun="attempt"
       filters={filters}
       source={{ workspaceId, bankId, answered }}
     >

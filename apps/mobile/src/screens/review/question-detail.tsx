@@ -1,11 +1,9 @@
 // A wrong or favourite question to read through, with its key, its notes and its latest attempts.
 import { listQuestionAttempts, readQuestion } from '@aqb/storage';
-import { parseISO } from 'date-fns/parseISO';
 
 import {
   AiWarning,
   Card,
-  dayLabel,
   Empty,
   Failed,
   IconButton,
@@ -14,10 +12,9 @@ import {
   RowGroup,
   Screen,
   ScrollBody,
-  timeLabel,
   VERDICT_LOOKS,
 } from '../../components';
-import { FavoriteButton } from '../../components/attempts';
+import { answeredLabel, FavoriteButton } from '../../components/attempts';
 import { QuestionNotes } from '../../components/notes/question-notes';
 import { QuestionView } from '../../components/questions';
 import { useAppNavigation } from '../../hooks/use-app-navigation';
@@ -34,13 +31,13 @@ function LatestAttempts({ questionId }: { questionId: number }) {
   if (!attempts?.length) return null;
   return (
     <RowGroup heading="Latest attempts">
-      {attempts.map(({ id, verdict, day, createdAt }) => (
+      {attempts.map(({ id, verdict, ...when }) => (
         <ListRow
           key={id}
           title={VERDICT_LOOKS[verdict].label}
           icon={VERDICT_LOOKS[verdict].icon}
           iconColor={VERDICT_LOOKS[verdict].tone}
-          value={`${dayLabel(parseISO(day))}, ${timeLabel(createdAt)}`}
+          value={answeredLabel(when)}
           onPress={() => navigation.navigate('Attempt', { attemptId: id })}
         />
       ))}

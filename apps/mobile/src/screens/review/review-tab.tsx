@@ -1,8 +1,7 @@
 // The Review tab: wrong questions, favourites and past attempts, each with its detail.
-import { useEffect, useRef } from 'react';
-
 import { Column, Empty, ListDetail, SegmentedControl } from '../../components';
 import { useDetailRoute } from '../../hooks/use-app-navigation';
+import { useWorkspaceChange } from '../../hooks/use-workspace-change';
 import type { ScreenProps } from '../../routes';
 import { useWorkspace } from '../../stores/workspaces';
 import { space } from '../../theme';
@@ -19,17 +18,10 @@ const SEGMENTS = [
 
 export function ReviewTab({ navigation, route }: ScreenProps<'Review'>) {
   const { id: workspaceId } = useWorkspace();
-  const segment = route.params?.segment ?? 'wrong';
+  const segment = SEGMENTS.find(({ value }) => value === route.params?.segment)?.value ?? 'wrong';
   const inHistory = segment === 'history';
   const detail = useDetailRoute<number>('openId');
-
-  // What is open belongs to the workspace that it was opened in.
-  const openedIn = useRef(workspaceId);
-  const { close } = detail;
-  useEffect(() => {
-    if (openedIn.current !== workspaceId) close();
-    openedIn.current = workspaceId;
-  }, [workspaceId, close]);
+  useWorkspaceChange(detail.close);
 
   const switcher = (
     <Column style={{ paddingHorizontal: space.md }}>

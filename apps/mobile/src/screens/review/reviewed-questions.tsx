@@ -1,5 +1,5 @@
 // Review → Wrong and Review → Favorites.
-import { counted, type QuestionFilter } from '@aqb/domain';
+import type { QuestionFilter } from '@aqb/domain';
 import { countQuestions, findQuestions, type ListedQuestion } from '@aqb/storage';
 import { useState } from 'react';
 
@@ -60,7 +60,8 @@ export function ReviewedQuestions({
   return (
     <SegmentFrame
       switcher={switcher}
-      subtitle={counted(total ?? 0, 'question')}
+      total={total}
+      noun="question"
       filters={severalBanks && chip}
       source={filter}
       actions={

@@ -1,5 +1,5 @@
 // The frame that Review's three lists share: the segments above, and Practise below.
-import type { PracticeSource } from '@aqb/domain';
+import { counted, type PracticeSource } from '@aqb/domain';
 import { listBanks } from '@aqb/storage';
 import { useState, type ReactNode } from 'react';
 
@@ -31,27 +31,42 @@ export function useBankFilter(workspaceId: number) {
 }
 
 interface SegmentFrameProps extends Pick<SegmentProps, 'switcher'> {
-  subtitle?: string;
+  /** How many rows the list has, once that is known, and what they are. */
+  total: number | undefined;
+  noun: string;
   actions?: ReactNode;
   /** Chips that narrow the list. */
   filters: ReactNode;
-  /** What Practise starts from. */
+  /** What Practise starts from. An empty list leads to all of the workspace's questions. */
   source: PracticeSource;
   children: ReactNode;
 }
 
-export function SegmentFrame({ switcher, subtitle, actions, filters, source, children }: SegmentFrameProps) {
+export function SegmentFrame({
+  switcher,
+  total,
+  noun,
+  actions,
+  filters,
+  source,
+  children,
+}: SegmentFrameProps) {
   const navigation = useAppNavigation();
   return (
     <TabScreen
       title="Review"
-      subtitle={subtitle}
+      // A blank keeps the title in its place until the count is in.
+      subtitle={total === undefined ? ' ' : counted(total, noun)}
       actions={actions}
       footer={
         <Button
           label="Practise"
           icon="play"
-          onPress={() => navigation.navigate('PracticeSetup', { source })}
+          onPress={() =>
+            navigation.navigate('PracticeSetup', {
+              source: total === 0 ? { workspaceId: source.workspaceId } : source,
+            })
+          }
         />
       }
     >

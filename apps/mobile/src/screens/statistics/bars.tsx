@@ -1,5 +1,5 @@
 // The bars and axes of a chart, sized to fit without scrolling.
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { BarChart } from 'react-native-gifted-charts';
 
 import { Text } from '../../components';
@@ -20,6 +20,7 @@ const LABEL_WIDTH = 56;
 /** What the chart adds above and below its plot. */
 const MARGINS = 40;
 const MOST_LABELS = 12;
+const MOST_TEXT_SCALE = 1.2;
 
 /** The smallest round step whose sections reach `highest`. */
 function stepFor(highest: number): number {
@@ -30,12 +31,17 @@ function stepFor(highest: number): number {
 
 export function Bars({ bars, tone, percent, width, height }: BarsProps) {
   const colors = usePalette();
+  // The chart's own labels take no limit on their scale, and would outgrow the axis.
+  const shrink = Math.min(1, MOST_TEXT_SCALE / useWindowDimensions().fontScale);
+  const { fontFamily, fontSize } = textStyles.caption;
   const plotWidth = width - AXIS_WIDTH;
   const slot = plotWidth / bars.length;
   const barWidth = Math.min(36, slot * 0.65);
   const step = percent ? 100 / SECTIONS : stepFor(Math.max(...bars.map(({ value }) => value ?? 0)));
   // A sliver tells a day with nothing right from a day without practice.
   const data = bars.map(({ value }) => ({ value: value === null ? 0 : Math.max(value, step / 16) }));
+  // Left to itself, the chart would write 4 as 4.000 beside a bar under 1.
+  const ticks = Array.from({ length: SECTIONS + 1 }, (_, index) => `${index * step}${percent ? '%' : ''}`);
   // Too many to label are labelled weekly, away from both edges.
   const isLabelled = (index: number) => bars.length <= MOST_LABELS || index % 7 === 4;
 
@@ -59,8 +65,8 @@ export function Bars({ bars, tone, percent, width, height }: BarsProps) {
         xAxisColor={colors.hairline}
         yAxisThickness={0}
         yAxisLabelWidth={AXIS_WIDTH}
-        yAxisLabelSuffix={percent ? '%' : ''}
-        yAxisTextStyle={[textStyles.caption, { color: colors.secondary }]}
+        yAxisLabelTexts={ticks}
+        yAxisTextStyle={{ fontFamily, fontSize: fontSize * shrink, color: colors.secondary }}
         disablePress
         disableScroll
       />
@@ -72,7 +78,7 @@ export function Bars({ bars, tone, percent, width, height }: BarsProps) {
               variant="caption"
               color="secondary"
               centered
-              maxFontSizeMultiplier={1.2}
+              maxFontSizeMultiplier={MOST_TEXT_SCALE}
               style={[styles.label, { left: AXIS_WIDTH + slot * (index + 0.5) - LABEL_WIDTH / 2 }]}
             >
               {label}

@@ -83,8 +83,7 @@ export function BackupsScreen() {
                 key={backup.number}
                 icon="backup"
                 title={momentLabel(backup.createdAt)}
-                subtitle={`${REASONS[backup.reason]} · ${describeHoldings(backup.holdings)}`}
-                value={sizeLabel(backup.bytes)}
+                subtitle={`${REASONS[backup.reason]} · ${describeHoldings(backup.holdings)} · ${sizeLabel(backup.bytes)}`}
                 onPress={() => setChosen(backup)}
               />
             ))}

@@ -3,10 +3,10 @@ import { counted } from '@aqb/domain';
 import { exportArchive, listBanks, noteExport, type RecordScope } from '@aqb/storage';
 import { useState } from 'react';
 
-import { Button, ListRow, RowGroup, Sheet } from '../../../components';
+import { Banner, Button, ListRow, RowGroup, Sheet } from '../../../components';
 import { shareLargeFile } from '../../../device/large-files';
 import { useLiveQuery } from '../../../hooks/use-live-query';
-import { showToast } from '../../../stores/toasts';
+import { describeError, showToast } from '../../../stores/toasts';
 import { useWorkspace } from '../../../stores/workspaces';
 import type { RunJob } from './use-job';
 
@@ -33,7 +33,11 @@ async function exportAndShare(run: RunJob, scope: RecordScope) {
 
 export function ExportDataSheet({ run, onClose }: { run: RunJob; onClose: () => void }) {
   const workspace = useWorkspace();
-  const { data: banks = [] } = useLiveQuery((db) => listBanks(db, workspace.id), [workspace.id]);
+  const {
+    data: banks = [],
+    error,
+    reload,
+  } = useLiveQuery((db) => listBanks(db, workspace.id), [workspace.id]);
   const [scope, setScope] = useState<RecordScope>({ kind: 'everything' });
   const choice = (offered: RecordScope) => ({
     checked: JSON.stringify(offered) === JSON.stringify(scope),
@@ -65,6 +69,14 @@ export function ExportDataSheet({ run, onClose }: { run: RunJob; onClose: () => 
           {...choice({ kind: 'workspaces', id: workspace.id })}
         />
       </RowGroup>
+      {!!error && (
+        <Banner
+          tone="wrong"
+          title="The banks cannot be listed"
+          message={describeError(error)}
+          action={{ label: 'Try again', onPress: reload }}
+        />
+      )}
       {banks.length > 0 && (
         <RowGroup heading="One bank, with its attempts">
           {banks.map(({ id, name, questionCount }) => (

@@ -3,7 +3,6 @@ import type { Holdings, RestoreMode } from '@aqb/storage';
 import { useState, type ReactNode } from 'react';
 
 import { Button, Card, Column, ListRow, Row, RowGroup, Sheet, Text } from '../../../components';
-import { themedStyles } from '../../../theme';
 
 interface RestoreSheetProps {
   title: string;
@@ -25,7 +24,6 @@ export function RestoreSheet({
   onClose,
   children,
 }: RestoreSheetProps) {
-  const styles = useStyles();
   const [mode, setMode] = useState<RestoreMode>('merge');
   const { banks, questions, attempts, notes } = holdings;
   const replaces = mode === 'replace';
@@ -42,7 +40,7 @@ export function RestoreSheet({
         <Row wrap>
           {Object.entries({ Bank: banks, Question: questions, Attempt: attempts, Note: notes }).map(
             ([name, count]) => (
-              <Column key={name} accessible gap="none" align="center" style={styles.figure}>
+              <Column key={name} accessible gap="none" align="center" style={{ flexGrow: 1 }}>
                 <Text variant="heading">{count.toLocaleString('en')}</Text>
                 <Text variant="secondary">{count === 1 ? name : `${name}s`}</Text>
               </Column>
@@ -70,5 +68,3 @@ export function RestoreSheet({
     </Sheet>
   );
 }
-
-const useStyles = themedStyles(() => ({ figure: { flexGrow: 1 } }));

@@ -26,7 +26,9 @@ import { useJob } from './use-job';
 import { momentLabel, sizeLabel } from './wording';
 
 export function useStorageLabel(): string | undefined {
-  return useLiveQuery(readExportStanding, []).data?.overdue ? 'Export due' : undefined;
+  const overdue = useLiveQuery(readExportStanding, []).data?.overdue;
+  const failed = useUpkeepOutcome(({ failure }) => failure !== undefined);
+  return failed ? 'Backup failed' : overdue ? 'Export due' : undefined;
 }
 
 const surveyDisk = async (store: Store) => ({
@@ -49,20 +51,27 @@ export function StoragePage() {
   const restore = useArchiveRestore(job.run);
   const check = useDataCheck(job.run);
   const [exporting, setExporting] = useState(false);
-  const { data: disk, error: diskError } = useDiskSurvey(surveyDisk, job.busy);
+  const { data: disk, error: diskError, reload } = useDiskSurvey(surveyDisk, job.busy);
   const { data: standing } = useLiveQuery(readExportStanding, []);
   const { data: trash } = useLiveQuery(listTrash, []);
   const { failure, mayBeCleared } = useUpkeepOutcome();
-  const problem = failure ?? diskError;
 
   return (
     <Screen title="Storage">
       <ScrollBody>
-        {problem !== undefined && (
+        {failure !== undefined && (
           <Banner
             tone="wrong"
-            title={failure ? 'The daily backup failed' : undefined}
-            message={describeError(problem)}
+            title="The daily backup failed"
+            message={describeError(failure)}
+            action={{ label: 'Backups', onPress: () => navigation.navigate('Backups') }}
+          />
+        )}
+        {!!diskError && (
+          <Banner
+            tone="wrong"
+            message={describeError(diskError)}
+            action={{ label: 'Try again', onPress: reload }}
           />
         )}
         {standing?.overdue && (

@@ -1,6 +1,7 @@
 // Trash: what was deleted, how long it has left, and the way back.
 import { counted, LIMITS, type TrashableKind } from '@aqb/domain';
 import { listTrash, purgeTrashEntries, reclaimSpace, restoreFromTrash, type TrashEntry } from '@aqb/storage';
+import { StyleSheet } from 'react-native';
 
 import {
   ActionMenu,
@@ -21,7 +22,7 @@ import { useLiveQuery } from '../../../hooks/use-live-query';
 import { runAction } from '../../../stores/actions';
 import { askToConfirm } from '../../../stores/dialogs';
 import { showToast } from '../../../stores/toasts';
-import { READING_WIDTH, themedStyles } from '../../../theme';
+import { READING_WIDTH } from '../../../theme';
 
 const KINDS: Record<TrashableKind, { noun: string; icon: IconName }> = {
   workspaces: { noun: 'Workspace', icon: 'workspace' },
@@ -102,7 +103,6 @@ function EntryCard({ entry }: { entry: TrashEntry }) {
 }
 
 export function TrashScreen() {
-  const styles = useStyles();
   const { data: entries, error, reload } = useLiveQuery(listTrash, []);
   const emptyButton = !!entries?.length && (
     <Button
@@ -134,6 +134,6 @@ export function TrashScreen() {
   );
 }
 
-const useStyles = themedStyles(() => ({
+const styles = StyleSheet.create({
   list: { width: '100%', maxWidth: READING_WIDTH, alignSelf: 'center' },
-}));
+});
