@@ -60,7 +60,7 @@ it('refunds a call once and finishes an import after a kill, whichever instance 
     'grade -5',
   ]);
 
-  await Promise.all(heirs.map((heir) => heir.stop('SIGTERM')));
+  expect(await Promise.all(heirs.map((heir) => heir.stop('SIGTERM')))).toEqual(heirs.map(() => 0));
   expect((await runCommand(environment, 'grant', user.email, '1')).output).toBe(
     `${user.email} now has 81 credits.\n`,
   );

@@ -39,9 +39,12 @@ async function listen(app: FastifyInstance, { HOST, PORT }: Settings): Promise<s
 }
 
 /** Resolves once the web app is served. The database opens afterwards, and API requests wait for it. */
-export async function startServer(settings: Settings): Promise<RunningServer> {
+export async function startServer(
+  settings: Settings,
+  logStream?: { write(line: string): void },
+): Promise<RunningServer> {
   const app = Fastify({
-    logger: { level: 'warn', serializers: { err: describeError } },
+    logger: { level: 'warn', stream: logStream, serializers: { err: describeError } },
     trustProxy: settings.TRUST_PROXY ?? false,
     requestTimeout: 30 * 60_000,
     forceCloseConnections: true,

@@ -55,20 +55,25 @@ export async function submitSignIn(
   return { status: response.status, page: await response.text(), location, grant };
 }
 
+/** A new account, signed up through the real page. */
+export async function signUpAt(urls: string[]): Promise<TestUser> {
+  const [url = ''] = urls;
+  const { grant } = await submitSignIn(url, { email: `${randomUUID()}@example.com`, intent: 'sign-up' });
+  const { token, account } = (await send('POST', url + API_PATHS.session, undefined, grant))
+    .body as SessionReply;
+  return userAt(urls, token, account);
+}
+
 /** Each call goes to the next of the instances. `urls` is read anew each time, so it may change on a restart. */
-export async function signUpAt(urls: string[]) {
+export function userAt(urls: string[], token: string, { userId, email }: { userId: string; email: string }) {
   let calls = 0;
   const nextUrl = () => urls[calls++ % urls.length] ?? '';
-  const email = `${randomUUID()}@example.com`;
-  const { grant } = await submitSignIn(nextUrl(), { email, intent: 'sign-up' });
-  const session = await send('POST', nextUrl() + API_PATHS.session, undefined, grant);
-  const { token, account } = session.body as SessionReply;
   const call = (method: string) => (path: string, body?: unknown) =>
     send(method, nextUrl() + path, token, body);
   return {
     email,
     token,
-    userId: account.userId,
+    userId,
     get: call('GET'),
     post: call('POST'),
     delete: call('DELETE'),
@@ -79,4 +84,4 @@ export async function signUpAt(urls: string[]) {
     },
   };
 }
-export type TestUser = Awaited<ReturnType<typeof signUpAt>>;
+export type TestUser = ReturnType<typeof userAt>;

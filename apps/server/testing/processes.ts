@@ -27,9 +27,10 @@ export async function spawnServer(settings: NodeJS.ProcessEnv) {
   if (!url) throw new Error('The server did not start.');
   return {
     url,
-    async stop(signal: NodeJS.Signals): Promise<void> {
+    /** Resolves to the exit status, which is null when the signal itself ended it. */
+    async stop(signal: NodeJS.Signals): Promise<number | null> {
       child.kill(signal);
-      await exited;
+      return (await exited)[0];
     },
   };
 }

@@ -10,14 +10,16 @@ import lockfile from 'proper-lockfile';
 
 import { dependencies } from '../../../package.json';
 import { readSettings } from '../src/config';
+import { daysFromNow } from '../src/db/database';
 import { createEmptyDatabase, databaseFolder } from '../src/db/embedded';
+import { sessions, users } from '../src/db/schema/accounts';
 import { shippedFile } from '../src/paths';
 import { startServer } from '../src/server';
 import { runOperatorTask } from '../src/services/operator';
-import { signUpAt, type TestUser } from './client';
+import { hashPassword, randomToken, sha256 } from '../src/services/secrets';
+import { TEST_PASSWORD, type TestUser, userAt } from './client';
 
 const POSTGRES = process.env.TEST_DATABASE_URL;
-const INSTANCES = POSTGRES ? 2 : 1;
 
 /** PGlite's first start takes seconds, so it is done once and copied. */
 async function copyEmptyDatabase(dataDir: string): Promise<void> {
@@ -54,9 +56,12 @@ export async function freshEnvironment(settings: NodeJS.ProcessEnv = {}) {
 export async function startTestServer(settings: NodeJS.ProcessEnv = {}) {
   const environment = await freshEnvironment(settings);
   const parsed = readSettings(environment);
-  const [first, ...others] = await Promise.all([
-    startServer(parsed),
-    ...Array.from({ length: INSTANCES - 1 }, () => startServer(parsed)),
+  const logged: string[] = [];
+  const start = () => startServer(parsed, { write: (line) => logged.push(line) });
+  const [passwordHash, first, ...others] = await Promise.all([
+    hashPassword(TEST_PASSWORD),
+    start(),
+    ...(POSTGRES ? [start()] : []),
   ]);
   const instances = [first, ...others];
   const [backend] = await Promise.all([first.backend, ...others.map((other) => other.backend)]);
@@ -65,11 +70,17 @@ export async function startTestServer(settings: NodeJS.ProcessEnv = {}) {
     url: first.url,
     urls,
     environment,
+    logged,
     /** Its `settings` object is shared by the instances, so a test may change one between requests. */
     backend,
-    /** A new account, signed up through the real page. */
+    /** A new account, signed in. It skips the sign-in page, which is slow on purpose. */
     async signUp(credits = 0): Promise<TestUser> {
-      const user = await signUpAt(urls);
+      const [userId, email, token] = [randomUUID(), `${randomUUID()}@example.com`, randomToken()];
+      await backend.db.insert(users).values({ id: userId, email, passwordHash });
+      await backend.db
+        .insert(sessions)
+        .values({ userId, tokenHash: sha256(token), expiresAt: daysFromNow(1) });
+      const user = userAt(urls, token, { userId, email });
       if (credits > 0) await runOperatorTask(backend.db, { name: 'grant', email: user.email, credits });
       return user;
     },

@@ -1,5 +1,6 @@
 // `convert FILE`: reads a question file as the app would, so that it can be checked on a computer.
 import { readFile, stat } from 'node:fs/promises';
+import { pipeline } from 'node:stream/promises';
 import { parseArgs } from 'node:util';
 
 import { Refusal } from '@aqb/domain';
@@ -10,8 +11,8 @@ import {
   readTypedList,
   refuseIfTooLarge,
   whatIsMissing,
+  type FoundQuestion,
 } from '@aqb/formats';
-import type { FoundQuestion } from '@aqb/formats';
 
 const USAGE = 'Usage: ai-question-bank convert FILE [--to json|csv|md]';
 const DOCUMENT = /\.(pdf|docx|pptx|odt)$/i;
@@ -46,6 +47,21 @@ async function read(path: string): Promise<FoundQuestion[]> {
   return readQuestionFile(file);
 }
 
+/** Indented JSON in pieces, since the whole may be longer than a string can be. */
+function* asJson(lists: Record<string, object[]>): Generator<string> {
+  let opening = '{';
+  for (const [name, items] of Object.entries(lists)) {
+    yield `${opening}\n  "${name}": [`;
+    for (let start = 0; start < items.length; start += 1_000) {
+      const nested = JSON.stringify([items.slice(start, start + 1_000)], null, 2);
+      yield (start > 0 ? ',' : '') + nested.slice('[\n  ['.length, -'\n  ]\n]'.length);
+    }
+    yield items.length > 0 ? '\n  ]' : ']';
+    opening = ',';
+  }
+  yield '\n}\n';
+}
+
 export async function convert(args: string[]): Promise<void> {
   const { path, to } = parse(args);
   const found = await read(path);
@@ -53,7 +69,10 @@ export async function convert(args: string[]): Promise<void> {
   const problems = found.flatMap(({ line, sheet, problem }) =>
     problem ? [{ line, message: sheet ? `Sheet ${sheet}: ${problem}` : problem }] : [],
   );
-  if (to === 'json') return console.log(JSON.stringify({ questions, problems }, null, 2));
-  for (const { line, message } of problems) console.error(`Line ${line}: ${message}`);
-  process.stdout.write(await exportQuestions([questions], to));
+  if (to !== 'json') for (const { line, message } of problems) console.error(`Line ${line}: ${message}`);
+  const output = to === 'json' ? asJson({ questions, problems }) : [await exportQuestions([questions], to)];
+  await pipeline(output, process.stdout).catch((error: NodeJS.ErrnoException) => {
+    // A reader such as `head` may leave early.
+    if (error.code !== 'EPIPE') throw error;
+  });
 }

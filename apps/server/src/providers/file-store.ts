@@ -1,7 +1,7 @@
 // The media folder: one subfolder for each account, with files named by their content.
 import { createHash, randomUUID } from 'node:crypto';
 import { createWriteStream } from 'node:fs';
-import { mkdir, readdir, rename, rm, stat } from 'node:fs/promises';
+import { mkdir, open, readdir, rename, rm, stat } from 'node:fs/promises';
 import { dirname, join } from 'node:path';
 import { pipeline } from 'node:stream/promises';
 
@@ -14,6 +14,13 @@ export interface Arrival {
 
 const PRIVATE_FOLDER = { recursive: true, mode: 0o700 };
 const WHOLE = { recursive: true, force: true };
+
+/** Puts a folder's list of names on disk. Windows cannot, and journals it anyway. */
+async function flushFolder(path: string): Promise<void> {
+  if (process.platform === 'win32') return;
+  const folder = await open(path);
+  await folder.sync().finally(() => folder.close());
+}
 
 export class FileStore {
   private readonly incoming: string;
@@ -47,10 +54,12 @@ export class FileStore {
     }
   }
 
+  /** The file and its name are on disk when this resolves. */
   async admit(arrival: Arrival, userId: string, id: string): Promise<void> {
     const path = this.pathOf(userId, id);
     await mkdir(dirname(path), PRIVATE_FOLDER);
     await rename(arrival.path, path);
+    await Promise.all([dirname(path), this.folder].map(flushFolder));
   }
 
   remove(userId: string, id: string): Promise<void> {

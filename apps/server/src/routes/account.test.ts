@@ -26,7 +26,7 @@ import { runUpkeep } from '../services/background';
 import { runOperatorTask } from '../services/operator';
 import { monthsAfter } from '../services/store';
 
-const server = await startTestServer({ STORAGE_LIMIT_MB: '1' });
+const server = await startTestServer({ STORAGE_LIMIT_MB: '1', TAKEOVER_SECONDS: '10' });
 const { backend } = server;
 afterAll(() => server.close());
 
@@ -97,6 +97,18 @@ describe('the Store', () => {
     const { isPro, proRenewsAt } = (await user.post(API_PATHS.restorePurchases)).body;
     expect([isPro, new Date(proRenewsAt) > new Date()]).toEqual([true, true]);
     expect((await booksOf(user)).entries).toEqual(Array(3).fill('subscription 4500'));
+  });
+
+  it('renews by itself, in the job that is scheduled for every ten minutes', async () => {
+    const user = await server.signUp();
+    await buy(user, 'premium_monthly');
+    await letMonthsPass(user, 1);
+    const schedules = await backend.queue.getSchedules();
+    expect(schedules).toMatchObject([{ cron: '*/10 * * * *' }]);
+    await backend.queue.send(schedules[0].name);
+    await expect
+      .poll(async () => (await user.get(API_PATHS.account)).body.balance, { timeout: 60_000 })
+      .toBe(9_000);
   });
 
   it('lets a cancelled plan run out, and grants nothing for resuming it', async () => {
@@ -194,6 +206,13 @@ it('keeps feedback once, and prints it without control characters', async () => 
   expect((await user.post(API_PATHS.feedback, { ...feedback, message: ' ' })).status).toBe(400);
   const report = await runOperatorTask(backend.db, { name: 'feedback' });
   expect(report.replace(/^\S+/, '')).toBe(`  ${user.email}  web 1.0.0\n    Line one\n    Line  two`);
+});
+
+it("limits each account's feedback apart from the others'", async () => {
+  const [user, other] = [await server.signUp(), await server.signUp()];
+  const sendAs = async ({ token }) => (await send('POST', server.url + API_PATHS.feedback, token, {})).status;
+  const statuses = await Promise.all(Array.from({ length: 21 }, () => sendAs(user)));
+  expect([...statuses.sort(), await sendAs(other)]).toEqual([...Array(20).fill(400), 429, 400]);
 });
 
 it('deletes an account with all its rows and files, and leaves its devices and other accounts whole', async () => {

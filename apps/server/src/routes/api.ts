@@ -1,11 +1,9 @@
-// The API: its plugins, its OpenAPI page, and which routes need an account.
+// The API: its plugins, and which routes need an account.
 import { API_PATHS } from '@aqb/domain';
 import cors from '@fastify/cors';
 import rateLimit from '@fastify/rate-limit';
-import swagger from '@fastify/swagger';
-import swaggerUi from '@fastify/swagger-ui';
 import type { FastifyPluginAsync } from 'fastify';
-import { jsonSchemaTransform, serializerCompiler, validatorCompiler } from 'fastify-type-provider-zod';
+import { serializerCompiler, validatorCompiler } from 'fastify-type-provider-zod';
 
 import { ApiFailure } from '../failure';
 import { findSessionUser } from '../services/auth/sessions';
@@ -13,6 +11,7 @@ import type { Backend } from '../services/backend';
 import { accountRoutes } from './account';
 import { aiRoutes } from './ai';
 import { bearerToken, ERROR_REPLIES } from './context';
+import { addDocs } from './docs';
 import { mediaRoutes } from './media';
 import { operatorRoutes } from './operator';
 import { signInRoutes } from './sign-in/routes';
@@ -46,18 +45,7 @@ export const apiRoutes: FastifyPluginAsync<ApiOptions> = async (app, { backend, 
   // Any origin may call, since the only credential is a token that the caller must already hold.
   await app.register(cors, { methods: ['GET', 'POST', 'DELETE'], maxAge: 86_400 });
   await app.register(rateLimit, { global: false });
-  await app.register(swagger, {
-    openapi: {
-      info: { title: 'Ai Question Bank', version: '1.0.0' },
-      components: { securitySchemes: { session: { type: 'http', scheme: 'bearer' } } },
-    },
-    transform: jsonSchemaTransform,
-  });
-  await app.register(swaggerUi, {
-    routePrefix: '/docs',
-    uiConfig: { layout: 'BaseLayout' },
-    theme: { title: 'Ai Question Bank API' },
-  });
+  await addDocs(app);
 
   app.get(API_PATHS.health, { schema: { summary: 'Whether the server is up' } }, () => ({ status: 'ok' }));
 

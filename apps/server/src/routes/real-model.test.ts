@@ -62,6 +62,7 @@ it("refunds a failure, and keeps the model's error from the learner", async () =
     refunded: 5,
   });
   expect((await booksOf(user)).balance).toBe(5);
+  expect(server.logged).toEqual([expect.stringContaining('For the operator only')]);
 });
 
 it('charges only for edits that are usable', async () => {
@@ -105,4 +106,15 @@ it('generates from a scan, and charges only for the questions delivered', async 
   });
   expect(picturesSent()).toHaveLength(1);
   expect((await booksOf(user)).entries).toEqual(['grant 35', 'import -35', 'refund 15']);
+});
+
+it('sends no more of a file to the model once its account is deleted', async () => {
+  const user = await server.signUp(100);
+  endpoint.answerWith((response) =>
+    user.delete(API_PATHS.account).then(() => says({ questions: [], answerKey: [] })(response)),
+  );
+  await user.post(API_PATHS.aiImport, await importRequest(user, 'notes.txt', 'Ice floats.\n'.repeat(1_000)));
+  const jobs = () => server.backend.queue.findJobs('import', { data: { userId: user.userId } });
+  await expect.poll(jobs, { timeout: 60_000 }).toMatchObject([{ state: 'completed' }]);
+  expect(endpoint.requests).toHaveLength(1);
 });

@@ -9,6 +9,7 @@ import { forgetExpiredSignIns } from './auth/sessions';
 import type { Backend } from './backend';
 import { refundAbandonedCalls } from './charges';
 import { renewDueSubscriptions } from './store';
+import { dropStalePages } from './sync/hold';
 import { removeStaleUploads } from './uploads';
 
 const ABANDONED_QUEUE = 'abandoned-import';
@@ -18,6 +19,7 @@ const REPLY_DAYS = 30;
 export async function runUpkeep(backend: Backend): Promise<void> {
   await renewDueSubscriptions(backend);
   await removeStaleUploads(backend);
+  await dropStalePages(backend.db);
   await forgetExpiredSignIns(backend.db);
   // An ended charge takes the AI's reply, or its import and drafts, with it. The ledger stays.
   await backend.db
@@ -28,6 +30,7 @@ export async function runUpkeep(backend: Backend): Promise<void> {
 /** Returns the function that stops it. */
 export async function startBackgroundWork(backend: Backend): Promise<() => Promise<void>> {
   const { db, queue, settings, log } = backend;
+  const checkSeconds = settings.TAKEOVER_SECONDS / 5;
   queue.on('error', (error) => log.error(error));
   await queue.start();
 
@@ -51,14 +54,14 @@ export async function startBackgroundWork(backend: Backend): Promise<() => Promi
     { pollingIntervalSeconds: 10 },
     async ([job]) => job && abandonImport(backend, job.data),
   );
-  await queue.work(UPKEEP_QUEUE, { pollingIntervalSeconds: 30 }, () => runUpkeep(backend));
+  await queue.work(UPKEEP_QUEUE, { pollingIntervalSeconds: checkSeconds }, () => runUpkeep(backend));
   await queue.schedule(UPKEEP_QUEUE, '*/10 * * * *');
 
   await refundAbandonedCalls(db, settings.DATABASE_URL ? 'lapsed' : 'all');
   await renewDueSubscriptions(backend);
   const refunds = setInterval(
     () => refundAbandonedCalls(db, 'lapsed').catch((error: unknown) => log.error(error)),
-    (settings.TAKEOVER_SECONDS * 1000) / 5,
+    checkSeconds * 1000,
   );
   return async () => {
     clearInterval(refunds);

@@ -3,13 +3,13 @@ import { API_PATHS } from '@aqb/domain';
 import { eq } from 'drizzle-orm';
 import { afterAll, describe, expect, it } from 'vitest';
 
-import { send, startTestServer, submitSignIn, TEST_PASSWORD } from '../../../testing';
+import { send, signUpAt, startTestServer, submitSignIn, TEST_PASSWORD } from '../../../testing';
 import { sessions, signInCodes, users } from '../../db/schema/accounts';
 
-const server = await startTestServer({ APP_ORIGINS: 'http://localhost:8081' });
+const server = await startTestServer({ APP_ORIGINS: 'http://localhost:8081', TRUST_PROXY: '127.0.0.1' });
 afterAll(() => server.close());
 const { url, urls, backend } = server;
-const learner = await server.signUp();
+const learner = await signUpAt(urls);
 const { email } = learner;
 const exchange = (grant) => send('POST', url + API_PATHS.session, undefined, grant);
 
@@ -74,6 +74,18 @@ describe('the sign-in page', () => {
     expect((await submitSignIn(url, { email: target.email })).page).toContain('Too many attempts');
   });
 });
+
+it.each([API_PATHS.signInPage, API_PATHS.session])(
+  'takes 60 posts a minute to %s from one address',
+  async (path) => {
+    // A documentation address, as the trusted proxy reports it.
+    const postFrom = async (address) =>
+      (await fetch(url + path, { method: 'POST', headers: { 'x-forwarded-for': address } })).status;
+    const statuses = await Promise.all(Array.from({ length: 62 }, () => postFrom('192.0.2.1')));
+    expect(statuses.sort()).toEqual([...Array(60).fill(400), 429, 429]);
+    expect(await postFrom('192.0.2.2')).toBe(400);
+  },
+);
 
 describe('a code', () => {
   it('works once', async () => {

@@ -55,7 +55,9 @@ async function draftQuestions(backend: Backend, job: Job, signal: AbortSignal): 
   const { db, model } = backend;
   const material = await readMaterial(backend, job);
   async function onProgress(progress: number): Promise<void> {
-    await db.update(importJobs).set({ progress }).where(unfinished(job));
+    const going = await db.update(importJobs).set({ progress }).where(unfinished(job)).returning();
+    // Its account was deleted, so no more of the file goes to the model.
+    if (going.length === 0) throw new Refusal('The import was stopped.');
   }
   if (job.mode === 'detect') {
     const detected = await model.detect(material, { signal, onProgress });

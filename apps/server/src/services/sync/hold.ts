@@ -12,7 +12,7 @@ import {
 } from '@aqb/domain';
 import { and, eq, lt, sum } from 'drizzle-orm';
 
-import { daysFromNow } from '../../db/database';
+import { daysFromNow, type Db } from '../../db/database';
 import { syncPages } from '../../db/schema/sync';
 import { ApiFailure } from '../../failure';
 import { lockAccount } from '../accounts';
@@ -69,12 +69,10 @@ export async function holdPage(
 
   await db.transaction(async (tx) => {
     await lockAccount(tx, userId);
-    const ofUser = eq(syncPages.userId, userId);
-    await tx.delete(syncPages).where(and(ofUser, lt(syncPages.createdAt, daysFromNow(-DAYS_HELD))));
     const [held] = await tx
       .select({ bytes: sum(syncPages.bytes).mapWith(Number) })
       .from(syncPages)
-      .where(ofUser);
+      .where(eq(syncPages.userId, userId));
     // Twice the limit, so that an account which is too full can still send the deletes that make room.
     if ((held?.bytes ?? 0) > 2 * settings.STORAGE_LIMIT_MB * MEGABYTE) {
       throw new ApiFailure('storage_full', fullMessage(settings.STORAGE_LIMIT_MB));
@@ -91,4 +89,18 @@ export async function holdPage(
       rows.flatMap(({ media }) => media),
     ),
   };
+}
+
+export async function dropStalePages(db: Db): Promise<void> {
+  const stale = lt(syncPages.createdAt, daysFromNow(-DAYS_HELD));
+  for (const { userId } of await db
+    .selectDistinct({ userId: syncPages.userId })
+    .from(syncPages)
+    .where(stale)) {
+    await db.transaction(async (tx) => {
+      // A push that is landing has counted its pages already.
+      await lockAccount(tx, userId);
+      await tx.delete(syncPages).where(and(eq(syncPages.userId, userId), stale));
+    });
+  }
 }

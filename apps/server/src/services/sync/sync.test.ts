@@ -5,7 +5,8 @@ import { afterAll, beforeAll, beforeEach, expect, it } from 'vitest';
 
 import { startTestServer } from '../../../testing';
 import { openSyncDevice } from '../../../testing/sync-device';
-import { syncPushes, syncRecords } from '../../db/schema/sync';
+import { syncPages, syncPushes, syncRecords } from '../../db/schema/sync';
+import { runUpkeep } from '../background';
 
 const [HOUR, DAY] = [3_600_000, 86_400_000];
 let server, user, one, two;
@@ -292,6 +293,21 @@ it('keeps a fixed key when the question is moved and tagged elsewhere', async ()
   expect((await settle(two, one)).questions).toMatchObject([
     { stem: 'Q fixed', folder: 'Moved', tags: 'hard' },
   ]);
+});
+
+it('sends again the pages that the server has held for too long', async () => {
+  await add(one, 'R');
+  const outcomes = [];
+  const stalls = async (request) => {
+    const reply = await request();
+    if (!reply.outcome || outcomes.push(reply.outcome) > 1) return reply;
+    await server.backend.db.update(syncPages).set({ createdAt: new Date(0) });
+    await runUpkeep(server.backend);
+    return reply;
+  };
+  await one.sync({ network: stalls });
+  expect(outcomes).toEqual(['held', 'expired', 'held', 'landed']);
+  expect(stemsOf(await settle(one, two))).toEqual(['Q', 'R']);
 });
 
 it('fills an emptied server again', async () => {
