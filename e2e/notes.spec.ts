@@ -44,6 +44,23 @@ async function drag(page: Page, ...points: [number, number][]) {
   await page.mouse.up();
 }
 
+/** Moves real touches up the paper, and gives how far that scrolled it. */
+async function swipeUp(page: Page, fingers: number) {
+  const place = async () => (await page.getByTestId('page').boundingBox())!;
+  const { x, y } = await place();
+  const browser = await page.context().newCDPSession(page);
+  for (const rise of [0, 20, 40, 60, 80]) {
+    const touchPoints = Array.from({ length: fingers }, (_, id) => ({
+      id,
+      x: x + 80 * (id + 1),
+      y: y + 400 - rise,
+    }));
+    await browser.send('Input.dispatchTouchEvent', { type: rise ? 'touchMove' : 'touchStart', touchPoints });
+  }
+  await browser.send('Input.dispatchTouchEvent', { type: 'touchEnd', touchPoints: [] });
+  return y - (await place()).y;
+}
+
 test('a rich note is saved as it is typed, with tags, versions and undo @storage', async ({ page }) => {
   await startNote(page, 'Rich note');
   await field(page, 'Note').waitFor();
@@ -137,6 +154,11 @@ test('a paper note keeps text, ink, tape and voice @check-10 @storage', async ({
   await chooseTool(page, 'Pen');
   await expect(ink(page, '0 strokes')).toHaveAttribute('aria-busy', 'false');
   const blank = await ink(page, '0 strokes').locator('canvas').count();
+  expect(await swipeUp(page, 1)).toBe(0);
+  await expect(ink(page, '1 stroke')).toBeVisible();
+  await button(page, 'Undo').click();
+  expect(await swipeUp(page, 2)).toBeGreaterThan(40);
+  await expect(ink(page, '0 strokes')).toBeVisible();
   await drag(page, [100, 600], [200, 500], [300, 620], [400, 500]);
   await chooseTool(page, 'Shapes');
   await drag(page, [560, 450], [900, 458], [895, 650], [552, 645], [558, 460]);
@@ -157,6 +179,7 @@ test('a paper note keeps text, ink, tape and voice @check-10 @storage', async ({
   await expect(button(page, 'Text box: Loop of Henle')).toBeVisible();
   await expect(ink(page, '3 strokes').locator('canvas')).toBeVisible();
   await expectAccessible(page, 'paper-note');
+  expect((await button(page, 'Peek under tape').boundingBox())!.height).toBeGreaterThan(43.9);
   await button(page, 'Peek under tape').click();
   await expect(button(page, 'Peek under tape')).toHaveAttribute('aria-expanded', 'true');
   await button(page, /^Play voice clip, 0:(0[5-9]|[1-5]\d)/).click();

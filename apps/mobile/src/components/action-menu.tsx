@@ -37,6 +37,8 @@ export function ActionMenu({ label, icon = 'more', color = 'accent', actions: of
   if (NativeMenu) {
     return (
       <NativeMenu
+        // VoiceOver stops at the menu and takes only the label from its child. TalkBack stops at the child.
+        accessibilityRole="button"
         themeVariant={colors.scheme}
         isAnchoredToRight
         onPressAction={({ nativeEvent }) => actions[Number(nativeEvent.event)]?.onPress()}

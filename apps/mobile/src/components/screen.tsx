@@ -91,14 +91,12 @@ interface ScrollBodyProps {
   children: ReactNode;
   /** Uses the whole pane in place of a reading width. */
   fullWidth?: boolean;
-  /** Turn it off while the learner draws. */
-  scrollEnabled?: boolean;
   onScroll?: ScrollViewProps['onScroll'];
   ref?: Ref<KeyboardAwareScrollViewRef>;
 }
 
 /** A screen's scrolling content, with the page's margins. It keeps the field in use clear of the keyboard. */
-export function ScrollBody({ children, fullWidth, scrollEnabled, onScroll, ref }: ScrollBodyProps) {
+export function ScrollBody({ children, fullWidth, onScroll, ref }: ScrollBodyProps) {
   const styles = useStyles();
   const footerHeight = useContext(FooterHeightContext);
   return (
@@ -107,7 +105,6 @@ export function ScrollBody({ children, fullWidth, scrollEnabled, onScroll, ref }
       onScroll={onScroll}
       scrollEventThrottle={16}
       bottomOffset={footerHeight + space.lg}
-      scrollEnabled={scrollEnabled}
       keyboardShouldPersistTaps="handled"
       style={styles.body}
       contentContainerStyle={[styles.content, !fullWidth && styles.reading]}

@@ -66,15 +66,16 @@ function Panel({ title, subtitle, onClose, leading, footer, fill, children }: Sh
     }).start();
   }, [rise]);
 
+  const margins = {
+    paddingTop: insets.top + space.sm,
+    paddingLeft: insets.left,
+    paddingRight: insets.right,
+    paddingBottom: wide ? insets.bottom + space.sm : 0,
+  };
+
   return (
-    <KeyboardAvoidingView
-      behavior="padding"
-      keyboardVerticalOffset={wide ? 0 : -insets.bottom}
-      style={styles.overlay}
-    >
-      <View
-        style={[styles.overlay, wide ? styles.centred : styles.docked, { paddingTop: insets.top + space.sm }]}
-      >
+    <KeyboardAvoidingView behavior="padding" keyboardVerticalOffset={-insets.bottom} style={styles.overlay}>
+      <View style={[styles.overlay, wide ? styles.centred : styles.docked, margins]}>
         <Animated.View
           ref={panel}
           role="dialog"
@@ -118,7 +119,7 @@ function Panel({ title, subtitle, onClose, leading, footer, fill, children }: Sh
 const useStyles = themedStyles((colors) => ({
   overlay: { flex: 1, pointerEvents: 'box-none' },
   docked: { justifyContent: 'flex-end', alignItems: 'center' },
-  centred: { justifyContent: 'center', alignItems: 'center', padding: space.lg },
+  centred: { justifyContent: 'center', alignItems: 'center' },
   panel: {
     width: '100%',
     maxWidth: 540,

@@ -24,8 +24,9 @@ export interface OutgoingFile {
 export async function pickDocument(): Promise<PickedDocument | null> {
   const asset = (await getDocumentAsync({ copyToCacheDirectory: true })).assets?.[0];
   if (!asset) return null;
+  // Android's size is only what the providing app claims, so the copy is measured.
   const file = new File(asset.uri);
-  return { name: asset.name, size: asset.size ?? file.size, uri: asset.uri, read: () => file.bytes() };
+  return { name: asset.name, size: file.size, uri: asset.uri, read: () => file.bytes() };
 }
 
 /** The place for a file that is about to be shared. */

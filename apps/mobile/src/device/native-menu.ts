@@ -1,4 +1,8 @@
 // The system's pull-down menu.
-import { MenuView } from '@react-native-menu/menu';
+import { MenuView, type MenuComponentProps } from '@react-native-menu/menu';
+import type { ComponentType } from 'react';
+import type { ViewProps } from 'react-native';
 
-export const NativeMenu: typeof MenuView | null = MenuView;
+/** Its types leave out the view's own props, which it passes on. */
+export const NativeMenu: ComponentType<MenuComponentProps & Pick<ViewProps, 'accessibilityRole'>> | null =
+  MenuView;

@@ -3,7 +3,7 @@ import type { MediaExtension } from '@aqb/domain';
 import { AudioModule, RecordingPresets, type AudioRecorder } from 'expo-audio';
 import { Platform } from 'react-native';
 
-export const CLIP_EXTENSION: MediaExtension = 'm4a';
+export const clipExtension = (): MediaExtension => 'm4a';
 
 /** The native class takes its own platform's options unnested. */
 export function newRecorder(bitRate: number): AudioRecorder {

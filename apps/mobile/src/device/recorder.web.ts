@@ -2,8 +2,14 @@
 import type { MediaExtension } from '@aqb/domain';
 import { AudioModule, type AudioRecorder } from 'expo-audio';
 
-export const CLIP_EXTENSION: MediaExtension = 'webm';
+/** What phones record. An iPhone cannot play WebM, which is all that Firefox and Chromium on Linux offer. */
+const AAC = 'audio/mp4;codecs=mp4a.40.2';
 
-const { AudioRecorderWeb } = AudioModule as unknown as { AudioRecorderWeb: typeof AudioModule.AudioRecorder };
+export const clipExtension = (): MediaExtension => (MediaRecorder.isTypeSupported(AAC) ? 'm4a' : 'webm');
 
-export const newRecorder = (bitRate: number): AudioRecorder => new AudioRecorderWeb({ bitRate });
+const { AudioRecorderWeb } = AudioModule as unknown as {
+  AudioRecorderWeb: new (options: { bitRate: number; mimeType: string }) => AudioRecorder;
+};
+
+export const newRecorder = (bitRate: number): AudioRecorder =>
+  new AudioRecorderWeb({ bitRate, mimeType: clipExtension() === 'm4a' ? AAC : 'audio/webm' });

@@ -4,7 +4,7 @@ import { createAudioPlayer, requestRecordingPermissionsAsync, setAudioModeAsync 
 import { activateKeepAwakeAsync, deactivateKeepAwake } from 'expo-keep-awake';
 
 import { takeTemporaryFile } from './file-uri';
-import { CLIP_EXTENSION, newRecorder } from './recorder';
+import { clipExtension, newRecorder } from './recorder';
 
 const BIT_RATE = 64_000;
 const RECORDING = 'recording';
@@ -22,7 +22,7 @@ export interface Recording {
 
 let audioMode: Promise<void> | undefined;
 
-/** iOS plays through the earpiece for as long as recording is allowed. */
+/** iOS records only while this is on, and plays at full quality only while it is off. */
 const allowRecording = (allowsRecording: boolean) =>
   (audioMode = setAudioModeAsync({ allowsRecording, playsInSilentMode: true }));
 
@@ -45,7 +45,7 @@ export async function startRecording(): Promise<Recording | 'denied'> {
       await recorder.stop();
       await allowRecording(false);
       if (!recorder.uri) throw new Error('The recorder made no file.');
-      return { bytes: await takeTemporaryFile(recorder.uri), extension: CLIP_EXTENSION, durationSec };
+      return { bytes: await takeTemporaryFile(recorder.uri), extension: clipExtension(), durationSec };
     },
   };
 }

@@ -4,7 +4,7 @@ import { describe, expect, it } from 'vitest';
 import { PAGE_WIDTH } from '../ink';
 import { sectionsOf } from './note';
 import { applyPaperEdits, inStackingOrder, reversedEdits } from './paper';
-import { frameForNew, moved, pageHeight, resized, tapeAlong } from './paper-layout';
+import { frameForNew, moved, pageHeight, resized, tapeAlong, tapMargins } from './paper-layout';
 
 describe('the sections of a long note', () => {
   it('add up to the note, and never cut code or a formula', () => {
@@ -48,9 +48,28 @@ describe('a paper page', () => {
     expect(pageHeight(new Map([['a', moved(image, 0, 4_000)]]))).toBe(6_000);
   });
 
+  it('puts a new element clear of handwriting and of text that has outgrown its frame', () => {
+    const size = { width: 300, height: 100 };
+    const elements = new Map([['a', { ...image, type: 'text' }]]);
+    expect(frameForNew(elements, 0, size, new Map([['a', 500]])).y).toBe(600);
+    elements.set('b', { type: 'stroke', width: 10, points: [100, 420, 200, 700] });
+    expect(frameForNew(elements, 0, size).y).toBe(755);
+  });
+
   it('lays tape over a drag, or a short strip at a tap', () => {
     expect(tapeAlong([200, 100, 600, 110])).toEqual({ x: 165, y: 65, width: 470, height: 80 });
     expect(tapeAlong([990, 10])).toEqual({ x: 700, y: 0, width: 300, height: 70 });
+  });
+
+  it('gives a thin strip a full target, short of the strip on the next line', () => {
+    const strip = { x: 100, y: 100, width: 120, height: 50 };
+    const [beside, below] = [
+      { ...strip, x: 300 },
+      { ...strip, y: 170 },
+    ];
+    expect(tapMargins(strip, 150, [strip, beside])).toEqual({ left: 15, right: 15, top: 50, bottom: 50 });
+    expect(tapMargins(strip, 150, [strip, below])).toMatchObject({ top: 50, bottom: 10 });
+    expect(tapMargins(below, 150, [strip, below])).toMatchObject({ top: 10, bottom: 50 });
   });
 
   it('stacks alike whichever element arrived first, also after an undo', () => {

@@ -1,11 +1,13 @@
 // Where things go on a paper note, and how they move.
-import { boundsOfPoints, boundsOfStroke, PAGE_WIDTH, pointsOf } from '../ink';
+import { boundsOfPoints, boundsOfStroke, PAGE_WIDTH, pointsOf, type Bounds } from '../ink';
 import type { Frame, FramedElement, PaperElements } from './paper';
 
 const SMALLEST = { width: 120, height: 50 };
 const DEFAULT_TAPE_WIDTH = 300;
 export const TAPE_HEIGHT = 70;
 const MARGIN = 50;
+/** About a screen of a phone. */
+const FARTHEST_NEW = 2_000;
 
 const SHORTEST_PAGE = 2_000;
 const LONGEST_PAGE = 200_000;
@@ -40,22 +42,30 @@ export function resized(element: FramedElement, dx: number, dy: number): FramedE
   return { ...element, width, height };
 }
 
-/** The first place from `top` down where a new element hides no other, or `top` if that is far off. */
+/**
+ * The first place from `top` down where a new element meets no other, or `top` if that is far off.
+ * `shownHeights` are by id, for text that has outgrown its frame.
+ */
 export function frameForNew(
   elements: PaperElements,
   top: number,
   size: Pick<Frame, 'width' | 'height'>,
+  shownHeights?: ReadonlyMap<string, number>,
 ): Frame {
-  const frames = [...elements.values()]
-    .filter((element) => element.type !== 'stroke')
-    .sort((one, other) => one.y - other.y);
+  const taken = [...elements]
+    .map(([uuid, each]) =>
+      each.type === 'stroke'
+        ? boundsOfStroke(each)
+        : { left: each.x, top: each.y, bottom: each.y + (shownHeights?.get(uuid) ?? each.height) },
+    )
+    .sort((one, other) => one.top - other.top);
   const first = Math.round(Math.max(0, top)) + MARGIN;
   let y = first;
-  for (const other of frames) {
-    const inTheWay = other.x < MARGIN + size.width && other.y < y + size.height && other.y + other.height > y;
-    if (inTheWay) y = other.y + other.height + MARGIN;
+  for (const other of taken) {
+    const inTheWay = other.left < MARGIN + size.width && other.top < y + size.height && other.bottom > y;
+    if (inTheWay) y = Math.round(other.bottom) + MARGIN;
   }
-  return { ...size, x: MARGIN, y: y - first < GROWTH ? y : first };
+  return { ...size, x: MARGIN, y: y - first < FARTHEST_NEW ? y : first };
 }
 
 /** A strip over all that a drag passed. A tap lays a short one. */
@@ -63,4 +73,17 @@ export function tapeAlong(points: readonly number[]): Frame {
   const { left, top, right, bottom } = boundsOfPoints(pointsOf(points), TAPE_HEIGHT / 2);
   const width = right - left < SMALLEST.width ? DEFAULT_TAPE_WIDTH : Math.min(right - left, PAGE_WIDTH);
   return moved({ x: (left + right - width) / 2, y: top, width, height: bottom - top }, 0, 0);
+}
+
+/** How far past each edge a frame takes taps, so as to be `least` across without reaching over half way to another. */
+export function tapMargins(frame: Frame, least: number, others: readonly Frame[] = []): Bounds {
+  const [across, down] = [Math.max(0, least - frame.width) / 2, Math.max(0, least - frame.height) / 2];
+  const margins = { left: across, right: across, top: down, bottom: down };
+  for (const other of others) {
+    if (other === frame || other.x >= frame.x + frame.width || other.x + other.width <= frame.x) continue;
+    const [upper, lower] = other.y < frame.y ? [other, frame] : [frame, other];
+    const side = upper === other ? 'top' : 'bottom';
+    margins[side] = within((lower.y - upper.y - upper.height) / 2, 0, margins[side]);
+  }
+  return margins;
 }

@@ -8,8 +8,8 @@ export interface InkHandlers {
   onDraw?: (stroke: Stroke) => void;
   /** Once for each sweep of the eraser, with the very objects that were passed as `strokes`. */
   onErase?: (strokes: Stroke[]) => void;
-  /** Two fingers ask to scroll by this many screen points. */
-  onScrollBy?: (distance: number) => void;
+  /** Two fingers begin to scroll. The result is told how far they have come, in screen points. */
+  onScrollStart?: () => (distance: number) => void;
 }
 
 export interface TracedPage extends InkHandlers {
@@ -28,6 +28,7 @@ export interface Trace {
 interface Touch {
   x: number;
   y: number;
+  translationY: number;
   numberOfPointers: number;
 }
 
@@ -38,6 +39,7 @@ export class InkTracer {
   private page: TracedPage | undefined;
   private trace: Trace = {};
   private last: Point | undefined;
+  private scroll: ((touch: Touch) => void) | undefined;
 
   constructor(private readonly show: (trace: Trace) => void) {}
 
@@ -53,18 +55,20 @@ export class InkTracer {
       .runOnJS(true)
       .minDistance(0)
       .averageTouches(true)
-      .onBegin(this.begin)
-      .onChange(this.move)
+      .onBegin(this.move)
+      .onUpdate(this.move)
       .onFinalize(this.finish);
   }
 
-  private readonly begin = (touch: Touch) => this.reach(touch);
-
-  private readonly move = (touch: Touch & { changeY: number }) => {
+  private readonly move = (touch: Touch) => {
     // A second finger gives the stroke up, and scrolls until both have lifted.
-    if (touch.numberOfPointers > 1 && this.last) this.reset();
-    if (this.last) this.reach(touch);
-    else this.page?.onScrollBy?.(-touch.changeY);
+    if (touch.numberOfPointers > 1 && !this.scroll) {
+      this.reset();
+      const follow = this.page?.onScrollStart?.();
+      this.scroll = ({ translationY }) => follow?.(touch.translationY - translationY);
+    }
+    if (this.scroll) this.scroll(touch);
+    else this.reach(touch);
   };
 
   private readonly finish = () => {
@@ -91,6 +95,7 @@ export class InkTracer {
 
   private reset(): void {
     this.last = undefined;
+    this.scroll = undefined;
     this.set({});
   }
 

@@ -7,13 +7,14 @@ import { Button, IconButton, ScrollBody } from '../../../components';
 import { AddImageMenu } from '../../../components/images';
 import { NoteFrame, type NoteViewProps } from '../note-frame';
 import { NoteHeading } from '../note-heading';
-import { clipLength, type Selection } from './paper-item';
+import type { Selection } from './paper-item';
 import { PaperSheet } from './paper-sheet';
 import { PaperToolbar } from './paper-toolbar';
 import { firstStyleOf, inkToolOf, type PaperTool, type ToolStyle } from './paper-tools';
 import { usePageEditor } from './use-page-editor';
 import { usePageWindow } from './use-page-window';
 import { useVoiceRecorder } from './use-voice-recorder';
+import { clipLength } from './voice-clip';
 
 /** In page units. */
 const TEXT_BOX = { width: 700, height: 125 };
@@ -24,14 +25,19 @@ export function PaperNote(props: NoteViewProps) {
   const { note, state } = props;
   const { elements, readOnly } = state;
   const editor = usePageEditor(note);
-  const { scroller, scale, near, topInView, onPageLayout, onScroll, scrollBy } = usePageWindow();
+  const { scroller, scale, near, topInView, reveal, onPageLayout, onScroll, startScroll } = usePageWindow();
   const [tool, setTool] = useState<PaperTool>('select');
   const [toolStyles, setToolStyles] = useState<Partial<Record<PaperTool, ToolStyle>>>({});
   const [selection, setSelection] = useState<Selection>();
   const style = toolStyles[tool] ?? firstStyleOf(tool);
   const selected = selection && elements.get(selection.uuid);
+  const [shownHeights] = useState(() => new Map<string, number>());
 
-  const place = (size: typeof TEXT_BOX) => frameForNew(note.state.getState().elements, topInView(), size);
+  function place(size: typeof TEXT_BOX) {
+    const frame = frameForNew(note.state.getState().elements, topInView(), size, shownHeights);
+    reveal(frame.y);
+    return frame;
+  }
   const voice = useVoiceRecorder(note, (mediaId, durationSec) =>
     editor.add({ type: 'voice', mediaId, durationSec, ...place(VOICE_CLIP) }),
   );
@@ -109,15 +115,21 @@ export function PaperNote(props: NoteViewProps) {
         onTool={chooseTool}
         style={style}
         onStyle={(chosen) => setToolStyles({ ...toolStyles, [tool]: chosen })}
-        editor={editor}
       >
         {tool === 'select' && additions}
       </PaperToolbar>
     </>
   );
 
+  const history = !readOnly && (
+    <>
+      <IconButton icon="undo" label="Undo" disabled={!editor.canUndo} onPress={editor.undo} />
+      <IconButton icon="redo" label="Redo" disabled={!editor.canRedo} onPress={editor.redo} />
+    </>
+  );
+
   return (
-    <NoteFrame {...props} footer={footer}>
+    <NoteFrame {...props} action={history} footer={footer}>
       <ScrollBody ref={scroller} onScroll={onScroll}>
         <NoteHeading note={note} state={state} />
         <View testID="page" onLayout={onPageLayout} style={styles.page}>
@@ -130,8 +142,9 @@ export function PaperNote(props: NoteViewProps) {
               tool={readOnly ? undefined : inkToolOf(tool, style)}
               selection={readOnly ? undefined : selection}
               onSelect={select}
+              onMeasure={(uuid, height) => shownHeights.set(uuid, height)}
               onDraw={draw}
-              onScrollBy={scrollBy}
+              onScrollStart={startScroll}
             />
           )}
         </View>

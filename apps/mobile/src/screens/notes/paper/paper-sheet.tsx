@@ -2,6 +2,7 @@
 import {
   inStackingOrder,
   pageHeight,
+  tapMargins,
   type FramedElement,
   type PaperElements,
   type Stroke,
@@ -9,8 +10,9 @@ import {
 import { useMemo, useState } from 'react';
 import { Pressable, StyleSheet, View } from 'react-native';
 
+import { Text } from '../../../components';
 import { InkCanvas, type InkTool } from '../../../components/ink';
-import { radius, usePalette } from '../../../theme';
+import { radius, space, TOUCH_TARGET, usePalette } from '../../../theme';
 import { PaperItem, type Selection } from './paper-item';
 import type { PageEditor } from './use-page-editor';
 
@@ -22,11 +24,20 @@ interface PaperSheetProps {
   tool: InkTool | undefined;
   selection: Selection | undefined;
   onSelect: (selection: Selection | undefined) => void;
+  onMeasure: (uuid: string, height: number) => void;
   onDraw: (stroke: Stroke) => void;
-  onScrollBy: (distance: number) => void;
+  onScrollStart: () => (distance: number) => void;
 }
 
-export function PaperSheet({ elements, editor, scale, selection, onSelect, ...ink }: PaperSheetProps) {
+export function PaperSheet({
+  elements,
+  editor,
+  scale,
+  selection,
+  onSelect,
+  onMeasure,
+  ...ink
+}: PaperSheetProps) {
   const colors = usePalette();
   const [reach, setReach] = useState(0);
   const stacked = useMemo(() => inStackingOrder(elements), [elements]);
@@ -40,21 +51,28 @@ export function PaperSheet({ elements, editor, scale, selection, onSelect, ...in
     editor.remove(
       stacked.filter(([, each]) => each.type === 'stroke' && gone.includes(each)).map(([uuid]) => uuid),
     );
-  const layer = (type: FramedElement['type']) =>
-    stacked
-      .filter((entry): entry is [string, FramedElement] => entry[1].type === type)
-      .map(([uuid, element]) => (
-        <PaperItem
-          key={uuid}
-          uuid={uuid}
-          element={element}
-          scale={scale}
-          selection={selection?.uuid === uuid ? selection : undefined}
-          onSelect={onSelect}
-          onReach={(bottom) => setReach((lowest) => Math.max(lowest, bottom))}
-          editor={editor}
-        />
-      ));
+  // While a tool is in use, the paper right beside an element is for drawing on.
+  const target = ink.tool ? 0 : TOUCH_TARGET / scale;
+  function layer(type: FramedElement['type']) {
+    const items = stacked.filter((entry): entry is [string, FramedElement] => entry[1].type === type);
+    const frames = items.map(([, element]) => element);
+    return items.map(([uuid, element]) => (
+      <PaperItem
+        key={uuid}
+        uuid={uuid}
+        element={element}
+        scale={scale}
+        margins={tapMargins(element, target, frames)}
+        selection={selection?.uuid === uuid ? selection : undefined}
+        onSelect={onSelect}
+        onMeasure={(shown) => {
+          onMeasure(uuid, shown);
+          setReach((lowest) => Math.max(lowest, element.y + shown));
+        }}
+        editor={editor}
+      />
+    ));
+  }
 
   return (
     <View style={{ backgroundColor: colors.card, borderRadius: radius.card }}>
@@ -64,6 +82,15 @@ export function PaperSheet({ elements, editor, scale, selection, onSelect, ...in
         onPress={() => onSelect(undefined)}
         style={StyleSheet.absoluteFill}
       />
+      {elements.size === 0 && (
+        <View style={styles.hint}>
+          <Text variant="secondary" centered>
+            {ink.tool
+              ? 'One finger draws. Two fingers scroll.'
+              : 'Add text, a picture or a voice clip, or choose the pen and write.'}
+          </Text>
+        </View>
+      )}
       {layer('image')}
       {layer('text')}
       <InkCanvas {...ink} label="Ink" strokes={strokes} height={height} onErase={erase} />
@@ -72,3 +99,7 @@ export function PaperSheet({ elements, editor, scale, selection, onSelect, ...in
     </View>
   );
 }
+
+const styles = StyleSheet.create({
+  hint: { position: 'absolute', width: '100%', padding: space.xl, pointerEvents: 'none' },
+});

@@ -1,38 +1,23 @@
-// A paper note's tools, under a row that holds the chosen tool's colours and widths.
+// A paper note's tools, with the chosen tool's colours and widths: beside them, or above on a narrow screen.
 import { INK_COLORS } from '@aqb/domain';
 import type { ReactNode } from 'react';
-import { ScrollView, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
-import { Column, ICON_TARGET, IconButton, Row, Tappable, Text } from '../../../components';
+import { ICON_TARGET, IconButton, Row, Tappable, Text } from '../../../components';
 import { inkShade } from '../../../components/ink/ink-colors';
 import { radius, space, TOUCH_TARGET, usePalette } from '../../../theme';
 import { PAPER_TOOLS, PEN_WIDTHS, type PaperTool, type ToolStyle } from './paper-tools';
-import type { PageEditor } from './use-page-editor';
 
 interface PaperToolbarProps {
   tool: PaperTool;
   onTool: (tool: PaperTool) => void;
   style: ToolStyle;
   onStyle: (style: ToolStyle) => void;
-  editor: PageEditor;
   /** Takes the place of the colours and widths. */
   children?: ReactNode;
 }
 
-function Strip({ children }: { children: ReactNode }) {
-  return (
-    <ScrollView
-      horizontal
-      keyboardShouldPersistTaps="always"
-      showsHorizontalScrollIndicator={false}
-      contentContainerStyle={styles.strip}
-    >
-      {children}
-    </ScrollView>
-  );
-}
-
-export function PaperToolbar({ tool, onTool, style, onStyle, editor, children }: PaperToolbarProps) {
+export function PaperToolbar({ tool, onTool, style, onStyle, children }: PaperToolbarProps) {
   const colors = usePalette();
   const dot = (
     label: string,
@@ -57,7 +42,9 @@ export function PaperToolbar({ tool, onTool, style, onStyle, editor, children }:
   const look = tool === 'pen' || tool === 'shape' ? 'pen' : 'highlighter';
   const options =
     tool === 'eraser' ? (
-      <Text variant="secondary">Drag over ink to erase it. Two fingers scroll.</Text>
+      <Text variant="secondary" centered>
+        Drag over ink to erase it. Two fingers scroll.
+      </Text>
     ) : (
       <>
         <Row gap="none" role="radiogroup" aria-label="Colour">
@@ -76,9 +63,8 @@ export function PaperToolbar({ tool, onTool, style, onStyle, editor, children }:
     );
 
   return (
-    <Column gap="none" role="toolbar" aria-label="Paper tools" style={styles.bar}>
-      <Strip>{children || options}</Strip>
-      <Strip>
+    <View role="toolbar" aria-label="Paper tools" style={styles.bar}>
+      <Row gap="none" justify="center" style={styles.tools}>
         {PAPER_TOOLS.map(({ id, label, icon }) => (
           <IconButton
             key={id}
@@ -89,17 +75,26 @@ export function PaperToolbar({ tool, onTool, style, onStyle, editor, children }:
             onPress={() => onTool(id)}
           />
         ))}
-        <IconButton icon="undo" label="Undo" disabled={!editor.canUndo} onPress={editor.undo} />
-        <IconButton icon="redo" label="Redo" disabled={!editor.canRedo} onPress={editor.redo} />
-      </Strip>
-    </Column>
+      </Row>
+      <Row gap="none" justify="center" wrap style={styles.options}>
+        {children || options}
+      </Row>
+    </View>
   );
 }
 
 const styles = StyleSheet.create({
   // Reaches the screen's edges from inside a footer's margins.
-  bar: { marginHorizontal: -space.md, marginVertical: -6 },
-  strip: { flexGrow: 1, minHeight: TOUCH_TARGET, alignItems: 'center', justifyContent: 'center' },
+  bar: { flexDirection: 'row', flexWrap: 'wrap-reverse', marginHorizontal: -space.md, marginVertical: -6 },
+  tools: { flexGrow: 1 },
+  // As wide for every tool, so that choosing one moves none.
+  options: {
+    flexGrow: 1,
+    flexShrink: 1,
+    flexBasis: (INK_COLORS.length + PEN_WIDTHS.length) * TOUCH_TARGET,
+    minHeight: TOUCH_TARGET,
+    alignContent: 'center',
+  },
   ring: {
     width: 32,
     height: 32,

@@ -38,9 +38,15 @@ export function usePageWindow() {
       offset.current = nativeEvent.contentOffset.y;
       setStep(Math.floor(topInView() / STEP));
     },
-    scrollBy(distance: number) {
-      offset.current = Math.max(0, offset.current + distance);
-      scroller.current?.scrollTo({ y: offset.current, animated: false });
+    /** Scrolls to a place on the page, unless it is in the screen's upper half, which no toolbar covers. */
+    reveal(y: number) {
+      const place = page.y + y * scale;
+      if (place - offset.current > height / 2) scroller.current?.scrollTo({ y: place - height / 4 });
+    },
+    // Measured from where it began, since a phone reports each new offset a few frames late.
+    startScroll() {
+      const from = offset.current;
+      return (distance: number) => scroller.current?.scrollTo({ y: from + distance, animated: false });
     },
   };
 }
