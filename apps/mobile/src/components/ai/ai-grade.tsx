@@ -18,10 +18,11 @@ export const useAiGrade = (saveAnswer: SaveAnswer) =>
 interface AiGradeButtonProps {
   grade: PaidAction;
   hasAnswer: boolean;
-  style: StyleProp<ViewStyle>;
+  grow?: boolean;
+  style?: StyleProp<ViewStyle>;
 }
 
-export function AiGradeButton({ grade, hasAnswer, style }: AiGradeButtonProps) {
+export function AiGradeButton({ grade, hasAnswer, grow, style }: AiGradeButtonProps) {
   return (
     <Button
       variant="tinted"
@@ -30,6 +31,7 @@ export function AiGradeButton({ grade, hasAnswer, style }: AiGradeButtonProps) {
       busy={grade.busy}
       disabled={!!grade.unavailable || !hasAnswer}
       onPress={grade.start}
+      grow={grow}
       style={style}
     />
   );

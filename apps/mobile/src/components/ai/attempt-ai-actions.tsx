@@ -3,8 +3,8 @@ import { listTutorMessages } from '@aqb/storage';
 import { useState } from 'react';
 
 import { useLiveQuery } from '../../hooks/use-live-query';
-import { Button } from '../button';
-import { Column, Row } from '../layout';
+import { Button, ButtonRow } from '../button';
+import { Column } from '../layout';
 import { AiGradeButton, useAiGrade, type SaveAnswer } from './ai-grade';
 import { PaidStatus } from './paid-status';
 import { TutorSheet } from './tutor-sheet';
@@ -31,7 +31,7 @@ export function AttemptAiActions({
 
   return (
     <Column>
-      <Row wrap>
+      <ButtonRow>
         <Button
           grow
           variant="tinted"
@@ -41,8 +41,8 @@ export function AttemptAiActions({
           disabled={!!grade.unavailable && thread.length === 0}
           onPress={() => void saveAnswer().then(setDiscussed)}
         />
-        {grading && <AiGradeButton grade={grade} hasAnswer={grading.hasAnswer} style={{ flex: 1 }} />}
-      </Row>
+        {grading && <AiGradeButton grade={grade} hasAnswer={grading.hasAnswer} grow />}
+      </ButtonRow>
       <PaidStatus action={grade} />
       {discussed !== undefined && (
         <TutorSheet attemptId={discussed} onClose={() => setDiscussed(undefined)} />

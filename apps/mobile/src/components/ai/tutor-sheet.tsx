@@ -17,7 +17,7 @@ import { IconButton } from '../button';
 import { Column, Row } from '../layout';
 import { RichText } from '../rich-text';
 import { Sheet } from '../sheet';
-import { Failed } from '../states';
+import { FailedPart } from '../states';
 import { Text } from '../text';
 import { TextField } from '../text-field';
 import { PaidStatus } from './paid-status';
@@ -100,7 +100,7 @@ export function TutorSheet({ attemptId, onClose }: { attemptId: number; onClose:
             />
           </LabelledCard>
         )}
-        {!!error && <Failed error={error} onRetry={reload} />}
+        <FailedPart title="The thread could not be loaded" error={error} onRetry={reload} />
         {thread.length === 0 && !ask.busy && !error && (
           <Text color="secondary" centered>
             Ask for a hint, or why an answer is right.

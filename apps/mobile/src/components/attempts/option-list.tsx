@@ -8,6 +8,7 @@ import { Column } from '../layout';
 import { RichText } from '../rich-text';
 import { Tappable } from '../tappable';
 import { Text } from '../text';
+import { useTextScale } from '../text-scale';
 
 interface OptionListProps {
   content: QuestionContent;
@@ -24,6 +25,7 @@ function markOf(picked: boolean, correct: boolean) {
 export function OptionList({ content, selectedKeys = [], onPick }: OptionListProps) {
   const styles = useStyles();
   const colors = usePalette();
+  const side = 30 + 14 * (useTextScale().scale - 1);
   const several = takesSeveralOptions(content);
   const surface = (tone: Tone | undefined, picked: boolean) => [
     styles.option,
@@ -45,16 +47,13 @@ export function OptionList({ content, selectedKeys = [], onPick }: OptionListPro
             <View
               style={[
                 styles.letter,
+                { minWidth: side, minHeight: side },
                 several && styles.square,
                 chosen && styles.chosen,
                 mark && styles.marked,
               ]}
             >
-              <Text
-                variant="label"
-                color={chosen ? 'onSolid' : (mark?.tone ?? 'secondary')}
-                maxFontSizeMultiplier={1.5}
-              >
+              <Text variant="label" color={chosen ? 'onSolid' : (mark?.tone ?? 'secondary')}>
                 {letter}
               </Text>
             </View>
@@ -104,8 +103,6 @@ const useStyles = themedStyles((colors) => ({
     backgroundColor: colors.card,
   },
   letter: {
-    minWidth: 30,
-    minHeight: 30,
     alignItems: 'center',
     justifyContent: 'center',
     borderRadius: radius.pill,

@@ -9,13 +9,11 @@ import { useLiveQuery } from '../../hooks/use-live-query';
 import { useTags } from '../../hooks/use-tags';
 import { noteKey } from '../../routes/note-key';
 import { runChange } from '../../stores/actions';
-import { describeError } from '../../stores/toasts';
 import { useWorkspace } from '../../stores/workspaces';
-import { Banner } from '../banner';
 import { Chip } from '../chip';
 import { Column, Row } from '../layout';
 import { GroupHeading } from '../row-group';
-import { Empty } from '../states';
+import { Empty, FailedPart } from '../states';
 import { NoteRow } from './note-row';
 import { SearchSheet } from './search-sheet';
 
@@ -42,7 +40,7 @@ export function QuestionNotes({ questionId }: { questionId: number }) {
   return (
     <Column role="group" aria-label="Notes on this question">
       <GroupHeading>Notes</GroupHeading>
-      {!!notes.error && <Banner tone="wrong" message={describeError(notes.error)} />}
+      <FailedPart title="The notes could not be loaded" error={notes.error} onRetry={notes.reload} />
       {!notes.loading &&
         notes.data?.map((note) => (
           <NoteRow

@@ -4,14 +4,13 @@ import { findQuestions, linkNote, listNoteLinks, tagNote, type ListedQuestion } 
 import { useRef, useState } from 'react';
 import { TextInput } from 'react-native';
 
-import { Banner, Button, Chip, Column, Empty, Row, Sheet } from '../../components';
+import { Button, Chip, Column, Empty, FailedPart, Row, Sheet } from '../../components';
 import { releaseToolbar } from '../../components/rich-text';
 import { TagField, type TagFieldHandle } from '../../components/tags/tag-field';
 import { useLiveQuery } from '../../hooks/use-live-query';
 import { useTags } from '../../hooks/use-tags';
 import { runAction, runChange } from '../../stores/actions';
 import type { OpenNote } from '../../stores/notes/open-note';
-import { describeError } from '../../stores/toasts';
 import { textStyles, themedStyles, TOUCH_TARGET, usePalette } from '../../theme';
 import { LinkedQuestion } from './linked-question';
 import type { NoteViewProps } from './note-frame';
@@ -37,6 +36,7 @@ export function NoteHeading({
           placeholder="Title"
           placeholderTextColor={colors.secondary}
           keyboardAppearance={colors.scheme}
+          maxFontSizeMultiplier={2}
           maxLength={LIMITS.noteTitle}
           readOnly={readOnly}
           value={text.title}
@@ -44,7 +44,7 @@ export function NoteHeading({
           onFocus={releaseToolbar}
           style={styles.title}
         />
-        <Row wrap style={styles.chips}>
+        <Row wrap style={{ rowGap: 0 }}>
           {tags.map(({ id, name, color }) => (
             <Chip key={id} label={name} color={color} disabled={readOnly} onPress={() => setSheet('tags')} />
           ))}
@@ -56,7 +56,7 @@ export function NoteHeading({
           )}
         </Row>
       </Column>
-      {!!links.error && <Banner tone="wrong" message={describeError(links.error)} />}
+      <FailedPart title="Its questions could not be loaded" error={links.error} onRetry={links.reload} />
       {links.data?.map((link) => (
         <LinkedQuestion key={link.id} link={link} readOnly={readOnly} />
       ))}
@@ -123,5 +123,4 @@ const useStyles = themedStyles((colors) => ({
     outlineStyle: 'solid',
     outlineWidth: 0,
   },
-  chips: { rowGap: 0 },
 }));

@@ -12,13 +12,14 @@ import { StyleSheet, View } from 'react-native';
 
 import {
   Button,
+  ButtonRow,
   Card,
   Column,
   DoubleTapGuard,
   Empty,
+  FailedPart,
   GroupHeading,
   PagedList,
-  Row,
   Screen,
   Text,
 } from '../../components';
@@ -61,7 +62,7 @@ function Totals({ run, totals }: { run: Run; totals: RunTotals }) {
 export function RunSummary({ run }: { run: Run }) {
   const navigation = useAppNavigation();
   const action = useAction();
-  const totals = useLiveQuery((db) => readRunTotals(db, run.id), [run.id]).data;
+  const { data: totals, error, reload } = useLiveQuery((db) => readRunTotals(db, run.id), [run.id]);
   const attempts = usePagedQuery<AttemptEntry>(
     (db, { after, limit }) => listRunAttempts(db, run.id, after, limit),
     [run.id],
@@ -80,12 +81,12 @@ export function RunSummary({ run }: { run: Run }) {
       subtitle={run.title}
       footer={
         <DoubleTapGuard>
-          <Row align="stretch">
+          <ButtonRow>
             {mistakes > 0 && (
               <Button label={`Retry ${counted(mistakes, 'mistake')}`} variant="tinted" grow onPress={retry} />
             )}
             <Button label="Done" grow onPress={navigation.goBack} />
-          </Row>
+          </ButtonRow>
         </DoubleTapGuard>
       }
     >
@@ -93,7 +94,13 @@ export function RunSummary({ run }: { run: Run }) {
         <PagedList
           source={attempts}
           keyOf={({ id }) => id}
-          header={totals && <Totals run={run} totals={totals} />}
+          header={
+            totals ? (
+              <Totals run={run} totals={totals} />
+            ) : (
+              <FailedPart title="The totals could not be loaded" error={error} onRetry={reload} />
+            )
+          }
           empty={NOTHING_ANSWERED}
           renderItem={(attempt) => (
             <AttemptCard

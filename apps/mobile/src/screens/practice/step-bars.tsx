@@ -4,7 +4,7 @@ import type { Attempt, Question, Run } from '@aqb/storage';
 import { useEffect } from 'react';
 import { AccessibilityInfo, Platform, StyleSheet } from 'react-native';
 
-import { Button, Column, Icon, Row, Tappable, Text, VERDICT_LOOKS } from '../../components';
+import { Button, Column, Icon, Row, Tappable, Text, TextScale, VERDICT_LOOKS } from '../../components';
 import { AiGradeButton, useAiGrade } from '../../components/ai/ai-grade';
 import { PaidStatus } from '../../components/ai/paid-status';
 import { FavoriteButton, judge, JUDGEMENTS, scoreLabel } from '../../components/attempts';
@@ -14,9 +14,6 @@ import { useShortcuts } from '../../hooks/use-shortcuts';
 import { radius, space, usePalette } from '../../theme';
 import { move } from './run-frame';
 import type { Answering, StepProps } from './use-answering';
-
-/** Any larger, and three verdicts would not fit side by side. */
-const BAR_TEXT_SCALE = 1.4;
 
 function KeyHints({ children }: { children: string }) {
   if (!useIsWide() || !hasKeyboard()) return null;
@@ -44,7 +41,7 @@ export function AnswerBar({ run, question, content, answering, onSubmit }: Answe
   const ready = answering.loaded && !grade.busy && (open || !isEmptyAnswer(answering.answer));
   useShortcuts({ Enter: ready ? onSubmit : undefined });
   return (
-    <>
+    <TextScale within="bar">
       {!!grade.failure && !grade.unavailable && <PaidStatus action={grade} />}
       <Row wrap>
         <FavoriteButton question={question} />
@@ -65,7 +62,7 @@ export function AnswerBar({ run, question, content, answering, onSubmit }: Answe
         />
       </Row>
       <KeyHints>{answerKeys(content)}</KeyHints>
-    </>
+    </TextScale>
   );
 }
 
@@ -75,8 +72,8 @@ export function SelfGradeBar({ attempt }: { attempt: Attempt }) {
     Object.fromEntries(JUDGEMENTS.map((verdict, index) => [index + 1, () => judge(attempt.id, verdict)])),
   );
   return (
-    <>
-      <Text variant="label" color="secondary" centered maxFontSizeMultiplier={BAR_TEXT_SCALE}>
+    <TextScale within="bar">
+      <Text variant="label" color="secondary" centered>
         How close is yours to the reference answer?
       </Text>
       <Row>
@@ -89,7 +86,7 @@ export function SelfGradeBar({ attempt }: { attempt: Attempt }) {
               style={[styles.judgement, { backgroundColor: tones[tone].tint }]}
             >
               <Icon name={icon} size={18} color={tone} />
-              <Text variant="strong" color={tone} maxFontSizeMultiplier={BAR_TEXT_SCALE}>
+              <Text variant="strong" color={tone}>
                 {label}
               </Text>
             </Tappable>
@@ -97,7 +94,7 @@ export function SelfGradeBar({ attempt }: { attempt: Attempt }) {
         })}
       </Row>
       <KeyHints>1 wrong · 2 partial · 3 right</KeyHints>
-    </>
+    </TextScale>
   );
 }
 
@@ -114,24 +111,24 @@ export function ResultBar({ run, question, attempt }: { run: Run; question: Ques
   }, [label, score]);
 
   return (
-    <>
+    <TextScale within="bar">
       <Row>
         <FavoriteButton question={question} />
         <Row role="alert" aria-label="Result" style={styles.side}>
           <Icon name={icon} size={28} color={tone} />
           <Column gap="none">
-            <Text variant="title" color={tone} maxFontSizeMultiplier={BAR_TEXT_SCALE}>
+            <Text variant="title" color={tone}>
               {label}
             </Text>
-            <Text variant="caption" color="secondary" maxFontSizeMultiplier={BAR_TEXT_SCALE}>
+            <Text variant="caption" color="secondary">
               {score}
             </Text>
           </Column>
         </Row>
-        <Button label={last ? 'Finish' : 'Next'} grow onPress={next} />
+        <Button label={last ? 'Finish' : 'Next'} onPress={next} style={styles.wide} />
       </Row>
       <KeyHints>{last ? 'Enter finish' : 'Enter next'}</KeyHints>
-    </>
+    </TextScale>
   );
 }
 

@@ -3,10 +3,10 @@ import { counted } from '@aqb/domain';
 import { exportArchive, listBanks, noteExport, type RecordScope } from '@aqb/storage';
 import { useState } from 'react';
 
-import { Banner, Button, ListRow, RowGroup, Sheet } from '../../../components';
+import { Button, FailedPart, ListRow, RowGroup, Sheet } from '../../../components';
 import { shareLargeFile } from '../../../device/large-files';
 import { useLiveQuery } from '../../../hooks/use-live-query';
-import { describeError, showToast } from '../../../stores/toasts';
+import { showToast } from '../../../stores/toasts';
 import { useWorkspace } from '../../../stores/workspaces';
 import type { RunJob } from './use-job';
 
@@ -69,14 +69,7 @@ export function ExportDataSheet({ run, onClose }: { run: RunJob; onClose: () => 
           {...choice({ kind: 'workspaces', id: workspace.id })}
         />
       </RowGroup>
-      {!!error && (
-        <Banner
-          tone="wrong"
-          title="The banks cannot be listed"
-          message={describeError(error)}
-          action={{ label: 'Try again', onPress: reload }}
-        />
-      )}
+      <FailedPart title="The banks could not be loaded" error={error} onRetry={reload} />
       {banks.length > 0 && (
         <RowGroup heading="One bank, with its attempts">
           {banks.map(({ id, name, questionCount }) => (

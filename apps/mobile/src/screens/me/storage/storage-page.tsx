@@ -10,7 +10,7 @@ import {
 } from '@aqb/storage';
 import { useState } from 'react';
 
-import { Banner, dayLabel, ListRow, RowGroup, Screen, ScrollBody } from '../../../components';
+import { Banner, dayLabel, FailedPart, ListRow, RowGroup, Screen, ScrollBody } from '../../../components';
 import { shareLargeFile } from '../../../device/large-files';
 import { useAppNavigation } from '../../../hooks/use-app-navigation';
 import { useLiveQuery } from '../../../hooks/use-live-query';
@@ -67,13 +67,7 @@ export function StoragePage() {
             action={{ label: 'Backups', onPress: () => navigation.navigate('Backups') }}
           />
         )}
-        {!!diskError && (
-          <Banner
-            tone="wrong"
-            message={describeError(diskError)}
-            action={{ label: 'Try again', onPress: reload }}
-          />
-        )}
+        <FailedPart title="The space could not be measured" error={diskError} onRetry={reload} />
         {standing?.overdue && (
           <Banner
             tone="partial"
