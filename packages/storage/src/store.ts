@@ -16,10 +16,13 @@ export interface Changed<Value> {
 
 type Listener = (tablesWritten: ReadonlySet<string>) => void;
 
-// The web build has no WAL and keeps its rollback journal, which is as safe.
+// The web build has no WAL and keeps its rollback journal, which is as safe. Upkeep folds the log into the
+// database, so that a commit has to only when it finds 64 MB there. A folded log shrinks to 16 MB.
 const PRAGMAS = `
   PRAGMA journal_mode = WAL;
   PRAGMA synchronous = FULL;
+  PRAGMA wal_autocheckpoint = 4000;
+  PRAGMA journal_size_limit = 16000000;
   PRAGMA cache_size = -64000;
   PRAGMA temp_store = MEMORY;
   PRAGMA foreign_keys = OFF;`;

@@ -13,10 +13,14 @@ import { purgeExpiredTrash } from './trash/emptying';
 /** A browser goes on reading an export for as long as its download takes. */
 const HANDOVER_MS = 60 * 60 * 1000;
 
+/** Moves the write-ahead log into the database, whose file changes its size only then. */
+const foldLog = (store: Store) => store.exclusive((connection) => connection.exec('PRAGMA wal_checkpoint'));
+
 /** Run it as a chore. Drops what an interrupted restore had staged, and gives empty pages back to the device. */
 export async function shrinkDatabase(store: Store): Promise<void> {
   await store.write((tx) => clearStaged(tx, 'archive'));
   await store.exclusive((connection) => connection.exec('PRAGMA incremental_vacuum'));
+  await foldLog(store);
 }
 
 /** Media goes once it is unused and a day old. */
@@ -31,8 +35,9 @@ export const reclaimSpace = (store: Store): Promise<void> =>
 export async function runUpkeep(store: Store): Promise<void> {
   await asChore(store, () => discardExports(store.host, HANDOVER_MS));
   const failures: unknown[] = [];
-  // A backup that found no room must not stop the steps that make room. Damage stops everything.
-  await backUpIfDue(store).catch((error: unknown) => failures.push(error));
+  // A step that found no room must not stop those that make room. Damage stops everything.
+  for (const step of [foldLog, backUpIfDue])
+    await step(store).catch((error: unknown) => failures.push(error));
   if (!failures.some(isDamage)) {
     await store.write(purgeExpiredTrash);
     const last = await store.read((db) => lastTimeOf(db, 'mediaCleanUp'));
