@@ -6,7 +6,8 @@ import { listOf, sql } from '../core/sql';
 import type { Transaction } from '../core/transaction';
 import { copyQuestions } from '../library/copies';
 import { checkPlace } from '../library/folders';
-import { moveQuestions, reorderQuestions } from '../library/placement';
+import { reorderQuestions } from '../library/ordering';
+import { moveQuestions } from '../library/placement';
 import { addQuestions, type Question, readQuestion, rewriteQuestions } from '../library/questions';
 import { ensureTags, setTags } from '../library/tags';
 

@@ -54,7 +54,11 @@ export async function copyToBank(
       const own = new Set((JSON.parse(tagIds) as number[]).flatMap((id) => tags.get(id) ?? []));
       return [...own].map((tagId) => ({ questionId: firstId + index, tagId }));
     });
-    copies.push(...(await tx.insert('questions', rows)));
+    copies.push(...(await tx.insert('questions', rows, { derivedAlready: true })));
+    await tx.run(sql`
+      INSERT INTO questionSearch (questionId, liveBankId, images, text)
+      SELECT ${firstId} + wanted.key, ${bankId}, images, text
+      FROM json_each(${JSON.stringify(batch)}) AS wanted CROSS JOIN questionSearch ON questionId = wanted.value`);
     await tx.insert('questionVersions', versions, { undoable: false });
     await tx.insert('questionTags', links, { undoable: false });
   }

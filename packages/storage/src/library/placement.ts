@@ -1,5 +1,5 @@
-// Moves questions between folders and banks, and changes their order.
-import { type QuestionSelection, Refusal } from '@aqb/domain';
+// Moves questions between folders and banks.
+import type { QuestionSelection } from '@aqb/domain';
 
 import { listOf, type Sql, sql } from '../core/sql';
 import type { Transaction } from '../core/transaction';
@@ -52,52 +52,4 @@ export async function moveQuestions(
   });
   const carried = await carryToBank(tx, chosen, to.bankId, () => to.folderId);
   return refiled.length + carried.length;
-}
-
-export type Spot = 'start' | 'end' | { before: number } | { after: number };
-
-/** Once neighbours have to give way, enough of them do that the next few moves fit as well. */
-const ROOMY_GAP = 16;
-
-/** Gathers the chosen questions of one bank at a spot in its order. Resolves to how many there were. */
-export async function reorderQuestions(
-  tx: Transaction,
-  selection: QuestionSelection,
-  spot: Spot,
-): Promise<number> {
-  const ids = await selectedIds(tx, selection);
-  const [bankId, otherBankId] = await tx.column<number>(
-    sql`SELECT DISTINCT +bankId FROM questions WHERE id IN ${listOf(ids)}`,
-  );
-  if (bankId === undefined) return 0;
-  if (otherBankId !== undefined) throw new Refusal('Choose questions from one bank to reorder them.');
-
-  const others = await tx.json<[id: number, position: number][]>(sql`
-    SELECT json_group_array(json_array(id, position) ORDER BY position, id) FROM questions
-    WHERE bankId = ${bankId} AND deleted = 0 AND id NOT IN ${listOf(ids)}`);
-  const at = indexOfSpot(
-    others.map(([id]) => id),
-    spot,
-  );
-  const followers = others.slice(at);
-  const floor = others[at - 1]?.[1] ?? (followers[0]?.[1] ?? 0) - (ids.length + 1) * POSITION_GAP;
-
-  const stays = followers.findIndex(
-    ([, position], index) => position - floor > (ids.length + index) * (index === 0 ? 1 : ROOMY_GAP),
-  );
-  const moving = [...ids, ...followers.slice(0, stays < 0 ? undefined : stays).map(([id]) => id)];
-  const ceiling = followers[stays]?.[1];
-  const gap = ceiling === undefined ? POSITION_GAP : Math.floor((ceiling - floor) / (moving.length + 1));
-  await tx.updateEach(
-    'questions',
-    moving.map((id, index) => ({ id, position: floor + (index + 1) * gap })),
-  );
-  return ids.length;
-}
-
-function indexOfSpot(ids: readonly number[], spot: Spot): number {
-  if (typeof spot === 'string') return spot === 'start' ? 0 : ids.length;
-  const index = ids.indexOf('before' in spot ? spot.before : spot.after);
-  if (index < 0) throw new Refusal('Choose a question of the same bank that is not among those being moved.');
-  return 'before' in spot ? index : index + 1;
 }

@@ -14,6 +14,10 @@ const SORT_KEYS: Record<QuestionSort, string[]> = {
   missed: ['-wrongCount', 'bankId', 'position', 'id'],
 };
 
+/** Within one bank its id is left out, as SQLite would then not seek to the position in its index. */
+const sortKeyOf = ({ filter, sort }: QuestionListing) =>
+  SORT_KEYS[sort].filter((part) => part !== 'bankId' || filter.bankId === undefined);
+
 /** Up to this many matches, sorting them all is quicker than walking the list to meet them. */
 const FEW = 1_000;
 
@@ -62,13 +66,13 @@ export const countQuestions = async (db: Reader, filter: QuestionFilter): Promis
 /** The page that follows `after`, and how many questions the whole list holds. */
 export async function findQuestions(
   db: Reader,
-  { filter, sort }: QuestionListing,
+  listing: QuestionListing,
   after?: Pick<ListedQuestion, 'sortKey'>,
   limit = 50,
 ): Promise<{ items: ListedQuestion[]; total: number }> {
-  const { total, where } = await match(db, filter);
+  const { total, where } = await match(db, listing.filter);
   if (total === 0) return { items: [], total };
-  const key = raw(SORT_KEYS[sort].join());
+  const key = raw(sortKeyOf(listing).join());
   const follows = after && sql`(${key}) > (${joinSql(after.sortKey.map((part) => sql`${part}`))})`;
   const rows = await db.all<{ id: number; sortKey: string }>(sql`
     SELECT id, json_array(${key}) AS sortKey FROM questions WHERE ${allOf(where, follows)} ORDER BY ${key} LIMIT ${limit}`);
@@ -86,14 +90,15 @@ export async function findQuestions(
 /** The questions on either side of one, which need not match the filter any longer. */
 export async function neighboursOf(
   db: Reader,
-  { filter, sort }: QuestionListing,
+  listing: QuestionListing,
   id: number,
 ): Promise<{ previous: number | null; next: number | null }> {
-  const key = raw(SORT_KEYS[sort].join());
+  const parts = sortKeyOf(listing);
+  const key = raw(parts.join());
   const nearest = (side: '<' | '>', direction: 'ASC' | 'DESC') =>
     db.value<number>(sql`
-      SELECT id FROM questions WHERE ${filterCondition(filter, 'walk')}
+      SELECT id FROM questions WHERE ${filterCondition(listing.filter, 'walk')}
       AND (${key}) ${raw(side)} (SELECT ${key} FROM questions WHERE id = ${id})
-      ORDER BY ${raw(SORT_KEYS[sort].map((part) => `${part} ${direction}`).join())} LIMIT 1`);
+      ORDER BY ${raw(parts.map((part) => `${part} ${direction}`).join())} LIMIT 1`);
   return { previous: await nearest('<', 'DESC'), next: await nearest('>', 'ASC') };
 }
