@@ -4,7 +4,7 @@ import { defineConfig } from 'vitest/config';
 export default defineConfig({
   test: {
     include: ['packages/**/*.test.ts', 'apps/server/**/*.test.ts'],
-    globalSetup: 'scripts/test-scratch.js',
+    globalSetup: ['scripts/test-scratch.js', 'apps/server/testing/build-first.js'],
     testTimeout: 120_000,
     hookTimeout: 120_000,
   },

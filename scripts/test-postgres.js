@@ -10,6 +10,7 @@ import { dirname, join } from 'node:path';
 import { attempt, findOnPath } from './run.js';
 
 const DEBIAN_VERSIONS = '/usr/lib/postgresql';
+const WITHOUT_DATABASE = '**/{commands,providers}/**';
 
 function findPrograms() {
   const versions = existsSync(DEBIAN_VERSIONS) ? readdirSync(DEBIAN_VERSIONS).sort((a, b) => b - a) : [];
@@ -68,7 +69,8 @@ try {
   const options = `-p ${port} -h 127.0.0.1 -k '' -N 400 -F`;
   postgres('pg_ctl', 'start', '-D', data, '-l', 'log', '-o', options);
   const env = { TEST_DATABASE_URL: `postgres://test:${password}@127.0.0.1:${port}/postgres` };
-  const filters = process.argv.length > 2 ? process.argv.slice(2) : ['apps/server'];
+  const filters =
+    process.argv.length > 2 ? process.argv.slice(2) : ['apps/server', '--exclude', WITHOUT_DATABASE];
   process.exitCode = attempt('vitest', ['run', ...filters], { env }) ? 0 : 1;
 } finally {
   if (existsSync(join(data, 'postmaster.pid'))) postgres('pg_ctl', 'stop', '-D', data, '-m', 'immediate');

@@ -1,6 +1,4 @@
 // Kills a real server while it waits for the model.
-import { rm } from 'node:fs/promises';
-
 import { API_PATHS } from '@aqb/domain';
 import { expect, it, onTestFinished } from 'vitest';
 
@@ -27,7 +25,6 @@ it('refunds a call once and finishes an import after a kill, whichever instance 
   onTestFinished(async () => {
     await Promise.all(running.map((server) => server.stop('SIGKILL')));
     endpoint.close();
-    await rm(environment.DATA_DIR, { recursive: true });
   });
 
   const urls = [victim.url];
@@ -60,7 +57,7 @@ it('refunds a call once and finishes an import after a kill, whichever instance 
     'grade -5',
   ]);
 
-  expect(await Promise.all(heirs.map((heir) => heir.stop('SIGTERM')))).toEqual(heirs.map(() => 0));
+  for (const heir of heirs) expect(await heir.stop()).toMatchObject({ failed: false, complaint: '' });
   expect((await runCommand(environment, 'grant', user.email, '1')).output).toBe(
     `${user.email} now has 81 credits.\n`,
   );

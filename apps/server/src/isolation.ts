@@ -4,7 +4,7 @@ import { Worker } from 'node:worker_threads';
 
 import { Refusal } from '@aqb/domain';
 
-import { scriptArguments } from './paths';
+import { builtScript } from './paths';
 
 export interface Caps {
   seconds: number;
@@ -18,7 +18,7 @@ export class CutShort extends Error {}
 
 /** Runs `workers/<worker>`, whose task `serveTask` names. A `Refusal` comes back as one. */
 export function runIsolated<Result>(worker: string, input: unknown, caps: Caps): Promise<Result> {
-  const child = spawn(process.execPath, scriptArguments(`workers/${worker}`), {
+  const child = spawn(process.execPath, [builtScript(`workers/${worker}`)], {
     stdio: ['ignore', 'ignore', 'ignore', 'ipc'],
     serialization: 'advanced',
     timeout: caps.seconds * 1000,

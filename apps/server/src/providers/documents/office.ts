@@ -2,6 +2,9 @@
 import { Refusal } from '@aqb/domain';
 import { parseOffice, type OfficeContentNode, type OfficeError, type SupportedFileType } from 'officeparser';
 
+/** As many as fit in the worker's memory, so that a larger file is refused before it is parsed. */
+const MOST_ELEMENTS = 1_300_000;
+
 const SCRIPTABLE = '0123456789+-−=()';
 const SCRIPTS = {
   superscript: { glyphs: '⁰¹²³⁴⁵⁶⁷⁸⁹⁺⁻⁻⁼⁽⁾', mark: '^' },
@@ -47,6 +50,7 @@ export async function readOfficeText(bytes: Uint8Array, extension: string): Prom
     ignoreComments: true,
     ignoreHeadersAndFooters: true,
     ignoreSlideMasters: true,
+    decompressionLimits: { maxXmlElements: MOST_ELEMENTS },
     onWarning: () => {},
   }).catch((error: OfficeError) => {
     throw new Refusal(explain(error, extension));

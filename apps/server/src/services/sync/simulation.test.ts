@@ -7,8 +7,12 @@ import { afterAll, beforeAll, expect, it } from 'vitest';
 import { startTestServer } from '../../../testing';
 import { openSyncDevice } from '../../../testing/sync-device';
 
-/** SYNC_SEEDS=500 runs a long round. */
-const SEEDS = Array.from({ length: Number(process.env.SYNC_SEEDS ?? 6) }, (_, index) => index + 1);
+// SYNC_SEEDS=500 runs a long round. The devices do the merging, so a second database needs fewer seeds.
+const { SYNC_SEEDS, TEST_DATABASE_URL } = process.env;
+const SEEDS = Array.from(
+  { length: Number(SYNC_SEEDS ?? (TEST_DATABASE_URL ? 2 : 6)) },
+  (_, index) => index + 1,
+);
 const STEPS = 120;
 
 let server;
@@ -68,6 +72,7 @@ function actionsFor(tx, choose, world) {
       await storage.saveNoteText(tx, base.id, {
         base,
         text: { title: '', markdown: `${base.markdown} ${added}` },
+        startsEdit: choose([true, false]),
       });
       world.noteWords.push(added);
     },
