@@ -1,17 +1,26 @@
 // Runs the app's phone code under jest-expo's iOS and Android presets.
 require('./formula-styles');
 
+const SCRIPTS = '\\.[jt]sx?$';
+
 const project = (platform) => {
   const { watchPlugins, ...preset } = require(`jest-expo/${platform}/jest-preset`);
+  const [babel, options] = preset.transform[SCRIPTS];
+  // Metro turns import() into a require of the one bundle, and Jest has to be told to.
+  const plugins = ['@babel/plugin-transform-dynamic-import'];
   return {
     ...preset,
     testMatch: ['<rootDir>/test/**/*.test.{ts,tsx}'],
     setupFiles: [...preset.setupFiles, '<rootDir>/test/native-modules.ts'],
     setupFilesAfterEnv: ['<rootDir>/test/fresh-install.ts'],
-    transform: { ...preset.transform, '\\.mjs$': preset.transform['\\.[jt]sx?$'] },
+    transform: {
+      ...preset.transform,
+      [SCRIPTS]: [babel, { ...options, plugins }],
+      '\\.mjs$': [babel, options],
+    },
     // Most of the app's libraries ship only as ES modules, so all are compiled but these.
     transformIgnorePatterns: [
-      '/node_modules/(better-sqlite3|react|react-test-renderer|@babel|@react-native/babel-preset|react-native-worklets/plugin|date-fns)/',
+      '/node_modules/(better-sqlite3|canvaskit-wasm|react|react-test-renderer|@babel|@react-native/babel-preset|react-native-worklets/plugin|date-fns)/',
     ],
   };
 };

@@ -8,13 +8,18 @@ import { Dimensions } from 'react-native';
 import { useDatabase } from '../src/stores/database';
 import { useOpenDialogs } from '../src/stores/dialogs';
 import { deviceFolder } from './sqlite';
+import { PHONE } from './windows';
 
 // The first render compiles React Native's components as it meets them.
 configure({ asyncUtilTimeout: 30_000 });
 
+const complaints = [];
+// The database and the timers are real, so updates come between a test's steps, where no act() can wrap them.
+console.error = console.warn = (...parts) => /not wrapped in act/.test(parts[0]) || complaints.push(parts);
+
 beforeEach(() => {
   mkdirSync(deviceFolder, { recursive: true });
-  Dimensions.set({ window: { width: 390, height: 844, scale: 3, fontScale: 1 } });
+  Dimensions.set({ window: { ...PHONE, scale: 3, fontScale: 1 } });
 });
 
 afterEach(async () => {
@@ -24,4 +29,5 @@ afterEach(async () => {
   useOpenDialogs.setState({ dialogs: [] });
   await AsyncStorage.clear();
   rmSync(deviceFolder, { recursive: true, force: true });
+  expect(complaints.splice(0)).toEqual([]);
 });

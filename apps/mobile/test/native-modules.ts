@@ -27,10 +27,17 @@ jest.mock('@react-native-async-storage/async-storage', () =>
   require('@react-native-async-storage/async-storage/jest/async-storage-mock'),
 );
 jest.mock('react-native-keyboard-controller', () => require('react-native-keyboard-controller/jest'));
-jest.mock(
-  'react-native-safe-area-context',
-  () => require('react-native-safe-area-context/jest/mock').default,
-);
+jest.mock('react-native-safe-area-context', () => {
+  const library = require('react-native-safe-area-context/jest/mock').default;
+  return {
+    ...library,
+    SafeAreaProvider({ children }) {
+      const window = require('react-native').useWindowDimensions();
+      const insets = require('./windows').insetsOf(window);
+      return library.SafeAreaProvider({ children, initialMetrics: { insets, frame: window } });
+    },
+  };
+});
 jest.mock('react-native-worklets', () => require('react-native-worklets/src/mock'));
 jest.mock('react-native-webview', () => ({ WebView: 'WebView' }));
 

@@ -6,6 +6,7 @@ import { Platform, TextInput } from 'react-native';
 import { getStore } from '../src/stores/database';
 import { askToConfirm } from '../src/stores/dialogs';
 import { chooseFromMenu, find, press, pressAndroidBack, resizeWindow, startApp, type } from './steps';
+import { PHONE, TABLET } from './windows';
 
 const heading = (name: string) => screen.queryByRole('heading', { name });
 
@@ -52,12 +53,12 @@ test('a field in a sheet is never handed its old text after a keystroke', async 
 
 test('an open page stays open as the window changes between one pane and two', async () => {
   await startApp();
-  await resizeWindow(1180, 820);
+  await resizeWindow(TABLET);
   await press('tab', 'Me');
   await press('button', 'About');
   expect([heading('Me'), heading('About')]).not.toContain(null);
 
-  await resizeWindow(390, 844);
+  await resizeWindow(PHONE);
   expect(heading('Me')).toBeNull();
   await press('button', 'Back');
   expect(await find('heading', 'Me')).toBeOnTheScreen();
@@ -81,11 +82,11 @@ if (Platform.OS === 'android') {
 
   test('Back closes a sheet before the page that began to listen after it', async () => {
     await startApp();
-    await resizeWindow(1180, 820);
+    await resizeWindow(TABLET);
     await press('tab', 'Me');
     await press('button', 'About');
     act(() => void askToConfirm({ title: 'Sure?', confirmLabel: 'Yes' }));
-    await resizeWindow(390, 844);
+    await resizeWindow(PHONE);
     await pressAndroidBack();
     expect(heading('Sure?')).toBeNull();
     expect(heading('About')).toBeOnTheScreen();

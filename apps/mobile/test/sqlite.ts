@@ -1,12 +1,13 @@
 // The calls that the app makes to expo-sqlite, answered by better-sqlite3.
-import { mkdtempSync } from 'node:fs';
+import { randomUUID } from 'node:crypto';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 
 import Database from 'better-sqlite3';
 import { Platform } from 'react-native';
 
-export const deviceFolder = mkdtempSync(join(tmpdir(), 'aqb-phone-'));
+/** It exists only while a test runs. */
+export const deviceFolder = join(tmpdir(), `aqb-phone-${randomUUID()}`);
 
 // The rows come from outside Jest's sandbox, and are copied so that they compare equal to its own objects.
 const copyOf = (rows) => Array.from(rows, (row) => ({ ...row }));

@@ -34,5 +34,9 @@ export async function chooseFromMenu(label: string, title: string) {
 
 export const pressAndroidBack = () => act(async () => DeviceEventEmitter.emit('hardwareBackPress'));
 
-export const resizeWindow = (width: number, height: number) =>
-  act(async () => Dimensions.set({ window: { width, height, scale: 2, fontScale: 1 } }));
+export const resizeWindow = (size) =>
+  act(async () => Dimensions.set({ window: { ...size, scale: 2, fontScale: 1 } }));
+
+/** Nothing is laid out here, so a view is told its size. The nearest one that asks for it hears. */
+export const layOut = (view, layout) =>
+  act(async () => fireEvent(view, 'layout', { nativeEvent: { layout: { x: 0, y: 0, ...layout } } }));

@@ -80,8 +80,9 @@ interface PopoverProps {
 
 function Popover({ label, anchor, actions, onClose }: PopoverProps) {
   const styles = useStyles();
-  const { height } = useWindowDimensions();
-  const left = Math.max(space.sm, anchor.x + anchor.width - POPOVER_WIDTH);
+  const { width, height } = useWindowDimensions();
+  // The window may have narrowed since the anchor was measured.
+  const left = Math.max(space.sm, Math.min(width - space.sm, anchor.x + anchor.width) - POPOVER_WIDTH);
   const below = anchor.y + anchor.height;
   const fitsBelow = below + actions.length * TOUCH_TARGET + space.md < height;
   const place =

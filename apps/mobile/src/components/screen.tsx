@@ -24,6 +24,7 @@ import { READING_WIDTH, space, themedStyles } from '../theme';
 import { IconButton } from './button';
 import { Header } from './header';
 import { PaneContext } from './list-detail';
+import { TextScale } from './text-scale';
 
 const FooterHeightContext = createContext(0);
 
@@ -80,7 +81,9 @@ export function Screen({ title, subtitle, leading, onBack, actions, footer, chil
           style={styles.footer}
           onLayout={(event) => setFooterHeight(event.nativeEvent.layout.height)}
         >
-          <View style={styles.footerContent}>{footer}</View>
+          <View style={styles.footerContent}>
+            <TextScale within="pinned">{footer}</TextScale>
+          </View>
         </KeyboardStickyView>
       )}
     </View>

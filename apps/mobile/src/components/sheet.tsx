@@ -20,6 +20,7 @@ import { IconButton } from './button';
 import { CrashBoundary } from './crash-boundary';
 import { Header } from './header';
 import { Layer } from './layers';
+import { TextScale } from './text-scale';
 
 interface SheetProps {
   /** Leave it out to show the sheet for as long as it is rendered. */
@@ -109,7 +110,11 @@ function Panel({ title, subtitle, onClose, leading, footer, fill, children }: Sh
               <CrashBoundary>{children}</CrashBoundary>
             </ScrollView>
           )}
-          {footer && <View style={styles.footer}>{footer}</View>}
+          {footer && (
+            <View style={styles.footer}>
+              <TextScale within="pinned">{footer}</TextScale>
+            </View>
+          )}
         </Animated.View>
       </View>
     </KeyboardAvoidingView>
