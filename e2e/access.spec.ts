@@ -1,10 +1,13 @@
+// Reach and size of controls on the smallest screen, and use by keyboard alone.
 import type { Locator, Page } from '@playwright/test';
 
 import {
   button,
   expect,
+  expectControlsToFit,
   heading,
   importBank,
+  onPhoneOnly,
   openMePage,
   openTab,
   questionRows,
@@ -17,29 +20,6 @@ import {
 const QUESTIONS = `question,a,b,answer,tags,folder
 Why is the sky blue?,,,Short waves scatter most.,light,Optics
 Which planet is the largest?,Mars,Jupiter,B,planets,Astronomy`;
-
-const CONTROLS =
-  'button, input, textarea, [role=button], [role=checkbox], [role=radio], [role=switch], [role=tab]';
-
-/** Every control on show is 44 points each way and within the screen, unless its row scrolls sideways. */
-async function expectControlsToFit(page: Page) {
-  const faults = () =>
-    page
-      .locator(CONTROLS)
-      .filter({ visible: true })
-      .evaluateAll((controls) => {
-        const scrolls = (element: Element | null): boolean =>
-          !!element && (getComputedStyle(element).overflowX === 'auto' || scrolls(element.parentElement));
-        return controls
-          .filter((control) => {
-            const { width, height, left, right } = control.getBoundingClientRect();
-            const outside = left < 0 || right > innerWidth;
-            return Math.round(Math.min(width, height)) < 44 || (outside && !scrolls(control));
-          })
-          .map((control) => control.ariaLabel ?? control.textContent);
-      });
-  await expect.poll(faults).toEqual([]);
-}
 
 /** Presses Tab until the control has the focus. */
 async function tabTo(page: Page, control: Locator) {
@@ -58,7 +38,7 @@ async function pressByKeyboard(page: Page, control: Locator) {
 }
 
 test('controls are large enough and in reach on a screen 320 wide', async ({ page }) => {
-  test.skip(test.info().project.name !== 'phone', 'It sets its own size.');
+  onPhoneOnly();
   await page.setViewportSize({ width: 320, height: 568 });
   await importBank(page, 'Science', QUESTIONS);
   const expectScreen = async (landmark: Locator) => {
@@ -69,6 +49,7 @@ test('controls are large enough and in reach on a screen 320 wide', async ({ pag
   await expectScreen(questionRows(page, 'sky'));
   await questionRows(page, 'planet').click();
   await expectScreen(button(page, 'Save'));
+  await expect(heading(page, 'Edit question'), 'on one line').toHaveCSS('height', '22px');
   await button(page, 'Back').click();
   await startPractice(page);
   await expectScreen(button(page, /^AI grade/));

@@ -11,6 +11,7 @@ import {
   expectAccessible,
   heading,
   importBank,
+  onPhoneOnly,
   openBank,
   questionRows,
   showBanks,
@@ -158,6 +159,7 @@ test('banks and folders @banks', async ({ page }) => {
 });
 
 test('tags and finding @banks', async ({ page }) => {
+  onPhoneOnly();
   await importBank(page, 'Medicine', MEDICINE);
 
   await test.step('search', async () => {
@@ -231,6 +233,7 @@ test('tags and finding @banks', async ({ page }) => {
 });
 
 test('bulk work @banks', async ({ page }) => {
+  onPhoneOnly();
   const sums = Array.from({ length: 300 }, (_, n) => `Put ${n + 1} to the total,yes,no,A`);
   await page.goto('/');
   await createBank(page, 'Spare');

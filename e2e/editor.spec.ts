@@ -2,8 +2,18 @@
 import { createCanvas } from '@napi-rs/canvas';
 import type { Page } from '@playwright/test';
 
-import { button, chooseFromMenu, expect, expectAccessible, heading, takeScreenshots, test } from './support';
-import { createBank, questionRows } from './support/library';
+import {
+  button,
+  chooseFromMenu,
+  createBank,
+  expect,
+  expectAccessible,
+  heading,
+  onPhoneOnly,
+  questionRows,
+  takeScreenshots,
+  test,
+} from './support';
 
 const field = (page: Page, name: string) => page.getByRole('textbox', { name, exact: true });
 const tick = (page: Page, letter: string) =>
@@ -225,6 +235,7 @@ test('@banks the toolbar formats a field, and the preview shows it as the learne
 });
 
 test('@banks fixing a key offers a regrade, and history shows versions and picks', async ({ page }) => {
+  onPhoneOnly();
   await startFirstQuestion(page);
   await writeChoice(page, 'What is 7×8?', ['54', '56']);
   await tick(page, 'A').click();

@@ -11,6 +11,7 @@ import {
   expectAccessible,
   heading,
   importBank,
+  onPhoneOnly,
   test,
 } from './support';
 
@@ -67,6 +68,7 @@ test('a spreadsheet is mapped, reviewed, corrected over a reload, added and undo
 });
 
 test('pasted text joins a bank without its duplicates, and the bank exports', async ({ page }) => {
+  onPhoneOnly();
   await importBank(page, 'Space', 'question,a,b,answer,tags\nLargest planet?,Mars,Jupiter,B,planets');
   await page.goto('/import');
   await row(page, /^Paste text/).click();

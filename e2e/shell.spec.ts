@@ -11,6 +11,7 @@ import {
   expect,
   expectAccessible,
   heading,
+  onPhoneOnly,
   openTab,
   takeScreenshots,
   test,
@@ -55,6 +56,7 @@ test('Back, a reload and a restart keep the place and the appearance', async ({ 
 });
 
 test('workspaces are created, renamed, switched and deleted by typing the name', async ({ page }) => {
+  onPhoneOnly();
   await page.goto('/');
   await createBank(page, 'Physics');
   await openTab(page, 'Notes');

@@ -91,6 +91,7 @@ const styles = StyleSheet.create({
     maxWidth: '100%',
     justifyContent: 'center',
     paddingVertical: 3,
+    borderRadius: radius.pill,
   },
   pill: {
     minHeight: 32,

@@ -2,7 +2,7 @@
 import { useEffect, useState, type ReactNode, type Ref } from 'react';
 import { TextInput, View, type TextInputProps } from 'react-native';
 
-import { fonts, radius, space, themedStyles, TOUCH_TARGET, usePalette } from '../theme';
+import { AS_TYPED, fonts, radius, space, themedStyles, TOUCH_TARGET, usePalette } from '../theme';
 import { IconButton } from './button';
 import { Icon } from './icon';
 import { Column, Row } from './layout';
@@ -76,7 +76,7 @@ export function TextField({
           {label}
         </Text>
       )}
-      <View style={[styles.box, focused && styles.focused, !!error && styles.invalid]}>
+      <View style={[styles.box, !!error && styles.invalid, focused && styles.focused]}>
         <Input
           aria-label={label}
           placeholderTextColor={colors.secondary}
@@ -147,9 +147,10 @@ const useStyles = themedStyles((colors) => ({
     borderWidth: 1,
     borderColor: colors.hairline,
   },
-  focused: { borderColor: colors.accent },
+  focused: { borderColor: colors.accent, boxShadow: `0 0 0 1px ${colors.accent}` },
   invalid: { borderColor: colors.tones.wrong.text },
   input: {
+    ...AS_TYPED,
     flex: 1,
     minWidth: 0,
     minHeight: TOUCH_TARGET,

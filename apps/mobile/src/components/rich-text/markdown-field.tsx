@@ -22,8 +22,6 @@ import { RichText } from './rich-text';
 
 // A phone's field grows with its text by itself.
 const GROWING = Platform.OS === 'web' && ({ fieldSizing: 'content' } as TextStyle);
-// Inter would draw a typed -> as an arrow.
-const AS_TYPED: TextStyle = { fontVariant: ['no-contextual'] };
 
 interface MarkdownFieldProps {
   label: string;
@@ -104,7 +102,7 @@ export function MarkdownField({
           setEdited(undefined);
         }}
         onFocus={() => useActiveField.setState({ field: handle })}
-        style={[GROWING, AS_TYPED, minHeight !== undefined && { minHeight }]}
+        style={[GROWING, minHeight !== undefined && { minHeight }]}
       />
       {preview && <FieldPreview label={field.label} markdown={value} />}
     </Column>

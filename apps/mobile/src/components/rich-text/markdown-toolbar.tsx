@@ -34,11 +34,12 @@ const TOOLS: { icon: IconName; label: string; edit: TextEdit }[] = [
   { icon: 'table', label: 'Table', edit: insertTable },
 ];
 
-function Strip({ style, children }: { style: ViewStyle; children: ReactNode }) {
+/** While its buttons are disabled, the strip itself takes the focus, so that a keyboard can still scroll it. */
+function Strip({ style, idle, children }: { style: ViewStyle; idle?: boolean; children: ReactNode }) {
   return (
     <ScrollView
       horizontal
-      tabIndex={0}
+      tabIndex={idle ? 0 : undefined}
       keyboardShouldPersistTaps="always"
       showsHorizontalScrollIndicator={false}
       contentContainerStyle={style}
@@ -70,7 +71,7 @@ export function MarkdownToolbar() {
           ))}
         </Strip>
       )}
-      <Strip style={styles.tools}>
+      <Strip style={styles.tools} idle={!field}>
         <IconButton
           icon="formula"
           label="Formula"

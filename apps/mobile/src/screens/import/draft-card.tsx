@@ -61,7 +61,7 @@ export const DraftCard = memo(function DraftCard({ draft, open, onOpen, onAccept
       </Row>
       <Row wrap>
         {problem ? (
-          <Badge label="Tap to fix" tone="partial" />
+          <Badge label="Left out unless fixed" tone="partial" />
         ) : (
           <Badge label={QUESTION_TYPE_NAMES[question.type]} />
         )}
