@@ -29,14 +29,18 @@ export async function expectControlsToFit(page: Page) {
   const misfits = (selector: string) => {
     const scrolls = (element: Element | null): boolean =>
       !!element && (getComputedStyle(element).overflowX === 'auto' || scrolls(element.parentElement));
-    return [...document.querySelectorAll(selector)]
-      .filter((control) => control.checkVisibility() && !control.closest('[inert], [aria-hidden=true]'))
-      .flatMap((control) => {
-        const { width, height, left, right } = control.getBoundingClientRect();
-        const name = control.ariaLabel ?? control.textContent;
-        if (Math.round(Math.min(width, height)) < 44) return `${name} is ${width} × ${height}`;
-        return (left < 0 || right > innerWidth) && !scrolls(control) ? `${name} is off the screen` : [];
-      });
+    return (
+      [...document.querySelectorAll(selector)]
+        .filter((control) => control.checkVisibility() && !control.closest('[inert], [aria-hidden=true]'))
+        // A strip of tape is as large as the learner drew it.
+        .filter((control) => control.ariaLabel !== 'Peek under tape')
+        .flatMap((control) => {
+          const { width, height, left, right } = control.getBoundingClientRect();
+          const name = control.ariaLabel ?? control.textContent;
+          if (Math.round(Math.min(width, height)) < 44) return `${name} is ${width} × ${height}`;
+          return (left < 0 || right > innerWidth) && !scrolls(control) ? `${name} is off the screen` : [];
+        })
+    );
   };
   await expect.poll(() => page.evaluate(misfits, CONTROLS)).toEqual([]);
 }
