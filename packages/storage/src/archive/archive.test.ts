@@ -159,6 +159,43 @@ describe('merging and replacing', () => {
     expect(JSON.stringify((await allRecords(store)).noteVersions)).toContain('Newer text');
   });
 
+  it('replaces one bank without renaming the workspace and tags that it shares', async () => {
+    const { store, write, clock, workspaceId, bankId } = await sampleDevice();
+    const bytes = await exported(store, { kind: 'banks', id: bankId });
+    const tags = () => store.read((db) => storage.listTags(db, workspaceId));
+    clock.offset += DAY;
+    await write(storage.renameWorkspace, workspaceId, 'Finals');
+    await write(storage.renameTag, (await tags())[0].id, 'optics');
+    await write(storage.describeBank, bankId, 'Renamed', '');
+
+    await restore(store, bytes, 'replace');
+    expect(await store.read(storage.listWorkspaces)).toMatchObject([{ name: 'Finals' }]);
+    expect((await tags()).map(({ name }) => name)).toEqual(['optics', '光']);
+    expect(await store.read((db) => storage.listBanks(db, workspaceId))).toMatchObject([{ name: 'Physics' }]);
+  });
+
+  it('never lets an old undo point a restored question at a version that was purged', async () => {
+    const { store, write, bankId } = await sampleDevice();
+    const [id] = await write(storage.addQuestions, { bankId, folderId: null }, [choiceQuestion('First')]);
+    const edit = [{ id, content: choiceQuestion('Second') }];
+    const { changeId } = await store.change('Edited', (tx) => storage.rewriteQuestions(tx, edit));
+    const read = () => store.read((db) => storage.readQuestion(db, id));
+    const { versionId } = await read();
+    await write(storage.submitAnswer, {
+      runId: null,
+      versionId,
+      answer: { selectedKeys: ['A'] },
+      durationSec: 1,
+    });
+    const bytes = await exported(store);
+    await write(storage.deleteQuestions, { ids: [id] });
+    await write(storage.purgeRecords, 'questions', [id]);
+    await restore(store, bytes);
+
+    expect(await write(storage.undoChange, changeId)).toMatchObject({ blocked: true });
+    expect((await read()).content.stem).toBe('Second');
+  });
+
   it('changes nothing when cancelled at any point', async () => {
     const { store, workspaceId } = await openDevice();
     await store.write((tx) => storage.createBank(tx, workspaceId, 'Mine'));

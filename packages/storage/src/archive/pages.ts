@@ -8,8 +8,9 @@ import {
   stampsOf,
 } from '@aqb/domain';
 
+import { idsWhere } from '../core/ids';
 import type { Reader } from '../core/reader';
-import { inBatches, listOf, raw, type Sql, sql } from '../core/sql';
+import { inBatches, listOf, raw, sql } from '../core/sql';
 import { readRecords } from '../records/read';
 import { listRecordIds, type RecordScope } from '../records/scope';
 
@@ -33,16 +34,13 @@ interface Part {
   outside: boolean;
 }
 
-const idsOf = (db: Reader, kind: RecordKind, where: Sql) =>
-  db.json<number[]>(sql`SELECT json_group_array(id ORDER BY id) FROM ${raw(kind)} WHERE ${where}`);
-
 /** A bank that has moved leaves tags behind in its old workspace, and notes there that link to its questions. */
 async function closeOver(db: Reader, parts: Part[]): Promise<Part[]> {
   const partOf = (kind: RecordKind) => parts.find((part) => part.kind === kind) as Part;
   const inScope = (kind: RecordKind) => sql`id IN ${listOf(partOf(kind).ids)}`;
   const narrow = async (kind: RecordKind, field: string, target: RecordKind) => {
     const where = sql`${inScope(kind)} AND ${raw(field)} IN ${listOf(partOf(target).ids)}`;
-    partOf(kind).ids = await idsOf(db, kind, where);
+    partOf(kind).ids = await idsWhere(db, kind, where);
   };
   await narrow('tags', 'workspaceId', 'workspaces');
   await narrow('questionTags', 'tagId', 'tags');
@@ -55,7 +53,7 @@ async function closeOver(db: Reader, parts: Part[]): Promise<Part[]> {
     ['workspaceId', 'workspaces'],
   ] as const) {
     const named = sql`id IN (SELECT ${raw(field)} FROM ${raw(naming.kind)} WHERE id IN ${listOf(naming.ids)})`;
-    naming = { kind, ids: await idsOf(db, kind, sql`${named} AND NOT ${inScope(kind)}`), outside: true };
+    naming = { kind, ids: await idsWhere(db, kind, sql`${named} AND NOT ${inScope(kind)}`), outside: true };
     shells.push(naming);
   }
   return [...parts, ...shells];

@@ -63,6 +63,15 @@ async function watchNoteTexts(tx: Transaction): Promise<() => Promise<void>> {
 const NOT_RESTORED = sql`id NOT IN (
   SELECT id FROM workspaces WHERE uuid IN (SELECT uuid FROM stagedRecords WHERE ${stagedFrom('archive', 'workspaces')}))`;
 
+/** A bank shares its workspace and tags with other banks, so replacing it leaves those that exist as they are. */
+async function unstageShared(tx: Transaction): Promise<void> {
+  for (const kind of ['workspaces', 'tags'] as const) {
+    await tx.run(sql`
+      DELETE FROM stagedRecords WHERE ${stagedFrom('archive', kind)}
+      AND uuid IN (SELECT uuid FROM ${raw(kind)} WHERE deleted = 0)`);
+  }
+}
+
 export interface RestorePlan {
   mode: RestoreMode;
   scope: RecordScope['kind'];
@@ -95,6 +104,7 @@ export async function restoreRecords(
       const total = await tx.count(sql`SELECT count(*) FROM stagedRecords WHERE source = 'archive'`);
       let done = 0;
       if (!holdsWork) await dropUntouchedStarter(tx, NOT_RESTORED);
+      if (scope === 'banks' && mode === 'replace') await unstageShared(tx);
       const keepOverwrittenTexts = await watchNoteTexts(tx);
       const { written, orphaned } = await applyStaged(tx, 'archive', {
         mode,

@@ -1,5 +1,6 @@
 // Works out every derived value afresh, and counts those that were wrong.
-import { listOf, raw, type Sql, sql } from '../core/sql';
+import { idsWhere } from '../core/ids';
+import { listOf, type Sql, sql } from '../core/sql';
 import type { Transaction } from '../core/transaction';
 import { refreshNoteSearch } from '../derived/note-search';
 import { refreshProgress } from '../derived/progress';
@@ -16,18 +17,15 @@ async function countRebuilt(tx: Transaction, rows: Sql, rebuild: () => Promise<v
   return count;
 }
 
-const idsOf = (tx: Transaction, table: string, where: string) =>
-  tx.json<number[]>(sql`SELECT json_group_array(id) FROM ${raw(table)} WHERE ${raw(where)}`);
-
 async function rebuildQuestions(tx: Transaction): Promise<void> {
-  const ids = await idsOf(tx, 'questions', 'NOT purged');
+  const ids = await idsWhere(tx, 'questions', sql`NOT purged`);
   await tx.run(sql`DELETE FROM questionSearch WHERE questionId NOT IN ${listOf(ids)}`);
   await refreshQuestionSearch(tx, ids);
-  await refreshProgress(tx, await idsOf(tx, 'questions', 'mergedIntoId IS NULL'));
+  await refreshProgress(tx, await idsWhere(tx, 'questions', sql`mergedIntoId IS NULL`));
 }
 
 async function rebuildNotes(tx: Transaction): Promise<void> {
-  await refreshNoteSearch(tx, await idsOf(tx, 'notes', 'NOT purged'));
+  await refreshNoteSearch(tx, await idsWhere(tx, 'notes', sql`NOT purged`));
 }
 
 async function rebuildDailyResults(tx: Transaction): Promise<void> {

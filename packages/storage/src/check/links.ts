@@ -1,15 +1,17 @@
 // Mends records that name something which is not there. Whatever holds a learner's work is kept and rehomed.
 import { fieldsOf, RECORD_KINDS, type RecordKind, targetOf, TRASHABLE_KINDS } from '@aqb/domain';
 
+import { idsWhere } from '../core/ids';
 import { raw, type Sql, sql } from '../core/sql';
 import type { Transaction } from '../core/transaction';
 import { createBank } from '../library/banks';
 import { ensureWorkspace } from '../library/workspaces';
 import { syncTrashWith } from '../records/arrivals-in-trash';
 import { repairStructure } from '../records/repair';
+import { canDoWithout } from '../records/write';
+import { erase } from '../trash/purge';
 
 const RECOVERED_BANK = 'Recovered';
-const OPTIONAL = ['parentId', 'folderId', 'mergedIntoId', 'conflictOfId'];
 
 const namesNothing = (kind: RecordKind, field: string, target: RecordKind) =>
   raw(
@@ -26,7 +28,7 @@ async function recoveredBank(tx: Transaction): Promise<number> {
 
 /** What the field should name instead, or undefined when the record means nothing without it. */
 async function replacementFor(tx: Transaction, kind: RecordKind, field: string) {
-  if (OPTIONAL.includes(field) || (kind === 'attempts' && field === 'runId')) return null;
+  if (canDoWithout(kind, field)) return null;
   if (field === 'workspaceId') return ensureWorkspace(tx);
   if (field === 'bankId') return recoveredBank(tx);
   if (field !== 'versionId') return undefined;
@@ -38,10 +40,7 @@ async function mend(tx: Transaction, kind: RecordKind, field: string, broken: Sq
   if (!(await tx.first(sql`SELECT 1 FROM ${raw(kind)} WHERE ${broken} LIMIT 1`))) return 0;
   const replacement = await replacementFor(tx, kind, field);
   if (replacement !== undefined) return (await tx.update(kind, broken, { [field]: replacement })).length;
-  await tx.run(
-    sql`DELETE FROM unsynced WHERE kind = ${kind} AND id IN (SELECT id FROM ${raw(kind)} WHERE ${broken})`,
-  );
-  return tx.run(sql`DELETE FROM ${raw(kind)} WHERE ${broken}`);
+  return erase(tx, kind, broken);
 }
 
 /** A record that is deleted but in no entry could be neither restored nor purged. */
@@ -51,9 +50,8 @@ async function returnStraysToTrash(tx: Transaction): Promise<number> {
     await tx.run(
       sql`UPDATE ${raw(kind)} SET trashId = NULL WHERE trashId IS NOT NULL AND trashId NOT IN (SELECT id FROM trash)`,
     );
-    const ids = await tx.json<number[]>(sql`
-      SELECT json_group_array(id) FROM ${raw(kind)}
-      WHERE deleted AND NOT purged AND trashId IS NULL AND ${raw(kind === 'questions' ? 'mergedIntoId IS NULL' : 'TRUE')}`);
+    const unmerged = raw(kind === 'questions' ? 'mergedIntoId IS NULL' : 'TRUE');
+    const ids = await idsWhere(tx, kind, sql`deleted AND NOT purged AND trashId IS NULL AND ${unmerged}`);
     await syncTrashWith(tx, { [kind]: ids });
     count += ids.length;
   }

@@ -9,6 +9,7 @@ import {
   createLinkedNote,
   createNote,
   deleteNote,
+  deleteWorkspace,
   discardNoteIfBlank,
   editPaper,
   ensureNote,
@@ -114,6 +115,19 @@ describe('a rich note', () => {
       tagIds: base.tagIds,
     });
     expect(await found({ questionId })).toContain(copyId);
+  });
+
+  it('keeps what is typed in sight when its workspace was deleted underneath the editor', async () => {
+    const id = await richNote('start');
+    await write(tagNote, id, ['bones']);
+    const base = await read(readNote, id);
+    await write(deleteWorkspace, workspaceId, 'My studies');
+
+    const copyId = await write(saveNoteText, id, { base, text: { title: '', markdown: 'typed here' } });
+    const copy = await read(readNote, copyId);
+    expect(copy).toMatchObject({ markdown: 'typed here', deleted: false });
+    expect(await read(listTagsOfNotes, copy.workspaceId)).toMatchObject([{ name: 'bones' }]);
+    expect(await type(copyId, 'typed here, and on')).toBe(copyId);
   });
 
   it('refuses text past the limit and keeps what it had', async () => {

@@ -4,6 +4,8 @@ import { LIMITS, type NoteText, Refusal, sameNoteText, summarizeRichText } from 
 import type { Reader } from '../core/reader';
 import { allOf, sql } from '../core/sql';
 import type { Transaction } from '../core/transaction';
+import { ensureWorkspace } from '../library/workspaces';
+import { repairStructure } from '../records/repair';
 import { decodeBody, encodeBody } from './codec';
 import { copyAsConflicted } from './conflicted-copy';
 import { editableNote, type Note, readNote, UNREADABLE_NOTE } from './notes';
@@ -78,6 +80,17 @@ async function writeText(tx: Transaction, id: number, { title, markdown }: NoteT
   await tx.update('notes', sql`id = ${id}`, { title, body: encodeBody(markdown) });
 }
 
+/** A copy in a deleted workspace would be out of sight, so it goes to another. */
+async function saveAsCopy(tx: Transaction, note: Note, text: NoteText): Promise<number> {
+  const isHomeless = await tx.value(sql`SELECT deleted FROM workspaces WHERE id = ${note.workspaceId}`);
+  const workspaceId = isHomeless ? await ensureWorkspace(tx) : note.workspaceId;
+  const copyId = await copyAsConflicted(tx, { ...note, workspaceId }, { title: '', body: encodeBody('') });
+  await writeText(tx, copyId, text);
+  // This gives it the tags of that workspace.
+  if (isHomeless) await repairStructure(tx, []);
+  return copyId;
+}
+
 export interface NoteSave {
   /** What the editor last read or saved. */
   base: NoteText;
@@ -96,11 +109,8 @@ export async function saveNoteText(tx: Transaction, id: number, save: NoteSave):
   if (found?.markdown === null && !found.deleted) throw new Refusal(UNREADABLE_NOTE);
   if (found?.kind === 'rich') {
     const stored = { title: found.title, markdown: found.markdown ?? '' };
-    if (found.deleted || !(sameNoteText(stored, base) || sameNoteText(stored, text))) {
-      const copyId = await copyAsConflicted(tx, found, { title: '', body: encodeBody('') });
-      await writeText(tx, copyId, text);
-      return copyId;
-    }
+    if (found.deleted || !(sameNoteText(stored, base) || sameNoteText(stored, text)))
+      return saveAsCopy(tx, found, text);
   }
   const note = await editableNote(tx, id);
   if (sameNoteText(note, text)) return id;

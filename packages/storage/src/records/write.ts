@@ -36,7 +36,7 @@ export interface BatchResult {
 
 const OPTIONAL_REFERENCES = ['parentId', 'folderId', 'mergedIntoId', 'conflictOfId', 'sourceFilter'];
 
-const canDoWithout = (kind: RecordKind, field: string) =>
+export const canDoWithout = (kind: RecordKind, field: string): boolean =>
   OPTIONAL_REFERENCES.includes(field) || (kind === 'attempts' && field === 'runId');
 
 const localIdsFor =

@@ -1,7 +1,8 @@
 // Empties Trash, when asked or when an entry's 30 days are over.
 import { TRASHABLE_KINDS } from '@aqb/domain';
 
-import { listOf, raw, sql } from '../core/sql';
+import { idsWhere } from '../core/ids';
+import { listOf, sql } from '../core/sql';
 import type { Transaction } from '../core/transaction';
 import { ageInTrash, timeServed, TRASH_TERM } from './ageing';
 import { IN_TRASH } from './contents';
@@ -10,9 +11,7 @@ import { purgeRecords } from './purge';
 export async function purgeTrashEntries(tx: Transaction, entryIds: readonly number[]): Promise<void> {
   if (entryIds.length === 0) return;
   for (const kind of TRASHABLE_KINDS) {
-    const ids = await tx.json<number[]>(
-      sql`SELECT json_group_array(id) FROM ${raw(kind)} WHERE ${IN_TRASH} AND trashId IN ${listOf(entryIds)}`,
-    );
+    const ids = await idsWhere(tx, kind, sql`${IN_TRASH} AND trashId IN ${listOf(entryIds)}`);
     await purgeRecords(tx, kind, ids);
   }
   await tx.run(sql`DELETE FROM trash WHERE id IN ${listOf(entryIds)}`);

@@ -1,6 +1,7 @@
 // Removes the content of deleted records for good. A purge is this device's own affair: it changes no stamp.
 import type { RecordKind, TrashableKind } from '@aqb/domain';
 
+import { idsWhere } from '../core/ids';
 import { listOf, raw, type Sql, sql } from '../core/sql';
 import type { Transaction } from '../core/transaction';
 
@@ -12,14 +13,12 @@ const EMPTIED: Record<TrashableKind, string> = {
   notes: `title = '', body = ''`,
 };
 
-const idsWhere = async (tx: Transaction, kind: RecordKind, where: Sql): Promise<Sql> =>
-  listOf(await tx.json<number[]>(sql`SELECT json_group_array(id) FROM ${raw(kind)} WHERE ${where}`));
-
-async function erase(tx: Transaction, kind: RecordKind, where: Sql): Promise<void> {
+/** Removes rows without a trace. Resolves to how many. */
+export async function erase(tx: Transaction, kind: RecordKind, where: Sql): Promise<number> {
   await tx.run(
     sql`DELETE FROM unsynced WHERE kind = ${kind} AND id IN (SELECT id FROM ${raw(kind)} WHERE ${where})`,
   );
-  await tx.run(sql`DELETE FROM ${raw(kind)} WHERE ${where}`);
+  return tx.run(sql`DELETE FROM ${raw(kind)} WHERE ${where}`);
 }
 
 /** For each kind, how to remove what the records with these ids hold. */
@@ -77,7 +76,7 @@ const PURGE_CONTENTS: Record<TrashableKind, (tx: Transaction, ids: Sql) => Promi
 };
 
 async function purgeWhere(tx: Transaction, kind: TrashableKind, where: Sql): Promise<void> {
-  const ids = await idsWhere(tx, kind, where);
+  const ids = listOf(await idsWhere(tx, kind, where));
   await PURGE_CONTENTS[kind](tx, ids);
   await tx.run(sql`
     UPDATE ${raw(kind)} SET purged = 1, deleted = 1, trashId = NULL, ${raw(EMPTIED[kind])} WHERE id IN ${ids}`);
@@ -92,5 +91,10 @@ export async function purgeRecords(
   kind: TrashableKind,
   ids: readonly number[],
 ): Promise<void> {
-  if (ids.length > 0) await purgeWhere(tx, kind, sql`deleted AND id IN ${listOf(ids)}`);
+  if (ids.length === 0) return;
+  const chosen = sql`deleted AND id IN ${listOf(ids)}`;
+  // Duplicates that were merged into a question are in no entry of their own.
+  if (kind === 'questions')
+    await purgeWhere(tx, kind, sql`deleted AND mergedIntoId IN (SELECT id FROM questions WHERE ${chosen})`);
+  await purgeWhere(tx, kind, chosen);
 }

@@ -103,6 +103,15 @@ describe('purging', () => {
     );
   });
 
+  it('takes the duplicates that were merged into a question with it', async () => {
+    const twins = [choiceQuestion('Private'), choiceQuestion('Private')];
+    const ids = await write(storage.addQuestions, { bankId: sample.bankId, folderId: null }, twins);
+    await write(storage.mergeQuestions, [ids]);
+    await write(storage.deleteQuestions, { ids: [ids[0]] });
+    await purgeLatest();
+    expect(JSON.stringify(await allRecords(store))).not.toContain('Private');
+  });
+
   it('leaves only shells of a workspace', async () => {
     await write(storage.deleteWorkspace, workspaceId, 'My studies');
     await purgeLatest();

@@ -1,6 +1,7 @@
 // Finds records that undo has just put at odds with what was done since.
 import { type RecordKind, tagKey } from '@aqb/domain';
 
+import { idsWhere } from '../core/ids';
 import type { Reader } from '../core/reader';
 import { listOf, raw, sql } from '../core/sql';
 
@@ -64,6 +65,14 @@ async function tagsWithTakenNames(db: Reader, ids: readonly number[]): Promise<n
   for (const key of keys.values()) uses.set(key, (uses.get(key) ?? 0) + 1);
   return ids.filter((id) => (uses.get(keys.get(id)) ?? 0) > 1);
 }
+
+/** A purge removes a question's versions, and a restore brings them back under other ids. */
+export const withLostVersions = (db: Reader, questionIds: readonly number[]): Promise<number[]> =>
+  idsWhere(
+    db,
+    'questions',
+    sql`id IN ${listOf(questionIds)} AND NOT EXISTS (SELECT 1 FROM questionVersions WHERE id = versionId)`,
+  );
 
 export async function findMisfits(db: Reader, kind: RecordKind, ids: readonly number[]): Promise<number[]> {
   const condition = MISFIT[kind];

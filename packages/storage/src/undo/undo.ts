@@ -5,7 +5,7 @@ import type { SqlValue } from '../core/host';
 import { listOf, raw, sql } from '../core/sql';
 import type { Step, Transaction } from '../core/transaction';
 import { openTrashEntry } from '../trash/entries';
-import { canMisplace, findMisfits } from './misfits';
+import { canMisplace, findMisfits, withLostVersions } from './misfits';
 
 export interface UndoResult {
   label: string;
@@ -48,17 +48,18 @@ async function reverseWhatFits(tx: Transaction, steps: Step[], skipped: IdsByKin
   const stepsBefore = tx.steps.length;
   for (;;) {
     const placed = new IdsByKind();
+    let allFit = true;
+    const skip = (kind: RecordKind, ids: number[]) => {
+      for (const id of ids) skipped.of(kind).add(id);
+      allFit &&= ids.length === 0;
+    };
     for (const step of steps) {
       const ids = await reverse(tx, step, skipped.of(step.kind));
       if (canMisplace(step.kind, step.fields)) ids.forEach((id) => placed.of(step.kind).add(id));
+      if (step.kind === 'questions' && step.fields[0] === 'versionId')
+        skip(step.kind, await withLostVersions(tx, ids));
     }
-    let allFit = true;
-    for (const [kind, ids] of placed) {
-      for (const id of await findMisfits(tx, kind, [...ids])) {
-        skipped.of(kind).add(id);
-        allFit = false;
-      }
-    }
+    for (const [kind, ids] of placed) skip(kind, await findMisfits(tx, kind, [...ids]));
     if (allFit) return placed;
     await tx.run(sql`ROLLBACK TO undo`);
     tx.steps.length = stepsBefore;
