@@ -15,7 +15,7 @@ const KINDS: [KindOfQuestion, RegExp][] = [
 
 /** The kind that a type cell, a sheet's name or a section heading announces. */
 export const kindNamed = (name: string): KindOfQuestion | undefined =>
-  KINDS.find(([, pattern]) => pattern.test(name))?.[0];
+  name ? KINDS.find(([, pattern]) => pattern.test(name))?.[0] : undefined;
 
 /** Positions of the correct options, from 0, or null when the answer cannot be read this way. */
 export type Picks = number[] | null;
@@ -32,7 +32,7 @@ function keyParts(answer: string): string[] {
 }
 
 function within(positions: number[], options: readonly string[]): Picks {
-  const distinct = new Set(positions).size === positions.length;
+  const distinct = positions.length === 1 || new Set(positions).size === positions.length;
   if (positions.length === 0 || !distinct || !positions.every((at) => options[at])) return null;
   return positions.sort((left, right) => left - right);
 }
@@ -55,6 +55,7 @@ export function byLetters(answer: string, options: readonly string[]): Picks {
 }
 
 export function byNumbers(answer: string, options: readonly string[], first: 0 | 1): Picks {
+  if (answer.length === 1 && answer >= '0' && answer <= '9') return within([Number(answer) - first], options);
   if (!/[\d０-９①-⑨]/.test(answer)) return null;
   const parts = keyParts(answer);
   if (!parts.every((part) => /^\d(\.0+)?$/.test(part))) return null;
@@ -101,7 +102,8 @@ export function byText(answer: string, options: readonly string[]): Picks {
   );
 }
 
-export const samePicks = (left: Picks, right: Picks): boolean => left?.join() === right?.join();
+export const samePicks = (left: Picks, right: Picks): boolean =>
+  left === right || left?.join() === right?.join();
 
 export const NO_ANSWER = 'No answer is given.';
 export const notAnOption = (answer: string): string =>

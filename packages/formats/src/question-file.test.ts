@@ -17,6 +17,12 @@ it.each([
   expect((await briefly('bank.csv', bytes))[0]).toContain('café\nthat');
 });
 
+it('reads what was copied from a chat or a web page', async () => {
+  expect(await briefly('bank.csv', '```csv\nquestion,answer\nWhy?,So\n```\n')).toEqual(['Why? = So']);
+  const list = '```\n1. Is it?\nA. Yes\nB. No\nCorrect answer: A\n```'.replaceAll(' ', '\u00a0');
+  expect(await briefly('list.txt', list)).toEqual(['Is it? [*Yes / No]']);
+});
+
 it('reads a sheet saved by Chinese Excel', async () => {
   const bytes = Buffer.from(
     'cce2b8c92cb4f0b0b80d0ad6d0b9fab5c4cad7b6bccac7c4c4d2bbb8f6b3c7cad0a3bf2cb1b1bea90d0ad2bbc4ead3d0b6e0c9d9b8f6d4c2a3bf2ccaaeb6feb8f6d4c20d0a',

@@ -45,8 +45,15 @@ const TABBED_OPTION = /^[ \t]*\(?[Bb][.)]\t/m;
 const MARKDOWN_LIST = /^(?:#{2,6} |\*\*)(?:question|(?:correct )?answer|\d+\.)/im;
 const LOOKS_LIKE_MARKDOWN = /^(?:#{2,6} |\*\*\S|- \[[ x]\] )/m;
 
+/** A chat assistant puts a whole file in a code block. The lines keep their numbers. */
+function withoutOuterFence(text: string): string {
+  const opening = /^```\w*(?=\n)/.exec(text)?.[0];
+  const closing = opening ? text.indexOf('\n```', opening.length) : -1;
+  return closing > 0 && !text.slice(closing + 4).trim() ? text.slice(opening?.length, closing) : text;
+}
+
 async function openText(written: string, extension: string, checkpoint?: Checkpoint): Promise<QuestionFile> {
-  const text = withUnixLineEnds(written);
+  const text = withoutOuterFence(withUnixLineEnds(written));
   if (!/\S/.test(text)) throw new Refusal('There is no text to import.');
   if (text.includes('\0'))
     throw new Refusal('This is not a text file: it holds NUL characters. Save it as CSV (UTF-8) or XLSX.');
@@ -71,10 +78,10 @@ async function openText(written: string, extension: string, checkpoint?: Checkpo
     ? fit.evenness > 0
     : (fit.evenness >= (/[\t|]/.test(fit.delimiter) ? 0.7 : 1) && body.trim().includes('\n')) ||
       (fit.delimiter === '\t' && fit.evenness === 1);
-  const cards =
-    declared || fit.hasHeader || (isEven && body.trim().includes('\n'))
-      ? undefined
-      : await readCards(text, checkpoint);
+  // A dash is also a minus sign, and one line may hold many cards, so those get a second look.
+  const isPlainlyTable =
+    declared || fit.hasHeader || (isEven && !/[-–]/.test(fit.delimiter) && body.trim().includes('\n'));
+  const cards = isPlainlyTable ? undefined : await readCards(text, checkpoint);
   if (cards) return { kind: 'tables', tables: [tableOf(cards)] };
   if (
     declared ||

@@ -7,6 +7,9 @@ import { readableFormula } from './readable-formula';
 
 const BLOCK_START = /^[ \t]*(?:[-+>#|:]|\d+[.)](?:\s|$))/;
 const ANY_MARKUP = anyOf([/[\\*_`~[$]/, BLOCK_START], 'm');
+const MARK_OR_BREAK = /[\\*_`~[$\n\r\u2028\u2029]/;
+/** Most fields are one plain line, which two simple patterns tell several times sooner than the whole one. */
+const mayHaveMarkup = (text: string) => (MARK_OR_BREAK.test(text) ? ANY_MARKUP : BLOCK_START).test(text);
 /** What is left for the lexer once the atoms are out. */
 const STRUCTURE = anyOf([/[*_`~[]/, BLOCK_START], 'm');
 
@@ -50,11 +53,11 @@ const asRead = (atom: Atom) => (atom.kind === 'formula' ? readableFormula(atom.t
 
 /** The words of a field without its markup, for search and plain files. Formulas and blanks stay as typed. */
 export const toPlainText = (markdown: string): string =>
-  ANY_MARKUP.test(markdown) ? wordsOf(markdown, asTyped, (alt) => alt) : markdown;
+  mayHaveMarkup(markdown) ? wordsOf(markdown, asTyped, (alt) => alt) : markdown;
 
 /** As `toPlainText`, for people: `$\frac{\pi}{2}$` reads π/2, and an image leaves a word behind. */
 export const toReadableText = (markdown: string): string =>
-  ANY_MARKUP.test(markdown) ? wordsOf(markdown, asRead, (alt) => `[${alt || 'Image'}]`) : markdown;
+  mayHaveMarkup(markdown) ? wordsOf(markdown, asRead, (alt) => `[${alt || 'Image'}]`) : markdown;
 
 /** Whether a field would look any different from its source. */
 export const hasMarkup = (markdown: string): boolean => toReadableText(markdown).trim() !== markdown.trim();
@@ -91,7 +94,7 @@ const TO_ESCAPE = anyOf(
 
 /** Markdown that shows someone else's plain text as written, apart from its formulas and blanks. */
 export function escapePlainText(text: string): string {
-  if (!ANY_MARKUP.test(text)) return text;
+  if (!mayHaveMarkup(text)) return text;
   // An escaped opening bracket would start a formula.
   const escapeEach = (marks: string) => marks.replace(/[^\s\d[(]/g, '\\$&');
   const repeats = new Set([...'*_`'].filter((mark) => text.indexOf(mark) !== text.lastIndexOf(mark)));

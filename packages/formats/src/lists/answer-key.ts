@@ -43,7 +43,10 @@ const coveredBy = (pattern: RegExp, text: string) =>
 
 /** The entries of a line that holds nothing else: `1. B`, `1.A 2.C` or `1-5 ABCDA`. */
 export function shortEntries(source: Line): KeyEntry[] {
-  const text = source.kind === 'label' && source.label === 'answer' ? source.text : source.raw.trim();
+  const text =
+    source.kind === 'label' && source.label === 'answer'
+      ? source.text
+      : source.raw.trim().replace(/^[一二三四五六七八九十]、\s*/, '');
   if (coveredBy(RANGE, text)) {
     return [...text.matchAll(RANGE)].flatMap(([, from, to, run = '']) => {
       const count = Number(to) - Number(from) + 1;

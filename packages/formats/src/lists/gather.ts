@@ -14,9 +14,15 @@ import {
   startsStatements,
   stemStart,
 } from './neighbours';
-import { endsInSentence, passageStart, placeProse } from './prose';
+import { endsInSentence, passageStart, takeSharedPassage, type SharedPassage } from './passages';
+import { placeProse } from './prose';
 
 type OptionLine = Extract<Line, { kind: 'option' | 'checkbox' }>;
+
+/** Far more options than a question may have. Cutting there keeps reading linear. */
+const LONGEST_CHECKLIST = 100;
+
+const PAIRED_LABEL = /^(?:A(\d+)[.:)]|[Bb]ack:)\s+/;
 
 const asStem = ({ line, text }: Line): Line[] => [{ kind: 'text', line, raw: text, text }];
 const isAsking = ({ raw }: Line) => /[?？]$/.test(raw);
@@ -30,6 +36,7 @@ class Gatherer {
   private pending: Line[] = [];
   /** The number that would continue a list inside the current question. */
   private nextStep?: number;
+  private passage?: SharedPassage;
   private optionsShareLines = false;
   private sectionKind?: KindOfQuestion;
   /** The blocks before this index have had their key. */
@@ -49,6 +56,8 @@ class Gatherer {
     else if (line.kind === 'label') this.takeLabel(line, line.label);
     else if (line.kind === 'keyHeading') this.takeLabel(line, 'answer');
     else if (line.kind === 'heading') this.takeHeading(at, line);
+    else if (this.pairsWithOpening(line))
+      this.takeLabel({ ...line, text: line.text.replace(PAIRED_LABEL, '') }, 'answer');
     else if (line.kind !== 'rule') this.pending.push(line);
     else if (!isAnswerLabel(following(this.lines, at))) this.close();
     return at + 1;
@@ -88,6 +97,14 @@ class Gatherer {
     for (const line of lines) if (line.raw.trim()) this.stray.push(line);
   }
 
+  /** `A7:` under `Q7:`, or `Back:` under `Front:`. Anywhere else they are part of the text. */
+  private pairsWithOpening({ kind, text }: Line): boolean {
+    const opening = this.block?.opening;
+    const label = kind === 'text' && opening?.style === 'strong' && PAIRED_LABEL.exec(text);
+    if (!label) return false;
+    return label[1] ? Number(label[1]) === opening.number : /^\W*front/i.test(opening.raw);
+  }
+
   private startsKey(at: number, line: Line): boolean {
     const first = this.blocks[this.keyedUpTo];
     if (!first) return false;
@@ -125,7 +142,10 @@ class Gatherer {
       this.pending.push(line);
       return;
     }
-    const block = this.start(line.line, asStem(line));
+    const { number = 0 } = line;
+    this.passage = takeSharedPassage(this.pending, number) ?? this.passage;
+    if (this.passage && (number < this.passage.first || number > this.passage.last)) this.passage = undefined;
+    const block = this.start(line.line, [...(this.passage?.lines ?? []), ...asStem(line)]);
     block.opening = line;
     if (line.answer) block.keyed.push(line.answer);
   }
@@ -175,6 +195,7 @@ class Gatherer {
     // A stem such as "A. fumigatus is what?"
     if (line.kind === 'option' && isAsking(line) && isFirstOption(line) && isFirstOption(this.lines[at + 1]))
       return void this.pending.push({ ...line, kind: 'text' });
+    if (this.block?.options.length === LONGEST_CHECKLIST) this.close();
     const prose = this.pending.slice(-LOOKAROUND);
     const afterParagraph =
       prose.some(({ kind }) => kind === 'text') && prose.some(({ kind }) => kind === 'blank');

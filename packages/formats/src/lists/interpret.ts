@@ -124,6 +124,8 @@ function choice(
     const read = readAnswer(answer, options, numbered);
     if (read) readings.push(read.picks);
     else problem = notAnOption(answer);
+    // "AB" may be two options, or the one that says AB.
+    if (read && read.picks.length > 1 && options.includes(answer)) readings.push([options.indexOf(answer)]);
     remarks.push(read ? (read.rest ?? '') : unreadAnswer(answer));
   }
   const [picks = null] = readings;

@@ -28,7 +28,7 @@ const LABELS: [Label, string][] = [
   ],
   [
     'answer',
-    '(?:the )?(?:correct|right|model|reference|sample|suggested) (?:answer|option|choice)(?:s|\\(s\\))?|answers?|ans|correct|key|(?:richtige )?antwort|(?:bonne )?réponse|respuesta(?: correcta)?|resposta(?: correta)?|gabarito|risposta|(?:правильный )?ответ|正解|정답|(?:正确|参考|标准|正確|參考)?答案|答',
+    '(?:the )?(?:correct|right|model|reference|sample|suggested) (?:answer|option|choice)(?:s|\\(s\\))?|the correct answers? (?:is|are)|answers?|ans|correct|key|(?:richtige )?antwort|(?:bonne )?réponse|respuesta(?: correcta)?|resposta(?: correta)?|gabarito|risposta|(?:правильный )?ответ|正解|정답|(?:正确|参考|标准|正確|參考)?答案|答',
   ],
   ['blanks', 'blanks'],
   ['tags', 'tags?|标签|知识点'],
@@ -37,7 +37,7 @@ const LABELS: [Label, string][] = [
 ];
 const LABEL_NAMES = LABELS.map(([, names]) => `(${names})`).join('|');
 const LABEL = new RegExp(
-  `^(?:[-*>✅] ?)?(?:[【[](?=[^:：\\]】]{1,20}[\\]】]))?(?:${LABEL_NAMES})(?:\\s?[:：=]|[】\\]] ?[:：]?|(?<=ans)\\.| [-–] )\\s*`,
+  `^(?:[-*>✅] ?|我的答案[:：].{0,200}?(?=正确答案))?(?:[【[](?=[^:：\\]】]{1,20}[\\]】]))?(?:${LABEL_NAMES})(?:\\s?[:：=]|[】\\]] ?[:：]?|(?<=ans)\\.| [-–] )\\s*`,
   'i',
 );
 const UNPUNCTUATED_ANSWER =
@@ -53,7 +53,7 @@ const TEST_BANK_SECTION = /^(?:MULTIPLE CHOICE|TRUE\/FALSE|COMPLETION|MATCHING|S
 const SECTION =
   /^(?:[一二三四五六七八九十]{1,3}[、.．]|第[一二三四五六七八九十\d]{1,3}(?:部分|[章节卷])|(?:part|section|chapter|unit) (?:\d+|[ivx]+|[a-z])(?:$|\s?[:.\-–—])|(?:单项?选择?|多项?选择?|判断|填空|简答|选择)题[:：]?$)/i;
 const NAMED_NUMBER =
-  /^(?:(?:question|problem|q)(?: no[.:]?|\.)? ?#?(\d{1,6})(?: ?[.):：\-–]|\s|$)|第 ?(\d{1,6}) ?题[.:：、]?|(?:question|q|问题?|题目) ?[:：]|q\.\s)\s*/i;
+  /^(?:(?:question|problem|q)(?: no[.:]?|\.)? ?#?(\d{1,6})(?: ?[.):：\-–]|\s|$)|第 ?(\d{1,6}) ?题[.:：、]?|(?:question|q|front|frage|pregunta|pergunta|вопрос|问题?|题目) ?[:：]|q\.\s)\s*/i;
 const NUMBER = /^([(（])?(\d{1,6}) ?(?:[)）、．]|\\?\.(?!\d)|\.(?=\d+[\u3400-\u9fff])|:\s)\s*/;
 const ID_AND_ANSWER = /^([A-Z]{0,4}\d[\w.-]{1,12}) +\(([A-H]{1,8})\) *(\[.*\])?$/;
 const OPTION =
@@ -137,6 +137,8 @@ function shapeOf(written: string, markdown: boolean): Shape & { text: string } {
   if ((match = BULLET.exec(written))) return { kind: 'bullet', text: written.slice(match[0].length) };
   return { kind: 'text', text: written };
 }
+
+export const withoutBullet = (raw: string): string => raw.replace(BULLET, '');
 
 /** Whether a line has no number, letter, label or other mark of a list. */
 export const isProse = (raw: string): boolean => shapeOf(raw.trim(), true).kind === 'text';

@@ -42,38 +42,3 @@ export function placeProse(block: Block, field: Field, prose: Line[], enclosed: 
   block.fields.explanation = (block.fields.explanation ?? []).concat(rawOf(rest.slice(0, explaining)));
   return rest.slice(explaining);
 }
-
-const ENDS_SENTENCE = /[.。?？:：]["”’)）]?$/;
-const EXPLAINS = /\b(?:correct|answers?|because)\b|答案|正确/i;
-
-/** Whether a paragraph of its own follows the last question, which suggests that others have one too. */
-export function endsInSentence(lines: Line[]): boolean {
-  let at = lines.length - 1;
-  while (lines[at]?.kind === 'blank') at--;
-  if (lines[at]?.kind !== 'text' || !ENDS_SENTENCE.test(lines[at]?.raw ?? '')) return false;
-  while (lines[at]?.kind === 'text' || lines[at]?.kind === 'blank') at--;
-  const above = lines[at];
-  return above?.kind !== 'label' || above.label !== 'explanation';
-}
-
-/**
- * Takes an unnumbered stem, which starts at `start`, back over the paragraphs that lead up to it. It stops at a
- * title, and at what may belong to the question `above`.
- */
-export function passageStart(prose: Line[], start: number, above?: Block): number {
-  if (above && (above.opening || above.options.length === 0)) return start;
-  const earlierOptions = above?.options.map(({ lines }) => lines[0] ?? '').filter(({ length }) => length > 2);
-  const isPassage = (line: Line) =>
-    !isAside(line) &&
-    !EXPLAINS.test(line.raw) &&
-    !earlierOptions?.some((option) => line.raw.includes(option));
-  for (;;) {
-    let end = start;
-    while (prose[end - 1]?.kind === 'blank') end--;
-    let first = end;
-    while (first > 0 && prose[first - 1]?.kind !== 'blank') first--;
-    const leadsUp = ENDS_SENTENCE.test(prose[end - 1]?.raw ?? '') && prose.slice(first, end).every(isPassage);
-    if (!leadsUp || (above && first === 0)) return start;
-    start = first;
-  }
-}

@@ -159,6 +159,26 @@ describe('text files', () => {
       'Largest?\nA. Mars\nB. Jupiter\tB. Jupiter\nRed?\nA. Mars\nB. Venus\tMars',
       [PLANET, RED],
     ],
+    [
+      'a passage that questions share',
+      'Q1. Why?\nA1: So.\n\nQuestions 2-3 refer to this.\nTom is tall.\nQ2. Who?\nA2: Tom\nQ3. How?\nA3: Tall\nQ4. And?\nA4: No more',
+      [
+        'Why? = So.',
+        'Questions 2-3 refer to this.\nTom is tall.\n\nWho? = Tom',
+        'Questions 2-3 refer to this.\nTom is tall.\n\nHow? = Tall',
+        'And? = No more',
+      ],
+    ],
+    [
+      'fronts and backs',
+      'Front: ATP\nBack: Energy\nFront: DNA\nBack: Genes',
+      ['ATP = Energy', 'DNA = Genes'],
+    ],
+    [
+      'a marked quiz, copied from a course site',
+      '1. Largest?\na. Mars\nb. Jupiter\nThe correct answer is: Jupiter\n2. Red?\nA. Mars\nB. Venus\n我的答案：B 正确答案：A',
+      [PLANET, RED],
+    ],
     ['circled options', '1. Largest?\n① Mars ② Jupiter\nAnswer: ②', [PLANET]],
     ['short gaps', '1.首都是__，最大的是＿＿。\n答案：北京；上海', ['首都是___，最大的是___。 {北京; 上海}']],
     ['German labels', '1. Largest?\na) Mars\nb) Jupiter\nAntwort: b\nErklärung: Gas', [`${PLANET} // Gas`]],
@@ -216,6 +236,7 @@ describe('text files', () => {
       `${BOTH}Answers\nB`,
       [held(1, 'No answer'), held(4, 'No answer'), stray(8)],
     ],
+    ['letters that are also an option', '1. Type?\nA. O\nB. A\nC. AB\nAnswer: AB', [held(1, 'AB and C')]],
     ['a stem that asks for an answer', '1. Explain your Answer: be brief', [held(1, 'No answer')]],
     [
       'a paragraph that may explain the question above',

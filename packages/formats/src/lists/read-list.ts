@@ -53,8 +53,10 @@ export async function readTypedList(text: string, options: ListOptions = {}): Pr
   const exported = isOwnExport(text);
   const markdown = exported || Boolean(options.markdown);
   const unix = withUnixLineEnds(text);
-  const lines = await classifyLines(exported ? unix : withKeyTablesAsLines(unix), markdown, (done) =>
-    checkpoint?.(done * 0.4),
+  const lines = await classifyLines(
+    exported ? unix : withKeyTablesAsLines(unix.replaceAll('\u00a0', ' ')),
+    markdown,
+    (done) => checkpoint?.(done * 0.4),
   );
   const { blocks, stray } = await gatherBlocks(lines, (done) => checkpoint?.(0.4 + done * 0.2));
   const style: ListStyle = {

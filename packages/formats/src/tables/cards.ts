@@ -1,10 +1,16 @@
 // Flashcards as Quizlet exports them or as people jot them down: no header, no quoting and no labels.
 import { ROWS_PER_SLICE, type Checkpoint } from '../found';
-import { isProse } from '../lists/lines';
+import { isProse, withoutBullet } from '../lists/lines';
 import type { Row } from './table';
 
 /** Only the first one on a line counts, so a definition may hold more. */
-const AFTER_TERM = [/\t/, /(?<=^.{1,80}) [-–—=] /, /(?<=^.{1,80})(?:: |：)/, /(?<=^.{1,80}),(?=[^\s\d])/];
+const AFTER_TERM = [
+  /\t/,
+  /(?<=^.{1,80}) = /,
+  /(?<=^.{1,80}) [-–—] /,
+  /(?<=^.{1,80})(?:: |：)/,
+  /(?<=^.{1,80}),(?=[^\s\d])/,
+];
 const ASKS = /[?？]\s*$/;
 const SAMPLE_LENGTH = 8_000;
 const FEWEST_CARDS = 3;
@@ -24,9 +30,15 @@ export async function readCards(text: string, checkpoint?: Checkpoint): Promise<
   const sample = text
     .slice(0, SAMPLE_LENGTH)
     .split(between)
+    .map(withoutBullet)
     .filter((written) => written.trim());
   if (!holdsForMost(sample, isProse)) return undefined;
-  const separator = AFTER_TERM.find((pattern) => holdsForMost(sample, (written) => pattern.test(written)));
+  const termsOf = (pattern: RegExp) => new Set(sample.map((written) => cut(written, pattern)[0]));
+  // A word that opens every other line is a label.
+  const separator = AFTER_TERM.find(
+    (pattern) =>
+      holdsForMost(sample, (written) => pattern.test(written)) && termsOf(pattern).size > sample.length / 2,
+  );
   const alternates = (written: string, at: number) => ASKS.test(written) !== ASKS.test(sample[at + 1] ?? '?');
   if (!separator && !(sample.length > FEWEST_CARDS && holdsForMost(sample, alternates))) return undefined;
 
@@ -37,7 +49,7 @@ export async function readCards(text: string, checkpoint?: Checkpoint): Promise<
     if (!written.trim()) continue;
     const above = rows.at(-1)?.cells;
     const line = between === '\n' ? index + 1 : 1;
-    if (separator) rows.push({ line, cells: cut(written, separator) });
+    if (separator) rows.push({ line, cells: cut(withoutBullet(written), separator) });
     else if (!above || ASKS.test(written) || !ASKS.test(above[0] ?? ''))
       rows.push({ line, cells: [written] });
     else above[1] = above[1] ? `${above[1]}\n${written}` : written;

@@ -13,6 +13,9 @@ const LONGEST_FORMULA = 5_000;
 const MOST_UNCLOSED = 200;
 const NEEDS_CLOSING = /<(?!(?:br|hr|img|wbr|p|li|t[dhr])\b)[a-z]/gi;
 
+/** A tag, an entity, a formula or spacing that HTML would collapse. */
+const NEEDS_CONVERTING = /[<&[\\]|[^\S ]| {2}/;
+
 const converter = new NodeHtmlMarkdown(
   // The library's own escaping would spoil formulas and gaps.
   {
@@ -57,11 +60,12 @@ function withPlainFormulas(field: string): string {
 }
 
 export function htmlToMarkdown(html: string): string {
+  if (!NEEDS_CONVERTING.test(html)) return escapePlainText(html).trim();
   const count = (pattern: RegExp) => html.match(pattern)?.length ?? 0;
   if (count(NEEDS_CLOSING) - count(/<\//g) > MOST_UNCLOSED) {
     throw new Refusal(
       `A card has a field with over ${MOST_UNCLOSED} unclosed HTML tags. Mend it in Anki, or export without HTML.`,
     );
   }
-  return html && converter.translate(withPlainFormulas(html)).replaceAll('\u00a0', ' ').trim();
+  return converter.translate(withPlainFormulas(html)).replaceAll('\u00a0', ' ').trim();
 }

@@ -1,7 +1,7 @@
 // Files from spreadsheets in other languages, from Quizlet and Anki, and from quiz templates.
 import { expect, it } from 'vitest';
 
-import { briefly } from '../../testing/reading';
+import { briefly, read } from '../../testing/reading';
 
 it.each([
   'Frage;Antwort A;Antwort B;Richtige Antwort;Erklärung',
@@ -38,9 +38,22 @@ it.each([
   ['commas and semicolons', 'ATP,energy, stored;DNA,genes;RNA,copies;'],
   ['commas', 'ATP,energy, stored\nDNA,genes\nRNA,copies\n'],
   ['colons', 'ATP: energy, stored\n\nDNA: genes\n\nRNA: copies'],
+  ['colons, with bullets', '• ATP: energy, stored\n• DNA: genes\n• RNA: copies'],
   ['dashes', 'ATP — energy, stored\nDNA - genes\nRNA – copies'],
 ])('reads cards parted by %s', async (_, text) => {
   expect(await briefly('cards.txt', text)).toEqual(['ATP = energy, stored', 'DNA = genes', 'RNA = copies']);
+});
+
+it('tells a minus sign from a dash', async () => {
+  const cards = await read('sums.txt', '10 - 4 = 6\n7 - 2 = 5\n9 - 1 = 8');
+  expect(cards.map(({ question }) => question.stem)).toEqual(['10 - 4', '7 - 2', '9 - 1']);
+});
+
+it('reads a column of T and F as true or false', async () => {
+  expect(await briefly('bank.csv', 'question,answer\nIce floats,T\nIce sinks,F')).toEqual([
+    'Ice floats [*True / False]',
+    'Ice sinks [True / *False]',
+  ]);
 });
 
 it('reads questions with their answers below, but not with unmarked options', async () => {

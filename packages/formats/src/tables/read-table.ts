@@ -31,13 +31,19 @@ const ANKI_IMAGE = /<img\s[^<>]*src="?(?!"|https?:)/i;
 const MARKDOWN_RULE = /^:?-{3,}:?$/;
 
 function cellReader(table: Table) {
-  const columns = new Map(table.roles.map((role) => [role, columnsWith(table, role)]));
+  const columns = new Map([...new Set(table.roles)].map((role) => [role, columnsWith(table, role)]));
   const clean =
     table.cells === 'exported' ? (cell: string) => unguarded(cell).trim() : (cell: string) => cell.trim();
   const all = (row: Row, role: ColumnRole) =>
     columns.get(role)?.map((column) => clean(row.cells[column] ?? '')) ?? [];
-  const joined = (row: Row, role: ColumnRole, between = '\n\n') =>
-    all(row, role).filter(Boolean).join(between);
+  function joined(row: Row, role: ColumnRole, between = '\n\n'): string {
+    let text = '';
+    for (const column of columns.get(role) ?? []) {
+      const cell = clean(row.cells[column] ?? '');
+      text += text && cell ? between + cell : cell;
+    }
+    return text;
+  }
 
   /** One entry for each option column, empty ones too, since letters and numbers count columns. */
   function options(row: Row): string[] {
@@ -99,11 +105,19 @@ function picksOf(answers: string[], options: string[], styles: AnswerStyle[][]):
   return readings.every((picks) => samePicks(picks, first)) ? first : disagreeing(readings);
 }
 
+/** One `F` may be fluorine, but a column of nothing but `T` and `F` is not. */
+function answersTOrF(table: Table): boolean {
+  const [column = -1] = columnsWith(table, 'answer');
+  const rows = table.rows.slice(table.header + 1, STYLE_SAMPLE);
+  const answers = new Set(rows.map(({ cells }) => cells[column]?.trim()).filter(Boolean));
+  return answers.size === 2 && answers.has('T') && answers.has('F');
+}
+
 function rowReader(table: Table, toMarkdown: (cell: string) => string): (row: Row) => FoundQuestion {
   const cells = cellReader(table);
   const styles = answerStyles(table);
   const exported = table.cells === 'exported';
-  const sheetKind = kindNamed(table.sheet ?? '');
+  const sheetKind = kindNamed(table.sheet ?? '') ?? (answersTOrF(table) ? 'trueFalse' : undefined);
   // Nobody types the subscript of H₂O.
   const toPlain =
     table.cells === 'html'
@@ -173,12 +187,11 @@ function rowReader(table: Table, toMarkdown: (cell: string) => string): (row: Ro
     const attempted = contentIn(row);
     const { content } = attempted;
     const extra = row.cells.slice(table.roles.length).filter((cell) => cell.trim());
-    const notes = [
-      content.explanation,
-      toMarkdown(cells.joined(row, 'explanation')),
-      ...extra.map(toMarkdown),
-    ];
-    content.explanation = notes.filter(Boolean).join('\n\n');
+    const explanation = cells.joined(row, 'explanation');
+    if (explanation || extra.length > 0) {
+      const notes = [content.explanation, ...[explanation, ...extra].map((note) => toMarkdown(note))];
+      content.explanation = notes.filter(Boolean).join('\n\n');
+    }
     if (extra.length > 0) {
       attempted.problem = `This row has ${row.cells.length} cells where the others have ${table.roles.length}, so its text may be in the wrong fields. A cell that holds the separator needs quotes.`;
     }
