@@ -1,4 +1,4 @@
-// Lint rules, including the direction in which imports may flow.
+// Lint rules, including the direction in which imports may flow. `npm run lint` finds cycles with oxlint.
 import { builtinModules } from 'node:module';
 
 import expo from 'eslint-config-expo/flat.js';
@@ -45,10 +45,11 @@ export default defineConfig([
     rules: {
       // The type checker proves these, and far faster.
       'import/namespace': 'off',
+      'import/default': 'off',
+      'import/export': 'off',
       'import/no-unresolved': 'off',
       'import/no-named-as-default': 'off',
       'import/no-named-as-default-member': 'off',
-      'import/no-cycle': ['error', { ignoreExternal: true }],
       'import/no-restricted-paths': [
         'error',
         {

@@ -5,6 +5,8 @@ export default defineConfig({
   test: {
     include: ['packages/**/*.test.ts', 'apps/server/**/*.test.ts'],
     globalSetup: ['scripts/test-scratch.js', 'apps/server/testing/build-first.js'],
+    // No test mocks a module, so files can share a process and load the libraries once.
+    isolate: false,
     testTimeout: 120_000,
     hookTimeout: 120_000,
   },
