@@ -28,7 +28,7 @@ export const clearToast = (): void => Toast.hide();
 export function describeError(error: unknown): string {
   if (error instanceof Refusal) return error.message;
   if (isOutOfSpace(error)) return NO_SPACE_MESSAGE;
-  return `Something went wrong: ${error instanceof Error ? error.message : String(error)}`;
+  return `Something went wrong. Try again. (${error instanceof Error ? error.message : String(error)})`;
 }
 
 export function showError(error: unknown): void {

@@ -2,7 +2,7 @@
 import type { OnProgress, Store } from '@aqb/storage';
 import { useState } from 'react';
 
-import { Button, ProgressBar, Sheet, Text } from '../../../components';
+import { Button, DoubleTapGuard, ProgressBar, Sheet, Text } from '../../../components';
 import { letInterfaceRun } from '../../../device/pacing';
 import { useCancellable } from '../../../hooks/use-slow-task';
 import { getStore } from '../../../stores/database';
@@ -56,7 +56,11 @@ export function useJob() {
       <Sheet
         title={shown.title}
         onClose={cancel}
-        footer={<Button label="Cancel" variant="tinted" busy={shown.cancelling} onPress={cancel} />}
+        footer={
+          <DoubleTapGuard>
+            <Button label="Cancel" variant="tinted" busy={shown.cancelling} onPress={cancel} />
+          </DoubleTapGuard>
+        }
       >
         <ProgressBar label={shown.title} value={done} />
         <Text variant="secondary">{Math.floor(done * 100)}% · Keep the app open until this is done.</Text>
