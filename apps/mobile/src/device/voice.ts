@@ -22,7 +22,7 @@ export interface Recording {
 
 let audioMode: Promise<void> | undefined;
 
-/** iOS records only while this is on, and plays at full quality only while it is off. */
+/** iOS records only while this is on, and keeps the audio session set up for it until it is turned off. */
 const allowRecording = (allowsRecording: boolean) =>
   (audioMode = setAudioModeAsync({ allowsRecording, playsInSilentMode: true }));
 
