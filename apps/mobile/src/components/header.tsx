@@ -17,7 +17,7 @@ export function Header({ title, subtitle, leading, actions }: HeaderProps) {
   const [leadingWidth, setLeadingWidth] = useState(0);
   const [actionsWidth, setActionsWidth] = useState(0);
   // Pads the narrower side to centre the title, with whatever room the title leaves.
-  const balance = (width: number) => <View style={{ maxWidth: Math.max(0, width), flexGrow: 1000 }} />;
+  const balance = (width: number) => width > 0 && <View style={{ maxWidth: width, flexGrow: 1000 }} />;
 
   return (
     <TextScale within="bar">

@@ -3,16 +3,7 @@ import { counted, type ImportStatus } from '@aqb/domain';
 import { discardImport, listImports, undoImport, type StoredImport } from '@aqb/storage';
 import { useState } from 'react';
 
-import {
-  ActionMenu,
-  Button,
-  Column,
-  dayLabel,
-  Failed,
-  FailedPart,
-  GroupHeading,
-  timeLabel,
-} from '../../components';
+import { ActionMenu, Button, Column, dayLabel, FailedPart, GroupHeading, timeLabel } from '../../components';
 import { useAppNavigation, useGoToTab } from '../../hooks/use-app-navigation';
 import { useLiveQuery } from '../../hooks/use-live-query';
 import { runAction, runChange } from '../../stores/actions';
