@@ -1,16 +1,16 @@
 // Brings in what other devices have pushed. None of it is applied until all of it is here.
-import { mediaIdsIn, type PullReply, RECORD_KINDS, type RecordKind, TRASHABLE_KINDS } from '@aqb/domain';
+import { mediaIdsIn, type PullReply, RECORD_KINDS } from '@aqb/domain';
 
 import { raw, sql } from '../core/sql';
 import type { Transaction } from '../core/transaction';
 import { applyStaged } from '../records/apply';
-import { markUnsynced, markWhole } from '../records/marks';
-import { ownedBy } from '../records/scope';
-import { clearStaged, stagedFrom, stageRecords } from '../records/staging';
+import { markUnsynced } from '../records/marks';
+import { clearStaged, stageRecords } from '../records/staging';
 import type { Store } from '../store';
 import { purgeRecords } from '../trash/purge';
 import { queueMedia } from './media';
 import { keepingBothNotes } from './note-conflicts';
+import { resendingWhatWasPurged } from './resend';
 import { FIRST_SLICE, forLaterSlices, returnOrphans, takeSlice } from './slices';
 import { dropUntouchedStarter } from './starter';
 import { abandonPush, readSyncState, saveSyncState } from './state';
@@ -42,24 +42,6 @@ async function stagePage(
   await saveSyncState(tx, { stagedCursor: cursor });
 }
 
-/** The server has purged below what was deleted, as it knew things. Whatever was moved out or restored here goes again, whole. */
-async function resendWhatWasPurged(tx: Transaction): Promise<void> {
-  const purgedKinds: RecordKind[] = [];
-  for (const kind of TRASHABLE_KINDS) {
-    if (
-      await tx.first(
-        sql`SELECT 1 FROM stagedRecords WHERE ${stagedFrom('slice', kind)} AND record ->> 'purged' LIMIT 1`,
-      )
-    ) {
-      purgedKinds.push(kind);
-    }
-  }
-  for (const kind of TRASHABLE_KINDS) {
-    if (!purgedKinds.some((purged) => ownedBy(kind, purged, raw('TRUE')))) continue;
-    await markWhole(tx, kind, sql`NOT deleted AND id IN (SELECT id FROM unsynced WHERE kind = ${kind})`);
-  }
-}
-
 /** What arrives for a bank or workspace that has been purged here could never be seen. Its own device has it in Trash. */
 async function purgeLateArrivals(tx: Transaction): Promise<void> {
   const holds = (table: string, column: string) =>
@@ -82,8 +64,7 @@ async function applySlice(tx: Transaction): Promise<void> {
 async function applyPulled(store: Store): Promise<void> {
   await store.write(async (tx) => {
     await takeSlice(tx, FIRST_SLICE);
-    await resendWhatWasPurged(tx);
-    await keepingBothNotes(tx, () => applySlice(tx));
+    await resendingWhatWasPurged(tx, () => keepingBothNotes(tx, () => applySlice(tx)));
   });
   await forLaterSlices(store, (ids) => store.write((tx) => takeSlice(tx, ids).then(() => applySlice(tx))));
 }

@@ -277,6 +277,34 @@ it.each(['deleter', 'writer'])('leaves unseen work in Trash when the %s syncs fi
   expect((await settle(two, one)).questions).toHaveLength(201);
 });
 
+it('sends again what it alone has of a question that another device moved out of a deleted bank', async () => {
+  const [workspace] = await two.store.read(storage.listWorkspaces);
+  const bankId = await write(two, (tx) => storage.createBank(tx, workspace.id, 'Maths'));
+  const ids = [await q(two)];
+  await write(two, (tx) => storage.moveQuestions(tx, { ids }, { bankId, folderId: null }));
+  const onOne = { ids: [await q(one)] };
+  await write(one, (tx) => storage.retagQuestions(tx, onOne, { add: ['hard'] }));
+  await deleteLaw(one);
+  expect((await settle(one, two)).questions).toMatchObject([{ stem: 'Q', tags: 'hard' }]);
+});
+
+it('sends again a question that another device moved into a bank which is restored here', async () => {
+  await write(one, (tx) => storage.createBank(tx, one.workspaceId, 'Maths'));
+  await settle(one, two);
+  const [here, there, ids] = [
+    await idOf(one, 'banks', 'Maths'),
+    await idOf(two, 'banks', 'Maths'),
+    [await q(two)],
+  ];
+  await write(two, (tx) => storage.moveQuestions(tx, { ids }, { bankId: there, folderId: null }));
+  await write(one, (tx) => storage.deleteBank(tx, here));
+  await one.sync();
+  await two.sync();
+  await emptyTrash(two);
+  await restoreLatest(one);
+  expect(stemsOf(await settle(one, two))).toEqual(['Q']);
+});
+
 it('keeps a fixed key when the question is moved and tagged elsewhere', async () => {
   await edit(one, 'Q fixed');
   await one.sync();
