@@ -1,6 +1,7 @@
 // Marks records for sync that have not changed, but that the server may no longer have.
 import { isTrashable, RECORD_KINDS, type RecordKind } from '@aqb/domain';
 
+import { idsWhere } from '../core/ids';
 import { listOf, raw, type Sql, sql } from '../core/sql';
 import type { Transaction } from '../core/transaction';
 import { ownedBy } from './scope';
@@ -21,8 +22,6 @@ export async function markWhole(tx: Transaction, rootKind: RecordKind, root: Sql
 
 /** The server purges what is deleted, so whatever comes back is pushed whole. */
 export const markRevived = (kind: RecordKind) => async (tx: Transaction, ids: readonly number[]) => {
-  const revived = await tx.json<number[]>(
-    sql`SELECT json_group_array(id) FROM ${raw(kind)} WHERE id IN ${listOf(ids)} AND deleted = 0`,
-  );
+  const revived = await idsWhere(tx, kind, sql`id IN ${listOf(ids)} AND deleted = 0`);
   if (revived.length > 0) await markWhole(tx, kind, sql`id IN ${listOf(revived)}`);
 };

@@ -1,6 +1,7 @@
 // Which records belong to a workspace, a bank or any other owner.
 import { ownerOf, type RecordKind } from '@aqb/domain';
 
+import { idsWhere } from '../core/ids';
 import type { Reader } from '../core/reader';
 import { raw, type Sql, sql } from '../core/sql';
 
@@ -27,6 +28,4 @@ function scopeCondition(kind: RecordKind, scope: RecordScope): Sql {
 
 /** The local ids to hand to `readRecords`, a batch at a time. */
 export const listRecordIds = (db: Reader, kind: RecordKind, scope: RecordScope): Promise<number[]> =>
-  db.json(
-    sql`SELECT json_group_array(id ORDER BY id) FROM ${raw(kind)} WHERE ${scopeCondition(kind, scope)}`,
-  );
+  idsWhere(db, kind, scopeCondition(kind, scope));

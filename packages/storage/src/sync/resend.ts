@@ -1,6 +1,7 @@
 // The server purges below whatever is deleted, as it knew things. What lives on here has to go to it again, whole.
 import { TRASHABLE_KINDS, type TrashableKind } from '@aqb/domain';
 
+import { idsWhere } from '../core/ids';
 import { joinSql, listOf, raw, type Sql, sql } from '../core/sql';
 import type { Transaction } from '../core/transaction';
 import { markWhole } from '../records/marks';
@@ -34,9 +35,7 @@ export async function resendingWhatWasPurged(tx: Transaction, apply: () => Promi
   const exposed = new Map<TrashableKind, number[]>();
   for (const kind of TRASHABLE_KINDS) {
     const wasDoomed = atOrAbove(kind, (level) => sql`deleted OR uuid IN (${arrivingPurged(level)})`);
-    const ids = await tx.json<number[]>(
-      sql`SELECT json_group_array(id) FROM ${raw(kind)} WHERE uuid IN (${arriving(kind)}) AND ${wasDoomed}`,
-    );
+    const ids = await idsWhere(tx, kind, sql`uuid IN (${arriving(kind)}) AND ${wasDoomed}`);
     if (ids.length > 0) exposed.set(kind, ids);
   }
   await apply();
