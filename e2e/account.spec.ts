@@ -4,6 +4,7 @@ import {
   expect,
   expectAccessible,
   importBank,
+  onPhoneOnly,
   openMePage,
   openTab,
   questionRows,
@@ -48,7 +49,7 @@ test('@check-12 a sandbox purchase raises the balance and joins the ledger', asy
 test('feedback waits for a sign-in, a wrong server changes nothing, and an account can be deleted', async ({
   page,
 }) => {
-  test.skip(test.info().project.name !== 'phone', 'It does not depend on the screen.');
+  onPhoneOnly();
   await importBank(page, 'Law', 'question,answer\nWhat is a tort?,A civil wrong.');
   await openMePage(page, 'Feedback');
   await page.getByRole('textbox').fill('More <b>contrast</b>, please');

@@ -8,6 +8,7 @@ import {
   expect,
   expectAccessible,
   heading,
+  onPhoneOnly,
   openTab,
   test,
 } from './support';
@@ -188,6 +189,8 @@ test('a paper note keeps text, ink, tape and voice @check-10 @storage', async ({
   await pickImage(page);
   const image = button(page, 'Image');
   const before = (await image.boundingBox())!;
+  // A browser scrolls by itself under a mouse that is dragged near the edge.
+  await page.getByTestId('resize').evaluate((handle) => handle.scrollIntoView({ block: 'center' }));
   await page.getByTestId('resize').hover();
   const corner = (await page.getByTestId('resize').boundingBox())!;
   await page.mouse.down();
@@ -208,7 +211,7 @@ test('a paper note keeps text, ink, tape and voice @check-10 @storage', async ({
 });
 
 test('a denied microphone brings guidance, and the rest keeps working', async ({ page }) => {
-  test.skip(test.info().project.name !== 'phone', 'It does not depend on the screen.');
+  onPhoneOnly();
   // The test browser is started so that it grants every request, so the refusal is put in its place.
   await page.addInitScript(() => {
     navigator.mediaDevices.getUserMedia = () => {

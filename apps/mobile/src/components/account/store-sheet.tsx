@@ -1,17 +1,22 @@
 // The Store: a credit pack and the monthly plan. It opens over any screen.
 import { type Account, counted, type Product, type ProductList } from '@aqb/domain';
 import { useEffect, useState } from 'react';
+import { StyleSheet } from 'react-native';
 
 import { useAction } from '../../hooks/use-action';
 import { updateAccount, useAccount } from '../../stores/account';
 import { billing, closeStore, useStoreSheet } from '../../stores/billing';
 import { describeError, showToast } from '../../stores/toasts';
+import { space } from '../../theme';
 import { Badge } from '../badge';
 import { Banner } from '../banner';
 import { Button } from '../button';
-import { ListRow, RowGroup } from '../row-group';
+import { Icon } from '../icon';
+import { Beside, Column, Row } from '../layout';
+import { RowGroup } from '../row-group';
 import { Sheet } from '../sheet';
 import { Loading } from '../states';
+import { Text } from '../text';
 
 export function StoreSheetHost() {
   const { open, reason } = useStoreSheet();
@@ -40,17 +45,15 @@ function StoreSheet({ account, reason }: { account: Account; reason?: string }) 
     });
 
   const renderProduct = ({ id, kind, title, credits }: Product) => (
-    <ListRow
+    <Beside
       key={id}
-      icon={kind === 'pack' ? 'coins' : 'crown'}
-      title={title}
-      subtitle={`${counted(credits, 'credit')}${kind === 'pack' ? ', which never expire' : ' every month'}`}
-      accessory={
+      style={styles.product}
+      aside={
         kind === 'subscription' && account.proRenewsAt ? (
           <Badge tone="right" label="Active" />
         ) : (
           <Button
-            variant="plain"
+            variant="tinted"
             label={kind === 'pack' ? 'Buy' : 'Subscribe'}
             spokenLabel={`${kind === 'pack' ? 'Buy' : 'Subscribe to'} ${title}`}
             disabled={busy || !shelf.list?.canPurchase}
@@ -58,7 +61,15 @@ function StoreSheet({ account, reason }: { account: Account; reason?: string }) 
           />
         )
       }
-    />
+    >
+      <Row gap="md">
+        <Icon name={kind === 'pack' ? 'coins' : 'crown'} color="accent" />
+        <Column grow gap="none">
+          <Text variant="strong">{title}</Text>
+          <Text variant="secondary">{`${counted(credits, 'credit')}${kind === 'pack' ? ', which never expire' : ' every month'}`}</Text>
+        </Column>
+      </Row>
+    </Beside>
   );
 
   return (
@@ -94,3 +105,5 @@ function StoreSheet({ account, reason }: { account: Account; reason?: string }) 
     </Sheet>
   );
 }
+
+const styles = StyleSheet.create({ product: { paddingHorizontal: space.md, paddingVertical: 12 } });

@@ -15,9 +15,9 @@ import { LabelledCard, QuestionText } from '../attempts';
 import { Badge } from '../badge';
 import { IconButton } from '../button';
 import { Column, Row } from '../layout';
-import { RichText } from '../rich-text';
+import { GROWING, RichText } from '../rich-text';
 import { Sheet } from '../sheet';
-import { FailedPart } from '../states';
+import { FailedPart, Loading } from '../states';
 import { Text } from '../text';
 import { TextField } from '../text-field';
 import { PaidStatus } from './paid-status';
@@ -37,12 +37,14 @@ function Bubble({ role, text, sample }: Omit<TutorMessage, 'id'>) {
 export function TutorSheet({ attemptId, onClose }: { attemptId: number; onClose: () => void }) {
   const styles = useStyles();
   const scroller = useRef<ScrollView>(null);
-  const { data: attempt } = useLiveQuery((db) => readAttempt(db, attemptId), [attemptId]);
-  const {
-    data: thread = [],
-    error,
-    reload,
-  } = useLiveQuery((db) => listTutorMessages(db, attemptId), [attemptId]);
+  const { data, error, reload } = useLiveQuery(
+    async (db) => ({
+      attempt: await readAttempt(db, attemptId),
+      thread: await listTutorMessages(db, attemptId),
+    }),
+    [attemptId],
+  );
+  const { attempt, thread = [] } = data ?? {};
   const draft = useDraft(`tutor:${attemptId}`, messageSchema);
   const typed = draft.value ?? '';
   const ask = usePaidAction((store) => askTutor(store, attemptId, typed).then(draft.discard));
@@ -57,7 +59,7 @@ export function TutorSheet({ attemptId, onClose }: { attemptId: number; onClose:
             hideLabel
             placeholder="Ask about this question"
             multiline
-            style={styles.input}
+            style={[styles.input, GROWING]}
             editable={draft.loaded && !ask.busy}
             value={ask.busy ? '' : typed}
             onChangeText={draft.set}
@@ -101,7 +103,8 @@ export function TutorSheet({ attemptId, onClose }: { attemptId: number; onClose:
           </LabelledCard>
         )}
         <FailedPart title="The thread could not be loaded" error={error} onRetry={reload} />
-        {thread.length === 0 && !ask.busy && !error && (
+        {attempt === undefined && !error && <Loading />}
+        {attempt && thread.length === 0 && !ask.busy && (
           <Text color="secondary" centered>
             Ask for a hint, or why an answer is right.
           </Text>

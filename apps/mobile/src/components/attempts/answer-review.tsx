@@ -8,7 +8,7 @@ import { Card } from '../card';
 import { Icon } from '../icon';
 import { StoredImage } from '../images';
 import { InkCanvas } from '../ink';
-import { Column, Row } from '../layout';
+import { Beside, Column, Row } from '../layout';
 import { RichText } from '../rich-text';
 import { Text } from '../text';
 import { OptionList } from './option-list';
@@ -47,15 +47,20 @@ function MarkedBlanks({ content, answer }: MarkingProps) {
     const tone = matches ? 'right' : 'wrong';
     return (
       <LabelledCard key={index} label={blankLabel(index, content.blanks.length)}>
-        <Row>
-          <Text selectable color={given ? 'text' : 'secondary'} style={styles.given}>
+        <Beside
+          aside={
+            <Row>
+              <Text variant="caption" color={tone}>
+                {matches ? 'Correct' : 'Incorrect'}
+              </Text>
+              <Icon name={tone} color={tone} />
+            </Row>
+          }
+        >
+          <Text selectable color={given ? 'text' : 'secondary'}>
             {given || 'No answer'}
           </Text>
-          <Text variant="caption" color={tone}>
-            {matches ? 'Correct' : 'Incorrect'}
-          </Text>
-          <Icon name={tone} color={tone} />
-        </Row>
+        </Beside>
         <Text selectable variant={matches ? 'secondary' : 'strong'} color={matches ? 'secondary' : 'right'}>
           Accepted: {content.blanks[index]?.accepted.join('  /  ')}
         </Text>
@@ -102,6 +107,11 @@ export function AnswerReview({
     <Column gap="md">
       {!stored && <Banner tone="wrong" message="The answer that you gave cannot be read." />}
       {content.type === 'choice' && <OptionList content={content} selectedKeys={answer.selectedKeys} />}
+      {content.type === 'choice' && stored && isEmptyAnswer(stored) && (
+        <Text variant="secondary" centered>
+          No option was chosen.
+        </Text>
+      )}
       {content.type === 'blank' && <MarkedBlanks content={content} answer={answer} />}
       {content.type === 'open' && <WorkedAnswer content={content} answer={answer} />}
       {content.explanation !== '' && (
@@ -114,7 +124,6 @@ export function AnswerReview({
 }
 
 const styles = StyleSheet.create({
-  given: { flex: 1 },
   // Two share a row where both fit.
   beside: { flexGrow: 1, flexShrink: 1, flexBasis: 280 },
 });

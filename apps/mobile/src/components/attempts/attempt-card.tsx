@@ -6,6 +6,7 @@ import { Badge, VerdictBadge } from '../badge';
 import { Card } from '../card';
 import { Row } from '../layout';
 import { Text } from '../text';
+import { useTextScale } from '../text-scale';
 import { timeLabel } from '../timeline-row';
 
 interface AttemptCardProps {
@@ -16,22 +17,19 @@ interface AttemptCardProps {
 
 export function AttemptCard({ attempt, open, onPress }: AttemptCardProps) {
   const { content, verdict, questionDeleted, bankName, createdAt } = attempt;
+  const { scale } = useTextScale();
+  const flexBasis = questionDeleted ? 0 : 70 * scale;
   return (
     <Card open={open} onPress={onPress}>
       <Text numberOfLines={2} color={content ? 'text' : 'secondary'}>
         {content ? summarizeRichText(content.stem) : 'Text not available'}
       </Text>
-      <Row>
+      <Row wrap>
         <VerdictBadge verdict={verdict} />
-        <Row grow>
-          {questionDeleted ? (
-            <Badge label="question deleted" />
-          ) : (
-            <Text variant="secondary" numberOfLines={1} style={{ flex: 1 }}>
-              {bankName}
-            </Text>
-          )}
-        </Row>
+        {questionDeleted && <Badge label="question deleted" />}
+        <Text variant="secondary" numberOfLines={1} style={{ flexGrow: 1, flexShrink: 1, flexBasis }}>
+          {!questionDeleted && bankName}
+        </Text>
         <Text variant="secondary">{timeLabel(createdAt)}</Text>
       </Row>
     </Card>

@@ -5,7 +5,7 @@ import { UNTITLED_NOTE, type NoteSummary, type Tag } from '@aqb/storage';
 import { Badge } from '../badge';
 import { Card } from '../card';
 import { Icon, type IconName } from '../icon';
-import { Column, Row } from '../layout';
+import { Beside, Column, Row } from '../layout';
 import { TagBadges } from '../tags/tag-badges';
 import { Text } from '../text';
 import { dayLabel, timeLabel } from '../timeline-row';
@@ -29,13 +29,14 @@ export function NoteRow({ note, tags, onPress, open, onTimeline }: NoteRowProps)
   return (
     <Card onPress={onPress} open={open}>
       <Column gap="xs">
-        <Row>
-          <Icon name={NOTE_KINDS[kind].icon} size={16} color="secondary" />
-          <Text variant="title" numberOfLines={1} style={{ flex: 1 }}>
-            {title.trim() || (kind === 'paper' ? NOTE_KINDS.paper.label : UNTITLED_NOTE)}
-          </Text>
-          <Text variant="secondary">{(onTimeline ? timeLabel : dayLabel)(updatedAt)}</Text>
-        </Row>
+        <Beside aside={<Text variant="secondary">{(onTimeline ? timeLabel : dayLabel)(updatedAt)}</Text>}>
+          <Row>
+            <Icon name={NOTE_KINDS[kind].icon} size={16} color="secondary" />
+            <Text variant="title" numberOfLines={1} style={{ flex: 1 }}>
+              {title.trim() || (kind === 'paper' ? NOTE_KINDS.paper.label : UNTITLED_NOTE)}
+            </Text>
+          </Row>
+        </Beside>
         {summary !== '' && (
           <Text color="secondary" numberOfLines={2}>
             {summary}

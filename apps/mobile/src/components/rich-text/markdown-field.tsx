@@ -21,7 +21,7 @@ import { convertField, expandImageNames, shortenImageNames } from './image-names
 import { RichText } from './rich-text';
 
 // A phone's field grows with its text by itself.
-const GROWING = Platform.OS === 'web' && ({ fieldSizing: 'content' } as TextStyle);
+export const GROWING = Platform.OS === 'web' && ({ fieldSizing: 'content' } as TextStyle);
 
 interface MarkdownFieldProps {
   label: string;

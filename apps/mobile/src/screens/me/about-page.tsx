@@ -12,7 +12,9 @@ export function AboutPage() {
       <ScrollBody>
         <Column align="center" style={styles.identity}>
           <Image aria-hidden source={logo} style={styles.logo} />
-          <Text variant="heading">{Constants.expoConfig?.name}</Text>
+          <Text variant="heading" centered>
+            {Constants.expoConfig?.name}
+          </Text>
           <Text color="secondary" centered>
             Your own questions, practised until they stick.
           </Text>

@@ -5,7 +5,7 @@ import { useRef, useState } from 'react';
 import { TextInput } from 'react-native';
 
 import { Button, Chip, Column, Empty, FailedPart, Row, Sheet } from '../../components';
-import { releaseToolbar } from '../../components/rich-text';
+import { GROWING, releaseToolbar } from '../../components/rich-text';
 import { TagField, type TagFieldHandle } from '../../components/tags/tag-field';
 import { useLiveQuery } from '../../hooks/use-live-query';
 import { useTags } from '../../hooks/use-tags';
@@ -38,11 +38,16 @@ export function NoteHeading({
           keyboardAppearance={colors.scheme}
           maxFontSizeMultiplier={2}
           maxLength={LIMITS.noteTitle}
+          // A long title wraps, but holds no line break of its own.
+          multiline
+          scrollEnabled={false}
+          blurOnSubmit
+          enterKeyHint="done"
           readOnly={readOnly}
           value={text.title}
-          onChangeText={(title) => note.setText({ title })}
+          onChangeText={(title) => note.setText({ title: title.replace(/[\r\n]+/g, ' ') })}
           onFocus={releaseToolbar}
-          style={styles.title}
+          style={[styles.title, GROWING]}
         />
         <Row wrap style={{ rowGap: 0 }}>
           {tags.map(({ id, name, color }) => (
@@ -118,7 +123,8 @@ const useStyles = themedStyles((colors) => ({
   title: {
     ...textStyles.heading,
     minHeight: TOUCH_TARGET,
-    padding: 0,
+    paddingHorizontal: 0,
+    paddingVertical: 9,
     color: colors.text,
     outlineStyle: 'solid',
     outlineWidth: 0,

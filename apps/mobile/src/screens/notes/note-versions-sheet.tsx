@@ -10,13 +10,13 @@ import { useState } from 'react';
 
 import {
   Banner,
+  Beside,
   Button,
   Card,
   dayLabel,
   Empty,
   Failed,
   PagedList,
-  Row,
   Sheet,
   Text,
   timeLabel,
@@ -62,12 +62,11 @@ export function NoteVersionsSheet({ note, noteId, readOnly, onClose }: NoteVersi
         renderItem={({ id, title, summary, createdAt }, index) => (
           <TimelineRow time={createdAt} previousTime={versions.items?.[index - 1]?.createdAt}>
             <Card onPress={() => setShownId(id)}>
-              <Row>
-                <Text variant="title" numberOfLines={1} style={{ flex: 1 }}>
+              <Beside aside={<Text variant="secondary">{timeLabel(createdAt)}</Text>}>
+                <Text variant="title" numberOfLines={1}>
                   {title.trim() || UNTITLED_NOTE}
                 </Text>
-                <Text variant="secondary">{timeLabel(createdAt)}</Text>
-              </Row>
+              </Beside>
               {summary !== '' && (
                 <Text color="secondary" numberOfLines={2}>
                   {summary}

@@ -5,6 +5,7 @@ import type { TextInput } from 'react-native';
 
 import { Card, Column, IconButton, ListRow, Row, RowGroup, TextField } from '../../components';
 import { StoredImage } from '../../components/images';
+import { GROWING } from '../../components/rich-text';
 import { useImageAttachment } from '../../hooks/use-image-attachment';
 import { useShortcuts } from '../../hooks/use-shortcuts';
 import { space } from '../../theme';
@@ -36,7 +37,7 @@ export function OpenFields({ answering: { loaded, answer, change } }: FieldsProp
         multiline
         value={typedAnswer}
         onChangeText={(text) => change({ typedAnswer: text })}
-        style={{ minHeight: 132 }}
+        style={[{ minHeight: 132 }, GROWING]}
       />
       {padOpen && (
         <HandwritingPad strokes={inkStrokes} onChange={(strokes) => change({ inkStrokes: strokes })} />

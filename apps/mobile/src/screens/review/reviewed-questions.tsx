@@ -1,12 +1,12 @@
 // Review → Wrong and Review → Favorites.
 import type { QuestionFilter } from '@aqb/domain';
-import { countQuestions, findQuestions, type ListedQuestion } from '@aqb/storage';
+import { findQuestions, type ListedQuestion } from '@aqb/storage';
 import { useState } from 'react';
 
 import { Empty, IconButton, PagedList } from '../../components';
 import { ExportSheet } from '../../components/export-sheet';
 import { QuestionCard } from '../../components/questions/question-card';
-import { useLiveQuery, usePagedQuery } from '../../hooks/use-live-query';
+import { usePagedQuery } from '../../hooks/use-live-query';
 import { useTags } from '../../hooks/use-tags';
 import { SegmentFrame, useBankFilter, type SegmentProps } from './segment';
 
@@ -50,11 +50,15 @@ export function ReviewedQuestions({
   const tags = useTags();
   const { banks, bankId, chip } = useBankFilter(workspaceId);
   const filter: QuestionFilter = { workspaceId, bankId, ...condition };
-  const total = useLiveQuery((db) => countQuestions(db, filter), [filter]).data;
-  const questions = usePagedQuery<ListedQuestion>(
-    async (db, { after, limit }) => (await findQuestions(db, { filter, sort }, after, limit)).items,
+  // Each row carries the count, which its read has already paid for.
+  const questions = usePagedQuery<ListedQuestion & { total: number }>(
+    async (db, { after, limit }) => {
+      const { items, total } = await findQuestions(db, { filter, sort }, after, limit);
+      return items.map((item) => ({ ...item, total }));
+    },
     [filter],
   );
+  const total = questions.items && (questions.items[0]?.total ?? 0);
   const severalBanks = banks.length > 1;
 
   return (

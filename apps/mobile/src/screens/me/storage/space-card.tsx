@@ -3,7 +3,7 @@ import type { TagColor } from '@aqb/domain';
 import type { SpaceUsed } from '@aqb/storage';
 import { View } from 'react-native';
 
-import { Card, Column, Row, Text } from '../../../components';
+import { Beside, Card, Column, Row, Text } from '../../../components';
 import { radius, space, themedStyles, usePalette } from '../../../theme';
 import { sizeLabel } from './wording';
 
@@ -39,8 +39,9 @@ export function SpaceCard({ used }: { used: SpaceUsed | undefined }) {
             .map(({ key, name, bytes, color }) => (
               <Row key={key}>
                 <View style={[styles.dot, { backgroundColor: color }]} />
-                <Text style={styles.name}>{name}</Text>
-                <Text color="secondary">{used && sizeLabel(bytes)}</Text>
+                <Beside style={styles.name} aside={<Text color="secondary">{used && sizeLabel(bytes)}</Text>}>
+                  <Text>{name}</Text>
+                </Beside>
               </Row>
             ))}
         </Column>

@@ -17,6 +17,7 @@ import {
   Row,
   Screen,
   Text,
+  useTextScale,
 } from '../../../components';
 import { useLiveQuery } from '../../../hooks/use-live-query';
 import { runAction } from '../../../stores/actions';
@@ -70,10 +71,12 @@ async function deleteForGood(entries: readonly TrashEntry[], title: string) {
 
 function EntryCard({ entry }: { entry: TrashEntry }) {
   const title = titleOf(entry);
+  // The largest text needs the room that the icons take.
+  const large = useTextScale().scale > 2;
   const remove = () => deleteForGood([entry], `Delete “${title}” for good?`);
   const controls = (
     <Row gap="none">
-      <IconButton icon="restore" label={`Restore ${title}`} onPress={() => restore(entry)} />
+      {!large && <IconButton icon="restore" label={`Restore ${title}`} onPress={() => restore(entry)} />}
       <ActionMenu
         label={`Options for ${title}`}
         actions={[
@@ -86,7 +89,7 @@ function EntryCard({ entry }: { entry: TrashEntry }) {
   return (
     <Card accessory={controls}>
       <Row gap="md" align="flex-start">
-        <Icon name={KINDS[entry.kind].icon} color="secondary" />
+        {!large && <Icon name={KINDS[entry.kind].icon} color="secondary" />}
         <Column grow gap="xs" align="flex-start">
           <Text variant="title" numberOfLines={2}>
             {title}
