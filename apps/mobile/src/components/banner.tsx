@@ -34,7 +34,7 @@ export function Banner({ message, title, tone = 'accent', icon = TONE_ICONS[tone
         aside={
           action && (
             <Tappable onPress={() => action.onPress()} style={styles.action}>
-              <Text variant="strong" color={tone}>
+              <Text variant="strong" color={tone === 'neutral' ? 'accent' : tone}>
                 {action.label}
               </Text>
             </Tappable>

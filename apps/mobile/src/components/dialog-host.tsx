@@ -5,6 +5,7 @@ import { useState, type ReactNode } from 'react';
 import { useOpenDialogs, type ConfirmRequest, type NameRequest } from '../stores/dialogs';
 import { describeError } from '../stores/toasts';
 import { Button, ButtonRow } from './button';
+import { DoubleTapGuard } from './double-tap-guard';
 import { Sheet } from './sheet';
 import { Text } from './text';
 import { TextField } from './text-field';
@@ -35,10 +36,12 @@ interface PromptProps {
 function Prompt({ request, onConfirm, onCancel, busy, children }: PromptProps) {
   const { title, message, confirmLabel, cancelLabel = 'Cancel', destructive } = request;
   const buttons = (
-    <ButtonRow>
-      <Button grow variant="tinted" label={cancelLabel} onPress={onCancel} />
-      <Button grow label={confirmLabel} destructive={destructive} busy={busy} onPress={onConfirm} />
-    </ButtonRow>
+    <DoubleTapGuard>
+      <ButtonRow>
+        <Button grow variant="tinted" label={cancelLabel} onPress={onCancel} />
+        <Button grow label={confirmLabel} destructive={destructive} busy={busy} onPress={onConfirm} />
+      </ButtonRow>
+    </DoubleTapGuard>
   );
   return (
     <Sheet title={title} onClose={onCancel} footer={buttons}>

@@ -188,7 +188,7 @@ const useStyles = themedStyles((colors) => ({
     justifyContent: 'space-between',
     columnGap: 12,
   },
-  shrinking: { flexShrink: 1 },
+  shrinking: { flexShrink: 1, maxWidth: '100%' },
   explained: { flexGrow: 1, flexBasis: '50%' },
   accessory: { paddingRight: space.sm },
   switch: { pointerEvents: 'none', paddingRight: space.sm },

@@ -34,11 +34,20 @@ const TOOLS: { icon: IconName; label: string; edit: TextEdit }[] = [
   { icon: 'table', label: 'Table', edit: insertTable },
 ];
 
+interface StripProps {
+  label: string;
+  style: ViewStyle;
+  idle?: boolean;
+  children: ReactNode;
+}
+
 /** While its buttons are disabled, the strip itself takes the focus, so that a keyboard can still scroll it. */
-function Strip({ style, idle, children }: { style: ViewStyle; idle?: boolean; children: ReactNode }) {
+function Strip({ label, style, idle, children }: StripProps) {
   return (
     <ScrollView
       horizontal
+      role="group"
+      aria-label={label}
       tabIndex={idle ? 0 : undefined}
       keyboardShouldPersistTaps="always"
       showsHorizontalScrollIndicator={false}
@@ -58,7 +67,7 @@ export function MarkdownToolbar() {
   return (
     <Column gap="xs" role="toolbar" aria-label="Formatting" style={styles.bar}>
       {showSnippets && field && (
-        <Strip style={styles.snippets}>
+        <Strip label="Symbols" style={styles.snippets}>
           {FORMULA_SNIPPETS.map((snippet) => (
             <Tappable
               key={snippet.name}
@@ -71,7 +80,7 @@ export function MarkdownToolbar() {
           ))}
         </Strip>
       )}
-      <Strip style={styles.tools} idle={!field}>
+      <Strip label="Tools" style={styles.tools} idle={!field}>
         <IconButton
           icon="formula"
           label="Formula"

@@ -71,11 +71,11 @@ function rendererFor(
     />
   );
   const blocks = (children: ReactNode[]) => <Column key={keys++}>{children}</Column>;
-  const sideways = (frame: ViewStyle, inner: ViewStyle, content: ReactNode) => (
+  const sideways = (label: string, frame: ViewStyle, inner: ViewStyle, content: ReactNode) => (
     <ScrollView
       key={keys++}
       horizontal
-      tabIndex={passive ? undefined : 0}
+      {...(!passive && { role: 'group', 'aria-label': label, tabIndex: 0 })}
       style={frame}
       contentContainerStyle={inner}
     >
@@ -139,6 +139,7 @@ function rendererFor(
     ),
     code: (source) =>
       sideways(
+        'Code block',
         styles.codeBlock,
         styles.codeContent,
         <Text style={[textStyles.mono, styles.ink]}>{unmask(source, atoms)}</Text>,
@@ -155,6 +156,7 @@ function rendererFor(
     ),
     table: (header, rows) =>
       sideways(
+        'Table',
         styles.scroller,
         styles.tableContent,
         <View style={[styles.table, { width: header.length * MIN_COLUMN_WIDTH * scale }]}>
