@@ -43,8 +43,10 @@ function Prompt({ request, onConfirm, onCancel, busy, children }: PromptProps) {
       </ButtonRow>
     </DoubleTapGuard>
   );
+  // With nothing to type first, it could be confirmed by the double tap that opened it.
+  const footer = children ? buttons : <DoubleTapGuard>{buttons}</DoubleTapGuard>;
   return (
-    <Sheet title={title} onClose={onCancel} footer={buttons}>
+    <Sheet title={title} onClose={onCancel} footer={footer}>
       {!!message && <Text color="secondary">{message}</Text>}
       {children}
     </Sheet>

@@ -11,7 +11,7 @@ interface TagChipsProps {
   onPress: (tag: Tag) => void;
 }
 
-/** Put it in a `ChipRow` or a `ChipWrap`. */
+/** Put it in a `ChipRow` or a wrapping `Row`. */
 export function TagChips({ tags, chosenIds, onPress }: TagChipsProps) {
   return tags?.map((tag) => (
     <Chip
