@@ -1,7 +1,9 @@
 // Ways to compare text that people typed: strictly for answers, loosely for search.
 const PLAIN_ASCII = /^[\x20-\x7e]*$/;
-/** Wide and half-width forms, and what text copied from a PDF has for plain letters: `ﬁ`, `µ` and `⼈`. */
-const LOOK_ALIKES = /[\uff00-\uffef\ufb00-\ufb06\u00b5\u2f00-\u2fd5]+/g;
+const WIDE_OR_HALF_WIDTH = /[\uff00-\uffef]+/g;
+/** What text copied from a PDF has for plain letters: `ﬁ`, `µ` and `⼈`. */
+const LOOK_ALIKES = /[\ufb00-\ufb06\u00b5\u2f00-\u2fd5]+/g;
+const DASHES = /[\u2010-\u2013\u2212]/g;
 const INVISIBLE = /[\u00ad\u200b-\u200f\u202a-\u202e\u2060-\u2064\u2066-\u2069\ufeff]/g;
 const ACCENTS = /[\u0300-\u036f]/g;
 
@@ -11,20 +13,25 @@ function foldForm(text: string): string {
   return (
     text
       // NFKC on these blocks alone: over the whole text it would turn 10² into 102.
-      .replace(LOOK_ALIKES, (run) => run.normalize('NFKC'))
+      .replace(WIDE_OR_HALF_WIDTH, (run) => run.normalize('NFKC'))
       .replace(INVISIBLE, '')
       .replace(/[\u2018\u2019\u201a\u201b\u02bc]/g, "'")
       .replace(/[\u201c-\u201f]/g, '"')
-      .replace(/[\u2010-\u2013\u2212]/g, '-')
       .toLowerCase()
       .replace(/ς/g, 'σ')
   );
 }
 
-/** Ignores case, width, curly quotes, the kind of dash, invisible characters and spacing. Accents count. */
-export const foldAnswer = (text: string): string => squeeze(foldForm(text).normalize('NFC'));
+/** Ignores case, width, ligatures, the kind of quote or dash, invisible characters and spacing. Accents count. */
+export function foldAnswer(text: string): string {
+  const plain = text.replace(LOOK_ALIKES, (run) => run.normalize('NFKC')).replace(DASHES, '-');
+  return squeeze(foldForm(plain).normalize('NFC'));
+}
 
-/** As `foldAnswer`, and ignores accents too. */
+/**
+ * Ignores case, width, accents, the kind of quote, invisible characters and spacing. Devices store its results,
+ * so changing them takes a migration that rebuilds their search text.
+ */
 export function foldForSearch(text: string): string {
   if (PLAIN_ASCII.test(text)) return squeeze(text.toLowerCase());
   return squeeze(foldForm(text).normalize('NFD').replace(ACCENTS, '').normalize('NFC'));
