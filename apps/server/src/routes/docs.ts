@@ -33,7 +33,7 @@ const SCRIPT = `new MutationObserver(() => {
 export async function addDocs(app: FastifyInstance): Promise<void> {
   await app.register(swagger, {
     openapi: {
-      info: { title: 'Ai Question Bank', version: '1.0.0' },
+      info: { title: 'Ai Question Bank', version: '1.1.0' },
       components: { securitySchemes: { session: { type: 'http', scheme: 'bearer' } } },
     },
     transform: jsonSchemaTransform,
