@@ -12,7 +12,7 @@ test('@banks the formula page shows what it is sent, and reports its height and 
 }) => {
   // The app's files are CommonJS to Node.
   const require = createRequire(import.meta.url);
-  require('../apps/mobile/formula-styles');
+  await require('../apps/mobile/generate').generateFiles();
   const { FORMULA_PAGE } = require('../apps/mobile/src/device/formula/page');
 
   const messages: PageMessage[] = [];

@@ -27,6 +27,21 @@ test('a fresh install has no banks and no notes @check-1', async ({ page }) => {
   await expect(heading(page, 'No notes yet')).toBeVisible();
 });
 
+test('the fonts draw typed signs one by one, as a phone cannot switch ligatures off', async ({ page }) => {
+  onPhoneOnly();
+  await page.goto('/');
+  await expect(heading(page, 'No banks yet')).toBeVisible();
+  await page.evaluate(() => {
+    document.body.insertAdjacentHTML('afterbegin', '<p id="signs">a => b -> c != d === 3x4</p>');
+  });
+  const signs = page.locator('#signs');
+  for (const family of ['Inter_400Regular', 'JetBrainsMono_400Regular']) {
+    const drawnWith = (ligatures: string) =>
+      signs.screenshot({ style: `#signs { font: 20px ${family}; font-variant-ligatures: ${ligatures} }` });
+    expect(await drawnWith('normal'), family).toEqual(await drawnWith('none'));
+  }
+});
+
 test('Back, a reload and a restart keep the place and the appearance', async ({ launchProfile }) => {
   let page = await launchProfile();
   await page.goto('/');

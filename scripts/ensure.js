@@ -7,7 +7,7 @@ import { join } from 'node:path';
 import { ROOT, run } from './run.js';
 
 const NOT_SOURCE =
-  /^(?:\..*|node_modules|android|ios|fixtures|test)$|\.test\.tsx?$|\.tsbuildinfo$|\.generated\.js$/;
+  /^(?:\..*|node_modules|android|ios|fixtures|generated|test)$|\.test\.tsx?$|\.tsbuildinfo$|\.generated\.js$/;
 
 const read = (path) => (existsSync(join(ROOT, path)) ? readFileSync(join(ROOT, path), 'utf8') : undefined);
 

@@ -1,5 +1,5 @@
 // Runs the app's phone code under jest-expo's iOS and Android presets.
-require('./formula-styles');
+const { generateFiles } = require('./generate');
 
 const SCRIPTS = '\\.[jt]sx?$';
 
@@ -25,5 +25,8 @@ const project = (platform) => {
   };
 };
 
-// One process: in a worker, the broad rule above would have Babel compile its own dependencies as it loads.
-module.exports = { projects: ['ios', 'android'].map(project), testTimeout: 240_000, maxWorkers: 1 };
+module.exports = async () => {
+  await generateFiles();
+  // One process: in a worker, the broad rule above would have Babel compile its own dependencies as it loads.
+  return { projects: ['ios', 'android'].map(project), testTimeout: 240_000, maxWorkers: 1 };
+};

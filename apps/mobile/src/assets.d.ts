@@ -1,5 +1,10 @@
-// Metro turns an imported picture into a source for `Image`.
+// Metro turns an imported picture or font into a source for `Image` or `useFonts`.
 declare module '*.png' {
   const source: import('react-native').ImageSourcePropType;
+  export default source;
+}
+
+declare module '*.ttf' {
+  const source: import('expo-font').FontSource;
   export default source;
 }

@@ -2,7 +2,7 @@
 import { useEffect, useState, type ReactNode, type Ref } from 'react';
 import { TextInput, View, type TextInputProps } from 'react-native';
 
-import { AS_TYPED, fonts, radius, space, themedStyles, TOUCH_TARGET, usePalette } from '../theme';
+import { fonts, radius, space, themedStyles, TOUCH_TARGET, usePalette } from '../theme';
 import { IconButton } from './button';
 import { Icon } from './icon';
 import { Column, Row } from './layout';
@@ -150,7 +150,6 @@ const useStyles = themedStyles((colors) => ({
   focused: { borderColor: colors.accent, boxShadow: `0 0 0 1px ${colors.accent}` },
   invalid: { borderColor: colors.tones.wrong.text },
   input: {
-    ...AS_TYPED,
     flex: 1,
     minWidth: 0,
     minHeight: TOUCH_TARGET,

@@ -2,7 +2,7 @@
 import type { TagColor } from '@aqb/domain';
 import { Text as PlainText, type TextProps as PlainTextProps } from 'react-native';
 
-import { AS_TYPED, textStyles, usePalette, type Palette, type Shade, type Tone } from '../theme';
+import { textStyles, usePalette, type Palette, type Shade, type Tone } from '../theme';
 import { useTextScale } from './text-scale';
 
 /** A colour for text and icons: a role, a tone or a tag's colour. */
@@ -41,7 +41,7 @@ export function Text({
       // Larger text gets more lines, so that it is cut short no sooner.
       numberOfLines={numberOfLines && Math.floor(numberOfLines * scale)}
       {...rest}
-      style={[textStyles[variant], AS_TYPED, { color: ink }, centered && { textAlign: 'center' }, style]}
+      style={[textStyles[variant], { color: ink }, centered && { textAlign: 'center' }, style]}
     />
   );
 }

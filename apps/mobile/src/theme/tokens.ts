@@ -1,5 +1,5 @@
 // Sizes and type, the same in light and dark.
-import { Platform, type TextStyle } from 'react-native';
+import type { TextStyle } from 'react-native';
 
 export const space = { xs: 4, sm: 8, md: 16, lg: 24, xl: 32 } as const;
 export const radius = { small: 6, card: 12, sheet: 20, pill: 999 } as const;
@@ -17,9 +17,6 @@ export const fonts = {
   semibold: 'Inter_600SemiBold',
   mono: 'JetBrainsMono_400Regular',
 } as const;
-
-/** Inter would draw a typed `=>` as an arrow. React Native cannot turn that off on a phone. */
-export const AS_TYPED: TextStyle = Platform.OS === 'web' ? { fontVariant: ['no-contextual'] } : {};
 
 export const textStyles = {
   display: { fontFamily: fonts.semibold, fontSize: 32, lineHeight: 40, letterSpacing: -0.6 },

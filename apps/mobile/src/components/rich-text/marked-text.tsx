@@ -4,7 +4,7 @@ import { isValidElement, useMemo, type ReactNode } from 'react';
 import { ScrollView, Text, View, type ViewStyle } from 'react-native';
 import { useMarkdown, type RendererInterface } from 'react-native-marked';
 
-import { AS_TYPED, fonts, radius, space, textStyles, themedStyles } from '../../theme';
+import { fonts, radius, space, textStyles, themedStyles } from '../../theme';
 import { Badge } from '../badge';
 import { RemoteImage, remoteImageLabel, StoredImage } from '../images/picture';
 import { Column, Divider, Row } from '../layout';
@@ -183,7 +183,7 @@ export function MarkedText({ field, textStyle, passive }: FieldViewProps) {
 const MIN_COLUMN_WIDTH = 104;
 
 const useStyles = themedStyles((colors) => ({
-  ink: { ...AS_TYPED, color: colors.text },
+  ink: { color: colors.text },
   struck: { textDecorationLine: 'line-through' },
   link: { color: colors.tones.accent.text, textDecorationLine: 'underline' },
   blank: {

@@ -1,2 +1,2 @@
-// Written by formula-styles.js whenever Metro starts.
+// Written by generate/formula-styles.js whenever Metro starts.
 export const KATEX_STYLES: string;
