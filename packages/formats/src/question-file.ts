@@ -4,7 +4,7 @@ import { Refusal } from '@aqb/domain';
 import type { Checkpoint, FoundQuestion } from './found';
 import { isOwnExport } from './lists/lines';
 import { readTypedList } from './lists/read-list';
-import { isAnkiExport, readAnkiExport } from './tables/anki';
+import { holdsAnkiHtml, isAnkiExport, readAnkiExport } from './tables/anki';
 import { readCards } from './tables/cards';
 import { tableOf } from './tables/columns';
 import { bestDelimiter, parseDelimited } from './tables/delimited';
@@ -89,7 +89,9 @@ async function openText(written: string, extension: string, checkpoint?: Checkpo
     (isEven && (!isList || (fit.evenness > 0.9 && !TABBED_OPTION.test(head))))
   ) {
     const rows = await parseDelimited(body, declared ?? fit.delimiter, declared ? 2 : 1, checkpoint);
-    return { kind: 'tables', tables: [tableOf(rows)] };
+    const table = tableOf(rows);
+    const fromAnki = fit.delimiter === '\t' && table.header < 0 && holdsAnkiHtml(text);
+    return { kind: 'tables', tables: [fromAnki ? { ...table, cells: 'html' } : table] };
   }
   return {
     kind: 'list',

@@ -20,7 +20,15 @@ const COLUMN_SETTINGS: Record<string, ColumnRole> = {
   guid: 'ignored',
 };
 
+/** Line breaks and spaces as Anki's editor writes them. */
+const EDITOR_MARK = /[^\s"`]<br ?\/?>[^\s"`]|<\/div><div>|\w&nbsp;/;
+/** Any other `<` is text, which Anki would have escaped: the cards may be about HTML. */
+const FOREIGN_TAG = /<(?!\/?(?:br|div|span|font|img|b|i|u|strong|em|su[bp]|[ou]l|li)[\s/>])/i;
+
 export const isAnkiExport = (text: string): boolean => SETTINGS.test(text);
+
+/** An older Anki wrote no settings above its tab-separated notes, so only their HTML gives it away. */
+export const holdsAnkiHtml = (text: string): boolean => EDITOR_MARK.test(text) && !FOREIGN_TAG.test(text);
 
 export async function readAnkiExport(text: string, checkpoint?: Checkpoint): Promise<Table> {
   const head = SETTINGS.exec(text)?.[0] ?? '';

@@ -79,6 +79,17 @@ it('keeps Anki’s powers, and holds a question whose image is not in the file',
   ]);
 });
 
+it('reads an older Anki export, which has no settings, and leaves cards about HTML as typed', async () => {
+  const notes = 'Salt&nbsp;is?\t<div>Sodium</div><div>and <b>chlorine</b></div>\n1 &lt; 2?\tSo it<br>is';
+  const withSettings = await briefly('deck.txt', `#separator:tab\n#html:true\n${notes}`);
+  expect(withSettings).toEqual(['Salt is? = Sodium\nand **chlorine**', '1 < 2? = So it\nis']);
+  expect(await briefly('deck.txt', notes)).toEqual(withSettings);
+
+  for (const card of ['What does <br> do?\tBreaks a line', 'Two lines\t<p>one<br>two</p>']) {
+    expect((await briefly('cards.txt', `${card}\nBold\t<b>`))[0]).toBe(card.replace('\t', ' = '));
+  }
+});
+
 it('reads a template’s starred answers and alternatives, and skips its unused rows', async () => {
   const rows = [
     'No.,Question,Type,Answer 1,Answer 2',
