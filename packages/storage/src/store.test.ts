@@ -48,6 +48,17 @@ describe('the write path', () => {
     expect(news).toEqual([['questions']]);
   });
 
+  it('commits the pieces of a long job together, unless other work is waiting', async () => {
+    const commits = [];
+    store.subscribe(() => commits.push('commit'));
+    let meanwhile;
+    await store.writeInPieces(['One', 'Two', 'Three', 'Four'], async (tx, stem) => {
+      await addQuestions(tx, place, [choiceQuestion(`Piece ${stem}`)]);
+      if (stem === 'Two') meanwhile = find('piece');
+    });
+    expect([commits.length, (await meanwhile).length, (await find('piece')).length]).toEqual([2, 2, 4]);
+  });
+
   it('raises only the stamp of what changed, even when the clock goes back', async () => {
     const { value: ids } = await add(choiceQuestion('Q'));
     const stamps = () =>

@@ -27,8 +27,12 @@ const PRAGMAS = `
   PRAGMA temp_store = MEMORY;
   PRAGMA foreign_keys = OFF;`;
 
+/** Bounds the commit that a tap may have to wait for. */
+const MOST_PIECES_IN_A_COMMIT = 20;
+
 export class Store {
   private queue: Promise<unknown> = Promise.resolve();
+  private waiting = 0;
   private readonly listeners = new Set<Listener>();
 
   private constructor(
@@ -69,6 +73,26 @@ export class Store {
     });
   }
 
+  /**
+   * A long job in pieces that each leave the database sound. A commit can cost more than a piece, so pieces
+   * share one until other work is waiting.
+   */
+  async writeInPieces<Piece>(
+    pieces: readonly Piece[],
+    work: (tx: Transaction, piece: Piece) => Promise<void>,
+  ): Promise<void> {
+    for (let done = 0; done < pieces.length;) {
+      await this.write(async (tx) => {
+        for (const piece of pieces.slice(done, done + MOST_PIECES_IN_A_COMMIT)) {
+          await work(tx, piece);
+          await refreshDerived(tx);
+          done += 1;
+          if (this.waiting > 0) break;
+        }
+      });
+    }
+  }
+
   /** A write that joins the list of changes to undo, under a label such as "Tagged 20 questions". */
   change<Value>(
     label: string | ((value: Value) => string),
@@ -88,7 +112,12 @@ export class Store {
 
   /** Has the connection to itself. Calling the store again from inside `work` would wait for ever. */
   exclusive<Value>(work: (connection: SqlConnection) => Promise<Value>): Promise<Value> {
-    const turn = this.queue.then(() => work(this.connection)).catch(explainFailure);
+    this.waiting += 1;
+    const start = () => {
+      this.waiting -= 1;
+      return work(this.connection);
+    };
+    const turn = this.queue.then(start).catch(explainFailure);
     this.queue = turn.catch(() => undefined);
     return turn;
   }

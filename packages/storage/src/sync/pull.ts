@@ -66,7 +66,7 @@ async function applyPulled(store: Store): Promise<void> {
     await takeSlice(tx, FIRST_SLICE);
     await resendingWhatWasPurged(tx, () => keepingBothNotes(tx, () => applySlice(tx)));
   });
-  await forLaterSlices(store, (ids) => store.write((tx) => takeSlice(tx, ids).then(() => applySlice(tx))));
+  await forLaterSlices(store, applySlice);
 }
 
 /** Resolves to whether everything must be pulled again, because what arrived needs records that were purged here. */

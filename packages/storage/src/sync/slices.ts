@@ -28,15 +28,17 @@ const LATER_KINDS: RecordKind[][] = [
   ['noteLinks'],
 ];
 
-/** Hands `apply` a query for the ids of each slice that follows the first. */
-export async function forLaterSlices(store: Store, apply: (ids: Sql) => Promise<unknown>): Promise<void> {
+/** Takes each slice that follows the first, and has `apply` deal with it. */
+export async function forLaterSlices(store: Store, apply: (tx: Transaction) => Promise<void>): Promise<void> {
   for (const kinds of LATER_KINDS) {
     const ids = await store.read((db) =>
       db.json<number[]>(sql`SELECT json_group_array(id ORDER BY id) FROM (${pulled(...kinds)})`),
     );
-    for (const slice of inBatches(ids, kinds.length > 1 ? ids.length : SLICE_RECORDS)) {
-      await apply(sql`SELECT value FROM ${listOf(slice)}`);
-    }
+    const slices = [...inBatches(ids, kinds.length > 1 ? ids.length : SLICE_RECORDS)];
+    await store.writeInPieces(slices, async (tx, slice) => {
+      await takeSlice(tx, sql`SELECT value FROM ${listOf(slice)}`);
+      await apply(tx);
+    });
   }
 }
 

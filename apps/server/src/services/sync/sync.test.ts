@@ -423,8 +423,11 @@ it('lets the learner work between the slices of a large pull, and finishes one t
   await one.sync();
   const count = (db) => db.count(raw('SELECT count(*) FROM questionSearch'));
   const turn = two.store.write.bind(two.store);
-  two.store.write = async (work) =>
-    (await two.store.read(count)) > 1 ? Promise.reject(new Error('Closed')) : turn(work);
+  two.store.write = async (work) => {
+    if ((await two.store.read(count)) > 1) throw new Error('Closed');
+    const [written] = await Promise.all([turn(work), two.store.read(count)]);
+    return written;
+  };
   await expect(two.sync()).rejects.toThrow('Closed');
   two.store.write = turn;
   expect(await two.store.read(count)).toBeLessThan(600);
