@@ -11,8 +11,10 @@ const LICENCE_NAMES = [13, 14];
 
 exports.TYPEFACES = [
   'inter/400Regular/Inter_400Regular.ttf',
+  'inter/400Regular_Italic/Inter_400Regular_Italic.ttf',
   'inter/500Medium/Inter_500Medium.ttf',
   'inter/600SemiBold/Inter_600SemiBold.ttf',
+  'inter/600SemiBold_Italic/Inter_600SemiBold_Italic.ttf',
   'jetbrains-mono/400Regular/JetBrainsMono_400Regular.ttf',
 ].map((path) => require.resolve(`@expo-google-fonts/${path}`));
 

@@ -1,11 +1,9 @@
 // Bold and italic runs. Each face is a family of its own, so a run has to know the runs around it.
-import { Inter_400Regular_Italic } from '@expo-google-fonts/inter/400Regular_Italic';
-import { Inter_600SemiBold_Italic } from '@expo-google-fonts/inter/600SemiBold_Italic';
 import { useFonts } from 'expo-font';
 import { createContext, useContext, type ReactNode } from 'react';
 import { Platform, Text, type TextStyle } from 'react-native';
 
-import { fonts } from '../../theme';
+import { fonts, ITALIC_FONT_FILES } from '../../theme';
 
 const InBold = createContext(false);
 const InItalic = createContext(false);
@@ -28,7 +26,7 @@ export function Bold({ children }: { children: ReactNode }) {
 /** iOS cannot slant an upright face, so the italic ones are loaded when first needed. */
 export function Italic({ children }: { children: ReactNode }) {
   const bold = useContext(InBold);
-  const [loaded] = useFonts({ Inter_400Regular_Italic, Inter_600SemiBold_Italic });
+  const [loaded] = useFonts(ITALIC_FONT_FILES);
   const fontFamily = bold ? 'Inter_600SemiBold_Italic' : 'Inter_400Regular_Italic';
   return (
     <InItalic value>
