@@ -9,6 +9,7 @@ import { Button } from './button';
 import { Icon, type IconName } from './icon';
 import { Column } from './layout';
 import { Text } from './text';
+import { useTextScale } from './text-scale';
 
 interface EmptyProps {
   icon: IconName;
@@ -20,9 +21,14 @@ interface EmptyProps {
   children?: ReactNode;
 }
 
+/** At the usual text size. */
+const MESSAGE_WIDTH = 320;
+const ACTIONS_WIDTH = 280;
+
 export function Empty({ icon, title, message, tone = 'accent', children }: EmptyProps) {
   const styles = useStyles();
   const { tint } = usePalette().tones[tone];
+  const { scale } = useTextScale();
   return (
     <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.centre}>
       <View style={[styles.disc, { backgroundColor: tint }]}>
@@ -32,11 +38,11 @@ export function Empty({ icon, title, message, tone = 'accent', children }: Empty
         {title}
       </Text>
       {!!message && (
-        <Text color="secondary" centered style={styles.message}>
+        <Text color="secondary" centered style={{ maxWidth: MESSAGE_WIDTH * scale }}>
           {message}
         </Text>
       )}
-      {children && <Column style={styles.actions}>{children}</Column>}
+      {children && <Column style={[styles.actions, { maxWidth: ACTIONS_WIDTH * scale }]}>{children}</Column>}
     </ScrollView>
   );
 }
@@ -97,6 +103,5 @@ const useStyles = themedStyles(() => ({
     marginBottom: space.sm,
     borderRadius: radius.pill,
   },
-  message: { maxWidth: 320 },
-  actions: { width: '100%', maxWidth: 280, marginTop: space.md },
+  actions: { width: '100%', marginTop: space.md },
 }));
