@@ -20,6 +20,7 @@ import {
   submitSignIn,
 } from '../../testing';
 import { openSyncDevice } from '../../testing/sync-device';
+import { databaseFolder } from '../db/embedded';
 import { subscriptions } from '../db/schema/credits';
 import { uploads } from '../db/schema/uploads';
 import { runUpkeep } from '../services/background';
@@ -192,6 +193,18 @@ describe('an upload', () => {
     expect(await readdir(join(backend.settings.MEDIA_DIR, user.userId))).toEqual([synced.id]);
     expect((await user.upload('next.png', Buffer.alloc(900_000, 2))).status).toBe(200);
   });
+});
+
+it.skipIf(process.env.TEST_DATABASE_URL)('lets go of the embedded database’s old log in upkeep', async () => {
+  const segments = async () =>
+    (await readdir(join(databaseFolder(backend.settings.DATA_DIR), 'pg_wal'))).filter((name) =>
+      /^\d/.test(name),
+    );
+  const [oldest] = await segments();
+  await server.signUp();
+  await backend.db.execute(sql`select pg_switch_wal()`);
+  await runUpkeep(backend);
+  expect(await segments()).not.toContain(oldest);
 });
 
 it('keeps feedback once, and prints it without control characters', async () => {
