@@ -166,6 +166,18 @@ describe('finding', () => {
 });
 
 describe('tags', () => {
+  it.each([3, 5_100])('lists only those in use in a bank of %i questions', async (count) => {
+    const other = { bankId: await write(storage.createBank, workspaceId, 'Law'), folderId: null };
+    await add([{ stem: 'Elsewhere', tags: ['tort'] }], other);
+    const tags = [['trashed'], ['removed'], ['light', 'Heat']];
+    const [trashed, untagged] = await add(numbered(count, (n) => ({ tags: tags[n] ?? [] })));
+    await write(storage.deleteQuestions, { ids: [trashed] });
+    await write(storage.retagQuestions, { ids: [untagged] }, { remove: [await tagId('removed')] });
+    const names = async (scope) => (await read(storage.listTagsInUse, scope)).map(({ name }) => name);
+    expect(await names({ workspaceId, bankId })).toEqual(['Heat', 'light']);
+    expect(await names({ workspaceId })).toEqual(['Heat', 'light', 'tort']);
+  });
+
   it('offers a merge for a name that is taken; notes follow, and undo splits them again', async () => {
     await add([
       { stem: 'R', tags: ['renal'] },

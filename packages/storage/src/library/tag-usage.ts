@@ -32,11 +32,20 @@ export async function listTagUsage(db: Reader, scope: QuestionFilter): Promise<T
   }));
 }
 
+/** Under this many questions, reading their tags is quicker than passing over the links of larger banks. */
+const SMALL_SCOPE = 5_000;
+
 /** The tags that some question in the scope has. Quicker than counting them. */
-export const listTagsInUse = (db: Reader, scope: QuestionFilter): Promise<Tag[]> =>
-  db.all(sql`
-    SELECT id, name, color FROM tags WHERE workspaceId = ${scope.workspaceId} AND deleted = 0
-    AND EXISTS (SELECT 1 FROM ${linksIn(scope)} AND tagId = tags.id) ORDER BY name COLLATE NOCASE`);
+export async function listTagsInUse(db: Reader, scope: QuestionFilter): Promise<Tag[]> {
+  const questions = sql`SELECT id FROM questions WHERE bankId ${inBanksOf(scope)} AND deleted = 0`;
+  const isLarge = await db.first(sql`${questions} LIMIT 1 OFFSET ${SMALL_SCOPE}`);
+  const inUse = isLarge
+    ? sql`EXISTS (SELECT 1 FROM ${linksIn(scope)} AND tagId = tags.id)`
+    : sql`id IN (SELECT tagId FROM questionTags WHERE questionId IN (${questions}) AND deleted = 0)`;
+  return db.all(sql`
+    SELECT id, name, color FROM tags WHERE workspaceId = ${scope.workspaceId} AND deleted = 0 AND ${inUse}
+    ORDER BY name COLLATE NOCASE`);
+}
 
 /** The tags on the chosen questions, and how many of them have each. */
 export const listTagsOnSelection = (
