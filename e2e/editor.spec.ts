@@ -234,6 +234,32 @@ test('@banks the toolbar formats a field, and the preview shows it as the learne
   });
 });
 
+test('@banks Undo appears in one place, and takes no tap that was already on its way', async ({ page }) => {
+  await startFirstQuestion(page);
+  await writeChoice(page, 'What is 7×8?', ['54', '56']);
+  await tick(page, 'B').click();
+  const sightings = await page.evaluateHandle(() => {
+    const seen: { top: number; takesTaps: boolean }[] = [];
+    new MutationObserver(() => {
+      const undo = document.querySelector('[aria-label="Undo"]');
+      if (!undo) return;
+      const { left, top, width, height } = undo.getBoundingClientRect();
+      const underFinger = document.elementFromPoint(left + width / 2, top + height / 2);
+      seen.push({ top, takesTaps: undo.contains(underFinger) });
+    }).observe(document.body, { subtree: true, childList: true, attributes: true });
+    return seen;
+  });
+
+  await button(page, 'Save').click();
+  await expect(questionRows(page, 'What is 7×8?')).toBeVisible();
+  await button(page, 'Undo').click();
+  await expect(questionRows(page, 'What is 7×8?')).toBeHidden();
+
+  const seen = await sightings.jsonValue();
+  expect([...new Set(seen.map(({ top }) => top))]).toHaveLength(1);
+  expect(seen[0].takesTaps).toBe(false);
+});
+
 test('@banks fixing a key offers a regrade, and history shows versions and picks', async ({ page }) => {
   onPhoneOnly();
   await startFirstQuestion(page);

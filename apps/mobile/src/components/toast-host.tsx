@@ -8,12 +8,15 @@ import { useKeyboardHeight } from '../device/keyboard';
 import type { ToastAction } from '../stores/toasts';
 import { FLOATING_SHADOW, PaletteContext, PALETTES, radius, space } from '../theme';
 import { Button } from './button';
+import { DoubleTapGuard } from './double-tap-guard';
 import { Icon } from './icon';
 import { Text } from './text';
 import { TextScale, useTextScale } from './text-scale';
 
 const TAB_BAR_HEIGHT = 56;
 const FOOTER_HEIGHT = 76;
+// Sliding in would carry Undo across the tab bar and the footer, where it would take a tap meant for them.
+const IN_PLACE = { type: 'timing', duration: 0 } as const;
 
 type ToastProps = ToastConfigParams<{ action?: ToastAction }>;
 
@@ -28,14 +31,16 @@ function ToastCard({ type, text1 = '', props: { action }, hide }: ToastProps) {
             <Text style={styles.text}>{text1}</Text>
           </View>
           {action && (
-            <Button
-              variant="plain"
-              label={action.label}
-              onPress={() => {
-                hide();
-                action.onPress();
-              }}
-            />
+            <DoubleTapGuard key={text1}>
+              <Button
+                variant="plain"
+                label={action.label}
+                onPress={() => {
+                  hide();
+                  action.onPress();
+                }}
+              />
+            </DoubleTapGuard>
           )}
         </View>
       </TextScale>
@@ -58,6 +63,7 @@ export function ToastHost() {
       config={KINDS}
       position="bottom"
       bottomOffset={covered + footer}
+      animationConfig={IN_PLACE}
       avoidKeyboard={false}
       swipeable={false}
     />
