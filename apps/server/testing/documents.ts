@@ -28,6 +28,7 @@ export async function pdfOf(
 }
 
 const OOXML = 'http://schemas.openxmlformats.org';
+const CONTENT_TYPES = `<Types xmlns="${OOXML}/package/2006/content-types"/>`;
 const WORD = `xmlns:w="${OOXML}/wordprocessingml/2006/main" xmlns:m="${OOXML}/officeDocument/2006/math"`;
 
 const level = (depth: number, format: string) =>
@@ -40,11 +41,44 @@ export function numberedDocx(items: [depth: number, runs: string][]): Uint8Array
       `<w:p><w:pPr><w:numPr><w:ilvl w:val="${depth}"/><w:numId w:val="1"/></w:numPr></w:pPr>${runs}</w:p>`,
   );
   return zipSync({
-    '[Content_Types].xml': strToU8(`<Types xmlns="${OOXML}/package/2006/content-types"/>`),
+    '[Content_Types].xml': strToU8(CONTENT_TYPES),
     'word/document.xml': strToU8(`<w:document ${WORD}><w:body>${paragraphs.join('')}</w:body></w:document>`),
     'word/numbering.xml': strToU8(
       `<w:numbering ${WORD}><w:abstractNum w:abstractNumId="0">${level(0, 'decimal')}${level(1, 'upperLetter')}` +
         '</w:abstractNum><w:num w:numId="1"><w:abstractNumId w:val="0"/></w:num></w:numbering>',
+    ),
+  });
+}
+
+const SLIDES = `xmlns:p="${OOXML}/presentationml/2006/main" xmlns:a="${OOXML}/drawingml/2006/main"`;
+
+/** Each slide is its lines, as XML text. */
+export function pptxOf(slides: string[][]): Uint8Array {
+  const parts = slides.map((lines, index) => {
+    const paragraphs = lines.map((line) => `<a:p><a:r><a:t>${line}</a:t></a:r></a:p>`).join('');
+    const shapes = `<p:spTree><p:sp><p:txBody>${paragraphs}</p:txBody></p:sp></p:spTree>`;
+    return [
+      `ppt/slides/slide${index + 1}.xml`,
+      strToU8(`<p:sld ${SLIDES}><p:cSld>${shapes}</p:cSld></p:sld>`),
+    ] as const;
+  });
+  return zipSync({
+    '[Content_Types].xml': strToU8(CONTENT_TYPES),
+    'ppt/presentation.xml': strToU8(`<p:presentation ${SLIDES}/>`),
+    ...Object.fromEntries(parts),
+  });
+}
+
+const ODF = 'urn:oasis:names:tc:opendocument:xmlns';
+
+/** Each line is a paragraph, as XML text. */
+export function odtOf(lines: string[]): Uint8Array {
+  const paragraphs = lines.map((line) => `<text:p>${line}</text:p>`).join('');
+  return zipSync({
+    mimetype: [strToU8('application/vnd.oasis.opendocument.text'), { level: 0 }],
+    'content.xml': strToU8(
+      `<office:document-content xmlns:office="${ODF}:office:1.0" xmlns:text="${ODF}:text:1.0">` +
+        `<office:body><office:text>${paragraphs}</office:text></office:body></office:document-content>`,
     ),
   });
 }
