@@ -13,7 +13,7 @@ async function expectNoSeriousFaults(page: Page, onlyRule?: string) {
   // The app has no frames, so legacy mode spares axe a second page. Nor need it describe what passes.
   const axe = new AxeBuilder({ page }).setLegacyMode().options({ resultTypes: ['violations'] });
   if (onlyRule) axe.withRules(onlyRule);
-  // A toast may be fading at any moment, and its contrast with it.
+  // A toast may time out in the middle of the scan.
   const { violations } = await axe.exclude('[data-testid=toastAnimatedContainer]').analyze();
   const serious = violations.filter(({ impact }) => impact === 'serious' || impact === 'critical');
   expect(

@@ -2,8 +2,11 @@
 import { createBank } from '@aqb/storage';
 import { act, screen } from '@testing-library/react-native';
 import { Keyboard, Platform, StyleSheet } from 'react-native';
+import { useKeyboardState } from 'react-native-keyboard-controller';
+import { create } from 'zustand';
 
 import { getStore } from '../src/stores/database';
+import { showToast } from '../src/stores/toasts';
 import { find, layOut, press, pressAndroidBack, resizeWindow, startApp, type } from './steps';
 import { insetsOf, PHONE, PHONE_ON_ITS_SIDE, TABLET } from './windows';
 
@@ -78,6 +81,20 @@ test('a footer rises to the keyboard from wherever it rests, and the field in us
   expect(footer.props.offset).toEqual({ opened: insetsOf(PHONE).bottom });
   await layOut(footer, { width: 390, height: 120 });
   expect(viewWith('bottomOffset', screen.getByLabelText('Question')).props.bottomOffset).toBeGreaterThan(120);
+});
+
+test('a toast on show follows the keyboard up and down', async () => {
+  const useKeyboard = create(() => ({ isVisible: false, height: 0 }));
+  jest.mocked(useKeyboardState).mockImplementation(useKeyboard);
+  await startApp();
+  await act(async () => showToast('Saved'));
+  const clearance = () => clearanceOf(screen.getByText('Saved')).bottom;
+  const atRest = clearance();
+
+  await act(async () => useKeyboard.setState({ isVisible: true, height: 336 }));
+  expect(clearance()).toBeGreaterThan(336);
+  await act(async () => useKeyboard.setState({ isVisible: false, height: 0 }));
+  expect(clearance()).toBe(atRest);
 });
 
 if (Platform.OS === 'android') {

@@ -1,5 +1,5 @@
 // Draws toasts, clear of the tab bar, the keyboard and a screen's footer.
-import { useEffect } from 'react';
+import { useEffect, type ReactNode } from 'react';
 import { AccessibilityInfo, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import Toast, { type ToastConfigParams } from 'react-native-toast-message';
@@ -48,21 +48,31 @@ function ToastCard({ type, text1 = '', props: { action }, hide }: ToastProps) {
   );
 }
 
-const draw = (toast: ToastProps) => toast.isVisible && <ToastCard {...toast} />;
-// The library starts on `success`, where its own empty card would be an invisible stop for the Tab key.
-const KINDS = { info: draw, error: draw, success: draw };
-
-export function ToastHost() {
+/** The library reads its own offset only as a toast appears, and the keyboard may come or go after that. */
+function AboveBars({ children }: { children: ReactNode }) {
   const { bottom } = useSafeAreaInsets();
   // The library's own keyboard avoidance is for iOS only.
   const covered = useKeyboardHeight() || bottom + TAB_BAR_HEIGHT;
   // With large text a footer's buttons stack.
   const footer = FOOTER_HEIGHT * Math.min(useTextScale().scale, 2);
+  return <View style={[styles.clearance, { paddingBottom: covered + footer }]}>{children}</View>;
+}
+
+const draw = (toast: ToastProps) =>
+  toast.isVisible && (
+    <AboveBars>
+      <ToastCard {...toast} />
+    </AboveBars>
+  );
+// The library starts on `success`, where its own empty card would be an invisible stop for the Tab key.
+const KINDS = { info: draw, error: draw, success: draw };
+
+export function ToastHost() {
   return (
     <Toast
       config={KINDS}
       position="bottom"
-      bottomOffset={covered + footer}
+      bottomOffset={0}
       animationConfig={IN_PLACE}
       avoidKeyboard={false}
       swipeable={false}
@@ -71,6 +81,7 @@ export function ToastHost() {
 }
 
 const styles = StyleSheet.create({
+  clearance: { alignSelf: 'stretch', alignItems: 'center', pointerEvents: 'box-none' },
   toast: {
     maxWidth: 520,
     minHeight: 48,
