@@ -1,6 +1,7 @@
 // The product's vocabulary and rules, shared by the app, storage, the file readers and the server.
 export * from './api';
 export * from './folding';
+export * from './import-problems';
 export * from './ink';
 export * from './limits';
 export * from './lists';

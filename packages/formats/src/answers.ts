@@ -1,7 +1,14 @@
 // The ways in which people write an answer, shared by both readers. Each gives null rather than a guess.
-import { contentOf, countBlankMarks, foldAnswer, letteredOptions, optionLetter } from '@aqb/domain';
+import {
+  contentOf,
+  countBlankMarks,
+  foldAnswer,
+  letteredOptions,
+  optionLetter,
+  type ImportProblem,
+} from '@aqb/domain';
 
-import { quoted, type Attempted } from './found';
+import type { Attempted } from './found';
 import { acceptedAnswers, splitAnswers } from './name-lists';
 
 export type KindOfQuestion = 'choice' | 'trueFalse' | 'blank' | 'open';
@@ -105,13 +112,14 @@ export function byText(answer: string, options: readonly string[]): Picks {
 export const samePicks = (left: Picks, right: Picks): boolean =>
   left === right || left?.join() === right?.join();
 
-export const NO_ANSWER = 'No answer is given.';
-export const notAnOption = (answer: string): string =>
-  `The answer ${quoted(answer)} does not name one of the options.`;
+export const NO_ANSWER: ImportProblem = { code: 'noAnswer' };
+export const notAnOption = (answer: string): ImportProblem => ({ code: 'notAnOption', answer });
 /** Goes into the explanation of a held question, so that its answer is not lost. */
 export const unreadAnswer = (answer: string): string => answer && `Answer in the file: ${answer}`;
-export const disagreeing = (readings: number[][]): string =>
-  `The file gives different answers: ${[...new Set(readings.map((picks) => picks.map(optionLetter).join('')))].join(' and ')}.`;
+export const disagreeing = (readings: number[][]): ImportProblem => ({
+  code: 'differentAnswers',
+  answers: [...new Set(readings.map((picks) => picks.map(optionLetter).join('')))],
+});
 
 export const choiceOf = (stem: string, options: string[], picks: Picks) =>
   contentOf('choice', { stem, options: letteredOptions(options), correctKeys: picks?.map(optionLetter) });
@@ -187,9 +195,7 @@ export function withoutOptions({
   if (type === 'blank')
     return { content: contentOf(type, { stem, blanks: blanksFor(toPlain(answer), gaps) }) };
   const content = contentOf(type, { stem, referenceAnswer: toMarkdown(answer) });
-  return kind === 'choice'
-    ? { content, problem: 'No options were found for this choice question.' }
-    : { content };
+  return kind === 'choice' ? { content, problem: { code: 'noOptions' } } : { content };
 }
 
 /** Cuts `A. one  B. two` at each following letter. `first` is the position of the letter that opens the text. */

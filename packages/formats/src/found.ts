@@ -1,15 +1,46 @@
-// What the readers produce: each question with its place in the file, and what is wrong with it.
-import { contentOf, LIMITS, questionProblems } from '@aqb/domain';
-import type { LooseQuestion, QuestionContent } from '@aqb/domain';
+// What reading a file produces: each question with its place in the file, and what is wrong with it.
+import {
+  contentOf,
+  describeProblem,
+  shorten,
+  LIMITS,
+  questionProblems,
+  type ImportProblem,
+  type LooseQuestion,
+  type QuestionContent,
+} from '@aqb/domain';
+
+import type { Box } from './blocks';
+
+/** One time that the learner answered the question in another app. */
+export interface PastReview {
+  /** Milliseconds since 1970. */
+  at: number;
+  verdict: 'right' | 'partial' | 'wrong';
+  durationSec: number;
+}
 
 export interface FoundQuestion {
-  /** The line, or spreadsheet row, on which it starts, counted from 1. */
+  /** The line, block or spreadsheet row on which it starts, counted from 1. */
   line: number;
+  /** The last of its lines or blocks, apart from a key that lies elsewhere. */
+  lastLine?: number;
   sheet?: string;
+  page?: number;
+  /** Where on that page it lies. */
+  box?: Box;
   /** With a problem, this is as much as could be read, so that the learner can finish it. */
   question: LooseQuestion;
+  /** Its own number or id in the file, such as `12` or `T1A01`. */
+  reference?: string;
+  /** What its own app knows it by from one edition to the next, where that is not fit to show. */
+  externalId?: string;
+  paused?: boolean;
+  /** What the file says at this place, as plain text, to show beside the draft. */
+  excerpt?: string;
+  history?: PastReview[];
   /** Why it cannot be saved as it is. */
-  problem?: string;
+  problem?: ImportProblem;
 }
 
 /** Called between slices of work with the share done. It may wait, to let the screen draw, or throw, to cancel. */
@@ -20,42 +51,27 @@ export const ROWS_PER_SLICE = 500;
 /** The question's content, and a reason to hold it back that validation alone would not find. */
 export interface Attempted {
   content: QuestionContent;
-  problem?: string;
+  problem?: ImportProblem;
 }
-
-/** Cuts from the middle, where long names differ least, and shows the cut. */
-function shorten(name: string, limit: number): string {
-  if (name.length <= limit) return name;
-  const kept = Math.floor((limit - 1) / 2);
-  const head = name.slice(0, kept).replace(/[\ud800-\udbff]$/, '');
-  return `${head}…${name.slice(-kept).replace(/^[\udc00-\udfff]/, '')}`;
-}
-
-export const quoted = (text: string): string => `“${shorten(text, 60)}”`;
 
 export function found(line: number, attempted: Attempted, tags: string[], folder: string[]): FoundQuestion {
-  const { type, stem, options, correctKeys, blanks, referenceAnswer, explanation } = attempted.content;
   const question = {
-    type,
-    stem,
-    options,
-    correctKeys,
-    blanks,
-    referenceAnswer,
-    explanation,
+    ...attempted.content,
     tags: tags.map((tag) => shorten(tag, LIMITS.tagName)),
     folder: folder.map((name) => shorten(name, LIMITS.folderName)),
   };
-  const problem = stem
-    ? (attempted.problem ?? questionProblems(question)[0]?.message)
-    : 'There is no question text.';
-  return problem ? { line, question, problem } : { line, question };
+  if (!question.stem) return { line, question, problem: { code: 'noStem' } };
+  if (attempted.problem) return { line, question, problem: attempted.problem };
+  return questionProblems(question).length > 0
+    ? { line, question, problem: { code: 'invalid' } }
+    : { line, question };
 }
 
 export const strayText = (line: number, markdown: string): FoundQuestion =>
-  found(
-    line,
-    { content: contentOf('open', { stem: markdown }), problem: 'This text is not part of a question.' },
-    [],
-    [],
-  );
+  found(line, { content: contentOf('open', { stem: markdown }), problem: { code: 'strayText' } }, [], []);
+
+/** For callers that keep a problem as a sentence. */
+export const withWordedProblem = ({ problem, ...rest }: FoundQuestion) => ({
+  ...rest,
+  problem: problem && describeProblem(problem, rest.question),
+});

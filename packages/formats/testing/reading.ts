@@ -1,5 +1,6 @@
 // Reads a file the way the app does, and writes each result as one line that a test can compare.
 import { strToU8, zipSync } from 'fflate';
+import { describeProblem } from '@aqb/domain';
 
 import { openQuestionFile, readQuestionFile, type FoundQuestion } from '../src';
 
@@ -10,7 +11,7 @@ export async function read(name: string, content: string | Uint8Array): Promise<
 
 /** `stem [one / *two]`, `stem {accepted|also; second blank}`, `stem = reference`, or `line 3: problem`. */
 export function brief({ line, question, problem }: FoundQuestion): string {
-  if (problem) return `line ${line}: ${problem}`;
+  if (problem) return `line ${line}: ${describeProblem(problem, question)}`;
   const { type, stem, options, correctKeys, blanks, referenceAnswer, explanation } = question;
   const answer = {
     choice: `[${options.map(({ key, text }) => (correctKeys.includes(key) ? '*' : '') + text).join(' / ')}]`,

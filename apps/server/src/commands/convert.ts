@@ -3,7 +3,7 @@ import { readFile, stat } from 'node:fs/promises';
 import { pipeline } from 'node:stream/promises';
 import { parseArgs } from 'node:util';
 
-import { Refusal } from '@aqb/domain';
+import { describeProblem, Refusal } from '@aqb/domain';
 import {
   exportQuestions,
   openQuestionFile,
@@ -66,8 +66,10 @@ export async function convert(args: string[]): Promise<void> {
   const { path, to } = parse(args);
   const found = await read(path);
   const questions = found.flatMap(({ question, problem }) => (problem ? [] : [question]));
-  const problems = found.flatMap(({ line, sheet, problem }) =>
-    problem ? [{ line, message: sheet ? `Sheet ${sheet}: ${problem}` : problem }] : [],
+  const problems = found.flatMap(({ line, sheet, problem, question }) =>
+    problem
+      ? [{ line, message: (sheet ? `Sheet ${sheet}: ` : '') + describeProblem(problem, question) }]
+      : [],
   );
   if (to !== 'json') for (const { line, message } of problems) console.error(`Line ${line}: ${message}`);
   const output = to === 'json' ? asJson({ questions, problems }) : [await exportQuestions([questions], to)];

@@ -118,7 +118,7 @@ function choice(
     stem = written.replace(KEY_IN_STEM, inStem?.[1] ? '（ ）' : '( )');
   }
 
-  let problem: string | undefined;
+  let problem: Attempted['problem'];
   const remarks: string[] = [];
   for (const answer of answers) {
     const read = readAnswer(answer, options, numbered);
@@ -224,7 +224,7 @@ function contentIn(
     }
   }
   if (answers.some((other) => foldAnswer(other) !== foldAnswer(answer))) {
-    return { ...open(stem, answers.join('\n')), problem: 'The file gives different answers.' };
+    return { ...open(stem, answers.join('\n')), problem: { code: 'differentAnswers', answers } };
   }
   const attempted = (answer ? undefined : answeredInStem(stem, block, style)) ?? open(stem, answer);
   const lostItsOptions =
@@ -250,7 +250,10 @@ export function interpret(block: Block, style: ListStyle, setAside: (lines: Line
   const { content } = attempted;
   content.explanation = [content.explanation, ...notes.map(style.toMarkdown)].filter(Boolean).join('\n\n');
   const [tags, folder] = [textOf(fields.tags), textOf(fields.folder)];
-  const result = { content, problem: block.problem ?? attempted.problem };
+  const result: Attempted = {
+    content,
+    problem: block.problem ? { code: 'reported', text: block.problem } : attempted.problem,
+  };
   return style.exported
     ? found(block.line, result, exact.readTags(tags), exact.readFolder(folder))
     : found(block.line, result, splitTags(tags), splitFolder(folder));

@@ -75,7 +75,7 @@ it('keeps Anki’s powers, and holds a question whose image is not in the file',
   expect(await briefly('deck.txt', `#separator:tab\n#html:true\n${notes.join('\n')}`)).toEqual([
     '10³ is? = 1000',
     '___ is wet {H2O}',
-    expect.stringMatching(/^line 5: .*image/),
+    expect.stringMatching(/^line 5: .*figure/),
   ]);
 });
 

@@ -1,5 +1,12 @@
 // Turns a table's rows into questions, following its column roles.
-import { contentOf, countBlankMarks, escapePlainText, optionLetter, toPlainText } from '@aqb/domain';
+import {
+  contentOf,
+  countBlankMarks,
+  escapePlainText,
+  optionLetter,
+  toPlainText,
+  type ImportProblem,
+} from '@aqb/domain';
 
 import {
   byLetters,
@@ -16,7 +23,7 @@ import {
   withoutOptions,
 } from '../answers';
 import { unguarded } from '../export/spreadsheet-guard';
-import { found, quoted, ROWS_PER_SLICE, strayText } from '../found';
+import { found, ROWS_PER_SLICE, strayText } from '../found';
 import type { Attempted, Checkpoint, FoundQuestion } from '../found';
 import { acceptedAnswers, exact, splitAnswers, splitFolder, splitTags } from '../name-lists';
 import { likelyStyles, READ_AS } from './answer-style';
@@ -84,16 +91,14 @@ export function answerStyleChoices(table: Table): AnswerStyle[] {
   return styles.some(({ length }) => length === 1) ? [] : (styles[0] ?? []);
 }
 
-const unsettled = (answer: string) =>
-  `The answer ${quoted(answer)} could mean more than one option: the file does not show whether answers count from 0, count from 1 or repeat the option. Use letters, or choose in the column preview.`;
-
-function picksOf(answers: string[], options: string[], styles: AnswerStyle[][]): number[] | string {
+function picksOf(answers: string[], options: string[], styles: AnswerStyle[][]): number[] | ImportProblem {
   const readings: number[][] = [];
   let problem = NO_ANSWER;
   for (const [nth, answer] of answers.entries()) {
     if (!answer) continue;
     const [picks, ...others] = (styles[nth] ?? []).map((style) => READ_AS[style](answer, options));
-    if (others.some((other) => !samePicks(other, picks ?? null))) problem = unsettled(answer);
+    if (others.some((other) => !samePicks(other, picks ?? null)))
+      problem = { code: 'ambiguousAnswer', answer };
     else {
       const read = picks ?? byText(answer, options) ?? byLetters(answer, options);
       if (!read) return notAnOption(answer);
@@ -133,7 +138,7 @@ function rowReader(table: Table, toMarkdown: (cell: string) => string): (row: Ro
       .map((option, at) => (starred.includes(at) ? option.slice(1).trim() : option))
       .filter(Boolean)
       .map(toMarkdown);
-    if (typeof picks === 'string') {
+    if (!Array.isArray(picks)) {
       const explanation = toMarkdown(unreadAnswer(answers.filter(Boolean).join(', ')));
       return { content: { ...choiceOf(stem, options, null), explanation }, problem: picks };
     }
@@ -193,11 +198,10 @@ function rowReader(table: Table, toMarkdown: (cell: string) => string): (row: Ro
       content.explanation = notes.filter(Boolean).join('\n\n');
     }
     if (extra.length > 0) {
-      attempted.problem = `This row has ${row.cells.length} cells where the others have ${table.roles.length}, so its text may be in the wrong fields. A cell that holds the separator needs quotes.`;
+      attempted.problem = { code: 'extraCells', cells: row.cells.length, expected: table.roles.length };
     }
     if (table.cells === 'html' && ANKI_IMAGE.test(cells.joined(row, 'stem'))) {
-      attempted.problem ??=
-        'The question shows an image that Anki’s text export leaves out. Add it in the editor.';
+      attempted.problem ??= { code: 'lostFigure' };
     }
     const tags = cells.joined(row, 'tags', ',');
     const folder = cells.joined(row, 'folder', '/');

@@ -1,0 +1,61 @@
+// Why a question from a file is held in review: a code with parameters, which is worded only when it is shown.
+import type { QuestionContent } from './questions/content';
+import { questionProblems } from './questions/validation';
+
+export type ImportProblem =
+  /** It breaks a rule of the editor, which its content shows. */
+  | { code: 'invalid' }
+  | { code: 'strayText' }
+  | { code: 'noStem' }
+  | { code: 'noAnswer' }
+  | { code: 'noOptions' }
+  | { code: 'notAnOption'; answer: string }
+  | { code: 'ambiguousAnswer'; answer: string }
+  | { code: 'differentAnswers'; answers: string[] }
+  | { code: 'extraCells'; cells: number; expected: number }
+  | { code: 'lostFigure' }
+  | { code: 'lostEquation' }
+  | { code: 'unsupportedType'; type: string }
+  /** In the words of the AI model that read the question. */
+  | { code: 'reported'; text: string };
+
+/** Cuts from the middle, where long names differ least, and shows the cut. */
+export function shorten(name: string, limit: number): string {
+  if (name.length <= limit) return name;
+  const kept = Math.floor((limit - 1) / 2);
+  const head = name.slice(0, kept).replace(/[\ud800-\udbff]$/, '');
+  return `${head}…${name.slice(-kept).replace(/^[\udc00-\udfff]/, '')}`;
+}
+
+const quoted = (text: string): string => `“${shorten(text, 60)}”`;
+
+export function describeProblem(problem: ImportProblem, question: QuestionContent): string {
+  switch (problem.code) {
+    case 'invalid':
+      return questionProblems(question)[0]?.message ?? 'Check this question.';
+    case 'strayText':
+      return 'This text is not part of a question.';
+    case 'noStem':
+      return 'There is no question text.';
+    case 'noAnswer':
+      return 'No answer is given.';
+    case 'noOptions':
+      return 'No options were found for this choice question.';
+    case 'notAnOption':
+      return `The answer ${quoted(problem.answer)} does not name one of the options.`;
+    case 'ambiguousAnswer':
+      return `The answer ${quoted(problem.answer)} could mean more than one option: the file does not show whether answers count from 0, count from 1 or repeat the option. Use letters, or choose in the column preview.`;
+    case 'differentAnswers':
+      return `The file gives different answers: ${problem.answers.map((answer) => shorten(answer, 60)).join(' and ')}.`;
+    case 'extraCells':
+      return `This row has ${problem.cells} cells where the others have ${problem.expected}, so its text may be in the wrong fields. A cell that holds the separator needs quotes.`;
+    case 'lostFigure':
+      return 'A figure of this question could not be taken from the file. Add it in the editor.';
+    case 'lostEquation':
+      return 'An equation of this question could not be converted. Type it in the editor.';
+    case 'unsupportedType':
+      return `Questions of the type ${quoted(problem.type)} cannot be practised here.`;
+    case 'reported':
+      return problem.text;
+  }
+}
