@@ -4,6 +4,8 @@ import fc from 'fast-check';
 import { strFromU8, strToU8, unzipSync, zipSync } from 'fflate';
 import { beforeAll, describe, expect, it, vi } from 'vitest';
 
+import { readEntry, readZipDirectory, ZipWriter } from '@aqb/zip';
+
 import {
   allRecords,
   choiceQuestion,
@@ -15,8 +17,6 @@ import {
 } from '../../testing';
 import * as storage from '..';
 import { DAY } from '../core/time';
-import { readEntry, readZipDirectory } from './zip-reader';
-import { ZipWriter } from './zip-writer';
 
 const EVERYTHING = { kind: 'everything' };
 

@@ -1,5 +1,6 @@
 // Exports everything, a workspace or a bank as one zip file.
 import { type MediaId, mediaHash, mediaIdsIn } from '@aqb/domain';
+import { ZipWriter } from '@aqb/zip';
 import { strToU8 } from 'fflate';
 
 import { countHoldings } from '../backup/holdings';
@@ -13,7 +14,6 @@ import type { RecordScope } from '../records/scope';
 import type { Store } from '../store';
 import { ARCHIVE_APP, ARCHIVE_FORMAT, type Manifest, MANIFEST_PATH } from './manifest';
 import { pagesOf } from './pages';
-import { ZipWriter } from './zip-writer';
 
 export const EXPORT_FOLDER = 'exports';
 

@@ -1,13 +1,12 @@
 // Opens an archive and checks what can be checked without unpacking it.
 import { type MediaId, mediaHash, Refusal } from '@aqb/domain';
+import { BrokenZip, readEntry, readZipDirectory, startsLikeZip, unpackEntry, type ZipEntry } from '@aqb/zip';
 
 import type { FileSource, Host } from '../core/host';
 import { parseJsonBytes } from '../core/json-file';
 import { mediaPath } from '../media/files';
 import { ARCHIVE_FORMAT, type Manifest, MANIFEST_PATH, manifestHeadSchema, manifestSchema } from './manifest';
 import type { Page } from './pages';
-import type { ZipEntry } from './zip-format';
-import { BrokenZip, readEntry, readZipDirectory, startsLikeZip, unpackEntry } from './zip-reader';
 
 /** An entry is unpacked in memory. No record or media file that the app stores comes near this. */
 const LARGEST_ENTRY_MB = 128;
