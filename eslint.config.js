@@ -11,12 +11,32 @@ const APP_LAYERS = [
   ['screens'],
   ['components'],
   ['hooks'],
+  ['workflows'],
   ['stores'],
   ['api'],
   ['device'],
   ['theme', 'routes'],
 ];
 const SERVER_LAYERS = [['commands'], ['routes'], ['services'], ['db', 'providers']];
+
+const STORAGE_LAYERS = [
+  ['check'],
+  ['upkeep'],
+  ['restore'],
+  ['archive', 'backup', 'sync'],
+  ['records'],
+  ['imports', 'undo'],
+  ['trash'],
+  ['editing', 'notes'],
+  ['practice'],
+  ['library'],
+  ['media'],
+  ['database'],
+  ['derived'],
+  ['schema'],
+  ['codecs'],
+  ['core'],
+];
 
 const downwardOnly = (root, layers) =>
   layers.slice(1).flatMap((layer, above) =>
@@ -57,6 +77,13 @@ export default defineConfig([
           zones: [
             ...downwardOnly('apps/mobile/src', APP_LAYERS),
             ...downwardOnly('apps/server/src', SERVER_LAYERS),
+            ...downwardOnly('packages/storage/src', STORAGE_LAYERS),
+            {
+              target: 'apps/mobile/src/components/kit',
+              from: ['packages/storage', 'apps/mobile/src/workflows', 'apps/mobile/src/stores/database.ts'],
+              message: 'The kit knows nothing of storage.',
+            },
+            { target: 'apps/mobile/src/components/kit', from: 'apps/mobile/src/components', except: ['kit'] },
             { target: 'packages', from: 'apps' },
             { target: 'packages/domain/src', from: ['packages/storage', 'packages/formats'] },
             { target: 'apps/mobile/src', from: 'apps/server' },
@@ -92,6 +119,8 @@ export default defineConfig([
       ],
     },
   },
+  // A test sets its scene with whatever layer it needs.
+  { files: ['packages/storage/src/**/*.test.ts'], rules: { 'import/no-restricted-paths': 'off' } },
   { files: ['**/*.{js,cjs,mjs}'], languageOptions: { globals: globals.node } },
   // Metro inlines environment variables one by one; Node does not.
   { ignores: ['apps/mobile/**'], rules: { 'expo/no-env-var-destructuring': 'off' } },

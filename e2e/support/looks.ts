@@ -26,7 +26,7 @@ const CONTROLS =
 
 /** Every control in reach is 44 points each way and within the screen, unless its row scrolls sideways. */
 export async function expectControlsToFit(page: Page) {
-  const misfits = (selector: string) => {
+  const conflicts = (selector: string) => {
     const scrolls = (element: Element | null): boolean =>
       !!element && (getComputedStyle(element).overflowX === 'auto' || scrolls(element.parentElement));
     return (
@@ -42,7 +42,7 @@ export async function expectControlsToFit(page: Page) {
         })
     );
   };
-  await expect.poll(() => page.evaluate(misfits, CONTROLS)).toEqual([]);
+  await expect.poll(() => page.evaluate(conflicts, CONTROLS)).toEqual([]);
 }
 
 /** For a journey that sets its own size, or spends its time in sheets, which are the same at both sizes. */

@@ -4,19 +4,20 @@ import { StatusBar } from 'expo-status-bar';
 import { useEffect } from 'react';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 
-import { CrashBoundary } from './components';
+import { CrashBoundary } from './components/kit';
 import { StoreSheetHost } from './components/account/store-sheet';
-import { DialogHost } from './components/dialog-host';
-import { LayerHost } from './components/layers';
-import { TextScale } from './components/text-scale';
-import { ToastHost } from './components/toast-host';
+import { DialogHost } from './components/kit/dialog-host';
+import { LayerHost } from './components/kit/layers';
+import { TextScale } from './components/kit/text-scale';
+import { ToastHost } from './components/kit/toast-host';
 import { GestureRoot } from './device/gesture-root';
 import { KeyboardProvider } from './device/keyboard';
 import { keepAppOffline } from './device/offline-start';
 import { useChosenPalette } from './hooks/use-chosen-palette';
 import { AppNavigator } from './navigation/app-navigator';
 import { StartUp } from './screens/start-up';
-import { openDatabase, useDatabase } from './stores/database';
+import { useDatabase } from './stores/database';
+import { openDatabase } from './workflows/open-database';
 import { showToast } from './stores/toasts';
 import { FONT_FILES, PaletteContext } from './theme';
 
@@ -24,7 +25,7 @@ export function App() {
   const colors = useChosenPalette();
   // The database opens while the fonts load.
   useEffect(() => {
-    if (!useDatabase.getState().store) void openDatabase();
+    if (!useDatabase.getState().database) void openDatabase();
   }, []);
   const [fontsLoaded, fontError] = useFonts(FONT_FILES);
   const ready = fontsLoaded || fontError !== null;

@@ -14,9 +14,10 @@ import { openAuthSessionAsync } from 'expo-web-browser';
 import { setSession } from '../src/api/client';
 import { downloadMedia, uploadFile } from '../src/api/media';
 import { linking } from '../src/navigation/linking';
-import { resumeAccount, useAccount } from '../src/stores/account';
-import { getStore } from '../src/stores/database';
-import { turnSyncOn } from '../src/stores/sync';
+import { resumeAccount } from '../src/workflows/account';
+import { useAccount } from '../src/stores/account';
+import { getDatabase } from '../src/stores/database';
+import { turnSyncOn } from '../src/workflows/sync';
 import { find, press, startApp, type } from './steps';
 
 jest.mock('expo-web-browser', () => ({ openAuthSessionAsync: jest.fn() }));
@@ -66,7 +67,7 @@ test('signing in goes through the system browser, sync carries the token, and si
   );
 
   await act(async () => {
-    await getStore().write((tx) => createBank(tx, 1, 'Law'));
+    await getDatabase().write((tx) => createBank(tx, 1, 'Law'));
     await turnSyncOn(account.userId);
   });
   await waitFor(() => expect(sent('POST /sync/push').at(-1)?.body).toContain('"land"'));

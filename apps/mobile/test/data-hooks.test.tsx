@@ -7,16 +7,17 @@ import { z } from 'zod';
 
 import { useDraft } from '../src/hooks/use-draft';
 import { useLiveQuery, usePagedQuery } from '../src/hooks/use-live-query';
-import { getStore, openDatabase } from '../src/stores/database';
+import { getDatabase } from '../src/stores/database';
+import { openDatabase } from '../src/workflows/open-database';
 
 beforeEach(openDatabase);
 
 /** Runs a step, then waits for every read and write that it queued. */
 async function settle(step = () => {}) {
   await act(async () => void (await step()));
-  await act(() => getStore().read(async () => {}));
+  await act(() => getDatabase().read(async () => {}));
 }
-const write = (work) => settle(() => getStore().write(work));
+const write = (work) => settle(() => getDatabase().write(work));
 
 test('a live query reads again only when one of its tables changes', async () => {
   const query = jest.fn(listWorkspaces);
@@ -116,5 +117,5 @@ test('a draft comes back in a form that mounts straight after typing, until it i
   expect(second.result.current).toMatchObject({ loaded: true, value: 'Why' });
 
   await settle(second.result.current.discard);
-  expect(await getStore().read((db) => readDraft(db, 'stem'))).toBeNull();
+  expect(await getDatabase().read((db) => readDraft(db, 'stem'))).toBeNull();
 });

@@ -10,10 +10,10 @@ import {
 import { choiceQuestion, sql } from '@aqb/storage/testing';
 import { act, screen } from '@testing-library/react-native';
 
-import { getStore } from '../src/stores/database';
+import { getDatabase } from '../src/stores/database';
 import { find, press, startApp, type } from './steps';
 
-const write = (work) => act(() => getStore().write(work));
+const write = (work) => act(() => getDatabase().write(work));
 
 async function openEditor() {
   await startApp();
@@ -37,7 +37,7 @@ test('typed text outlives a change and a delete from elsewhere, and can be saved
 
   await press('button', 'Save');
   await find('button', /Is 11 prime/);
-  expect(await getStore().read((db) => listBanks(db, 1))).toMatchObject([{ questionCount: 1 }]);
+  expect(await getDatabase().read((db) => listBanks(db, 1))).toMatchObject([{ questionCount: 1 }]);
 });
 
 test('an unreadable question is read-only', async () => {

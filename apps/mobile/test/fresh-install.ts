@@ -24,7 +24,7 @@ beforeEach(() => {
 
 afterEach(async () => {
   cleanup();
-  await useDatabase.getState().store?.close();
+  await useDatabase.getState().database?.close();
   useDatabase.setState({}, true);
   useOpenDialogs.setState({ dialogs: [] });
   await AsyncStorage.clear();

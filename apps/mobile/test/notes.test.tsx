@@ -3,17 +3,17 @@ import { listNotes, readNote, readPaperPage, saveNoteText } from '@aqb/storage';
 import { sql } from '@aqb/storage/testing';
 import { act, screen, waitFor } from '@testing-library/react-native';
 
-import { getStore } from '../src/stores/database';
+import { getDatabase } from '../src/stores/database';
 import { OpenNote } from '../src/stores/notes/open-note';
 import { chooseFromMenu, find, press, startApp, type } from './steps';
 
 const storedNotes = () =>
-  getStore().read(async (db) => {
+  getDatabase().read(async (db) => {
     const notes = [];
     for (const { id } of await listNotes(db, { workspaceId: 1 })) notes.push(await readNote(db, id));
     return notes;
   });
-const run = (statement) => getStore().write((tx) => tx.run(statement));
+const run = (statement) => getDatabase().write((tx) => tx.run(statement));
 
 async function writeNote(markdown: string) {
   await startApp();
@@ -35,7 +35,7 @@ test('text is kept through a failed save, and never saved over a change from els
   await run(sql`DROP TRIGGER failing`);
   const [base] = await storedNotes();
   const text = { title: '', markdown: 'from the tablet' };
-  await act(() => getStore().write((tx) => saveNoteText(tx, base.id, { base, text })));
+  await act(() => getDatabase().write((tx) => saveNoteText(tx, base.id, { base, text })));
   await press('button', 'Try again');
   await screen.findByText('Conflicted copy');
   expect(await storedNotes()).toMatchObject([
@@ -54,7 +54,7 @@ test('a note whose body is cut short turns read-only', async () => {
 
 test('strokes that are drawn faster than they are saved all arrive, after the page has closed', async () => {
   await startApp();
-  const note = OpenNote.at(getStore(), { uuid: 'page', kind: 'paper', workspaceId: 1 });
+  const note = OpenNote.at(getDatabase(), { uuid: 'page', kind: 'paper', workspaceId: 1 });
   const close = note.hold();
   for (let order = 0; order < 20; order++) {
     const after = { type: 'stroke', order, tool: 'pen', color: 'black', width: 3, points: [order, 0] };
@@ -62,6 +62,6 @@ test('strokes that are drawn faster than they are saved all arrive, after the pa
   }
   close();
   await waitFor(async () =>
-    expect((await getStore().read((db) => readPaperPage(db, 1))).elements.size).toBe(20),
+    expect((await getDatabase().read((db) => readPaperPage(db, 1))).elements.size).toBe(20),
   );
 });

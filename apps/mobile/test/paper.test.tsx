@@ -6,7 +6,7 @@ import { AppState, ScrollView, StyleSheet } from 'react-native';
 import { State } from 'react-native-gesture-handler';
 import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
 
-import { getStore } from '../src/stores/database';
+import { getDatabase } from '../src/stores/database';
 import { chooseFromMenu, find, layOut, press, startApp, type } from './steps';
 
 jest.mock('@shopify/react-native-skia', () => ({
@@ -46,7 +46,7 @@ beforeAll(async () => {
 /** Half a point to a page unit. */
 const WIDTH = 500;
 
-const stored = async () => [...(await getStore().read((db) => readPaperPage(db, 1))).elements.values()];
+const stored = async () => [...(await getDatabase().read((db) => readPaperPage(db, 1))).elements.values()];
 
 async function startPaperNote() {
   await startApp();

@@ -6,7 +6,7 @@ import { act, screen, userEvent, within } from '@testing-library/react-native';
 import * as ImagePicker from 'expo-image-picker';
 import { AccessibilityInfo } from 'react-native';
 
-import { getStore } from '../src/stores/database';
+import { getDatabase } from '../src/stores/database';
 import { find, press, startApp, type } from './steps';
 
 jest.mock('expo-image-picker', () => ({
@@ -17,7 +17,7 @@ jest.mock('expo-image-picker', () => ({
 async function practise(questions) {
   await startApp();
   await act(() =>
-    getStore().write(async (tx) => {
+    getDatabase().write(async (tx) => {
       const bankId = await createBank(tx, await ensureWorkspace(tx), 'Science');
       await addQuestions(tx, { bankId, folderId: null }, questions);
     }),
@@ -67,7 +67,7 @@ test('photos are asked for only on a pick, and after a denial the answer can sti
   await press('button', 'Self grade');
   await press('button', 'Right');
   await find('button', 'Finish');
-  const attempt = await getStore().read(async (db) => {
+  const attempt = await getDatabase().read(async (db) => {
     const [{ id }] = await listHistory(db, { workspaceId: 1 }, undefined, 1);
     return readAttempt(db, id);
   });

@@ -4,12 +4,12 @@ import * as Picker from 'expo-image-picker';
 import { Linking } from 'react-native';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 
-import { DialogHost } from '../src/components/dialog-host';
+import { DialogHost } from '../src/components/kit/dialog-host';
 import { AddImageMenu } from '../src/components/images';
-import { LayerHost } from '../src/components/layers';
+import { LayerHost } from '../src/components/kit/layers';
 import { RichText } from '../src/components/rich-text';
 import { FormulaView } from '../src/device/formula/formula-view';
-import { openDatabase } from '../src/stores/database';
+import { openDatabase } from '../src/workflows/open-database';
 import { chooseFromMenu, find, press } from './steps';
 
 jest.mock('expo-image-picker');

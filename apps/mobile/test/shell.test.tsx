@@ -3,7 +3,7 @@ import { listWorkspaces } from '@aqb/storage';
 import { act, screen } from '@testing-library/react-native';
 import { Platform, TextInput } from 'react-native';
 
-import { getStore } from '../src/stores/database';
+import { getDatabase } from '../src/stores/database';
 import { askToConfirm } from '../src/stores/dialogs';
 import { chooseFromMenu, find, press, pressAndroidBack, resizeWindow, startApp, type } from './steps';
 import { PHONE, TABLET } from './windows';
@@ -32,7 +32,10 @@ test('a workspace is created, and renamed from the system menu', async () => {
   await press('button', 'Rename');
   await find('radio', /Tax law/);
 
-  expect((await getStore().read(listWorkspaces)).map(({ name }) => name)).toEqual(['My studies', 'Tax law']);
+  expect((await getDatabase().read(listWorkspaces)).map(({ name }) => name)).toEqual([
+    'My studies',
+    'Tax law',
+  ]);
 });
 
 test('a field in a sheet is never handed its old text after a keystroke', async () => {

@@ -6,13 +6,13 @@ import { createBank } from '@aqb/storage';
 import { act, cleanup, render, screen } from '@testing-library/react-native';
 
 import { App } from '../src/app';
-import { getStore, useDatabase } from '../src/stores/database';
+import { getDatabase, useDatabase } from '../src/stores/database';
 import { deviceFolder } from './sqlite';
 import { find, press, startApp } from './steps';
 
 test('a backup made under Storage replaces a database that will not open', async () => {
   await startApp();
-  await act(() => getStore().write((tx) => createBank(tx, 1, 'Law')));
+  await act(() => getDatabase().write((tx) => createBank(tx, 1, 'Law')));
   await press('tab', 'Me');
   await press('button', /^Storage/);
   await press('button', /^Backups/);
@@ -20,7 +20,7 @@ test('a backup made under Storage replaces a database that will not open', async
   await find('button', /Made by you · 1 bank/);
 
   cleanup();
-  await getStore().close();
+  await getDatabase().close();
   useDatabase.setState({}, true);
   writeFileSync(join(deviceFolder, 'questions.db'), 'No longer a database. '.repeat(200));
 

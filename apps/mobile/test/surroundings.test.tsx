@@ -5,7 +5,7 @@ import { Keyboard, Platform, StyleSheet } from 'react-native';
 import { useKeyboardState } from 'react-native-keyboard-controller';
 import { create } from 'zustand';
 
-import { getStore } from '../src/stores/database';
+import { getDatabase } from '../src/stores/database';
 import { showToast } from '../src/stores/toasts';
 import { find, layOut, press, pressAndroidBack, resizeWindow, startApp, type } from './steps';
 import { insetsOf, PHONE, PHONE_ON_ITS_SIDE, TABLET } from './windows';
@@ -24,7 +24,7 @@ const viewWith = (prop, element) => viewsAround(element).find(({ props }) => pro
 
 async function openBank() {
   await startApp();
-  await act(() => getStore().write((tx) => createBank(tx, 1, 'Maths')));
+  await act(() => getDatabase().write((tx) => createBank(tx, 1, 'Maths')));
   await press('button', /^Maths/);
   await find('heading', 'Maths');
 }

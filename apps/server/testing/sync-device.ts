@@ -1,6 +1,6 @@
 // A device on real SQLite that syncs with a real server, over a network that a test can spoil.
 import { API_PATHS, type ApiErrorBody, mediaFileName, type PullReply, type PushReply } from '@aqb/domain';
-import { mediaPath, type Store, synchronize, type SyncTransport, syncWithAccount } from '@aqb/storage';
+import { mediaPath, type Database, synchronize, type SyncTransport, syncWithAccount } from '@aqb/storage';
 import { openDevice } from '@aqb/storage/testing';
 
 import type { Reply, TestUser } from './client';
@@ -8,7 +8,7 @@ import type { Reply, TestUser } from './client';
 /** Wraps each request, to drop, repeat or delay it. */
 export type Network = <Result>(request: () => Promise<Result>) => Promise<Result>;
 
-function transportFor(user: TestUser, store: Store, network: Network): SyncTransport {
+function transportFor(user: TestUser, database: Database, network: Network): SyncTransport {
   const call = <Body>(request: () => Promise<Reply>) =>
     network(async () => {
       const { status, body } = await request();
@@ -25,19 +25,19 @@ function transportFor(user: TestUser, store: Store, network: Network): SyncTrans
       return ids.filter((id) => reply.ids.includes(mediaFileName(id)));
     },
     upload: (id) =>
-      call(async () => user.upload(mediaFileName(id), await store.host.files.read(mediaPath(id)))),
+      call(async () => user.upload(mediaFileName(id), await database.host.files.read(mediaPath(id)))),
     download: (id) => call(() => user.get(`${API_PATHS.media}/${mediaFileName(id)}`)),
   };
 }
 
 export async function openSyncDevice(user: TestUser, folder?: string) {
   const device = await openDevice(folder);
-  const { store } = device;
+  const { database } = device;
   return {
     ...device,
     async sync({ as = user, network = (request) => request() }: { as?: TestUser; network?: Network } = {}) {
-      await store.write((tx) => syncWithAccount(tx, as.userId));
-      await synchronize(store, transportFor(as, store, network));
+      await database.write((tx) => syncWithAccount(tx, as.userId));
+      await synchronize(database, transportFor(as, database, network));
     },
   };
 }

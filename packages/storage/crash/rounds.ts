@@ -21,9 +21,9 @@ async function rehearse() {
   let began = 0;
   await live(folder, 0, {
     before: () => (began = performance.now()),
-    async after(_, store) {
+    async after(_, database) {
       durations.push(performance.now() - began);
-      digests.push(await store.read(digestOf));
+      digests.push(await database.read(digestOf));
     },
   });
   return { digests, durations };

@@ -12,7 +12,7 @@ export type Activity = (typeof ACTIVITIES)[number];
 export interface Step {
   activity: Activity;
   /** Changes what the learner can see once at most. */
-  run(store: storage.Store, folder: string): Promise<unknown>;
+  run(database: storage.Database, folder: string): Promise<unknown>;
   /** The reason of a backup that must be listed once the step has taken effect. */
   leavesBackup?: storage.Backup['reason'];
 }
@@ -43,7 +43,7 @@ function scriptedHost(folder: string) {
 
 const change = (activity: Activity, work: (tx: storage.Transaction) => Promise<unknown>): Step => ({
   activity,
-  run: (store) => store.change(activity, work),
+  run: (database) => database.change(activity, work),
 });
 
 const latest = (db: storage.Reader, table: 'banks' | 'importJobs' | 'trash') =>
@@ -78,9 +78,9 @@ function importSteps(round: number): Step[] {
 const editSteps = (round: number): Step[] => [
   {
     activity: 'edit',
-    async run(store) {
-      const image = await storage.storeMedia(store, pngOf(round, 1_000), 'png');
-      await store.change('edit', async (tx) => {
+    async run(database) {
+      const image = await storage.storeMedia(database, pngOf(round, 1_000), 'png');
+      await database.change('edit', async (tx) => {
         const { id } = await someQuestion(tx, 11 + round);
         await storage.rewriteQuestions(tx, [{ id, content: choiceQuestion(`Edited ![](${image})`) }]);
         await storage.createLinkedNote(tx, id, 'rich');
@@ -120,32 +120,36 @@ const backUp: Step = { activity: 'backup', run: storage.backUpNow, leavesBackup:
 
 const keepExport: Step = {
   activity: 'backup',
-  async run(store) {
-    const { path } = await storage.exportArchive(store, { kind: 'everything' });
-    await store.host.files.rename(path, ARCHIVE);
+  async run(database) {
+    const { path } = await storage.exportArchive(database, { kind: 'everything' });
+    await database.host.files.rename(path, ARCHIVE);
   },
 };
 
 const restoreExport: Step = {
   activity: 'restore',
   leavesBackup: 'restore',
-  async run(store, folder) {
+  async run(database, folder) {
     const source = await openFileSource(join(folder, ARCHIVE));
-    await storage.restoreArchive(store, await storage.openArchive(store.host, ARCHIVE, source), 'replace');
+    await storage.restoreArchive(
+      database,
+      await storage.openArchive(database.host, ARCHIVE, source),
+      'replace',
+    );
     await source.close();
   },
 };
 
 const restoreLastBackup: Step = {
   activity: 'restore',
-  async run(store) {
-    const backup = (await storage.listBackups(store.host)).find(({ reason }) => reason === 'manual');
-    await storage.restoreBackup(store, backup as storage.Backup, 'merge');
+  async run(database) {
+    const backup = (await storage.listBackups(database.host)).find(({ reason }) => reason === 'manual');
+    await storage.restoreBackup(database, backup as storage.Backup, 'merge');
   },
 };
 
 export const STEPS: Step[] = [
-  // Opening the store, which comes before every step, is what creates the tables.
+  // Opening the database, which comes before every step, is what creates the tables.
   { activity: 'migration', run: async () => undefined },
   change('edit', storage.ensureWorkspace),
   ...[...importSteps(0), ...editSteps(0), ...bulkSteps(0), keepExport],
@@ -158,8 +162,8 @@ export const STEPS: Step[] = [
   {
     activity: 'migration',
     leavesBackup: 'migration',
-    run: (store) =>
-      store.exclusive((connection) => upgrade(connection, store.host, [...MIGRATIONS, NEXT_MIGRATION])),
+    run: (database) =>
+      database.exclusive((connection) => upgrade(connection, database.host, [...MIGRATIONS, NEXT_MIGRATION])),
   },
 ];
 
@@ -167,20 +171,23 @@ export const STEPS: Step[] = [
 export async function live(
   folder: string,
   first: number,
-  hooks: { before(step: number): void; after(step: number, store: storage.Store): Promise<void> | void },
+  hooks: {
+    before(step: number): void;
+    after(step: number, database: storage.Database): Promise<void> | void;
+  },
 ): Promise<void> {
   const { host, beginStep } = scriptedHost(folder);
-  let store: storage.Store | undefined;
+  let database: storage.Database | undefined;
   for (const [index, step] of [...STEPS.entries()].slice(first)) {
     beginStep(index);
     hooks.before(index);
-    if (!store) {
+    if (!database) {
       const opening = await storage.openStorage(host);
       if (opening.state !== 'ready') throw new Error(`The database did not open: ${opening.state}.`);
-      store = opening.store;
+      database = opening.database;
     }
-    await step.run(store, folder);
-    await hooks.after(index, store);
+    await step.run(database, folder);
+    await hooks.after(index, database);
   }
-  await store?.close();
+  await database?.close();
 }

@@ -6,7 +6,7 @@ import { join } from 'node:path';
 
 import { contentOf, letteredOptions, type QuestionContent } from '@aqb/domain';
 
-import { ensureWorkspace, type Host, Store } from '../src';
+import { ensureWorkspace, type Host, Database } from '../src';
 import { folderDatabases, openConnection } from './connection';
 import { folderFiles } from './files';
 
@@ -39,8 +39,8 @@ export const nodeHost = (folder: string, clock: TestClock = { offset: 0, timeZon
 export async function openDevice(folder?: string) {
   const clock: TestClock = { offset: 0, timeZone: 'UTC' };
   const host = nodeHost(folder ?? scratchFolder(), clock);
-  const store = await Store.open(folder ? await host.databases.openMain() : openConnection(), host);
-  return { store, clock, workspaceId: await store.write(ensureWorkspace) };
+  const database = await Database.open(folder ? await host.databases.openMain() : openConnection(), host);
+  return { database, clock, workspaceId: await database.write(ensureWorkspace) };
 }
 
 export const choiceQuestion = (stem: string, options = ['yes', 'no'], correctKeys = ['A']): QuestionContent =>

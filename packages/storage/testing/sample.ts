@@ -6,7 +6,7 @@ import CRC32 from 'crc-32';
 
 import * as storage from '../src';
 import { readRecords } from '../src/records/read';
-import { listRecordIds } from '../src/records/scope';
+import { listRecordIds } from '../src/core/scope';
 import { choiceQuestion } from './device';
 
 /** A square of one grey, from 0 to 255. */
@@ -28,12 +28,12 @@ export function pngOf(shade: number, side = 48): Uint8Array {
 const STROKE: Stroke = { tool: 'pen', color: 'blue', width: 3, points: [10, 10, 40, 32.5, 90, 12] };
 const FRAME = { order: 1, x: 40, y: 80, width: 300, height: 120 };
 
-export async function fillWithSample(store: storage.Store, workspaceId: number) {
-  const diagram = await storage.storeMedia(store, pngOf(90), 'png');
-  const working = await storage.storeMedia(store, pngOf(200), 'png');
-  const voice = await storage.storeMedia(store, Buffer.from('a stand-in for a voice clip'), 'm4a');
+export async function fillWithSample(database: storage.Database, workspaceId: number) {
+  const diagram = await storage.storeMedia(database, pngOf(90), 'png');
+  const working = await storage.storeMedia(database, pngOf(200), 'png');
+  const voice = await storage.storeMedia(database, Buffer.from('a stand-in for a voice clip'), 'm4a');
 
-  return store.write(async (tx) => {
+  return database.write(async (tx) => {
     const bankId = await storage.createBank(tx, workspaceId, 'Physics', 'Waves and light');
     const questionIds = await storage.addQuestions(tx, { bankId, folderId: null }, [
       {
@@ -112,8 +112,8 @@ export async function fillWithSample(store: storage.Store, workspaceId: number) 
 }
 
 /** Every record by kind, in an order that does not depend on the device. */
-export const allRecords = (store: storage.Store) =>
-  store.read(async (db) => {
+export const allRecords = (database: storage.Database) =>
+  database.read(async (db) => {
     const kinds = [];
     for (const kind of RECORD_KINDS) {
       const records = await readRecords(db, kind, await listRecordIds(db, kind, { kind: 'everything' }));

@@ -1,5 +1,5 @@
 // What a learner can see on a device, without local ids, so that two devices can be compared.
-import type { Store } from '../src';
+import type { Database } from '../src';
 import { raw } from '../src/core/sql';
 
 const LIVE_BANKS = `(SELECT banks.id FROM banks JOIN workspaces ON workspaces.id = workspaceId WHERE NOT banks.deleted AND NOT workspaces.deleted)`;
@@ -28,8 +28,8 @@ const QUERIES = {
     FROM notes AS it WHERE NOT deleted AND ${IN_LIVE_WORKSPACE}`,
 };
 
-export const visibleState = (store: Store) =>
-  store.read(async (db) => {
+export const visibleState = (database: Database) =>
+  database.read(async (db) => {
     const state: Record<string, unknown[]> = {};
     for (const [name, query] of Object.entries(QUERIES))
       state[name] = await db.all(raw(`${query} ORDER BY uuid`));

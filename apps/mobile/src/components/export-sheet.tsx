@@ -7,14 +7,14 @@ import { useState } from 'react';
 import { shareFile } from '../device/documents';
 import { useLiveQuery } from '../hooks/use-live-query';
 import { useSlowTask } from '../hooks/use-slow-task';
-import { getStore } from '../stores/database';
+import { getDatabase } from '../stores/database';
 import { describeError } from '../stores/toasts';
-import { Banner } from './banner';
-import { Button } from './button';
-import { ProgressBar } from './progress-bar';
-import { ListRow, RowGroup } from './row-group';
-import { Sheet } from './sheet';
-import { FailedPart } from './states';
+import { Banner } from './kit/banner';
+import { Button } from './kit/button';
+import { ProgressBar } from './kit/progress-bar';
+import { ListRow, RowGroup } from './kit/row-group';
+import { Sheet } from './kit/sheet';
+import { FailedPart } from './kit/states';
 
 const FORMATS = [
   { format: 'csv', title: 'CSV', subtitle: 'For a spreadsheet', icon: 'table', mimeType: 'text/csv' },
@@ -41,7 +41,7 @@ export function ExportSheet({ name, selection, onClose }: ExportSheetProps) {
   const save = (wanted: number[]) =>
     run(async (checkpoint) => {
       const { exportQuestions } = await import('@aqb/formats');
-      const content = await exportQuestions(readForExport(getStore(), wanted), format, (written) =>
+      const content = await exportQuestions(readForExport(getDatabase(), wanted), format, (written) =>
         checkpoint(written / wanted.length),
       );
       const { mimeType } = FORMATS.find((one) => one.format === format) ?? FORMATS[0];

@@ -4,18 +4,18 @@ import { createWorkspace, deleteWorkspace, renameWorkspace, type WorkspaceSummar
 import { useState } from 'react';
 import { View } from 'react-native';
 
-import { offerUndo, runAction } from '../stores/actions';
-import { getStore } from '../stores/database';
+import { offerUndo, runAction } from '../workflows/actions';
+import { getDatabase } from '../stores/database';
 import { askForName } from '../stores/dialogs';
 import { switchWorkspace, useWorkspace, useWorkspaces } from '../stores/workspaces';
 import { radius, space, themedStyles, TOUCH_TARGET } from '../theme';
-import { ActionMenu } from './action-menu';
-import { Button } from './button';
-import { Icon } from './icon';
-import { ListRow, RowGroup } from './row-group';
-import { Sheet } from './sheet';
-import { Tappable } from './tappable';
-import { Text } from './text';
+import { ActionMenu } from './kit/action-menu';
+import { Button } from './kit/button';
+import { Icon } from './kit/icon';
+import { ListRow, RowGroup } from './kit/row-group';
+import { Sheet } from './kit/sheet';
+import { Tappable } from './kit/tappable';
+import { Text } from './kit/text';
 
 const askToCreate = () =>
   askForName({
@@ -23,7 +23,7 @@ const askToCreate = () =>
     confirmLabel: 'Create',
     schema: workspaceNameSchema,
     save: async (name) =>
-      switchWorkspace(getStore(), await getStore().write((tx) => createWorkspace(tx, name))),
+      switchWorkspace(getDatabase(), await getDatabase().write((tx) => createWorkspace(tx, name))),
   });
 
 const askToRename = ({ id, name: initial }: WorkspaceSummary) =>
@@ -33,7 +33,7 @@ const askToRename = ({ id, name: initial }: WorkspaceSummary) =>
     initial,
     schema: workspaceNameSchema,
     save: (name) =>
-      getStore().change(`Renamed the workspace “${initial}”`, (tx) => renameWorkspace(tx, id, name)),
+      getDatabase().change(`Renamed the workspace “${initial}”`, (tx) => renameWorkspace(tx, id, name)),
   });
 
 const askToDelete = ({ id, name }: WorkspaceSummary) =>
@@ -44,7 +44,7 @@ const askToDelete = ({ id, name }: WorkspaceSummary) =>
     confirmLabel: 'Delete',
     destructive: true,
     save: (typed) =>
-      getStore()
+      getDatabase()
         .change(`Deleted the workspace “${name}”`, (tx) => deleteWorkspace(tx, id, typed))
         .then(offerUndo),
   });
@@ -61,7 +61,7 @@ export function WorkspaceSwitcher() {
   };
   const choose = (id: number) => {
     close();
-    void runAction((store) => switchWorkspace(store, id));
+    void runAction((database) => switchWorkspace(database, id));
   };
 
   return (

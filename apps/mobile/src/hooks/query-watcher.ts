@@ -1,5 +1,5 @@
 // Keeps one query's result current while it is wanted. The store's queue keeps its reads in order.
-import type { Reader, Store } from '@aqb/storage';
+import type { Reader, Database } from '@aqb/storage';
 
 export type Load<Value> = (db: Reader, previous: Value | undefined) => Promise<Value>;
 export type Outcome<Value> = { data: Value } | { error: unknown };
@@ -14,11 +14,11 @@ export class QueryWatcher<Value> {
   private stopped = false;
 
   constructor(
-    private readonly store: Store,
+    private readonly database: Database,
     private readonly load: Load<Value>,
     private readonly report: (outcome: Outcome<Value>) => void,
   ) {
-    this.unsubscribe = store.subscribe((written) => {
+    this.unsubscribe = database.subscribe((written) => {
       if ([...written].some((table) => this.tables.has(table))) this.reload();
     });
   }
@@ -38,7 +38,7 @@ export class QueryWatcher<Value> {
   run(load: Load<Value>): void {
     if (this.waiting.has(load)) return;
     this.waiting.add(load);
-    void this.store.read(async (db) => {
+    void this.database.read(async (db) => {
       this.waiting.delete(load);
       if (this.stopped) return;
       const outcome = await this.read(db, load);

@@ -3,7 +3,7 @@ import { discardDraft, readDraft, saveDraft } from '@aqb/storage';
 import { useCallback, useEffect, useEffectEvent, useState } from 'react';
 import type { z } from 'zod';
 
-import { runAction } from '../stores/actions';
+import { runAction } from '../workflows/actions';
 
 /** The newest value of each draft whose write is waiting for its turn. Undefined discards. */
 const waiting = new Map<string, unknown>();
@@ -14,10 +14,10 @@ function keep(key: string, value: unknown): void {
   waiting.set(key, value);
   if (queued) return;
 
-  void runAction(async (store) => {
+  void runAction(async (database) => {
     let taken = false;
     try {
-      await store.write((tx) => {
+      await database.write((tx) => {
         const newest = waiting.get(key);
         taken = waiting.delete(key);
         return newest === undefined ? discardDraft(tx, key) : saveDraft(tx, key, newest);
@@ -47,7 +47,7 @@ export function useDraft<Value>(key: string, schema: z.ZodType<Value>): Draft<Va
 
   useEffect(() => {
     let wanted = true;
-    void runAction((store) => store.read((db) => readDraft(db, key))).then((stored) => {
+    void runAction((database) => database.read((db) => readDraft(db, key))).then((stored) => {
       const value = parse(stored);
       if (wanted) setDraft((typed) => (typed.key === key ? typed : { key, value }));
     });

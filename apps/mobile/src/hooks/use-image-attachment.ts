@@ -5,7 +5,7 @@ import { useLayoutEffect, useRef } from 'react';
 
 import { takeTemporaryFile } from '../device/file-uri';
 import { type ImageOrigin, pickImage } from '../device/image-picker';
-import { explainDenial } from '../stores/permissions';
+import { explainDenial } from '../workflows/permissions';
 import { useAction } from './use-action';
 
 /** `onAdd` is the one from the newest render, as the learner may go on typing while a picture is scaled. */
@@ -15,13 +15,13 @@ export function useImageAttachment(onAdd: (id: MediaId, size: { width: number; h
   useLayoutEffect(() => void (latest.current = onAdd));
 
   const attach = (origin: ImageOrigin) =>
-    void run(async (store) => {
+    void run(async (database) => {
       const picked = await pickImage(origin);
       if (picked === 'denied')
         return explainDenial(origin === 'camera' ? 'Camera' : 'Photos', 'add a picture');
       if (picked === 'cancelled') return;
       const { uri, extension, width, height } = picked;
-      latest.current(await storeMedia(store, await takeTemporaryFile(uri), extension), { width, height });
+      latest.current(await storeMedia(database, await takeTemporaryFile(uri), extension), { width, height });
     });
   return { attach, busy };
 }

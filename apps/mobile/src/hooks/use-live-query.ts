@@ -24,7 +24,7 @@ function useLatest<Value>(value: Value) {
 }
 
 function useWatcher<Value>(load: Load<Value>, inputs: readonly unknown[]) {
-  const store = useDatabase((database) => database.store);
+  const database = useDatabase((state) => state.database);
   const inView = useInView();
   const key = JSON.stringify(inputs);
   const latestLoad = useLatest(load);
@@ -33,16 +33,16 @@ function useWatcher<Value>(load: Load<Value>, inputs: readonly unknown[]) {
 
   // A layout effect, so that the old watcher stops in the same commit that brings the new query.
   useLayoutEffect(() => {
-    if (!store) return;
+    if (!database) return;
     const started = new QueryWatcher<Value>(
-      store,
+      database,
       (db, previous) => latestLoad.current(db, previous),
       (outcome) => setResult({ key, ...outcome }),
     );
     watcher.current = started;
     return () => started.stop();
-  }, [store, key, latestLoad]);
-  useEffect(() => watcher.current?.setActive(inView), [store, key, inView]);
+  }, [database, key, latestLoad]);
+  useEffect(() => watcher.current?.setActive(inView), [database, key, inView]);
 
   const reload = useCallback(() => watcher.current?.reload(), []);
   const run = useCallback((other: Load<Value>) => watcher.current?.run(other), []);

@@ -4,7 +4,7 @@ import { mediaPath } from '@aqb/storage';
 import { useEffect, useState } from 'react';
 
 import { storedFileUri } from '../device/file-uri';
-import { getStore } from '../stores/database';
+import { getDatabase } from '../stores/database';
 
 /** Reports the address, or null and then the address once sync or a restore brings the file. Returns a stop. */
 export function watchMediaUri(id: MediaId, report: (uri: string | null) => void): () => void {
@@ -14,7 +14,7 @@ export function watchMediaUri(id: MediaId, report: (uri: string | null) => void)
     if (waiting) report(uri);
     if (uri) stop();
   }
-  const unsubscribe = getStore().subscribe((tables) => void (tables.has('media') && look()));
+  const unsubscribe = getDatabase().subscribe((tables) => void (tables.has('media') && look()));
   function stop() {
     waiting = false;
     unsubscribe();

@@ -1,9 +1,9 @@
 // An action that costs credits: whether it can run, that it is running, and why it last failed.
-import type { Store } from '@aqb/storage';
+import type { Database } from '@aqb/storage';
 import { useState } from 'react';
 
 import { useUnavailableReason } from '../stores/account';
-import { explainPaidFailure } from '../stores/billing';
+import { explainPaidFailure } from '../workflows/billing';
 import { useAction } from './use-action';
 
 export interface PaidAction {
@@ -13,13 +13,13 @@ export interface PaidAction {
   failure: string | null;
 }
 
-export function usePaidAction(work: (store: Store) => Promise<void>): PaidAction {
+export function usePaidAction(work: (database: Database) => Promise<void>): PaidAction {
   const { run, busy } = useAction();
   const [failure, setFailure] = useState<string | null>(null);
   const start = () =>
-    void run(async (store) => {
+    void run(async (database) => {
       setFailure(null);
-      await work(store).catch((error: unknown) => setFailure(explainPaidFailure(error)));
+      await work(database).catch((error: unknown) => setFailure(explainPaidFailure(error)));
     });
   return { start, busy, failure, unavailable: useUnavailableReason() };
 }

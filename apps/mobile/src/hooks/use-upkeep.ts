@@ -1,17 +1,17 @@
 // Runs housekeeping soon after the app opens or comes back to the front, and now and then while it is open.
-import type { Store } from '@aqb/storage';
+import type { Database } from '@aqb/storage';
 import { useEffect } from 'react';
 import { AppState } from 'react-native';
 
-import { askForLastingStorage, doUpkeep } from '../stores/upkeep';
+import { askForLastingStorage, doUpkeep } from '../workflows/upkeep';
 
 /** The first screen gets the database to itself. */
 const SETTLE_MS = 5_000;
 const INTERVAL_MS = 15 * 60_000;
 
-export function useUpkeep(store: Store | undefined): void {
+export function useUpkeep(database: Database | undefined): void {
   useEffect(() => {
-    if (!store) return;
+    if (!database) return;
     void askForLastingStorage();
 
     let timer: ReturnType<typeof setTimeout> | undefined;
@@ -19,7 +19,7 @@ export function useUpkeep(store: Store | undefined): void {
       clearTimeout(timer);
       timer = setTimeout(() => {
         runIn(INTERVAL_MS);
-        void doUpkeep(store);
+        void doUpkeep(database);
       }, delay);
     };
     runIn(SETTLE_MS);
@@ -30,5 +30,5 @@ export function useUpkeep(store: Store | undefined): void {
       clearTimeout(timer);
       subscription.remove();
     };
-  }, [store]);
+  }, [database]);
 }

@@ -9,7 +9,7 @@ import {
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { useMemo, useRef, type ComponentType, type ReactElement } from 'react';
 
-import { CrashBoundary } from '../components';
+import { CrashBoundary } from '../components/kit';
 import { clearToast } from '../stores/toasts';
 import { useWorkspace } from '../stores/workspaces';
 import { usePalette } from '../theme';

@@ -1,7 +1,7 @@
 // The screen and URL of each route. No path may start like one of the server's, such as /ai or /account.
 import type { ComponentType } from 'react';
 
-import type { IconName } from '../components';
+import type { IconName } from '../components/kit';
 import type { AppRoutes, ScreenProps, StackRoutes, TabRoutes } from '../routes';
 import { LibraryTab } from '../screens/library/library-tab';
 import { MeTab } from '../screens/me/me-tab';

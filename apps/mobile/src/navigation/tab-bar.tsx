@@ -3,7 +3,7 @@ import { BottomTabBarHeightCallbackContext, type BottomTabBarProps } from '@reac
 import { useContext } from 'react';
 import { View } from 'react-native';
 
-import { Icon, Tappable, Text, TextScale } from '../components';
+import { Icon, Tappable, Text, TextScale } from '../components/kit';
 import { useIsWide } from '../hooks/use-is-wide';
 import { space, themedStyles } from '../theme';
 import { TAB_SCREENS } from './screens';

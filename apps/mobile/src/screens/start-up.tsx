@@ -2,23 +2,24 @@
 import type { Backup } from '@aqb/storage';
 import { useEffect, type ReactNode } from 'react';
 
-import { Button, Empty, Failed, Loading } from '../components';
+import { Button, Empty, Failed, Loading } from '../components/kit';
 import { useUpkeep } from '../hooks/use-upkeep';
-import { resumeAccount } from '../stores/account';
-import { followAiImports } from '../stores/ai-imports';
-import { openDatabaseAgain, recoverDatabase, startWithEmptyDatabase, useDatabase } from '../stores/database';
+import { resumeAccount } from '../workflows/account';
+import { followAiImports } from '../workflows/ai-imports';
+import { useDatabase } from '../stores/database';
+import { openDatabaseAgain, recoverDatabase, startWithEmptyDatabase } from '../workflows/open-database';
 import { askToConfirm } from '../stores/dialogs';
-import { keepInSync } from '../stores/sync';
-import { describeHoldings, momentLabel } from './me/storage/wording';
+import { keepInSync } from '../workflows/sync';
+import { describeTotals, momentLabel } from './me/storage/wording';
 
 export function StartUp({ children }: { children: ReactNode }) {
-  const { store, obstacle } = useDatabase();
+  const { database, obstacle } = useDatabase();
   useEffect(() => void resumeAccount(), []);
-  useEffect(() => store && keepInSync(store), [store]);
-  useEffect(() => store && followAiImports(store), [store]);
-  useUpkeep(store);
+  useEffect(() => database && keepInSync(database), [database]);
+  useEffect(() => database && followAiImports(database), [database]);
+  useUpkeep(database);
 
-  if (store) return children;
+  if (database) return children;
   switch (obstacle?.state) {
     case undefined:
       return <Loading />;
@@ -58,7 +59,7 @@ async function confirmEmptyStart() {
 
 function Recovery({ backup }: { backup: Backup | undefined }) {
   const offer = backup
-    ? `The newest good backup (${momentLabel(backup.createdAt)}) holds ${describeHoldings(backup.holdings)}.`
+    ? `The newest good backup (${momentLabel(backup.createdAt)}) holds ${describeTotals(backup.holdings)}.`
     : 'There is no backup on this device. If you have an export, restore it under Me → Storage.';
   return (
     <Empty

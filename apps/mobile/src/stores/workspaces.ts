@@ -1,5 +1,5 @@
 // The workspaces, kept at hand so that every screen knows the current one without waiting.
-import { ensureWorkspace, listWorkspaces, type Store, type WorkspaceSummary } from '@aqb/storage';
+import { ensureWorkspace, listWorkspaces, type Database, type WorkspaceSummary } from '@aqb/storage';
 import { create } from 'zustand';
 
 import { useSettings } from './settings';
@@ -7,23 +7,23 @@ import { showError } from './toasts';
 
 export const useWorkspaces = create<{ workspaces: WorkspaceSummary[] }>(() => ({ workspaces: [] }));
 
-async function loadWorkspaces(store: Store): Promise<void> {
-  const workspaces = await store.read(listWorkspaces);
+async function loadWorkspaces(database: Database): Promise<void> {
+  const workspaces = await database.read(listWorkspaces);
   if (workspaces.length > 0) return useWorkspaces.setState({ workspaces });
-  await store.write(ensureWorkspace);
-  return loadWorkspaces(store);
+  await database.write(ensureWorkspace);
+  return loadWorkspaces(database);
 }
 
-export async function followWorkspaces(store: Store): Promise<void> {
-  await loadWorkspaces(store);
-  store.subscribe((tables) => {
-    if (tables.has('workspaces') || tables.has('banks')) loadWorkspaces(store).catch(showError);
+export async function followWorkspaces(database: Database): Promise<void> {
+  await loadWorkspaces(database);
+  database.subscribe((tables) => {
+    if (tables.has('workspaces') || tables.has('banks')) loadWorkspaces(database).catch(showError);
   });
 }
 
 /** Waits for the list first, as the workspace may be one that was made a moment ago. */
-export async function switchWorkspace(store: Store, workspaceId: number): Promise<void> {
-  await loadWorkspaces(store);
+export async function switchWorkspace(database: Database, workspaceId: number): Promise<void> {
+  await loadWorkspaces(database);
   useSettings.setState({ workspaceId });
 }
 

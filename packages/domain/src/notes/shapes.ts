@@ -96,7 +96,7 @@ function largestTriangle(samples: readonly Point[]): Candidate {
 }
 
 /** How far the stroke strays from an outline on average. Infinity when it is clearly something else. */
-function misfit(samples: readonly Point[], { outline }: Candidate, size: number): number {
+function fittingError(samples: readonly Point[], { outline }: Candidate, size: number): number {
   // A scribble or a spiral can stay close to an outline, but it travels much further.
   const travel = lengthOf(samples) / lengthOf(outline);
   if (travel < 0.8 || travel > 1.18) return Infinity;
@@ -120,7 +120,7 @@ export function detectShape(points: readonly number[]): Shape | null {
       ? [lineBetween(first, last)]
       : [...TILTS.flatMap((tilt) => boxedShapes(samples, tilt * DEGREE)), largestTriangle(samples)];
   const [best] = candidates
-    .map((candidate) => ({ ...candidate, error: misfit(samples, candidate, size) }))
+    .map((candidate) => ({ ...candidate, error: fittingError(samples, candidate, size) }))
     .filter(({ error }) => error <= MEAN_ERROR)
     .sort((one, other) => one.error - other.error);
   if (!best) return null;

@@ -18,7 +18,7 @@ const EMPTY_CONTENT: Record<string, unknown> = {
   versionId: null,
 };
 
-export function shellOf(record: PortableRecord): PortableRecord {
+export function tombstoneOf(record: PortableRecord): PortableRecord {
   const emptied = Object.entries(EMPTY_CONTENT).filter(([field]) => field in record);
   return { ...record, ...Object.fromEntries(emptied), purged: true };
 }

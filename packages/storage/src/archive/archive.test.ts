@@ -24,22 +24,22 @@ const sourceOf = (bytes) => ({
   size: bytes.length,
   read: async (at, length) => bytes.subarray(at, at + length),
 });
-const mediaOf = async (store) => (await store.host.files.list('media')).map(({ name }) => name);
-const stateOf = async (store) => ({ records: await allRecords(store), media: await mediaOf(store) });
+const mediaOf = async (database) => (await database.host.files.list('media')).map(({ name }) => name);
+const stateOf = async (database) => ({ records: await allRecords(database), media: await mediaOf(database) });
 
 async function sampleDevice() {
   const device = await openDevice();
-  const write = (command, ...rest) => device.store.write((tx) => command(tx, ...rest));
-  return { ...device, write, ...(await fillWithSample(device.store, device.workspaceId)) };
+  const write = (command, ...rest) => device.database.write((tx) => command(tx, ...rest));
+  return { ...device, write, ...(await fillWithSample(device.database, device.workspaceId)) };
 }
 
-const exported = async (store, scope = EVERYTHING) =>
-  store.host.files.read((await storage.exportArchive(store, scope)).path);
+const exported = async (database, scope = EVERYTHING) =>
+  database.host.files.read((await storage.exportArchive(database, scope)).path);
 
-const restore = async (store, bytes, mode = 'merge', onProgress = undefined) =>
+const restore = async (database, bytes, mode = 'merge', onProgress = undefined) =>
   storage.restoreArchive(
-    store,
-    await storage.openArchive(store.host, 'my.zip', sourceOf(bytes)),
+    database,
+    await storage.openArchive(database.host, 'my.zip', sourceOf(bytes)),
     mode,
     onProgress,
   );
@@ -48,7 +48,7 @@ let original, zip;
 
 beforeAll(async () => {
   original = await sampleDevice();
-  zip = await exported(original.store);
+  zip = await exported(original.database);
 });
 
 function rezipped(change) {
@@ -62,60 +62,60 @@ describe('a round trip', () => {
   it.each(['merge', 'replace'])(
     'gives a fresh install equal records and media, and %s twice adds nothing',
     async (mode) => {
-      const { store } = await openDevice();
-      expect(await restore(store, zip, mode)).toMatchObject({
+      const { database } = await openDevice();
+      expect(await restore(database, zip, mode)).toMatchObject({
         written: { questions: 5, attempts: 3, notes: 2 },
         leftOut: 0,
       });
-      const once = await stateOf(store);
-      expect(withoutStamps(once)).toEqual(withoutStamps(await stateOf(original.store)));
-      expect(await storage.checkData(store)).toMatchObject({
+      const once = await stateOf(database);
+      expect(withoutStamps(once)).toEqual(withoutStamps(await stateOf(original.database)));
+      expect(await storage.checkData(database)).toMatchObject({
         linksMended: 0,
         valuesCorrected: 0,
         missingMedia: 0,
       });
-      expect(await store.read(storage.listTrash)).toHaveLength(1);
-      expect((await restore(store, zip, mode)).written).toEqual({});
-      expect(await stateOf(store)).toEqual(once);
+      expect(await database.read(storage.listTrash)).toHaveLength(1);
+      expect((await restore(database, zip, mode)).written).toEqual({});
+      expect(await stateOf(database)).toEqual(once);
     },
   );
 
   it('survives being unzipped and zipped again inside a folder', async () => {
     const inFolder = Object.entries(unzipSync(zip)).map(([path, bytes]) => [`Prüfung/${path}`, bytes]);
-    const { store } = await openDevice();
-    await restore(store, zipSync({ '__MACOSX/._x': new Uint8Array(9), ...Object.fromEntries(inFolder) }));
-    expect(withoutStamps(await stateOf(store))).toEqual(withoutStamps(await stateOf(original.store)));
+    const { database } = await openDevice();
+    await restore(database, zipSync({ '__MACOSX/._x': new Uint8Array(9), ...Object.fromEntries(inFolder) }));
+    expect(withoutStamps(await stateOf(database))).toEqual(withoutStamps(await stateOf(original.database)));
   });
 
   it('takes one bank with its attempts, tags and images, and nothing else', async () => {
     const from = await sampleDevice();
     await from.write(storage.createBank, from.workspaceId, 'Private');
-    const bytes = await exported(from.store, { kind: 'banks', id: from.bankId });
-    const { store } = await openDevice();
-    expect((await restore(store, bytes)).leftOut).toBe(0);
-    expect(await store.read(storage.countHoldings)).toEqual({
+    const bytes = await exported(from.database, { kind: 'banks', id: from.bankId });
+    const { database } = await openDevice();
+    expect((await restore(database, bytes)).leftOut).toBe(0);
+    expect(await database.read(storage.countTotals)).toEqual({
       banks: 1,
       questions: 3,
       attempts: 3,
       notes: 0,
     });
-    expect(await mediaOf(store)).toHaveLength(2);
+    expect(await mediaOf(database)).toHaveLength(2);
   });
 
   it('keeps a note’s snapshot of a question that has moved to another workspace', async () => {
     const from = await sampleDevice();
     const otherId = await from.write(storage.createWorkspace, 'Other');
     await from.write(storage.moveBank, from.bankId, otherId);
-    const before = await allRecords(from.store);
-    const notes = await exported(from.store, { kind: 'workspaces', id: from.workspaceId });
-    const questions = await exported(from.store, { kind: 'workspaces', id: otherId });
-    expect((await restore(from.store, notes, 'replace')).written).toEqual({});
+    const before = await allRecords(from.database);
+    const notes = await exported(from.database, { kind: 'workspaces', id: from.workspaceId });
+    const questions = await exported(from.database, { kind: 'workspaces', id: otherId });
+    expect((await restore(from.database, notes, 'replace')).written).toEqual({});
 
-    const { store } = await openDevice();
-    expect((await restore(store, notes)).leftOut).toBe(0);
-    expect((await allRecords(store)).noteLinks).toEqual(before.noteLinks);
-    expect((await restore(store, questions)).leftOut).toBe(0);
-    expect(await store.read(storage.countHoldings)).toEqual({
+    const { database } = await openDevice();
+    expect((await restore(database, notes)).leftOut).toBe(0);
+    expect((await allRecords(database)).noteLinks).toEqual(before.noteLinks);
+    expect((await restore(database, questions)).leftOut).toBe(0);
+    expect(await database.read(storage.countTotals)).toEqual({
       banks: 1,
       questions: 3,
       attempts: 3,
@@ -125,61 +125,63 @@ describe('a round trip', () => {
 
   it('still works when a record or a file on the device is damaged', async () => {
     const from = await sampleDevice();
-    await from.store.write((tx) => tx.run(sql`UPDATE tutorMessages SET attemptId = 99`));
-    await from.store.host.files.write(storage.mediaPath(from.media.voice), strToU8('scrambled'));
-    const { path, unreadable } = await storage.exportArchive(from.store, EVERYTHING);
+    await from.database.write((tx) => tx.run(sql`UPDATE tutorMessages SET attemptId = 99`));
+    await from.database.host.files.write(storage.mediaPath(from.media.voice), strToU8('scrambled'));
+    const { path, unreadable } = await storage.exportArchive(from.database, EVERYTHING);
     expect(unreadable).toBe(2);
-    const { store } = await openDevice();
-    await restore(store, await from.store.host.files.read(path));
-    expect(await store.read(storage.countHoldings)).toMatchObject({ questions: 3, notes: 2 });
+    const { database } = await openDevice();
+    await restore(database, await from.database.host.files.read(path));
+    expect(await database.read(storage.countTotals)).toMatchObject({ questions: 3, notes: 2 });
   });
 });
 
 describe('merging and replacing', () => {
   it('keeps newer work in a merge, and where it can be found again in a replace', async () => {
-    const { store, write, clock, bankId, noteId, speed } = await sampleDevice();
-    const bytes = await exported(store);
+    const { database, write, clock, bankId, noteId, speed } = await sampleDevice();
+    const bytes = await exported(database);
     clock.offset += DAY;
     await write(storage.addQuestions, { bankId, folderId: null }, [choiceQuestion('Newer')]);
     await write(storage.deleteQuestions, { ids: [speed] });
-    const readNote = () => store.read((db) => storage.readNote(db, noteId));
+    const readNote = () => database.read((db) => storage.readNote(db, noteId));
     await write(storage.saveNoteText, noteId, {
       base: await readNote(),
       text: { title: 'Lenses', markdown: 'Newer text' },
     });
 
-    await restore(store, bytes, 'merge');
-    expect(await store.read(storage.countHoldings)).toMatchObject({ questions: 4 });
+    await restore(database, bytes, 'merge');
+    expect(await database.read(storage.countTotals)).toMatchObject({ questions: 4 });
     expect((await readNote()).markdown).toBe('Newer text');
 
-    await restore(store, bytes, 'replace');
-    expect(await store.read(storage.countHoldings)).toMatchObject({ questions: 3 });
-    expect((await store.read(storage.listTrash))[0]).toMatchObject({ questionCount: 1 });
+    await restore(database, bytes, 'replace');
+    expect(await database.read(storage.countTotals)).toMatchObject({ questions: 3 });
+    expect((await database.read(storage.listTrash))[0]).toMatchObject({ questionCount: 1 });
     expect((await readNote()).markdown).toContain('# Lenses');
-    expect(JSON.stringify((await allRecords(store)).noteVersions)).toContain('Newer text');
+    expect(JSON.stringify((await allRecords(database)).noteVersions)).toContain('Newer text');
   });
 
   it('replaces one bank without renaming the workspace and tags that it shares', async () => {
-    const { store, write, clock, workspaceId, bankId } = await sampleDevice();
-    const bytes = await exported(store, { kind: 'banks', id: bankId });
-    const tags = () => store.read((db) => storage.listTags(db, workspaceId));
+    const { database, write, clock, workspaceId, bankId } = await sampleDevice();
+    const bytes = await exported(database, { kind: 'banks', id: bankId });
+    const tags = () => database.read((db) => storage.listTags(db, workspaceId));
     clock.offset += DAY;
     await write(storage.renameWorkspace, workspaceId, 'Finals');
     await write(storage.renameTag, (await tags())[0].id, 'optics');
     await write(storage.describeBank, bankId, 'Renamed', '');
 
-    await restore(store, bytes, 'replace');
-    expect(await store.read(storage.listWorkspaces)).toMatchObject([{ name: 'Finals' }]);
+    await restore(database, bytes, 'replace');
+    expect(await database.read(storage.listWorkspaces)).toMatchObject([{ name: 'Finals' }]);
     expect((await tags()).map(({ name }) => name)).toEqual(['optics', '光']);
-    expect(await store.read((db) => storage.listBanks(db, workspaceId))).toMatchObject([{ name: 'Physics' }]);
+    expect(await database.read((db) => storage.listBanks(db, workspaceId))).toMatchObject([
+      { name: 'Physics' },
+    ]);
   });
 
   it('never lets an old undo point a restored question at a version that was purged', async () => {
-    const { store, write, bankId } = await sampleDevice();
+    const { database, write, bankId } = await sampleDevice();
     const [id] = await write(storage.addQuestions, { bankId, folderId: null }, [choiceQuestion('First')]);
     const edit = [{ id, content: choiceQuestion('Second') }];
-    const { changeId } = await store.change('Edited', (tx) => storage.rewriteQuestions(tx, edit));
-    const read = () => store.read((db) => storage.readQuestion(db, id));
+    const { changeId } = await database.change('Edited', (tx) => storage.rewriteQuestions(tx, edit));
+    const read = () => database.read((db) => storage.readQuestion(db, id));
     const { versionId } = await read();
     await write(storage.submitAnswer, {
       runId: null,
@@ -187,27 +189,27 @@ describe('merging and replacing', () => {
       answer: { selectedKeys: ['A'] },
       durationSec: 1,
     });
-    const bytes = await exported(store);
+    const bytes = await exported(database);
     await write(storage.deleteQuestions, { ids: [id] });
     await write(storage.purgeRecords, 'questions', [id]);
-    await restore(store, bytes);
+    await restore(database, bytes);
 
     expect(await write(storage.undoChange, changeId)).toMatchObject({ blocked: true });
     expect((await read()).content.stem).toBe('Second');
   });
 
   it('changes nothing when cancelled at any point', async () => {
-    const { store, workspaceId } = await openDevice();
-    await store.write((tx) => storage.createBank(tx, workspaceId, 'Mine'));
-    const before = await stateOf(store);
+    const { database, workspaceId } = await openDevice();
+    await database.write((tx) => storage.createBank(tx, workspaceId, 'Mine'));
+    const before = await stateOf(database);
     for (const point of [0.1, 0.45, 0.7, 0.99]) {
       const cancel = (fraction) => {
         if (fraction > point) throw new Error('Cancelled');
       };
-      await expect(restore(store, zip, 'replace', cancel)).rejects.toThrow('Cancelled');
-      expect(await stateOf(store)).toEqual(before);
-      await expect(storage.exportArchive(original.store, EVERYTHING, cancel)).rejects.toThrow('Cancelled');
-      expect(await original.store.host.files.list('exports')).toEqual([]);
+      await expect(restore(database, zip, 'replace', cancel)).rejects.toThrow('Cancelled');
+      expect(await stateOf(database)).toEqual(before);
+      await expect(storage.exportArchive(original.database, EVERYTHING, cancel)).rejects.toThrow('Cancelled');
+      expect(await original.database.host.files.list('exports')).toEqual([]);
     }
   });
 });
@@ -235,51 +237,51 @@ describe('a bad file', () => {
       () => rezipped((files, { pages }) => (files[pages.at(-1).path] = strToU8('[{"id":1}]'))),
     ],
   ])('is refused by name when it %s', async (reason, make) => {
-    const { store } = await openDevice();
-    const before = await stateOf(store);
-    await expect(restore(store, make(), 'replace')).rejects.toThrow(`“my.zip” ${reason}`);
-    expect(await stateOf(store)).toEqual(before);
+    const { database } = await openDevice();
+    const before = await stateOf(database);
+    await expect(restore(database, make(), 'replace')).rejects.toThrow(`“my.zip” ${reason}`);
+    expect(await stateOf(database)).toEqual(before);
   });
 
   it('is refused when it is larger than an entry may be, than it claims, or than the space left', async () => {
-    const { store } = await openDevice();
+    const { database } = await openDevice();
     const claiming = (size) => {
       const bytes = Buffer.from(zip);
       bytes.writeUInt32LE(size, bytes.lastIndexOf('manifest.json') - 22);
       return bytes;
     };
-    await expect(restore(store, claiming(2e9))).rejects.toThrow('“my.zip” is too large to restore');
-    await expect(restore(store, claiming(10))).rejects.toThrow('manifest.json cannot be unpacked');
-    vi.spyOn(store.host.files, 'freeBytes').mockResolvedValue(1_000);
-    await expect(restore(store, zip)).rejects.toThrow('“my.zip” is too large for the space left');
+    await expect(restore(database, claiming(2e9))).rejects.toThrow('“my.zip” is too large to restore');
+    await expect(restore(database, claiming(10))).rejects.toThrow('manifest.json cannot be unpacked');
+    vi.spyOn(database.host.files, 'freeBytes').mockResolvedValue(1_000);
+    await expect(restore(database, zip)).rejects.toThrow('“my.zip” is too large for the space left');
   });
 
   it('never has a stray path written', async () => {
     const folder = scratchFolder();
-    const { store } = await openDevice(folder);
+    const { database } = await openDevice(folder);
     await restore(
-      store,
+      database,
       rezipped((files) => (files['media/../stray.png'] = strToU8('x'))),
     );
     expect(readdirSync(folder, { recursive: true }).join()).not.toContain('stray');
   });
 
   it('with any one byte changed, is restored whole or refused', async () => {
-    const whole = withoutStamps(await stateOf(original.store));
+    const whole = withoutStamps(await stateOf(original.database));
     await fc.assert(
       fc.asyncProperty(
         fc.noBias(fc.nat(zip.length - 1)),
         fc.integer({ min: 1, max: 255 }),
         async (at, flip) => {
-          const { store } = await openDevice();
-          const before = withoutStamps(await stateOf(store));
+          const { database } = await openDevice();
+          const before = withoutStamps(await stateOf(database));
           const bytes = Uint8Array.from(zip, (byte, index) => (index === at ? byte ^ flip : byte));
-          const failure = await restore(store, bytes).then(
+          const failure = await restore(database, bytes).then(
             () => null,
             (error) => error,
           );
           if (failure) expect(failure.message).toContain('“my.zip”');
-          expect(withoutStamps(await stateOf(store))).toEqual(failure ? before : whole);
+          expect(withoutStamps(await stateOf(database))).toEqual(failure ? before : whole);
         },
       ),
       { seed: 4, numRuns: 60 },

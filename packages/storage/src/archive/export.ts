@@ -3,17 +3,19 @@ import { type MediaId, mediaHash, mediaIdsIn } from '@aqb/domain';
 import { ZipWriter } from '@aqb/zip';
 import { strToU8 } from 'fflate';
 
-import { countHoldings } from '../backup/holdings';
-import { asChore, between, ignoreProgress, type OnProgress, requireRoomFor } from '../core/chores';
+import { countTotals } from '../records/totals';
+import { asJob } from '../database/jobs';
+import { requireRoomFor } from '../core/free-space';
+import { between, ignoreProgress, type OnProgress } from '../core/progress';
 import type { Host } from '../core/host';
 import { jsonBytes } from '../core/json-file';
 import type { Reader } from '../core/reader';
 import { raw, sql } from '../core/sql';
 import { listMediaFiles, mediaPath } from '../media/files';
-import type { RecordScope } from '../records/scope';
-import type { Store } from '../store';
+import type { RecordScope } from '../core/scope';
+import type { Database } from '../database/database';
 import { ARCHIVE_APP, ARCHIVE_FORMAT, type Manifest, MANIFEST_PATH } from './manifest';
-import { pagesOf } from './pages';
+import { pagesOf } from '../records/pages';
 
 export const EXPORT_FOLDER = 'exports';
 
@@ -78,27 +80,27 @@ async function writeMedia(host: Host, zip: ZipWriter, wanted: Set<MediaId>, onPr
 }
 
 async function describeScope(db: Reader, scope: RecordScope) {
-  if (scope.kind === 'everything') return { name: null, holdings: await countHoldings(db) };
+  if (scope.kind === 'everything') return { name: null, holdings: await countTotals(db) };
   return {
     name: await db.value<string>(sql`SELECT name FROM ${raw(scope.kind)} WHERE id = ${scope.id}`),
-    holdings: await countHoldings(
+    holdings: await countTotals(
       db,
       scope.kind === 'banks' ? { bankId: scope.id } : { workspaceId: scope.id },
     ),
   };
 }
 
-async function writeArchive(store: Store, zip: ZipWriter, scope: RecordScope, onProgress: OnProgress) {
+async function writeArchive(database: Database, zip: ZipWriter, scope: RecordScope, onProgress: OnProgress) {
   // One read, so that the records are those of one moment. Media never changes, and needs no such care.
-  const { name, holdings, pages, media, unreadable } = await store.read(async (db) => ({
+  const { name, holdings, pages, media, unreadable } = await database.read(async (db) => ({
     ...(await describeScope(db, scope)),
     ...(await writeRecords(db, zip, scope, between(onProgress, 0, RECORDS_SHARE))),
   }));
-  const written = await writeMedia(store.host, zip, media, between(onProgress, RECORDS_SHARE, 1));
+  const written = await writeMedia(database.host, zip, media, between(onProgress, RECORDS_SHARE, 1));
   const manifest: Manifest = {
     app: ARCHIVE_APP,
     format: ARCHIVE_FORMAT,
-    createdAt: new Date(store.host.now()).toISOString(),
+    createdAt: new Date(database.host.now()).toISOString(),
     scope: scope.kind,
     name,
     holdings,
@@ -119,17 +121,17 @@ export async function discardExports(host: Host, olderThan = 0): Promise<void> {
 }
 
 export const exportArchive = (
-  store: Store,
+  database: Database,
   scope: RecordScope,
   onProgress = ignoreProgress,
 ): Promise<Exported> =>
-  asChore(store, async () => {
-    const { host } = store;
+  asJob(database, async () => {
+    const { host } = database;
     await discardExports(host);
     const path = `${EXPORT_FOLDER}/${host.now()}.zip`;
     const sink = await host.files.create(path);
     try {
-      const summary = await writeArchive(store, new ZipWriter(sink), scope, onProgress);
+      const summary = await writeArchive(database, new ZipWriter(sink), scope, onProgress);
       await sink.close();
       return { path, ...summary };
     } catch (error) {

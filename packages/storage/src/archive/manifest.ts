@@ -2,7 +2,7 @@
 import { mediaIdSchema, RECORD_KINDS } from '@aqb/domain';
 import { z } from 'zod';
 
-import { holdingsSchema } from '../backup/holdings';
+import { totalsSchema } from '../records/totals';
 
 export const MANIFEST_PATH = 'manifest.json';
 export const ARCHIVE_APP = 'ai-question-bank';
@@ -16,7 +16,7 @@ export const manifestSchema = manifestHeadSchema.extend({
   scope: z.enum(['everything', 'workspaces', 'banks']),
   /** Of the workspace or bank. */
   name: z.string().nullable(),
-  holdings: holdingsSchema,
+  holdings: totalsSchema,
   pages: z.array(
     z.object({
       path: z.string(),

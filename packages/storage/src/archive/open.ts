@@ -6,7 +6,7 @@ import type { FileSource, Host } from '../core/host';
 import { parseJsonBytes } from '../core/json-file';
 import { mediaPath } from '../media/files';
 import { ARCHIVE_FORMAT, type Manifest, MANIFEST_PATH, manifestHeadSchema, manifestSchema } from './manifest';
-import type { Page } from './pages';
+import type { Page } from '../records/pages';
 
 /** An entry is unpacked in memory. No record or media file that the app stores comes near this. */
 const LARGEST_ENTRY_MB = 128;

@@ -9,13 +9,13 @@ const FIRST_EXPORT_DUE = 7 * DAY;
 const NEXT_EXPORT_DUE = 30 * DAY;
 const BETWEEN_REMINDERS = 7 * DAY;
 
-export interface ExportStanding {
+export interface ExportStatus {
   /** When everything was last exported. */
   exportedAt: number | null;
   overdue: boolean;
 }
 
-export async function readExportStanding(db: Reader): Promise<ExportStanding> {
+export async function readExportStatus(db: Reader): Promise<ExportStatus> {
   const exportedAt = await lastTimeOf(db, 'export');
   const firstWorkAt = await db.value<number>(sql`
     SELECT min(createdAt) FROM (
@@ -31,7 +31,7 @@ export const noteExport = (tx: Transaction): Promise<void> => noteMilestone(tx, 
 /** True at most once a week, while an export is overdue. */
 export async function takeExportReminder(tx: Transaction): Promise<boolean> {
   const remindedAt = (await lastTimeOf(tx, 'exportReminder')) ?? 0;
-  if (Math.abs(tx.now - remindedAt) < BETWEEN_REMINDERS || !(await readExportStanding(tx)).overdue)
+  if (Math.abs(tx.now - remindedAt) < BETWEEN_REMINDERS || !(await readExportStatus(tx)).overdue)
     return false;
   await noteMilestone(tx, 'exportReminder');
   return true;

@@ -1,19 +1,20 @@
 // Makes backups: written under a temporary name, read back and verified, and only then listed.
-import { asChore, patientReader, requireRoomFor } from '../core/chores';
+import { asJob, patientReader } from '../database/jobs';
+import { requireRoomFor } from '../core/free-space';
 import type { Host, SqlConnection } from '../core/host';
 import { Reader } from '../core/reader';
 import { sql } from '../core/sql';
 import { referencedMedia } from '../media/references';
-import type { Store } from '../store';
+import type { Database } from '../database/database';
 import { type Backup, BACKUP_FOLDER, backupPath, keepOnly, listBackups, writeLabel } from './catalogue';
 import { databaseBytes, requireSound, withCopy } from './copies';
-import { countHoldings, fingerprintOf } from './holdings';
+import { countTotals, fingerprintOf } from '../records/totals';
 import { backupsToKeep } from './retention';
 
 const UNFINISHED = `${BACKUP_FOLDER}/unfinished.part`;
 
 /** A store, or a connection that nothing else is using yet. */
-type Source = Pick<Store, 'host' | 'exclusive'>;
+type Source = Pick<Database, 'host' | 'exclusive'>;
 
 /** A backup that is put back must not claim to have synced what this database has. */
 async function forgetSync(db: Reader, connection: SqlConnection): Promise<void> {
@@ -42,7 +43,7 @@ export async function writeBackup(source: Source, reason: Backup['reason']): Pro
         createdAt: host.now(),
         reason,
         bytes: await databaseBytes(db),
-        holdings: await countHoldings(db),
+        holdings: await countTotals(db),
         fingerprint: await fingerprintOf(db),
         media: [...(await referencedMedia(db))],
       };
@@ -62,30 +63,30 @@ export const pruneBackups = async (host: Host): Promise<void> =>
 export const holdsAnyWork = async (db: Reader): Promise<boolean> =>
   Boolean(await db.first(sql`SELECT 1 FROM banks UNION ALL SELECT 1 FROM notes LIMIT 1`));
 
-export const backUpNow = (store: Store): Promise<Backup> =>
-  asChore(store, async () => {
-    const backup = await writeBackup(store, 'manual');
-    await pruneBackups(store.host);
+export const backUpNow = (database: Database): Promise<Backup> =>
+  asJob(database, async () => {
+    const backup = await writeBackup(database, 'manual');
+    await pruneBackups(database.host);
     return backup;
   });
 
 /** Makes the day's backup, unless there is one or nothing has changed since the last. */
-export const backUpIfDue = (store: Store): Promise<void> =>
-  asChore(store, async () => {
-    const { host } = store;
+export const backUpIfDue = (database: Database): Promise<void> =>
+  asJob(database, async () => {
+    const { host } = database;
     const last = (await listBackups(host)).find(({ reason }) => reason === 'daily');
     if (last && host.localDay(last.createdAt) === host.localDay(host.now())) return;
-    const db = patientReader(store);
+    const db = patientReader(database);
     if (!(await holdsAnyWork(db)) || last?.fingerprint === (await fingerprintOf(db))) return;
-    await writeBackup(store, 'daily');
+    await writeBackup(database, 'daily');
     await pruneBackups(host);
   });
 
-export const deleteBackup = (store: Store, { number }: Backup): Promise<void> =>
-  asChore(store, async () => {
-    const backups = await listBackups(store.host);
+export const deleteBackup = (database: Database, { number }: Backup): Promise<void> =>
+  asJob(database, async () => {
+    const backups = await listBackups(database.host);
     await keepOnly(
-      store.host,
+      database.host,
       backups.filter((backup) => backup.number !== number),
     );
   });

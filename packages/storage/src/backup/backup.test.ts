@@ -19,9 +19,9 @@ import { backupPath } from './catalogue';
 import { withCopy } from './copies';
 import { upgrade } from './start-up';
 
-let folder, store, host, clock, workspaceId, sample;
+let folder, database, host, clock, workspaceId, sample;
 
-const write = (command, ...rest) => store.write((tx) => command(tx, ...rest));
+const write = (command, ...rest) => database.write((tx) => command(tx, ...rest));
 const backups = () => storage.listBackups(host);
 const mainFile = () => join(folder, 'questions.db');
 const addQuestion = (stem) =>
@@ -35,27 +35,27 @@ function overwrite(path, start, end) {
 
 beforeEach(async () => {
   folder = scratchFolder();
-  ({ store, clock, workspaceId } = await openDevice(folder));
-  host = store.host;
+  ({ database, clock, workspaceId } = await openDevice(folder));
+  host = database.host;
   clock.offset = Date.parse('2030-01-01T12:00Z') - Date.now();
-  sample = await fillWithSample(store, workspaceId);
+  sample = await fillWithSample(database, workspaceId);
 });
 
 describe('making backups', () => {
   it('happens once a day, and only when something has changed', async () => {
-    const fresh = (await openDevice()).store;
+    const fresh = (await openDevice()).database;
     await storage.runUpkeep(fresh);
     expect(await storage.listBackups(fresh.host)).toEqual([]);
 
-    await storage.runUpkeep(store);
+    await storage.runUpkeep(database);
     await addQuestion('Same day');
-    await storage.runUpkeep(store);
+    await storage.runUpkeep(database);
     expect(await backups()).toMatchObject([
       { reason: 'daily', holdings: { banks: 1, questions: 3, attempts: 3, notes: 2 } },
     ]);
     for (let day = 0; day < 3; day++) {
       clock.offset += DAY;
-      await storage.runUpkeep(store);
+      await storage.runUpkeep(database);
     }
     expect((await backups()).map(({ holdings }) => holdings.questions)).toEqual([4, 3]);
   });
@@ -64,7 +64,7 @@ describe('making backups', () => {
     for (let day = 0; day < 42; day++) {
       clock.offset += DAY;
       await addQuestion(`Day ${day}`);
-      await storage.runUpkeep(store);
+      await storage.runUpkeep(database);
     }
     const ages = (await backups()).map(({ createdAt }) => Math.round((host.now() - createdAt) / DAY));
     expect(ages).toEqual([0, 1, 2, 3, 4, 5, 12, 19, 26]);
@@ -77,41 +77,41 @@ describe('making backups', () => {
       await copyMain(inTurn, path);
       overwrite(join(folder, path), 100_000, 120_000);
     });
-    await expect(storage.backUpNow(store)).rejects.toThrow('damaged');
+    await expect(storage.backUpNow(database)).rejects.toThrow('damaged');
     vi.spyOn(host.files, 'write').mockRejectedValueOnce(new Error('ENOSPC: no space left on device'));
-    await expect(storage.backUpNow(store)).rejects.toThrow('out of storage space');
+    await expect(storage.backUpNow(database)).rejects.toThrow('out of storage space');
     expect(await backups()).toEqual([]);
   });
 
   it('leaves out what sync knows', async () => {
-    await store.write((tx) =>
+    await database.write((tx) =>
       tx.run(sql`INSERT INTO syncState (key, value) VALUES ('cursor', 'secret-cursor')`),
     );
-    const path = backupPath(await storage.backUpNow(store));
+    const path = backupPath(await storage.backUpNow(database));
     expect(readFileSync(join(folder, path)).includes('secret-cursor')).toBe(false);
   });
 });
 
 describe('restoring a backup', () => {
   it('brings back a purged bank with its media, as a change that sync will push', async () => {
-    const before = await allRecords(store);
-    const backup = await storage.backUpNow(store);
+    const before = await allRecords(database);
+    const backup = await storage.backUpNow(database);
     await write(storage.deleteWorkspace, workspaceId, 'My studies');
     await write(storage.purgeRecords, 'workspaces', [workspaceId]);
-    const deletedAt = (await allRecords(store)).workspaces.find(({ purged }) => purged).deletionAt;
-    await store.write((tx) => tx.run(sql`DELETE FROM unsynced`));
+    const deletedAt = (await allRecords(database)).workspaces.find(({ purged }) => purged).deletionAt;
+    await database.write((tx) => tx.run(sql`DELETE FROM unsynced`));
     clock.offset -= 2 * DAY;
-    await storage.reclaimSpace(store);
+    await storage.reclaimSpace(database);
 
-    await storage.restoreBackup(store, backup, 'replace');
-    const after = await allRecords(store);
+    await storage.restoreBackup(database, backup, 'replace');
+    const after = await allRecords(database);
     after.workspaces = after.workspaces.filter(({ deleted }) => !deleted);
     expect(withoutStamps(after)).toEqual(withoutStamps(before));
     expect(after.workspaces[0].deletionAt).toBeGreaterThan(deletedAt);
     expect(
-      await store.read((db) => db.count(sql`SELECT count(*) FROM unsynced WHERE kind = 'attempts'`)),
+      await database.read((db) => db.count(sql`SELECT count(*) FROM unsynced WHERE kind = 'attempts'`)),
     ).toBe(3);
-    expect(await storage.checkData(store)).toMatchObject({
+    expect(await storage.checkData(database)).toMatchObject({
       linksMended: 0,
       valuesCorrected: 0,
       missingMedia: 0,
@@ -119,56 +119,62 @@ describe('restoring a backup', () => {
   });
 
   it('can itself be taken back, from the backup made before it', async () => {
-    const backup = await storage.backUpNow(store);
+    const backup = await storage.backUpNow(database);
     const [id] = await addQuestion('Newer');
-    await storage.restoreBackup(store, backup, 'replace');
-    expect(await store.read((db) => storage.readQuestion(db, id))).toMatchObject({ deleted: true });
+    await storage.restoreBackup(database, backup, 'replace');
+    expect(await database.read((db) => storage.readQuestion(db, id))).toMatchObject({ deleted: true });
     const [safety] = await backups();
     expect(safety.reason).toBe('restore');
-    await storage.restoreBackup(store, safety, 'replace');
-    expect(await store.read((db) => storage.readQuestion(db, id))).toMatchObject({ deleted: false });
+    await storage.restoreBackup(database, safety, 'replace');
+    expect(await database.read((db) => storage.readQuestion(db, id))).toMatchObject({ deleted: false });
   });
 
   it('refuses one that has been damaged since', async () => {
-    const backup = await storage.backUpNow(store);
+    const backup = await storage.backUpNow(database);
     overwrite(join(folder, backupPath(backup)), 0, 100);
-    await expect(storage.restoreBackup(store, backup, 'replace')).rejects.toThrow('That backup is damaged');
+    await expect(storage.restoreBackup(database, backup, 'replace')).rejects.toThrow(
+      'That backup is damaged',
+    );
   });
 });
 
 describe('starting', () => {
   it('sets a damaged database aside and offers the newest good backup', async () => {
-    const records = await allRecords(store);
-    const good = await storage.backUpNow(store);
-    const newerImage = await storage.storeMedia(store, Buffer.from('only the damaged one names this'), 'png');
-    overwrite(join(folder, backupPath(await storage.backUpNow(store))), 5_000, 50_000);
-    await store.close();
+    const records = await allRecords(database);
+    const good = await storage.backUpNow(database);
+    const newerImage = await storage.storeMedia(
+      database,
+      Buffer.from('only the damaged one names this'),
+      'png',
+    );
+    overwrite(join(folder, backupPath(await storage.backUpNow(database))), 5_000, 50_000);
+    await database.close();
     const damaged = overwrite(mainFile(), 0, 100);
 
     expect(await storage.openStorage(host)).toEqual({ state: 'lost', backup: good });
     expect(await storage.openStorage(host)).toEqual({ state: 'lost', backup: good });
     await storage.recoverFrom(host, good);
-    ({ store } = await storage.openStorage(host));
-    expect(await allRecords(store)).toEqual(records);
-    expect(await store.read((db) => storage.readDraft(db, 'sample'))).toEqual({ stem: 'Half written' });
+    ({ database } = await storage.openStorage(host));
+    expect(await allRecords(database)).toEqual(records);
+    expect(await database.read((db) => storage.readDraft(db, 'sample'))).toEqual({ stem: 'Half written' });
 
-    await storage.reclaimSpace(store);
+    await storage.reclaimSpace(database);
     expect(await host.files.exists(storage.mediaPath(newerImage))).toBe(true);
     const [aside] = await storage.listSetAside(host);
     expect(damaged.equals(await host.files.read(aside.path))).toBe(true);
   });
 
   it('does not pass a vanished database off as a fresh install', async () => {
-    await storage.backUpNow(store);
-    await store.close();
+    await storage.backUpNow(database);
+    await database.close();
     rmSync(mainFile());
     expect(await storage.openStorage(host)).toMatchObject({ state: 'lost', backup: { number: 1 } });
     expect(await storage.openStorage(host, { startEmpty: true })).toMatchObject({ state: 'ready' });
   });
 
   it('leaves a database from a newer version untouched', async () => {
-    await store.exclusive((connection) => connection.exec('PRAGMA user_version = 999'));
-    await store.close();
+    await database.exclusive((connection) => connection.exec('PRAGMA user_version = 999'));
+    await database.close();
     const bytes = readFileSync(mainFile());
     expect(await storage.openStorage(host)).toEqual({ state: 'newer' });
     expect(bytes.equals(readFileSync(mainFile()))).toBe(true);
@@ -176,25 +182,25 @@ describe('starting', () => {
 
   it('backs up before a migration, and keeps nothing of one that fails', async () => {
     const failing = [...MIGRATIONS, 'DELETE FROM attempts; SELECT * FROM nowhere;'];
-    await expect(store.exclusive((connection) => upgrade(connection, host, failing))).rejects.toThrow(
+    await expect(database.exclusive((connection) => upgrade(connection, host, failing))).rejects.toThrow(
       'nowhere',
     );
-    await store.close();
+    await database.close();
     const [backup] = await backups();
     expect(backup.reason).toBe('migration');
     expect(await withCopy(host, backupPath(backup), (_, copy) => formatOf(copy))).toBe(MIGRATIONS.length);
-    ({ store } = await storage.openStorage(host));
-    expect((await allRecords(store)).attempts).toHaveLength(3);
+    ({ database } = await storage.openStorage(host));
+    expect((await allRecords(database)).attempts).toHaveLength(3);
   });
 });
 
 it('explains a full disk, changes nothing, and works again once there is room', async () => {
-  const before = await allRecords(store);
+  const before = await allRecords(database);
   const limit = (pages) =>
-    store.exclusive((connection) => connection.exec(`PRAGMA max_page_count = ${pages}`));
+    database.exclusive((connection) => connection.exec(`PRAGMA max_page_count = ${pages}`));
   await limit(1);
   await expect(addQuestion('long '.repeat(15_000))).rejects.toThrow('out of storage space');
-  expect(await allRecords(store)).toEqual(before);
+  expect(await allRecords(database)).toEqual(before);
   await limit(1e6);
   expect(await addQuestion('long '.repeat(15_000))).toHaveLength(1);
 });

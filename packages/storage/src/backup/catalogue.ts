@@ -4,7 +4,7 @@ import { z } from 'zod';
 
 import type { Host } from '../core/host';
 import { jsonBytes, parseJsonBytes } from '../core/json-file';
-import { holdingsSchema } from './holdings';
+import { totalsSchema } from '../records/totals';
 
 export const BACKUP_FOLDER = 'backups';
 
@@ -14,7 +14,7 @@ const labelSchema = z.object({
   createdAt: z.number(),
   reason: z.enum(['daily', 'manual', 'restore', 'migration']),
   bytes: z.int(),
-  holdings: holdingsSchema,
+  holdings: totalsSchema,
   /** Tells whether anything has changed since. */
   fingerprint: z.string(),
   /** These stay in the media folder for as long as the backup is kept. */

@@ -4,14 +4,14 @@ import type { Host, SqlConnection } from '../core/host';
 import { Reader } from '../core/reader';
 import { listWorkspaces } from '../library/workspaces';
 import { formatOf, migrate, MIGRATIONS } from '../schema/migrations';
-import { Store } from '../store';
+import { Database } from '../database/database';
 import { writeBackup } from './back-up';
 import { type Backup, BACKUP_FOLDER, backupPath, listBackups } from './catalogue';
 import { isSoundCopy } from './copies';
 import { listSetAside, setMainAside } from './set-aside';
 
 export type Opening =
-  | { state: 'ready'; store: Store }
+  | { state: 'ready'; database: Database }
   /** A newer version of the app saved it. It has not been touched. */
   | { state: 'newer' }
   /** It was damaged and has been set aside, or it has vanished. `backup` is the newest sound one. */
@@ -39,10 +39,10 @@ async function open(connection: SqlConnection, host: Host, startEmpty: boolean):
     if (backup || (await listSetAside(host)).length > 0) return { state: 'lost', backup };
   }
   await upgrade(connection, host);
-  const store = await Store.open(connection, host);
+  const database = await Database.open(connection, host);
   // No screen can be drawn without this, so damage here would leave no way to reach Check data.
   await listWorkspaces(new Reader(connection, host));
-  return { state: 'ready', store };
+  return { state: 'ready', database };
 }
 
 /** Without `startEmpty`, a new database is made only where no earlier one has left a trace. */

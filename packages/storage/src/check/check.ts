@@ -2,14 +2,15 @@
 import { mediaHash } from '@aqb/domain';
 
 import { SET_ASIDE_FOLDER } from '../backup/set-aside';
-import { asChore, between, ignoreProgress, type OnProgress, patientReader } from '../core/chores';
+import { asJob, patientReader } from '../database/jobs';
+import { between, ignoreProgress, type OnProgress } from '../core/progress';
 import { DatabaseDamage } from '../core/failures';
 import { sql } from '../core/sql';
-import { removeUnusedMedia } from '../media/clean-up';
+import { removeUnusedMedia } from '../upkeep/unused-media';
 import { listMediaFiles, mediaPath } from '../media/files';
 import { referencedMedia } from '../media/references';
-import type { Store } from '../store';
-import { shrinkDatabase } from '../upkeep';
+import type { Database } from '../database/database';
+import { shrinkDatabase } from '../upkeep/upkeep';
 import { repairDerivedValues } from './derived';
 import { repairLinks } from './links';
 import { totalBytes } from './space';
@@ -27,18 +28,19 @@ export interface CheckReport {
 const ATTACHING_MS = 5_000;
 
 /** Indexes can be made again from their tables. Any other fault in the file is beyond repair. */
-async function repairIndexes(store: Store): Promise<boolean> {
-  const isSound = async () => (await store.read((db) => db.value(sql`PRAGMA integrity_check(1)`))) === 'ok';
+async function repairIndexes(database: Database): Promise<boolean> {
+  const isSound = async () =>
+    (await database.read((db) => db.value(sql`PRAGMA integrity_check(1)`))) === 'ok';
   if (await isSound()) return false;
-  await store.write((tx) => tx.run(sql`REINDEX`));
+  await database.write((tx) => tx.run(sql`REINDEX`));
   if (!(await isSound())) throw new DatabaseDamage();
   return true;
 }
 
 /** A file that no longer matches its hash is moved out of the way of a good copy, and kept. */
-async function countMissingMedia(store: Store, onProgress: OnProgress): Promise<number> {
-  const { host } = store;
-  const missing = await referencedMedia(patientReader(store));
+async function countMissingMedia(database: Database, onProgress: OnProgress): Promise<number> {
+  const { host } = database;
+  const missing = await referencedMedia(patientReader(database));
   const files = (await listMediaFiles(host)).filter(({ id }) => missing.has(id));
   for (const [index, { id, name }] of files.entries()) {
     if ((await host.sha256(await host.files.read(mediaPath(id)))) === mediaHash(id)) missing.delete(id);
@@ -49,17 +51,17 @@ async function countMissingMedia(store: Store, onProgress: OnProgress): Promise<
 }
 
 /** Rejects with `DatabaseDamage` when the file itself is broken. Cancelling keeps the repairs made so far. */
-export const checkData = (store: Store, onProgress = ignoreProgress): Promise<CheckReport> =>
-  asChore(store, async () => {
-    const indexesRebuilt = await repairIndexes(store);
+export const checkData = (database: Database, onProgress = ignoreProgress): Promise<CheckReport> =>
+  asJob(database, async () => {
+    const indexesRebuilt = await repairIndexes(database);
     await onProgress(0.15);
-    const linksMended = await store.write(repairLinks);
+    const linksMended = await database.write(repairLinks);
     await onProgress(0.3);
-    const valuesCorrected = await store.write(repairDerivedValues);
+    const valuesCorrected = await database.write(repairDerivedValues);
     await onProgress(0.6);
-    const missingMedia = await countMissingMedia(store, between(onProgress, 0.6, 1));
-    const unused = await removeUnusedMedia(store, ATTACHING_MS);
-    await shrinkDatabase(store);
+    const missingMedia = await countMissingMedia(database, between(onProgress, 0.6, 1));
+    const unused = await removeUnusedMedia(database, ATTACHING_MS);
+    await shrinkDatabase(database);
     const unusedMedia = { files: unused.length, bytes: totalBytes(unused) };
     return { indexesRebuilt, linksMended, valuesCorrected, unusedMedia, missingMedia };
   });

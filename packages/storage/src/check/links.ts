@@ -7,7 +7,7 @@ import type { Transaction } from '../core/transaction';
 import { createBank } from '../library/banks';
 import { ensureWorkspace } from '../library/workspaces';
 import { syncTrashWith } from '../records/arrivals-in-trash';
-import { repairStructure } from '../records/repair';
+import { repairStructure } from '../library/repair';
 import { canDoWithout } from '../records/write';
 import { erase } from '../trash/purge';
 

@@ -7,7 +7,7 @@ import { databaseBytes } from '../backup/copies';
 import { SET_ASIDE_FOLDER } from '../backup/set-aside';
 import type { ListedFile } from '../core/host';
 import { listMediaFiles, type MediaFile } from '../media/files';
-import type { Store } from '../store';
+import type { Database } from '../database/database';
 
 export interface SpaceUsed {
   records: number;
@@ -23,11 +23,11 @@ export const totalBytes = (files: readonly ListedFile[]): number =>
 
 const isVoice = ({ id }: MediaFile) => MEDIA_TYPES[mediaExtension(id)]?.startsWith('audio/');
 
-export async function measureSpace(store: Store): Promise<SpaceUsed> {
-  const { files } = store.host;
-  const media = await listMediaFiles(store.host);
+export async function measureSpace(database: Database): Promise<SpaceUsed> {
+  const { files } = database.host;
+  const media = await listMediaFiles(database.host);
   return {
-    records: await store.read(databaseBytes),
+    records: await database.read(databaseBytes),
     images: totalBytes(media.filter((file) => !isVoice(file))),
     voice: totalBytes(media.filter(isVoice)),
     backups: totalBytes(await files.list(BACKUP_FOLDER)),

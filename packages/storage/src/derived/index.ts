@@ -3,7 +3,7 @@ import { type RecordKind, TRASHABLE_KINDS } from '@aqb/domain';
 
 import type { Transaction } from '../core/transaction';
 import { refreshAfterElements, refreshAfterLinks, refreshNoteSearch } from './note-search';
-import { markRevived } from '../records/marks';
+import { markRevived } from '../core/dirty-flags';
 import { refreshAfterAttempts, refreshAfterMerges } from './progress';
 import { refreshQuestionSearch } from './question-search';
 

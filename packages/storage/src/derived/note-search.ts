@@ -3,7 +3,7 @@ import { foldForSearch, summarizeRichText, toPlainText } from '@aqb/domain';
 
 import { inBatches, listOf, sql } from '../core/sql';
 import type { Transaction } from '../core/transaction';
-import { decodeBody, decodeElement, decodeSnapshot } from '../notes/codec';
+import { decodeBody, decodeElement, decodeSnapshot } from '../codecs/note';
 
 const SUMMARY_LENGTH = 200;
 /** This runs on every autosave, so longer Markdown is searched as it was typed and not parsed. */

@@ -4,7 +4,7 @@ import { foldForSearch, mediaIdsIn, type QuestionContent, toPlainText } from '@a
 import { type Fields, updating } from '../core/batches';
 import { inBatches, listOf, raw, sql } from '../core/sql';
 import type { Transaction } from '../core/transaction';
-import { decodeContent } from '../library/content-codec';
+import { decodeContent } from '../codecs/content';
 
 // Folding leaves no line break or tab in a field, so these part fields and no phrase matches across them.
 const NEXT_FIELD = '\n';

@@ -13,7 +13,7 @@ import type { Reader } from '../core/reader';
 import { listOf, sql } from '../core/sql';
 import type { Transaction } from '../core/transaction';
 import { withMerged } from '../derived/progress';
-import { decodeContent } from '../library/content-codec';
+import { decodeContent } from '../codecs/content';
 import { readQuestion } from '../library/questions';
 
 export interface PastAnswer extends Grade {

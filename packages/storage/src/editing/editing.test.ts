@@ -28,23 +28,23 @@ import {
 } from '..';
 
 async function withQuestion(content: QuestionContent) {
-  const { store, workspaceId } = await openDevice();
-  const bankId = await store.write((tx) => createBank(tx, workspaceId, 'Maths'));
+  const { database, workspaceId } = await openDevice();
+  const bankId = await database.write((tx) => createBank(tx, workspaceId, 'Maths'));
   const edit: QuestionEdit = { content, tags: ['tables'], place: { bankId, folderId: null } };
-  const { id } = await store.write((tx) => saveQuestion(tx, undefined, edit));
-  const read = async () => (await store.read((db) => readEditable(db, id)))!;
+  const { id } = await database.write((tx) => saveQuestion(tx, undefined, edit));
+  const read = async () => (await database.read((db) => readEditable(db, id)))!;
   return {
-    store,
+    database,
     workspaceId,
     id,
     edit,
     read,
     save: (next: QuestionContent) =>
-      store.change('Saved', (tx) => saveQuestion(tx, id, { ...edit, content: next })),
-    record: () => store.read((db) => readAnswerRecord(db, id)),
+      database.change('Saved', (tx) => saveQuestion(tx, id, { ...edit, content: next })),
+    record: () => database.read((db) => readAnswerRecord(db, id)),
     async answer(answer: Answer) {
       const { versionId } = await read();
-      return store.write((tx) => submitAnswer(tx, { runId: null, versionId, answer, durationSec: 1 }));
+      return database.write((tx) => submitAnswer(tx, { runId: null, versionId, answer, durationSec: 1 }));
     },
   };
 }
@@ -52,7 +52,7 @@ async function withQuestion(content: QuestionContent) {
 const miskeyed = choiceQuestion('7×8?', ['54', '56', '64'], ['A']);
 
 test('fixing a key offers a regrade that clears the Wrong set, while history shows the version answered', async () => {
-  const { store, id, read, save, answer, record } = await withQuestion(miskeyed);
+  const { database, id, read, save, answer, record } = await withQuestion(miskeyed);
   const attemptId = await answer({ selectedKeys: ['B'] });
   expect((await save({ ...miskeyed, correctKeys: ['B'] })).value.keyChanged).toBe(true);
   expect(await record()).toMatchObject({
@@ -61,14 +61,14 @@ test('fixing a key offers a regrade that clears the Wrong set, while history sho
     inWrongSetAfterRegrade: false,
   });
 
-  const { changeId } = await store.change('Regraded', (tx) => regradeAttempts(tx, id));
+  const { changeId } = await database.change('Regraded', (tx) => regradeAttempts(tx, id));
   expect(await read()).toMatchObject({ inWrongSet: false, wrongCount: 0, lastResult: 'right' });
-  expect(await store.read((db) => readAttempt(db, attemptId))).toMatchObject({
+  expect(await database.read((db) => readAttempt(db, attemptId))).toMatchObject({
     verdict: 'right',
     content: miskeyed,
   });
 
-  await store.write((tx) => undoChange(tx, changeId!));
+  await database.write((tx) => undoChange(tx, changeId!));
   expect(await read()).toMatchObject({ inWrongSet: true, wrongCount: 1 });
 });
 
@@ -84,10 +84,10 @@ test('picks and grades follow an option that is moved, or retyped in another pla
 });
 
 test('a regrade leaves overrides, and answers that could not have matched the new key', async () => {
-  const { store, save, answer, record } = await withQuestion(miskeyed);
+  const { database, save, answer, record } = await withQuestion(miskeyed);
   await answer({ selectedKeys: ['A'] });
   const overridden = await answer({ selectedKeys: ['B'] });
-  await store.write((tx) => judgeAttempt(tx, overridden, 'partial'));
+  await database.write((tx) => judgeAttempt(tx, overridden, 'partial'));
   const regrades = async () => (await record()).attempts.map(({ regrade }) => regrade?.verdict);
 
   await save({ ...miskeyed, correctKeys: ['B'] });
@@ -106,14 +106,14 @@ test('accepting another spelling regrades a fill-in answer', async () => {
 });
 
 test('each change of content is a version, listed a page at a time with the one before it', async () => {
-  const { store, id, save } = await withQuestion(miskeyed);
+  const { database, id, save } = await withQuestion(miskeyed);
   expect((await save(miskeyed)).changeId).toBeNull();
   await save({ ...miskeyed, stem: 'second' });
   const { changeId } = await save({ ...miskeyed, stem: 'third' });
-  await store.write((tx) => undoChange(tx, changeId!));
+  await database.write((tx) => undoChange(tx, changeId!));
 
   const page = (after?: { number: number }) =>
-    store.read((db) => listQuestionVersions(db, id, { after, limit: 2 }));
+    database.read((db) => listQuestionVersions(db, id, { after, limit: 2 }));
   expect(await page()).toMatchObject([
     { number: 3, current: false, previous: { stem: 'second' } },
     { number: 2, current: true, previous: miskeyed },
@@ -122,27 +122,31 @@ test('each change of content is a version, listed a page at a time with the one 
 });
 
 test('an old draft keeps a tag and a fix that came after it', async () => {
-  const { store, id, edit, read, save } = await withQuestion(miskeyed);
+  const { database, id, edit, read, save } = await withQuestion(miskeyed);
   const draft = { base: edit, edit: { ...edit, tags: ['easy'] } };
   await save({ ...miskeyed, correctKeys: ['B'] });
-  await store.write((tx) => retagQuestions(tx, { ids: [id] }, { add: ['exam'] }));
+  await database.write((tx) => retagQuestions(tx, { ids: [id] }, { add: ['exam'] }));
 
   const rebased = rebaseDraft(draft, (await read()).edit!);
-  await store.write((tx) => saveQuestion(tx, id, rebased.edit));
+  await database.write((tx) => saveQuestion(tx, id, rebased.edit));
   expect((await read()).edit).toMatchObject({ tags: ['easy', 'exam'], content: { correctKeys: ['B'] } });
 });
 
 test('a duplicate comes right after its original', async () => {
-  const { store, workspaceId, id, edit } = await withQuestion(miskeyed);
-  const last = await store.write((tx) => saveQuestion(tx, undefined, edit));
-  const copy = await store.write((tx) => duplicateQuestion(tx, id));
-  expect(await store.read((db) => selectedIds(db, { filter: { workspaceId } }))).toEqual([id, copy, last.id]);
-  expect((await store.read((db) => readEditable(db, copy)))?.edit).toEqual(edit);
+  const { database, workspaceId, id, edit } = await withQuestion(miskeyed);
+  const last = await database.write((tx) => saveQuestion(tx, undefined, edit));
+  const copy = await database.write((tx) => duplicateQuestion(tx, id));
+  expect(await database.read((db) => selectedIds(db, { filter: { workspaceId } }))).toEqual([
+    id,
+    copy,
+    last.id,
+  ]);
+  expect((await database.read((db) => readEditable(db, copy)))?.edit).toEqual(edit);
 });
 
 test('a question that cannot be read is never saved over', async () => {
-  const { store, read, save } = await withQuestion(miskeyed);
-  await store.write((tx) => tx.run(sql`UPDATE questionVersions SET content = '{"v":1,"stem":"7'`));
+  const { database, read, save } = await withQuestion(miskeyed);
+  await database.write((tx) => tx.run(sql`UPDATE questionVersions SET content = '{"v":1,"stem":"7'`));
   await expect(save(miskeyed)).rejects.toThrow('cannot be read');
   expect(await read()).toMatchObject({ edit: null, storedText: '{"v":1,"stem":"7' });
 });

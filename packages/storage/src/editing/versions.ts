@@ -3,7 +3,7 @@ import type { QuestionContent } from '@aqb/domain';
 
 import type { Reader } from '../core/reader';
 import { sql } from '../core/sql';
-import { decodeContent } from '../library/content-codec';
+import { decodeContent } from '../codecs/content';
 
 export interface QuestionVersion {
   id: number;

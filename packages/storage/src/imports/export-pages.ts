@@ -3,8 +3,8 @@ import { type LooseQuestion, Refusal } from '@aqb/domain';
 
 import type { Reader } from '../core/reader';
 import { inBatches, sql } from '../core/sql';
-import { decodeContent } from '../library/content-codec';
-import type { Store } from '../store';
+import { decodeContent } from '../codecs/content';
+import type { Database } from '../database/database';
 
 /** Each folder's names, outermost first. */
 async function folderPaths(db: Reader): Promise<Map<number | null, string[]>> {
@@ -17,11 +17,14 @@ async function folderPaths(db: Reader): Promise<Map<number | null, string[]>> {
   return new Map(rows.map(({ id, path }) => [id, JSON.parse(path) as string[]]));
 }
 
-/** The questions in the order of `ids`, a page to each turn of the store's queue. */
-export async function* readForExport(store: Store, ids: readonly number[]): AsyncGenerator<LooseQuestion[]> {
-  const paths = await store.read(folderPaths);
+/** The questions in the order of `ids`, a page to each turn of the database's queue. */
+export async function* readForExport(
+  database: Database,
+  ids: readonly number[],
+): AsyncGenerator<LooseQuestion[]> {
+  const paths = await database.read(folderPaths);
   for (const batch of inBatches(ids)) {
-    const rows = await store.read((db) =>
+    const rows = await database.read((db) =>
       db.all<{ content: string | null; folderId: number | null; tags: string }>(sql`
         SELECT content, folderId, (
           SELECT json_group_array(name) FROM questionTags JOIN tags ON tags.id = tagId

@@ -5,7 +5,7 @@ import type { Reader } from '../core/reader';
 import { raw, type Sql, sql } from '../core/sql';
 import type { Transaction } from '../core/transaction';
 import { checkPlace, type Place } from '../library/folders';
-import { moveToTrash, openTrashEntry } from '../trash/entries';
+import { moveToTrash, openTrashEntry } from '../core/trash-entries';
 
 export type ImportTarget = { newBankName: string } | Place;
 

@@ -4,7 +4,7 @@ import { type LooseQuestion, questionProblems, Refusal, tidyContent } from '@aqb
 import type { Reader } from '../core/reader';
 import { inBatches, raw, sql } from '../core/sql';
 import type { Transaction } from '../core/transaction';
-import { discardDraft } from '../drafts';
+import { discardDraft } from '../core/drafts';
 import { createBank } from '../library/banks';
 import { addQuestions } from '../library/questions';
 import { markDuplicates } from './duplicates';

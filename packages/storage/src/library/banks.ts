@@ -4,7 +4,7 @@ import { bankDescriptionSchema, bankNameSchema, parseOrRefuse, Refusal } from '@
 import type { Reader } from '../core/reader';
 import { sql } from '../core/sql';
 import type { Transaction } from '../core/transaction';
-import { moveToTrash, openTrashEntry } from '../trash/entries';
+import { moveToTrash, openTrashEntry } from '../core/trash-entries';
 
 export interface BankSummary {
   id: number;

@@ -3,7 +3,7 @@ import { counted, type QuestionSelection, Refusal, summarizeRichText } from '@aq
 
 import { listOf, sql } from '../core/sql';
 import type { Transaction } from '../core/transaction';
-import { moveToTrash, openTrashEntry } from '../trash/entries';
+import { moveToTrash, openTrashEntry } from '../core/trash-entries';
 import { readQuestions, setFavorite } from './questions';
 import { selectedIds } from './selection';
 import { ensureTags, linkTag } from './tags';

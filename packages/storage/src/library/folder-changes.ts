@@ -4,7 +4,7 @@ import { folderNameSchema, parseOrRefuse, Refusal } from '@aqb/domain';
 import type { Reader } from '../core/reader';
 import { listOf, sql } from '../core/sql';
 import type { Transaction } from '../core/transaction';
-import { moveToTrash, openTrashEntry } from '../trash/entries';
+import { moveToTrash, openTrashEntry } from '../core/trash-entries';
 import { checkPlace, type Folder, listFolders, type Place, withSubfolders } from './folders';
 import { carryToBank } from './placement';
 

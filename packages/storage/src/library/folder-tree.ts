@@ -1,9 +1,9 @@
-// A bank's folders as a tree, each with the standing of everything below it.
+// A bank's folders as a tree, each with the progress of everything below it.
 import type { Reader } from '../core/reader';
 import { sql } from '../core/sql';
 import { readBank } from './banks';
 import { type Folder, listFolders, type Place } from './folders';
-import { addStanding, NO_STANDING, PROGRESS_COLUMNS, type Standing } from './standing';
+import { addProgress, NO_GROUP_PROGRESS, PROGRESS_COLUMNS, type GroupProgress } from './group-progress';
 
 export interface TreeFolder extends Folder {
   /** 0 at the top level. */
@@ -16,9 +16,9 @@ export interface TreeFolder extends Folder {
 
 export interface FolderTree {
   /** The whole bank. */
-  standing: Standing;
+  progress: GroupProgress;
   /** Each folder comes straight before those below it. */
-  folders: (TreeFolder & Standing)[];
+  folders: (TreeFolder & GroupProgress)[];
 }
 
 export async function listFoldersInTreeOrder(db: Reader, bankId: number): Promise<TreeFolder[]> {
@@ -53,9 +53,12 @@ export async function listFoldersInTreeOrder(db: Reader, bankId: number): Promis
 }
 
 export async function readFolderTree(db: Reader, bankId: number): Promise<FolderTree> {
-  const folders = (await listFoldersInTreeOrder(db, bankId)).map((folder) => ({ ...folder, ...NO_STANDING }));
-  const byId = new Map<number | null, Standing>(folders.map((folder) => [folder.id, folder]));
-  const standing = { ...NO_STANDING };
+  const folders = (await listFoldersInTreeOrder(db, bankId)).map((folder) => ({
+    ...folder,
+    ...NO_GROUP_PROGRESS,
+  }));
+  const byId = new Map<number | null, GroupProgress>(folders.map((folder) => [folder.id, folder]));
+  const progress = { ...NO_GROUP_PROGRESS };
 
   // Counts come from an index alone, and progress from the practised questions alone.
   const parts = [
@@ -66,15 +69,15 @@ export async function readFolderTree(db: Reader, bankId: number): Promise<Folder
       WHERE bankId = ${bankId} AND deleted = 0 AND lastResult <> 'none' GROUP BY folderId`,
   ];
   for (const part of parts) {
-    for (const row of await db.all<Partial<Standing> & { folderId: number | null }>(part)) {
-      addStanding(byId.get(row.folderId) ?? standing, { ...NO_STANDING, ...row });
+    for (const row of await db.all<Partial<GroupProgress> & { folderId: number | null }>(part)) {
+      addProgress(byId.get(row.folderId) ?? progress, { ...NO_GROUP_PROGRESS, ...row });
     }
   }
-  for (const folder of [...folders].reverse()) addStanding(byId.get(folder.parentId) ?? standing, folder);
-  standing.questionCount = await db.count(
+  for (const folder of [...folders].reverse()) addProgress(byId.get(folder.parentId) ?? progress, folder);
+  progress.questionCount = await db.count(
     sql`SELECT count(*) FROM questions WHERE bankId = ${bankId} AND deleted = 0`,
   );
-  return { standing, folders };
+  return { progress, folders };
 }
 
 /** The folders from the top level down to one of them. Empty for the top level itself. */

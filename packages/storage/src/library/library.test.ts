@@ -4,17 +4,17 @@ import { beforeEach, describe, expect, it } from 'vitest';
 import * as storage from '..';
 import { choiceQuestion, openDevice, sql } from '../../testing';
 
-let store, clock, workspaceId, bankId, top;
+let database, clock, workspaceId, bankId, top;
 
 beforeEach(async () => {
-  ({ store, clock, workspaceId } = await openDevice());
+  ({ database, clock, workspaceId } = await openDevice());
   bankId = await write(storage.createBank, workspaceId, 'Physics');
   top = { bankId, folderId: null };
 });
 
-const read = (query, ...inputs) => store.read((db) => query(db, ...inputs));
-const write = (command, ...inputs) => store.write((tx) => command(tx, ...inputs));
-const change = (command, ...inputs) => store.change('Change', (tx) => command(tx, ...inputs));
+const read = (query, ...inputs) => database.read((db) => query(db, ...inputs));
+const write = (command, ...inputs) => database.write((tx) => command(tx, ...inputs));
+const change = (command, ...inputs) => database.change('Change', (tx) => command(tx, ...inputs));
 const undo = ({ changeId }) => write(storage.undoChange, changeId);
 
 /** Each is a stem, or a stem with other fields. */
@@ -263,17 +263,17 @@ describe('folders', () => {
       [loose, 'B'],
     ])
       await answer(id, key);
-    const standing = { questionCount: 2, practised: 2, rightAnswers: 2, gradedAnswers: 3, wrong: 1 };
+    const progress = { questionCount: 2, practised: 2, rightAnswers: 2, gradedAnswers: 3, wrong: 1 };
     const tree = await read(storage.readFolderTree, bankId);
-    expect(tree.folders[0]).toMatchObject(standing);
-    expect(tree.standing).toEqual({
+    expect(tree.folders[0]).toMatchObject(progress);
+    expect(tree.progress).toEqual({
       questionCount: 3,
       practised: 3,
       rightAnswers: 2,
       gradedAnswers: 4,
       wrong: 2,
     });
-    expect(await read(storage.listTagUsage, { workspaceId, bankId })).toMatchObject([standing]);
+    expect(await read(storage.listTagUsage, { workspaceId, bankId })).toMatchObject([progress]);
   });
 
   it('handles a tree thousands deep', async () => {
@@ -321,7 +321,7 @@ describe('bulk work', () => {
       order.splice(1, 0, ...order.splice(order.indexOf(id), 1));
     }
     expect(await read(storage.selectedIds, { filter: { workspaceId } })).toEqual(order);
-    const moved = await store.read((db) =>
+    const moved = await database.read((db) =>
       db.count(sql`SELECT count(*) FROM questions WHERE placedAt > createdAt`),
     );
     expect(moved).toBeLessThan(45);

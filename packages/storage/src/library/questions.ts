@@ -13,7 +13,7 @@ import type { Reader } from '../core/reader';
 import { inBatches, listOf, sql } from '../core/sql';
 import type { Transaction } from '../core/transaction';
 import { searchRowOf } from '../derived/question-search';
-import { decodeContent, encodeContent } from './content-codec';
+import { decodeContent, encodeContent } from '../codecs/content';
 import { checkPlace, ensureFolderPaths, type Place } from './folders';
 import { ensureTags } from './tags';
 

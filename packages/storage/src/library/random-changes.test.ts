@@ -108,8 +108,8 @@ const CHANGES = {
 };
 
 async function startingLibrary() {
-  const { store } = await openDevice();
-  await store.write(async (tx) => {
+  const { database } = await openDevice();
+  await database.write(async (tx) => {
     await storage.createWorkspace(tx, 'Second');
     for (const [n, workspaceId] of [1, 1, 2].entries()) {
       const bankId = await storage.createBank(tx, workspaceId, `Bank ${n}`);
@@ -128,7 +128,7 @@ async function startingLibrary() {
       });
     }
   });
-  return store;
+  return database;
 }
 
 async function expectSound(db, library, any) {
@@ -147,7 +147,7 @@ async function expectSound(db, library, any) {
       expect(folderId === null || folderOf(folderId)?.bankId === bankId).toBe(true);
       expect(tags.filter((tag) => tagIds.includes(tag.id) && tag.workspaceId !== workspaceId)).toEqual([]);
     }
-    expect(tree.standing).toMatchObject({
+    expect(tree.progress).toMatchObject({
       questionCount: own.length,
       wrong: own.filter((each) => each.inWrongSet).length,
     });
@@ -184,21 +184,21 @@ async function expectSound(db, library, any) {
 }
 
 /** Resolves to the changes that were made, oldest first. */
-async function play(store, steps) {
+async function play(database, steps) {
   const changeIds = [];
   for (const [kind, numbers] of steps) {
-    const any = chooser(await store.read(readLibrary), numbers);
+    const any = chooser(await database.read(readLibrary), numbers);
     try {
-      if (kind === 'undo') await store.write((tx) => storage.undoChange(tx, any.one(changeIds)));
+      if (kind === 'undo') await database.write((tx) => storage.undoChange(tx, any.one(changeIds)));
       else if (kind === 'restore')
-        await store.write(async (tx) =>
+        await database.write(async (tx) =>
           storage.restoreFromTrash(tx, any.one(await storage.listTrash(tx)).id),
         );
-      else changeIds.push((await store.change(kind, (tx) => CHANGES[kind](tx, any))).changeId);
+      else changeIds.push((await database.change(kind, (tx) => CHANGES[kind](tx, any))).changeId);
     } catch (error) {
       if (!(error instanceof Refusal)) throw error;
     }
-    await store.read(async (db) => expectSound(db, await readLibrary(db), any));
+    await database.read(async (db) => expectSound(db, await readLibrary(db), any));
   }
   return changeIds.filter((id) => id !== null);
 }
@@ -216,13 +216,13 @@ const RUNS = { seed: 3, numRuns: Number(process.env.PROPERTY_RUNS ?? 40) };
 it('stays sound through any changes, and undoing them all gives back the start', () =>
   fc.assert(
     fc.asyncProperty(stepsOf(), async (steps) => {
-      const store = await startingLibrary();
-      const start = await store.read(readLibrary);
-      for (const changeId of (await play(store, steps)).reverse()) {
-        expect((await store.write((tx) => storage.undoChange(tx, changeId))).skipped).toEqual({});
+      const database = await startingLibrary();
+      const start = await database.read(readLibrary);
+      for (const changeId of (await play(database, steps)).reverse()) {
+        expect((await database.write((tx) => storage.undoChange(tx, changeId))).skipped).toEqual({});
       }
-      expect(await store.read(readLibrary)).toEqual(start);
-      await store.close();
+      expect(await database.read(readLibrary)).toEqual(start);
+      await database.close();
     }),
     RUNS,
   ));
@@ -230,9 +230,9 @@ it('stays sound through any changes, and undoing them all gives back the start',
 it('stays sound when changes are undone or restored out of order', () =>
   fc.assert(
     fc.asyncProperty(stepsOf(...Array(12).fill('undo'), 'restore', 'restore'), async (steps) => {
-      const store = await startingLibrary();
-      await play(store, steps);
-      await store.close();
+      const database = await startingLibrary();
+      await play(database, steps);
+      await database.close();
     }),
     RUNS,
   ));

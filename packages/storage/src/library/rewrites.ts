@@ -13,7 +13,7 @@ import {
 import type { Reader } from '../core/reader';
 import { inBatches, sql } from '../core/sql';
 import type { Transaction } from '../core/transaction';
-import { decodeContent } from './content-codec';
+import { decodeContent } from '../codecs/content';
 import { rewriteQuestions } from './questions';
 import { selectedIds, selectionCondition } from './selection';
 

@@ -4,10 +4,10 @@ import type { QuestionFilter, QuestionSelection } from '@aqb/domain';
 import type { Reader } from '../core/reader';
 import { sql } from '../core/sql';
 import { inBanksOf, selectionCondition } from './selection';
-import { NO_STANDING, PROGRESS_COLUMNS, type Standing } from './standing';
+import { NO_GROUP_PROGRESS, PROGRESS_COLUMNS, type GroupProgress } from './group-progress';
 import { listTags, type Tag } from './tags';
 
-export interface TagUsage extends Tag, Standing {
+export interface TagUsage extends Tag, GroupProgress {
   noteCount: number;
 }
 
@@ -15,18 +15,18 @@ const linksIn = (scope: QuestionFilter) => sql`
   questionTags CROSS JOIN questions ON questions.id = questionId
   WHERE questionTags.deleted = 0 AND questions.deleted = 0 AND bankId ${inBanksOf(scope)}`;
 
-/** Every tag of the workspace, with the standing of its questions in the scope's bank, or in all banks. */
+/** Every tag of the workspace, with the progress of its questions in the scope's bank, or in all banks. */
 export async function listTagUsage(db: Reader, scope: QuestionFilter): Promise<TagUsage[]> {
-  const standings = await db.all<Standing & { id: number }>(sql`
+  const rows = await db.all<GroupProgress & { id: number }>(sql`
     SELECT tagId AS id, count(*) AS questionCount, ${PROGRESS_COLUMNS} FROM ${linksIn(scope)} GROUP BY tagId`);
   const notes = await db.all<{ id: number; noteCount: number }>(sql`
     SELECT tagId AS id, count(*) AS noteCount FROM noteTags JOIN notes ON notes.id = noteId
     WHERE noteTags.deleted = 0 AND notes.deleted = 0 GROUP BY tagId`);
-  const standingOf = new Map(standings.map((row) => [row.id, row]));
+  const progressOf = new Map(rows.map((row) => [row.id, row]));
   const notesOf = new Map(notes.map(({ id, noteCount }) => [id, noteCount]));
   return (await listTags(db, scope.workspaceId)).map((tag) => ({
-    ...NO_STANDING,
-    ...standingOf.get(tag.id),
+    ...NO_GROUP_PROGRESS,
+    ...progressOf.get(tag.id),
     ...tag,
     noteCount: notesOf.get(tag.id) ?? 0,
   }));

@@ -3,7 +3,7 @@ import { type MediaExtension, mediaFileName, type MediaId, mediaIdOf } from '@aq
 
 import type { Host, ListedFile } from '../core/host';
 import { sql } from '../core/sql';
-import type { Store } from '../store';
+import type { Database } from '../database/database';
 
 export const MEDIA_FOLDER = 'media';
 
@@ -17,13 +17,13 @@ export const listMediaFiles = async (host: Host): Promise<MediaFile[]> =>
 
 /** The file is on disk before any row can name it. Storing the same bytes again adds nothing. */
 export async function storeMedia(
-  store: Store,
+  database: Database,
   bytes: Uint8Array,
   extension: MediaExtension,
 ): Promise<MediaId> {
-  const { files, sha256 } = store.host;
+  const { files, sha256 } = database.host;
   const id = mediaIdOf(await sha256(bytes), extension);
-  await store.write(async (tx) => {
+  await database.write(async (tx) => {
     if (!(await files.exists(mediaPath(id)))) await files.write(mediaPath(id), bytes);
     await tx.run(
       sql`INSERT OR REPLACE INTO media (id, bytes, storedAt) VALUES (${id}, ${bytes.length}, ${tx.now})`,

@@ -9,15 +9,15 @@ import * as storage from '..';
 import { DAY } from '../core/time';
 import { referencedMedia } from './references';
 
-let store, clock, workspaceId, place, image;
+let database, clock, workspaceId, place, image;
 
-const write = (command, ...rest) => store.write((tx) => command(tx, ...rest));
-const isStored = () => store.host.files.exists(storage.mediaPath(image));
+const write = (command, ...rest) => database.write((tx) => command(tx, ...rest));
+const isStored = () => database.host.files.exists(storage.mediaPath(image));
 const addWithImage = () => write(storage.addQuestions, place, [choiceQuestion(`![](${image})`)]);
 
 async function cleanUpLater() {
   clock.offset += 2 * DAY;
-  await storage.reclaimSpace(store);
+  await storage.reclaimSpace(database);
 }
 
 async function deleteForGood(ids) {
@@ -26,9 +26,9 @@ async function deleteForGood(ids) {
 }
 
 beforeEach(async () => {
-  ({ store, clock, workspaceId } = await openDevice());
+  ({ database, clock, workspaceId } = await openDevice());
   place = { bankId: await write(storage.createBank, workspaceId, 'Bank'), folderId: null };
-  image = await storage.storeMedia(store, pngOf(1), 'png');
+  image = await storage.storeMedia(database, pngOf(1), 'png');
 });
 
 it('keeps the image in a note 31 days after its question was deleted', async () => {
@@ -40,23 +40,23 @@ it('keeps the image in a note 31 days after its question was deleted', async () 
     await write(storage.purgeExpiredTrash);
   }
   await cleanUpLater();
-  expect(await store.read((db) => storage.readQuestion(db, id))).toMatchObject({ content: null });
-  expect(JSON.stringify(await store.read((db) => storage.listNoteLinks(db, noteId)))).toContain(image);
+  expect(await database.read((db) => storage.readQuestion(db, id))).toMatchObject({ content: null });
+  expect(JSON.stringify(await database.read((db) => storage.listNoteLinks(db, noteId)))).toContain(image);
   expect(await isStored()).toBe(true);
 });
 
 it('gives the space back once a draft with an image is discarded', async () => {
   await write(storage.saveDraft, 'question', { stem: `![](${image})` });
   await cleanUpLater();
-  expect((await storage.measureSpace(store)).images).toBe(pngOf(1).length);
+  expect((await storage.measureSpace(database)).images).toBe(pngOf(1).length);
   await write(storage.discardDraft, 'question');
-  expect((await storage.checkData(store)).unusedMedia).toEqual({ files: 1, bytes: pngOf(1).length });
-  expect((await storage.measureSpace(store)).images).toBe(0);
+  expect((await storage.checkData(database)).unusedMedia).toEqual({ files: 1, bytes: pngOf(1).length });
+  expect((await storage.measureSpace(database)).images).toBe(0);
 });
 
 it('spares a file that was only just stored, or that a write under way may need', async () => {
-  await storage.reclaimSpace(store);
-  await storage.holdingMedia(store, cleanUpLater);
+  await storage.reclaimSpace(database);
+  await storage.holdingMedia(database, cleanUpLater);
   expect(await isStored()).toBe(true);
   await cleanUpLater();
   expect(await isStored()).toBe(false);
@@ -67,11 +67,11 @@ it('keeps a file for an old version, for Trash and for a backup, and no longer',
   await write(storage.rewriteQuestions, [{ id: ids[0], content: choiceQuestion('No image') }]);
   await write(storage.deleteQuestions, { ids });
   await cleanUpLater();
-  const backup = await storage.backUpNow(store);
+  const backup = await storage.backUpNow(database);
   await deleteForGood(ids);
   await cleanUpLater();
   expect(await isStored()).toBe(true);
-  await storage.deleteBackup(store, backup);
+  await storage.deleteBackup(database, backup);
   await cleanUpLater();
   expect(await isStored()).toBe(false);
 });
@@ -83,22 +83,22 @@ it('finds every reference in a table that takes many queries to read', async () 
     place,
     ids.map((id) => choiceQuestion(`![](${id})`)),
   );
-  expect([...(await store.read(referencedMedia))].sort()).toEqual(ids);
+  expect([...(await database.read(referencedMedia))].sort()).toEqual(ids);
 });
 
 it('finds its media and backups after the app’s folder has moved', async () => {
   const [folder, moved] = [scratchFolder(), join(scratchFolder(), 'moved')];
   const first = await openDevice(folder);
-  const { media } = await fillWithSample(first.store, first.workspaceId);
-  await storage.backUpNow(first.store);
-  await first.store.close();
+  const { media } = await fillWithSample(first.database, first.workspaceId);
+  await storage.backUpNow(first.database);
+  await first.database.close();
   renameSync(folder, moved);
 
-  ({ store } = await openDevice(moved));
-  const { files, sha256 } = store.host;
+  ({ database } = await openDevice(moved));
+  const { files, sha256 } = database.host;
   expect(await sha256(await files.read(storage.mediaPath(media.diagram)))).toBe(mediaHash(media.diagram));
-  const [backup] = await storage.listBackups(store.host);
-  expect(await storage.restoreBackup(store, backup, 'replace')).toMatchObject({
+  const [backup] = await storage.listBackups(database.host);
+  expect(await storage.restoreBackup(database, backup, 'replace')).toMatchObject({
     leftOut: 0,
     holdings: { questions: 3 },
   });

@@ -7,7 +7,7 @@ import type { Transaction } from '../core/transaction';
 import { withMerged } from '../derived/progress';
 import { workspaceOfBank } from '../library/banks';
 import { readQuestion } from '../library/questions';
-import { decodeSnapshot } from './codec';
+import { decodeSnapshot } from '../codecs/note';
 import { createNote, editableNote } from './notes';
 
 export interface NoteLink {

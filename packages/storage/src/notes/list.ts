@@ -6,7 +6,7 @@ import { allOf, sql } from '../core/sql';
 import { withMerged } from '../derived/progress';
 import { searchCondition } from '../library/selection';
 import type { Tag } from '../library/tags';
-import { decodeSnapshot } from './codec';
+import { decodeSnapshot } from '../codecs/note';
 import { NOTE_TAG_IDS } from './notes';
 
 export interface NoteFilter {

@@ -33,14 +33,14 @@ import {
 const MINUTE = 60_000;
 const IMAGE = mediaIdOf('a'.repeat(64), 'png');
 
-let store, clock, workspaceId;
+let database, clock, workspaceId;
 
 beforeEach(async () => {
-  ({ store, clock, workspaceId } = await openDevice());
+  ({ database, clock, workspaceId } = await openDevice());
 });
 
-const write = (command, ...args) => store.write((tx) => command(tx, ...args));
-const read = (query, ...args) => store.read((db) => query(db, ...args));
+const write = (command, ...args) => database.write((tx) => command(tx, ...args));
+const read = (query, ...args) => database.read((db) => query(db, ...args));
 const found = async (filter) => (await read(listNotes, { workspaceId, ...filter })).map(({ id }) => id);
 
 async function type(id, markdown, more = {}) {
@@ -66,11 +66,11 @@ async function questions(...stems) {
 describe('a rich note', () => {
   it('is there after a restart, exactly as typed', async () => {
     const folder = scratchFolder();
-    ({ store, workspaceId } = await openDevice(folder));
+    ({ database, workspaceId } = await openDevice(folder));
     const markdown = '# 心 \0 😀\n$\\frac{1}{2}$ "quoted"  ';
     const id = await richNote(markdown);
-    await store.close();
-    ({ store } = await openDevice(folder));
+    await database.close();
+    ({ database } = await openDevice(folder));
     expect((await read(readNote, id)).markdown).toBe(markdown);
   });
 
@@ -138,7 +138,7 @@ describe('a rich note', () => {
 
   it('comes back from a delete by undo', async () => {
     const id = await richNote('keep me');
-    const { changeId } = await store.change('Deleted', (tx) => deleteNote(tx, id));
+    const { changeId } = await database.change('Deleted', (tx) => deleteNote(tx, id));
     expect(await found({})).toEqual([]);
     await write(undoChange, changeId);
     expect(await found({ search: 'keep' })).toEqual([id]);
@@ -152,7 +152,7 @@ describe('a rich note', () => {
     const emptied = await type(await richNote('worth keeping'), '', { startsEdit: true });
     for (const id of [blank, emptied]) await write(discardNoteIfBlank, (await read(readNote, id)).uuid);
     expect(await found({})).toEqual([emptied]);
-    expect(await store.read((db) => db.count(sql`SELECT count(*) FROM trash`))).toBe(0);
+    expect(await database.read((db) => db.count(sql`SELECT count(*) FROM trash`))).toBe(0);
   });
 });
 
@@ -180,7 +180,7 @@ describe('the list', () => {
   });
 
   it('pages through notes of one moment without a gap or a repeat', async () => {
-    await store.write(async (tx) => {
+    await database.write(async (tx) => {
       for (let count = 0; count < 7; count++) await createNote(tx, workspaceId, 'rich');
     });
     const first = await read(listNotes, { workspaceId }, { limit: 4 });
@@ -199,14 +199,14 @@ describe('a link', () => {
     expect(await read(listNoteLinks, noteId)).toMatchObject([
       { place: { bankName: 'Anatomy' }, snapshot: { stem, options: ['yes', 'no'] } },
     ]);
-    await store.write((tx) => tx.update('questions', sql`id = ${id}`, { deleted: true }));
+    await database.write((tx) => tx.update('questions', sql`id = ${id}`, { deleted: true }));
     expect(await read(listNoteLinks, noteId)).toMatchObject([{ place: null, snapshot: { stem } }]);
   });
 
   it('follows a merge both ways, and can be removed and made again', async () => {
     const [merged, kept] = await questions('Twin', 'Twin');
     const noteId = await write(createLinkedNote, merged, 'rich');
-    await store.write((tx) =>
+    await database.write((tx) =>
       tx.update('questions', sql`id = ${merged}`, { deleted: true, mergedIntoId: kept }),
     );
     await write(linkNote, noteId, kept);
@@ -277,12 +277,12 @@ describe('a paper note', () => {
 
   it('is never saved over when its body or an element is cut short', async () => {
     const cut = '{"items":[';
-    const stored = (query) => store.read((db) => db.value(query));
+    const stored = (query) => database.read((db) => db.value(query));
     const id = await write(createNote, workspaceId, 'paper');
     await edit(id, 'whole', null, stroke(1));
     await edit(id, 'cut', null, stroke(2));
 
-    await store.write((tx) => tx.run(sql`UPDATE noteElements SET element = ${cut} WHERE uuid = 'cut'`));
+    await database.write((tx) => tx.run(sql`UPDATE noteElements SET element = ${cut} WHERE uuid = 'cut'`));
     expect(await read(readPaperPage, id)).toEqual({
       damaged: true,
       elements: new Map([['whole', stroke(1)]]),
@@ -290,7 +290,7 @@ describe('a paper note', () => {
     await expect(edit(id, 'cut', stroke(2), null)).rejects.toThrow('cannot be read');
     expect(await stored(sql`SELECT element FROM noteElements WHERE uuid = 'cut'`)).toBe(cut);
 
-    await store.write((tx) => tx.run(sql`UPDATE notes SET body = ${cut}`));
+    await database.write((tx) => tx.run(sql`UPDATE notes SET body = ${cut}`));
     expect((await read(readNote, id)).markdown).toBeNull();
     await expect(edit(id, 'new', null, stroke(3))).rejects.toThrow('cannot be read');
     await expect(type(id, 'typed')).rejects.toThrow('cannot be read');

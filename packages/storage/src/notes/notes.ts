@@ -5,8 +5,8 @@ import type { Reader } from '../core/reader';
 import { raw, type Sql, sql } from '../core/sql';
 import type { Transaction } from '../core/transaction';
 import { ensureTags, setTags } from '../library/tags';
-import { moveToTrash, openTrashEntry } from '../trash/entries';
-import { decodeBody, encodeBody } from './codec';
+import { moveToTrash, openTrashEntry } from '../core/trash-entries';
+import { decodeBody, encodeBody } from '../codecs/note';
 
 export const UNTITLED_NOTE = 'Untitled note';
 

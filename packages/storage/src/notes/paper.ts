@@ -13,7 +13,7 @@ import {
 import type { Reader } from '../core/reader';
 import { listOf, sql } from '../core/sql';
 import type { Transaction } from '../core/transaction';
-import { decodeElement } from './codec';
+import { decodeElement } from '../codecs/note';
 import { editableNote, UNREADABLE_NOTE } from './notes';
 
 export interface PaperPage {

@@ -5,8 +5,8 @@ import type { Reader } from '../core/reader';
 import { allOf, sql } from '../core/sql';
 import type { Transaction } from '../core/transaction';
 import { ensureWorkspace } from '../library/workspaces';
-import { repairStructure } from '../records/repair';
-import { decodeBody, encodeBody } from './codec';
+import { repairStructure } from '../library/repair';
+import { decodeBody, encodeBody } from '../codecs/note';
 import { copyAsConflicted } from './conflicted-copy';
 import { editableNote, type Note, readNote, UNREADABLE_NOTE } from './notes';
 

@@ -19,7 +19,7 @@ import type { Reader } from '../core/reader';
 import { raw, type Sql, sql } from '../core/sql';
 import type { Fields, Transaction } from '../core/transaction';
 import { withMerged } from '../derived/progress';
-import { decodeContent } from '../library/content-codec';
+import { decodeContent } from '../codecs/content';
 
 /** An attempt as a list shows it. */
 export interface AttemptEntry extends Grade {

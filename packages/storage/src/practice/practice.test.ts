@@ -35,10 +35,10 @@ const RIGHT = { selectedKeys: ['A'] };
 const WRONG = { selectedKeys: ['B'] };
 const ALL_TIME = { from: '2000-01-01', to: '2100-01-01' };
 
-let store, clock, workspaceId, bankId, ids;
+let database, clock, workspaceId, bankId, ids;
 
-const read = (query, ...rest) => store.read((db) => query(db, ...rest));
-const write = (command, ...rest) => store.write((tx) => command(tx, ...rest));
+const read = (query, ...rest) => database.read((db) => query(db, ...rest));
+const write = (command, ...rest) => database.write((tx) => command(tx, ...rest));
 const setTime = (moment) => (clock.offset = Date.parse(moment) - Date.now());
 
 async function addBank(workspace, questions) {
@@ -51,7 +51,7 @@ async function answer(questionId, given, { runId = null, command = submitAnswer 
   return write(command, { runId, versionId, answer: given, durationSec: 3.4 });
 }
 
-const change = (kind, id, patch) => store.write((tx) => tx.update(kind, sql`id = ${id}`, patch));
+const change = (kind, id, patch) => database.write((tx) => tx.update(kind, sql`id = ${id}`, patch));
 const wrongSet = () => read(selectedIds, { filter: { workspaceId, inWrongSet: true } });
 const history = (filter = {}) => read(listHistory, { workspaceId, ...filter }, undefined, 500);
 const start = (plan = {}) =>
@@ -76,7 +76,7 @@ async function play(runId, answers) {
 }
 
 beforeEach(async () => {
-  ({ store, clock, workspaceId } = await openDevice());
+  ({ database, clock, workspaceId } = await openDevice());
   [bankId, ids] = await addBank(
     workspaceId,
     ['One', 'Two', 'Three', 'Four', 'Five'].map((stem) => choiceQuestion(stem)),
@@ -255,7 +255,7 @@ describe('history and statistics', () => {
     const asked = fc.record({ bank: fc.nat(1), verdict, from: day, to: day }, { requiredKeys: [] });
 
     const agree = async (attempts, { bank, ...wanted }, limit) => {
-      ({ store, clock, workspaceId } = await openDevice());
+      ({ database, clock, workspaceId } = await openDevice());
       const banks = [];
       for (const stem of ['A', 'B']) banks.push(await addBank(workspaceId, [choiceQuestion(stem)]));
       const model = [];
@@ -282,7 +282,7 @@ describe('history and statistics', () => {
       expect(await read(readQuestion, banks[0][1][0])).toMatchObject(
         progressFrom(model.filter((each) => each.bank === 0).map((each) => each.verdict)),
       );
-      await store.close();
+      await database.close();
     };
     await fc.assert(
       fc.asyncProperty(

@@ -5,9 +5,9 @@ import { inBatches, listOf, sql } from '../core/sql';
 import type { Transaction } from '../core/transaction';
 import { ensureWorkspace } from '../library/workspaces';
 import { syncTrashWith } from './arrivals-in-trash';
-import { repairStructure } from './repair';
+import { repairStructure } from '../library/repair';
 import { removeUnlisted } from './replace';
-import type { RecordScope } from './scope';
+import type { RecordScope } from '../core/scope';
 import { assignLocalIds, type RecordSource, stagedFrom } from './staging';
 import { writeBatch } from './write';
 

@@ -3,7 +3,7 @@ import { TRASHABLE_KINDS, type TrashableKind } from '@aqb/domain';
 
 import { listOf, raw, sql } from '../core/sql';
 import type { Transaction } from '../core/transaction';
-import { openTrashEntry } from '../trash/entries';
+import { openTrashEntry } from '../core/trash-entries';
 
 const LABELS: Record<TrashableKind, string> = {
   workspaces: 'name',

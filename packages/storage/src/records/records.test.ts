@@ -14,16 +14,16 @@ import {
 } from '..';
 import { applyStaged } from './apply';
 import { readRecords } from './read';
-import { repairStructure } from './repair';
-import { listRecordIds } from './scope';
+import { repairStructure } from '../library/repair';
+import { listRecordIds } from '../core/scope';
 import { stageRecords } from './staging';
 
-let store, workspaceId, place, ids;
+let database, workspaceId, place, ids;
 
 beforeEach(async () => {
-  ({ store, workspaceId } = await openDevice());
-  place = { bankId: await store.write((tx) => createBank(tx, workspaceId, 'Physics')), folderId: null };
-  ids = await store.write((tx) =>
+  ({ database, workspaceId } = await openDevice());
+  place = { bankId: await database.write((tx) => createBank(tx, workspaceId, 'Physics')), folderId: null };
+  ids = await database.write((tx) =>
     addQuestions(tx, place, [
       { ...choiceQuestion('Lens'), folder: ['Optics', 'Lenses'], tags: ['light'] },
       { ...choiceQuestion('Wave'), tags: ['light', 'sound'] },
@@ -54,8 +54,8 @@ const stems = (of, filter) =>
   );
 
 it('carries a bank to another device in any order, and adds nothing the second time', async () => {
-  const other = (await openDevice()).store;
-  const records = await dump(store);
+  const other = (await openDevice()).database;
+  const records = await dump(database);
   await load(other, records, { mode: 'sync' });
   expect(await dump(other).then((kinds) => kinds.map(([, each]) => new Set(each)))).toEqual(
     records.map(([, each]) => new Set(each)),
@@ -65,35 +65,35 @@ it('carries a bank to another device in any order, and adds nothing the second t
 });
 
 it('merges without undoing later edits, and replaces as a new change', async () => {
-  const records = await dump(store);
-  await store.write(async (tx) => {
+  const records = await dump(database);
+  await database.write(async (tx) => {
     await rewriteQuestions(tx, [{ id: ids[0], content: choiceQuestion('Mirror') }]);
     await addQuestions(tx, place, [choiceQuestion('Later')]);
     await tx.update('banks', sql`TRUE`, { deleted: true });
   });
-  await load(store, records, { mode: 'merge' });
-  expect(await stems(store, { workspaceId })).toEqual(['Mirror', 'Wave', 'Later']);
-  await load(store, records, { mode: 'replace', replaces: 'banks' });
-  expect(await stems(store, { workspaceId })).toEqual(['Lens', 'Wave']);
-  expect(await store.read((db) => listBanks(db, workspaceId))).toMatchObject([{ questionCount: 2 }]);
+  await load(database, records, { mode: 'merge' });
+  expect(await stems(database, { workspaceId })).toEqual(['Mirror', 'Wave', 'Later']);
+  await load(database, records, { mode: 'replace', replaces: 'banks' });
+  expect(await stems(database, { workspaceId })).toEqual(['Lens', 'Wave']);
+  expect(await database.read((db) => listBanks(db, workspaceId))).toMatchObject([{ questionCount: 2 }]);
 });
 
 it('refuses a damaged record by its field', async () => {
-  await expect(load(store, [['banks', [{ id: 'x' }]]], { mode: 'merge' })).rejects.toThrow('banks.id');
+  await expect(load(database, [['banks', [{ id: 'x' }]]], { mode: 'merge' })).rejects.toThrow('banks.id');
 });
 
 it('repairs a folder cycle and tags with one name', async () => {
-  await store.write(async (tx) => {
+  await database.write(async (tx) => {
     await tx.run(sql`UPDATE folders SET parentId = 2 WHERE id = 1`);
     await tx.run(sql`UPDATE tags SET name = 'LIGHT' WHERE name = 'sound'`);
   });
-  expect(await store.write((tx) => repairStructure(tx))).toBeGreaterThan(0);
-  const folders = await store.read((db) => listFolders(db, place.bankId));
+  expect(await database.write((tx) => repairStructure(tx))).toBeGreaterThan(0);
+  const folders = await database.read((db) => listFolders(db, place.bankId));
   expect(folders.filter(({ parentId }) => parentId === null)).toHaveLength(1);
-  const [tag, ...others] = await store.read((db) => listTags(db, workspaceId));
+  const [tag, ...others] = await database.read((db) => listTags(db, workspaceId));
   expect(others).toEqual([]);
-  expect(await stems(store, { workspaceId, tagIds: [tag.id] })).toEqual(['Lens', 'Wave']);
-  expect(await store.write((tx) => repairStructure(tx))).toBe(0);
+  expect(await stems(database, { workspaceId, tagIds: [tag.id] })).toEqual(['Lens', 'Wave']);
+  expect(await database.write((tx) => repairStructure(tx))).toBe(0);
 });
 
 it.each(RECORD_KINDS)('carries every column of %s that is not derived or local', async (kind) => {
@@ -101,7 +101,7 @@ it.each(RECORD_KINDS)('carries every column of %s that is not derived or local',
     questions: ['importId', 'type', 'rightCount', 'wrongCount', 'lastResult', 'inWrongSet'],
     attempts: ['bankId'],
   };
-  const columns = await store.read((db) => db.column(sql`SELECT name FROM pragma_table_info(${kind})`));
+  const columns = await database.read((db) => db.column(sql`SELECT name FROM pragma_table_info(${kind})`));
   const carried = columns.filter((name) => !['uuid', 'trashId', ...(own[kind] ?? [])].includes(name));
   expect(carried.sort()).toEqual(fieldsOf(kind).sort());
 });

@@ -3,8 +3,8 @@ import { isTrashable, ownerOf, RECORD_KINDS, type RecordKind } from '@aqb/domain
 
 import { raw, sql } from '../core/sql';
 import type { Transaction } from '../core/transaction';
-import { moveToTrash, openTrashEntry } from '../trash/entries';
-import { ownedBy, type RecordScope } from './scope';
+import { moveToTrash, openTrashEntry } from '../core/trash-entries';
+import { ownedBy, type RecordScope } from '../core/scope';
 import { type RecordSource, stagedFrom } from './staging';
 
 /** History is kept whatever is restored. */

@@ -9,13 +9,13 @@ import {
   RECORD_KINDS,
   type RecordKind,
   sameValue,
-  shellOf,
+  tombstoneOf,
 } from '@aqb/domain';
 
 import { listOf, raw, sql } from '../core/sql';
 import type { Fields, Transaction } from '../core/transaction';
 import { toColumn } from './columns';
-import { markUnsynced, markWhole } from './marks';
+import { markDirty, markDirtyWithContents } from '../core/dirty-flags';
 import { readRecords } from './read';
 import { type RecordSource, stagedFrom } from './staging';
 import { type LookUp, translateReferences } from './translation';
@@ -101,7 +101,7 @@ export async function writeBatch(
   const newerHere: number[] = [];
   const changes = batch.flatMap((incoming) => {
     const { localId } = incoming;
-    const record = hollow?.has(incoming) ? shellOf(incoming.record) : incoming.record;
+    const record = hollow?.has(incoming) ? tombstoneOf(incoming.record) : incoming.record;
     const local = existing.get(localId);
     if (!local) return { localId, local, merged: adoptRecord(record, mode, tx.now) };
     const { merged, keptLocal } = mergeRecord(kind, local, record, mode, tx.now);
@@ -137,7 +137,7 @@ export async function writeBatch(
     await tx.noteChanged(kind, result.written, [...changedFields], { fromServer: mode === 'sync' });
   }
   // The server may have fallen behind on a question or note by purging it, so its parts go back too.
-  const mark = kind === 'questions' || kind === 'notes' ? markWhole : markUnsynced;
+  const mark = kind === 'questions' || kind === 'notes' ? markDirtyWithContents : markDirty;
   if (mode === 'sync' && newerHere.length > 0) await mark(tx, kind, sql`id IN ${listOf(newerHere)}`);
   return result;
 }

@@ -4,7 +4,7 @@ import { mediaExtension, type MediaId, MISSING_MEDIA_BATCH } from '@aqb/domain';
 import { inBatches, listOf, sql } from '../core/sql';
 import type { Transaction } from '../core/transaction';
 import { mediaPath, storeMedia } from '../media/files';
-import type { Store } from '../store';
+import type { Database } from '../database/database';
 import type { SyncTransport } from './transport';
 
 type Direction = 'up' | 'down';
@@ -20,33 +20,37 @@ export async function queueMedia(
   );
 }
 
-const queued = (store: Store, direction: Direction) =>
-  store.read((db) => db.column<MediaId>(sql`SELECT mediaId FROM syncMedia WHERE direction = ${direction}`));
+const queued = (database: Database, direction: Direction) =>
+  database.read((db) =>
+    db.column<MediaId>(sql`SELECT mediaId FROM syncMedia WHERE direction = ${direction}`),
+  );
 
-const dequeue = (store: Store, direction: Direction, id: MediaId) =>
-  store.write((tx) => tx.run(sql`DELETE FROM syncMedia WHERE direction = ${direction} AND mediaId = ${id}`));
+const dequeue = (database: Database, direction: Direction, id: MediaId) =>
+  database.write((tx) =>
+    tx.run(sql`DELETE FROM syncMedia WHERE direction = ${direction} AND mediaId = ${id}`),
+  );
 
-const isHere = (store: Store, id: MediaId) => store.host.files.exists(mediaPath(id));
+const isHere = (database: Database, id: MediaId) => database.host.files.exists(mediaPath(id));
 
 /** A file that this device lacks too is left to the device that has it. */
-export async function uploadQueued(store: Store, transport: SyncTransport): Promise<void> {
-  for (const id of await queued(store, 'up')) {
-    if (await isHere(store, id)) await transport.upload(id);
-    await dequeue(store, 'up', id);
+export async function uploadQueued(database: Database, transport: SyncTransport): Promise<void> {
+  for (const id of await queued(database, 'up')) {
+    if (await isHere(database, id)) await transport.upload(id);
+    await dequeue(database, 'up', id);
   }
 }
 
 /** A file that has yet to reach the server stays queued. */
-export async function downloadQueued(store: Store, transport: SyncTransport): Promise<void> {
-  for (const batch of inBatches(await queued(store, 'down'), MISSING_MEDIA_BATCH)) {
+export async function downloadQueued(database: Database, transport: SyncTransport): Promise<void> {
+  for (const batch of inBatches(await queued(database, 'down'), MISSING_MEDIA_BATCH)) {
     const notThere = new Set(await transport.missingMedia(batch));
     for (const id of batch) {
-      if (!(await isHere(store, id))) {
+      if (!(await isHere(database, id))) {
         if (notThere.has(id)) continue;
-        const stored = await storeMedia(store, await transport.download(id), mediaExtension(id));
+        const stored = await storeMedia(database, await transport.download(id), mediaExtension(id));
         if (stored !== id) throw new Error('A file was damaged on its way from the server.');
       }
-      await dequeue(store, 'down', id);
+      await dequeue(database, 'down', id);
     }
   }
 }

@@ -4,15 +4,15 @@ import { mediaIdsIn, type PullReply, RECORD_KINDS } from '@aqb/domain';
 import { raw, sql } from '../core/sql';
 import type { Transaction } from '../core/transaction';
 import { applyStaged } from '../records/apply';
-import { markUnsynced } from '../records/marks';
+import { markDirty } from '../core/dirty-flags';
 import { clearStaged, stageRecords } from '../records/staging';
-import type { Store } from '../store';
+import type { Database } from '../database/database';
 import { purgeRecords } from '../trash/purge';
 import { queueMedia } from './media';
 import { keepingBothNotes } from './note-conflicts';
 import { resendingWhatWasPurged } from './resend';
 import { FIRST_SLICE, forLaterSlices, returnOrphans, takeSlice } from './slices';
-import { dropUntouchedStarter } from './starter';
+import { dropUntouchedStarter } from '../library/starter';
 import { abandonPush, readSyncState, saveSyncState } from './state';
 import type { SyncTransport } from './transport';
 
@@ -28,7 +28,7 @@ async function stagePage(
   // A record's absence is never a delete: a server that does not know this device gets all that it has.
   if (reset && since !== FROM_THE_START) {
     await abandonPush(tx);
-    for (const kind of RECORD_KINDS) await markUnsynced(tx, kind, raw('TRUE'));
+    for (const kind of RECORD_KINDS) await markDirty(tx, kind, raw('TRUE'));
   }
   for (const kind of RECORD_KINDS) {
     await stageRecords(
@@ -61,12 +61,12 @@ async function applySlice(tx: Transaction): Promise<void> {
 }
 
 /** Cut off between two slices, it carries on in the next round, before anything is pushed. */
-async function applyPulled(store: Store): Promise<void> {
-  await store.write(async (tx) => {
+async function applyPulled(database: Database): Promise<void> {
+  await database.write(async (tx) => {
     await takeSlice(tx, FIRST_SLICE);
     await resendingWhatWasPurged(tx, () => keepingBothNotes(tx, () => applySlice(tx)));
   });
-  await forLaterSlices(store, applySlice);
+  await forLaterSlices(database, applySlice);
 }
 
 /** Resolves to whether everything must be pulled again, because what arrived needs records that were purged here. */
@@ -85,17 +85,21 @@ async function finishPull(tx: Transaction, cursor: string, mayRepeat: boolean): 
   return repeats;
 }
 
-export async function pullChanges(store: Store, transport: SyncTransport, mayRepeat = true): Promise<void> {
-  const { cursor, stagedCursor } = await store.read(readSyncState);
+export async function pullChanges(
+  database: Database,
+  transport: SyncTransport,
+  mayRepeat = true,
+): Promise<void> {
+  const { cursor, stagedCursor } = await database.read(readSyncState);
   let since = stagedCursor ?? cursor;
   let page: PullReply;
   do {
     page = await transport.pull(since || undefined);
     if (stagedCursor === undefined && since === cursor && page.cursor === cursor) return;
-    await store.write((tx) => stagePage(tx, since, page));
+    await database.write((tx) => stagePage(tx, since, page));
     since = page.cursor;
   } while (page.more);
-  await applyPulled(store);
-  if (await store.write((tx) => finishPull(tx, page.cursor, mayRepeat)))
-    await pullChanges(store, transport, false);
+  await applyPulled(database);
+  if (await database.write((tx) => finishPull(tx, page.cursor, mayRepeat)))
+    await pullChanges(database, transport, false);
 }

@@ -11,12 +11,12 @@ import {
 import type { Reader } from '../core/reader';
 import { sql } from '../core/sql';
 import type { Transaction } from '../core/transaction';
-import { markUnsynced } from '../records/marks';
+import { markDirty } from '../core/dirty-flags';
 import { readRecords } from '../records/read';
-import type { Store } from '../store';
+import type { Database } from '../database/database';
 import { queueMedia } from './media';
 import { advanceNoteBases } from './note-conflicts';
-import { UNTOUCHED_STARTERS } from './starter';
+import { UNTOUCHED_STARTERS } from '../library/starter';
 import { abandonPush, readSyncState, saveSyncState } from './state';
 import type { SyncTransport } from './transport';
 
@@ -75,15 +75,15 @@ async function readPage(db: Reader, after: Mark | undefined): Promise<Page> {
 }
 
 async function holdPage(
-  store: Store,
+  database: Database,
   transport: SyncTransport,
   { marks, entries, senders }: Page,
 ): Promise<void> {
-  const pageId = store.host.newUuid();
+  const pageId = database.host.newUuid();
   const reply = await transport.push({ step: 'hold', pageId, entries });
   if (reply.outcome !== 'held') throw new Error('The server did not take the page.');
   for (const { index, reason } of reply.refused) Object.assign(senders[index] ?? {}, { refusal: reason });
-  await store.write(async (tx) => {
+  await database.write(async (tx) => {
     const refresh = ['revision', 'updatedAt', 'deleted', 'refusal'].map(
       (column) => `${column} = excluded.${column}`,
     );
@@ -95,7 +95,7 @@ async function holdPage(
 
 /** The server purges the versions of a deleted question that no attempt had named when it heard of the delete. */
 const markAnsweredVersions = (tx: Transaction) =>
-  markUnsynced(
+  markDirty(
     tx,
     'questionVersions',
     sql`id IN (
@@ -108,11 +108,11 @@ const markAnsweredVersions = (tx: Transaction) =>
  * Work goes on meanwhile, so this ends only on a page that held every mark still waiting. What the server
  * then holds is the device's state at that one moment.
  */
-export async function holdChanges(store: Store, transport: SyncTransport): Promise<void> {
-  await store.write(markAnsweredVersions);
+export async function holdChanges(database: Database, transport: SyncTransport): Promise<void> {
+  await database.write(markAnsweredVersions);
   for (let after: Mark | undefined; ;) {
-    const page: Page = await store.read((db) => readPage(db, after));
-    if (page.marks.length > 0) await holdPage(store, transport, page);
+    const page: Page = await database.read((db) => readPage(db, after));
+    if (page.marks.length > 0) await holdPage(database, transport, page);
     if (page.last && !after) return;
     after = page.last ? undefined : page.marks[page.marks.length - 1];
   }
@@ -132,12 +132,12 @@ async function noteLanded(
 }
 
 /** Safe to repeat. Resolves to false when the device must pull and push again. */
-export async function landChanges(store: Store, transport: SyncTransport): Promise<boolean> {
-  const { cursor, pageIds } = await store.read(readSyncState);
+export async function landChanges(database: Database, transport: SyncTransport): Promise<boolean> {
+  const { cursor, pageIds } = await database.read(readSyncState);
   if (!cursor || !pageIds) return true;
-  await store.write((tx) => saveSyncState(tx, { landing: true }));
+  await database.write((tx) => saveSyncState(tx, { landing: true }));
   const reply = await transport.push({ step: 'land', since: cursor, pageIds });
-  await store.write((tx) => {
+  await database.write((tx) => {
     if (reply.outcome === 'landed') return noteLanded(tx, reply);
     return reply.outcome === 'expired' ? abandonPush(tx) : saveSyncState(tx, { landing: undefined });
   });

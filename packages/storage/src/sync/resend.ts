@@ -4,8 +4,8 @@ import { TRASHABLE_KINDS, type TrashableKind } from '@aqb/domain';
 import { idsWhere } from '../core/ids';
 import { joinSql, listOf, raw, type Sql, sql } from '../core/sql';
 import type { Transaction } from '../core/transaction';
-import { markWhole } from '../records/marks';
-import { ownedBy } from '../records/scope';
+import { markDirtyWithContents } from '../core/dirty-flags';
+import { ownedBy } from '../core/scope';
 import { stagedFrom } from '../records/staging';
 
 const arriving = (kind: TrashableKind) =>
@@ -25,7 +25,11 @@ async function resendLocalChanges(tx: Transaction): Promise<void> {
     if (await tx.first(sql`${arrivingPurged(kind)} LIMIT 1`)) purgedKinds.push(kind);
   for (const kind of TRASHABLE_KINDS) {
     if (!purgedKinds.some((purged) => ownedBy(kind, purged, raw('TRUE')))) continue;
-    await markWhole(tx, kind, sql`NOT deleted AND id IN (SELECT id FROM unsynced WHERE kind = ${kind})`);
+    await markDirtyWithContents(
+      tx,
+      kind,
+      sql`NOT deleted AND id IN (SELECT id FROM unsynced WHERE kind = ${kind})`,
+    );
   }
 }
 
@@ -40,6 +44,10 @@ export async function resendingWhatWasPurged(tx: Transaction, apply: () => Promi
   }
   await apply();
   for (const [kind, ids] of exposed) {
-    await markWhole(tx, kind, sql`id IN ${listOf(ids)} AND NOT ${atOrAbove(kind, () => raw('deleted'))}`);
+    await markDirtyWithContents(
+      tx,
+      kind,
+      sql`id IN ${listOf(ids)} AND NOT ${atOrAbove(kind, () => raw('deleted'))}`,
+    );
   }
 }

@@ -4,7 +4,7 @@ import type { RecordKind } from '@aqb/domain';
 import { inBatches, listOf, type Sql, sql } from '../core/sql';
 import type { Transaction } from '../core/transaction';
 import { hasLocalRow, stagedFrom } from '../records/staging';
-import type { Store } from '../store';
+import type { Database } from '../database/database';
 
 const SLICE_RECORDS = 500;
 
@@ -29,13 +29,16 @@ const LATER_KINDS: RecordKind[][] = [
 ];
 
 /** Takes each slice that follows the first, and has `apply` deal with it. */
-export async function forLaterSlices(store: Store, apply: (tx: Transaction) => Promise<void>): Promise<void> {
+export async function forLaterSlices(
+  database: Database,
+  apply: (tx: Transaction) => Promise<void>,
+): Promise<void> {
   for (const kinds of LATER_KINDS) {
-    const ids = await store.read((db) =>
+    const ids = await database.read((db) =>
       db.json<number[]>(sql`SELECT json_group_array(id ORDER BY id) FROM (${pulled(...kinds)})`),
     );
     const slices = [...inBatches(ids, kinds.length > 1 ? ids.length : SLICE_RECORDS)];
-    await store.writeInPieces(slices, async (tx, slice) => {
+    await database.writeInPieces(slices, async (tx, slice) => {
       await takeSlice(tx, sql`SELECT value FROM ${listOf(slice)}`);
       await apply(tx);
     });

@@ -3,7 +3,7 @@ import { Refusal, TRASHABLE_KINDS, type TrashableKind } from '@aqb/domain';
 
 import { joinSql, listOf, raw, type Sql, sql } from '../core/sql';
 import type { Transaction } from '../core/transaction';
-import { repairStructure } from '../records/repair';
+import { repairStructure } from '../library/repair';
 
 const revive = async (tx: Transaction, kind: TrashableKind, where: Sql): Promise<Sql> =>
   listOf(

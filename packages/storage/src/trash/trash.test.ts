@@ -5,10 +5,10 @@ import { allRecords, choiceQuestion, fillWithSample, openDevice, sql, withoutSta
 import * as storage from '..';
 import { DAY } from '../core/time';
 
-let store, clock, workspaceId, sample;
+let database, clock, workspaceId, sample;
 
-const read = (query, ...rest) => store.read((db) => query(db, ...rest));
-const write = (command, ...rest) => store.write((tx) => command(tx, ...rest));
+const read = (query, ...rest) => database.read((db) => query(db, ...rest));
+const write = (command, ...rest) => database.write((tx) => command(tx, ...rest));
 const trash = () => read(storage.listTrash);
 const liveIds = () => read(storage.selectedIds, { filter: { workspaceId } });
 const folderNames = async () => (await read(storage.listFolders, sample.bankId)).map(({ name }) => name);
@@ -23,8 +23,8 @@ async function useDailyFor(days) {
 }
 
 beforeEach(async () => {
-  ({ store, clock, workspaceId } = await openDevice());
-  sample = await fillWithSample(store, workspaceId);
+  ({ database, clock, workspaceId } = await openDevice());
+  sample = await fillWithSample(database, workspaceId);
   await purgeLatest();
 });
 
@@ -47,7 +47,7 @@ describe('restoring', () => {
   });
 
   it('brings back the folders, bank and workspace around a question', async () => {
-    const before = await allRecords(store);
+    const before = await allRecords(database);
     await write(storage.deleteQuestions, { ids: [sample.lens] });
     await write(storage.deleteFolder, (await read(storage.listFolders, sample.bankId))[0].id, 'delete');
     await write(storage.deleteBank, sample.bankId);
@@ -55,7 +55,7 @@ describe('restoring', () => {
     const question = (await trash()).at(-1);
     expect(question.deletedPlace).toBe('My studies');
     await write(storage.restoreFromTrash, question.id);
-    expect(withoutStamps({ ...(await allRecords(store)), workspaces: [] })).toEqual(
+    expect(withoutStamps({ ...(await allRecords(database)), workspaces: [] })).toEqual(
       withoutStamps({ ...before, workspaces: [] }),
     );
     expect(await liveIds()).toHaveLength(3);
@@ -72,7 +72,7 @@ describe('restoring', () => {
   });
 
   it('gives an undone addition its tags back', async () => {
-    const { value: ids, changeId } = await store.change('Added', (tx) =>
+    const { value: ids, changeId } = await database.change('Added', (tx) =>
       storage.addQuestions(tx, { bankId: sample.bankId, folderId: null }, [
         { ...choiceQuestion('New'), tags: ['fresh'] },
       ]),
@@ -86,10 +86,10 @@ describe('restoring', () => {
 
 describe('purging', () => {
   it('keeps the notes and attempts of a bank, with the versions that were answered', async () => {
-    const before = await allRecords(store);
+    const before = await allRecords(database);
     await write(storage.deleteBank, sample.bankId);
     await purgeLatest();
-    const after = await allRecords(store);
+    const after = await allRecords(database);
     expect(after).toMatchObject({
       attempts: before.attempts,
       notes: before.notes,
@@ -109,13 +109,13 @@ describe('purging', () => {
     await write(storage.mergeQuestions, [ids]);
     await write(storage.deleteQuestions, { ids: [ids[0]] });
     await purgeLatest();
-    expect(JSON.stringify(await allRecords(store))).not.toContain('Private');
+    expect(JSON.stringify(await allRecords(database))).not.toContain('Private');
   });
 
   it('leaves only shells of a workspace', async () => {
     await write(storage.deleteWorkspace, workspaceId, 'My studies');
     await purgeLatest();
-    const left = Object.values(await allRecords(store)).flat();
+    const left = Object.values(await allRecords(database)).flat();
     expect(left.filter(({ purged }) => !purged)).toMatchObject([{ name: 'My studies', deleted: false }]);
     expect(await read((db) => db.all(sql`PRAGMA foreign_key_check`))).toEqual([]);
   });
@@ -134,7 +134,7 @@ describe('the 30 days', () => {
     expect(await trash()).toMatchObject([{ label: 'Lenses', daysLeft: 1 }]);
     await useDailyFor(1);
     expect(await trash()).toEqual([]);
-    expect((await allRecords(store)).noteVersions).toEqual([]);
+    expect((await allRecords(database)).noteVersions).toEqual([]);
   });
 
   it('survive a clock that jumps a year, even on the last days', async () => {
@@ -170,10 +170,10 @@ it('leaves nothing for Check data to mend, whatever is deleted, restored and pur
   const allowRefusal = (error) => expect(error.name).toBe('Refusal');
   await fc.assert(
     fc.asyncProperty(fc.array(fc.nat(actions.length - 1), { minLength: 4, maxLength: 10 }), async (picks) => {
-      ({ store, workspaceId } = await openDevice());
-      sample = await fillWithSample(store, workspaceId);
-      for (const pick of picks) await store.write(actions[pick]).catch(allowRefusal);
-      expect(await storage.checkData(store)).toMatchObject({
+      ({ database, workspaceId } = await openDevice());
+      sample = await fillWithSample(database, workspaceId);
+      for (const pick of picks) await database.write(actions[pick]).catch(allowRefusal);
+      expect(await storage.checkData(database)).toMatchObject({
         linksMended: 0,
         valuesCorrected: 0,
         missingMedia: 0,

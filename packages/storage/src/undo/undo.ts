@@ -4,8 +4,8 @@ import { isTrashable, type RecordKind, Refusal, TRASHABLE_KINDS } from '@aqb/dom
 import type { SqlValue } from '../core/host';
 import { listOf, raw, sql } from '../core/sql';
 import type { Step, Transaction } from '../core/transaction';
-import { openTrashEntry } from '../trash/entries';
-import { canMisplace, findMisfits, withLostVersions } from './misfits';
+import { openTrashEntry } from '../core/trash-entries';
+import { canMisplace, findConflicts, withLostVersions } from './conflicts';
 
 export interface UndoResult {
   label: string;
@@ -59,7 +59,7 @@ async function reverseWhatFits(tx: Transaction, steps: Step[], skipped: IdsByKin
       if (step.kind === 'questions' && step.fields[0] === 'versionId')
         skip(step.kind, await withLostVersions(tx, ids));
     }
-    for (const [kind, ids] of placed) skip(kind, await findMisfits(tx, kind, [...ids]));
+    for (const [kind, ids] of placed) skip(kind, await findConflicts(tx, kind, [...ids]));
     if (allFit) return placed;
     await tx.run(sql`ROLLBACK TO undo`);
     tx.steps.length = stepsBefore;

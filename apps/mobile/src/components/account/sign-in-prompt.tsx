@@ -1,9 +1,10 @@
 // Stands in for a page that needs an account.
 import { useAction } from '../../hooks/use-action';
-import { signIn, useConnectivity } from '../../stores/account';
-import { Button } from '../button';
-import type { IconName } from '../icon';
-import { Empty } from '../states';
+import { signIn } from '../../workflows/account';
+import { useConnectivity } from '../../stores/account';
+import { Button } from '../kit/button';
+import type { IconName } from '../kit/icon';
+import { Empty } from '../kit/states';
 
 export function SignInPrompt({ icon, message }: { icon: IconName; message: string }) {
   const { run, busy } = useAction();

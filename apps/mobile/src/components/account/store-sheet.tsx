@@ -5,18 +5,19 @@ import { StyleSheet } from 'react-native';
 
 import { useAction } from '../../hooks/use-action';
 import { updateAccount, useAccount } from '../../stores/account';
-import { billing, closeStore, useStoreSheet } from '../../stores/billing';
+import { billing } from '../../workflows/billing';
+import { closeStore, useStoreSheet } from '../../stores/store-sheet';
 import { describeError, showToast } from '../../stores/toasts';
 import { space } from '../../theme';
-import { Badge } from '../badge';
-import { Banner } from '../banner';
-import { Button } from '../button';
-import { Icon } from '../icon';
-import { Beside, Column, Row } from '../layout';
-import { RowGroup } from '../row-group';
-import { Sheet } from '../sheet';
-import { Loading } from '../states';
-import { Text } from '../text';
+import { Badge } from '../kit/badge';
+import { Banner } from '../kit/banner';
+import { Button } from '../kit/button';
+import { Icon } from '../kit/icon';
+import { Beside, Column, Row } from '../kit/layout';
+import { RowGroup } from '../kit/row-group';
+import { Sheet } from '../kit/sheet';
+import { Loading } from '../kit/states';
+import { Text } from '../kit/text';
 
 export function StoreSheetHost() {
   const { open, reason } = useStoreSheet();

@@ -3,16 +3,16 @@ import { counted, CREDIT_PRICES } from '@aqb/domain';
 import type { StyleProp, ViewStyle } from 'react-native';
 
 import { usePaidAction, type PaidAction } from '../../hooks/use-paid-action';
-import { gradeWithAi } from '../../stores/ai';
-import { Button } from '../button';
+import { gradeWithAi } from '../../workflows/ai';
+import { Button } from '../kit/button';
 
 /** Resolves to the id of the answer's attempt, storing it first if need be. Undefined after a failure. */
 export type SaveAnswer = () => Promise<number | undefined>;
 
 export const useAiGrade = (saveAnswer: SaveAnswer) =>
-  usePaidAction(async (store) => {
+  usePaidAction(async (database) => {
     const attemptId = await saveAnswer();
-    if (attemptId !== undefined) await gradeWithAi(store, attemptId);
+    if (attemptId !== undefined) await gradeWithAi(database, attemptId);
   });
 
 interface AiGradeButtonProps {

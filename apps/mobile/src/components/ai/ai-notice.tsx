@@ -1,8 +1,8 @@
 // Heads a list of what the AI wrote: the warning and, on a server with no model, that it is canned.
 import { space } from '../../theme';
-import { AiWarning } from '../ai-warning';
-import { Banner } from '../banner';
-import { Column } from '../layout';
+import { AiWarning } from '../kit/ai-warning';
+import { Banner } from '../kit/banner';
+import { Column } from '../kit/layout';
 
 export function AiNotice({ sample }: { sample: boolean }) {
   return (

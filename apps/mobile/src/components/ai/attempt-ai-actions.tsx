@@ -3,8 +3,8 @@ import { listTutorMessages } from '@aqb/storage';
 import { useState } from 'react';
 
 import { useLiveQuery } from '../../hooks/use-live-query';
-import { Button, ButtonRow } from '../button';
-import { Column } from '../layout';
+import { Button, ButtonRow } from '../kit/button';
+import { Column } from '../kit/layout';
 import { AiGradeButton, useAiGrade, type SaveAnswer } from './ai-grade';
 import { PaidStatus } from './paid-status';
 import { TutorSheet } from './tutor-sheet';

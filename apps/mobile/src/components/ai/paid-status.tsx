@@ -1,7 +1,7 @@
 // Why a paid action is disabled, or why it failed, with a retry.
 import type { PaidAction } from '../../hooks/use-paid-action';
-import { Banner } from '../banner';
-import { Text } from '../text';
+import { Banner } from '../kit/banner';
+import { Text } from '../kit/text';
 
 export function PaidStatus({ action: { unavailable, failure, start } }: { action: PaidAction }) {
   if (unavailable) {

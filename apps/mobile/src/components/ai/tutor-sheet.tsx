@@ -8,18 +8,18 @@ import { z } from 'zod';
 import { useDraft } from '../../hooks/use-draft';
 import { useLiveQuery } from '../../hooks/use-live-query';
 import { usePaidAction } from '../../hooks/use-paid-action';
-import { askTutor } from '../../stores/ai';
+import { askTutor } from '../../workflows/ai';
 import { radius, space, themedStyles } from '../../theme';
-import { AiWarning } from '../ai-warning';
+import { AiWarning } from '../kit/ai-warning';
 import { LabelledCard, QuestionText } from '../attempts';
-import { Badge } from '../badge';
-import { IconButton } from '../button';
-import { Column, Row } from '../layout';
+import { Badge } from '../kit/badge';
+import { IconButton } from '../kit/button';
+import { Column, Row } from '../kit/layout';
 import { GROWING, RichText } from '../rich-text';
-import { Sheet } from '../sheet';
-import { FailedPart, Loading } from '../states';
-import { Text } from '../text';
-import { TextField } from '../text-field';
+import { Sheet } from '../kit/sheet';
+import { FailedPart, Loading } from '../kit/states';
+import { Text } from '../kit/text';
+import { TextField } from '../kit/text-field';
 import { PaidStatus } from './paid-status';
 
 const messageSchema = z.string();
@@ -47,7 +47,7 @@ export function TutorSheet({ attemptId, onClose }: { attemptId: number; onClose:
   const { attempt, thread = [] } = data ?? {};
   const draft = useDraft(`tutor:${attemptId}`, messageSchema);
   const typed = draft.value ?? '';
-  const ask = usePaidAction((store) => askTutor(store, attemptId, typed).then(draft.discard));
+  const ask = usePaidAction((database) => askTutor(database, attemptId, typed).then(draft.discard));
 
   const inputBar = (
     <>

@@ -3,14 +3,14 @@ import { inkDepth, isEmptyAnswer, matchBlanks, type Answer, type QuestionContent
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 
-import { Banner } from '../banner';
-import { Card } from '../card';
-import { Icon } from '../icon';
+import { Banner } from '../kit/banner';
+import { Card } from '../kit/card';
+import { Icon } from '../kit/icon';
 import { StoredImage } from '../images';
 import { InkCanvas } from '../ink';
-import { Beside, Column, Row } from '../layout';
+import { Beside, Column, Row } from '../kit/layout';
 import { RichText } from '../rich-text';
-import { Text } from '../text';
+import { Text } from '../kit/text';
 import { OptionList } from './option-list';
 import { blankLabel } from './wording';
 

@@ -2,12 +2,12 @@
 import { summarizeRichText } from '@aqb/domain';
 import type { AttemptEntry } from '@aqb/storage';
 
-import { Badge, VerdictBadge } from '../badge';
-import { Card } from '../card';
-import { Row } from '../layout';
-import { Text } from '../text';
-import { useTextScale } from '../text-scale';
-import { timeLabel } from '../timeline-row';
+import { Badge, VerdictBadge } from '../kit/badge';
+import { Card } from '../kit/card';
+import { Row } from '../kit/layout';
+import { Text } from '../kit/text';
+import { useTextScale } from '../kit/text-scale';
+import { timeLabel } from '../kit/timeline-row';
 
 interface AttemptCardProps {
   attempt: AttemptEntry;

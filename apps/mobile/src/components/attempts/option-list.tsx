@@ -3,12 +3,12 @@ import { optionLetter, summarizeRichText, takesSeveralOptions, type QuestionCont
 import { View } from 'react-native';
 
 import { radius, space, themedStyles, usePalette, type Tone } from '../../theme';
-import { Icon } from '../icon';
-import { Column } from '../layout';
+import { Icon } from '../kit/icon';
+import { Column } from '../kit/layout';
 import { RichText } from '../rich-text';
-import { Tappable } from '../tappable';
-import { Text } from '../text';
-import { useTextScale } from '../text-scale';
+import { Tappable } from '../kit/tappable';
+import { Text } from '../kit/text';
+import { useTextScale } from '../kit/text-scale';
 
 interface OptionListProps {
   content: QuestionContent;

@@ -1,9 +1,9 @@
 // A question as it is asked: its stem and lettered options, without the key.
 import { optionLetter } from '@aqb/domain';
 
-import { Column, Row } from '../layout';
+import { Column, Row } from '../kit/layout';
 import { RichText } from '../rich-text';
-import { Text } from '../text';
+import { Text } from '../kit/text';
 
 export function QuestionText({ stem, options }: { stem: string; options: readonly string[] }) {
   return (

@@ -3,10 +3,10 @@ import type { Tally } from '@aqb/domain';
 import { StyleSheet, View } from 'react-native';
 
 import { radius, usePalette } from '../../theme';
-import { VERDICT_LOOKS } from '../badge';
-import { Icon } from '../icon';
-import { Column, Row } from '../layout';
-import { Text } from '../text';
+import { VERDICT_LOOKS } from '../kit/badge';
+import { Icon } from '../kit/icon';
+import { Column, Row } from '../kit/layout';
+import { Text } from '../kit/text';
 
 const VERDICTS = ['right', 'partial', 'wrong'] as const;
 

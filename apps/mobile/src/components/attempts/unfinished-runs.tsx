@@ -4,11 +4,11 @@ import type { StyleProp, ViewStyle } from 'react-native';
 
 import { useAppNavigation } from '../../hooks/use-app-navigation';
 import { useLiveQuery } from '../../hooks/use-live-query';
-import { runAction } from '../../stores/actions';
+import { runAction } from '../../workflows/actions';
 import { useWorkspace } from '../../stores/workspaces';
-import { IconButton } from '../button';
-import { Column } from '../layout';
-import { ListRow, RowGroup } from '../row-group';
+import { IconButton } from '../kit/button';
+import { Column } from '../kit/layout';
+import { ListRow, RowGroup } from '../kit/row-group';
 
 interface UnfinishedRunsProps {
   /** How many to offer, latest first. */
@@ -38,7 +38,7 @@ export function UnfinishedRuns({ most = 1, onResume, style }: UnfinishedRunsProp
                 icon="close"
                 label={`End the run of ${title}`}
                 color="secondary"
-                onPress={() => runAction((store) => store.write((tx) => finishRun(tx, runId)))}
+                onPress={() => runAction((database) => database.write((tx) => finishRun(tx, runId)))}
               />
             }
           />

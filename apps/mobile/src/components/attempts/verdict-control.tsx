@@ -2,13 +2,13 @@
 import type { Verdict } from '@aqb/domain';
 import { judgeAttempt, type Attempt } from '@aqb/storage';
 
-import { runAction } from '../../stores/actions';
-import { VERDICT_LOOKS } from '../badge';
-import { Banner } from '../banner';
-import { Column } from '../layout';
+import { runAction } from '../../workflows/actions';
+import { VERDICT_LOOKS } from '../kit/badge';
+import { Banner } from '../kit/banner';
+import { Column } from '../kit/layout';
 import { RichText } from '../rich-text';
-import { GroupHeading } from '../row-group';
-import { SegmentedControl } from '../segmented-control';
+import { GroupHeading } from '../kit/row-group';
+import { SegmentedControl } from '../kit/segmented-control';
 import { LabelledCard } from './answer-review';
 
 export const JUDGEMENTS = ['wrong', 'partial', 'right'] as const;
@@ -17,7 +17,7 @@ export type Judgement = (typeof JUDGEMENTS)[number];
 const OPTIONS = JUDGEMENTS.map((value) => ({ value, label: VERDICT_LOOKS[value].label }));
 
 export const judge = (attemptId: number, verdict: Judgement) =>
-  runAction((store) => store.write((tx) => judgeAttempt(tx, attemptId, verdict)));
+  runAction((database) => database.write((tx) => judgeAttempt(tx, attemptId, verdict)));
 
 export function VerdictControl({ attempt }: { attempt: Attempt }) {
   const { id, verdict, aiFeedback, aiSample } = attempt;

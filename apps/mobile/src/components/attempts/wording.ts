@@ -3,7 +3,7 @@ import type { Grade } from '@aqb/domain';
 import type { Attempt } from '@aqb/storage';
 import { parseISO } from 'date-fns/parseISO';
 
-import { dayLabel, timeLabel } from '../timeline-row';
+import { dayLabel, timeLabel } from '../kit/timeline-row';
 
 export const GRADER_LABELS: Record<Grade['gradedBy'], string> = { local: 'The app', ai: 'AI', self: 'You' };
 

@@ -3,9 +3,9 @@ import type { MediaId } from '@aqb/domain';
 import { ActivityIndicator, View } from 'react-native';
 
 import { useImageAttachment } from '../../hooks/use-image-attachment';
-import { ActionMenu } from '../action-menu';
-import { ICON_TARGET, IconButton } from '../button';
-import type { InkColor } from '../text';
+import { ActionMenu } from '../kit/action-menu';
+import { ICON_TARGET, IconButton } from '../kit/button';
+import type { InkColor } from '../kit/text';
 
 interface AddImageMenuProps {
   onAdd: (id: MediaId, size: { width: number; height: number }) => void;

@@ -5,9 +5,9 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { moveFocusInto } from '../../device/dismiss';
 import { PALETTES, radius, space, themedStyles } from '../../theme';
-import { IconButton } from '../button';
-import { Layer } from '../layers';
-import { Row } from '../layout';
+import { IconButton } from '../kit/button';
+import { Layer } from '../kit/layers';
+import { Row } from '../kit/layout';
 import { useImageSize } from './use-image-size';
 import { useZoom } from './use-zoom';
 

@@ -5,9 +5,9 @@ import { Image, StyleSheet, View } from 'react-native';
 
 import { useMediaUri } from '../../hooks/use-media-uri';
 import { PALETTES, radius, TOUCH_TARGET } from '../../theme';
-import { Badge } from '../badge';
-import { Button } from '../button';
-import { Tappable } from '../tappable';
+import { Badge } from '../kit/badge';
+import { Button } from '../kit/button';
+import { Tappable } from '../kit/tappable';
 import { ImageViewer } from './image-viewer';
 import { useImageSize } from './use-image-size';
 

@@ -4,7 +4,7 @@ import { useState } from 'react';
 import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 
 import { useInView } from '../../hooks/use-in-view';
-import { Failed } from '../states';
+import { Failed } from '../kit/states';
 import type { InkProps } from './ink-surface';
 import { useDrawingKit } from './use-drawing-kit';
 

@@ -2,13 +2,13 @@
 import { counted, type NoteKind } from '@aqb/domain';
 import { UNTITLED_NOTE, type NoteSummary, type Tag } from '@aqb/storage';
 
-import { Badge } from '../badge';
-import { Card } from '../card';
-import { Icon, type IconName } from '../icon';
-import { Beside, Column, Row } from '../layout';
+import { Badge } from '../kit/badge';
+import { Card } from '../kit/card';
+import { Icon, type IconName } from '../kit/icon';
+import { Beside, Column, Row } from '../kit/layout';
 import { TagBadges } from '../tags/tag-badges';
-import { Text } from '../text';
-import { dayLabel, timeLabel } from '../timeline-row';
+import { Text } from '../kit/text';
+import { dayLabel, timeLabel } from '../kit/timeline-row';
 
 export const NOTE_KINDS: Record<NoteKind, { label: string; icon: IconName }> = {
   rich: { label: 'Rich note', icon: 'file' },

@@ -8,12 +8,12 @@ import { useAppNavigation } from '../../hooks/use-app-navigation';
 import { useLiveQuery } from '../../hooks/use-live-query';
 import { useTags } from '../../hooks/use-tags';
 import { noteKey } from '../../routes/note-key';
-import { runChange } from '../../stores/actions';
+import { runChange } from '../../workflows/actions';
 import { useWorkspace } from '../../stores/workspaces';
-import { Chip } from '../chip';
-import { Column, Row } from '../layout';
-import { GroupHeading } from '../row-group';
-import { Empty, FailedPart } from '../states';
+import { Chip } from '../kit/chip';
+import { Column, Row } from '../kit/layout';
+import { GroupHeading } from '../kit/row-group';
+import { Empty, FailedPart } from '../kit/states';
 import { NoteRow } from './note-row';
 import { SearchSheet } from './search-sheet';
 
@@ -26,8 +26,8 @@ export function QuestionNotes({ questionId }: { questionId: number }) {
   const notes = useLiveQuery((db) => listNotes(db, { workspaceId, questionId }), [workspaceId, questionId]);
 
   const start = (kind: NoteKind) =>
-    run(async (store) => {
-      const note = await store.write(async (tx) =>
+    run(async (database) => {
+      const note = await database.write(async (tx) =>
         readNote(tx, await createLinkedNote(tx, questionId, kind)),
       );
       if (note) navigation.push('Note', { note: noteKey(note) });

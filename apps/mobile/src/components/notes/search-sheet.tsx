@@ -5,10 +5,10 @@ import { StyleSheet, View } from 'react-native';
 
 import { usePagedQuery } from '../../hooks/use-live-query';
 import { space } from '../../theme';
-import { PagedList } from '../paged-list';
-import { Sheet } from '../sheet';
-import { Empty } from '../states';
-import { SearchField } from '../text-field';
+import { PagedList } from '../kit/paged-list';
+import { Sheet } from '../kit/sheet';
+import { Empty } from '../kit/states';
+import { SearchField } from '../kit/text-field';
 
 export interface SearchSheetProps<Item> {
   title: string;

@@ -2,8 +2,8 @@
 import { folderNameSchema } from '@aqb/domain';
 import { createFolder, type Place } from '@aqb/storage';
 
-import { offerUndo } from '../../stores/actions';
-import { getStore } from '../../stores/database';
+import { offerUndo } from '../../workflows/actions';
+import { getDatabase } from '../../stores/database';
 import { askForName } from '../../stores/dialogs';
 
 /** Resolves to its id, unless the learner cancels. */
@@ -16,7 +16,7 @@ export async function askForFolder(parent: Place, parentName?: string): Promise<
     schema: folderNameSchema,
     save: async (name) => {
       id = offerUndo(
-        await getStore().change(`Created folder “${name}”`, (tx) => createFolder(tx, parent, name)),
+        await getDatabase().change(`Created folder “${name}”`, (tx) => createFolder(tx, parent, name)),
       ).value;
     },
   });

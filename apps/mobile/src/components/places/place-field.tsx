@@ -3,7 +3,7 @@ import { describePlace, type Place } from '@aqb/storage';
 import { useState } from 'react';
 
 import { useLiveQuery } from '../../hooks/use-live-query';
-import { ListRow, RowGroup } from '../row-group';
+import { ListRow, RowGroup } from '../kit/row-group';
 import { PlacePicker } from './place-picker';
 
 interface PlaceFieldProps {

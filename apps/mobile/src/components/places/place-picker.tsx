@@ -8,12 +8,12 @@ import { useLiveQuery } from '../../hooks/use-live-query';
 import { useOpenFolders } from '../../hooks/use-open-folders';
 import { useWorkspace } from '../../stores/workspaces';
 import { space } from '../../theme';
-import { Button, ButtonRow } from '../button';
-import { Column } from '../layout';
-import { PagedList } from '../paged-list';
-import { ListRow, RowGroup } from '../row-group';
-import { Sheet } from '../sheet';
-import { Empty } from '../states';
+import { Button, ButtonRow } from '../kit/button';
+import { Column } from '../kit/layout';
+import { PagedList } from '../kit/paged-list';
+import { ListRow, RowGroup } from '../kit/row-group';
+import { Sheet } from '../kit/sheet';
+import { Empty } from '../kit/states';
 import { askForFolder } from './ask-for-folder';
 import { TreeRow } from './tree-row';
 

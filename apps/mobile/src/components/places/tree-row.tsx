@@ -3,11 +3,11 @@ import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
 import { radius, space, themedStyles, TOUCH_TARGET } from '../../theme';
-import { ICON_TARGET, IconButton } from '../button';
-import { Icon, type IconName } from '../icon';
-import { Tappable } from '../tappable';
-import { Text } from '../text';
-import { useTextScale } from '../text-scale';
+import { ICON_TARGET, IconButton } from '../kit/button';
+import { Icon, type IconName } from '../kit/icon';
+import { Tappable } from '../kit/tappable';
+import { Text } from '../kit/text';
+import { useTextScale } from '../kit/text-scale';
 
 const INDENT = 14;
 /** Deeper folders line up, so that their names still have room on a phone. */

@@ -2,11 +2,11 @@
 import { addBlank, LIMITS, removeBlank } from '@aqb/domain';
 import { useState } from 'react';
 
-import { Button, IconButton } from '../button';
-import { Column, Row } from '../layout';
+import { Button, IconButton } from '../kit/button';
+import { Column, Row } from '../kit/layout';
 import { releaseToolbar } from '../rich-text';
-import { Text } from '../text';
-import { FieldError, TextField } from '../text-field';
+import { Text } from '../kit/text';
+import { FieldError, TextField } from '../kit/text-field';
 import { problemAt, type QuestionFormProps } from './form-parts';
 
 export function BlanksFields({ value, onChange, problems }: QuestionFormProps) {

@@ -5,17 +5,17 @@ import { useMemo, useState, type ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { useAction } from '../../hooks/use-action';
-import { offerUndo } from '../../stores/actions';
+import { offerUndo } from '../../workflows/actions';
 import { READING_WIDTH, space } from '../../theme';
-import { Button, ButtonRow } from '../button';
-import { Card } from '../card';
-import { CheckMark } from '../checkbox';
-import { Beside, Column, Row } from '../layout';
-import { PagedList } from '../paged-list';
-import { Empty } from '../states';
-import { Text } from '../text';
-import { FieldError } from '../text-field';
-import { TextScale } from '../text-scale';
+import { Button, ButtonRow } from '../kit/button';
+import { Card } from '../kit/card';
+import { CheckMark } from '../kit/checkbox';
+import { Beside, Column, Row } from '../kit/layout';
+import { PagedList } from '../kit/paged-list';
+import { Empty } from '../kit/states';
+import { Text } from '../kit/text';
+import { FieldError } from '../kit/text-field';
+import { TextScale } from '../kit/text-scale';
 import { QuestionDiff } from './question-diff';
 
 interface ChangePreviewProps {
@@ -49,8 +49,8 @@ export function ChangePreview({ edits, describe, notice, onAccepted, onDiscard }
     setDeclined(next);
   };
   const accept = () =>
-    run(async (store) => {
-      const changed = await store.change(
+    run(async (database) => {
+      const changed = await database.change(
         ({ applied }: { applied: number[]; skipped: number[] }) =>
           describe(counted(applied.length, 'question')),
         (tx) => applyEdits(tx, accepted),

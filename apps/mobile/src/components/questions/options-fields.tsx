@@ -4,15 +4,15 @@ import { useState } from 'react';
 import { View } from 'react-native';
 
 import { radius, themedStyles, TOUCH_TARGET } from '../../theme';
-import { ActionMenu } from '../action-menu';
-import { Button, ICON_TARGET } from '../button';
-import { Icon } from '../icon';
-import { Column, Row } from '../layout';
+import { ActionMenu } from '../kit/action-menu';
+import { Button, ICON_TARGET } from '../kit/button';
+import { Icon } from '../kit/icon';
+import { Column, Row } from '../kit/layout';
 import { MarkdownField } from '../rich-text';
-import { Tappable } from '../tappable';
-import { Text } from '../text';
-import { FieldError } from '../text-field';
-import { useTextScale } from '../text-scale';
+import { Tappable } from '../kit/tappable';
+import { Text } from '../kit/text';
+import { FieldError } from '../kit/text-field';
+import { useTextScale } from '../kit/text-scale';
 import { newOptionKey, problemAt, type QuestionFormProps } from './form-parts';
 
 export function OptionsFields({ value, onChange, problems, previews }: QuestionFormProps) {

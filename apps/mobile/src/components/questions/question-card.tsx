@@ -5,13 +5,13 @@ import { useMemo } from 'react';
 import { Text as PlainText } from 'react-native';
 
 import { fonts, themedStyles } from '../../theme';
-import { VerdictBadge } from '../badge';
-import { Card } from '../card';
-import { CheckMark } from '../checkbox';
-import { Icon } from '../icon';
-import { Column, Row } from '../layout';
+import { VerdictBadge } from '../kit/badge';
+import { Card } from '../kit/card';
+import { CheckMark } from '../kit/checkbox';
+import { Icon } from '../kit/icon';
+import { Column, Row } from '../kit/layout';
 import { TagBadges } from '../tags/tag-badges';
-import { Text } from '../text';
+import { Text } from '../kit/text';
 
 interface QuestionCardProps {
   question: Question;

@@ -4,8 +4,8 @@ import { useMemo } from 'react';
 import { Text as Run } from 'react-native';
 
 import { themedStyles } from '../../theme';
-import { Column } from '../layout';
-import { Text } from '../text';
+import { Column } from '../kit/layout';
+import { Text } from '../kit/text';
 
 /** Unchanged characters kept on each side of a change. */
 const CONTEXT = 120;

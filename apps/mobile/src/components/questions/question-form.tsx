@@ -2,11 +2,11 @@
 import { makeBlank, QUESTION_TYPE_NAMES, questionTypeSchema, withStem, withType } from '@aqb/domain';
 import { useRef } from 'react';
 
-import { Button } from '../button';
-import { Beside, Column } from '../layout';
+import { Button } from '../kit/button';
+import { Beside, Column } from '../kit/layout';
 import { MarkdownField, type MarkdownFieldHandle } from '../rich-text';
-import { SegmentedControl } from '../segmented-control';
-import { Text } from '../text';
+import { SegmentedControl } from '../kit/segmented-control';
+import { Text } from '../kit/text';
 import { BlanksFields } from './blanks-fields';
 import { newOptionKey, problemAt, type QuestionFormProps } from './form-parts';
 import { OptionsFields } from './options-fields';

@@ -3,10 +3,10 @@ import { optionLetter, type QuestionContent } from '@aqb/domain';
 import type { ReactNode } from 'react';
 
 import { radius, themedStyles } from '../../theme';
-import { Icon } from '../icon';
-import { Beside, Column, Row } from '../layout';
+import { Icon } from '../kit/icon';
+import { Beside, Column, Row } from '../kit/layout';
 import { RichText } from '../rich-text';
-import { Text } from '../text';
+import { Text } from '../kit/text';
 
 function Section({ heading, children }: { heading: string; children: ReactNode }) {
   return (

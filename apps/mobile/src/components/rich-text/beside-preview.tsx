@@ -3,8 +3,8 @@ import { useState, type ReactNode } from 'react';
 import { ScrollView, View } from 'react-native';
 
 import { space, themedStyles } from '../../theme';
-import { GroupHeading } from '../row-group';
-import { ScrollBody } from '../screen';
+import { GroupHeading } from '../kit/row-group';
+import { ScrollBody } from '../kit/screen';
 
 const ROOM_FOR_BOTH = 700;
 

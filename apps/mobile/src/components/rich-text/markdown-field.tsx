@@ -13,9 +13,9 @@ import {
 import { Platform, type TextInput, type TextStyle } from 'react-native';
 
 import { radius, themedStyles } from '../../theme';
-import { Column } from '../layout';
-import { Text } from '../text';
-import { TextField } from '../text-field';
+import { Column } from '../kit/layout';
+import { Text } from '../kit/text';
+import { TextField } from '../kit/text-field';
 import { type MarkdownFieldHandle, releaseToolbar, useActiveField } from './active-field';
 import { convertField, expandImageNames, shortenImageNames } from './image-names';
 import { RichText } from './rich-text';

@@ -15,12 +15,12 @@ import { useState, type ReactNode } from 'react';
 import { ScrollView, type ViewStyle } from 'react-native';
 
 import { radius, space, themedStyles, TOUCH_TARGET } from '../../theme';
-import { IconButton } from '../button';
-import type { IconName } from '../icon';
+import { IconButton } from '../kit/button';
+import type { IconName } from '../kit/icon';
 import { AddImageMenu } from '../images/add-image-menu';
-import { Column } from '../layout';
-import { Tappable } from '../tappable';
-import { Text } from '../text';
+import { Column } from '../kit/layout';
+import { Tappable } from '../kit/tappable';
+import { Text } from '../kit/text';
 import { useActiveField } from './active-field';
 import { FORMULA_SNIPPETS } from './formula-snippets';
 

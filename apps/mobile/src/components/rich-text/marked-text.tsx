@@ -5,10 +5,10 @@ import { ScrollView, Text, View, type ViewStyle } from 'react-native';
 import { useMarkdown, type RendererInterface } from 'react-native-marked';
 
 import { fonts, radius, space, textStyles, themedStyles } from '../../theme';
-import { Badge } from '../badge';
+import { Badge } from '../kit/badge';
 import { RemoteImage, remoteImageLabel, StoredImage } from '../images/picture';
-import { Column, Divider, Row } from '../layout';
-import { useTextScale } from '../text-scale';
+import { Column, Divider, Row } from '../kit/layout';
+import { useTextScale } from '../kit/text-scale';
 import { Bold, Italic } from './emphasis';
 import { type FieldViewProps, openLink } from './field-view';
 

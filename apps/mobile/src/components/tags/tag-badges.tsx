@@ -1,7 +1,7 @@
 // The tags of a question or note, as small labels on its card.
 import type { Tag } from '@aqb/storage';
 
-import { Badge } from '../badge';
+import { Badge } from '../kit/badge';
 
 const MOST_SHOWN = 4;
 

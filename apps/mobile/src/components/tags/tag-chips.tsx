@@ -1,7 +1,7 @@
 // Tags as chips that switch a filter on and off.
 import type { Tag } from '@aqb/storage';
 
-import { Chip } from '../chip';
+import { Chip } from '../kit/chip';
 
 interface TagChipsProps {
   /** A `count` is shown after the name. */

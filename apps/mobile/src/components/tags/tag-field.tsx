@@ -4,9 +4,9 @@ import type { Tag } from '@aqb/storage';
 import { useImperativeHandle, useState, type Ref } from 'react';
 
 import { useTags } from '../../hooks/use-tags';
-import { Chip } from '../chip';
-import { Column } from '../layout';
-import { TextField } from '../text-field';
+import { Chip } from '../kit/chip';
+import { Column } from '../kit/layout';
+import { TextField } from '../kit/text-field';
 import { ChipWrap } from './chip-wrap';
 
 export interface TagFieldHandle {

@@ -3,12 +3,22 @@ import { counted, type ImportMode, importPrice, LIMITS } from '@aqb/domain';
 import type { Place } from '@aqb/storage';
 import { useState } from 'react';
 
-import { AiWarning, Button, ListRow, RowGroup, Screen, ScrollBody, Text, TextField } from '../../components';
+import {
+  AiWarning,
+  Button,
+  ListRow,
+  RowGroup,
+  Screen,
+  ScrollBody,
+  Text,
+  TextField,
+} from '../../components/kit';
 import { PaidStatus } from '../../components/ai/paid-status';
 import { usePaidAction } from '../../hooks/use-paid-action';
-import { refreshAccount, useAccount } from '../../stores/account';
-import { type Material, startAiImport } from '../../stores/ai-imports';
-import { openStore } from '../../stores/billing';
+import { refreshAccount } from '../../workflows/account';
+import { useAccount } from '../../stores/account';
+import { type Material, startAiImport } from '../../workflows/ai-imports';
+import { openStore } from '../../stores/store-sheet';
 import { useWorkspace } from '../../stores/workspaces';
 import { bankNameFor, TargetPicker, useTargetChoice } from './target-picker';
 
@@ -35,14 +45,14 @@ export function AiSetup({ material, place, onClose }: AiSetupProps) {
   const requestedCount = mode === 'generate' && countFits ? count : 0;
   const estimate = importPrice(mode, material.pages, requestedCount);
 
-  const importing = usePaidAction(async (store) => {
+  const importing = usePaidAction(async (database) => {
     const target = choice.confirm();
     if (!target) return;
     // The server would refuse it too, but only after the upload.
     if (estimate > balance) await refreshAccount();
     if (estimate > (useAccount.getState().account?.balance ?? 0))
       return openStore(`This import needs ${counted(estimate, 'credit')}.`);
-    await startAiImport(store, { workspaceId, material, mode, requestedCount, target });
+    await startAiImport(database, { workspaceId, material, mode, requestedCount, target });
     onClose();
   });
 

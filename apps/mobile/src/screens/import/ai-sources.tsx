@@ -2,13 +2,13 @@
 import { mediaExtension } from '@aqb/domain';
 import { mediaPath } from '@aqb/storage';
 
-import { ListRow, RowGroup } from '../../components';
+import { ListRow, RowGroup } from '../../components/kit';
 import { pickDocument } from '../../device/documents';
 import { deviceFiles } from '../../device/files';
 import { useAction } from '../../hooks/use-action';
 import { useImageAttachment } from '../../hooks/use-image-attachment';
 import { useUnavailableReason } from '../../stores/account';
-import type { Material } from '../../stores/ai-imports';
+import type { Material } from '../../workflows/ai-imports';
 import { clearToast } from '../../stores/toasts';
 import { loadFormats } from './use-file-import';
 

@@ -3,7 +3,7 @@ import { optionLetter } from '@aqb/domain';
 import type { AnswerStyle, ColumnRole, Table } from '@aqb/formats';
 import { useState } from 'react';
 
-import { Banner, Column, ListRow, RowGroup, Sheet, SwitchRow } from '../../components';
+import { Banner, Column, ListRow, RowGroup, Sheet, SwitchRow } from '../../components/kit';
 
 const ROLES: Record<ColumnRole, { name: string; hint?: string }> = {
   stem: { name: 'Question' },

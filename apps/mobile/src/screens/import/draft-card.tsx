@@ -3,7 +3,7 @@ import { optionLetter, QUESTION_TYPE_NAMES, summarizeRichText, type QuestionCont
 import type { ImportDraft } from '@aqb/storage';
 import { memo } from 'react';
 
-import { Badge, Card, Checkbox, Column, Icon, Row, Text } from '../../components';
+import { Badge, Card, Checkbox, Column, Icon, Row, Text } from '../../components/kit';
 
 function answerOf({ type, options, correctKeys, blanks, referenceAnswer }: QuestionContent): string {
   if (type === 'open') return summarizeRichText(referenceAnswer);

@@ -13,7 +13,7 @@ import {
   Screen,
   ScrollBody,
   Text,
-} from '../../components';
+} from '../../components/kit';
 import { QuestionForm } from '../../components/questions';
 import { MarkdownToolbar } from '../../components/rich-text';
 import { TagField, type TagFieldHandle } from '../../components/tags/tag-field';
@@ -76,7 +76,7 @@ function DraftForm({ importId, draft, correction, onClose }: DraftFormProps) {
     const [problem] = problems;
     if (problem) return showToast(`Not saved yet. ${problem.message}`);
     const whole = { ...question, tags: tagField.current?.finish() ?? question.tags };
-    void run((store) => store.write((tx) => reviseDraft(tx, importId, draft.id, whole)).then(leave));
+    void run((database) => database.write((tx) => reviseDraft(tx, importId, draft.id, whole)).then(leave));
   }
   useShortcuts({ Enter: busy ? undefined : save });
 

@@ -20,13 +20,13 @@ import {
   Screen,
   Text,
   TextScale,
-} from '../../components';
+} from '../../components/kit';
 import { AiNotice } from '../../components/ai/ai-notice';
 import { useAppNavigation, useGoToTab } from '../../hooks/use-app-navigation';
 import { useLiveQuery, usePagedQuery } from '../../hooks/use-live-query';
 import { useSlowTask } from '../../hooks/use-slow-task';
-import { offerUndo, runAction } from '../../stores/actions';
-import { getStore } from '../../stores/database';
+import { offerUndo, runAction } from '../../workflows/actions';
+import { getDatabase } from '../../stores/database';
 import { askToConfirm } from '../../stores/dialogs';
 import { showError } from '../../stores/toasts';
 import { DraftCard } from './draft-card';
@@ -41,7 +41,7 @@ const GROUPS: { group: DraftGroup; label: string; whenEmpty: string }[] = [
 ];
 
 async function mayLoseCorrections(importId: number): Promise<boolean> {
-  const unsaved = await getStore().read((db) => countUnsavedCorrections(db, importId));
+  const unsaved = await getDatabase().read((db) => countUnsavedCorrections(db, importId));
   const message = `You changed ${counted(unsaved, 'draft')} without saving.`;
   return (
     unsaved === 0 || askToConfirm({ title: 'Add without your changes?', message, confirmLabel: 'Add anyway' })
@@ -68,7 +68,7 @@ export function DraftList({ job, openId, onOpen }: DraftListProps) {
 
   const accept = useCallback(
     (which: number | DraftGroup, wanted: boolean) =>
-      void runAction((store) => store.write((tx) => acceptDrafts(tx, id, which, wanted))),
+      void runAction((database) => database.write((tx) => acceptDrafts(tx, id, which, wanted))),
     [id],
   );
 
@@ -76,7 +76,7 @@ export function DraftList({ job, openId, onOpen }: DraftListProps) {
     if (!(await mayLoseCorrections(id))) return;
     const label = ({ count }: { count: number; bankId: number }) => `Added ${counted(count, 'question')}`;
     const added = await run((checkpoint) =>
-      getStore().change(label, (tx) => applyImport(tx, id, checkpoint)),
+      getDatabase().change(label, (tx) => applyImport(tx, id, checkpoint)),
     );
     if (added) goToTab('Library', { bankId: offerUndo(added).value.bankId });
   }

@@ -3,7 +3,7 @@ import { counted } from '@aqb/domain';
 import type { Place } from '@aqb/storage';
 import { useState } from 'react';
 
-import { Banner, Button, Chip, Screen, ScrollBody } from '../../components';
+import { Banner, Button, Chip, Screen, ScrollBody } from '../../components/kit';
 import { ChipWrap } from '../../components/tags/chip-wrap';
 import { describeError } from '../../stores/toasts';
 import { ColumnPreview } from './column-preview';

@@ -3,11 +3,19 @@ import { counted, type ImportStatus } from '@aqb/domain';
 import { discardImport, listImports, undoImport, type StoredImport } from '@aqb/storage';
 import { useState } from 'react';
 
-import { ActionMenu, Button, Column, dayLabel, FailedPart, GroupHeading, timeLabel } from '../../components';
+import {
+  ActionMenu,
+  Button,
+  Column,
+  dayLabel,
+  FailedPart,
+  GroupHeading,
+  timeLabel,
+} from '../../components/kit';
 import { useAppNavigation, useGoToTab } from '../../hooks/use-app-navigation';
 import { useLiveQuery } from '../../hooks/use-live-query';
-import { runAction, runChange } from '../../stores/actions';
-import { canRetryImport, retryImport } from '../../stores/ai-imports';
+import { runAction, runChange } from '../../workflows/actions';
+import { canRetryImport, retryImport } from '../../workflows/ai-imports';
 import { askToConfirm } from '../../stores/dialogs';
 import { useWorkspace } from '../../stores/workspaces';
 import { JobRow, type JobStatus } from './job-row';
@@ -34,7 +42,7 @@ export async function confirmDiscard({ id, fileName }: StoredImport): Promise<bo
   });
   return (
     confirmed &&
-    ((await runAction((store) => store.write((tx) => discardImport(tx, id)).then(() => true))) ?? false)
+    ((await runAction((database) => database.write((tx) => discardImport(tx, id)).then(() => true))) ?? false)
   );
 }
 

@@ -2,10 +2,10 @@
 import { useState } from 'react';
 import { z } from 'zod';
 
-import { Banner, ListRow, RowGroup, Screen, ScrollBody } from '../../components';
+import { Banner, ListRow, RowGroup, Screen, ScrollBody } from '../../components/kit';
 import { useDraft } from '../../hooks/use-draft';
 import type { ScreenProps } from '../../routes';
-import type { Material } from '../../stores/ai-imports';
+import type { Material } from '../../workflows/ai-imports';
 import { describeError, showError } from '../../stores/toasts';
 import { AiSetup } from './ai-setup';
 import { AiSources } from './ai-sources';

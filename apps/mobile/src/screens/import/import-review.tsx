@@ -1,7 +1,7 @@
 // Import review: the drafts of a file or an AI job, beside the one being corrected.
 import { readImport } from '@aqb/storage';
 
-import { Button, Empty, Failed, ListDetail, Loading, Screen } from '../../components';
+import { Button, Empty, Failed, ListDetail, Loading, Screen } from '../../components/kit';
 import { useDetailRoute, useGoToTab } from '../../hooks/use-app-navigation';
 import { useLiveQuery } from '../../hooks/use-live-query';
 import type { ScreenProps } from '../../routes';

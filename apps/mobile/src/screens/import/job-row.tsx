@@ -1,7 +1,7 @@
 // One import as a card: its file, its status, and its progress while it runs.
 import type { ReactNode } from 'react';
 
-import { Badge, Beside, Button, Card, Column, Icon, ProgressBar, Row, Text } from '../../components';
+import { Badge, Beside, Button, Card, Column, Icon, ProgressBar, Row, Text } from '../../components/kit';
 import { space, type Tone } from '../../theme';
 
 export interface JobStatus {

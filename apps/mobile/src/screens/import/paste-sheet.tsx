@@ -1,5 +1,5 @@
 // Takes questions as pasted or typed text, and keeps it until it has been imported.
-import { Button, Sheet, TextField } from '../../components';
+import { Button, Sheet, TextField } from '../../components/kit';
 
 const EXAMPLE = '1. Which planet is the largest?\nA. Mars\nB. Jupiter\nAnswer: B';
 

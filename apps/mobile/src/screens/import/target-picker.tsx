@@ -3,7 +3,7 @@ import { bankNameSchema, LIMITS } from '@aqb/domain';
 import type { ImportTarget, Place } from '@aqb/storage';
 import { useState } from 'react';
 
-import { Column, FieldError, GroupHeading, SegmentedControl, TextField } from '../../components';
+import { Column, FieldError, GroupHeading, SegmentedControl, TextField } from '../../components/kit';
 import { PlaceField } from '../../components/places/place-field';
 
 const KINDS = [

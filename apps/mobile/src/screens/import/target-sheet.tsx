@@ -1,7 +1,7 @@
 // Sends an import that is in review to another bank.
 import { retargetImport, targetOfImport, type StoredImport } from '@aqb/storage';
 
-import { Button, Sheet } from '../../components';
+import { Button, Sheet } from '../../components/kit';
 import { useAction } from '../../hooks/use-action';
 import { bankNameFor, TargetPicker, useTargetChoice } from './target-picker';
 
@@ -13,7 +13,8 @@ export function TargetSheet({ job, onClose }: { job: StoredImport; onClose: () =
 
   function save() {
     const target = choice.confirm();
-    if (target) void run((store) => store.write((tx) => retargetImport(tx, job.id, target)).then(onClose));
+    if (target)
+      void run((database) => database.write((tx) => retargetImport(tx, job.id, target)).then(onClose));
   }
 
   return (

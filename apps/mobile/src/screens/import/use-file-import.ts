@@ -6,7 +6,7 @@ import { useMemo, useState } from 'react';
 
 import { pickDocument, shareFile } from '../../device/documents';
 import { useSlowTask, type Checkpoint } from '../../hooks/use-slow-task';
-import { getStore } from '../../stores/database';
+import { getDatabase } from '../../stores/database';
 import { useWorkspace } from '../../stores/workspaces';
 
 export const PASTED_TEXT = 'Pasted text';
@@ -75,7 +75,7 @@ export function useFileImport() {
       const drafts = await opened.formats.readQuestionFile(opened.file, (done) => checkpoint(done / 2));
       if (drafts.length === 0)
         throw new Refusal('There are no rows under the header. Fill some in, then choose the file again.');
-      return getStore().write(async (tx) => {
+      return getDatabase().write(async (tx) => {
         const id = await createImport(tx, { workspaceId, fileName: name, source: 'manual', target });
         await stageDrafts(tx, id, drafts.map(opened.formats.withWordedProblem), (done) =>
           checkpoint(0.5 + done / 2),

@@ -2,7 +2,7 @@
 import { readBank } from '@aqb/storage';
 import { useEffect } from 'react';
 
-import { Failed, Loading, Screen } from '../../components';
+import { Failed, Loading, Screen } from '../../components/kit';
 import type { DetailRoute } from '../../hooks/use-app-navigation';
 import { useInView } from '../../hooks/use-in-view';
 import { useLiveQuery } from '../../hooks/use-live-query';

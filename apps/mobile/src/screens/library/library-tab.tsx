@@ -1,5 +1,5 @@
 // The Library tab: the workspace's banks, and the questions of the one that is open.
-import { Empty, ListDetail } from '../../components';
+import { Empty, ListDetail } from '../../components/kit';
 import { useDetailRoute } from '../../hooks/use-app-navigation';
 import { useWorkspace } from '../../stores/workspaces';
 import { BankDetail } from './bank-detail';

@@ -4,7 +4,7 @@ import type { ComponentProps } from 'react';
 
 import { PlacePicker } from '../../components/places/place-picker';
 import { useAction } from '../../hooks/use-action';
-import { offerUndo } from '../../stores/actions';
+import { offerUndo } from '../../workflows/actions';
 
 interface PlaceChangeProps extends Omit<ComponentProps<typeof PlacePicker>, 'onPick' | 'busy'> {
   /** Resolves to the change's label. */
@@ -15,8 +15,8 @@ interface PlaceChangeProps extends Omit<ComponentProps<typeof PlacePicker>, 'onP
 export function PlaceChange({ change, onDone, ...picker }: PlaceChangeProps) {
   const { run, busy } = useAction();
   const pick = (place: Place) =>
-    run(async (store) => {
-      offerUndo(await store.change(String, (tx) => change(tx, place)));
+    run(async (database) => {
+      offerUndo(await database.change(String, (tx) => change(tx, place)));
       picker.onClose();
       onDone?.(place);
     });

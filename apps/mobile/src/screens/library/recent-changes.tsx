@@ -14,9 +14,9 @@ import {
   Text,
   timeLabel,
   TimelineRow,
-} from '../../components';
+} from '../../components/kit';
 import { useLiveQuery } from '../../hooks/use-live-query';
-import { undoWithToast } from '../../stores/actions';
+import { undoWithToast } from '../../workflows/actions';
 
 export function RecentChanges({ onClose }: { onClose: () => void }) {
   const changes = useLiveQuery(listRecentChanges, []);

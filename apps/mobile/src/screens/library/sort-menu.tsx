@@ -1,5 +1,5 @@
 // The menu that chooses a list's order.
-import { ActionMenu } from '../../components';
+import { ActionMenu } from '../../components/kit';
 
 interface SortMenuProps<Sort extends string> {
   label: string;

@@ -3,7 +3,7 @@ import Constants from 'expo-constants';
 import { Image, StyleSheet } from 'react-native';
 
 import logo from '../../../assets/logo.png';
-import { Column, ListRow, RowGroup, Screen, ScrollBody, Text } from '../../components';
+import { Column, ListRow, RowGroup, Screen, ScrollBody, Text } from '../../components/kit';
 import { space } from '../../theme';
 
 export function AboutPage() {

@@ -1,5 +1,5 @@
 // Me → Appearance: light, dark or whatever the device uses.
-import { ListRow, RowGroup, Screen, ScrollBody, type IconName } from '../../components';
+import { ListRow, RowGroup, Screen, ScrollBody, type IconName } from '../../components/kit';
 import { useSettings, type Appearance } from '../../stores/settings';
 
 const CHOICES: { appearance: Appearance; title: string; icon: IconName }[] = [

@@ -1,5 +1,6 @@
 // The Me tab: grouped rows, each opening its page beside the list or over it.
-import { Empty, ListDetail, ListRow, RowGroup, ScrollBody, TabScreen } from '../../components';
+import { Empty, ListDetail, ListRow, RowGroup, ScrollBody } from '../../components/kit';
+import { TabScreen } from '../../components/tab-screen';
 import { useDetailRoute } from '../../hooks/use-app-navigation';
 import { ME_GROUPS, type MePage } from './pages';
 

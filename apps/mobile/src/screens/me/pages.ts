@@ -1,7 +1,7 @@
 // The pages under Me, in the order and groups of its rows.
 import type { ComponentType } from 'react';
 
-import type { IconName } from '../../components';
+import type { IconName } from '../../components/kit';
 import { StatisticsPage } from '../statistics/statistics-page';
 import { AboutPage } from './about-page';
 import { AccountPage, useAccountLabel } from './account/account-page';

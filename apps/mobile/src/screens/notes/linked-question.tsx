@@ -2,10 +2,10 @@
 import { unlinkNote, type NoteLink } from '@aqb/storage';
 import { memo, useState } from 'react';
 
-import { Column, Icon, IconButton, Row, Tappable, Text } from '../../components';
+import { Column, Icon, IconButton, Row, Tappable, Text } from '../../components/kit';
 import { QuestionText } from '../../components/attempts';
 import { useAppNavigation } from '../../hooks/use-app-navigation';
-import { runAction, runChange } from '../../stores/actions';
+import { runAction, runChange } from '../../workflows/actions';
 import { switchWorkspace } from '../../stores/workspaces';
 import { radius, space, themedStyles, TOUCH_TARGET } from '../../theme';
 
@@ -21,8 +21,8 @@ export const LinkedQuestion = memo(function LinkedQuestion({ link, readOnly }: L
   const [folded, setFolded] = useState(false);
 
   const open = ({ workspaceId, bankId }: NonNullable<NoteLink['place']>) =>
-    runAction(async (store) => {
-      await switchWorkspace(store, workspaceId);
+    runAction(async (database) => {
+      await switchWorkspace(database, workspaceId);
       navigation.push('QuestionEditor', { bankId, questionId });
     });
   const source = (

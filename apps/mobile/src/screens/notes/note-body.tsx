@@ -2,7 +2,7 @@
 import { sectionsOf } from '@aqb/domain';
 import { startTransition, useDeferredValue, useMemo, useState } from 'react';
 
-import { Button, Card, Text } from '../../components';
+import { Button, Card, Text } from '../../components/kit';
 import { RichText } from '../../components/rich-text';
 
 const FIRST_SECTIONS = 4;

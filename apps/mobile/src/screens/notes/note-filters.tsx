@@ -4,7 +4,7 @@ import { listNotedQuestions, listTagsOfNotes, type NotedQuestion } from '@aqb/st
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { Chip, ChipRow, Empty, SearchField } from '../../components';
+import { Chip, ChipRow, Empty, SearchField } from '../../components/kit';
 import { TagChips } from '../../components/tags/tag-chips';
 import { useLiveQuery } from '../../hooks/use-live-query';
 import { useWorkspace } from '../../stores/workspaces';

@@ -3,9 +3,9 @@ import { clearConflictMark, deleteNote } from '@aqb/storage';
 import { useState, type ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 
-import { ActionMenu, Banner, Column, Screen } from '../../components';
+import { ActionMenu, Banner, Column, Screen } from '../../components/kit';
 import { NOTE_KINDS } from '../../components/notes/note-row';
-import { runChange } from '../../stores/actions';
+import { runChange } from '../../workflows/actions';
 import type { OpenNote, OpenNoteState } from '../../stores/notes/open-note';
 import { describeError } from '../../stores/toasts';
 import { space } from '../../theme';

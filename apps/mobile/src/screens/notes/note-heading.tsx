@@ -4,12 +4,12 @@ import { findQuestions, linkNote, listNoteLinks, tagNote, type ListedQuestion } 
 import { useRef, useState } from 'react';
 import { TextInput } from 'react-native';
 
-import { Button, Chip, Column, Empty, FailedPart, Row, Sheet } from '../../components';
+import { Button, Chip, Column, Empty, FailedPart, Row, Sheet } from '../../components/kit';
 import { GROWING, releaseToolbar } from '../../components/rich-text';
 import { TagField, type TagFieldHandle } from '../../components/tags/tag-field';
 import { useLiveQuery } from '../../hooks/use-live-query';
 import { useTags } from '../../hooks/use-tags';
-import { runAction, runChange } from '../../stores/actions';
+import { runAction, runChange } from '../../workflows/actions';
 import type { OpenNote } from '../../stores/notes/open-note';
 import { textStyles, themedStyles, TOUCH_TARGET, usePalette } from '../../theme';
 import { LinkedQuestion } from './linked-question';
@@ -106,7 +106,7 @@ function NoteTagsSheet({
   const [names, setNames] = useState(initial);
   const change = (chosen: string[]) => {
     setNames(chosen);
-    void runAction((store) => store.write(async (tx) => tagNote(tx, await note.idIn(tx), chosen)));
+    void runAction((database) => database.write(async (tx) => tagNote(tx, await note.idIn(tx), chosen)));
   };
   const close = () => {
     field.current?.finish();

@@ -1,7 +1,7 @@
 // An open note of either kind, or the reason why it cannot be shown.
 import { lazy, useEffect, useEffectEvent, type ReactNode } from 'react';
 
-import { CrashBoundary, Empty, Failed, Loading, Screen } from '../../components';
+import { CrashBoundary, Empty, Failed, Loading, Screen } from '../../components/kit';
 import { NOTE_KINDS } from '../../components/notes/note-row';
 import { useOpenNote } from '../../hooks/use-open-note';
 import { noteKey } from '../../routes/note-key';

@@ -2,7 +2,8 @@
 import { noteKindSchema, type NoteKind } from '@aqb/domain';
 import { listNotes, type NoteSummary } from '@aqb/storage';
 
-import { ActionMenu, Button, Empty, PagedList, TabScreen, TimelineRow } from '../../components';
+import { ActionMenu, Button, Empty, PagedList, TimelineRow } from '../../components/kit';
+import { TabScreen } from '../../components/tab-screen';
 import { NOTE_KINDS, NoteRow } from '../../components/notes/note-row';
 import { usePagedQuery } from '../../hooks/use-live-query';
 import { useTags } from '../../hooks/use-tags';

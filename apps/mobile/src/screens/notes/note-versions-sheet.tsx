@@ -21,9 +21,9 @@ import {
   Text,
   timeLabel,
   TimelineRow,
-} from '../../components';
+} from '../../components/kit';
 import { useLiveQuery, usePagedQuery } from '../../hooks/use-live-query';
-import { runChange } from '../../stores/actions';
+import { runChange } from '../../workflows/actions';
 import type { OpenNote } from '../../stores/notes/open-note';
 import { NoteBody } from './note-body';
 

@@ -2,11 +2,11 @@
 import type { NoteKind } from '@aqb/domain';
 import { useState } from 'react';
 
-import { Empty, ListDetail } from '../../components';
+import { Empty, ListDetail } from '../../components/kit';
 import { useDetailRoute } from '../../hooks/use-app-navigation';
 import { useWorkspaceChange } from '../../hooks/use-workspace-change';
 import { noteKey } from '../../routes/note-key';
-import { getStore } from '../../stores/database';
+import { getDatabase } from '../../stores/database';
 import { NotePane } from './note-pane';
 import { NO_FILTERS } from './note-filters';
 import { NoteTimeline } from './note-timeline';
@@ -21,7 +21,7 @@ export function NotesTab() {
   });
   const start = (kind: NoteKind) => {
     setFilters(NO_FILTERS);
-    route.open(noteKey({ kind, uuid: getStore().host.newUuid() }));
+    route.open(noteKey({ kind, uuid: getDatabase().host.newUuid() }));
   };
 
   return (

@@ -1,5 +1,5 @@
 // A sheet for choosing a question by the start of its stem.
-import { Card, Text } from '../../components';
+import { Card, Text } from '../../components/kit';
 import { SearchSheet, type SearchSheetProps } from '../../components/notes/search-sheet';
 
 interface QuestionChooserProps<Item> extends Omit<SearchSheetProps<Item>, 'searchLabel' | 'renderItem'> {

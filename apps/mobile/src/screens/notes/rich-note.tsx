@@ -1,7 +1,7 @@
 // A rich note, to read or to write in Markdown.
 import { useState } from 'react';
 
-import { IconButton, ScrollBody } from '../../components';
+import { IconButton, ScrollBody } from '../../components/kit';
 import { BesidePreview, MarkdownField, MarkdownToolbar } from '../../components/rich-text';
 import { NoteBody } from './note-body';
 import { NoteFrame, type NoteViewProps } from './note-frame';

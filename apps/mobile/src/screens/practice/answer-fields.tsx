@@ -3,7 +3,7 @@ import { isEmptyAnswer, optionLetter, withOption, type QuestionContent } from '@
 import { useRef } from 'react';
 import type { TextInput } from 'react-native';
 
-import { Button, Column, TextField } from '../../components';
+import { Button, Column, TextField } from '../../components/kit';
 import { blankLabel, OptionList } from '../../components/attempts';
 import { useShortcuts } from '../../hooks/use-shortcuts';
 import type { Answering } from './use-answering';

@@ -3,7 +3,7 @@ import { inkDepth, type Brush, type Stroke } from '@aqb/domain';
 import { useMemo, useState } from 'react';
 import { View } from 'react-native';
 
-import { Divider, IconButton, Row } from '../../components';
+import { Divider, IconButton, Row } from '../../components/kit';
 import { InkCanvas } from '../../components/ink';
 import { radius, space, themedStyles } from '../../theme';
 

@@ -3,7 +3,7 @@ import { AI_LIMITS, type MediaId } from '@aqb/domain';
 import { useRef, useState } from 'react';
 import type { TextInput } from 'react-native';
 
-import { Card, Column, IconButton, ListRow, Row, RowGroup, TextField } from '../../components';
+import { Card, Column, IconButton, ListRow, Row, RowGroup, TextField } from '../../components/kit';
 import { StoredImage } from '../../components/images';
 import { GROWING } from '../../components/rich-text';
 import { useImageAttachment } from '../../hooks/use-image-attachment';

@@ -1,7 +1,7 @@
 // A practice run: one question at a time, then its summary. The run's place is in the database, so it resumes.
 import { readRunStep } from '@aqb/storage';
 
-import { Button, Empty, Failed, Loading, Screen } from '../../components';
+import { Button, Empty, Failed, Loading, Screen } from '../../components/kit';
 import { useLiveQuery } from '../../hooks/use-live-query';
 import type { ScreenProps } from '../../routes';
 import { QuestionStep } from './question-step';

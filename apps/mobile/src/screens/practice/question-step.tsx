@@ -3,7 +3,7 @@ import { isEmptyAnswer, takesSeveralOptions, type QuestionContent } from '@aqb/d
 import type { Question } from '@aqb/storage';
 import { useState } from 'react';
 
-import { AiWarning, Column, DoubleTapGuard, ScrollBody, Text } from '../../components';
+import { AiWarning, Column, DoubleTapGuard, ScrollBody, Text } from '../../components/kit';
 import { AttemptAiActions } from '../../components/ai/attempt-ai-actions';
 import { AnswerReview, toggleFavorite, VerdictControl } from '../../components/attempts';
 import { QuestionNotes } from '../../components/notes/question-notes';
@@ -25,7 +25,7 @@ function instructionFor(content: QuestionContent): string {
   return takesSeveralOptions(content) ? 'Choose all that apply' : 'Choose one';
 }
 
-function wrongSetStanding({ inWrongSet, lastResult }: Question): string | null {
+function wrongSetStatus({ inWrongSet, lastResult }: Question): string | null {
   if (!inWrongSet) return null;
   return lastResult === 'right'
     ? 'One more right answer takes it out of the Wrong set.'
@@ -43,7 +43,7 @@ export function QuestionStep(step: StepProps) {
   const result = attempt && (attempt.verdict !== 'ungraded' || !attempt.answer) ? attempt : null;
   const handedIn = result ?? (comparing ? attempt : null);
   const content = handedIn?.content ?? step.content;
-  const standing = result && wrongSetStanding(question);
+  const wrongSetLine = result && wrongSetStatus(question);
   const Fields = FIELDS[content.type];
 
   const submit = async () => {
@@ -82,9 +82,9 @@ export function QuestionStep(step: StepProps) {
         {result && (
           <DoubleTapGuard>
             <VerdictControl attempt={result} />
-            {standing && (
+            {wrongSetLine && (
               <Text variant="secondary" style={{ paddingHorizontal: space.md }}>
-                {standing}
+                {wrongSetLine}
               </Text>
             )}
           </DoubleTapGuard>

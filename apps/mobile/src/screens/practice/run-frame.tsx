@@ -3,13 +3,13 @@ import { finishRun, moveInRun, type Run } from '@aqb/storage';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { ActionMenu, DoubleTapGuard, ProgressBar, Screen, type MenuAction } from '../../components';
+import { ActionMenu, DoubleTapGuard, ProgressBar, Screen, type MenuAction } from '../../components/kit';
 import { useShortcuts } from '../../hooks/use-shortcuts';
-import { runAction } from '../../stores/actions';
+import { runAction } from '../../workflows/actions';
 import { READING_WIDTH, space } from '../../theme';
 
 export const move = (run: Run, direction: 'next' | 'previous'): void =>
-  void runAction((store) => store.write((tx) => moveInRun(tx, run, direction)));
+  void runAction((database) => database.write((tx) => moveInRun(tx, run, direction)));
 
 interface RunFrameProps {
   run: Run;
@@ -23,7 +23,7 @@ interface RunFrameProps {
 export function RunFrame({ run, stage, actions = [], footer, children }: RunFrameProps) {
   const { id, title, index, length } = run;
   const previous = () => move(run, 'previous');
-  const finish = () => void runAction((store) => store.write((tx) => finishRun(tx, id)));
+  const finish = () => void runAction((database) => database.write((tx) => finishRun(tx, id)));
   useShortcuts({ ArrowLeft: previous, ArrowRight: () => move(run, 'next') });
 
   return (

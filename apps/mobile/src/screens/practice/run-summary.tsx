@@ -22,7 +22,7 @@ import {
   PagedList,
   Screen,
   Text,
-} from '../../components';
+} from '../../components/kit';
 import { AttemptCard, durationLabel, TallyBar } from '../../components/attempts';
 import { useAction } from '../../hooks/use-action';
 import { useAppNavigation } from '../../hooks/use-app-navigation';
@@ -70,8 +70,8 @@ export function RunSummary({ run }: { run: Run }) {
   const mistakes = totals ? totals.wrong + totals.partial : 0;
 
   const retry = () =>
-    action.run(async (store) =>
-      navigation.replace('Practice', { runId: await store.write((tx) => retryMistakes(tx, run.id)) }),
+    action.run(async (database) =>
+      navigation.replace('Practice', { runId: await database.write((tx) => retryMistakes(tx, run.id)) }),
     );
   useShortcuts({ Enter: navigation.goBack, r: mistakes > 0 ? retry : undefined });
 

@@ -4,7 +4,7 @@ import type { Attempt, Question, Run } from '@aqb/storage';
 import { useEffect } from 'react';
 import { AccessibilityInfo, Platform, StyleSheet } from 'react-native';
 
-import { Button, Column, Icon, Row, Tappable, Text, TextScale, VERDICT_LOOKS } from '../../components';
+import { Button, Column, Icon, Row, Tappable, Text, TextScale, VERDICT_LOOKS } from '../../components/kit';
 import { AiGradeButton, useAiGrade } from '../../components/ai/ai-grade';
 import { PaidStatus } from '../../components/ai/paid-status';
 import { FavoriteButton, judge, JUDGEMENTS, scoreLabel } from '../../components/attempts';

@@ -45,14 +45,14 @@ export function useAnswering({ run, question, content, attempt }: StepProps): An
   const secondsSoFar = () => Math.max(draft.value?.seconds ?? 0, attempt?.durationSec ?? 0) + lap();
 
   const storeWith = (command: typeof submitAnswer) => () =>
-    action.run((store) => {
+    action.run((database) => {
       const submission = {
         runId: run.id,
         versionId: question.versionId,
         answer,
         durationSec: secondsSoFar(),
       };
-      return store.write(async (tx) => {
+      return database.write(async (tx) => {
         await discardDraft(tx, key);
         return command(tx, submission);
       });

@@ -17,7 +17,7 @@ import {
   ScrollBody,
   VERDICT_LOOKS,
   VerdictBadge,
-} from '../../components';
+} from '../../components/kit';
 import { AttemptAiActions } from '../../components/ai/attempt-ai-actions';
 import {
   answeredLabel,

@@ -4,7 +4,7 @@ import { endOfMonth } from 'date-fns/endOfMonth';
 import { format } from 'date-fns/format';
 import { parseISO } from 'date-fns/parseISO';
 
-import { dayLabel, type Choice } from '../../components';
+import { dayLabel, type Choice } from '../../components/kit';
 
 /** `first/last`, `first` alone for ever since, or empty for any date. */
 export type DateRange = string;

@@ -4,7 +4,7 @@ import { countHistory, listHistory, listHistoryDays, type AttemptEntry } from '@
 import { parseISO } from 'date-fns/parseISO';
 import { useState } from 'react';
 
-import { ChoiceChip, Empty, PagedList, TimelineRow, VERDICT_LOOKS } from '../../components';
+import { ChoiceChip, Empty, PagedList, TimelineRow, VERDICT_LOOKS } from '../../components/kit';
 import { AttemptCard } from '../../components/attempts';
 import { useLiveQuery, usePagedQuery } from '../../hooks/use-live-query';
 import { dateChoices, daysOf, type DateRange } from './date-choices';

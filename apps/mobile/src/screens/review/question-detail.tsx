@@ -13,7 +13,7 @@ import {
   Screen,
   ScrollBody,
   VERDICT_LOOKS,
-} from '../../components';
+} from '../../components/kit';
 import { answeredLabel, FavoriteButton } from '../../components/attempts';
 import { QuestionNotes } from '../../components/notes/question-notes';
 import { QuestionView } from '../../components/questions';

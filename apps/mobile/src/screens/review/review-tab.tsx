@@ -1,5 +1,5 @@
 // The Review tab: wrong questions, favourites and past attempts, each with its detail.
-import { Column, Empty, ListDetail, SegmentedControl } from '../../components';
+import { Column, Empty, ListDetail, SegmentedControl } from '../../components/kit';
 import { useDetailRoute } from '../../hooks/use-app-navigation';
 import { useWorkspaceChange } from '../../hooks/use-workspace-change';
 import type { ScreenProps } from '../../routes';

@@ -3,7 +3,7 @@ import type { QuestionFilter } from '@aqb/domain';
 import { findQuestions, type ListedQuestion } from '@aqb/storage';
 import { useState } from 'react';
 
-import { Empty, IconButton, PagedList } from '../../components';
+import { Empty, IconButton, PagedList } from '../../components/kit';
 import { ExportSheet } from '../../components/export-sheet';
 import { QuestionCard } from '../../components/questions/question-card';
 import { usePagedQuery } from '../../hooks/use-live-query';

@@ -3,7 +3,8 @@ import { counted, type PracticeSource } from '@aqb/domain';
 import { listBanks } from '@aqb/storage';
 import { useState, type ReactNode } from 'react';
 
-import { Button, ChipRow, ChoiceChip, TabScreen } from '../../components';
+import { Button, ChipRow, ChoiceChip } from '../../components/kit';
+import { TabScreen } from '../../components/tab-screen';
 import { useAppNavigation, type DetailRoute } from '../../hooks/use-app-navigation';
 import { useLiveQuery } from '../../hooks/use-live-query';
 

@@ -2,7 +2,7 @@
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { BarChart } from 'react-native-gifted-charts';
 
-import { Text } from '../../components';
+import { Text } from '../../components/kit';
 import { textStyles, usePalette, type Tone } from '../../theme';
 
 export interface BarsProps {

@@ -2,7 +2,7 @@
 import { lazy, Suspense, useState } from 'react';
 import { View } from 'react-native';
 
-import { Card, Column, Text } from '../../components';
+import { Card, Column, Text } from '../../components/kit';
 import type { BarsProps } from './bars';
 
 const Bars = lazy(async () => ({ default: (await import('./bars')).Bars }));

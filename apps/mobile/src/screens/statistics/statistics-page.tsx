@@ -26,7 +26,7 @@ import {
   ScrollBody,
   SegmentedControl,
   Text,
-} from '../../components';
+} from '../../components/kit';
 import { TallyBar } from '../../components/attempts';
 import { useLiveQuery } from '../../hooks/use-live-query';
 import { useWorkspaces } from '../../stores/workspaces';

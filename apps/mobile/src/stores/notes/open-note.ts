@@ -16,7 +16,7 @@ import {
   saveNoteText,
   type Note,
   type NoteAddress,
-  type Store,
+  type Database,
   type Transaction,
 } from '@aqb/storage';
 import { createStore } from 'zustand';
@@ -60,13 +60,13 @@ export class OpenNote {
   private isNew = false;
 
   /** Every view of one note shares one of these. */
-  static at(store: Store, address: NoteAddress): OpenNote {
+  static at(database: Database, address: NoteAddress): OpenNote {
     const known = openNotes.get(address.uuid);
-    return known?.store === store ? known : new OpenNote(store, address);
+    return known?.database === database ? known : new OpenNote(database, address);
   }
 
   private constructor(
-    private readonly store: Store,
+    private readonly database: Database,
     address: NoteAddress,
   ) {
     this.state = createStore<OpenNoteState>(() => ({
@@ -84,7 +84,7 @@ export class OpenNote {
     this.holders++;
     if (!this.unsubscribe) {
       openNotes.set(this.state.getState().address.uuid, this);
-      this.unsubscribe = this.store.subscribe((tables) => {
+      this.unsubscribe = this.database.subscribe((tables) => {
         if (!NOTE_TABLES.some((table) => tables.has(table))) return;
         void this.read({ page: tables.has('noteElements') && !this.ownWrites.has(tables) });
       });
@@ -126,7 +126,7 @@ export class OpenNote {
   async read({ page: withPage } = { page: true }): Promise<void> {
     const { uuid } = this.state.getState().address;
     try {
-      const { stored, page } = await this.store.read(async (db) => {
+      const { stored, page } = await this.database.read(async (db) => {
         const note = await findNote(db, uuid);
         return {
           stored: note,
@@ -176,7 +176,7 @@ export class OpenNote {
     const edits = [...this.waitingEdits.values()];
     const textChanged = !sameNoteText(text, this.base);
     const save = { base: this.base, text, startsEdit: this.startsEdit };
-    const { copy, keptBoth } = await this.store.write(async (tx) => {
+    const { copy, keptBoth } = await this.database.write(async (tx) => {
       this.ownWrites.add(tx.tablesWritten);
       const id = await ensureNote(tx, address);
       const holderId = textChanged ? await saveNoteText(tx, id, save) : id;
@@ -209,6 +209,7 @@ export class OpenNote {
     this.unsubscribe();
     this.unsubscribe = undefined;
     openNotes.delete(address.uuid);
-    if (this.isNew && stored) this.store.write((tx) => discardNoteIfBlank(tx, address.uuid)).catch(showError);
+    if (this.isNew && stored)
+      this.database.write((tx) => discardNoteIfBlank(tx, address.uuid)).catch(showError);
   }
 }

@@ -5,7 +5,7 @@ import {
   type PortableRecord,
   RECORD_KINDS,
   type RecordKind,
-  shellOf,
+  tombstoneOf,
 } from '@aqb/domain';
 import { eq } from 'drizzle-orm';
 
@@ -73,7 +73,7 @@ async function empty(tx: Db, userId: string, doomed: IdsByKind, freed: Freed): P
         .select({ id, record, ...Freed.COLUMNS })
         .from(syncRecords)
         .where(these)) {
-        const shell = JSON.stringify(shellOf(JSON.parse(row.record) as PortableRecord));
+        const shell = JSON.stringify(tombstoneOf(JSON.parse(row.record) as PortableRecord));
         await tx
           .update(syncRecords)
           .set({ purged: true, media: null, record: shell })

@@ -123,7 +123,7 @@ it.each(SEEDS)('three devices converge and lose nothing, with seed %i', async (s
   const user = await server.signUp();
   const devices = await Promise.all([0, 1, 2].map(() => openSyncDevice(user)));
   for (const { clock } of devices) clock.offset = choose([0, -3_600_000, 3_600_000, 365 * 86_400_000]);
-  await devices[0].store.write(async (tx) => {
+  await devices[0].database.write(async (tx) => {
     for (const kind of ['rich', 'paper']) await storage.createNote(tx, 1, kind);
     for (const name of ['A', 'B']) {
       await storage.addQuestions(tx, { bankId: await storage.createBank(tx, 1, name), folderId: null }, [
@@ -142,8 +142,8 @@ it.each(SEEDS)('three devices converge and lose nothing, with seed %i', async (s
   };
   const world = { words: 0, attempts: 0, noteWords: [] };
   for (let step = 0; step < STEPS; step++) {
-    const { store, sync } = choose(devices);
-    const act = () => store.write((tx) => choose(actionsFor(tx, choose, world))());
+    const { database, sync } = choose(devices);
+    const act = () => database.write((tx) => choose(actionsFor(tx, choose, world))());
     await choose([act, act, act, () => sync({ network })])().catch((error) => {
       if (!(error instanceof Refusal)) throw error;
     });
@@ -153,10 +153,12 @@ it.each(SEEDS)('three devices converge and lose nothing, with seed %i', async (s
     for (const device of [...devices, ...devices, ...devices]) await device.sync();
     const fresh = await openSyncDevice(user);
     await fresh.sync();
-    const [state, ...others] = await Promise.all([...devices, fresh].map(({ store }) => visibleState(store)));
+    const [state, ...others] = await Promise.all(
+      [...devices, fresh].map(({ database }) => visibleState(database)),
+    );
     for (const other of others) expect(other).toEqual(state);
-    for (const { store } of devices)
-      expect(await store.read((db) => db.all(raw('PRAGMA foreign_key_check')))).toEqual([]);
+    for (const { database } of devices)
+      expect(await database.read((db) => db.all(raw('PRAGMA foreign_key_check')))).toEqual([]);
     return state;
   }
 
@@ -165,8 +167,8 @@ it.each(SEEDS)('three devices converge and lose nothing, with seed %i', async (s
   for (const { stem, searchText } of questions) expect(searchText).toContain(stem.toLowerCase());
 
   // Text in a deleted note is not lost as long as some device can bring it back.
-  for (const { store } of devices) {
-    await store.write(async (tx) => {
+  for (const { database } of devices) {
+    await database.write(async (tx) => {
       for (const { id, kind } of await storage.listTrash(tx))
         if (kind === 'notes') await storage.restoreFromTrash(tx, id);
     });

@@ -14,9 +14,9 @@ let server, user, one, two;
 beforeAll(async () => void (server = await startTestServer()));
 afterAll(() => server.close());
 
-const write = (device, work) => device.store.write(work);
+const write = (device, work) => device.database.write(work);
 const idOf = (device, table, name) =>
-  device.store.read((db) =>
+  device.database.read((db) =>
     db.value(
       table === 'questions'
         ? sql`SELECT questionId FROM questionVersions WHERE content ->> 'stem' LIKE ${`${name}%`}`
@@ -74,14 +74,15 @@ const emptyTrash = (device) =>
       (await storage.listTrash(tx)).map(({ id }) => id),
     ),
   );
-const storeImage = (device) => storage.storeMedia(device.store, new TextEncoder().encode(user.email), 'png');
+const storeImage = (device) =>
+  storage.storeMedia(device.database, new TextEncoder().encode(user.email), 'png');
 const onServer = async () => JSON.stringify((await user.get(API_PATHS.syncPull)).body);
 const stemsOf = ({ questions }) => questions.map(({ stem }) => stem).sort();
 
 /** Syncs the devices in turn, twice, and returns what all of them then show. */
 async function settle(...devices) {
   for (const device of [...devices, ...devices]) await device.sync();
-  const [state, ...others] = await Promise.all(devices.map(({ store }) => visibleState(store)));
+  const [state, ...others] = await Promise.all(devices.map(({ database }) => visibleState(database)));
   for (const other of others) expect(other).toEqual(state);
   return state;
 }
@@ -104,8 +105,8 @@ beforeEach(async () => {
 
 it("drops a second device's untouched starter workspace", async () => {
   await settle(one, two);
-  for (const { store } of [one, two])
-    expect(await store.read(storage.listWorkspaces)).toMatchObject([{ bankCount: 1 }]);
+  for (const { database } of [one, two])
+    expect(await database.read(storage.listWorkspaces)).toMatchObject([{ bankCount: 1 }]);
 });
 
 it('keeps a delete when a device returns after 45 days', async () => {
@@ -261,8 +262,8 @@ it('purges a deleted bank on the server, and brings it back whole when it is res
   await three.sync();
   await restoreLatest(one);
   expect(stemsOf(await settle(one, two, three))).toEqual(['Q', `Secret ![](${image})`]);
-  for (const { store } of [two, three])
-    expect(await store.host.files.exists(storage.mediaPath(image))).toBe(true);
+  for (const { database } of [two, three])
+    expect(await database.host.files.exists(storage.mediaPath(image))).toBe(true);
 });
 
 it.each(['deleter', 'writer'])('leaves unseen work in Trash when the %s syncs first', async (first) => {
@@ -272,13 +273,13 @@ it.each(['deleter', 'writer'])('leaves unseen work in Trash when the %s syncs fi
   await answer(two, 'B');
   const order = first === 'deleter' ? [one, two] : [two, one];
   expect(await settle(...order)).toMatchObject({ banks: [], attempts: [{ verdict: 'wrong' }] });
-  expect(await two.store.read(storage.listTrash)).toMatchObject([{ kind: 'banks', questionCount: 201 }]);
+  expect(await two.database.read(storage.listTrash)).toMatchObject([{ kind: 'banks', questionCount: 201 }]);
   await restoreLatest(two);
   expect((await settle(two, one)).questions).toHaveLength(201);
 });
 
 it('sends again what it alone has of a question that another device moved out of a deleted bank', async () => {
-  const [workspace] = await two.store.read(storage.listWorkspaces);
+  const [workspace] = await two.database.read(storage.listWorkspaces);
   const bankId = await write(two, (tx) => storage.createBank(tx, workspace.id, 'Maths'));
   const ids = [await q(two)];
   await write(two, (tx) => storage.moveQuestions(tx, { ids }, { bankId, folderId: null }));
@@ -339,7 +340,7 @@ it('sends again the pages that the server has held for too long', async () => {
 });
 
 it('fills an emptied server again', async () => {
-  const before = await visibleState(one.store);
+  const before = await visibleState(one.database);
   await server.backend.db.delete(syncRecords);
   await server.backend.db.delete(syncPushes);
   expect(await settle(one, two, await openSyncDevice(user))).toEqual(before);
@@ -363,14 +364,14 @@ it('reports a refused record and syncs the rest', async () => {
   await add(one, 'R');
   await one.sync();
   await two.sync();
-  expect(stemsOf(await visibleState(two.store))).toEqual(['Q', 'R']);
-  expect(await one.store.read(storage.readSyncStatus)).toMatchObject({
+  expect(stemsOf(await visibleState(two.database))).toEqual(['Q', 'R']);
+  expect(await one.database.read(storage.readSyncStatus)).toMatchObject({
     refused: 1,
     refusal: expect.stringContaining('notes.kind'),
   });
   await write(one, (tx) => tx.update('notes', raw('TRUE'), { kind: 'rich' }));
   await one.sync();
-  expect(await one.store.read(storage.readSyncStatus)).toMatchObject({ refused: 0 });
+  expect(await one.database.read(storage.readSyncStatus)).toMatchObject({ refused: 0 });
 });
 
 it('refuses a push past the storage limit until something is deleted', async () => {
@@ -414,7 +415,7 @@ it('carries more than a page of records, from where a dropped connection left of
     for (let tries = 0; tries < 4; tries++)
       await device.sync({ network: dropsEvery(period) }).catch(() => {});
   }
-  expect((await visibleState(two.store)).questions).toHaveLength(2_101);
+  expect((await visibleState(two.database)).questions).toHaveLength(2_101);
 });
 
 it('lets the learner work between the slices of a large pull, and finishes one that was cut off', async () => {
@@ -422,16 +423,16 @@ it('lets the learner work between the slices of a large pull, and finishes one t
   await write(one, (tx) => storage.mergeQuestions(tx, [[ids.at(-1), ids[0]]]));
   await one.sync();
   const count = (db) => db.count(raw('SELECT count(*) FROM questionSearch'));
-  const turn = two.store.write.bind(two.store);
-  two.store.write = async (work) => {
-    if ((await two.store.read(count)) > 1) throw new Error('Closed');
-    const [written] = await Promise.all([turn(work), two.store.read(count)]);
+  const turn = two.database.write.bind(two.database);
+  two.database.write = async (work) => {
+    if ((await two.database.read(count)) > 1) throw new Error('Closed');
+    const [written] = await Promise.all([turn(work), two.database.read(count)]);
     return written;
   };
   await expect(two.sync()).rejects.toThrow('Closed');
-  two.store.write = turn;
-  expect(await two.store.read(count)).toBeLessThan(600);
-  expect(await two.store.read((db) => db.all(raw('PRAGMA foreign_key_check')))).toEqual([]);
+  two.database.write = turn;
+  expect(await two.database.read(count)).toBeLessThan(600);
+  expect(await two.database.read((db) => db.all(raw('PRAGMA foreign_key_check')))).toEqual([]);
   await add(two, 'Meanwhile');
   expect((await settle(two, one)).questions).toHaveLength(1_101);
 });

@@ -2,8 +2,8 @@
 import { counted, LIMITS } from '@aqb/domain';
 import { type Bank, deleteBank, duplicateBank, mergeBank, moveBank, readBank } from '@aqb/storage';
 
-import { ListRow, type MenuAction, RowGroup, Sheet, Text } from '../../../components';
-import { runChange } from '../../../stores/actions';
+import { ListRow, type MenuAction, RowGroup, Sheet, Text } from '../../../components/kit';
+import { runChange } from '../../../workflows/actions';
 import { askToConfirm } from '../../../stores/dialogs';
 import { showToast } from '../../../stores/toasts';
 import { useWorkspaces } from '../../../stores/workspaces';

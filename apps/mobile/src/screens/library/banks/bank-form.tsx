@@ -3,9 +3,9 @@ import { bankDescriptionSchema, bankNameSchema } from '@aqb/domain';
 import { type Bank, createBank, describeBank } from '@aqb/storage';
 import { useState } from 'react';
 
-import { Button, Sheet, TextField } from '../../../components';
+import { Button, Sheet, TextField } from '../../../components/kit';
 import { useAction } from '../../../hooks/use-action';
-import { offerUndo } from '../../../stores/actions';
+import { offerUndo } from '../../../workflows/actions';
 import { askToConfirm } from '../../../stores/dialogs';
 import { useWorkspace } from '../../../stores/workspaces';
 
@@ -29,16 +29,16 @@ export function BankForm({ bank, onCreated, onClose }: BankFormProps) {
   function save() {
     setSubmitted(true);
     if (nameError || descriptionError) return;
-    void run(async (store) => {
+    void run(async (database) => {
       if (bank) {
         offerUndo(
-          await store.change(`Edited bank “${name.trim()}”`, (tx) =>
+          await database.change(`Edited bank “${name.trim()}”`, (tx) =>
             describeBank(tx, bank.id, name, description),
           ),
         );
         return onClose();
       }
-      const created = await store.change(`Created bank “${name.trim()}”`, (tx) =>
+      const created = await database.change(`Created bank “${name.trim()}”`, (tx) =>
         createBank(tx, workspace.id, name, description),
       );
       onClose();

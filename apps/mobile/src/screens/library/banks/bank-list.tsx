@@ -14,11 +14,11 @@ import {
   type MenuAction,
   PagedList,
   Row,
-  TabScreen,
   Tappable,
   Text,
   TextScale,
-} from '../../../components';
+} from '../../../components/kit';
+import { TabScreen } from '../../../components/tab-screen';
 import { UnfinishedRuns } from '../../../components/attempts';
 import { useAppNavigation, type DetailRoute } from '../../../hooks/use-app-navigation';
 import { useLiveQuery } from '../../../hooks/use-live-query';

@@ -2,7 +2,7 @@
 import type { QuestionFilter } from '@aqb/domain';
 import type { Bank } from '@aqb/storage';
 
-import { ActionMenu } from '../../../components';
+import { ActionMenu } from '../../../components/kit';
 import { askForFolder } from '../../../components/places/ask-for-folder';
 import { useAppNavigation } from '../../../hooks/use-app-navigation';
 import { bankActions } from '../banks/bank-actions';

@@ -4,7 +4,7 @@ import { listTagsInUse, type Tag } from '@aqb/storage';
 import { useEffect } from 'react';
 import { StyleSheet } from 'react-native';
 
-import { Chip, ChipRow, Column, IconButton, Row, SearchField } from '../../../components';
+import { Chip, ChipRow, Column, IconButton, Row, SearchField } from '../../../components/kit';
 import { TagChips } from '../../../components/tags/tag-chips';
 import { useLiveQuery } from '../../../hooks/use-live-query';
 import { type Scope, setNarrowing, useLibraryView, useNarrowing } from '../../../stores/library';

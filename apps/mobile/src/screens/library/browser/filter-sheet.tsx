@@ -2,7 +2,7 @@
 import { counted } from '@aqb/domain';
 import { countQuestions, listTagsInUse } from '@aqb/storage';
 
-import { Button, ButtonRow, Chip, FailedPart, SegmentedControl, Sheet } from '../../../components';
+import { Button, ButtonRow, Chip, FailedPart, SegmentedControl, Sheet } from '../../../components/kit';
 import { useLiveQuery } from '../../../hooks/use-live-query';
 import { type Scope, setNarrowing } from '../../../stores/library';
 import { ChipGroup, TagChoices } from '../tags/tag-choices';

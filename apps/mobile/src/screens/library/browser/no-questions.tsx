@@ -1,5 +1,5 @@
 // What an empty list of questions says, which depends on why it is empty.
-import { Button, Empty } from '../../../components';
+import { Button, Empty } from '../../../components/kit';
 import { useAppNavigation } from '../../../hooks/use-app-navigation';
 import { openFolder, type Scope, setNarrowing } from '../../../stores/library';
 import { hasFilters } from './narrowing';

@@ -4,12 +4,12 @@ import { type Bank, reorderQuestions, type Spot } from '@aqb/storage';
 import { useMemo, useState } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
-import { Button, ButtonRow, Column, IconButton, Row, Screen, TextScale } from '../../../components';
+import { Button, ButtonRow, Column, IconButton, Row, Screen, TextScale } from '../../../components/kit';
 import { useAction } from '../../../hooks/use-action';
 import { useAppNavigation, type DetailRoute } from '../../../hooks/use-app-navigation';
 import { useTags } from '../../../hooks/use-tags';
 import { ALL_BANKS } from '../../../routes';
-import { offerUndo } from '../../../stores/actions';
+import { offerUndo } from '../../../workflows/actions';
 import { openFolder, useLibraryView } from '../../../stores/library';
 import { useWorkspace } from '../../../stores/workspaces';
 import { space } from '../../../theme';
@@ -62,9 +62,9 @@ export function QuestionBrowser({ bank, route }: { bank?: Bank; route: DetailRou
     selecting.stop();
   };
   const place = ({ selection, count }: Chosen, spot: Spot) =>
-    run(async (store) => {
+    run(async (database) => {
       offerUndo(
-        await store.change(`Reordered ${counted(count, 'question')}`, (tx) =>
+        await database.change(`Reordered ${counted(count, 'question')}`, (tx) =>
           reorderQuestions(tx, selection, spot),
         ),
       );

@@ -4,7 +4,7 @@ import type { Tag } from '@aqb/storage';
 import type { ReactElement } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
-import { Button, Chip, PagedList, Row, Text, TextScale } from '../../../components';
+import { Button, Chip, PagedList, Row, Text, TextScale } from '../../../components/kit';
 import { QuestionCard } from '../../../components/questions/question-card';
 import { space, TOUCH_TARGET } from '../../../theme';
 import type { QuestionPages, QuestionRow } from './use-question-pages';

@@ -3,15 +3,15 @@ import { counted, editPrice, LIMITS } from '@aqb/domain';
 import { discardDraft, readDraft } from '@aqb/storage';
 import { z } from 'zod';
 
-import { Banner, Button, Column, Failed, Loading, Sheet, TextField } from '../../../components';
+import { Banner, Button, Column, Failed, Loading, Sheet, TextField } from '../../../components/kit';
 import { AiNotice } from '../../../components/ai/ai-notice';
 import { PaidStatus } from '../../../components/ai/paid-status';
 import { ChangePreview } from '../../../components/questions/change-preview';
 import { useDraft } from '../../../hooks/use-draft';
 import { useLiveQuery } from '../../../hooks/use-live-query';
 import { usePaidAction } from '../../../hooks/use-paid-action';
-import { runAction } from '../../../stores/actions';
-import { editPreviewKey, editPreviewSchema, previewAiEdit } from '../../../stores/ai';
+import { runAction } from '../../../workflows/actions';
+import { editPreviewKey, editPreviewSchema, previewAiEdit } from '../../../workflows/ai';
 import { useWorkspace } from '../../../stores/workspaces';
 import type { Chosen } from '../browser/use-selection';
 
@@ -37,7 +37,7 @@ export function AiEditSheet({ chosen, onClose }: AiEditSheetProps) {
 
   const finish = () => {
     onClose();
-    void runAction((store) => store.write((tx) => discardDraft(tx, key)));
+    void runAction((database) => database.write((tx) => discardDraft(tx, key)));
   };
   const notice = (
     <Column>
@@ -67,8 +67,8 @@ function RequestForm({ chosen: { selection, count }, onClose }: AiEditSheetProps
   const workspaceId = useWorkspace().id;
   const draft = useDraft('ai-edit-request', promptSchema);
   const prompt = draft.value ?? '';
-  const edit = usePaidAction((store) =>
-    previewAiEdit(store, workspaceId, selection, prompt).then(draft.discard),
+  const edit = usePaidAction((database) =>
+    previewAiEdit(database, workspaceId, selection, prompt).then(draft.discard),
   );
   const tooMany = count > LIMITS.editedQuestions;
   const ready = !edit.unavailable && !tooMany && count > 0 && prompt.trim() !== '';

@@ -22,9 +22,9 @@ import {
   Tappable,
   Text,
   TextScale,
-} from '../../../components';
+} from '../../../components/kit';
 import { useAction } from '../../../hooks/use-action';
-import { offerUndo } from '../../../stores/actions';
+import { offerUndo } from '../../../workflows/actions';
 import { TOUCH_TARGET } from '../../../theme';
 import type { Chosen } from '../browser/use-selection';
 import { PlaceChange } from '../place-change';
@@ -50,8 +50,8 @@ export function BulkBar({ chosen, bank, folderId, openSheet, onReorder, onDone }
   const here = bank ? { bankId: bank.id, folderId: folderId ?? null } : null;
 
   const change = (verb: string, work: (tx: Transaction) => Promise<number>) =>
-    run(async (store) => {
-      offerUndo(await store.change((changed) => `${verb} ${questions(changed)}`, work));
+    run(async (database) => {
+      offerUndo(await database.change((changed) => `${verb} ${questions(changed)}`, work));
       onDone();
     });
   const star = (favorite: boolean) =>

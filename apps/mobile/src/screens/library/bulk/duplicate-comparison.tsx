@@ -14,13 +14,13 @@ import {
   Row,
   Sheet,
   Text,
-} from '../../../components';
+} from '../../../components/kit';
 import { QuestionDiff, QuestionView } from '../../../components/questions';
 import { TagBadges } from '../../../components/tags/tag-badges';
 import { useAction } from '../../../hooks/use-action';
 import { useLiveQuery } from '../../../hooks/use-live-query';
 import { useTags } from '../../../hooks/use-tags';
-import { offerUndo } from '../../../stores/actions';
+import { offerUndo } from '../../../workflows/actions';
 
 export const describeMerge = (count: number): string => `Merged ${counted(count, 'duplicate')}`;
 
@@ -43,8 +43,8 @@ export function DuplicateComparison({ ids, onClose }: { ids: readonly number[]; 
   const merging = ids.filter((id) => id !== keptId && !sparedIds.includes(id));
 
   const merge = () =>
-    run(async (store) => {
-      offerUndo(await store.change(describeMerge, (tx) => mergeQuestions(tx, [[keptId, ...merging]])));
+    run(async (database) => {
+      offerUndo(await database.change(describeMerge, (tx) => mergeQuestions(tx, [[keptId, ...merging]])));
       onClose();
     });
 

@@ -2,10 +2,10 @@
 import { counted, type QuestionFilter, summarizeRichText } from '@aqb/domain';
 import { type DuplicateGroup, findDuplicates, mergeQuestions, readQuestion } from '@aqb/storage';
 
-import { Badge, Button, Card, Empty, PagedList, Row, Sheet, Text } from '../../../components';
+import { Badge, Button, Card, Empty, PagedList, Row, Sheet, Text } from '../../../components/kit';
 import { useAction } from '../../../hooks/use-action';
 import { useLiveQuery } from '../../../hooks/use-live-query';
-import { offerUndo } from '../../../stores/actions';
+import { offerUndo } from '../../../workflows/actions';
 import { useSheet } from '../use-sheet';
 import { describeMerge, DuplicateComparison } from './duplicate-comparison';
 
@@ -36,7 +36,9 @@ export function DuplicateList({ filter, onClose }: { filter: QuestionFilter; onC
   const identical = groups.data?.filter((group) => group.identical).map(({ ids }) => ids) ?? [];
 
   const mergeIdentical = () =>
-    run(async (store) => offerUndo(await store.change(describeMerge, (tx) => mergeQuestions(tx, identical))));
+    run(async (database) =>
+      offerUndo(await database.change(describeMerge, (tx) => mergeQuestions(tx, identical))),
+    );
   const footer = identical.length > 0 && (
     <>
       <Text variant="secondary" centered>

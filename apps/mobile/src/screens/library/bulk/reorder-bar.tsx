@@ -1,7 +1,7 @@
 // The footer while questions wait for their new spot in the bank's order.
 import type { Spot } from '@aqb/storage';
 
-import { Button, ButtonRow, Text } from '../../../components';
+import { Button, ButtonRow, Text } from '../../../components/kit';
 
 export function ReorderBar({ busy, onPlace }: { busy: boolean; onPlace: (spot: Spot) => void }) {
   return (

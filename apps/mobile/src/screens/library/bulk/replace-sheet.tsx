@@ -3,7 +3,7 @@ import { counted, REPLACEABLE_PARTS, type ReplaceablePart, type Replacement, tog
 import { previewReplacement, type ProposedEdit } from '@aqb/storage';
 import { useState } from 'react';
 
-import { Button, Checkbox, Chip, Row, Sheet, TextField } from '../../../components';
+import { Button, Checkbox, Chip, Row, Sheet, TextField } from '../../../components/kit';
 import { ChangePreview } from '../../../components/questions/change-preview';
 import { useAction } from '../../../hooks/use-action';
 import type { Chosen } from '../browser/use-selection';
@@ -43,7 +43,9 @@ export function ReplaceSheet({
   };
   const preview = () =>
     ready &&
-    run(async (store) => setEdits(await store.read((db) => previewReplacement(db, selection, replacement))));
+    run(async (database) =>
+      setEdits(await database.read((db) => previewReplacement(db, selection, replacement))),
+    );
   const backToForm = () => setEdits(undefined);
 
   if (edits?.length) {

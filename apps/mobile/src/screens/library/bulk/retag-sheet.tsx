@@ -3,11 +3,11 @@ import { counted, toggled } from '@aqb/domain';
 import { listTagsOnSelection, retagQuestions } from '@aqb/storage';
 import { useRef, useState } from 'react';
 
-import { Button, FailedPart, Sheet } from '../../../components';
+import { Button, FailedPart, Sheet } from '../../../components/kit';
 import { TagField, type TagFieldHandle } from '../../../components/tags/tag-field';
 import { useAction } from '../../../hooks/use-action';
 import { useLiveQuery } from '../../../hooks/use-live-query';
-import { offerUndo } from '../../../stores/actions';
+import { offerUndo } from '../../../workflows/actions';
 import { showToast } from '../../../stores/toasts';
 import type { BulkSheetProps } from '../browser/use-selection';
 import { TagChoices } from '../tags/tag-choices';
@@ -20,12 +20,12 @@ export function RetagSheet({ chosen: { selection, count }, onDone, onClose }: Bu
   const { data: present = [], error, reload } = useLiveQuery((db) => listTagsOnSelection(db, selection), []);
 
   const apply = () =>
-    run(async (store) => {
+    run(async (database) => {
       const add = field.current?.finish() ?? names;
       if (add.length + remove.length === 0) return showToast('Type a tag to add, or choose one to remove.');
       const verb = remove.length === 0 ? 'Tagged' : add.length === 0 ? 'Untagged' : 'Retagged';
       offerUndo(
-        await store.change(
+        await database.change(
           (changed: number) => `${verb} ${counted(changed, 'question')}`,
           (tx) => retagQuestions(tx, selection, { add, remove }),
         ),

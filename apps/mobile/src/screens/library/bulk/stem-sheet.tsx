@@ -4,11 +4,11 @@ import { addToStems } from '@aqb/storage';
 import { useState } from 'react';
 import { z } from 'zod';
 
-import { Button, SegmentedControl, Sheet } from '../../../components';
+import { Button, SegmentedControl, Sheet } from '../../../components/kit';
 import { MarkdownField, MarkdownToolbar } from '../../../components/rich-text';
 import { useAction } from '../../../hooks/use-action';
 import { useDraft } from '../../../hooks/use-draft';
-import { offerUndo } from '../../../stores/actions';
+import { offerUndo } from '../../../workflows/actions';
 import { describeError } from '../../../stores/toasts';
 import type { BulkSheetProps } from '../browser/use-selection';
 
@@ -25,10 +25,10 @@ export function StemSheet({ chosen: { selection, count }, onDone, onClose }: Bul
   const passage = draft.value ?? '';
 
   const add = () =>
-    run(async (store) => {
+    run(async (database) => {
       try {
         offerUndo(
-          await store.change(
+          await database.change(
             (changed: number) => `Added to ${counted(changed, 'stem')}`,
             (tx) => addToStems(tx, selection, passage, side),
           ),

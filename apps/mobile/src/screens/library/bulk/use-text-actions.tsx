@@ -1,5 +1,5 @@
 // Actions on the text of questions, offered both for a selection and for everything that a list shows.
-import type { MenuAction } from '../../../components';
+import type { MenuAction } from '../../../components/kit';
 import { ExportSheet } from '../../../components/export-sheet';
 import type { Chosen } from '../browser/use-selection';
 import type { OpenSheet } from '../use-sheet';

@@ -15,7 +15,7 @@ import {
   ProgressBar,
   Row,
   Text,
-} from '../../../components';
+} from '../../../components/kit';
 import { useAppNavigation } from '../../../hooks/use-app-navigation';
 import { useLiveQuery } from '../../../hooks/use-live-query';
 import { space } from '../../../theme';

@@ -3,7 +3,7 @@ import { contentOf, editDraftSchema, LIMITS, type QuestionEdit, withType } from 
 import { readBank, readEditable } from '@aqb/storage';
 import { useState } from 'react';
 
-import { Button, Empty, Failed, Loading, Screen } from '../../../components';
+import { Button, Empty, Failed, Loading, Screen } from '../../../components/kit';
 import { newOptionKey } from '../../../components/questions';
 import { useAppNavigation, useGoToTab } from '../../../hooks/use-app-navigation';
 import { useDraft } from '../../../hooks/use-draft';

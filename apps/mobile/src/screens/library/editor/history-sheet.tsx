@@ -4,7 +4,7 @@ import type { Question } from '@aqb/storage';
 import { useState } from 'react';
 import { View } from 'react-native';
 
-import { ScrollBody, SegmentedControl, Sheet, Text } from '../../../components';
+import { ScrollBody, SegmentedControl, Sheet, Text } from '../../../components/kit';
 import { QuestionNotes } from '../../../components/notes/question-notes';
 import { space } from '../../../theme';
 import { AttemptList } from './attempt-list';

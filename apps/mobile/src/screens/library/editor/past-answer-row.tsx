@@ -2,7 +2,7 @@
 import { summarizeRichText } from '@aqb/domain';
 import type { PastAnswer } from '@aqb/storage';
 
-import { Beside, dayLabel, Icon, Row, Text, timeLabel, VerdictBadge } from '../../../components';
+import { Beside, dayLabel, Icon, Row, Text, timeLabel, VerdictBadge } from '../../../components/kit';
 
 /** Options go by their text, since their letters may have changed. */
 function answerInWords({ answer, content }: PastAnswer): string {

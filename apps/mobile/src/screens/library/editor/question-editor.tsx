@@ -3,14 +3,14 @@ import { type QuestionContent, type QuestionEdit, type QuestionListing } from '@
 import { deleteQuestions, duplicateQuestion, type Question } from '@aqb/storage';
 import { useDeferredValue, useRef, useState } from 'react';
 
-import { ActionMenu, Banner, Button, Card, Column, Screen, Text } from '../../../components';
+import { ActionMenu, Banner, Button, Card, Column, Screen, Text } from '../../../components/kit';
 import { PlaceField } from '../../../components/places/place-field';
 import { QuestionForm, QuestionView } from '../../../components/questions';
 import { BesidePreview, MarkdownToolbar } from '../../../components/rich-text';
 import { TagField, type TagFieldHandle } from '../../../components/tags/tag-field';
 import { useAppNavigation } from '../../../hooks/use-app-navigation';
 import { useShortcuts } from '../../../hooks/use-shortcuts';
-import { runChange } from '../../../stores/actions';
+import { runChange } from '../../../workflows/actions';
 import { askToConfirm } from '../../../stores/dialogs';
 import { HistorySheet } from './history-sheet';
 import { QuestionStepper } from './question-stepper';

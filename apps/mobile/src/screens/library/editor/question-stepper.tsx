@@ -2,7 +2,7 @@
 import { counted, type QuestionListing } from '@aqb/domain';
 import { neighboursOf, type Question } from '@aqb/storage';
 
-import { Button, IconButton, Row, TextScale } from '../../../components';
+import { Button, IconButton, Row, TextScale } from '../../../components/kit';
 import { useLiveQuery } from '../../../hooks/use-live-query';
 import { useWorkspace } from '../../../stores/workspaces';
 import { space } from '../../../theme';

@@ -2,10 +2,10 @@
 import { counted } from '@aqb/domain';
 import { type AnswerRecord, readAnswerRecord, regradeAttempts } from '@aqb/storage';
 
-import { Banner, Button, Card, Column, Failed, Loading, Sheet, Text } from '../../../components';
+import { Banner, Button, Card, Column, Failed, Loading, Sheet, Text } from '../../../components/kit';
 import { useAction } from '../../../hooks/use-action';
 import { useLiveQuery } from '../../../hooks/use-live-query';
-import { offerUndo } from '../../../stores/actions';
+import { offerUndo } from '../../../workflows/actions';
 import { PastAnswerRow } from './past-answer-row';
 
 const MOST_SHOWN = 30;
@@ -19,9 +19,9 @@ export function RegradeSheet({ questionId, onClose }: { questionId: number; onCl
   const { run, busy } = useAction();
 
   const regrade = () =>
-    run(async (store) => {
+    run(async (database) => {
       const label = (count: number) => `Regraded ${counted(count, 'attempt')}`;
-      offerUndo(await store.change(label, (tx) => regradeAttempts(tx, questionId)));
+      offerUndo(await database.change(label, (tx) => regradeAttempts(tx, questionId)));
       onClose();
     });
 

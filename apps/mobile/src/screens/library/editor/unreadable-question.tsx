@@ -3,7 +3,7 @@ import { LIMITS } from '@aqb/domain';
 import type { EditableQuestion } from '@aqb/storage';
 import { useState } from 'react';
 
-import { Banner, Button, Card, GroupHeading, Screen, ScrollBody, Text } from '../../../components';
+import { Banner, Button, Card, GroupHeading, Screen, ScrollBody, Text } from '../../../components/kit';
 import { HistorySheet } from './history-sheet';
 
 export function UnreadableQuestion({ question }: { question: EditableQuestion }) {

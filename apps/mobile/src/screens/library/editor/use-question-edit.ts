@@ -13,7 +13,7 @@ import { useEffect, useEffectEvent, useRef, useState } from 'react';
 import { Keyboard } from 'react-native';
 
 import { useAction } from '../../../hooks/use-action';
-import { offerUndo } from '../../../stores/actions';
+import { offerUndo } from '../../../workflows/actions';
 import { showToast } from '../../../stores/toasts';
 
 export interface StoredDraft {
@@ -63,15 +63,15 @@ export function useQuestionEdit(questionId: number | undefined, saved: QuestionE
       return undefined;
     }
     closing.current = true;
-    const result = await run(async (store) => {
+    const result = await run(async (database) => {
       // The draft goes in the same transaction, so that a kill cannot bring a saved question back as a new one.
-      const changed = await store.change(label, async (tx) => {
+      const changed = await database.change(label, async (tx) => {
         await discardDraft(tx, draft.key);
         return saveQuestion(tx, questionId, version);
       });
       if (staying) discard();
       const { id, keyChanged } = changed.value;
-      const record = keyChanged ? await store.read((db) => readAnswerRecord(db, id)) : undefined;
+      const record = keyChanged ? await database.read((db) => readAnswerRecord(db, id)) : undefined;
       const regradable = record?.attempts.some(({ regrade }) => regrade) ?? false;
       // A toast would cover the offer to regrade.
       if (changed.changeId !== null && !regradable) offerUndo(changed);

@@ -13,7 +13,7 @@ import {
   PagedList,
   Text,
   timeLabel,
-} from '../../../components';
+} from '../../../components/kit';
 import { QuestionDiff, QuestionView } from '../../../components/questions';
 import { usePagedQuery } from '../../../hooks/use-live-query';
 

@@ -3,7 +3,7 @@ import { pathTo, type FolderTree } from '@aqb/storage';
 import { Fragment } from 'react';
 import { StyleSheet } from 'react-native';
 
-import { Chip, ChipRow, Icon, IconButton, Row, Tappable, Text, useTextScale } from '../../../components';
+import { Chip, ChipRow, Icon, IconButton, Row, Tappable, Text, useTextScale } from '../../../components/kit';
 import { space, TOUCH_TARGET } from '../../../theme';
 
 /** The rest are a tap away, in the tree. */

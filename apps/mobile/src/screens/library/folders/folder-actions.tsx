@@ -2,10 +2,10 @@
 import { counted, folderNameSchema } from '@aqb/domain';
 import { deleteFolder, type FolderTree, moveFolder, renameFolder, shiftFolder } from '@aqb/storage';
 
-import { ListRow, type MenuAction, RowGroup, Sheet } from '../../../components';
+import { ListRow, type MenuAction, RowGroup, Sheet } from '../../../components/kit';
 import { askForFolder } from '../../../components/places/ask-for-folder';
-import { offerUndo, runChange } from '../../../stores/actions';
-import { getStore } from '../../../stores/database';
+import { offerUndo, runChange } from '../../../workflows/actions';
+import { getDatabase } from '../../../stores/database';
 import { askForName } from '../../../stores/dialogs';
 import { PlaceChange } from '../place-change';
 import type { OpenSheet } from '../use-sheet';
@@ -24,7 +24,7 @@ export function folderActions(
       initial: name,
       schema: folderNameSchema,
       save: (typed) =>
-        getStore()
+        getDatabase()
           .change(`Renamed folder “${name}” to “${typed}”`, (tx) => renameFolder(tx, id, typed))
           .then(offerUndo),
     });

@@ -2,7 +2,7 @@
 import { type Bank, type FolderTree, readFolderTree } from '@aqb/storage';
 import { StyleSheet, View } from 'react-native';
 
-import { ActionMenu, Button, IconButton, PagedList, Sheet } from '../../../components';
+import { ActionMenu, Button, IconButton, PagedList, Sheet } from '../../../components/kit';
 import { askForFolder } from '../../../components/places/ask-for-folder';
 import { TreeRow } from '../../../components/places/tree-row';
 import { useAppNavigation } from '../../../hooks/use-app-navigation';
@@ -10,7 +10,7 @@ import { useLiveQuery } from '../../../hooks/use-live-query';
 import { useOpenFolders } from '../../../hooks/use-open-folders';
 import { openFolder, useLibraryView } from '../../../stores/library';
 import { space } from '../../../theme';
-import { StandingLine } from '../standing-line';
+import { ProgressLine } from '../progress-line';
 import { useSheet } from '../use-sheet';
 import { folderActions } from './folder-actions';
 
@@ -51,7 +51,7 @@ export function FolderList({ bank, tree, onChosen }: FolderListProps) {
         onPress={choose}
         accessory={
           <>
-            {practiseButton('the whole bank', tree.data.standing.questionCount)}
+            {practiseButton('the whole bank', tree.data.progress.questionCount)}
             <IconButton
               icon="folderAdd"
               label="New top-level folder"
@@ -60,7 +60,7 @@ export function FolderList({ bank, tree, onChosen }: FolderListProps) {
           </>
         }
       >
-        <StandingLine standing={tree.data.standing} />
+        <ProgressLine progress={tree.data.progress} />
       </TreeRow>
     </View>
   );
@@ -95,7 +95,7 @@ export function FolderList({ bank, tree, onChosen }: FolderListProps) {
               </>
             }
           >
-            <StandingLine standing={folder} />
+            <ProgressLine progress={folder} />
           </TreeRow>
         )}
       />

@@ -2,10 +2,10 @@
 import { TAG_COLORS, tagNameSchema } from '@aqb/domain';
 import { deleteTag, mergeTag, namesakeOf, recolorTag, renameTag, type Tag } from '@aqb/storage';
 
-import { Chip, type MenuAction, Sheet, Text } from '../../../components';
+import { Chip, type MenuAction, Sheet, Text } from '../../../components/kit';
 import { useTags } from '../../../hooks/use-tags';
-import { offerUndo, runChange } from '../../../stores/actions';
-import { getStore } from '../../../stores/database';
+import { offerUndo, runChange } from '../../../workflows/actions';
+import { getDatabase } from '../../../stores/database';
 import { askForName, askToConfirm } from '../../../stores/dialogs';
 import type { OpenSheet } from '../use-sheet';
 import { ChipGroup, TagChoices } from './tag-choices';
@@ -22,10 +22,10 @@ async function rename(tag: Tag) {
     initial: tag.name,
     schema: tagNameSchema,
     save: async (name) => {
-      namesake = await getStore().read((db) => namesakeOf(db, tag.id, name));
+      namesake = await getDatabase().read((db) => namesakeOf(db, tag.id, name));
       if (!namesake)
         offerUndo(
-          await getStore().change(`Renamed tag “${tag.name}” to “${name}”`, (tx) =>
+          await getDatabase().change(`Renamed tag “${tag.name}” to “${name}”`, (tx) =>
             renameTag(tx, tag.id, name),
           ),
         );

@@ -3,7 +3,7 @@ import { foldForSearch } from '@aqb/domain';
 import type { Tag } from '@aqb/storage';
 import { useState, type ReactNode } from 'react';
 
-import { Column, SearchField, Text } from '../../../components';
+import { Column, SearchField, Text } from '../../../components/kit';
 import { ChipWrap } from '../../../components/tags/chip-wrap';
 import { TagChips } from '../../../components/tags/tag-chips';
 

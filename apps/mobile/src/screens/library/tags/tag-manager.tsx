@@ -1,4 +1,4 @@
-// Every tag with its counts and standing: practise, rename, colour, merge or delete it.
+// Every tag with its counts and progress: practise, rename, colour, merge or delete it.
 import { counted, foldForSearch } from '@aqb/domain';
 import { listTagUsage, type TagUsage } from '@aqb/storage';
 import { useState } from 'react';
@@ -15,12 +15,12 @@ import {
   Row,
   SearchField,
   Sheet,
-} from '../../../components';
+} from '../../../components/kit';
 import { useAppNavigation } from '../../../hooks/use-app-navigation';
 import { useLiveQuery } from '../../../hooks/use-live-query';
 import type { Scope } from '../../../stores/library';
 import { space } from '../../../theme';
-import { StandingLine } from '../standing-line';
+import { ProgressLine } from '../progress-line';
 import { useSheet } from '../use-sheet';
 import { tagActions } from './tag-actions';
 
@@ -65,7 +65,7 @@ export function TagManager({ scope, onClose }: TagManagerProps) {
     >
       <Badge label={tag.name} tone={tag.color} icon="tag" />
       <Column gap="none">
-        <StandingLine standing={tag} extra={tag.noteCount > 0 ? counted(tag.noteCount, 'note') : undefined} />
+        <ProgressLine progress={tag} extra={tag.noteCount > 0 ? counted(tag.noteCount, 'note') : undefined} />
       </Column>
     </Card>
   );

@@ -4,19 +4,12 @@ import { format } from 'date-fns/format';
 import { useCallback, useEffect, useState } from 'react';
 
 import { endSubscription } from '../../../api/store';
-import { Banner, ListRow, Loading, RowGroup, Screen, ScrollBody } from '../../../components';
+import { Banner, ListRow, Loading, RowGroup, Screen, ScrollBody } from '../../../components/kit';
 import { SignInPrompt } from '../../../components/account/sign-in-prompt';
 import { useAction } from '../../../hooks/use-action';
-import {
-  deleteAccount,
-  loadLedger,
-  refreshAccount,
-  signOut,
-  updateAccount,
-  useAccount,
-  useConnectivity,
-} from '../../../stores/account';
-import { openStore } from '../../../stores/billing';
+import { deleteAccount, loadLedger, refreshAccount, signOut } from '../../../workflows/account';
+import { updateAccount, useAccount, useConnectivity } from '../../../stores/account';
+import { openStore } from '../../../stores/store-sheet';
 import { askForName, askToConfirm } from '../../../stores/dialogs';
 import { describeError } from '../../../stores/toasts';
 import { LedgerList } from './ledger-list';

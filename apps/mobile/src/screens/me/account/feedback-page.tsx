@@ -7,11 +7,12 @@ import { Platform, StyleSheet } from 'react-native';
 import { z } from 'zod';
 
 import { sendFeedback } from '../../../api/account';
-import { Banner, Button, Screen, ScrollBody, TextField } from '../../../components';
+import { Banner, Button, Screen, ScrollBody, TextField } from '../../../components/kit';
 import { useAction } from '../../../hooks/use-action';
 import { useDraft } from '../../../hooks/use-draft';
-import { signIn, useConnectivity, useUnavailableReason } from '../../../stores/account';
-import { runAction } from '../../../stores/actions';
+import { signIn } from '../../../workflows/account';
+import { useConnectivity, useUnavailableReason } from '../../../stores/account';
+import { runAction } from '../../../workflows/actions';
 import { showToast } from '../../../stores/toasts';
 
 /** The id changes with the text, so that sending the same words again delivers them once. */

@@ -1,9 +1,10 @@
 // Where the account's credits came from and went, newest first.
 import type { LedgerPage, LedgerReason } from '@aqb/domain';
 
-import { Button, ListRow, RowGroup } from '../../../components';
+import { Button, ListRow, RowGroup } from '../../../components/kit';
 import { useAction } from '../../../hooks/use-action';
-import { loadLedger, useConnectivity } from '../../../stores/account';
+import { loadLedger } from '../../../workflows/account';
+import { useConnectivity } from '../../../stores/account';
 import { momentLabel } from '../storage/wording';
 
 const REASONS: Record<LedgerReason, string> = {

@@ -2,10 +2,11 @@
 import { parseOrRefuse, serverAddressSchema } from '@aqb/domain';
 import { useState } from 'react';
 
-import { Banner, Button, Screen, ScrollBody, TextField } from '../../../components';
+import { Banner, Button, Screen, ScrollBody, TextField } from '../../../components/kit';
 import { DEFAULT_SERVER } from '../../../device/addresses';
 import { useAction } from '../../../hooks/use-action';
-import { chooseServer, serverOf, useAccount } from '../../../stores/account';
+import { chooseServer } from '../../../workflows/account';
+import { serverOf, useAccount } from '../../../stores/account';
 import { describeError, showToast } from '../../../stores/toasts';
 
 export const useServerLabel = () =>

@@ -2,13 +2,14 @@
 import { counted } from '@aqb/domain';
 import { readSyncStatus } from '@aqb/storage';
 
-import { Banner, Button, ListRow, RowGroup, Screen, ScrollBody, SwitchRow } from '../../../components';
+import { Banner, Button, ListRow, RowGroup, Screen, ScrollBody, SwitchRow } from '../../../components/kit';
 import { SignInPrompt } from '../../../components/account/sign-in-prompt';
 import { useLiveQuery } from '../../../hooks/use-live-query';
 import { useAccount, useConnectivity } from '../../../stores/account';
-import { runAction } from '../../../stores/actions';
+import { runAction } from '../../../workflows/actions';
 import { useSettings } from '../../../stores/settings';
-import { syncNow, turnSyncOn, useSyncRound } from '../../../stores/sync';
+import { syncNow, turnSyncOn } from '../../../workflows/sync';
+import { useSyncRound } from '../../../stores/sync';
 import { momentLabel } from '../storage/wording';
 
 export function useSyncLabel(): string {

@@ -6,18 +6,27 @@ import {
   listBackups,
   restoreBackup,
   type RestoreMode,
-  type Store,
+  type Database,
 } from '@aqb/storage';
 import { useState } from 'react';
 
-import { Button, Empty, Failed, ListRow, Loading, RowGroup, Screen, ScrollBody } from '../../../components';
+import {
+  Button,
+  Empty,
+  Failed,
+  ListRow,
+  Loading,
+  RowGroup,
+  Screen,
+  ScrollBody,
+} from '../../../components/kit';
 import { useAction } from '../../../hooks/use-action';
 import { askToConfirm } from '../../../stores/dialogs';
 import { showToast } from '../../../stores/toasts';
 import { RestoreSheet } from './restore-sheet';
 import { useDiskSurvey } from './use-disk-survey';
 import { useJob } from './use-job';
-import { describeHoldings, describeRestore, momentLabel, sizeLabel } from './wording';
+import { describeTotals, describeRestore, momentLabel, sizeLabel } from './wording';
 
 const REASONS: Record<Backup['reason'], string> = {
   daily: 'Automatic',
@@ -29,7 +38,7 @@ const REASONS: Record<Backup['reason'], string> = {
 const SCHEDULE =
   'A backup is made on each day that something changes. Five daily and four weekly ones are kept, with the images and clips that they need.';
 
-const surveyBackups = (store: Store) => listBackups(store.host);
+const surveyBackups = (database: Database) => listBackups(database.host);
 
 export function BackupsScreen() {
   const job = useJob();
@@ -47,7 +56,7 @@ export function BackupsScreen() {
     const restored = await job.run({
       title: 'Restoring',
       failureTitle: 'Not restored',
-      work: (store, onProgress) => restoreBackup(store, backup, mode, onProgress),
+      work: (database, onProgress) => restoreBackup(database, backup, mode, onProgress),
     });
     if (restored) showToast(describeRestore(restored));
   }
@@ -60,7 +69,7 @@ export function BackupsScreen() {
     };
     if (!(await askToConfirm({ ...request, destructive: true }))) return;
     setChosen(undefined);
-    await action.run((store) => deleteBackup(store, backup));
+    await action.run((database) => deleteBackup(database, backup));
     reload();
   }
 
@@ -83,7 +92,7 @@ export function BackupsScreen() {
                 key={backup.number}
                 icon="backup"
                 title={momentLabel(backup.createdAt)}
-                subtitle={`${REASONS[backup.reason]} · ${describeHoldings(backup.holdings)} · ${sizeLabel(backup.bytes)}`}
+                subtitle={`${REASONS[backup.reason]} · ${describeTotals(backup.holdings)} · ${sizeLabel(backup.bytes)}`}
                 onPress={() => setChosen(backup)}
               />
             ))}

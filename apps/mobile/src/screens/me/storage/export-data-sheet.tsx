@@ -3,7 +3,7 @@ import { counted } from '@aqb/domain';
 import { exportArchive, listBanks, noteExport, type RecordScope } from '@aqb/storage';
 import { useState } from 'react';
 
-import { Button, FailedPart, ListRow, RowGroup, Sheet } from '../../../components';
+import { Button, FailedPart, ListRow, RowGroup, Sheet } from '../../../components/kit';
 import { shareLargeFile } from '../../../device/large-files';
 import { useLiveQuery } from '../../../hooks/use-live-query';
 import { showToast } from '../../../stores/toasts';
@@ -14,11 +14,11 @@ async function exportAndShare(run: RunJob, scope: RecordScope) {
   const exported = await run({
     title: 'Exporting',
     failureTitle: 'Not exported',
-    async work(store, onProgress) {
-      const { path, name, unreadable } = await exportArchive(store, scope, onProgress);
-      const fileName = `${name ?? 'Ai Question Bank'} ${store.host.localDay(store.host.now())}.zip`;
+    async work(database, onProgress) {
+      const { path, name, unreadable } = await exportArchive(database, scope, onProgress);
+      const fileName = `${name ?? 'Ai Question Bank'} ${database.host.localDay(database.host.now())}.zip`;
       await shareLargeFile({ path, name: fileName, mimeType: 'application/zip', temporary: true });
-      if (scope.kind === 'everything') await store.write(noteExport);
+      if (scope.kind === 'everything') await database.write(noteExport);
       return { unreadable };
     },
   });

@@ -1,13 +1,13 @@
 // Shows what an export or a backup holds, and asks whether to merge it or let it replace what is here.
-import type { Holdings, RestoreMode } from '@aqb/storage';
+import type { Totals, RestoreMode } from '@aqb/storage';
 import { useState, type ReactNode } from 'react';
 
-import { Button, Card, Column, ListRow, Row, RowGroup, Sheet, Text } from '../../../components';
+import { Button, Card, Column, ListRow, Row, RowGroup, Sheet, Text } from '../../../components/kit';
 
 interface RestoreSheetProps {
   title: string;
   subtitle: string;
-  holdings: Holdings;
+  holdings: Totals;
   /** What "Replace" would replace, such as "everything" or "this bank". */
   extent: string;
   onRestore: (mode: RestoreMode) => void;

@@ -3,7 +3,7 @@ import type { TagColor } from '@aqb/domain';
 import type { SpaceUsed } from '@aqb/storage';
 import { View } from 'react-native';
 
-import { Beside, Card, Column, Row, Text } from '../../../components';
+import { Beside, Card, Column, Row, Text } from '../../../components/kit';
 import { radius, space, themedStyles, usePalette } from '../../../theme';
 import { sizeLabel } from './wording';
 

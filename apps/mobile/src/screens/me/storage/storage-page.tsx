@@ -4,19 +4,20 @@ import {
   listSetAside,
   listTrash,
   measureSpace,
-  readExportStanding,
+  readExportStatus,
   type SetAsideFile,
-  type Store,
+  type Database,
 } from '@aqb/storage';
 import { useState } from 'react';
 
-import { Banner, dayLabel, FailedPart, ListRow, RowGroup, Screen, ScrollBody } from '../../../components';
+import { Banner, dayLabel, FailedPart, ListRow, RowGroup, Screen, ScrollBody } from '../../../components/kit';
 import { shareLargeFile } from '../../../device/large-files';
 import { useAppNavigation } from '../../../hooks/use-app-navigation';
 import { useLiveQuery } from '../../../hooks/use-live-query';
-import { runAction } from '../../../stores/actions';
+import { runAction } from '../../../workflows/actions';
 import { describeError, showToast } from '../../../stores/toasts';
-import { askForLastingStorage, useUpkeepOutcome } from '../../../stores/upkeep';
+import { askForLastingStorage } from '../../../workflows/upkeep';
+import { useUpkeepOutcome } from '../../../stores/upkeep';
 import { ExportDataSheet } from './export-data-sheet';
 import { SpaceCard } from './space-card';
 import { useArchiveRestore } from './use-archive-restore';
@@ -26,15 +27,15 @@ import { useJob } from './use-job';
 import { momentLabel, sizeLabel } from './wording';
 
 export function useStorageLabel(): string | undefined {
-  const overdue = useLiveQuery(readExportStanding, []).data?.overdue;
+  const overdue = useLiveQuery(readExportStatus, []).data?.overdue;
   const failed = useUpkeepOutcome(({ failure }) => failure !== undefined);
   return failed ? 'Backup failed' : overdue ? 'Export due' : undefined;
 }
 
-const surveyDisk = async (store: Store) => ({
-  used: await measureSpace(store),
-  lastBackupAt: (await listBackups(store.host))[0]?.createdAt,
-  setAside: await listSetAside(store.host),
+const surveyDisk = async (database: Database) => ({
+  used: await measureSpace(database),
+  lastBackupAt: (await listBackups(database.host))[0]?.createdAt,
+  setAside: await listSetAside(database.host),
 });
 
 async function askBrowserAgain() {
@@ -52,7 +53,7 @@ export function StoragePage() {
   const check = useDataCheck(job.run);
   const [exporting, setExporting] = useState(false);
   const { data: disk, error: diskError, reload } = useDiskSurvey(surveyDisk, job.busy);
-  const { data: standing } = useLiveQuery(readExportStanding, []);
+  const { data: exportStatus } = useLiveQuery(readExportStatus, []);
   const { data: trash } = useLiveQuery(listTrash, []);
   const { failure, mayBeCleared } = useUpkeepOutcome();
 
@@ -68,7 +69,7 @@ export function StoragePage() {
           />
         )}
         <FailedPart title="The space could not be measured" error={diskError} onRetry={reload} />
-        {standing?.overdue && (
+        {exportStatus?.overdue && (
           <Banner
             tone="partial"
             title="Time to export"
@@ -92,7 +93,9 @@ export function StoragePage() {
             icon="share"
             title="Export data"
             subtitle={
-              standing?.exportedAt ? `Last exported: ${momentLabel(standing.exportedAt)}` : 'Never exported'
+              exportStatus?.exportedAt
+                ? `Last exported: ${momentLabel(exportStatus.exportedAt)}`
+                : 'Never exported'
             }
             onPress={() => setExporting(true)}
           />

@@ -18,9 +18,9 @@ import {
   Screen,
   Text,
   useTextScale,
-} from '../../../components';
+} from '../../../components/kit';
 import { useLiveQuery } from '../../../hooks/use-live-query';
-import { runAction } from '../../../stores/actions';
+import { runAction } from '../../../workflows/actions';
 import { askToConfirm } from '../../../stores/dialogs';
 import { showToast } from '../../../stores/toasts';
 import { READING_WIDTH } from '../../../theme';
@@ -51,8 +51,8 @@ async function restore(entry: TrashEntry) {
     confirmLabel: 'Restore both',
   };
   if (deletedPlace !== null && !(await askToConfirm(request))) return;
-  await runAction(async (store) => {
-    await store.write((tx) => restoreFromTrash(tx, entry.id));
+  await runAction(async (database) => {
+    await database.write((tx) => restoreFromTrash(tx, entry.id));
     showToast(`Restored “${titleOf(entry)}”`);
   });
 }
@@ -62,10 +62,10 @@ async function deleteForGood(entries: readonly TrashEntry[], title: string) {
     ? 'This cannot be undone. A workspace takes its banks, notes and attempts with it.'
     : 'This cannot be undone. Attempts and notes on deleted questions are kept.';
   if (!(await askToConfirm({ title, message, confirmLabel: 'Delete for good', destructive: true }))) return;
-  await runAction(async (store) => {
+  await runAction(async (database) => {
     const ids = entries.map(({ id }) => id);
-    await store.write((tx) => purgeTrashEntries(tx, ids));
-    await reclaimSpace(store);
+    await database.write((tx) => purgeTrashEntries(tx, ids));
+    await reclaimSpace(database);
   });
 }
 

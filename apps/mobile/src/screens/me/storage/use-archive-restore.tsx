@@ -4,7 +4,7 @@ import { useState } from 'react';
 
 import { pickDocument } from '../../../device/documents';
 import { openPicked } from '../../../device/large-files';
-import { runAction } from '../../../stores/actions';
+import { runAction } from '../../../workflows/actions';
 import { showToast } from '../../../stores/toasts';
 import { RestoreSheet } from './restore-sheet';
 import type { RunJob } from './use-job';
@@ -47,7 +47,7 @@ export function useArchiveRestore(run: RunJob) {
     const restored = await run({
       title: 'Restoring',
       failureTitle: 'Not restored',
-      work: (store, onProgress) => restoreArchive(store, archive, mode, onProgress),
+      work: (database, onProgress) => restoreArchive(database, archive, mode, onProgress),
     });
     if (restored) showToast(describeRestore(restored));
     await runAction(source.close);

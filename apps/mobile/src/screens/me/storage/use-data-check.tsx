@@ -3,8 +3,9 @@ import { counted } from '@aqb/domain';
 import { checkData, type CheckReport, isDamage } from '@aqb/storage';
 import { useState } from 'react';
 
-import { Banner, Button, ListRow, RowGroup, Sheet } from '../../../components';
-import { abandonDatabase, getStore } from '../../../stores/database';
+import { Banner, Button, ListRow, RowGroup, Sheet } from '../../../components/kit';
+import { getDatabase } from '../../../stores/database';
+import { abandonDatabase } from '../../../workflows/open-database';
 import type { RunJob } from './use-job';
 import { sizeLabel } from './wording';
 
@@ -17,8 +18,8 @@ export function useDataCheck(run: RunJob) {
       await run({
         title: 'Checking data',
         failureTitle: 'Not checked',
-        work: (store, onProgress) =>
-          checkData(store, onProgress).catch((error: unknown) =>
+        work: (database, onProgress) =>
+          checkData(database, onProgress).catch((error: unknown) =>
             isDamage(error) ? ('damaged' as const) : Promise.reject(error),
           ),
       }),
@@ -81,7 +82,9 @@ function ReportSheet({ report, onClose }: { report: CheckReport; onClose: () => 
 }
 
 function DamageSheet({ onClose }: { onClose: () => void }) {
-  const footer = <Button label="Set it aside" destructive onPress={() => void abandonDatabase(getStore())} />;
+  const footer = (
+    <Button label="Set it aside" destructive onPress={() => void abandonDatabase(getDatabase())} />
+  );
   return (
     <Sheet title="The database is damaged" onClose={onClose} footer={footer}>
       <Banner

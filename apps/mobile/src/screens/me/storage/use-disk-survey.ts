@@ -1,13 +1,13 @@
 // Reads what is on disk, where no live query can follow it.
-import type { Store } from '@aqb/storage';
+import type { Database } from '@aqb/storage';
 import { useCallback, useEffect, useState } from 'react';
 
 import { useInView } from '../../../hooks/use-in-view';
-import { getStore } from '../../../stores/database';
+import { getDatabase } from '../../../stores/database';
 import { useUpkeepOutcome } from '../../../stores/upkeep';
 
 /** It looks again when the screen comes into view, after upkeep, and when `paused` ends. `survey` must be stable. */
-export function useDiskSurvey<Value>(survey: (store: Store) => Promise<Value>, paused: boolean) {
+export function useDiskSurvey<Value>(survey: (database: Database) => Promise<Value>, paused: boolean) {
   const [result, setResult] = useState<{ data?: Value; error?: unknown }>({});
   const [asked, setAsked] = useState(0);
   const inView = useInView();
@@ -16,7 +16,7 @@ export function useDiskSurvey<Value>(survey: (store: Store) => Promise<Value>, p
   useEffect(() => {
     if (!inView || paused) return;
     let wanted = true;
-    survey(getStore()).then(
+    survey(getDatabase()).then(
       (data) => wanted && setResult({ data }),
       (error: unknown) => wanted && setResult({ error }),
     );

@@ -1,18 +1,18 @@
 // Runs a long job behind a sheet that shows its progress and can cancel it.
-import type { OnProgress, Store } from '@aqb/storage';
+import type { OnProgress, Database } from '@aqb/storage';
 import { useState } from 'react';
 
-import { Button, DoubleTapGuard, ProgressBar, Sheet, Text } from '../../../components';
+import { Button, DoubleTapGuard, ProgressBar, Sheet, Text } from '../../../components/kit';
 import { letInterfaceRun } from '../../../device/pacing';
 import { useCancellable } from '../../../hooks/use-slow-task';
-import { getStore } from '../../../stores/database';
+import { getDatabase } from '../../../stores/database';
 import { describeError, showToast } from '../../../stores/toasts';
 
 interface Job<Value> {
   title: string;
   /** The heading over the reason, should it fail. */
   failureTitle: string;
-  work: (store: Store, onProgress: OnProgress) => Promise<Value>;
+  work: (database: Database, onProgress: OnProgress) => Promise<Value>;
 }
 
 export type RunJob = <Value>(job: Job<Value>) => Promise<Value | undefined>;
@@ -30,7 +30,9 @@ export function useJob() {
     if (task.progress !== undefined) return undefined;
     setShown({ title });
     try {
-      const finished = await task.run(async (checkpoint) => ({ value: await work(getStore(), checkpoint) }));
+      const finished = await task.run(async (checkpoint) => ({
+        value: await work(getDatabase(), checkpoint),
+      }));
       if (!finished) showToast('Cancelled');
       dismiss();
       return finished?.value;

@@ -1,8 +1,8 @@
 // How the Storage pages word sizes, moments and what a backup or export holds.
 import { counted } from '@aqb/domain';
-import type { Holdings, Restored } from '@aqb/storage';
+import type { Totals, Restored } from '@aqb/storage';
 
-import { dayLabel, timeLabel } from '../../../components';
+import { dayLabel, timeLabel } from '../../../components/kit';
 
 const UNITS = ['KB', 'MB', 'GB', 'TB'];
 
@@ -15,7 +15,7 @@ export function sizeLabel(bytes: number): string {
 
 export const momentLabel = (time: number): string => `${dayLabel(time)}, ${timeLabel(time)}`;
 
-export function describeHoldings({ banks, questions, attempts, notes }: Holdings): string {
+export function describeTotals({ banks, questions, attempts, notes }: Totals): string {
   const parts = Object.entries({ bank: banks, question: questions, attempt: attempts, note: notes })
     .filter(([, count]) => count > 0)
     .map(([noun, count]) => counted(count, noun));
@@ -25,8 +25,8 @@ export function describeHoldings({ banks, questions, attempts, notes }: Holdings
 export function describeRestore({ written, leftOut, holdings }: Restored): string {
   const outcome =
     Object.keys(written).length === 0
-      ? `Done. You have ${describeHoldings(holdings)}; nothing was missing.`
-      : `Restored. You now have ${describeHoldings(holdings)}.`;
+      ? `Done. You have ${describeTotals(holdings)}; nothing was missing.`
+      : `Restored. You now have ${describeTotals(holdings)}.`;
   return leftOut === 0
     ? outcome
     : `${outcome} ${counted(leftOut, 'record')} belonged to nothing and stayed out.`;

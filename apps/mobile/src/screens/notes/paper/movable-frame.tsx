@@ -3,7 +3,7 @@ import { moved, resized, tapMargins, type Bounds, type FramedElement } from '@aq
 import { useState, type ReactNode } from 'react';
 import { StyleSheet, View, type ViewStyle } from 'react-native';
 
-import { ICON_TARGET } from '../../../components';
+import { ICON_TARGET } from '../../../components/kit';
 import { useDrawingKit } from '../../../components/ink/use-drawing-kit';
 import { radius, themedStyles, TOUCH_TARGET } from '../../../theme';
 

@@ -3,7 +3,7 @@ import type { Bounds, FramedElement, MediaId } from '@aqb/domain';
 import { useState } from 'react';
 import { Image, StyleSheet, Text as PlainText, TextInput, View } from 'react-native';
 
-import { Badge, Tappable } from '../../../components';
+import { Badge, Tappable } from '../../../components/kit';
 import { IMAGE_MISSING } from '../../../components/images/picture';
 import { inkShade } from '../../../components/ink/ink-colors';
 import { useMediaUri } from '../../../hooks/use-media-uri';

@@ -3,7 +3,7 @@ import { detectShape, frameForNew, tapeAlong, type Stroke } from '@aqb/domain';
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { Button, IconButton, ScrollBody } from '../../../components';
+import { Button, IconButton, ScrollBody } from '../../../components/kit';
 import { AddImageMenu } from '../../../components/images';
 import { NoteFrame, type NoteViewProps } from '../note-frame';
 import { NoteHeading } from '../note-heading';

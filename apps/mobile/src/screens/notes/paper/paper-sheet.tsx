@@ -10,7 +10,7 @@ import {
 import { useMemo, useState } from 'react';
 import { Pressable, StyleSheet, View } from 'react-native';
 
-import { Text } from '../../../components';
+import { Text } from '../../../components/kit';
 import { InkCanvas, type InkTool } from '../../../components/ink';
 import { radius, space, TOUCH_TARGET, usePalette } from '../../../theme';
 import { PaperItem, type Selection } from './paper-item';

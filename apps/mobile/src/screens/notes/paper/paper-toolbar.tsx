@@ -3,7 +3,7 @@ import { INK_COLORS } from '@aqb/domain';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { ICON_TARGET, IconButton, Row, Tappable, Text } from '../../../components';
+import { ICON_TARGET, IconButton, Row, Tappable, Text } from '../../../components/kit';
 import { inkShade } from '../../../components/ink/ink-colors';
 import { radius, space, TOUCH_TARGET, usePalette } from '../../../theme';
 import { PAPER_TOOLS, PEN_WIDTHS, type PaperTool, type ToolStyle } from './paper-tools';

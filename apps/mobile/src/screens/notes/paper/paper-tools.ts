@@ -1,7 +1,7 @@
 // The tools of a paper note, and the brush that each draws with.
 import { TAPE_HEIGHT } from '@aqb/domain';
 
-import type { IconName } from '../../../components';
+import type { IconName } from '../../../components/kit';
 import type { InkTool } from '../../../components/ink';
 
 export const PAPER_TOOLS = [

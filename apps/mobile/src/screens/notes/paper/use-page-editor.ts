@@ -2,7 +2,7 @@
 import { nextOrder, reversedEdits, type PaperEdit, type PaperElement } from '@aqb/domain';
 import { useState } from 'react';
 
-import { getStore } from '../../../stores/database';
+import { getDatabase } from '../../../stores/database';
 import type { OpenNote } from '../../../stores/notes/open-note';
 
 type Unstacked<Element> = Element extends unknown ? Omit<Element, 'order'> : never;
@@ -37,7 +37,7 @@ export function usePageEditor(note: OpenNote) {
 
   return {
     add(element: Unstacked<PaperElement>): string {
-      const uuid = getStore().host.newUuid();
+      const uuid = getDatabase().host.newUuid();
       apply([editOf(uuid, { ...element, order: nextOrder(elements()) })]);
       return uuid;
     },

@@ -6,10 +6,10 @@ import { AppState } from 'react-native';
 
 import { startRecording, type Clip, type Recording } from '../../../device/voice';
 import { useInView } from '../../../hooks/use-in-view';
-import { runAction } from '../../../stores/actions';
-import { getStore } from '../../../stores/database';
+import { runAction } from '../../../workflows/actions';
+import { getDatabase } from '../../../stores/database';
 import type { OpenNote } from '../../../stores/notes/open-note';
-import { explainDenial } from '../../../stores/permissions';
+import { explainDenial } from '../../../workflows/permissions';
 import { describeError, showError, showToast } from '../../../stores/toasts';
 
 /** About 29 MB, which is well within what sync carries. */
@@ -19,7 +19,7 @@ type OnClip = (mediaId: MediaId, durationSec: number) => void;
 
 async function keepClip(clip: Clip, onClip: OnClip): Promise<void> {
   try {
-    onClip(await storeMedia(getStore(), clip.bytes, clip.extension), clip.durationSec);
+    onClip(await storeMedia(getDatabase(), clip.bytes, clip.extension), clip.durationSec);
   } catch (error) {
     showToast(describeError(error), { label: 'Try again', onPress: () => void keepClip(clip, onClip) });
   }

@@ -2,7 +2,7 @@
 import { mediaExtension, Refusal, type MediaId } from '@aqb/domain';
 import { useEffect, useEffectEvent, useState } from 'react';
 
-import { Icon, Tappable, Text } from '../../../components';
+import { Icon, Tappable, Text } from '../../../components/kit';
 import { playClip } from '../../../device/voice';
 import { useInView } from '../../../hooks/use-in-view';
 import { useMediaUri } from '../../../hooks/use-media-uri';

@@ -1,5 +1,5 @@
 // How many questions a run has: a usual number, any other, or all.
-import { Column, GroupHeading, SegmentedControl, TextField } from '../../../components';
+import { Column, GroupHeading, SegmentedControl, TextField } from '../../../components/kit';
 
 const USUAL_COUNTS = [
   { value: '10', label: '10' },

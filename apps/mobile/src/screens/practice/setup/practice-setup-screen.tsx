@@ -17,7 +17,7 @@ import {
   ScrollBody,
   SegmentedControl,
   Text,
-} from '../../../components';
+} from '../../../components/kit';
 import { UnfinishedRuns } from '../../../components/attempts';
 import { useAction } from '../../../hooks/use-action';
 import { useGoToTab } from '../../../hooks/use-app-navigation';
@@ -73,11 +73,11 @@ export function PracticeSetupScreen({ navigation, route }: ScreenProps<'Practice
 
   const open = (runId: number) => navigation.replace('Practice', { runId });
   const start = () =>
-    action.run(async (store) => {
+    action.run(async (database) => {
       if (!ready || !choices.data) return;
       const plan = { title: titleOf(source, choices.data), source, order, count };
       useRunPreferences.setState({ count });
-      open(await store.write((tx) => startRun(tx, plan)));
+      open(await database.write((tx) => startRun(tx, plan)));
     });
   useShortcuts({ Enter: start });
 

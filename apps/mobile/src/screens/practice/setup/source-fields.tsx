@@ -2,7 +2,15 @@
 import { toggled, type PracticeSource } from '@aqb/domain';
 import { useState } from 'react';
 
-import { Chip, ChoiceRow, Column, GroupHeading, Row, RowGroup, SegmentedControl } from '../../../components';
+import {
+  Chip,
+  ChoiceRow,
+  Column,
+  GroupHeading,
+  Row,
+  RowGroup,
+  SegmentedControl,
+} from '../../../components/kit';
 import { TagChips } from '../../../components/tags/tag-chips';
 import { inheritedConditions, type SourceChoices } from './source-choices';
 

@@ -1,0 +1,40 @@
+// Runs what the learner asked for, and tells them how it went.
+import { describeUndo, undoChange, type Changed, type Database, type Transaction } from '@aqb/storage';
+
+import { getDatabase } from '../stores/database';
+import { showError, showToast } from '../stores/toasts';
+
+/** Never rejects: a failure is shown in a toast, and the result is then undefined. */
+export async function runAction<Value>(
+  work: (database: Database) => Promise<Value>,
+): Promise<Value | undefined> {
+  try {
+    return await work(getDatabase());
+  } catch (error) {
+    showError(error);
+    return undefined;
+  }
+}
+
+export function undoWithToast(changeId: number): Promise<void> {
+  return runAction(async (database) => {
+    showToast(describeUndo(await database.write((tx) => undoChange(tx, changeId))));
+  });
+}
+
+/** Shows the label of a `store.change`, with Undo. */
+export function offerUndo<Value>(changed: Changed<Value>): Changed<Value> {
+  const { label, changeId } = changed;
+  showToast(
+    label,
+    changeId === null ? undefined : { label: 'Undo', onPress: () => void undoWithToast(changeId) },
+  );
+  return changed;
+}
+
+/** One undoable change, with its toast: `runChange('Deleted a bank', (tx) => deleteBank(tx, id))`. */
+export const runChange = <Value>(
+  label: string | ((value: Value) => string),
+  work: (tx: Transaction) => Promise<Value>,
+): Promise<Changed<Value> | undefined> =>
+  runAction(async (database) => offerUndo(await database.change(label, work)));

@@ -1,0 +1,19 @@
+// Puts records in Trash.
+import type { TrashableKind } from '@aqb/domain';
+
+import { type Sql, sql } from './sql';
+import type { Transaction } from './transaction';
+
+/** `kind` is the outermost thing deleted. An entry that no record names is not shown. */
+export async function openTrashEntry(tx: Transaction, kind: TrashableKind, label: string): Promise<number> {
+  await tx.run(sql`INSERT INTO trash (kind, label, deletedAt) VALUES (${kind}, ${label}, ${tx.now})`);
+  return tx.count(sql`SELECT max(id) FROM trash`);
+}
+
+/** Leaves what was deleted earlier in its own entry. */
+export const moveToTrash = (
+  tx: Transaction,
+  trashId: number,
+  kind: TrashableKind,
+  where: Sql,
+): Promise<number[]> => tx.update(kind, sql`deleted = 0 AND (${where})`, { deleted: true, trashId });

@@ -1,0 +1,89 @@
+// The records of a scope, a page at a time, in a form that any device can restore.
+import {
+  checkRecord,
+  type PortableRecord,
+  RECORD_KINDS,
+  type RecordKind,
+  tombstoneOf,
+  stampsOf,
+} from '@aqb/domain';
+
+import { idsWhere } from '../core/ids';
+import type { Reader } from '../core/reader';
+import { inBatches, listOf, raw, sql } from '../core/sql';
+import { readRecords } from './read';
+import { listRecordIds, type RecordScope } from '../core/scope';
+
+export interface Page<Item = PortableRecord> {
+  kind: RecordKind;
+  records: Item[];
+  outside: boolean;
+  /** From 0 to 1, once this page is dealt with. */
+  progress: number;
+  /** Rows that no restore would accept, such as one whose parent has vanished. */
+  invalid?: PortableRecord[];
+}
+
+/** Fewer at once of the kinds whose records can be megabytes each. */
+const ROWS_AT_ONCE: Partial<Record<RecordKind, number>> = { runOrders: 5, notes: 20, noteVersions: 20 };
+const USUAL_ROWS = 500;
+
+interface Part {
+  kind: RecordKind;
+  ids: number[];
+  outside: boolean;
+}
+
+/** A bank that has moved leaves tags behind in its old workspace, and notes there that link to its questions. */
+async function closeOver(db: Reader, parts: Part[]): Promise<Part[]> {
+  const partOf = (kind: RecordKind) => parts.find((part) => part.kind === kind) as Part;
+  const inScope = (kind: RecordKind) => sql`id IN ${listOf(partOf(kind).ids)}`;
+  const narrow = async (kind: RecordKind, field: string, target: RecordKind) => {
+    const where = sql`${inScope(kind)} AND ${raw(field)} IN ${listOf(partOf(target).ids)}`;
+    partOf(kind).ids = await idsWhere(db, kind, where);
+  };
+  await narrow('tags', 'workspaceId', 'workspaces');
+  await narrow('questionTags', 'tagId', 'tags');
+
+  const shells: Part[] = [];
+  let naming = partOf('noteLinks');
+  for (const [field, kind] of [
+    ['questionId', 'questions'],
+    ['bankId', 'banks'],
+    ['workspaceId', 'workspaces'],
+  ] as const) {
+    const named = sql`id IN (SELECT ${raw(field)} FROM ${raw(naming.kind)} WHERE id IN ${listOf(naming.ids)})`;
+    naming = { kind, ids: await idsWhere(db, kind, sql`${named} AND NOT ${inScope(kind)}`), outside: true };
+    shells.push(naming);
+  }
+  return [...parts, ...shells];
+}
+
+/** Its stamps are 0, so the real record outranks it wherever the two meet. */
+const outsideShellOf = (kind: RecordKind, record: PortableRecord): PortableRecord => ({
+  ...tombstoneOf(record),
+  ...Object.fromEntries(stampsOf(kind).map((stamp) => [stamp, 0])),
+  deleted: true,
+});
+
+export async function* pagesOf(db: Reader, scope: RecordScope): AsyncGenerator<Page> {
+  let parts: Part[] = [];
+  for (const kind of RECORD_KINDS)
+    parts.push({ kind, ids: await listRecordIds(db, kind, scope), outside: false });
+  if (scope.kind !== 'everything') parts = await closeOver(db, parts);
+
+  const total = parts.reduce((sum, { ids }) => sum + ids.length, 0);
+  let done = 0;
+  for (const { kind, ids, outside } of parts) {
+    for (const batch of inBatches(ids, ROWS_AT_ONCE[kind] ?? USUAL_ROWS)) {
+      const records: PortableRecord[] = [];
+      const invalid: PortableRecord[] = [];
+      for (const record of (await readRecords(db, kind, batch)).values()) {
+        if ('problem' in checkRecord(kind, record)) invalid.push(record);
+        else records.push(outside ? outsideShellOf(kind, record) : record);
+      }
+      done += batch.length;
+      yield { kind, records, outside, progress: done / total, invalid };
+    }
+  }
+}
