@@ -14,6 +14,7 @@ export type ImportProblem =
   | { code: 'differentAnswers'; answers: string[] }
   | { code: 'extraCells'; cells: number; expected: number }
   | { code: 'lostFigure' }
+  | { code: 'missingPicture'; name: string }
   | { code: 'lostEquation' }
   | { code: 'unsupportedType'; type: string }
   /** In the words of the AI model that read the question. */
@@ -51,6 +52,8 @@ export function describeProblem(problem: ImportProblem, question: QuestionConten
       return `This row has ${problem.cells} cells where the others have ${problem.expected}, so its text may be in the wrong fields. A cell that holds the separator needs quotes.`;
     case 'lostFigure':
       return 'A figure of this question could not be taken from the file. Add it in the editor.';
+    case 'missingPicture':
+      return `The picture ${quoted(problem.name)} did not come with the file, or is not a PNG, JPEG, GIF or WebP.`;
     case 'lostEquation':
       return 'An equation of this question could not be converted. Type it in the editor.';
     case 'unsupportedType':

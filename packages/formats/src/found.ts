@@ -25,6 +25,8 @@ export interface FoundQuestion {
   line: number;
   /** The last of its lines or blocks, apart from a key that lies elsewhere. */
   lastLine?: number;
+  /** Which of several files it is in. Left out for the first. */
+  file?: number;
   sheet?: string;
   page?: number;
   /** Where on that page it lies. */

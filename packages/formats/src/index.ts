@@ -12,6 +12,7 @@ export { decodeText, refuseIfTooLarge, type NamedBytes } from './text';
 export type * from './blocks';
 export type { HostServices } from './host';
 export * from './layout';
+export * from './pipeline';
 export * from './reader';
 export { readerFor } from './readers';
 export { checkSoundness } from './soundness';

@@ -1,0 +1,62 @@
+// Works out once what every reader asks of a file: its first bytes, its entries and its text.
+import { Refusal } from '@aqb/domain';
+
+import { openZip, type Zip } from '../containers';
+import type { ByteSource, OpenedFile } from '../reader';
+import { decodeText, extensionOf, refuseIfTooLarge, withUnixLineEnds } from '../text';
+
+const HEAD_BYTES = 8_192;
+const MAX_LINES = 2_000_000;
+const MAX_PACKAGE_GB = 2;
+/** The widest that any reader allows. Each applies its own limits too. */
+const PACKAGE_LIMITS = { entries: 200_000, unpackedMb: 8_192 };
+
+/** A chat assistant puts a whole file in a code block. The lines keep their numbers. */
+function withoutOuterFence(text: string): string {
+  const opening = /^```\w*(?=\n)/.exec(text)?.[0];
+  const closing = opening ? text.indexOf('\n```', opening.length) : -1;
+  return closing > 0 && !text.slice(closing + 4).trim() ? text.slice(opening?.length, closing) : text;
+}
+
+function countLines(text: string): number {
+  let count = 1;
+  for (let at = text.indexOf('\n'); at >= 0; at = text.indexOf('\n', at + 1)) count++;
+  return count;
+}
+
+async function textOf(source: ByteSource): Promise<string> {
+  refuseIfTooLarge(source.size);
+  const text = withoutOuterFence(withUnixLineEnds(await decodeText(await source.read(0, source.size))));
+  if (!/\S/.test(text)) throw new Refusal('There is no text to import.');
+  if (text.includes('\0'))
+    throw new Refusal('This is not a text file: it holds NUL characters. Save it as CSV (UTF-8) or XLSX.');
+  if (text.length > MAX_LINES && countLines(text) > MAX_LINES) {
+    const most = MAX_LINES.toLocaleString('en');
+    throw new Refusal(`This file has over ${most} lines. Split it into smaller files.`);
+  }
+  return text;
+}
+
+export async function openFile(source: ByteSource): Promise<{ file: OpenedFile; zip?: Zip }> {
+  const { name, size } = source;
+  if (size === 0) throw new Refusal('This file is empty.');
+  if (size > MAX_PACKAGE_GB * 2 ** 30)
+    throw new Refusal(`This file is over ${MAX_PACKAGE_GB} GB. Split it into smaller files.`);
+  const head = await source.read(0, Math.min(size, HEAD_BYTES));
+  const isZip = head[0] === 0x50 && head[1] === 0x4b && head[2] === 3;
+  // Only a zip can be read an entry at a time.
+  if (!isZip) refuseIfTooLarge(size);
+  const zip = isZip ? await openZip(source, PACKAGE_LIMITS) : undefined;
+  let text: Promise<string> | undefined;
+  const file: OpenedFile = {
+    name,
+    size,
+    head,
+    extension: extensionOf(name),
+    zipNames: zip?.names,
+    read: (offset, length) => source.read(offset, length),
+    // Readers that go by text are asked about zips too, and must be able to say no.
+    text: () => (text ??= zip ? Promise.resolve('') : textOf(source)),
+  };
+  return { file, zip };
+}

@@ -1,0 +1,139 @@
+// Takes the pictures that questions show out of their files, and points the questions at the saved copies.
+import { isMediaId, markdownFieldsOf, type MediaExtension } from '@aqb/domain';
+
+import { type Checkpoint, type FoundQuestion, ROWS_PER_SLICE } from '../found';
+import type { Material } from './material';
+import { pictureExtensionOf, type ReadBytes } from './picture-files';
+import type { MaterialReading } from './read-material';
+
+export interface FoundPicture {
+  /** As the file has it, so not fit to be used as a path. */
+  name: string;
+  bytes: Uint8Array;
+  extension: MediaExtension;
+}
+
+/** Resolves to each picture's address in Markdown, such as `media:NAME`. */
+export type SavePictures = (pictures: FoundPicture[]) => Promise<string[]>;
+
+const BATCH = { pictures: 100, bytes: 16 * 2 ** 20 };
+const CODE = /```[^]*?(?:```|$)|`[^`\n]*`|\\./;
+const PICTURE = /!\[((?:\\.|[^\]\\\n]){0,1000})\]\(((?:[^()\n]+(?=[()])|\([^()\n]*\)){1,9})\)/;
+/** Code and escapes are matched only to be skipped: a question may be about Markdown. */
+const PICTURE_OR_CODE = new RegExp(`${CODE.source}|${PICTURE.source}`, 'g');
+
+/** Replaces each picture that is not on the web. `target` is what stands between its round brackets. */
+const replacePictures = (markdown: string, replace: (target: string, alt: string) => string) =>
+  markdown.includes('![')
+    ? markdown.replace(PICTURE_OR_CODE, (whole, alt: string, target?: string) =>
+        !target || /^<?(?:https?:)?\/\//i.test(target) ? whole : replace(target, alt),
+      )
+    : markdown;
+
+function nameIn(target: string): string {
+  if (target.startsWith('data:')) return 'picture';
+  const name = target
+    .replace(/ "[^"]*"$/, '')
+    .trim()
+    .replace(/^<|>$/g, '')
+    .replace(/^media:|\?\w+=\w*$/g, '');
+  try {
+    return decodeURIComponent(name);
+  } catch {
+    return name;
+  }
+}
+
+function embeddedBytes(target: string): Uint8Array | undefined {
+  try {
+    return Uint8Array.from(atob(target.slice(target.indexOf(',') + 1)), (byte) => byte.charCodeAt(0));
+  } catch {
+    return undefined;
+  }
+}
+
+function readerOf({ files, pictures }: Material, file: number, target: string): ReadBytes {
+  if (target.startsWith('data:')) return async () => embeddedBytes(target);
+  const name = nameIn(target);
+  const own = files[file];
+  return async () => (await own?.content.media?.read(name)) ?? pictures.find(name, own?.name ?? '')?.();
+}
+
+const showsPictures = ({ question }: FoundQuestion) =>
+  markdownFieldsOf(question).some((text) => text.includes('!['));
+
+/**
+ * Saves a few at a time, so that a large deck is never in memory. A question that needs a picture which is
+ * missing is held. One that is missing from an explanation is only counted as left out.
+ */
+export async function savePictures(
+  material: Material,
+  reading: MaterialReading,
+  save: SavePictures,
+  checkpoint?: Checkpoint,
+): Promise<MaterialReading> {
+  const wanted = new Map<string, { name: string; read: ReadBytes }>();
+  for (const [at, found] of reading.questions.entries()) {
+    if (at % ROWS_PER_SLICE === 0) await checkpoint?.(0);
+    const { file = 0, question } = found;
+    for (const field of markdownFieldsOf(question)) {
+      replacePictures(field, (target) => {
+        wanted.set(`${file} ${target}`, { name: nameIn(target), read: readerOf(material, file, target) });
+        return '';
+      });
+    }
+  }
+  if (wanted.size === 0) return reading;
+
+  const addresses = new Map<string, string | undefined>();
+  let batch: (FoundPicture & { key: string })[] = [];
+  for (const [at, [key, { name, read }]] of [...wanted].entries()) {
+    await checkpoint?.(at / wanted.size);
+    const bytes = await read();
+    const extension = bytes && pictureExtensionOf(bytes);
+    if (bytes && extension) batch.push({ key, name, bytes, extension });
+    const isFull =
+      batch.length >= BATCH.pictures ||
+      batch.reduce((sum, each) => sum + each.bytes.length, 0) >= BATCH.bytes;
+    if (batch.length > 0 && (isFull || at === wanted.size - 1)) {
+      const saved = await save(batch);
+      batch.forEach((picture, index) => addresses.set(picture.key, saved[index]));
+      batch = [];
+    }
+  }
+
+  const missing: string[] = [];
+  function withAddresses(found: FoundQuestion): FoundQuestion {
+    const before = missing.length;
+    const point = (markdown: string) =>
+      replacePictures(markdown, (target, alt) => {
+        // Our own exports name stored pictures, which this device may well have.
+        const address = addresses.get(`${found.file ?? 0} ${target}`) ?? (isMediaId(target) && target);
+        if (!address) missing.push(nameIn(target));
+        return address ? `![${alt}](${address})` : '';
+      });
+    const { stem, options, referenceAnswer, explanation } = found.question;
+    const needed = {
+      stem: point(stem),
+      options: options.map((option) => ({ ...option, text: point(option.text) })),
+      referenceAnswer: point(referenceAnswer),
+    };
+    const name = missing[before];
+    const question = { ...found.question, ...needed, explanation: point(explanation) };
+    return name === undefined || found.problem
+      ? { ...found, question }
+      : { ...found, question, problem: { code: 'missingPicture', name } };
+  }
+
+  const questions: FoundQuestion[] = [];
+  for (const [at, found] of reading.questions.entries()) {
+    if (at % ROWS_PER_SLICE === 0) await checkpoint?.(1);
+    questions.push(showsPictures(found) ? withAddresses(found) : found);
+  }
+  const names = [...new Set(missing)];
+  const leftOut =
+    names.length > 0
+      ? [...reading.leftOut, { code: 'picture' as const, count: names.length, names }]
+      : reading.leftOut;
+  return { ...reading, questions, leftOut };
+}
