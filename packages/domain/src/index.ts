@@ -3,6 +3,7 @@ export * from './api';
 export * from './folding';
 export * from './import-problems';
 export * from './ink';
+export * from './labels';
 export * from './limits';
 export * from './lists';
 export * from './media';

@@ -43,7 +43,7 @@ function scriptedHost(folder: string) {
 
 const change = (activity: Activity, work: (tx: storage.Transaction) => Promise<unknown>): Step => ({
   activity,
-  run: (database) => database.change(activity, work),
+  run: (database) => database.change({ code: 'text', text: activity }, work),
 });
 
 const latest = (db: storage.Reader, table: 'banks' | 'importJobs' | 'trash') =>
@@ -80,7 +80,7 @@ const editSteps = (round: number): Step[] => [
     activity: 'edit',
     async run(database) {
       const image = await storage.storeMedia(database, pngOf(round, 1_000), 'png');
-      await database.change('edit', async (tx) => {
+      await database.change({ code: 'questionSaved' }, async (tx) => {
         const { id } = await someQuestion(tx, 11 + round);
         await storage.rewriteQuestions(tx, [{ id, content: choiceQuestion(`Edited ![](${image})`) }]);
         await storage.createLinkedNote(tx, id, 'rich');

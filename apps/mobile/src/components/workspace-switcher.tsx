@@ -33,7 +33,9 @@ const askToRename = ({ id, name: initial }: WorkspaceSummary) =>
     initial,
     schema: workspaceNameSchema,
     save: (name) =>
-      getDatabase().change(`Renamed the workspace “${initial}”`, (tx) => renameWorkspace(tx, id, name)),
+      getDatabase().change({ code: 'workspaceRenamed', name: initial }, (tx) =>
+        renameWorkspace(tx, id, name),
+      ),
   });
 
 const askToDelete = ({ id, name }: WorkspaceSummary) =>
@@ -45,7 +47,7 @@ const askToDelete = ({ id, name }: WorkspaceSummary) =>
     destructive: true,
     save: (typed) =>
       getDatabase()
-        .change(`Deleted the workspace “${name}”`, (tx) => deleteWorkspace(tx, id, typed))
+        .change({ code: 'workspaceDeleted', name }, (tx) => deleteWorkspace(tx, id, typed))
         .then(offerUndo),
   });
 

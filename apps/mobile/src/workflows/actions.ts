@@ -1,4 +1,5 @@
 // Runs what the learner asked for, and tells them how it went.
+import { describeLabel, type Label } from '@aqb/domain';
 import { describeUndo, undoChange, type Changed, type Database, type Transaction } from '@aqb/storage';
 
 import { getDatabase } from '../stores/database';
@@ -22,19 +23,19 @@ export function undoWithToast(changeId: number): Promise<void> {
   });
 }
 
-/** Shows the label of a `store.change`, with Undo. */
-export function offerUndo<Value>(changed: Changed<Value>): Changed<Value> {
+/** Shows the label of a `store.change`, with Undo. `remark` is a further sentence. */
+export function offerUndo<Value>(changed: Changed<Value>, remark?: string): Changed<Value> {
   const { label, changeId } = changed;
   showToast(
-    label,
+    remark ? `${describeLabel(label)}. ${remark}` : describeLabel(label),
     changeId === null ? undefined : { label: 'Undo', onPress: () => void undoWithToast(changeId) },
   );
   return changed;
 }
 
-/** One undoable change, with its toast: `runChange('Deleted a bank', (tx) => deleteBank(tx, id))`. */
+/** One undoable change, with its toast: `runChange({ code: 'bankDeleted', name }, (tx) => deleteBank(tx, id))`. */
 export const runChange = <Value>(
-  label: string | ((value: Value) => string),
+  label: Label | ((value: Value) => Label),
   work: (tx: Transaction) => Promise<Value>,
 ): Promise<Changed<Value> | undefined> =>
   runAction(async (database) => offerUndo(await database.change(label, work)));

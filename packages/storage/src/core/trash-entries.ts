@@ -1,12 +1,14 @@
 // Puts records in Trash.
-import type { TrashableKind } from '@aqb/domain';
+import type { Label, TrashableKind } from '@aqb/domain';
 
 import { type Sql, sql } from './sql';
 import type { Transaction } from './transaction';
 
 /** `kind` is the outermost thing deleted. An entry that no record names is not shown. */
-export async function openTrashEntry(tx: Transaction, kind: TrashableKind, label: string): Promise<number> {
-  await tx.run(sql`INSERT INTO trash (kind, label, deletedAt) VALUES (${kind}, ${label}, ${tx.now})`);
+export async function openTrashEntry(tx: Transaction, kind: TrashableKind, label: Label): Promise<number> {
+  await tx.run(
+    sql`INSERT INTO trash (kind, label, deletedAt) VALUES (${kind}, ${JSON.stringify(label)}, ${tx.now})`,
+  );
   return tx.count(sql`SELECT max(id) FROM trash`);
 }
 

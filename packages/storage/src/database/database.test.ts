@@ -27,7 +27,9 @@ beforeEach(async () => {
 
 const add = (...questions) => database.change('Added', (tx) => addQuestions(tx, place, questions));
 const edit = (id, stem) =>
-  database.change('Edited', (tx) => rewriteQuestions(tx, [{ id, content: choiceQuestion(stem) }]));
+  database.change({ code: 'questionSaved' }, (tx) =>
+    rewriteQuestions(tx, [{ id, content: choiceQuestion(stem) }]),
+  );
 const undo = ({ changeId }) => database.write((tx) => undoChange(tx, changeId));
 const find = (search) => database.read((db) => selectedIds(db, { filter: { workspaceId, search } }));
 
@@ -87,7 +89,7 @@ describe('undo', () => {
     } = await add(choiceQuestion('Ödem'));
     const change = await edit(id, 'Fever');
     expect(await find('odem')).toEqual([]);
-    expect(await undo(change)).toEqual({ label: 'Edited', skipped: {} });
+    expect(await undo(change)).toEqual({ label: { code: 'questionSaved' }, skipped: {} });
     expect(await find('odem')).toEqual([id]);
     await expect(undo(change)).rejects.toThrow('undone already');
   });

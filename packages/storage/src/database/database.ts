@@ -1,4 +1,6 @@
 // The open database: one queue for every read and write, and news of what changed.
+import type { Label } from '@aqb/domain';
+
 import { explainFailure } from '../core/failures';
 import type { Host, SqlConnection } from '../core/host';
 import { Reader } from '../core/reader';
@@ -9,7 +11,7 @@ import { recordChange } from './change-log';
 
 export interface Changed<Value> {
   value: Value;
-  label: string;
+  label: Label;
   /** For `undoChange`. Null when the action changed nothing. */
   changeId: number | null;
 }
@@ -93,15 +95,15 @@ export class Database {
     }
   }
 
-  /** A write that joins the list of changes to undo, under a label such as "Tagged 20 questions". */
+  /** A write that joins the list of changes to undo. */
   change<Value>(
-    label: string | ((value: Value) => string),
+    label: Label | ((value: Value) => Label),
     work: (tx: Transaction) => Promise<Value>,
   ): Promise<Changed<Value>> {
     return this.write(async (tx) => {
       const value = await work(tx);
-      const text = typeof label === 'string' ? label : label(value);
-      return { value, label: text, changeId: await recordChange(tx, text) };
+      const named = typeof label === 'function' ? label(value) : label;
+      return { value, label: named, changeId: await recordChange(tx, named) };
     });
   }
 

@@ -109,7 +109,7 @@ export async function discardImport(tx: Transaction, id: number): Promise<void> 
 export async function undoImport(tx: Transaction, id: number): Promise<number> {
   const job = await readImport(tx, id);
   if (!job?.remainingCount) throw new Refusal('None of the questions from this import are left.');
-  const trashId = await openTrashEntry(tx, 'questions', `Import of ${job.fileName}`);
+  const trashId = await openTrashEntry(tx, 'questions', { code: 'importInTrash', name: job.fileName });
   const added = sql`id IN (
     SELECT questions.id FROM importJobs CROSS JOIN questions ON ${ADDED_BY_JOB} WHERE importJobs.id = ${id})`;
   return (await moveToTrash(tx, trashId, 'questions', added)).length;

@@ -84,5 +84,10 @@ export async function describeBank(
 
 export async function deleteBank(tx: Transaction, id: number): Promise<void> {
   const { name } = await requireBank(tx, id);
-  await moveToTrash(tx, await openTrashEntry(tx, 'banks', name), 'banks', sql`id = ${id}`);
+  await moveToTrash(
+    tx,
+    await openTrashEntry(tx, 'banks', { code: 'text', text: name }),
+    'banks',
+    sql`id = ${id}`,
+  );
 }

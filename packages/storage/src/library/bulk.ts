@@ -1,5 +1,5 @@
 // Tags, favourites and deletes any number of questions at once. Each resolves to how many it changed.
-import { counted, type QuestionSelection, Refusal, summarizeRichText } from '@aqb/domain';
+import { type Label, type QuestionSelection, Refusal, summarizeRichText } from '@aqb/domain';
 
 import { listOf, sql } from '../core/sql';
 import type { Transaction } from '../core/transaction';
@@ -41,9 +41,9 @@ export async function deleteQuestions(tx: Transaction, selection: QuestionSelect
   const ids = await selectedIds(tx, selection);
   if (ids.length === 0) return 0;
   const [only] = ids.length === 1 ? await readQuestions(tx, ids) : [];
-  const label = only?.content
-    ? summarizeRichText(only.content.stem, TRASH_LABEL_LENGTH)
-    : counted(ids.length, 'question');
+  const label: Label = only?.content
+    ? { code: 'text', text: summarizeRichText(only.content.stem, TRASH_LABEL_LENGTH) }
+    : { code: 'questionsInTrash', count: ids.length };
   await moveToTrash(tx, await openTrashEntry(tx, 'questions', label), 'questions', sql`id IN ${listOf(ids)}`);
   return ids.length;
 }

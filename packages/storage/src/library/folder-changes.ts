@@ -109,7 +109,7 @@ export async function deleteFolder(
     );
     await tx.update('questions', sql`folderId = ${id} AND deleted = 0`, { folderId: parentId });
   }
-  const trashId = await openTrashEntry(tx, 'folders', name);
+  const trashId = await openTrashEntry(tx, 'folders', { code: 'text', text: name });
   await moveToTrash(tx, trashId, 'questions', sql`folderId IN ${withSubfolders(id)}`);
   await moveToTrash(tx, trashId, 'folders', sql`id IN ${withSubfolders(id)}`);
 }

@@ -36,6 +36,11 @@ export async function renameWorkspace(tx: Transaction, id: number, name: string)
 export async function deleteWorkspace(tx: Transaction, id: number, typedName: string): Promise<void> {
   const name = await tx.value<string>(sql`SELECT name FROM workspaces WHERE id = ${id} AND deleted = 0`);
   if (name !== typedName.trim()) throw new Refusal('Type the name of the workspace to delete it.');
-  await moveToTrash(tx, await openTrashEntry(tx, 'workspaces', name), 'workspaces', sql`id = ${id}`);
+  await moveToTrash(
+    tx,
+    await openTrashEntry(tx, 'workspaces', { code: 'text', text: name }),
+    'workspaces',
+    sql`id = ${id}`,
+  );
   await ensureWorkspace(tx);
 }

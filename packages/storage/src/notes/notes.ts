@@ -99,7 +99,12 @@ export async function deleteNote(tx: Transaction, id: number): Promise<void> {
   const name = await tx.value<string>(sql`
     SELECT coalesce(nullif(trim(title), ''), nullif(substr(summary, 1, 60), ''))
     FROM notes LEFT JOIN noteSearch ON noteId = id WHERE id = ${id}`);
-  await moveToTrash(tx, await openTrashEntry(tx, 'notes', name ?? UNTITLED_NOTE), 'notes', sql`id = ${id}`);
+  await moveToTrash(
+    tx,
+    await openTrashEntry(tx, 'notes', { code: 'text', text: name ?? UNTITLED_NOTE }),
+    'notes',
+    sql`id = ${id}`,
+  );
 }
 
 /** Removes a note that holds nothing and has no past, without a stop in Trash. */

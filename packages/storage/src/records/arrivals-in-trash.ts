@@ -33,7 +33,8 @@ export async function syncTrashWith(
         ${raw(LABELS[kind])} AS label, min(id), json_group_array(id) AS ids
       FROM ${table} WHERE id IN ${listOf(ids)} AND deleted AND NOT purged AND trashId IS NULL AND NOT (${merged}) GROUP BY key`);
     for (const group of groups) {
-      const trashId = entries.get(group.key) ?? (await openTrashEntry(tx, kind, group.label));
+      const trashId =
+        entries.get(group.key) ?? (await openTrashEntry(tx, kind, { code: 'text', text: group.label }));
       entries.set(group.key, trashId);
       await tx.run(
         sql`UPDATE ${table} SET trashId = ${trashId} WHERE id IN (SELECT value FROM json_each(${group.ids}))`,

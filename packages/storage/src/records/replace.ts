@@ -27,7 +27,7 @@ export async function removeUnlisted(
     const unlisted = sql`deleted = 0 AND ${underListed} AND id NOT IN ${listed(kind)}`;
     if (!isTrashable(kind)) await tx.update(kind, unlisted, { deleted: true });
     else if (await tx.first(sql`SELECT 1 FROM ${raw(kind)} WHERE ${unlisted}`)) {
-      trashId ??= await openTrashEntry(tx, kind, 'Replaced by a restore');
+      trashId ??= await openTrashEntry(tx, kind, { code: 'replacedByRestore' });
       await moveToTrash(tx, trashId, kind, unlisted);
     }
   }

@@ -1,6 +1,7 @@
 // What is in Trash.
-import { TRASHABLE_KINDS, type TrashableKind } from '@aqb/domain';
+import { type Label, TRASHABLE_KINDS, type TrashableKind } from '@aqb/domain';
 
+import { readLabelled } from '../core/labels';
 import type { Reader } from '../core/reader';
 import { joinSql, raw, type Sql, sql } from '../core/sql';
 import { DAY } from '../core/time';
@@ -9,7 +10,7 @@ import { ageInTrash, TRASH_TERM } from './ageing';
 export interface TrashEntry {
   id: number;
   kind: TrashableKind;
-  label: string;
+  label: Label;
   deletedAt: number;
   daysLeft: number;
   /** How many would come back with it. */
@@ -46,7 +47,9 @@ export function listTrash(db: Reader): Promise<TrashEntry[]> {
       SELECT trashId, ${raw(bankId)} AS bankId, ${raw(workspaceId)} AS workspaceId, ${questions} AS questionCount
       FROM ${raw(kind)} AS it WHERE ${IN_TRASH}`;
   });
-  return db.all(sql`
+  return readLabelled(
+    db,
+    sql`
     SELECT trash.id, kind, label, deletedAt, questionCount,
       max(0, CAST((${TRASH_TERM + DAY - 1} - ${ageInTrash(db.host.now())}) / ${DAY} AS INTEGER)) AS daysLeft,
       coalesce(banks.name, workspaces.name) AS place,
@@ -59,5 +62,6 @@ export function listTrash(db: Reader): Promise<TrashEntry[]> {
     JOIN trash ON trash.id = held.trashId
     LEFT JOIN banks ON banks.id = held.bankId
     LEFT JOIN workspaces ON workspaces.id = coalesce(banks.workspaceId, held.workspaceId)
-    ORDER BY trash.id DESC`);
+    ORDER BY trash.id DESC`,
+  );
 }

@@ -37,7 +37,7 @@ describe('restoring', () => {
     await write(storage.deleteQuestions, { ids: [other] });
     await write(storage.deleteFolder, optics.id, 'delete');
     expect(await trash()).toMatchObject([
-      { kind: 'folders', label: 'Optics', questionCount: 1, place: 'Physics', daysLeft: 30 },
+      { kind: 'folders', label: { text: 'Optics' }, questionCount: 1, place: 'Physics', daysLeft: 30 },
       { kind: 'questions', questionCount: 1 },
     ]);
     await restoreLatest();
@@ -131,7 +131,7 @@ describe('the 30 days', () => {
 
   it('count down, and then the entry is purged', async () => {
     await useDailyFor(29);
-    expect(await trash()).toMatchObject([{ label: 'Lenses', daysLeft: 1 }]);
+    expect(await trash()).toMatchObject([{ label: { text: 'Lenses' }, daysLeft: 1 }]);
     await useDailyFor(1);
     expect(await trash()).toEqual([]);
     expect((await allRecords(database)).noteVersions).toEqual([]);

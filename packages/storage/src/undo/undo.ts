@@ -1,14 +1,15 @@
 // Reverses a change field by field, leaving alone whatever has changed since.
-import { isTrashable, type RecordKind, Refusal, TRASHABLE_KINDS } from '@aqb/domain';
+import { isTrashable, type Label, type RecordKind, Refusal, TRASHABLE_KINDS } from '@aqb/domain';
 
 import type { SqlValue } from '../core/host';
+import { readLabelled } from '../core/labels';
 import { listOf, raw, sql } from '../core/sql';
 import type { Step, Transaction } from '../core/transaction';
 import { openTrashEntry } from '../core/trash-entries';
 import { canMisplace, findConflicts, withLostVersions } from './conflicts';
 
 export interface UndoResult {
-  label: string;
+  label: Label;
   /** How many records of each kind were left as they are, because they changed, were purged or gained contents. */
   skipped: Partial<Record<RecordKind, number>>;
   /** All of it was skipped. It stays on offer, for when the change in its way has been undone. */
@@ -67,19 +68,23 @@ async function reverseWhatFits(tx: Transaction, steps: Step[], skipped: IdsByKin
 }
 
 /** What the change had created is not lost: it goes to Trash, as one entry. */
-async function trashUncreated(tx: Transaction, placed: IdsByKind, label: string): Promise<void> {
+async function trashUncreated(tx: Transaction, placed: IdsByKind, label: Label): Promise<void> {
   let trashId: number | undefined;
   for (const kind of TRASHABLE_KINDS) {
     const uncreated = sql`id IN ${listOf([...placed.of(kind)])} AND deleted AND trashId IS NULL`;
     if (!(await tx.first(sql`SELECT 1 FROM ${raw(kind)} WHERE ${uncreated}`))) continue;
-    trashId ??= await openTrashEntry(tx, kind, `Undone: ${label}`);
+    trashId ??= await openTrashEntry(tx, kind, { code: 'undone', change: label });
     await tx.update(kind, uncreated, { trashId });
   }
 }
 
 export async function undoChange(tx: Transaction, changeId: number): Promise<UndoResult> {
-  const label = await tx.value<string>(sql`SELECT label FROM changes WHERE id = ${changeId} AND NOT undone`);
-  if (label === null) throw new Refusal('This change was undone already, or is too old to undo.');
+  const [change] = await readLabelled(
+    tx,
+    sql`SELECT label FROM changes WHERE id = ${changeId} AND NOT undone`,
+  );
+  if (!change) throw new Refusal('This change was undone already, or is too old to undo.');
+  const { label } = change;
   const stored = await tx.column<string>(
     sql`SELECT step FROM changeSteps WHERE changeId = ${changeId} ORDER BY id DESC`,
   );

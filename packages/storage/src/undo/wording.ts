@@ -1,5 +1,5 @@
 // Tells the learner what an undo did, and what it left alone.
-import { counted, type RecordKind } from '@aqb/domain';
+import { counted, describeLabel, type RecordKind } from '@aqb/domain';
 
 import type { UndoResult } from './undo';
 
@@ -21,6 +21,6 @@ export function describeUndo({ label, skipped, blocked }: UndoResult): string {
     counted(count, NOUNS[kind as RecordKind] ?? 'item'),
   );
   return parts.length === 0
-    ? `Undone: ${label}`
-    : `${blocked ? 'Not undone' : 'Undone'}: ${label}. Skipped because of later changes: ${parts.join(', ')}.`;
+    ? `Undone: ${describeLabel(label)}`
+    : `${blocked ? 'Not undone' : 'Undone'}: ${describeLabel(label)}. Skipped because of later changes: ${parts.join(', ')}.`;
 }

@@ -1,13 +1,15 @@
 // The star that adds a question to Favorites, or takes it out.
 import { setFavorite, type Question } from '@aqb/storage';
 
-import { runAction } from '../../workflows/actions';
+import { runChange } from '../../workflows/actions';
 import { IconButton } from '../kit/button';
 
 type Starred = Pick<Question, 'id' | 'favorite'>;
 
 export const toggleFavorite = ({ id, favorite }: Starred): void =>
-  void runAction((database) => database.write((tx) => setFavorite(tx, [id], !favorite)));
+  void runChange({ code: favorite ? 'questionsUnfavorited' : 'questionsFavorited', count: 1 }, (tx) =>
+    setFavorite(tx, [id], !favorite),
+  );
 
 export function FavoriteButton({ question }: { question: Starred }) {
   const { favorite } = question;

@@ -2,7 +2,7 @@
 import type { Verdict } from '@aqb/domain';
 import { judgeAttempt, type Attempt } from '@aqb/storage';
 
-import { runAction } from '../../workflows/actions';
+import { runAction, runChange } from '../../workflows/actions';
 import { VERDICT_LOOKS } from '../kit/badge';
 import { Banner } from '../kit/banner';
 import { Column } from '../kit/layout';
@@ -18,6 +18,9 @@ const OPTIONS = JUDGEMENTS.map((value) => ({ value, label: VERDICT_LOOKS[value].
 
 export const judge = (attemptId: number, verdict: Judgement) =>
   runAction((database) => database.write((tx) => judgeAttempt(tx, attemptId, verdict)));
+
+const overrule = (attemptId: number, verdict: Judgement) =>
+  runChange({ code: 'verdictChanged', verdict }, (tx) => judgeAttempt(tx, attemptId, verdict));
 
 export function VerdictControl({ attempt }: { attempt: Attempt }) {
   const { id, verdict, aiFeedback, aiSample } = attempt;
@@ -37,7 +40,9 @@ export function VerdictControl({ attempt }: { attempt: Attempt }) {
           label="Verdict"
           options={OPTIONS}
           value={verdict}
-          onChange={(chosen) => chosen !== 'ungraded' && void judge(id, chosen)}
+          onChange={(chosen) =>
+            chosen !== 'ungraded' && void (verdict === 'ungraded' ? judge : overrule)(id, chosen)
+          }
         />
       </Column>
     </Column>

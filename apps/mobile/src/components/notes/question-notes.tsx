@@ -34,7 +34,7 @@ export function QuestionNotes({ questionId }: { questionId: number }) {
     });
   const link = ({ id }: NoteSummary) => {
     setLinking(false);
-    void runChange('Linked a note', (tx) => linkNote(tx, id, questionId));
+    void runChange({ code: 'noteLinked' }, (tx) => linkNote(tx, id, questionId));
   };
 
   return (

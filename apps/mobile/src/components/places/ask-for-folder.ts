@@ -16,7 +16,7 @@ export async function askForFolder(parent: Place, parentName?: string): Promise<
     schema: folderNameSchema,
     save: async (name) => {
       id = offerUndo(
-        await getDatabase().change(`Created folder “${name}”`, (tx) => createFolder(tx, parent, name)),
+        await getDatabase().change({ code: 'folderCreated', name }, (tx) => createFolder(tx, parent, name)),
       ).value;
     },
   });

@@ -1,5 +1,5 @@
 // Shows proposed edits as before and after, and saves those that the learner accepts as one undoable change.
-import { counted, summarizeRichText } from '@aqb/domain';
+import { type Label, summarizeRichText } from '@aqb/domain';
 import { applyEdits, type ProposedEdit } from '@aqb/storage';
 import { useMemo, useState, type ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
@@ -20,8 +20,8 @@ import { QuestionDiff } from './question-diff';
 
 interface ChangePreviewProps {
   edits: readonly ProposedEdit[];
-  /** Names the change in its toast and among recent changes, given "3 questions". */
-  describe: (questions: string) => string;
+  /** Names the change in its toast and among recent changes, given how many questions it changed. */
+  describe: (count: number) => Label;
   /** Above the first edit. */
   notice?: ReactNode;
   onAccepted: () => void;
@@ -51,17 +51,12 @@ export function ChangePreview({ edits, describe, notice, onAccepted, onDiscard }
   const accept = () =>
     run(async (database) => {
       const changed = await database.change(
-        ({ applied }: { applied: number[]; skipped: number[] }) =>
-          describe(counted(applied.length, 'question')),
+        ({ applied }: { applied: number[]; skipped: number[] }) => describe(applied.length),
         (tx) => applyEdits(tx, accepted),
       );
       const skippedIds = new Set(changed.value.skipped);
       const skipped = accepted.filter(({ id }) => skippedIds.has(id));
-      offerUndo(
-        skipped.length === 0
-          ? changed
-          : { ...changed, label: `${changed.label}. ${describeSkipped(skipped)}` },
-      );
+      offerUndo(changed, skipped.length > 0 ? describeSkipped(skipped) : undefined);
       onAccepted();
     });
 

@@ -1,5 +1,5 @@
 // The drafts of one import, with "Add N".
-import { counted } from '@aqb/domain';
+import { counted, type Label } from '@aqb/domain';
 import {
   acceptDrafts,
   applyImport,
@@ -74,7 +74,10 @@ export function DraftList({ job, openId, onOpen }: DraftListProps) {
 
   async function add() {
     if (!(await mayLoseCorrections(id))) return;
-    const label = ({ count }: { count: number; bankId: number }) => `Added ${counted(count, 'question')}`;
+    const label = ({ count }: { count: number; bankId: number }): Label => ({
+      code: 'questionsImported',
+      count,
+    });
     const added = await run((checkpoint) =>
       getDatabase().change(label, (tx) => applyImport(tx, id, checkpoint)),
     );

@@ -55,7 +55,7 @@ async function confirmUndo({ id, fileName, remainingCount }: StoredImport): Prom
   });
   if (confirmed)
     await runChange(
-      (count: number) => `Moved ${counted(count, 'question')} to Trash`,
+      (count: number) => ({ code: 'importUndone', count }),
       (tx) => undoImport(tx, id),
     );
 }

@@ -1,5 +1,5 @@
 // The latest changes, each of which can be undone by itself.
-import { LIMITS } from '@aqb/domain';
+import { describeLabel, LIMITS } from '@aqb/domain';
 import { listRecentChanges } from '@aqb/storage';
 import { useState } from 'react';
 
@@ -53,14 +53,14 @@ export function RecentChanges({ onClose }: { onClose: () => void }) {
                     <Button
                       variant="plain"
                       label="Undo"
-                      spokenLabel={`Undo: ${label}`}
+                      spokenLabel={`Undo: ${describeLabel(label)}`}
                       busy={undoingId === id}
                       onPress={() => undo(id)}
                     />
                   )
                 }
               >
-                <Text color={undone ? 'secondary' : 'text'}>{label}</Text>
+                <Text color={undone ? 'secondary' : 'text'}>{describeLabel(label)}</Text>
                 <Text variant="secondary">{timeLabel(createdAt)}</Text>
               </Beside>
             </Card>

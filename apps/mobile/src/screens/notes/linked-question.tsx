@@ -60,7 +60,7 @@ export const LinkedQuestion = memo(function LinkedQuestion({ link, readOnly }: L
             icon="unlink"
             label="Unlink question"
             color="secondary"
-            onPress={() => runChange('Unlinked a question', (tx) => unlinkNote(tx, id))}
+            onPress={() => runChange({ code: 'questionUnlinked' }, (tx) => unlinkNote(tx, id))}
           />
         )}
       </Row>

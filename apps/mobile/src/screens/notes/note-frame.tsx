@@ -36,10 +36,11 @@ export function NoteFrame({ note, state, onClose, action, footer, children }: No
 
   async function remove() {
     await note.save();
-    if (await runChange('Deleted a note', async (tx) => deleteNote(tx, await note.idIn(tx)))) onClose();
+    if (await runChange({ code: 'noteDeleted' }, async (tx) => deleteNote(tx, await note.idIn(tx))))
+      onClose();
   }
   const keep = () =>
-    runChange('Kept the copy as a note', async (tx) => clearConflictMark(tx, await note.idIn(tx)));
+    runChange({ code: 'noteCopyKept' }, async (tx) => clearConflictMark(tx, await note.idIn(tx)));
 
   const menu = (
     <ActionMenu

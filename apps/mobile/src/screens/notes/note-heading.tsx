@@ -84,7 +84,7 @@ export function NoteHeading({
             <Empty icon="library" title="No questions yet" message="Add some to a bank in the Library." />
           }
           onChoose={({ id }) =>
-            runChange('Linked a question', async (tx) => linkNote(tx, await note.idIn(tx), id))
+            runChange({ code: 'questionLinked' }, async (tx) => linkNote(tx, await note.idIn(tx), id))
           }
           onClose={() => setSheet(undefined)}
         />

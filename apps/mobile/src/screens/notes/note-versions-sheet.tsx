@@ -43,7 +43,8 @@ export function NoteVersionsSheet({ note, noteId, readOnly, onClose }: NoteVersi
 
   async function restore(versionId: number) {
     await note.save();
-    if (await runChange('Restored a version', (tx) => restoreNoteVersion(tx, noteId, versionId))) onClose();
+    if (await runChange({ code: 'noteVersionRestored' }, (tx) => restoreNoteVersion(tx, noteId, versionId)))
+      onClose();
   }
 
   return (

@@ -15,7 +15,7 @@ function WorkspaceChoice({ bank, onClose }: { bank: Bank; onClose: () => void })
   const others = useWorkspaces((state) => state.workspaces).filter(({ id }) => id !== bank.workspaceId);
   const moveTo = (id: number, name: string) => {
     onClose();
-    void runChange(`Moved “${bank.name}” to ${name}`, (tx) => moveBank(tx, bank.id, id));
+    void runChange({ code: 'bankMoved', name: bank.name, to: name }, (tx) => moveBank(tx, bank.id, id));
   };
   return (
     <Sheet title="Move to workspace" subtitle={bank.name} onClose={onClose}>
@@ -45,7 +45,7 @@ export function bankActions(bank: Bank, openSheet: OpenSheet): MenuAction[] {
 
   const duplicate = () => {
     showToast(`Duplicating “${name}”…`);
-    void runChange(`Duplicated “${name}”`, (tx) => duplicateBank(tx, id));
+    void runChange({ code: 'bankDuplicated', name }, (tx) => duplicateBank(tx, id));
   };
   const merge = () =>
     openSheet((close) => (
@@ -57,7 +57,7 @@ export function bankActions(bank: Bank, openSheet: OpenSheet): MenuAction[] {
         onClose={close}
         change={async (tx, place) => {
           await mergeBank(tx, id, place);
-          return `Merged “${name}” into “${(await readBank(tx, place.bankId))?.name}”`;
+          return { code: 'bankMerged', name, to: (await readBank(tx, place.bankId))?.name ?? '' };
         }}
       />
     ));
@@ -68,7 +68,7 @@ export function bankActions(bank: Bank, openSheet: OpenSheet): MenuAction[] {
       confirmLabel: 'Delete',
       destructive: true,
     });
-    if (confirmed) await runChange(`Deleted bank “${name}”`, (tx) => deleteBank(tx, id));
+    if (confirmed) await runChange({ code: 'bankDeleted', name }, (tx) => deleteBank(tx, id));
   };
 
   return [

@@ -32,13 +32,13 @@ export function BankForm({ bank, onCreated, onClose }: BankFormProps) {
     void run(async (database) => {
       if (bank) {
         offerUndo(
-          await database.change(`Edited bank “${name.trim()}”`, (tx) =>
+          await database.change({ code: 'bankEdited', name: name.trim() }, (tx) =>
             describeBank(tx, bank.id, name, description),
           ),
         );
         return onClose();
       }
-      const created = await database.change(`Created bank “${name.trim()}”`, (tx) =>
+      const created = await database.change({ code: 'bankCreated', name: name.trim() }, (tx) =>
         createBank(tx, workspace.id, name, description),
       );
       onClose();

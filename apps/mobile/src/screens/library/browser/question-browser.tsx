@@ -64,7 +64,7 @@ export function QuestionBrowser({ bank, route }: { bank?: Bank; route: DetailRou
   const place = ({ selection, count }: Chosen, spot: Spot) =>
     run(async (database) => {
       offerUndo(
-        await database.change(`Reordered ${counted(count, 'question')}`, (tx) =>
+        await database.change({ code: 'questionsReordered', count }, (tx) =>
           reorderQuestions(tx, selection, spot),
         ),
       );

@@ -54,7 +54,7 @@ export function AiEditSheet({ chosen, onClose }: AiEditSheetProps) {
     <Sheet fill title="Preview" subtitle={`“${preview.prompt}”`} onClose={onClose}>
       <ChangePreview
         edits={preview.edits}
-        describe={(questions) => `AI edited ${questions}`}
+        describe={(count) => ({ code: 'questionsAiEdited', count })}
         notice={notice}
         onAccepted={finish}
         onDiscard={finish}

@@ -49,20 +49,28 @@ export function BulkBar({ chosen, bank, folderId, openSheet, onReorder, onDone }
   const { selection, count } = chosen;
   const here = bank ? { bankId: bank.id, folderId: folderId ?? null } : null;
 
-  const change = (verb: string, work: (tx: Transaction) => Promise<number>) =>
+  const change = (
+    code: 'questionsFavorited' | 'questionsUnfavorited' | 'questionsDeleted',
+    work: (tx: Transaction) => Promise<number>,
+  ) =>
     run(async (database) => {
-      offerUndo(await database.change((changed) => `${verb} ${questions(changed)}`, work));
+      offerUndo(await database.change((changed) => ({ code, count: changed }), work));
       onDone();
     });
   const star = (favorite: boolean) =>
-    change(favorite ? 'Favorited' : 'Unfavorited', (tx) => favoriteQuestions(tx, selection, favorite));
+    change(favorite ? 'questionsFavorited' : 'questionsUnfavorited', (tx) =>
+      favoriteQuestions(tx, selection, favorite),
+    );
   const move = () =>
     openSheet((close) => (
       <PlaceChange
         title={`Move ${questions(count)}`}
         confirmLabel="Move here"
         initial={here}
-        change={async (tx, place) => `Moved ${questions(await moveQuestions(tx, selection, place))}`}
+        change={async (tx, place) => ({
+          code: 'questionsMoved',
+          count: await moveQuestions(tx, selection, place),
+        })}
         onDone={onDone}
         onClose={close}
       />
@@ -73,9 +81,10 @@ export function BulkBar({ chosen, bank, folderId, openSheet, onReorder, onDone }
         title={`Copy ${questions(count)}`}
         confirmLabel="Copy here"
         initial={here}
-        change={async (tx, place) =>
-          `Copied ${questions((await copyQuestions(tx, selection, place)).length)}`
-        }
+        change={async (tx, place) => ({
+          code: 'questionsCopied',
+          count: (await copyQuestions(tx, selection, place)).length,
+        })}
         onDone={onDone}
         onClose={close}
       />
@@ -131,7 +140,12 @@ export function BulkBar({ chosen, bank, folderId, openSheet, onReorder, onDone }
         )}
         {tool('folderMove', 'Move', move)}
         {tool('star', 'Favorite', () => star(true))}
-        {tool('trash', 'Delete', () => change('Deleted', (tx) => deleteQuestions(tx, selection)), 'wrong')}
+        {tool(
+          'trash',
+          'Delete',
+          () => change('questionsDeleted', (tx) => deleteQuestions(tx, selection)),
+          'wrong',
+        )}
         {tool('more', 'More', showOthers)}
       </Row>
     </TextScale>

@@ -1,5 +1,5 @@
 // Compares the copies of one question, and merges them into the one that the learner keeps.
-import { alignOptions, counted, toggled } from '@aqb/domain';
+import { alignOptions, counted, type Label, toggled } from '@aqb/domain';
 import { describePlace, mergeQuestions, type Question, readQuestions } from '@aqb/storage';
 import { useState } from 'react';
 
@@ -22,7 +22,7 @@ import { useLiveQuery } from '../../../hooks/use-live-query';
 import { useTags } from '../../../hooks/use-tags';
 import { offerUndo } from '../../../workflows/actions';
 
-export const describeMerge = (count: number): string => `Merged ${counted(count, 'duplicate')}`;
+export const describeMerge = (count: number): Label => ({ code: 'duplicatesMerged', count });
 
 function Whereabouts({ question }: { question: Question }) {
   const { bankId, folderId, rightCount, wrongCount } = question;

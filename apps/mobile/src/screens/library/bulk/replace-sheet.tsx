@@ -53,7 +53,7 @@ export function ReplaceSheet({
       <Sheet fill title="Preview" subtitle={`“${find}” → “${replaceWith}”`} onClose={backToForm}>
         <ChangePreview
           edits={edits}
-          describe={(questions) => `Replaced “${find}” in ${questions}`}
+          describe={(count) => ({ code: 'textReplaced', find, count })}
           onAccepted={onClose}
           onDiscard={backToForm}
         />

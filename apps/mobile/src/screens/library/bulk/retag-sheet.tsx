@@ -23,10 +23,15 @@ export function RetagSheet({ chosen: { selection, count }, onDone, onClose }: Bu
     run(async (database) => {
       const add = field.current?.finish() ?? names;
       if (add.length + remove.length === 0) return showToast('Type a tag to add, or choose one to remove.');
-      const verb = remove.length === 0 ? 'Tagged' : add.length === 0 ? 'Untagged' : 'Retagged';
+      const code =
+        remove.length === 0
+          ? 'questionsTagged'
+          : add.length === 0
+            ? 'questionsUntagged'
+            : 'questionsRetagged';
       offerUndo(
         await database.change(
-          (changed: number) => `${verb} ${counted(changed, 'question')}`,
+          (changed: number) => ({ code, count: changed }),
           (tx) => retagQuestions(tx, selection, { add, remove }),
         ),
       );

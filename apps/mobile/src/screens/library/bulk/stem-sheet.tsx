@@ -29,7 +29,7 @@ export function StemSheet({ chosen: { selection, count }, onDone, onClose }: Bul
       try {
         offerUndo(
           await database.change(
-            (changed: number) => `Added to ${counted(changed, 'stem')}`,
+            (changed: number) => ({ code: 'stemsExtended', count: changed }),
             (tx) => addToStems(tx, selection, passage, side),
           ),
         );

@@ -53,9 +53,13 @@ export function QuestionEditor({
   /** Goes on once the question is saved, and any regrade that it calls for has been answered. */
   async function saveThen(proceed: (stored: QuestionEdit) => void, { staying } = { staying: false }) {
     const whole = { ...edit, tags: tagField.current?.finish() ?? edit.tags };
-    const result = await editing.save(whole, question ? 'Saved the question' : 'Added a question', {
-      staying,
-    });
+    const result = await editing.save(
+      whole,
+      { code: question ? 'questionSaved' : 'questionAdded' },
+      {
+        staying,
+      },
+    );
     if (result?.regradable) setAfterRegrade(() => () => proceed(whole));
     else if (result) proceed(whole);
   }
@@ -73,19 +77,23 @@ export function QuestionEditor({
   }
 
   async function duplicate(id: number) {
-    const copy = await runChange('Duplicated the question', (tx) => duplicateQuestion(tx, id));
+    const copy = await runChange({ code: 'questionDuplicated' }, (tx) => duplicateQuestion(tx, id));
     if (copy) open(copy.value);
   }
 
   async function remove(id: number) {
     if (dirty && !(await confirmDiscard())) return;
     editing.discard();
-    if (await runChange('Deleted the question', (tx) => deleteQuestions(tx, { ids: [id] }))) onClose();
+    if (await runChange({ code: 'questionDeleted' }, (tx) => deleteQuestions(tx, { ids: [id] }))) onClose();
   }
 
   async function restore(content: QuestionContent, number: number) {
     if (dirty && !(await confirmDiscard())) return;
-    const result = await editing.save({ ...saved, content }, `Restored version ${number}`, { staying: true });
+    const result = await editing.save(
+      { ...saved, content },
+      { code: 'questionVersionRestored', number },
+      { staying: true },
+    );
     if (result) setShowHistory(false);
     if (result?.regradable) setAfterRegrade(() => () => undefined);
   }

@@ -1,5 +1,5 @@
 // Offers to grade past attempts by the present key, showing each one that would change.
-import { counted } from '@aqb/domain';
+import { counted, type Label } from '@aqb/domain';
 import { type AnswerRecord, readAnswerRecord, regradeAttempts } from '@aqb/storage';
 
 import { Banner, Button, Card, Column, Failed, Loading, Sheet, Text } from '../../../components/kit';
@@ -20,7 +20,7 @@ export function RegradeSheet({ questionId, onClose }: { questionId: number; onCl
 
   const regrade = () =>
     run(async (database) => {
-      const label = (count: number) => `Regraded ${counted(count, 'attempt')}`;
+      const label = (count: number): Label => ({ code: 'attemptsRegraded', count });
       offerUndo(await database.change(label, (tx) => regradeAttempts(tx, questionId)));
       onClose();
     });

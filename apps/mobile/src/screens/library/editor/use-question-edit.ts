@@ -3,6 +3,7 @@ import {
   type EditDraft,
   isSameContent,
   isSameEdit,
+  type Label,
   type QuestionEdit,
   questionProblems,
   rebaseDraft,
@@ -52,7 +53,7 @@ export function useQuestionEdit(questionId: number | undefined, saved: QuestionE
   }
 
   /** Resolves to nothing when the question was not saved, and the learner has then been told why. */
-  async function save(version: QuestionEdit, label: string, { staying }: { staying: boolean }) {
+  async function save(version: QuestionEdit, label: Label, { staying }: { staying: boolean }) {
     if (closing.current) return undefined;
     Keyboard.dismiss();
     const [problem] = questionProblems(tidyContent(version.content));

@@ -25,11 +25,11 @@ export function folderActions(
       schema: folderNameSchema,
       save: (typed) =>
         getDatabase()
-          .change(`Renamed folder “${name}” to “${typed}”`, (tx) => renameFolder(tx, id, typed))
+          .change({ code: 'folderRenamed', name, to: typed }, (tx) => renameFolder(tx, id, typed))
           .then(offerUndo),
     });
   const shift = (places: number) =>
-    runChange(`Reordered folder “${name}”`, (tx) => shiftFolder(tx, id, places));
+    runChange({ code: 'folderReordered', name }, (tx) => shiftFolder(tx, id, places));
   const move = () =>
     openSheet((close) => (
       <PlaceChange
@@ -38,12 +38,12 @@ export function folderActions(
         initial={{ bankId, folderId: parentId }}
         without={{ folderId: id }}
         onClose={close}
-        change={(tx, place) => moveFolder(tx, id, place).then(() => `Moved folder “${name}”`)}
+        change={(tx, place) => moveFolder(tx, id, place).then(() => ({ code: 'folderMoved', name }))}
       />
     ));
 
   const remove = (contents: 'moveUp' | 'delete') =>
-    runChange(`Deleted folder “${name}”`, (tx) => deleteFolder(tx, id, contents));
+    runChange({ code: 'folderDeleted', name }, (tx) => deleteFolder(tx, id, contents));
   const askHowToRemove = () =>
     openSheet((close) => {
       const choose = (contents: 'moveUp' | 'delete') => () => {

@@ -11,7 +11,7 @@ import type { OpenSheet } from '../use-sheet';
 import { ChipGroup, TagChoices } from './tag-choices';
 
 const merge = (tag: Tag, into: Tag) =>
-  runChange(`Merged tag “${tag.name}” into “${into.name}”`, (tx) => mergeTag(tx, tag.id, into.id));
+  runChange({ code: 'tagMerged', name: tag.name, to: into.name }, (tx) => mergeTag(tx, tag.id, into.id));
 
 /** A name that another tag has already is an offer to merge the two. */
 async function rename(tag: Tag) {
@@ -25,7 +25,7 @@ async function rename(tag: Tag) {
       namesake = await getDatabase().read((db) => namesakeOf(db, tag.id, name));
       if (!namesake)
         offerUndo(
-          await getDatabase().change(`Renamed tag “${tag.name}” to “${name}”`, (tx) =>
+          await getDatabase().change({ code: 'tagRenamed', name: tag.name, to: name }, (tx) =>
             renameTag(tx, tag.id, name),
           ),
         );
@@ -71,7 +71,9 @@ export function tagActions(tag: Tag, openSheet: OpenSheet): MenuAction[] {
               selected={color === tag.color}
               onPress={() => {
                 close();
-                void runChange(`Made tag “${tag.name}” ${color}`, (tx) => recolorTag(tx, tag.id, color));
+                void runChange({ code: 'tagRecolored', name: tag.name, to: color }, (tx) =>
+                  recolorTag(tx, tag.id, color),
+                );
               }}
             />
           ))}
@@ -90,7 +92,7 @@ export function tagActions(tag: Tag, openSheet: OpenSheet): MenuAction[] {
       label: 'Delete tag',
       icon: 'trash',
       destructive: true,
-      onPress: () => runChange(`Deleted tag “${tag.name}”`, (tx) => deleteTag(tx, tag.id)),
+      onPress: () => runChange({ code: 'tagDeleted', name: tag.name }, (tx) => deleteTag(tx, tag.id)),
     },
   ];
 }

@@ -1,5 +1,5 @@
 // Trash: what was deleted, how long it has left, and the way back.
-import { counted, LIMITS, type TrashableKind } from '@aqb/domain';
+import { counted, describeLabel, LIMITS, type TrashableKind } from '@aqb/domain';
 import { listTrash, purgeTrashEntries, reclaimSpace, restoreFromTrash, type TrashEntry } from '@aqb/storage';
 import { StyleSheet } from 'react-native';
 
@@ -35,7 +35,7 @@ const KINDS: Record<TrashableKind, { noun: string; icon: IconName }> = {
 
 const LAST_DAYS = 3;
 
-const titleOf = ({ label, kind }: TrashEntry) => label || KINDS[kind].noun;
+const titleOf = ({ label, kind }: TrashEntry) => describeLabel(label) || KINDS[kind].noun;
 
 function describe({ kind, questionCount, place }: TrashEntry): string {
   const noun = kind !== 'questions' && KINDS[kind].noun;
