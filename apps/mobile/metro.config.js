@@ -16,6 +16,7 @@ config.transformer.getTransformOptions = async () => ({
 const WA_SQLITE = join(dirname(require.resolve('expo-sqlite/package.json')), 'web');
 
 function redirected(name) {
+  if (name === 'node:zlib') return '@aqb/formats/zlib';
   if (name === './wa-sqlite/AccessHandlePoolVFS')
     return join(__dirname, 'src/device/browser-sqlite/pool-vfs.js');
   return name.startsWith('wa-sqlite/') ? join(WA_SQLITE, name) : name;

@@ -45,7 +45,7 @@ const COUNTERS: Record<ImportFileType, (file: NamedBytes) => number | Promise<nu
   pdf: ({ bytes }) => pdfPages(bytes),
   image: () => 1,
   office: officePages,
-  text: ({ bytes }) => pagesOfText(decodeText(bytes).length),
+  text: async ({ bytes }) => pagesOfText((await decodeText(bytes)).length),
 };
 
 /** A page is a PDF page, a slide or an image; otherwise 3,000 characters. Refuses a file over the limits. */

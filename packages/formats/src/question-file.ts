@@ -119,7 +119,7 @@ export async function openQuestionFile(
   if (!isZip(bytes)) {
     if (extension === 'xlsx')
       throw new Refusal('This workbook needs a password, or is not really XLSX. Save an unlocked copy.');
-    return openText(decodeText(bytes), extension, checkpoint);
+    return openText(await decodeText(bytes), extension, checkpoint);
   }
   const tables = await readWorkbook(bytes, checkpoint);
   if (tables.length === 0) throw new Refusal('Every sheet of this workbook is empty.');

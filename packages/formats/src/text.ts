@@ -1,7 +1,4 @@
 // Bytes to text, and the size of file that is taken.
-import { legacyHookDecode } from '@exodus/bytes/encoding.js';
-import chardet from 'chardet';
-
 import { LIMITS, Refusal } from '@aqb/domain';
 
 export interface NamedBytes {
@@ -9,15 +6,9 @@ export interface NamedBytes {
   bytes: Uint8Array;
 }
 
-const SAMPLE_BYTES = 32_768;
-
-export function decodeText(bytes: Uint8Array): string {
-  // chardet takes English UTF-8 with few accents for Latin-1, so it is asked only about what is not UTF-8.
-  const text = legacyHookDecode(bytes);
-  return text.includes('\ufffd')
-    ? legacyHookDecode(bytes, chardet.detect(bytes.subarray(0, SAMPLE_BYTES)) ?? undefined)
-    : text;
-}
+/** The detector's models are large, so they are loaded on first use. */
+export const decodeText = async (bytes: Uint8Array): Promise<string> =>
+  (await import('./encodings')).decode(bytes);
 
 export const withUnixLineEnds = (text: string): string => text.replace(/\r\n?/g, '\n');
 

@@ -219,7 +219,7 @@ function rowReader(table: Table, toMarkdown: (cell: string) => string): (row: Ro
 export async function readTable(table: Table, checkpoint?: Checkpoint): Promise<FoundQuestion[]> {
   const toMarkdown =
     table.cells === 'html'
-      ? (await import('./html')).htmlToMarkdown
+      ? (await import('../html/to-markdown')).htmlToMarkdown
       : table.cells === 'plain'
         ? escapePlainText
         : String;

@@ -21,7 +21,7 @@ export const DOCUMENT_TASKS = {
       case 'image':
         return [{ text: '', picture: await (await import('./pictures')).redrawImage(bytes) }];
       case 'text':
-        return [{ text: (await import('@aqb/formats')).decodeText(bytes) }];
+        return [{ text: await (await import('@aqb/formats')).decodeText(bytes) }];
       default:
         return [{ text: await (await import('./office')).readOfficeText(bytes, extension) }];
     }

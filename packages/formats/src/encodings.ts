@@ -1,0 +1,32 @@
+// Bytes to text: one library names the encoding, and another decodes it.
+import { legacyHookDecode, TextDecoder } from '@exodus/bytes/encoding.js';
+import { chardet } from 'jschardet';
+
+// The detector tries each encoding with the global decoder, and Expo's knows only UTF-8.
+if ('HermesInternal' in globalThis) Object.assign(globalThis, { TextDecoder });
+
+/** The encodings in which editors and spreadsheets save: the detector's name for each, and the decoder's. */
+const LABELS: Record<string, string> = {
+  'utf-8': 'utf-8',
+  'utf-8-sig': 'utf-8',
+  ascii: 'utf-8',
+  'utf-16': 'utf-16',
+  'utf-16-le': 'utf-16le',
+  'utf-16-be': 'utf-16be',
+  gb18030: 'gb18030',
+  big5hkscs: 'big5',
+  cp932: 'shift_jis',
+  euc_jis_2004: 'euc-jp',
+  cp949: 'euc-kr',
+  cp874: 'windows-874',
+  cp866: 'ibm866',
+  'koi8-r': 'koi8-r',
+  'iso8859-2': 'iso-8859-2',
+  'mac-roman': 'macintosh',
+  ...Object.fromEntries([...'012345678'].map((digit) => [`cp125${digit}`, `windows-125${digit}`])),
+};
+
+export function decode(bytes: Uint8Array): string {
+  const options = { includeEncodings: Object.keys(LABELS), compatNames: false, maxBytes: bytes.length + 1 };
+  return legacyHookDecode(bytes, LABELS[chardet.detect(bytes, options).encoding ?? 'utf-8']);
+}
