@@ -5,6 +5,8 @@ export const LIMITS = {
   bankDescription: 2_000,
   folderName: 200,
   tagName: 24,
+  /** A question's own number or id, such as `T1A01`. */
+  reference: 80,
   noteTitle: 200,
   minOptions: 2,
   maxOptions: 8,

@@ -163,7 +163,9 @@ export const STEPS: Step[] = [
     activity: 'migration',
     leavesBackup: 'migration',
     run: (database) =>
-      database.exclusive((connection) => upgrade(connection, database.host, [...MIGRATIONS, NEXT_MIGRATION])),
+      database.exclusive((connection) =>
+        upgrade(connection, database.host, { migrations: [...MIGRATIONS, [NEXT_MIGRATION]] }),
+      ),
   },
 ];
 

@@ -2,7 +2,7 @@
 import type { Backup } from '@aqb/storage';
 import { useEffect, type ReactNode } from 'react';
 
-import { Button, Empty, Failed, Loading } from '../components/kit';
+import { Button, Empty, Failed, Loading, ProgressBar } from '../components/kit';
 import { useUpkeep } from '../hooks/use-upkeep';
 import { resumeAccount } from '../workflows/account';
 import { followAiImports } from '../workflows/ai-imports';
@@ -30,6 +30,12 @@ export function StartUp({ children }: { children: ReactNode }) {
           title="Open in another tab"
           message="Your data can be open in one tab at a time. Close the other tab, and this one takes over."
         />
+      );
+    case 'upgrading':
+      return (
+        <Empty icon="backup" title="Updating your data" message="This happens once. A backup is made first.">
+          <ProgressBar label="Updating your data" value={obstacle.done} />
+        </Empty>
       );
     case 'newer':
       return (

@@ -4,6 +4,7 @@ import { create } from 'zustand';
 
 export type Obstacle =
   | { state: 'elsewhere' }
+  | { state: 'upgrading'; done: number }
   | { state: 'newer' }
   | { state: 'lost'; backup: Backup | undefined }
   | { state: 'failed'; error: unknown };

@@ -21,7 +21,10 @@ async function open({ startEmpty, first }: OpeningOptions): Promise<void> {
     await useSettings.persist.rehydrate();
     await claimStorage(() => useDatabase.setState({ obstacle: { state: 'elsewhere' } }));
     await first?.();
-    const opening = await openStorage(deviceHost, { startEmpty });
+    const opening = await openStorage(deviceHost, {
+      startEmpty,
+      onUpgrade: (done) => useDatabase.setState({ obstacle: { state: 'upgrading', done } }),
+    });
     if (opening.state !== 'ready') return useDatabase.setState({ obstacle: opening });
     await followWorkspaces(opening.database);
     useDatabase.setState({ database: opening.database }, true);

@@ -2,7 +2,7 @@
 import { z } from 'zod';
 
 import { mediaIdSchema } from '../media';
-import { RECORD_KINDS } from '../records/stamps';
+import { RECORD_KINDS } from '../records';
 
 export const SYNC_LIMITS = {
   pageRecords: 2_000,

@@ -13,13 +13,24 @@ export type QuestionSource = z.infer<typeof questionSourceSchema>;
 export const optionSchema = z.object({ key: z.string(), text: z.string() });
 export type QuestionOption = z.infer<typeof optionSchema>;
 
+export const blankSchema = z.object({
+  accepted: z.array(z.string()),
+  /** Without it, any form of an accepted answer is right. */
+  match: z.enum(['exact', 'number']).optional(),
+  /** For a number: how far an answer may be from an accepted one. */
+  tolerance: z.number().nonnegative().optional(),
+});
+export type Blank = z.infer<typeof blankSchema>;
+
 /** Stem, option text, reference answer and explanation are Markdown. Accepted answers are plain text. */
 export const questionContentSchema = z.object({
   type: questionTypeSchema,
   stem: z.string(),
   options: z.array(optionSchema),
   correctKeys: z.array(z.string()),
-  blanks: z.array(z.object({ accepted: z.array(z.string()) })),
+  blanks: z.array(blankSchema),
+  /** The blanks' answers may be given in any order. */
+  anyOrder: z.boolean().optional(),
   referenceAnswer: z.string(),
   explanation: z.string(),
 });
@@ -29,6 +40,8 @@ export type QuestionContent = z.infer<typeof questionContentSchema>;
 export const looseQuestionSchema = questionContentSchema.extend({
   tags: z.array(z.string()),
   folder: z.array(z.string()),
+  reference: z.string().optional(),
+  paused: z.boolean().optional(),
 });
 export type LooseQuestion = z.infer<typeof looseQuestionSchema>;
 
@@ -43,6 +56,7 @@ export const contentOf = (type: QuestionType, fields: Partial<QuestionContent> =
   blanks: fields.blanks ?? [],
   referenceAnswer: fields.referenceAnswer ?? '',
   explanation: fields.explanation ?? '',
+  ...(fields.anyOrder && { anyOrder: true }),
 });
 
 /** Options keyed A, B, C… in the order given. */
@@ -57,10 +71,12 @@ export function tidyContent(content: QuestionContent): QuestionContent {
     const keysInOrder = options.map(({ key }) => key).filter((key) => correctKeys.includes(key));
     return contentOf(type, { stem, explanation, options, correctKeys: keysInOrder });
   }
-  const blanks = content.blanks.map(({ accepted }) => ({
+  const blanks = content.blanks.map(({ accepted, match, tolerance }) => ({
     accepted: accepted.map((answer) => answer.trim()).filter(Boolean),
+    ...(match && { match }),
+    ...(match === 'number' && tolerance ? { tolerance } : undefined),
   }));
-  return contentOf(type, { stem, explanation, blanks });
+  return contentOf(type, { stem, explanation, blanks, anyOrder: content.anyOrder });
 }
 
 /** The Markdown fields, in reading order. */

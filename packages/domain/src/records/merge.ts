@@ -1,6 +1,6 @@
 // Decides, stamp by stamp, between a record on the device and the same record from elsewhere.
-import { fieldsOf, type PortableRecord } from './schemas';
-import { RECORD_KINDS, type RecordKind, type Stamp, stampOf, stampsOf } from './stamps';
+import { fieldsOf, perKind, type RecordKind, stampedFieldsOf, stampsOf } from './catalogue';
+import type { PortableRecord } from './schemas';
 
 /**
  * - `sync`: the last writer wins, and the server's copy wins a tie.
@@ -9,38 +9,31 @@ import { RECORD_KINDS, type RecordKind, type Stamp, stampOf, stampsOf } from './
  */
 export type MergeMode = 'sync' | 'merge' | 'replace';
 
-/** What purging removes from a record, and what it leaves in its place. */
-const EMPTY_CONTENT: Record<string, unknown> = {
-  name: '',
-  description: '',
-  title: '',
-  body: '',
-  versionId: null,
-};
-
-export function tombstoneOf(record: PortableRecord): PortableRecord {
-  const emptied = Object.entries(EMPTY_CONTENT).filter(([field]) => field in record);
-  return { ...record, ...Object.fromEntries(emptied), purged: true };
+/** What a purge leaves of a record: its identity and place, without its content. */
+export function tombstoneOf(kind: RecordKind, record: PortableRecord): PortableRecord {
+  const tombstone: PortableRecord = { ...record, purged: true };
+  for (const { name, purgedTo } of fieldsOf(kind)) if (purgedTo !== undefined) tombstone[name] = purgedTo;
+  return tombstone;
 }
 
 export const sameValue = (a: unknown, b: unknown): boolean =>
   a === b || (typeof a === 'object' && JSON.stringify(a) === JSON.stringify(b));
 
-const PARTS = new Map(
-  RECORD_KINDS.map((kind) => {
-    const unstamped = ['id', 'createdAt', 'purged', ...stampsOf(kind)];
-    const fields = fieldsOf(kind).filter((field) => !unstamped.includes(field));
-    return [
-      kind,
-      stampsOf(kind).map((stamp) => ({
-        stamp,
-        fields: fields.filter((field) => stampOf(kind, field) === stamp),
-      })),
-    ];
+/** A record's fields, grouped by stamp. `lasting` are those that a purge leaves as they are. */
+const partsOf = perKind((kind) =>
+  stampsOf(kind).map((stamp) => {
+    const fields = stampedFieldsOf(kind).filter((field) => field.stamp === stamp);
+    const lasting = fields.filter(({ purgedTo }) => purgedTo === undefined).map(({ name }) => name);
+    return {
+      stamp,
+      fields: fields.map(({ name }) => name),
+      lasting,
+      hasContent: lasting.length < fields.length,
+    };
   }),
 );
 
-const timeOf = (record: PortableRecord, stamp: Stamp) => record[stamp] as number;
+const timeOf = (record: PortableRecord, stamp: string) => record[stamp] as number;
 
 /** A record that is new to the device. A restored one outranks any delete that sync may yet bring. */
 export function adoptRecord(incoming: PortableRecord, mode: MergeMode, now: number): PortableRecord {
@@ -61,15 +54,15 @@ export function mergeRecord(
   let keptLocal = false;
   const refills = local.purged === true && !incoming.purged;
 
-  for (const part of PARTS.get(kind) ?? []) {
+  for (const part of partsOf(kind)) {
     const { stamp } = part;
-    // A shell says nothing about content, so what the device has stays, under its own stamp.
-    const fromShell = incoming.purged === true && stamp === 'updatedAt';
-    const fields = fromShell ? part.fields.filter((field) => !(field in EMPTY_CONTENT)) : part.fields;
+    // A tombstone says nothing about content, so what the device has stays, under its own stamp.
+    const fromTombstone = incoming.purged === true && part.hasContent;
+    const fields = fromTombstone ? part.lasting : part.fields;
     const differs = fields.some((field) => !sameValue(local[field], incoming[field]));
     const take = (time: number) => {
       for (const field of fields) merged[field] = incoming[field];
-      if (!fromShell) merged[stamp] = time;
+      if (!fromTombstone) merged[stamp] = time;
     };
     const takeAsNewChange = () =>
       differs && take(Math.max(now, timeOf(local, stamp) + 1, timeOf(incoming, stamp)));
@@ -79,9 +72,9 @@ export function mergeRecord(
     if (mode === 'replace') takeAsNewChange();
     else if (mode === 'merge' && stamp === 'deletionAt') {
       if (!incoming.deleted && !local.mergedIntoId) takeAsNewChange();
-    } else if (timeOf(incoming, stamp) >= timeOf(local, stamp) || (refills && stamp === 'updatedAt')) {
+    } else if (timeOf(incoming, stamp) >= timeOf(local, stamp) || (refills && part.hasContent)) {
       take(timeOf(incoming, stamp));
-    } else if (!fromShell) keptLocal = true;
+    } else if (!fromTombstone) keptLocal = true;
   }
 
   if (refills) merged.purged = false;

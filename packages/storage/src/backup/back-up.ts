@@ -44,7 +44,8 @@ export async function writeBackup(source: Source, reason: Backup['reason']): Pro
         reason,
         bytes: await databaseBytes(db),
         holdings: await countTotals(db),
-        fingerprint: await fingerprintOf(db),
+        // An older format lacks some of today's stamps, and can never equal the current database.
+        fingerprint: reason === 'migration' ? '' : await fingerprintOf(db),
         media: [...(await referencedMedia(db))],
       };
     });

@@ -14,7 +14,8 @@ import {
 } from '../../testing';
 import * as storage from '..';
 import { DAY } from '../core/time';
-import { formatOf, MIGRATIONS } from '../schema/migrations';
+import { MIGRATIONS } from '../schema/migrations';
+import { formatOf } from '../database/migrate';
 import { backupPath } from './catalogue';
 import { withCopy } from './copies';
 import { upgrade } from './start-up';
@@ -181,10 +182,10 @@ describe('starting', () => {
   });
 
   it('backs up before a migration, and keeps nothing of one that fails', async () => {
-    const failing = [...MIGRATIONS, 'DELETE FROM attempts; SELECT * FROM nowhere;'];
-    await expect(database.exclusive((connection) => upgrade(connection, host, failing))).rejects.toThrow(
-      'nowhere',
-    );
+    const failing = [...MIGRATIONS, ['DELETE FROM attempts', 'SELECT * FROM nowhere']];
+    await expect(
+      database.exclusive((connection) => upgrade(connection, host, { migrations: failing })),
+    ).rejects.toThrow('nowhere');
     await database.close();
     const [backup] = await backups();
     expect(backup.reason).toBe('migration');

@@ -1,9 +1,11 @@
 // Opens the main database when the app starts, and decides what to do when it cannot be used.
 import { explainFailure, isDamage } from '../core/failures';
 import type { Host, SqlConnection } from '../core/host';
+import type { OnProgress } from '../core/progress';
 import { Reader } from '../core/reader';
 import { listWorkspaces } from '../library/workspaces';
-import { formatOf, migrate, MIGRATIONS } from '../schema/migrations';
+import { MIGRATIONS } from '../schema/migrations';
+import { formatOf, migrate, type MigrateOptions } from '../database/migrate';
 import { Database } from '../database/database';
 import { writeBackup } from './back-up';
 import { type Backup, BACKUP_FOLDER, backupPath, listBackups } from './catalogue';
@@ -24,32 +26,48 @@ async function newestSoundBackup(host: Host): Promise<Backup | undefined> {
 }
 
 /** Backs the database up first, and does not go on without that backup. */
-export async function upgrade(connection: SqlConnection, host: Host, migrations = MIGRATIONS): Promise<void> {
+export async function upgrade(
+  connection: SqlConnection,
+  host: Host,
+  options: MigrateOptions = {},
+): Promise<void> {
+  const { migrations = MIGRATIONS, onProgress } = options;
   const format = await formatOf(connection);
   if (format === 0 || format >= migrations.length) return;
+  await onProgress?.(0);
   await writeBackup({ host, exclusive: (work) => work(connection) }, 'migration');
-  await migrate(connection, migrations);
+  await migrate(connection, host, options);
 }
 
-async function open(connection: SqlConnection, host: Host, startEmpty: boolean): Promise<Opening> {
+interface OpenOptions {
+  /** Without this, a new database is made only where no earlier one has left a trace. */
+  startEmpty?: boolean;
+  /** Called only when the database is of an older format. */
+  onUpgrade?: OnProgress;
+}
+
+async function open(
+  connection: SqlConnection,
+  host: Host,
+  { startEmpty, onUpgrade }: OpenOptions,
+): Promise<Opening> {
   const format = await formatOf(connection);
   if (format > MIGRATIONS.length) return { state: 'newer' };
   if (format === 0 && !startEmpty) {
     const backup = await newestSoundBackup(host);
     if (backup || (await listSetAside(host)).length > 0) return { state: 'lost', backup };
   }
-  await upgrade(connection, host);
+  await upgrade(connection, host, { onProgress: onUpgrade });
   const database = await Database.open(connection, host);
   // No screen can be drawn without this, so damage here would leave no way to reach Check data.
   await listWorkspaces(new Reader(connection, host));
   return { state: 'ready', database };
 }
 
-/** Without `startEmpty`, a new database is made only where no earlier one has left a trace. */
-export async function openStorage(host: Host, { startEmpty = false } = {}): Promise<Opening> {
+export async function openStorage(host: Host, options: OpenOptions = {}): Promise<Opening> {
   const connection = await host.databases.openMain();
   try {
-    const opening = await open(connection, host, startEmpty);
+    const opening = await open(connection, host, options);
     if (opening.state !== 'ready') await connection.close();
     return opening;
   } catch (error) {

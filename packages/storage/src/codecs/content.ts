@@ -1,12 +1,13 @@
 // A question's content as it is stored: versioned JSON around Markdown, with empty fields left out.
-import { contentOf, type QuestionContent } from '@aqb/domain';
+import { type Blank, contentOf, type QuestionContent } from '@aqb/domain';
 
 const CONTENT_FORMAT = 1;
 
 interface StoredContent extends Partial<Omit<QuestionContent, 'options' | 'blanks'>> {
   v?: number;
   options?: [key: string, text: string][];
-  blanks?: string[][];
+  /** A blank that is matched in the usual way is just its answers. */
+  blanks?: (string[] | Blank)[];
 }
 
 const unlessEmpty = <Value extends { length: number }>(value: Value) =>
@@ -19,7 +20,8 @@ export function encodeContent(content: QuestionContent): string {
     stem: content.stem,
     options: unlessEmpty(content.options.map(({ key, text }) => [key, text])),
     correctKeys: unlessEmpty(content.correctKeys),
-    blanks: unlessEmpty(content.blanks.map(({ accepted }) => accepted)),
+    blanks: unlessEmpty(content.blanks.map((blank) => (blank.match ? blank : blank.accepted))),
+    anyOrder: content.anyOrder || undefined,
     referenceAnswer: unlessEmpty(content.referenceAnswer),
     explanation: unlessEmpty(content.explanation),
   };
@@ -37,7 +39,8 @@ export function decodeContent(text: string | null): QuestionContent | null {
       referenceAnswer: stored.referenceAnswer,
       explanation: stored.explanation,
       options: stored.options?.map(([key, optionText]) => ({ key, text: optionText })),
-      blanks: stored.blanks?.map((accepted) => ({ accepted })),
+      blanks: stored.blanks?.map((blank) => (Array.isArray(blank) ? { accepted: blank } : blank)),
+      anyOrder: stored.anyOrder,
     });
   } catch {
     return null;

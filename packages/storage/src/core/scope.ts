@@ -12,8 +12,9 @@ export type RecordScope = { kind: 'everything' } | { kind: 'workspaces' | 'banks
 export function ownedBy(kind: RecordKind, rootKind: RecordKind, root: Sql): Sql | null {
   if (kind === rootKind) return root;
   const owner = ownerOf(kind);
-  const above = owner && ownedBy(owner.kind, rootKind, root);
-  return above && sql`${raw(owner.field)} IN (SELECT id FROM ${raw(owner.kind)} WHERE ${above})`;
+  if (!owner) return null;
+  const above = ownedBy(owner.target, rootKind, root);
+  return above && sql`${raw(owner.field)} IN (SELECT id FROM ${raw(owner.target)} WHERE ${above})`;
 }
 
 function scopeCondition(kind: RecordKind, scope: RecordScope): Sql {

@@ -1,9 +1,10 @@
-// The single write path: it stamps records, marks them for sync and notes how to undo each change.
-import { isLink, type RecordKind, stampOf, stampsOf } from '@aqb/domain';
+// The single write path: it stamps records, flags them as dirty and notes how to undo each change.
+import { declarationOf, isLink, type RecordKind, stampOf, stampsOf } from '@aqb/domain';
 
 import { type Fields, insertion, unpacking, updating } from './batches';
 import type { SqlValue } from './host';
 import { Reader } from './reader';
+import type { Exactly, NewRow, Patch, RowValues } from './rows';
 import { inBatches, joinSql, listOf, raw, Sql, sql, type SqlInput, toSqlValue } from './sql';
 
 export type { Fields };
@@ -23,15 +24,6 @@ export interface Step {
   fields: string[];
   rows: RowChange[];
 }
-
-/** Undo leaves a new record alone once this field of it has changed. */
-const EDIT_WITNESS: Partial<Record<RecordKind, string>> = {
-  workspaces: 'name',
-  banks: 'name',
-  folders: 'name',
-  tags: 'name',
-  questions: 'versionId',
-};
 
 const TABLE_WRITTEN = /\b(?:INSERT (?:OR \w+ )?INTO|UPDATE|DELETE FROM)\s+(\w+)/;
 
@@ -68,41 +60,40 @@ export class Transaction extends Reader {
   }
 
   /** Adds records, giving each its id, UUID and stamps. */
-  async insert(kind: RecordKind, rows: readonly Fields[], options: InsertOptions = {}): Promise<number[]> {
-    if (rows.length === 0) return [];
-    const firstId = await this.nextId(kind);
-    const stamps = Object.fromEntries(
-      ['createdAt', ...stampsOf(kind)].map((stamp) => [stamp, sql`${this.now}`]),
-    );
-    let id = firstId;
-    for (const batch of inBatches(rows)) {
-      const given: Record<string, Sql> = { ...stamps, id: sql`${id} + item.key` };
-      // A batch counts up from one random UUID, so that its entries land side by side in the index.
-      if (!isLink(kind)) given.uuid = sql`${this.host.newUuid().slice(0, -3)} || printf('%03x', item.key)`;
-      await this.run(insertion(kind, batch, given));
-      id += batch.length;
-    }
-    const ids = rows.map((_, index) => firstId + index);
-    if (options.undoable ?? true) this.steps.push(creationStep(kind, rows, firstId));
-    await this.noteChanged(kind, ids, options.derivedAlready ? [] : undefined);
-    return ids;
+  insert<Kind extends RecordKind, Given extends NewRow<Kind>>(
+    kind: Kind,
+    rows: readonly Exactly<Given, NewRow<Kind>>[],
+    options?: InsertOptions,
+  ): Promise<number[]> {
+    return this.add(kind, rows as readonly Fields[], options);
   }
 
-  async insertOne(kind: RecordKind, row: Fields, options?: InsertOptions): Promise<number> {
-    const [id] = await this.insert(kind, [row], options);
+  async insertOne<Kind extends RecordKind, Given extends NewRow<Kind>>(
+    kind: Kind,
+    row: Exactly<Given, NewRow<Kind>>,
+    options?: InsertOptions,
+  ): Promise<number> {
+    const [id] = await this.add(kind, [row as Fields], options);
     return id as number;
   }
 
   /** Sets fields, to values or expressions, on the records that match. Resolves to the ids that really changed. */
-  update(kind: RecordKind, where: Sql, patch: Record<string, SqlInput | Sql>): Promise<number[]> {
-    const values = Object.values(patch).map((value) => sql`${value}`);
+  update<Kind extends RecordKind, Given extends Patch<Kind>>(
+    kind: Kind,
+    where: Sql,
+    patch: Exactly<Given, Patch<Kind>>,
+  ): Promise<number[]> {
+    const values = Object.values<SqlInput | Sql>(patch).map((value) => sql`${value}`);
     return this.change(kind, Object.keys(patch), values, sql`${raw(kind)} WHERE (${where})`);
   }
 
   /** Gives each record its own values. Every row has an `id` and the same other fields. */
-  async updateEach(kind: RecordKind, rows: readonly (Fields & { id: number })[]): Promise<number[]> {
+  async updateEach<Kind extends RecordKind, Given extends RowValues<Kind> & { id: number }>(
+    kind: Kind,
+    rows: readonly Exactly<Given, RowValues<Kind> & { id: number }>[],
+  ): Promise<number[]> {
     const changed: number[] = [];
-    for (const batch of inBatches(rows)) {
+    for (const batch of inBatches(rows as readonly Fields[])) {
       const { columns, items } = unpacking(batch);
       const { id = null, ...values } = columns;
       const source = sql`${items} CROSS JOIN ${raw(`${kind} WHERE ${kind}.id`)} = ${id}`;
@@ -111,7 +102,7 @@ export class Transaction extends Reader {
     return changed;
   }
 
-  /** Marks records for sync and for a refresh of what is derived from them. */
+  /** Flags records as dirty, and asks for a refresh of what is derived from them. */
   async noteChanged(
     kind: RecordKind,
     ids: number[],
@@ -131,6 +122,30 @@ export class Transaction extends Reader {
     );
   }
 
+  private async add(
+    kind: RecordKind,
+    rows: readonly Fields[],
+    options: InsertOptions = {},
+  ): Promise<number[]> {
+    if (rows.length === 0) return [];
+    const firstId = await this.nextId(kind);
+    const stamps = Object.fromEntries(
+      ['createdAt', ...stampsOf(kind)].map((stamp) => [stamp, sql`${this.now}`]),
+    );
+    let id = firstId;
+    for (const batch of inBatches(rows)) {
+      const given: Record<string, Sql> = { ...stamps, id: sql`${id} + item.key` };
+      // A batch counts up from one random UUID, so that its entries land side by side in the index.
+      if (!isLink(kind)) given.uuid = sql`${this.host.newUuid().slice(0, -3)} || printf('%03x', item.key)`;
+      await this.run(insertion(kind, batch, given));
+      id += batch.length;
+    }
+    const ids = rows.map((_, index) => firstId + index);
+    if (options.undoable ?? true) this.steps.push(creationStep(kind, rows, firstId));
+    await this.noteChanged(kind, ids, options.derivedAlready ? [] : undefined);
+    return ids;
+  }
+
   private async change(kind: RecordKind, fields: string[], values: Sql[], source: Sql): Promise<number[]> {
     const before = raw(fields.map((field) => `${kind}.${field}`).join());
     const after = joinSql(values);
@@ -140,9 +155,7 @@ export class Transaction extends Reader {
     if (rows.length === 0) return [];
 
     // A stamp always rises, even when the clock is behind the device that wrote the last one.
-    const stamps = new Set(
-      fields.filter((field) => field !== 'trashId').map((field) => stampOf(kind, field)),
-    );
+    const stamps = new Set(fields.flatMap((field) => stampOf(kind, field) ?? []));
     const restamping = [...stamps].map((stamp) => sql`${raw(stamp)} = max(${this.now}, ${raw(stamp)} + 1)`);
     for (const batch of inBatches(rows, 5_000)) {
       const patches = batch.map((row) => {
@@ -161,10 +174,10 @@ export class Transaction extends Reader {
 
 /** Undoing a creation is a soft delete, so it is noted as if the record had been undeleted. */
 function creationStep(kind: RecordKind, rows: readonly Fields[], firstId: number): Step {
-  const witness = EDIT_WITNESS[kind];
+  const { editedField } = declarationOf(kind);
   const changes = rows.map((row, index): RowChange => {
-    const seen = witness ? [toSqlValue(row[witness] ?? null)] : [];
+    const seen = editedField ? [toSqlValue(row[editedField] ?? null)] : [];
     return [firstId + index, 1, ...seen, 0, ...seen];
   });
-  return { kind, fields: witness ? ['deleted', witness] : ['deleted'], rows: changes };
+  return { kind, fields: editedField ? ['deleted', editedField] : ['deleted'], rows: changes };
 }

@@ -4,9 +4,9 @@ import type { Label } from '@aqb/domain';
 import { explainFailure } from '../core/failures';
 import type { Host, SqlConnection } from '../core/host';
 import { Reader } from '../core/reader';
-import { Transaction } from '../core/transaction';
+import { type Step, Transaction } from '../core/transaction';
 import { refreshDerived } from '../derived';
-import { formatOf, migrate } from '../schema/migrations';
+import { formatOf, migrate } from './migrate';
 import { recordChange } from './change-log';
 
 export interface Changed<Value> {
@@ -16,7 +16,7 @@ export interface Changed<Value> {
   changeId: number | null;
 }
 
-type Listener = (tablesWritten: ReadonlySet<string>) => void;
+type Listener = (tablesWritten: ReadonlySet<string>, steps: readonly Step[]) => void;
 
 // The web build has no WAL and keeps its rollback journal, which is as safe. Upkeep folds the log into the
 // database, so that a commit has to only when it finds 64 MB there. A folded log shrinks to 16 MB.
@@ -46,7 +46,7 @@ export class Database {
     // Setting this is a write, and a database must still open when the disk is full.
     if ((await formatOf(connection)) === 0) await connection.exec('PRAGMA auto_vacuum = INCREMENTAL');
     await connection.exec(PRAGMAS);
-    await migrate(connection);
+    await migrate(connection, host);
     return new Database(connection, host);
   }
 
@@ -70,7 +70,8 @@ export class Database {
         await connection.exec('ROLLBACK').catch(() => undefined);
         throw error;
       }
-      if (tx.tablesWritten.size > 0) this.listeners.forEach((listener) => listener(tx.tablesWritten));
+      if (tx.tablesWritten.size > 0)
+        this.listeners.forEach((listener) => listener(tx.tablesWritten, tx.steps));
       return value;
     });
   }

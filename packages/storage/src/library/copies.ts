@@ -1,5 +1,5 @@
-// Copies questions. A copy has the content, tags and star of its original, and none of its attempts.
-import type { QuestionSelection } from '@aqb/domain';
+// Copies questions. A copy has the content, reference, tags, star and pause of its original, and none of its attempts.
+import type { QuestionSelection, QuestionSource, QuestionType } from '@aqb/domain';
 
 import { inBatches, listOf, sql } from '../core/sql';
 import type { Transaction } from '../core/transaction';
@@ -11,9 +11,11 @@ import { counterpartTags } from './tag-changes';
 
 interface Original {
   folderId: number | null;
-  type: string;
-  source: string;
-  favorite: number;
+  type: QuestionType;
+  source: QuestionSource;
+  favorite: 0 | 1;
+  paused: 0 | 1;
+  reference: string;
   content: string;
   tagIds: string;
 }
@@ -34,20 +36,22 @@ export async function copyToBank(
   const copies: number[] = [];
   for (const batch of inBatches(ids)) {
     const originals = await tx.all<Original>(sql`
-      SELECT folderId, questions.type, source, favorite, content,
+      SELECT folderId, questions.type, source, favorite, paused, reference, content,
         (SELECT json_group_array(tagId) FROM questionTags WHERE questionId = questions.id AND deleted = 0) AS tagIds
       FROM json_each(${JSON.stringify(batch)}) AS wanted CROSS JOIN questions ON questions.id = wanted.value
       JOIN questionVersions ON questionVersions.id = versionId ORDER BY wanted.key`);
     const firstId = await tx.nextId('questions');
     const firstVersionId = await tx.nextId('questionVersions');
-    const rows = originals.map(({ folderId, type, source, favorite }, index) => ({
+    const rows = originals.map(({ folderId, type, source, favorite, paused, reference }, index) => ({
       versionId: firstVersionId + index,
       bankId,
       folderId: newFolderOf(folderId),
       position: start + (copies.length + index) * POSITION_GAP,
       type,
       source,
-      favorite,
+      favorite: favorite === 1,
+      paused: paused === 1,
+      reference,
     }));
     const versions = originals.map(({ content }, index) => ({ questionId: firstId + index, content }));
     const links = originals.flatMap(({ tagIds }, index) => {

@@ -1,5 +1,6 @@
 // Reads, adds and rewrites questions. Every new content is a version that never changes.
 import {
+  LIMITS,
   type LooseQuestion,
   type QuestionContent,
   questionProblems,
@@ -27,20 +28,24 @@ export interface Question extends Place, QuestionProgress {
   content: QuestionContent | null;
   tagIds: number[];
   favorite: boolean;
+  /** It stays out of practice. */
+  paused: boolean;
+  /** Its own number or id, or ''. */
+  reference: string;
   source: QuestionSource;
   /** True too when its bank is deleted. */
   deleted: boolean;
   updatedAt: number;
 }
 
-type Flag = 'favorite' | 'deleted' | 'inWrongSet';
+type Flag = 'favorite' | 'paused' | 'deleted' | 'inWrongSet';
 type QuestionRow = Omit<Question, Flag | 'content' | 'tagIds'> &
   Record<Flag, number> & { content: string | null; tagIds: string };
 
 /** In the order of `ids`. */
 export async function readQuestions(db: Reader, ids: readonly number[]): Promise<Question[]> {
   const rows = await db.all<QuestionRow>(sql`
-    SELECT questions.id, versionId, content, bankId, folderId, favorite, source, questions.updatedAt,
+    SELECT questions.id, versionId, content, bankId, folderId, favorite, paused, reference, source, questions.updatedAt,
       rightCount, wrongCount, lastResult, inWrongSet, questions.deleted OR banks.deleted AS deleted,
       (SELECT json_group_array(tagId) FROM questionTags WHERE questionId = questions.id AND deleted = 0) AS tagIds
     FROM json_each(${JSON.stringify(ids)}) AS wanted
@@ -53,6 +58,7 @@ export async function readQuestions(db: Reader, ids: readonly number[]): Promise
     content: decodeContent(row.content),
     tagIds: JSON.parse(row.tagIds) as number[],
     favorite: row.favorite === 1,
+    paused: row.paused === 1,
     deleted: row.deleted === 1,
     inWrongSet: row.inWrongSet === 1,
   }));
@@ -73,7 +79,8 @@ function checked(content: QuestionContent): QuestionContent {
   return tidy;
 }
 
-export type NewQuestion = QuestionContent & Partial<Pick<LooseQuestion, 'tags' | 'folder'>>;
+export type NewQuestion = QuestionContent &
+  Partial<Pick<LooseQuestion, 'tags' | 'folder' | 'reference' | 'paused'>>;
 
 /** Adds questions at the end of a bank, making the tags that they name and their folders below `place`. */
 export async function addQuestions(
@@ -106,17 +113,19 @@ export async function addQuestions(
       liveBankId: place.bankId,
       ...searchRowOf(content),
     }));
-    const rows = batch.map(({ type }, index) => ({
+    const rows = batch.map(({ type, reference = '', paused = false }, index) => ({
       versionId: firstVersionId + index,
       bankId: place.bankId,
       folderId: folderIds[added.length + index] ?? null,
       position: start + (added.length + index) * POSITION_GAP,
       type,
+      reference: reference.slice(0, LIMITS.reference),
+      paused,
       source,
       importId,
     }));
     const links = batch.flatMap(({ tags = [] }, index) =>
-      [...new Set(tags.map((name) => tagIds.get(name) ?? null))].map((tagId) => ({
+      [...new Set(tags.flatMap((name) => tagIds.get(name) ?? []))].map((tagId) => ({
         questionId: firstId + index,
         tagId,
       })),

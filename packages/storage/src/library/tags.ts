@@ -59,7 +59,7 @@ export async function linkTag(
       WHERE NOT EXISTS (SELECT 1 FROM ${raw(kind)} WHERE ${raw(owner)} = value AND tagId = ${tagId})`);
     await tx.insert(
       kind,
-      missing.map((id) => ({ [owner]: id, tagId })),
+      missing.map((id) => (kind === 'noteTags' ? { noteId: id, tagId } : { questionId: id, tagId })),
     );
     gained += revived.length + missing.length;
   }

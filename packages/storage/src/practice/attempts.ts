@@ -17,7 +17,8 @@ import {
 
 import type { Reader } from '../core/reader';
 import { raw, type Sql, sql } from '../core/sql';
-import type { Fields, Transaction } from '../core/transaction';
+import type { RowValues } from '../core/rows';
+import type { Transaction } from '../core/transaction';
 import { withMerged } from '../derived/progress';
 import { decodeContent } from '../codecs/content';
 
@@ -135,7 +136,7 @@ async function storeAttempt(
   if (!asked || !content) throw new Refusal('That question cannot be read, so it cannot be answered.');
 
   const { questionId, bankId, earlierId, latestAt } = asked;
-  const fields: Fields = {
+  const fields = {
     versionId,
     durationSec: Math.max(0, Math.round(durationSec)),
     answer: encodeAnswer(answer),
@@ -170,7 +171,13 @@ async function firstGradeOf(tx: Transaction, attemptId: number): Promise<Grade |
   return attempt.firstGrade ?? (attempt.verdict === 'ungraded' ? null : gradeSchema.parse(attempt));
 }
 
-async function setGrade(tx: Transaction, id: number, grade: Grade, first: Grade | null, more: Fields = {}) {
+async function setGrade(
+  tx: Transaction,
+  id: number,
+  grade: Grade,
+  first: Grade | null,
+  more: RowValues<'attempts'> = {},
+) {
   await tx.update('attempts', sql`id = ${id}`, {
     ...grade,
     firstGrade: first && JSON.stringify(first),

@@ -54,7 +54,7 @@ async function insertRun(
   ids: Sql,
 ): Promise<number> {
   const questionIds = await tx.value<string>(sql`SELECT json_group_array(id) FROM (${ids})`);
-  if (questionIds === '[]') throw new Refusal('There are no questions to practise here.');
+  if (!questionIds || questionIds === '[]') throw new Refusal('There are no questions to practise here.');
   const runId = await tx.insertOne('practiceRuns', run, { undoable: false });
   await tx.insertOne('runOrders', { runId, questionIds }, { undoable: false });
   return runId;

@@ -66,7 +66,7 @@ export async function finishRun(tx: Transaction, runId: number): Promise<void> {
     FROM practiceRuns JOIN runOrders ON runId = practiceRuns.id CROSS JOIN json_each(questionIds) AS place
     WHERE practiceRuns.id = ${runId}
       AND (place.key < currentIndex OR place.value IN (SELECT questionId FROM attempts WHERE runId = ${runId}))`);
-  await tx.update('runOrders', sql`runId = ${runId}`, { questionIds });
+  await tx.update('runOrders', sql`runId = ${runId}`, { questionIds: questionIds ?? '[]' });
 }
 
 /**

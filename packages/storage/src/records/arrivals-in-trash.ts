@@ -1,5 +1,5 @@
 // Keeps Trash in step with deletes and restores that were made elsewhere.
-import { TRASHABLE_KINDS, type TrashableKind } from '@aqb/domain';
+import { isMergeable, TRASHABLE_KINDS, type TrashableKind } from '@aqb/domain';
 
 import { listOf, raw, sql } from '../core/sql';
 import type { Transaction } from '../core/transaction';
@@ -24,7 +24,7 @@ export async function syncTrashWith(
     const ids = written[kind] ?? [];
     if (ids.length === 0) continue;
     const table = raw(kind);
-    const merged = raw(kind === 'questions' ? 'mergedIntoId IS NOT NULL' : 'FALSE');
+    const merged = raw(isMergeable(kind) ? 'mergedIntoId IS NOT NULL' : 'FALSE');
     await tx.run(
       sql`UPDATE ${table} SET trashId = NULL WHERE id IN ${listOf(ids)} AND trashId IS NOT NULL AND (deleted = 0 OR ${merged})`,
     );

@@ -1,17 +1,7 @@
 // Converts between a record's values and what its columns hold.
-import type { SqlInput } from '../core/sql';
+import type { Field } from '@aqb/domain';
 
-const FLAGS = new Set(['deleted', 'purged', 'favorite', 'shuffled', 'sample', 'aiSample']);
-const DOCUMENTS = new Set([
-  'content',
-  'sourceFilter',
-  'questionIds',
-  'answer',
-  'firstGrade',
-  'body',
-  'element',
-  'snapshot',
-]);
+import type { SqlInput } from '../core/sql';
 
 /** Damaged JSON travels as the text that it is. */
 function parseDocument(text: string): unknown {
@@ -23,9 +13,9 @@ function parseDocument(text: string): unknown {
   }
 }
 
-export function fromColumn(field: string, value: unknown): unknown {
-  if (FLAGS.has(field)) return value === 1;
-  return DOCUMENTS.has(field) && typeof value === 'string' ? parseDocument(value) : value;
+export function fromColumn({ schema, json }: Field, value: unknown): unknown {
+  if (schema.type === 'boolean') return value === 1;
+  return json && typeof value === 'string' ? parseDocument(value) : value;
 }
 
 export const toColumn = (value: unknown): SqlInput =>

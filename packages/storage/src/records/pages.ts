@@ -45,7 +45,7 @@ async function closeOver(db: Reader, parts: Part[]): Promise<Part[]> {
   await narrow('tags', 'workspaceId', 'workspaces');
   await narrow('questionTags', 'tagId', 'tags');
 
-  const shells: Part[] = [];
+  const tombstones: Part[] = [];
   let naming = partOf('noteLinks');
   for (const [field, kind] of [
     ['questionId', 'questions'],
@@ -54,14 +54,14 @@ async function closeOver(db: Reader, parts: Part[]): Promise<Part[]> {
   ] as const) {
     const named = sql`id IN (SELECT ${raw(field)} FROM ${raw(naming.kind)} WHERE id IN ${listOf(naming.ids)})`;
     naming = { kind, ids: await idsWhere(db, kind, sql`${named} AND NOT ${inScope(kind)}`), outside: true };
-    shells.push(naming);
+    tombstones.push(naming);
   }
-  return [...parts, ...shells];
+  return [...parts, ...tombstones];
 }
 
 /** Its stamps are 0, so the real record outranks it wherever the two meet. */
-const outsideShellOf = (kind: RecordKind, record: PortableRecord): PortableRecord => ({
-  ...tombstoneOf(record),
+const outsideTombstoneOf = (kind: RecordKind, record: PortableRecord): PortableRecord => ({
+  ...tombstoneOf(kind, record),
   ...Object.fromEntries(stampsOf(kind).map((stamp) => [stamp, 0])),
   deleted: true,
 });
@@ -80,7 +80,7 @@ export async function* pagesOf(db: Reader, scope: RecordScope): AsyncGenerator<P
       const invalid: PortableRecord[] = [];
       for (const record of (await readRecords(db, kind, batch)).values()) {
         if ('problem' in checkRecord(kind, record)) invalid.push(record);
-        else records.push(outside ? outsideShellOf(kind, record) : record);
+        else records.push(outside ? outsideTombstoneOf(kind, record) : record);
       }
       done += batch.length;
       yield { kind, records, outside, progress: done / total, invalid };

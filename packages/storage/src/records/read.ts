@@ -13,12 +13,14 @@ export async function readRecords(
   ids: readonly number[],
 ): Promise<Map<number, PortableRecord>> {
   const fields = fieldsOf(kind);
-  const columns = fields.map((field) => (field === 'id' && !isLink(kind) ? 'uuid AS id' : field));
+  const columns = fields.map(({ name }) => (name === 'id' && !isLink(kind) ? 'uuid AS id' : name));
   const rows = await db.all<Record<string, unknown> & { localId: number }>(sql`
     SELECT id AS localId, ${raw(columns.join())} FROM ${raw(kind)} WHERE ${raw(kind)}.id IN ${listOf(ids)} ORDER BY localId`);
   const records = await translateReferences(
     kind,
-    rows.map((row) => Object.fromEntries(fields.map((field) => [field, fromColumn(field, row[field])]))),
+    rows.map((row) =>
+      Object.fromEntries(fields.map((field) => [field.name, fromColumn(field, row[field.name])])),
+    ),
     (target, keys) =>
       db.json(
         sql`SELECT json_group_array(json_array(id, uuid)) FROM ${raw(target)} WHERE id IN ${listOf(keys)}`,

@@ -1,5 +1,5 @@
 // Holds incoming records until all of them are there.
-import { checkRecord, LINK_ENDS, type RecordKind, Refusal, targetOf } from '@aqb/domain';
+import { checkRecord, declarationOf, type RecordKind, Refusal } from '@aqb/domain';
 
 import { raw, type Sql, sql } from '../core/sql';
 import type { Transaction } from '../core/transaction';
@@ -10,6 +10,12 @@ export type RecordSource = 'archive' | 'sync' | 'slice';
 export const stagedFrom = (source: RecordSource, kind: RecordKind): Sql =>
   sql`source = ${source} AND kind = ${kind}`;
 
+export class DamagedRecord extends Refusal {
+  constructor(problem: string) {
+    super(`A record is damaged (${problem}).`);
+  }
+}
+
 /** Refuses the lot if one is not a valid record. A record that is staged again replaces its earlier copy. */
 export async function stageRecords(
   tx: Transaction,
@@ -19,7 +25,7 @@ export async function stageRecords(
 ): Promise<void> {
   const rows = values.map((value) => {
     const checked = checkRecord(kind, value);
-    if ('problem' in checked) throw new Refusal(`A record is damaged (${checked.problem}).`);
+    if ('problem' in checked) throw new DamagedRecord(checked.problem);
     return { source, kind, uuid: checked.record.id, record: JSON.stringify(checked.record) };
   });
   await tx.insertRows('stagedRecords', rows, 'ON CONFLICT DO UPDATE SET record = excluded.record');
@@ -30,11 +36,11 @@ export async function clearStaged(tx: Transaction, source: RecordSource): Promis
 }
 
 function matchingRow(kind: RecordKind): string {
-  const ends = LINK_ENDS[kind];
-  if (!ends) return `${kind}.uuid = stagedRecords.uuid`;
+  const { linkEnds, fields } = declarationOf(kind);
+  if (!linkEnds) return `${kind}.uuid = stagedRecords.uuid`;
   const halves = ['substr(stagedRecords.uuid, 1, 36)', 'substr(stagedRecords.uuid, 38)'];
-  return ends
-    .map((end, index) => `${end} = (SELECT id FROM ${targetOf(kind, end)} WHERE uuid = ${halves[index]})`)
+  return linkEnds
+    .map((end, index) => `${end} = (SELECT id FROM ${fields[end]?.references} WHERE uuid = ${halves[index]})`)
     .join(' AND ');
 }
 

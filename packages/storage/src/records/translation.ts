@@ -1,25 +1,48 @@
 // Swaps local ids for UUIDs in a batch of records, or the other way.
-import { type RecordKind, targetOf } from '@aqb/domain';
+import { fieldsOf, perKind, type RecordKind } from '@aqb/domain';
 
 type Key = string | number;
 type Values = Record<string, unknown>;
+type Translate = (target: RecordKind, key: Key) => Key | null;
 export type LookUp = (target: RecordKind, keys: Key[]) => Promise<[from: Key, to: Key][]>;
 
-function mapReferences(
-  kind: RecordKind,
-  values: Values,
-  map: (target: RecordKind, key: Key) => Key | null,
-): Values {
+const namingFieldsOf = perKind((kind) =>
+  fieldsOf(kind).filter(({ references, nestedReferences }) => references ?? nestedReferences),
+);
+
+const mapKeys = (value: unknown, target: RecordKind, translate: Translate) =>
+  Array.isArray(value)
+    ? value.map((key: Key) => translate(target, key)).filter((key) => key !== null)
+    : translate(target, value as Key);
+
+/** An object that names one record becomes null when that record is unknown, and then drops out of its list. */
+function mapNested(
+  value: unknown,
+  targets: Readonly<Record<string, RecordKind>>,
+  translate: Translate,
+): unknown {
+  if (typeof value !== 'object' || value === null) return value;
+  if (Array.isArray(value))
+    return value
+      .map((item) => mapNested(item, targets, translate))
+      .filter((item, index) => item !== null || value[index] === null);
+  const mapped: Values = {};
+  for (const [key, inner] of Object.entries(value)) {
+    const target = inner === null ? undefined : targets[key];
+    mapped[key] = target ? mapKeys(inner, target, translate) : mapNested(inner, targets, translate);
+    if (target && mapped[key] === null) return null;
+  }
+  return mapped;
+}
+
+function mapReferences(kind: RecordKind, values: Values, translate: Translate): Values {
   const mapped = { ...values };
-  for (const [field, value] of Object.entries(values)) {
-    const target = targetOf(kind, field);
+  for (const { name, references, nestedReferences = {} } of namingFieldsOf(kind)) {
+    const value = values[name];
     if (value === null) continue;
-    if (field === 'sourceFilter') {
-      const filter = mapReferences(kind, value as Values, map);
-      mapped[field] = Object.values(filter).includes(null) ? null : filter;
-    } else if (target && Array.isArray(value)) {
-      mapped[field] = value.map((key: Key) => map(target, key)).filter((key) => key !== null);
-    } else if (target) mapped[field] = map(target, value as Key);
+    mapped[name] = references
+      ? mapKeys(value, references, translate)
+      : mapNested(value, nestedReferences, translate);
   }
   return mapped;
 }

@@ -34,11 +34,6 @@ export interface BatchResult {
   refilled: boolean;
 }
 
-const OPTIONAL_REFERENCES = ['parentId', 'folderId', 'mergedIntoId', 'conflictOfId', 'sourceFilter'];
-
-export const canDoWithout = (kind: RecordKind, field: string): boolean =>
-  OPTIONAL_REFERENCES.includes(field) || (kind === 'attempts' && field === 'runId');
-
 const localIdsFor =
   (tx: Transaction, source: RecordSource, kind: RecordKind): LookUp =>
   (target, uuids) => {
@@ -60,12 +55,12 @@ async function upsert(tx: Transaction, kind: RecordKind, rows: Fields[]): Promis
     for (const row of rows) row.bankId = bankIds.get(row.questionId as number) ?? null;
   }
   const assignments = fieldsOf(kind)
-    .filter((field) => field !== 'id')
-    .map((field) => `${field} = excluded.${field}`);
+    .filter(({ name }) => name !== 'id')
+    .map(({ name }) => `${name} = excluded.${name}`);
   await tx.insertRows(kind, rows, `ON CONFLICT (id) DO UPDATE SET ${assignments.join()}`);
 }
 
-/** The questions whose content is nowhere to be had. Attempts and notes still need them, as shells. */
+/** The questions whose content is nowhere to be had. Attempts and notes still need them, as tombstones. */
 async function withoutContent(batch: readonly Incoming[], lookUp: LookUp): Promise<Set<Incoming>> {
   const named = batch.filter(({ record }) => record.versionId !== null);
   const found = new Map(
@@ -96,16 +91,16 @@ export async function writeBatch(
     kind,
     batch.map(({ localId }) => localId),
   );
-  const hollow = kind === 'questions' ? await withoutContent(batch, lookUp) : undefined;
+  const contentless = kind === 'questions' ? await withoutContent(batch, lookUp) : undefined;
   const result: BatchResult = { written: [], orphaned: [], refilled: false };
   const newerHere: number[] = [];
   const changes = batch.flatMap((incoming) => {
     const { localId } = incoming;
-    const record = hollow?.has(incoming) ? tombstoneOf(incoming.record) : incoming.record;
+    const record = contentless?.has(incoming) ? tombstoneOf(kind, incoming.record) : incoming.record;
     const local = existing.get(localId);
     if (!local) return { localId, local, merged: adoptRecord(record, mode, tx.now) };
     const { merged, keptLocal } = mergeRecord(kind, local, record, mode, tx.now);
-    if (keptLocal || (hollow?.has(incoming) && !local.purged)) newerHere.push(localId);
+    if (keptLocal || (contentless?.has(incoming) && !local.purged)) newerHere.push(localId);
     if (local.purged && !incoming.record.purged) result.refilled = true;
     return sameValue(merged, local) ? [] : { localId, local, merged };
   });
@@ -119,16 +114,14 @@ export async function writeBatch(
   const changedFields = new Set<string>();
   const rows = changes.flatMap(({ localId, local, merged }, index): Fields[] => {
     const values = translated[index] as PortableRecord;
-    if (
-      fields.some((field) => values[field] === null && merged[field] !== null && !canDoWithout(kind, field))
-    ) {
+    if (fields.some(({ name, weak }) => values[name] === null && merged[name] !== null && !weak)) {
       result.orphaned.push(localId);
       return [];
     }
     for (const field of changedIn(local, merged)) changedFields.add(field);
     result.written.push(localId);
     const row: Fields = isLink(kind) ? {} : { uuid: merged.id };
-    for (const field of fields) row[field] = field === 'id' ? localId : toColumn(values[field]);
+    for (const { name } of fields) row[name] = name === 'id' ? localId : toColumn(values[name]);
     return [row];
   });
 

@@ -8,6 +8,7 @@ import { listOf, sql } from '../core/sql';
 import { listMediaFiles, mediaPath } from '../media/files';
 import type { Database } from '../database/database';
 import type { Archive } from '../archive/open';
+import { DamagedRecord } from '../records/staging';
 import { type Restored, type RestoreMode, restoreRecords, stagePages } from './records';
 
 /** Records are on disk three times over until the restore commits: staged, applied, and in SQLite's log. */
@@ -40,8 +41,9 @@ export const restoreArchive = (
 
     const added: MediaId[] = [];
     const nameTheFile = (error: unknown) => {
-      const isBadRecord = error instanceof Refusal && error.message.startsWith('A record');
-      throw isBadRecord ? new Refusal(`“${fileName}” cannot be restored. ${error.message}`) : error;
+      throw error instanceof DamagedRecord
+        ? new Refusal(`“${fileName}” cannot be restored. ${error.message}`)
+        : error;
     };
     try {
       return await restoreRecords(

@@ -6,7 +6,7 @@ import { type Restored, type RestoreMode, restoreRecords, stagePages } from './r
 import { asJob } from '../database/jobs';
 import { requireRoomFor } from '../core/free-space';
 import { ignoreProgress, type OnProgress } from '../core/progress';
-import { migrate } from '../schema/migrations';
+import { migrate } from '../database/migrate';
 import type { Database } from '../database/database';
 import { type Backup, BACKUP_FOLDER, backupPath } from '../backup/catalogue';
 import { isSoundCopy, withCopy } from '../backup/copies';
@@ -19,7 +19,7 @@ async function stageBackup(database: Database, backup: Backup, onProgress: OnPro
   try {
     await host.databases.duplicate(backupPath(backup), WORKING_COPY);
     await withCopy(host, WORKING_COPY, async (db, copy) => {
-      await migrate(copy);
+      await migrate(copy, host);
       await stagePages(database, pagesOf(db, { kind: 'everything' }), onProgress);
     });
   } finally {

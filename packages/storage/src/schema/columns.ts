@@ -11,7 +11,7 @@ export const LINK = `
 export const RECORD = `${LINK},
   uuid TEXT NOT NULL UNIQUE`;
 
-/** A purged record stays as an empty shell, so that attempts can name it and a stale copy cannot revive it. */
+/** A purged record stays as a tombstone, so that attempts can name it and a stale copy cannot revive it. */
 export const TRASHABLE = `${RECORD},
   deletionAt INTEGER NOT NULL,
   trashId INTEGER REFERENCES trash,

@@ -1,19 +1,19 @@
 // A note that was edited on two devices is kept twice, one marked as the conflicted copy.
 import type { PortableRecord } from '@aqb/domain';
 
-import { listOf, raw, type Sql, sql, type SqlInput } from '../core/sql';
+import { listOf, raw, type Sql, sql } from '../core/sql';
 import type { Transaction } from '../core/transaction';
 import { copyAsConflicted } from '../notes/conflicted-copy';
 import { toColumn } from '../records/columns';
 import { stagedFrom } from '../records/staging';
 
-type Text = Record<'title' | 'body', SqlInput>;
+type Text = Record<'title' | 'body', string>;
 
 interface LocalNote {
   id: number;
   uuid: string;
   workspaceId: number;
-  kind: string;
+  kind: 'rich' | 'paper';
   title: string;
   body: string;
   updatedAt: number;
@@ -79,7 +79,7 @@ export async function keepingBothNotes<Result>(
   for (const local of changedOnBoth) {
     const incoming = JSON.parse(local.incoming) as PortableRecord;
     const ours = { title: local.title, body: local.body };
-    const theirs = { title: toColumn(incoming.title), body: toColumn(incoming.body) };
+    const theirs = { title: String(incoming.title), body: String(toColumn(incoming.body)) };
     const baseIsUnknown = local.baseStamp === null;
     if (local.kind === 'paper') {
       if (baseIsUnknown && local.updatedAt === incoming.updatedAt) continue;

@@ -1,17 +1,21 @@
 // Removes the content of deleted records for good. A purge is this device's own affair: it changes no stamp.
-import type { RecordKind, TrashableKind } from '@aqb/domain';
+import {
+  contentsOf,
+  declarationOf,
+  fieldsOf,
+  isMergeable,
+  isTrashable,
+  ownerOf,
+  type RecordKind,
+  type Reference,
+  REFERENCES,
+  type TrashableKind,
+} from '@aqb/domain';
 
 import { idsWhere } from '../core/ids';
-import { listOf, raw, type Sql, sql } from '../core/sql';
+import { allOf, joinSql, listOf, raw, type Sql, sql } from '../core/sql';
 import type { Transaction } from '../core/transaction';
-
-const EMPTIED: Record<TrashableKind, string> = {
-  workspaces: `name = ''`,
-  banks: `name = '', description = ''`,
-  folders: `name = ''`,
-  questions: `versionId = NULL`,
-  notes: `title = '', body = ''`,
-};
+import { FORGET_LOCAL_DATA } from './local-data';
 
 /** Removes rows without a trace. Resolves to how many. */
 export async function erase(tx: Transaction, kind: RecordKind, where: Sql): Promise<number> {
@@ -21,69 +25,58 @@ export async function erase(tx: Transaction, kind: RecordKind, where: Sql): Prom
   return tx.run(sql`DELETE FROM ${raw(kind)} WHERE ${where}`);
 }
 
-/** For each kind, how to remove what the records with these ids hold. */
-const PURGE_CONTENTS: Record<TrashableKind, (tx: Transaction, ids: Sql) => Promise<void>> = {
-  async workspaces(tx, ids) {
-    // Attempts go first, so that no version is kept for their sake.
-    const inItsBanks = sql`bankId IN (SELECT id FROM banks WHERE workspaceId IN ${ids})`;
-    await erase(tx, 'tutorMessages', sql`attemptId IN (SELECT id FROM attempts WHERE ${inItsBanks})`);
-    await erase(tx, 'attempts', inItsBanks);
-    await tx.run(sql`DELETE FROM dailyResults WHERE ${inItsBanks}`);
-    await tx.run(sql`
-      UPDATE questions SET rightCount = 0, wrongCount = 0, lastResult = 'none', inWrongSet = 0 WHERE ${inItsBanks}`);
+const outlivesOwner = ({ kind }: Reference) => declarationOf(kind).outlivesOwner === true;
 
-    const inIt = sql`workspaceId IN ${ids}`;
-    const ofItsRuns = sql`runId IN (SELECT id FROM practiceRuns WHERE ${inIt})`;
-    // These attempts have followed their bank to another workspace.
-    await tx.run(sql`UPDATE attempts SET runId = NULL WHERE ${ofItsRuns}`);
-    await erase(tx, 'runOrders', ofItsRuns);
-    await erase(tx, 'practiceRuns', inIt);
+/** Also erases the records that mean nothing without these, and clears the fields that can do without them. */
+async function eraseWithDependents(tx: Transaction, kind: RecordKind, where: Sql): Promise<void> {
+  for (const reference of REFERENCES.filter(({ target }) => target === kind)) {
+    const field = raw(reference.field);
+    const naming = sql`${field} IN (SELECT id FROM ${raw(kind)} WHERE ${where})`;
+    if (reference.weak) await tx.run(sql`UPDATE ${raw(reference.kind)} SET ${field} = NULL WHERE ${naming}`);
+    else if (!isTrashable(reference.kind) && !outlivesOwner(reference))
+      await eraseWithDependents(tx, reference.kind, naming);
+  }
+  await erase(tx, kind, where);
+}
 
-    await purgeWhere(tx, 'banks', inIt);
-    await purgeWhere(tx, 'notes', inIt);
-    const withItsTags = sql`tagId IN (SELECT id FROM tags WHERE ${inIt})`;
-    await erase(tx, 'questionTags', withItsTags);
-    await erase(tx, 'noteTags', withItsTags);
-    await erase(tx, 'tags', inIt);
+/** Conditions that leave out the records of `kind` which something that outlives these owners names. */
+const unnamedBySurvivors = (kind: RecordKind, ownerIds: Sql): Sql[] =>
+  REFERENCES.filter((reference) => reference.target === kind && outlivesOwner(reference)).map(
+    ({ kind: survivors, field }) =>
+      sql`id NOT IN (${raw(`SELECT ${field} FROM ${survivors} WHERE ${ownerOf(survivors)?.field}`)} IN ${ownerIds})`,
+  );
 
-    await tx.run(sql`DELETE FROM draftQuestions WHERE importId IN (SELECT id FROM importJobs WHERE ${inIt})`);
-    await tx.run(sql`DELETE FROM importJobs WHERE ${inIt}`);
-  },
-
-  async banks(tx, ids) {
-    await purgeWhere(tx, 'questions', sql`bankId IN ${ids}`);
-    await purgeWhere(tx, 'folders', sql`bankId IN ${ids}`);
-  },
-
-  // What a folder held was deleted with it, and is purged in its own right.
-  folders: async () => undefined,
-
-  async questions(tx, ids) {
-    const ofThem = sql`questionId IN ${ids}`;
-    const answered = sql`id IN (SELECT versionId FROM attempts WHERE ${ofThem})`;
-    await erase(tx, 'questionVersions', sql`${ofThem} AND NOT ${answered}`);
-    await erase(tx, 'questionTags', ofThem);
-    await tx.run(sql`DELETE FROM questionSearch WHERE ${ofThem}`);
-  },
-
-  async notes(tx, ids) {
-    const ofThem = sql`noteId IN ${ids}`;
-    for (const kind of ['noteVersions', 'noteElements', 'noteTags', 'noteLinks'] as const) {
-      await erase(tx, kind, ofThem);
-    }
-    await tx.run(sql`DELETE FROM noteSearch WHERE ${ofThem}`);
-  },
-};
-
-async function purgeWhere(tx: Transaction, kind: TrashableKind, where: Sql): Promise<void> {
+async function purgeWhere(
+  tx: Transaction,
+  kind: TrashableKind,
+  where: Sql,
+  withWorkspace: boolean,
+): Promise<void> {
   const ids = listOf(await idsWhere(tx, kind, where));
-  await PURGE_CONTENTS[kind](tx, ids);
+  const owned = ({ field }: Reference) => sql`${raw(field)} IN ${ids}`;
+  // These go first, so that nothing is kept for their sake.
+  for (const contents of withWorkspace ? contentsOf(kind).filter(outlivesOwner) : [])
+    await eraseWithDependents(tx, contents.kind, owned(contents));
+  for (const contents of contentsOf(kind).filter((each) => !outlivesOwner(each))) {
+    if (isTrashable(contents.kind)) await purgeWhere(tx, contents.kind, owned(contents), withWorkspace);
+    else
+      await eraseWithDependents(
+        tx,
+        contents.kind,
+        allOf(owned(contents), ...unnamedBySurvivors(contents.kind, ids)),
+      );
+  }
+  await FORGET_LOCAL_DATA[kind]?.(tx, ids);
+
+  const emptied = fieldsOf(kind).flatMap(({ name, purgedTo }) =>
+    purgedTo === undefined ? [] : sql`, ${raw(name)} = ${purgedTo}`,
+  );
   await tx.run(sql`
-    UPDATE ${raw(kind)} SET purged = 1, deleted = 1, trashId = NULL, ${raw(EMPTIED[kind])} WHERE id IN ${ids}`);
+    UPDATE ${raw(kind)} SET purged = 1, deleted = 1, trashId = NULL ${joinSql(emptied, '')} WHERE id IN ${ids}`);
 }
 
 /**
- * Leaves an empty shell of each of these records that is deleted, and of all that it holds. Notes, attempts
+ * Leaves a tombstone of each of these records that is deleted, and of all that it holds. Notes, attempts
  * and the versions that were answered outlive a question and its bank, and go with their workspace.
  */
 export async function purgeRecords(
@@ -93,8 +86,9 @@ export async function purgeRecords(
 ): Promise<void> {
   if (ids.length === 0) return;
   const chosen = sql`deleted AND id IN ${listOf(ids)}`;
-  // Duplicates that were merged into a question are in no entry of their own.
-  if (kind === 'questions')
-    await purgeWhere(tx, kind, sql`deleted AND mergedIntoId IN (SELECT id FROM questions WHERE ${chosen})`);
-  await purgeWhere(tx, kind, chosen);
+  const purge = (where: Sql) => purgeWhere(tx, kind, where, kind === 'workspaces');
+  // Records that were merged into these are in no entry of their own.
+  if (isMergeable(kind))
+    await purge(sql`deleted AND mergedIntoId IN (SELECT id FROM ${raw(kind)} WHERE ${chosen})`);
+  await purge(chosen);
 }

@@ -41,7 +41,7 @@ function rowOf(kind: RecordKind, record: PortableRecord): HeldRow {
   return {
     id: record.id,
     kind,
-    ownerId: owner && (record[owner.field] as string),
+    ownerId: owner ? (record[owner.field] as string) : null,
     answeredId: kind === 'attempts' ? (record.versionId as string) : null,
     // A question that was merged into another lives on in it.
     deleted: isTrashable(kind) && record.deleted && !record.mergedIntoId,

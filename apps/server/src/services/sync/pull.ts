@@ -1,5 +1,5 @@
 // One page of what an account's devices have pushed since a cursor.
-import { type PortableRecord, tombstoneOf, SYNC_LIMITS } from '@aqb/domain';
+import { type PortableRecord, type RecordKind, tombstoneOf, SYNC_LIMITS } from '@aqb/domain';
 import { between, gt, sql } from 'drizzle-orm';
 
 import type { Db } from '../../db/database';
@@ -37,8 +37,8 @@ async function entriesBetween(db: Db, userId: string, first: number, last: numbe
     .where(ofAccount(userId, between(syncRecords.seq, first, last)));
   return (page?.lines?.split('\n') ?? []).map((line) => {
     if (line.startsWith('0')) return line.slice(1);
-    const { kind, record } = JSON.parse(line.slice(1)) as { kind: string; record: PortableRecord };
-    return JSON.stringify({ kind, record: tombstoneOf(record) });
+    const { kind, record } = JSON.parse(line.slice(1)) as { kind: RecordKind; record: PortableRecord };
+    return JSON.stringify({ kind, record: tombstoneOf(kind, record) });
   });
 }
 

@@ -44,7 +44,7 @@ async function withOwned(
   const doomed = new Map(roots);
   for (const each of RECORD_KINDS) {
     const owner = ownerOf(each);
-    const ownerIds = (owner && doomed.get(owner.kind)) ?? [];
+    const ownerIds = (owner && doomed.get(owner.target)) ?? [];
     if (ownerIds.length === 0) continue;
     const rows = await tx
       .select({ id, answeredId })
@@ -73,12 +73,12 @@ async function empty(tx: Db, userId: string, doomed: IdsByKind, freed: Freed): P
         .select({ id, record, ...Freed.COLUMNS })
         .from(syncRecords)
         .where(these)) {
-        const shell = JSON.stringify(tombstoneOf(JSON.parse(row.record) as PortableRecord));
+        const tombstone = JSON.stringify(tombstoneOf(each, JSON.parse(row.record) as PortableRecord));
         await tx
           .update(syncRecords)
-          .set({ purged: true, media: null, record: shell })
+          .set({ purged: true, media: null, record: tombstone })
           .where(keyedBy(userId, id, [row.id]));
-        freed.add([{ ...row, bytes: row.bytes - Buffer.byteLength(shell) }]);
+        freed.add([{ ...row, bytes: row.bytes - Buffer.byteLength(tombstone) }]);
       }
     }
   }

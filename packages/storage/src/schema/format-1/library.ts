@@ -1,5 +1,5 @@
 // Tables for workspaces, banks, folders, tags and questions.
-import { LINK, RECORD, TRASHABLE } from './columns';
+import { LINK, RECORD, TRASHABLE } from '../columns';
 
 export const LIBRARY_TABLES = `
   CREATE TABLE workspaces (${TRASHABLE},

@@ -1,5 +1,5 @@
 // Tables for rich and paper notes.
-import { LINK, RECORD, TRASHABLE } from './columns';
+import { LINK, RECORD, TRASHABLE } from '../columns';
 
 export const NOTE_TABLES = `
   -- body is versioned JSON. conflictOfId marks the conflicted copy of a note that was edited on two devices.

@@ -1,5 +1,5 @@
 // Tables for practice runs, attempts and tutor threads.
-import { RECORD } from './columns';
+import { RECORD } from '../columns';
 
 const countAttempt = (row: 'old' | 'new', amount: 1 | -1) => `
   INSERT INTO dailyResults (day, bankId, verdict, attempts)

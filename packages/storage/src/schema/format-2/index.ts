@@ -1,0 +1,10 @@
+// Database format 2, of release 1.2.
+import type { Migration } from '../migration';
+import { LIBRARY_CHANGES } from './library';
+
+export const FORMAT_2: Migration = [
+  LIBRARY_CHANGES,
+  // Text is folded for search by other rules than in format 1.
+  { rebuild: 'questionSearch' },
+  { rebuild: 'noteSearch' },
+];

@@ -1,0 +1,27 @@
+// What goes from the device's own tables when records are purged.
+import type { TrashableKind } from '@aqb/domain';
+
+import { idsWhere } from '../core/ids';
+import { type Sql, sql } from '../core/sql';
+import type { Transaction } from '../core/transaction';
+import { refreshProgress } from '../derived/progress';
+
+export const FORGET_LOCAL_DATA: Partial<Record<TrashableKind, (tx: Transaction, ids: Sql) => Promise<void>>> =
+  {
+    async workspaces(tx, ids) {
+      const inIt = sql`workspaceId IN ${ids}`;
+      await tx.run(sql`DELETE FROM dailyResults WHERE bankId IN (SELECT id FROM banks WHERE ${inIt})`);
+      await tx.run(
+        sql`DELETE FROM draftQuestions WHERE importId IN (SELECT id FROM importJobs WHERE ${inIt})`,
+      );
+      await tx.run(sql`DELETE FROM importJobs WHERE ${inIt}`);
+    },
+    async questions(tx, ids) {
+      await tx.run(sql`DELETE FROM questionSearch WHERE questionId IN ${ids}`);
+      // Their attempts may have gone too, with the workspace.
+      await refreshProgress(tx, await idsWhere(tx, 'questions', sql`id IN ${ids} AND lastResult <> 'none'`));
+    },
+    async notes(tx, ids) {
+      await tx.run(sql`DELETE FROM noteSearch WHERE noteId IN ${ids}`);
+    },
+  };
