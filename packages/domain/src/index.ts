@@ -10,6 +10,7 @@ export * from './media';
 export * from './names';
 export * from './notes/note';
 export * from './notes/paper';
+export * from './notes/paper-history';
 export * from './notes/paper-layout';
 export * from './notes/shapes';
 export * from './practice/answer';

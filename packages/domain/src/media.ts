@@ -6,6 +6,7 @@ export const MEDIA_TYPES = {
   png: 'image/png',
   webp: 'image/webp',
   gif: 'image/gif',
+  aac: 'audio/aac',
   m4a: 'audio/mp4',
   webm: 'audio/webm',
 } as const;

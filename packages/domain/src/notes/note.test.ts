@@ -2,31 +2,9 @@ import fc from 'fast-check';
 import { describe, expect, it } from 'vitest';
 
 import { PAGE_WIDTH } from '../ink';
-import { sectionsOf } from './note';
 import { applyPaperEdits, inStackingOrder, reversedEdits } from './paper';
+import { withUndoStep } from './paper-history';
 import { frameForNew, moved, pageHeight, resized, tapeAlong, tapMargins } from './paper-layout';
-
-describe('the sections of a long note', () => {
-  it('add up to the note, and never cut code or a formula', () => {
-    const filler = 'x'.repeat(2_500);
-    const whole = [
-      `\`\`\`\n${filler}\n\n$$\n\nb\n\`\`\``,
-      `$$\n${filler}\n\nb\n$$`,
-      `\\[${filler}\n\nb\\]`,
-      filler,
-    ];
-    const property = fc.property(
-      fc.array(fc.constantFrom(...whole), { minLength: 8, maxLength: 20 }),
-      (blocks) => {
-        const sections = sectionsOf(blocks.join('\n\n'));
-        expect(sections.join('')).toBe(blocks.join('\n\n'));
-        expect(sections.length).toBeGreaterThan(2);
-        for (const section of sections) expect(whole.some((block) => section.startsWith(block))).toBe(true);
-      },
-    );
-    fc.assert(property, { seed: 4, numRuns: 30 });
-  });
-});
 
 describe('a paper page', () => {
   const image = { type: 'image', order: 1, x: 50, y: 50, width: 400, height: 300 };
@@ -81,5 +59,26 @@ describe('a paper page', () => {
     const removal = [{ uuid: 'c', before: page.get('c'), after: null }];
     const undone = applyPaperEdits(applyPaperEdits(page, removal), reversedEdits(removal));
     expect(inStackingOrder(undone).map(([uuid]) => uuid)).toEqual(['c', 'a', 'b']);
+  });
+});
+
+describe('undo in a text box', () => {
+  /** What each press of Undo shows, after a new box has held these texts in turn. Null is no box. */
+  function undoing(...texts) {
+    const states = [null, '', ...texts].map((text) => (text === null ? null : { type: 'text', text }));
+    const edits = states.slice(1).map((after, index) => ({ uuid: 'box', before: states[index], after }));
+    const steps = edits.reduce((done, edit) => withUndoStep(done, [edit], true), []);
+    return steps.map(([{ before }]) => before && before.text).reverse();
+  }
+
+  it('takes a run of typing, or of deleting, as one step', () => {
+    expect(undoing('a', 'ab', 'acb')).toEqual([null]);
+    expect(undoing('abc', 'ab', 'a', 'ax')).toEqual(['abc', null]);
+    expect(undoing(null)).toEqual([]);
+  });
+
+  it('brings back text that was typed over, or emptied out', () => {
+    expect(undoing('Loop of Henle', 'x', 'xy')).toEqual(['Loop of Henle', null]);
+    expect(undoing('Loop of Henle', '', null)).toEqual(['Loop of Henle', null]);
   });
 });

@@ -26,20 +26,3 @@ export const snapshotOf = ({ stem, options }: QuestionContent): QuestionSnapshot
   stem,
   options: options.map(({ text }) => text),
 });
-
-const SECTION_LENGTH = 6_000;
-const BLOCK_MARK = /^ {0,3}(?:`{3,}|~{3,})|\$\$|\\[[\]]|\n\n(?=\S)/gm;
-
-/** Parts a long note between paragraphs, never within code or a formula, so that it can be drawn a part at a time. */
-export function sectionsOf(markdown: string): string[] {
-  const starts = [0];
-  let closer: string | undefined;
-  for (const { 0: found, index } of markdown.matchAll(BLOCK_MARK)) {
-    const mark = found.trim();
-    if (closer) closer = mark.startsWith(closer) ? undefined : closer;
-    else if (mark === '\\[') closer = '\\]';
-    else if (mark !== '' && mark !== '\\]') closer = mark;
-    else if (mark === '' && index - (starts.at(-1) ?? 0) >= SECTION_LENGTH) starts.push(index + found.length);
-  }
-  return starts.map((start, index) => markdown.slice(start, starts[index + 1]));
-}

@@ -1,11 +1,13 @@
 // Where things go on a paper note, and how they move.
-import { boundsOfPoints, boundsOfStroke, PAGE_WIDTH, pointsOf, type Bounds } from '../ink';
+import { boundsOfPoints, boundsOfStroke, distanceBetween, PAGE_WIDTH, pointsOf, type Bounds, type Point } from '../ink';
 import type { Frame, FramedElement, PaperElements } from './paper';
 
 const SMALLEST = { width: 120, height: 50 };
 const DEFAULT_TAPE_WIDTH = 300;
 export const TAPE_HEIGHT = 70;
 const MARGIN = 50;
+/** How far a finger may slide in a tap. */
+const TAP_SLIP = 10;
 /** About a screen of a phone. */
 const FARTHEST_NEW = 2_000;
 
@@ -86,4 +88,20 @@ export function tapMargins(frame: Frame, least: number, others: readonly Frame[]
     margins[side] = within((lower.y - upper.y - upper.height) / 2, 0, margins[side]);
   }
   return margins;
+}
+
+export const boundsOfFrame = ({ x, y, width, height }: Frame): Bounds => ({
+  left: x,
+  top: y,
+  right: x + width,
+  bottom: y + height,
+});
+
+export const holdsPoint = ({ left, top, right, bottom }: Bounds, [x, y]: Point): boolean =>
+  left <= x && x <= right && top <= y && y <= bottom;
+
+/** Where a stroke was made, if it is so small that it was a tap. */
+export function tapOf(points: readonly number[]): Point | undefined {
+  const [first, ...rest] = pointsOf(points);
+  return first && rest.every((point) => distanceBetween(first, point) <= TAP_SLIP) ? first : undefined;
 }

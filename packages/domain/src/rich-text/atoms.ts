@@ -11,6 +11,8 @@ export interface MaskedText {
   /** The Markdown, with a placeholder where each atom was. */
   masked: string;
   atoms: Atom[];
+  /** Blanks show their numbers when the field has several. */
+  numbersBlanks: boolean;
 }
 
 export const anyOf = (patterns: RegExp[], flags: string): RegExp =>
@@ -34,15 +36,17 @@ export const FORMULA = anyOf(
 export const ESCAPE = /\\[!-/:-@[-`{-~]/;
 /** The star of `2*3` or `a*(b+c)`. */
 export const TIMES_SIGN = /(?<=[a-zA-Z\d)])\*(?=[a-zA-Z\d(])/;
+/** A name such as Python's `__init__`, which is not meant as bold. */
+const DUNDER = /(?<!\w)__[a-z][a-z\d]*(?:_[a-z\d]+)*__(?!_)/;
 /** The sign of `> 5` or `>=`, which starts no quotation. */
 const GREATER_THAN = />(?=\S| \d)/;
 
-const CODE_BLOCK = /^[ \t>]*(`{3,}(?=[^`\n]*$)|~{3,}(?!~))[^]*?(?:\n[ \t>]*\1[`~]*[ \t]*$|(?![^]))/;
-const CODE_SPAN = /(?<!`)(?:`[^`\n]+`|``(?!`)(?:[^`\n]|`(?!`)){1,10000}``)(?!`)/;
+export const CODE_BLOCK = /^[ \t>]*(`{3,}(?=[^`\n]*$)|~{3,}(?!~))[^]*?(?:\n[ \t>]*\1[`~]*[ \t]*$|(?![^]))/;
+export const CODE_SPAN = /(?<!`)(?:`[^`\n]+`|``(?!`)(?:[^`\n]|`(?!`)){1,10000}``)(?!`)/;
 /** Characters that Markdown would read as HTML, a hard break or a task box, and the placeholders' own. */
 const LITERAL = /[<\\\uE000\uE001]|\[(?=[ xX]\](?!\())/;
 const ATOM = anyOf(
-  [CODE_BLOCK, FORMULA, ESCAPE, CODE_SPAN, /_{3,}/, TIMES_SIGN, GREATER_THAN, LITERAL],
+  [CODE_BLOCK, FORMULA, ESCAPE, CODE_SPAN, /_{3,}/, DUNDER, TIMES_SIGN, GREATER_THAN, LITERAL],
   'gm',
 );
 
@@ -61,7 +65,8 @@ export function blankMarks(markdown: string): { start: number; end: number }[] {
 
 function atomOf(source: string, blankNumber: number): Atom {
   if (source.length <= 2) return { kind: 'text', source, text: source.slice(-1) };
-  if (source.startsWith('_')) return { kind: 'blank', source, number: blankNumber };
+  if (source.startsWith('___')) return { kind: 'blank', source, number: blankNumber };
+  if (source.startsWith('_')) return { kind: 'text', source, text: source };
   if (source.startsWith('`')) {
     return {
       kind: 'code',
@@ -74,18 +79,19 @@ function atomOf(source: string, blankNumber: number): Atom {
   return { kind: 'formula', source, tex: source.slice(delimiter, -delimiter).trim(), display };
 }
 
-export function maskAtoms(markdown: string): MaskedText {
+/** For a section, `blanks` counts those that come before it and those in its whole field. */
+export function maskAtoms(markdown: string, blanks?: { before: number; all: number }): MaskedText {
   const atoms: Atom[] = [];
   const hold = (atom: Atom) => `\uE000${atoms.push(atom) - 1}\uE001`;
   const literal = (source: string) => hold({ kind: 'text', source, text: source });
   const text = markdown.replace(/\r\n?/g, '\n');
-  if (LONE_MARKER.test(text.trim())) return { masked: literal(text.trim()), atoms };
+  if (LONE_MARKER.test(text.trim())) return { masked: literal(text.trim()), atoms, numbersBlanks: false };
 
-  const blankNumbers = new Map(blankMarks(text).map(({ start }, index) => [start, index + 1]));
+  const blankNumbers = new Map(blankMarks(text).map(({ start }, index) => [start, (blanks?.before ?? 0) + index + 1]));
   const masked = text.replace(ATOM, (source, fence: string | undefined, offset: number) =>
     fence ? source.replace(/[\uE000\uE001]/g, literal) : hold(atomOf(source, blankNumbers.get(offset) ?? 0)),
   );
-  return { masked, atoms };
+  return { masked, atoms, numbersBlanks: (blanks?.all ?? blankNumbers.size) > 1 };
 }
 
 /** A run of masked text as strings and atoms, in order. */

@@ -1,6 +1,6 @@
 // What the toolbar's buttons do to a field's text and selection.
 import type { MediaId } from '../media';
-import { FORMULA } from './atoms';
+import { anyOf, CODE_BLOCK, FORMULA } from './atoms';
 
 export interface TextSelection {
   start: number;
@@ -67,6 +67,25 @@ const toggleMark =
 export const toggleBold = toggleMark('**');
 export const toggleItalic = toggleMark('*');
 
+const SAMPLE_HEADING = 'Heading';
+const CLOSED_BLOCK = anyOf([CODE_BLOCK, /^ {0,3}\|.*(?:\n {0,3}\|.*)+/], 'gm');
+
+/** Where the table or code block ends that the selection lies within, if there is one. */
+function endOfClosedBlock({ text, start, end }: EditedText): number | undefined {
+  for (const { 0: block, index } of text.matchAll(CLOSED_BLOCK)) {
+    if (index < start && end <= index + block.length) return index + block.length;
+  }
+  return undefined;
+}
+
+/** A table or a code block can hold no other block, so from within one the edit goes to a new line below it. */
+const outsideClosedBlocks =
+  (edit: TextEdit): TextEdit =>
+  (field) => {
+    const end = endOfClosedBlock(field);
+    return edit(end === undefined ? field : asBlock({ ...field, start: end, end }, '', '', ''));
+  };
+
 const LINE_PREFIX = /^(?:#{1,6}|[-+*]|\d+[.)]) /;
 
 const togglePrefix =
@@ -85,9 +104,9 @@ const togglePrefix =
     return start === end ? { ...result, start: result.end } : result;
   };
 
-export const toggleHeading = togglePrefix(/^#{1,6} /, () => '## ');
-export const toggleBullets = togglePrefix(/^[-+*] /, () => '- ');
-export const toggleNumbers = togglePrefix(/^\d+[.)] /, (index) => `${index + 1}. `);
+export const toggleHeading = outsideClosedBlocks(togglePrefix(/^#{1,6} /, () => '## '));
+export const toggleBullets = outsideClosedBlocks(togglePrefix(/^[-+*] /, () => '- '));
+export const toggleNumbers = outsideClosedBlocks(togglePrefix(/^\d+[.)] /, (index) => `${index + 1}. `));
 
 /** As `surround`, with an empty line between the result and its neighbours. */
 function asBlock(field: EditedText, before: string, inner: string, after: string): EditedText {
@@ -100,22 +119,26 @@ function asBlock(field: EditedText, before: string, inner: string, after: string
 
 const afterSelection = (field: EditedText) => ({ ...field, start: field.end });
 
-/** Inline code within a line; a block for several lines, or on an empty one. */
+const insertCodeBlock = outsideClosedBlocks((field) => asBlock(field, '```\n', selected(field), '\n```'));
+
+/** Inline code for words within a line; a block for several lines, on an empty one, or below a table. */
 export const toggleCode: TextEdit = (field) => {
   const { text, start, end } = field;
+  const words = selected(field).trim();
   const onEmptyLine = start === end && (text[start - 1] ?? '\n') === '\n' && (text[end] ?? '\n') === '\n';
-  return onEmptyLine || selected(field).trim().includes('\n')
-    ? asBlock(field, '```\n', selected(field), '\n```')
-    : toggleMark('`')(field);
+  // A new table's first heading is selected by the toolbar, not by the learner.
+  const leavesBlock = ['', SAMPLE_HEADING].includes(words) && endOfClosedBlock(field) !== undefined;
+  return (onEmptyLine || leavesBlock || words.includes('\n') ? insertCodeBlock : toggleMark('`'))(field);
 };
 
-export const insertTable: TextEdit = (field) =>
-  asBlock(afterSelection(field), '| ', 'Heading', ' | Heading |\n| --- | --- |\n|  |  |\n|  |  |');
+export const insertTable = outsideClosedBlocks((field) =>
+  asBlock(afterSelection(field), '| ', SAMPLE_HEADING, ` | ${SAMPLE_HEADING} |\n| --- | --- |\n|  |  |\n|  |  |`),
+);
 
-export const insertImage =
-  (id: MediaId): TextEdit =>
-  (field) =>
-    asBlock(afterSelection(field), `![](${id})${field.end === field.text.length ? '\n\n' : ''}`, '', '');
+export const insertImage = (id: MediaId): TextEdit =>
+  outsideClosedBlocks((field) =>
+    asBlock(afterSelection(field), `![](${id})${field.end === field.text.length ? '\n\n' : ''}`, '', ''),
+  );
 
 function isInFormula({ text, start, end }: EditedText): boolean {
   if (start === end && text[start - 1] === '$' && text[start] === '$') return true;

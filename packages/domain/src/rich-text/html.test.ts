@@ -14,6 +14,7 @@ const htmlOf = (markdown: string) =>
 
 test.each([
   ['step one\nstep two', '<p>step one<br>step two</p>'],
+  ['self.__init__ or __two words__', '<p>self.__init__ or <strong>two words</strong></p>'],
   ['a<b<c', '<p>a&#60;b&#60;c</p>'],
   ['**$x$** or $\\oops$', '<p><strong>[x]</strong> or <code class="unreadable">$\\oops$</code></p>'],
   ['```\n$x$ <b>\n```', '<pre tabindex="0">$x$ &#60;b&#62;</pre>'],

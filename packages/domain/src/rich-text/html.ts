@@ -19,8 +19,7 @@ const escapeHtml = (text: string) => text.replace(/[&<>"']/g, (character) => `&#
  * One string for each block, so that a view can redraw only those that changed. Links carry `data-link` and
  * images `data-image`; the page reports a tap on either and never navigates.
  */
-export function richTextToHtml({ tokens, atoms }: ParsedRichText, parts: HtmlParts): string[] {
-  const numberBlanks = atoms.some((atom) => atom.kind === 'blank' && atom.number > 1);
+export function richTextToHtml({ tokens, atoms, numbersBlanks }: ParsedRichText, parts: HtmlParts): string[] {
   const literal = (masked: string) => escapeHtml(unmask(masked, atoms));
   const scrollable = parts.passive ? '' : ' tabindex="0"';
   const all = (children: Token[]) => (children as MarkedToken[]).map(htmlOf).join('');
@@ -30,7 +29,7 @@ export function richTextToHtml({ tokens, atoms }: ParsedRichText, parts: HtmlPar
     if (piece.kind === 'text') return escapeHtml(piece.text);
     if (piece.kind === 'code') return `<code>${escapeHtml(piece.text)}</code>`;
     if (piece.kind === 'blank') {
-      return `<span class="blank" role="img" aria-label="blank ${piece.number}">${numberBlanks ? piece.number : '&nbsp;'}</span>`;
+      return `<span class="blank" role="img" aria-label="blank ${piece.number}">${numbersBlanks ? piece.number : '&nbsp;'}</span>`;
     }
     const typeset = parts.formula(piece.tex.replace(/_{3,}/g, '\\underline{\\qquad}'), piece.display);
     return typeset ?? `<code class="unreadable">${escapeHtml(piece.source)}</code>`;

@@ -5,3 +5,4 @@ export * from './html';
 export * from './parse';
 export * from './plain-text';
 export * from './readable-formula';
+export * from './sections';

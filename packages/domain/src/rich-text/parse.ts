@@ -2,11 +2,13 @@
 import { Lexer, Tokenizer, type MarkedToken, type Tokens } from 'marked';
 
 import { isMediaId } from '../media';
-import type { Atom, MaskedText } from './atoms';
+import type { MaskedText } from './atoms';
 
 // Past these, markers show as typed. They keep the lexer's time linear in the length of a field.
 const MAX_NESTING = 8;
 const MAX_UNCLOSED_MARKERS = 25;
+/** How many more cells than characters a table may have, once its short rows are padded. */
+const MAX_PADDING_CELLS = 500;
 
 const LINK = /^(!?)\[([^[\]\n]*)\]\(((?:[^\s()]|\([^\s()]*\)){1,4000})(?: "[^"\n]{0,500}")?\)/;
 const BARE_URL = /^https?:\/\/[\w#%&+,./:;=?@~-]*[\w#/=]/;
@@ -39,10 +41,18 @@ export class RichTextTokenizer extends Tokenizer {
     return this.nested(() => super.list(source));
   }
 
+  override table(source: string) {
+    const [raw, , alignments = '', rows = ''] = this.rules.block.table.exec(source) ?? [];
+    if (!raw) return undefined;
+    const cells = (alignments.match(/-+/g)?.length ?? 0) * rows.split('\n').length;
+    return cells <= raw.length + MAX_PADDING_CELLS ? super.table(source) : undefined;
+  }
+
   override emStrong(source: string, masked: string, previous = '') {
     if (!/^(?:\*{1,8}[^\s*]|_{1,2}[^\s_])/.test(source)) return undefined;
     if (source.startsWith('_') && /[a-z\d]/i.test(previous)) return undefined;
-    return this.paired(() => super.emStrong(source, masked, previous) ?? this.tightBold(source));
+    // Ours goes first, as the library searches to the end of the paragraph before it gives up.
+    return this.paired(() => this.tightBold(source) ?? super.emStrong(source, masked, previous));
   }
 
   /** One tilde is a range, as in `3~5`. */
@@ -76,7 +86,7 @@ export class RichTextTokenizer extends Tokenizer {
 
   /** CommonMark refuses `**注意：**内容`, because Chinese puts no space after punctuation. */
   private tightBold(source: string): Tokens.Strong | undefined {
-    const [raw, text = ''] = /^\*\*([^*\n]*[^\s*])\*\*/.exec(source) ?? [];
+    const [raw, text = ''] = /^\*\*([^*\n]*[^\s*])\*\*(?!\*(?!\*))/.exec(source) ?? [];
     if (!raw || !/[\u3000-\u9fff\uff00-\uffef]/.test(text)) return undefined;
     return { type: 'strong', raw, text, tokens: this.lexer.inlineTokens(text) };
   }
@@ -97,12 +107,11 @@ export class RichTextTokenizer extends Tokenizer {
   }
 }
 
-export interface ParsedRichText {
+export interface ParsedRichText extends MaskedText {
   tokens: MarkedToken[];
-  atoms: Atom[];
 }
 
-export const lexMasked = ({ masked, atoms }: MaskedText): ParsedRichText => ({
-  tokens: Lexer.lex(masked, { gfm: true, tokenizer: new RichTextTokenizer() }) as MarkedToken[],
-  atoms,
+export const lexMasked = (field: MaskedText): ParsedRichText => ({
+  ...field,
+  tokens: Lexer.lex(field.masked, { gfm: true, tokenizer: new RichTextTokenizer() }) as MarkedToken[],
 });

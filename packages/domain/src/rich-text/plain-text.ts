@@ -4,6 +4,7 @@ import type { MarkedToken, Token, Tokens } from 'marked';
 import { anyOf, blankMarks, ESCAPE, FORMULA, maskAtoms, TIMES_SIGN, unmask, type Atom } from './atoms';
 import { lexMasked } from './parse';
 import { readableFormula } from './readable-formula';
+import { sectionsOf } from './sections';
 
 const BLOCK_START = /^[ \t]*(?:[-+>#|:]|\d+[.)](?:\s|$))/;
 const ANY_MARKUP = anyOf([/[\\*_`~[$]/, BLOCK_START], 'm');
@@ -60,7 +61,8 @@ export const toReadableText = (markdown: string): string =>
   mayHaveMarkup(markdown) ? wordsOf(markdown, asRead, (alt) => `[${alt || 'Image'}]`) : markdown;
 
 /** Whether a field would look any different from its source. */
-export const hasMarkup = (markdown: string): boolean => toReadableText(markdown).trim() !== markdown.trim();
+export const hasMarkup = (markdown: string): boolean =>
+  sectionsOf(markdown).some((section) => toReadableText(section).trim() !== section.trim());
 
 const SUMMARY_SOURCE_LENGTH = 2_000;
 
