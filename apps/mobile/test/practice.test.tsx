@@ -6,12 +6,18 @@ import { act, screen, userEvent, within } from '@testing-library/react-native';
 import * as ImagePicker from 'expo-image-picker';
 import { AccessibilityInfo } from 'react-native';
 
+import * as Pictures from '../src/device/image-picker';
 import { getDatabase } from '../src/stores/database';
 import { find, press, startApp, type } from './steps';
 
 jest.mock('expo-image-picker', () => ({
   requestMediaLibraryPermissionsAsync: jest.fn(async () => ({ granted: false })),
   launchImageLibraryAsync: jest.fn(),
+}));
+
+jest.mock('../src/device/file-uri', () => ({
+  takeTemporaryFile: async () => Uint8Array.of(1, 2, 3),
+  storedFileUri: async (path) => `file:///documents/${path}`,
 }));
 
 async function practise(questions) {
@@ -76,4 +82,16 @@ test('photos are asked for only on a pick, and after a denial the answer can sti
     gradedBy: 'self',
     answer: { typedAnswer: 'Blue light scatters most.' },
   });
+});
+
+test('Self grade waits for a photo that is still being scaled', async () => {
+  await practise([contentOf('open', { stem: 'Why is the sky blue?', referenceAnswer: 'Scattering.' })]);
+  let finishScaling;
+  jest.spyOn(Pictures, 'pickImage').mockReturnValueOnce(new Promise((resolve) => (finishScaling = resolve)));
+  await press('button', 'Attach an image');
+  await press('button', 'Self grade');
+  await act(async () => finishScaling({ uri: 'file:///cache/a.jpg', extension: 'jpg', width: 4, height: 3 }));
+  await find('button', 'Right');
+  const { answer } = await getDatabase().read((db) => readAttempt(db, 1));
+  expect(answer.imageIds).toEqual([expect.stringMatching(/\.jpg$/)]);
 });

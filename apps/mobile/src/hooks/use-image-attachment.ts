@@ -7,10 +7,12 @@ import { takeTemporaryFile } from '../device/file-uri';
 import { type ImageOrigin, pickImage } from '../device/image-picker';
 import { explainDenial } from '../workflows/permissions';
 import { useAction } from './use-action';
+import { useImageUnderWay } from './use-after-images';
 
 /** `onAdd` is the one from the newest render, as the learner may go on typing while a picture is scaled. */
 export function useImageAttachment(onAdd: (id: MediaId, size: { width: number; height: number }) => void) {
   const { run, busy } = useAction();
+  useImageUnderWay(busy);
   const latest = useRef(onAdd);
   useLayoutEffect(() => void (latest.current = onAdd));
 

@@ -14,10 +14,15 @@ function isInsertion(shorter: string, longer: string): boolean {
 
 /** One step keeps only its two ends, so text that was typed and then removed within it would be beyond Undo. */
 const losesTypedText = (last: PaperEdit, next: PaperEdit) =>
-  !isInsertion(textOf(next.before), textOf(next.after)) && !isInsertion(textOf(last.after), textOf(last.before));
+  !isInsertion(textOf(next.before), textOf(next.after)) &&
+  !isInsertion(textOf(last.after), textOf(last.before));
 
 /** Adds a step. With `typing`, it is part of the last one where that changed the same box and no text is lost. */
-export function withUndoStep(steps: readonly PaperEdit[][], edits: PaperEdit[], typing = false): PaperEdit[][] {
+export function withUndoStep(
+  steps: readonly PaperEdit[][],
+  edits: PaperEdit[],
+  typing = false,
+): PaperEdit[][] {
   const [edit] = edits;
   const [last, another] = steps.at(-1) ?? [];
   if (!typing || !edit || another || last?.uuid !== edit.uuid || losesTypedText(last, edit)) {

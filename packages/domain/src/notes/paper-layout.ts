@@ -1,5 +1,13 @@
 // Where things go on a paper note, and how they move.
-import { boundsOfPoints, boundsOfStroke, distanceBetween, PAGE_WIDTH, pointsOf, type Bounds, type Point } from '../ink';
+import {
+  boundsOfPoints,
+  boundsOfStroke,
+  distanceBetween,
+  PAGE_WIDTH,
+  pointsOf,
+  type Bounds,
+  type Point,
+} from '../ink';
 import type { Frame, FramedElement, PaperElements } from './paper';
 
 const SMALLEST = { width: 120, height: 50 };

@@ -87,7 +87,9 @@ export function maskAtoms(markdown: string, blanks?: { before: number; all: numb
   const text = markdown.replace(/\r\n?/g, '\n');
   if (LONE_MARKER.test(text.trim())) return { masked: literal(text.trim()), atoms, numbersBlanks: false };
 
-  const blankNumbers = new Map(blankMarks(text).map(({ start }, index) => [start, (blanks?.before ?? 0) + index + 1]));
+  const blankNumbers = new Map(
+    blankMarks(text).map(({ start }, index) => [start, (blanks?.before ?? 0) + index + 1]),
+  );
   const masked = text.replace(ATOM, (source, fence: string | undefined, offset: number) =>
     fence ? source.replace(/[\uE000\uE001]/g, literal) : hold(atomOf(source, blankNumbers.get(offset) ?? 0)),
   );

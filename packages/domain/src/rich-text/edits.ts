@@ -132,7 +132,12 @@ export const toggleCode: TextEdit = (field) => {
 };
 
 export const insertTable = outsideClosedBlocks((field) =>
-  asBlock(afterSelection(field), '| ', SAMPLE_HEADING, ` | ${SAMPLE_HEADING} |\n| --- | --- |\n|  |  |\n|  |  |`),
+  asBlock(
+    afterSelection(field),
+    '| ',
+    SAMPLE_HEADING,
+    ` | ${SAMPLE_HEADING} |\n| --- | --- |\n|  |  |\n|  |  |`,
+  ),
 );
 
 export const insertImage = (id: MediaId): TextEdit =>

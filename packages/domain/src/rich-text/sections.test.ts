@@ -42,7 +42,9 @@ describe('the sections of a long note', () => {
   );
 
   it('keep a table whole', () => {
-    expect(sectionsOf(`| a | b |\n| - | - |\n${'| One, two. | $x$ |\n'.repeat(1_000)}`.trim())).toHaveLength(1);
+    expect(sectionsOf(`| a | b |\n| - | - |\n${'| One, two. | $x$ |\n'.repeat(1_000)}`.trim())).toHaveLength(
+      1,
+    );
   });
 });
 
@@ -56,6 +58,11 @@ it('reads bold Chinese labels without searching the rest of the paragraph for ea
 
 it('shows a table as text when padding its short rows would dwarf it', () => {
   const typeOf = (columns, rows) =>
-    lexMasked(maskAtoms(`${'|a'.repeat(columns)}|\n${'|-'.repeat(columns)}|\n${'x\n'.repeat(rows)}`)).tokens[0].type;
-  expect([typeOf(12, 30), typeOf(90, 5_000), typeOf(4_000, 7_000)]).toEqual(['table', 'paragraph', 'paragraph']);
+    lexMasked(maskAtoms(`${'|a'.repeat(columns)}|\n${'|-'.repeat(columns)}|\n${'x\n'.repeat(rows)}`))
+      .tokens[0].type;
+  expect([typeOf(12, 30), typeOf(90, 5_000), typeOf(4_000, 7_000)]).toEqual([
+    'table',
+    'paragraph',
+    'paragraph',
+  ]);
 });

@@ -3,6 +3,8 @@ import type { EditedText } from '@aqb/domain';
 import { create } from 'zustand';
 
 export interface MarkdownFieldHandle {
+  /** False once the field has left the screen. */
+  isShown: () => boolean;
   /** The field's text and selection as they are now. */
   read: () => EditedText;
   /** Reports new text, unless the caller has done so, and puts the selection and the keyboard there. */

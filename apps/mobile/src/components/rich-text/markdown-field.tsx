@@ -59,6 +59,7 @@ export function MarkdownField({
   const [edited, setEdited] = useState<EditedText>();
 
   const [handle] = useState<MarkdownFieldHandle>(() => ({
+    isShown: () => input.current !== null,
     read() {
       // A browser does not report the caret's move after a paste, but its field can be asked.
       const asked = input.current as Partial<HTMLTextAreaElement> | null;

@@ -58,7 +58,8 @@ function Strip({ label, style, idle, children }: StripProps) {
   );
 }
 
-export function MarkdownToolbar() {
+/** `onLateImage` takes a picture that was ready only after its field had left the screen. */
+export function MarkdownToolbar({ onLateImage }: { onLateImage?: (insert: TextEdit) => void }) {
   const styles = useStyles();
   const field = useActiveField((state) => state.field);
   const [showSnippets, setShowSnippets] = useState(false);
@@ -89,7 +90,11 @@ export function MarkdownToolbar() {
           disabled={!field}
           onPress={() => setShowSnippets(!showSnippets)}
         />
-        <AddImageMenu color="text" disabled={!field} onAdd={(id) => apply(insertImage(id))} />
+        <AddImageMenu
+          color="text"
+          disabled={!field}
+          onAdd={(id) => (field?.isShown() ? apply : onLateImage)?.(insertImage(id))}
+        />
         {TOOLS.map(({ icon, label, edit }) => (
           <IconButton
             key={label}

@@ -30,13 +30,12 @@ const isImage = (node: ReactNode) => isValidElement(node) && node.type === Embed
 
 /** The library's styles are passed over: a run inherits from the text around it. */
 function rendererFor(
-  { field: { atoms }, textStyle, passive }: Omit<FieldViewProps, 'markdown'>,
+  { field: { atoms, numbersBlanks }, textStyle, passive }: Omit<FieldViewProps, 'markdown'>,
   styles: ReturnType<typeof useStyles>,
   scale: number,
 ): RendererInterface {
   let keys = 0;
   const base = [textStyle, styles.ink];
-  const numberBlanks = atoms.some((atom) => atom.kind === 'blank' && atom.number > 1);
 
   function piece(part: string | Atom, key: number): ReactNode {
     if (typeof part === 'string') return part;
@@ -49,7 +48,7 @@ function rendererFor(
     ) : (
       <Text key={key} role="img" aria-label={`blank ${part.number}`} style={styles.blank}>
         {GAP}
-        {numberBlanks && part.number}
+        {numbersBlanks && part.number}
         {GAP}
       </Text>
     );

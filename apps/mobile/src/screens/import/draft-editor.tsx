@@ -18,6 +18,7 @@ import { QuestionForm } from '../../components/questions';
 import { MarkdownToolbar } from '../../components/rich-text';
 import { TagField, type TagFieldHandle } from '../../components/tags/tag-field';
 import { useAction } from '../../hooks/use-action';
+import { useAfterImages } from '../../hooks/use-after-images';
 import { useDraft } from '../../hooks/use-draft';
 import { useLiveQuery } from '../../hooks/use-live-query';
 import { useShortcuts } from '../../hooks/use-shortcuts';
@@ -71,13 +72,13 @@ function DraftForm({ importId, draft, correction, onClose }: DraftFormProps) {
     onClose();
   }
 
-  function save() {
+  const save = useAfterImages(() => {
     setTried(true);
     const [problem] = problems;
     if (problem) return showToast(`Not saved yet. ${problem.message}`);
     const whole = { ...question, tags: tagField.current?.finish() ?? question.tags };
     void run((database) => database.write((tx) => reviseDraft(tx, importId, draft.id, whole)).then(leave));
-  }
+  });
   useShortcuts({ Enter: busy ? undefined : save });
 
   return (

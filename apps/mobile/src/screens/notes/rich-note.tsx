@@ -1,4 +1,5 @@
 // A rich note, to read or to write in Markdown.
+import type { TextEdit } from '@aqb/domain';
 import { useState } from 'react';
 
 import { IconButton, ScrollBody } from '../../components/kit';
@@ -15,6 +16,11 @@ export function RichNote(props: NoteViewProps) {
   const heading = <NoteHeading note={note} state={state} />;
   const body = !state.readOnly && <NoteBody markdown={markdown} />;
 
+  function append(insert: TextEdit) {
+    const text = note.state.getState().text.markdown;
+    note.setText({ markdown: insert({ text, start: text.length, end: text.length }).text });
+  }
+
   const toggle = !state.readOnly && (
     <IconButton
       icon={writing ? 'eye' : 'edit'}
@@ -23,7 +29,7 @@ export function RichNote(props: NoteViewProps) {
     />
   );
   return (
-    <NoteFrame {...props} action={toggle} footer={writing && <MarkdownToolbar />}>
+    <NoteFrame {...props} action={toggle} footer={writing && <MarkdownToolbar onLateImage={append} />}>
       {writing ? (
         <BesidePreview preview={body}>
           {() => (

@@ -11,6 +11,7 @@ import {
 import { z } from 'zod';
 
 import { useAction } from '../../hooks/use-action';
+import { useAfterImages } from '../../hooks/use-after-images';
 import { useDraft } from '../../hooks/use-draft';
 import { useStopwatch } from './use-stopwatch';
 
@@ -62,7 +63,7 @@ export function useAnswering({ run, question, content, attempt }: StepProps): An
     loaded: draft.loaded,
     answer,
     change: (parts) => draft.set({ answer: { ...written, ...parts }, seconds: secondsSoFar() }),
-    submit: storeWith(submitAnswer),
-    saveUngraded: storeWith(saveUngradedAnswer),
+    submit: useAfterImages(storeWith(submitAnswer)),
+    saveUngraded: useAfterImages(storeWith(saveUngradedAnswer)),
   };
 }

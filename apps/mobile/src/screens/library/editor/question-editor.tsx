@@ -8,6 +8,7 @@ import { PlaceField } from '../../../components/places/place-field';
 import { QuestionForm, QuestionView } from '../../../components/questions';
 import { BesidePreview, MarkdownToolbar } from '../../../components/rich-text';
 import { TagField, type TagFieldHandle } from '../../../components/tags/tag-field';
+import { useAfterImages } from '../../../hooks/use-after-images';
 import { useAppNavigation } from '../../../hooks/use-app-navigation';
 import { useShortcuts } from '../../../hooks/use-shortcuts';
 import { runChange } from '../../../workflows/actions';
@@ -30,6 +31,9 @@ interface QuestionEditorProps {
   onClose: () => void;
 }
 
+type Proceed = (stored: QuestionEdit) => void;
+type Staying = { staying: boolean };
+
 export function QuestionEditor({
   question,
   saved,
@@ -51,7 +55,7 @@ export function QuestionEditor({
   const open = (questionId: number) => navigation.setParams({ questionId });
 
   /** Goes on once the question is saved, and any regrade that it calls for has been answered. */
-  async function saveThen(proceed: (stored: QuestionEdit) => void, { staying } = { staying: false }) {
+  const saveThen = useAfterImages(async (proceed: Proceed, { staying }: Staying = { staying: false }) => {
     const whole = { ...edit, tags: tagField.current?.finish() ?? edit.tags };
     const result = await editing.save(
       whole,
@@ -62,11 +66,11 @@ export function QuestionEditor({
     );
     if (result?.regradable) setAfterRegrade(() => () => proceed(whole));
     else if (result) proceed(whole);
-  }
+  });
 
   useShortcuts({ Enter: editing.busy ? undefined : () => void saveThen(onClose) });
 
-  async function onceSaved(proceed: () => void) {
+  const onceSaved = useAfterImages(async (proceed: () => void) => {
     if (!dirty) return proceed();
     const confirmed = await askToConfirm({
       title: 'Save your changes first?',
@@ -74,7 +78,8 @@ export function QuestionEditor({
       cancelLabel: 'Keep editing',
     });
     if (confirmed) await saveThen(proceed, { staying: true });
-  }
+  });
+  const leave = useAfterImages(() => onClose());
 
   async function duplicate(id: number) {
     const copy = await runChange({ code: 'questionDuplicated' }, (tx) => duplicateQuestion(tx, id));
@@ -104,7 +109,7 @@ export function QuestionEditor({
     <Screen
       title={question ? 'Edit question' : 'New question'}
       subtitle={bankName}
-      onBack={onClose}
+      onBack={leave}
       footer={<MarkdownToolbar />}
       actions={
         <>
