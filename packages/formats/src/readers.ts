@@ -1,9 +1,11 @@
 // Every format that is read. The first reader that recognises a file gets it, so the least choosy come last.
 import type { FormatReader, OpenedFile } from './reader';
 import { textReader } from './text-files/text-reader';
+import { wordReader } from './word/word-reader';
 
 const READERS: FormatReader[] = [
   // Known by their bytes.
+  wordReader,
 
   // Known by their text.
 

@@ -1,0 +1,16 @@
+// Which colours in a document mean something. Text pasted from the web is nearly black on nearly white.
+
+const channelsOf = (color: string): number[] | undefined =>
+  /^[\da-f]{6}$/i.test(color) ? [0, 2, 4].map((at) => parseInt(color.slice(at, at + 2), 16)) : undefined;
+
+/** `rrggbb`, or nothing for the ordinary black. */
+export const textColorOf = (color = ''): string | undefined =>
+  channelsOf(color)?.some((channel) => channel > 0x50) ? color.toLowerCase() : undefined;
+
+/** A name or `rrggbb`, or nothing for the ordinary white. */
+export function highlightOf(color = ''): string | undefined {
+  const isPaper =
+    channelsOf(color)?.every((channel) => channel > 0xf2) ??
+    /^(?:auto|none|white|transparent|)$/i.test(color);
+  return isPaper ? undefined : color.toLowerCase();
+}
