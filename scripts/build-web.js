@@ -1,4 +1,5 @@
 // Exports the app for browsers into dist/web, with a service worker that lets it start offline.
+import { readdirSync, readFileSync } from 'node:fs';
 import { join } from 'node:path';
 
 import { tsImport } from 'tsx/esm/api';
@@ -14,6 +15,18 @@ run('expo', ['export', '--platform', 'web', '--output-dir', '../../dist/web'], {
   // Its list of every asset is noise; errors still show.
   stdio: ['ignore', 'ignore', 'inherit'],
 });
+
+// If expo-sqlite changes how it imports its file layer, Metro skips our wrapper without a word.
+const bundles = join(output, '_expo/static/js/web');
+if (
+  !readdirSync(bundles).some((name) =>
+    readFileSync(join(bundles, name), 'utf8').includes('pool-vfs.js found no'),
+  )
+) {
+  throw new Error(
+    'The redirect to pool-vfs.js in apps/mobile/metro.config.js no longer applies to expo-sqlite.',
+  );
+}
 
 const { warnings } = await generateSW({
   globDirectory: output,

@@ -1,4 +1,4 @@
-// Draws the app icon, its Android layers, the splash mark and the favicon into apps/mobile/assets.
+// Draws the app icon, its Android layers, the splash mark and the web icons into apps/mobile.
 import { writeFileSync } from 'node:fs';
 import { join } from 'node:path';
 
@@ -43,18 +43,20 @@ function save(name, size, draw) {
   pen.translate(size / 2, size / 2);
   pen.scale(size / SIDE, size / SIDE);
   draw(pen);
-  writeFileSync(join(ROOT, 'apps/mobile/assets', `${name}.png`), canvas.toBuffer('image/png'));
+  writeFileSync(join(ROOT, 'apps/mobile', `${name}.png`), canvas.toBuffer('image/png'));
 }
 
+const tile = (radius, scale) => (pen) => {
+  drawTile(pen, radius);
+  drawCards(pen, { scale });
+};
+
 // iOS rounds the corners itself.
-save('icon', 1024, (pen) => {
-  drawTile(pen, 0);
-  drawCards(pen);
-});
-save('logo', 384, (pen) => {
-  drawTile(pen, 230);
-  drawCards(pen);
-});
+save('assets/icon', 1024, tile(0));
+save('assets/logo', 384, tile(230));
 // Android may crop to a circle of 61% of the side.
-save('adaptive-icon', 1024, (pen) => drawCards(pen, { scale: 0.66 }));
-save('monochrome-icon', 1024, (pen) => drawCards(pen, { scale: 0.66, stencil: true }));
+save('assets/adaptive-icon', 1024, (pen) => drawCards(pen, { scale: 0.66 }));
+save('assets/monochrome-icon', 1024, (pen) => drawCards(pen, { scale: 0.66, stencil: true }));
+for (const size of [192, 512]) save(`public/icon-${size}`, size, tile(230));
+// A home screen may crop an installed web app's icon to a circle of 80% of the side.
+save('public/icon-full', 512, tile(0, 0.9));

@@ -3,11 +3,11 @@ import { join } from 'node:path';
 
 import Database from 'better-sqlite3';
 
-import { type Databases, databasesAsFiles, type SqlConnection, type SqlValue } from '../src';
+import { type Databases, databasesAsFiles, type SqlConnection, type SqlParameter } from '../src';
 import { folderFiles } from './files';
 
 // better-sqlite3 binds every number as a float. On Android and the web, the driver does not.
-const bind = (params: SqlValue[]) =>
+const bind = (params: SqlParameter[]) =>
   params.map((value) => (Number.isInteger(value) ? BigInt(value as number) : value));
 
 export function openConnection(path = ':memory:'): SqlConnection {
@@ -15,7 +15,7 @@ export function openConnection(path = ':memory:'): SqlConnection {
   return {
     exec: async (script) => void database.exec(script),
     run: async (statement, params) => database.prepare(statement).run(bind(params)).changes,
-    all: async <Row>(statement: string, params: SqlValue[]) =>
+    all: async <Row>(statement: string, params: SqlParameter[]) =>
       database.prepare(statement).all(bind(params)) as Row[],
     close: async () => void database.close(),
   };

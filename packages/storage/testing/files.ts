@@ -12,6 +12,7 @@ export function folderFiles(root: string): FileStore {
     return at(path);
   }
   return {
+    flushes: false,
     read: (path) => readFile(at(path)),
     async write(path, bytes) {
       await writeFile(await withFolders(`${path}.part`), bytes);

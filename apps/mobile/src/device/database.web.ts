@@ -1,5 +1,5 @@
 // The database in a browser. expo-sqlite has the main one, and copies are ordinary files beside it.
-import { type Databases, MAIN_DATABASE, type SqlConnection } from '@aqb/storage';
+import { type Databases, MAIN_DATABASE } from '@aqb/storage';
 import {
   backupDatabaseAsync,
   deleteDatabaseAsync,
@@ -7,6 +7,8 @@ import {
   openDatabaseAsync,
 } from 'expo-sqlite';
 
+import { callerOf } from './browser-files/remote-calls';
+import { LIVE_COPY_CHANNEL, type LiveCopySteps } from './browser-sqlite/live-copy';
 import { openCopy } from './browser-sqlite/open-copy';
 import { blobAt, deviceFiles, writeWhole } from './files.web';
 import { connectionTo } from './sqlite-connection';
@@ -17,20 +19,6 @@ const POOL_HEADER_BYTES = 4096;
 
 /** A browser charges for each read or write of a page, more than for its size. It applies to a new database only. */
 const PAGE_BYTES = 32_768;
-
-/** After this many copies were spoiled by a write, the next one makes writes wait. */
-const UNHINDERED_COPIES = 5;
-
-/** How many calls may have written to the main database. */
-let writes = 0;
-
-function countingWrites({ exec, run, ...connection }: SqlConnection): SqlConnection {
-  return {
-    ...connection,
-    exec: (script) => exec(script).finally(() => (writes += 1)),
-    run: (text, params) => run(text, params).finally(() => (writes += 1)),
-  };
-}
 
 /** Byte for byte and with its journal, as SQLite will not read a file whose header is damaged. */
 async function copyMainFiles(path: string): Promise<void> {
@@ -51,24 +39,23 @@ export const deviceDatabases: Databases = {
   async openMain() {
     const database = await openDatabaseAsync(MAIN_DATABASE);
     await database.execAsync(`PRAGMA page_size = ${PAGE_BYTES}`);
-    return countingWrites(connectionTo(database));
+    return connectionTo(database);
   },
 
   openCopy,
 
   duplicate: async (from, to) => writeWhole(to, await blobAt(from)),
 
-  // The file is copied while the app goes on. That is one moment's state if nothing wrote meanwhile.
   async copyMain(inTurn, path) {
-    const writesSoFar = () => inTurn(async () => writes);
-    for (let attempt = 0; attempt < UNHINDERED_COPIES; attempt += 1) {
-      const before = await writesSoFar();
-      const copying = copyMainFiles(path);
-      await Promise.allSettled([copying]);
-      if ((await writesSoFar()) === before) return copying;
-      await deviceFiles.remove(`${path}-journal`);
+    const channel = new BroadcastChannel(LIVE_COPY_CHANNEL);
+    const call = callerOf<LiveCopySteps>(channel);
+    try {
+      await call('begin', path);
+      await inTurn(() => call('catchUp'));
+    } finally {
+      await call('close');
+      channel.close();
     }
-    await inTurn(() => copyMainFiles(path));
   },
 
   async moveMainTo(path) {

@@ -10,6 +10,9 @@ export const documentFolderUri = (): string => Paths.document.uri;
 const fileAt = (path: string) => new File(Paths.document, path);
 
 export const deviceFiles: FileStore = {
+  // expo-file-system has no call for it.
+  flushes: false,
+
   read: (path) => fileAt(path).bytes(),
 
   async write(path, bytes) {

@@ -1,28 +1,20 @@
 // Storage's file interface on the browser's origin-private file system.
 import type { FileStore, ListedFile } from '@aqb/storage';
 
-/** Every current browser has these, but TypeScript's types leave them out. */
-type Movable = FileSystemFileHandle & {
-  move(folder: FileSystemDirectoryHandle, name: string): Promise<void>;
-};
-type Listable = FileSystemDirectoryHandle & { values(): AsyncIterable<FileSystemHandle> };
+import { folderAt, handleAt, locate } from './browser-files/handles';
+import { type Call, callerOf } from './browser-files/remote-calls';
+import type { FileWriter } from './browser-files/write-worker';
 
-async function folderAt(names: string[], create = false) {
-  let folder = await navigator.storage.getDirectory();
-  for (const name of names) folder = await folder.getDirectoryHandle(name, { create });
-  return folder;
-}
+let started: Call<FileWriter> | undefined;
 
-async function locate(path: string, create = false) {
-  const names = path.split('/');
-  const name = names.pop() as string;
-  return { name, folder: await folderAt(names, create) };
-}
+const writer = () =>
+  (started ??= callerOf<FileWriter>(
+    new Worker(new URL('./browser-files/write-worker', window.location.href)),
+  ));
 
-export async function handleAt(path: string, create = false) {
-  const { folder, name } = await locate(path, create);
-  return (await folder.getFileHandle(name, { create })) as Movable;
-}
+/** Posting a view copies the whole buffer behind it. */
+const trimmed = (bytes: Uint8Array) =>
+  bytes.length === bytes.buffer.byteLength ? bytes : new Uint8Array(bytes);
 
 function ignoreMissing(error: unknown): undefined {
   if (!(error instanceof DOMException && error.name === 'NotFoundError')) throw error;
@@ -31,27 +23,18 @@ function ignoreMissing(error: unknown): undefined {
 /** Stays on disk until it is read. */
 export const blobAt = async (path: string): Promise<Blob> => (await handleAt(path)).getFile();
 
-/** The browser writes to a swap file, which replaces the content on `close`. */
-const streamTo = async (path: string) => (await handleAt(path, true)).createWritable();
-
-/** A blob is copied by the browser, and never passes through the page's memory. */
-export async function writeWhole(path: string, content: Blob | Uint8Array<ArrayBuffer>): Promise<void> {
-  const stream = await streamTo(path);
-  try {
-    await stream.write(content);
-    await stream.close();
-  } catch (error) {
-    if (!(await deviceFiles.exists(path))) await deviceFiles.remove(path);
-    throw error;
-  }
-}
+/** A blob is copied a piece at a time, and never passes through the page's memory. */
+export const writeWhole = (path: string, content: Blob | Uint8Array): Promise<void> =>
+  writer()('writeWhole', path, content instanceof Blob ? content : trimmed(content));
 
 export const deviceFiles: FileStore = {
+  flushes: true,
+
   read: async (path) => new Uint8Array(await (await blobAt(path)).arrayBuffer()),
 
-  write: (path, bytes) => writeWhole(path, bytes as Uint8Array<ArrayBuffer>),
+  write: writeWhole,
 
-  // A first write that was cut short leaves an empty file.
+  // Up to version 1.1, a write that was cut short left an empty file.
   exists: async (path) => Boolean((await blobAt(path).catch(ignoreMissing))?.size),
 
   remove: (path) =>
@@ -60,12 +43,10 @@ export const deviceFiles: FileStore = {
       .catch(ignoreMissing),
 
   async list(path) {
-    const folder = (await folderAt(path.split('/')).catch(ignoreMissing)) as Listable | undefined;
+    const folder = await folderAt(path.split('/')).catch(ignoreMissing);
     const listed: ListedFile[] = [];
     for await (const handle of folder?.values() ?? []) {
-      // Chromium lists the swap file of a write that is under way.
-      if (!(handle instanceof FileSystemFileHandle) || handle.name.endsWith('.crswap')) continue;
-      const file = await handle.getFile().catch(ignoreMissing);
+      const file = handle instanceof FileSystemFileHandle && (await handle.getFile().catch(ignoreMissing));
       if (file) listed.push({ name: file.name, bytes: file.size });
     }
     return listed;
@@ -77,12 +58,16 @@ export const deviceFiles: FileStore = {
   },
 
   async create(path) {
-    const stream = await streamTo(path);
-    return { write: (bytes) => stream.write(bytes as Uint8Array<ArrayBuffer>), close: () => stream.close() };
+    await writer()('create', path);
+    return {
+      write: (bytes) => writer()('append', path, trimmed(bytes)),
+      close: () => writer()('close', path),
+    };
   },
 
   async freeBytes() {
-    const { quota = Infinity, usage = 0 } = await navigator.storage.estimate();
+    // Safari 16 gives no estimate.
+    const { quota = Infinity, usage = 0 } = (await navigator.storage.estimate?.()) ?? {};
     return quota - usage;
   },
 };

@@ -18,3 +18,7 @@ export async function shareLargeFile({ path, name, mimeType }: LargeFile): Promi
   const blob = await blobAt(path);
   await shareUri({ name, mimeType, uri: URL.createObjectURL(blob.slice(0, blob.size, mimeType)) });
 }
+
+export const HAS_SHARE_SHEET: boolean = false;
+
+export const saveLargeFile = (file: LargeFile): Promise<boolean> => shareLargeFile(file).then(() => true);

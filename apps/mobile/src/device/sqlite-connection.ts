@@ -1,11 +1,11 @@
 // Storage's SQLite interface on expo-sqlite. Only its async calls work in a browser.
-import type { SqlConnection, SqlValue } from '@aqb/storage';
+import type { SqlConnection, SqlParameter } from '@aqb/storage';
 import type { SQLiteDatabase, SQLiteExecuteAsyncResult } from 'expo-sqlite';
 
 export function connectionTo(database: SQLiteDatabase): SqlConnection {
   async function execute<Row, Value>(
     text: string,
-    params: SqlValue[],
+    params: SqlParameter[],
     collect: (result: SQLiteExecuteAsyncResult<Row>) => Value | Promise<Value>,
   ): Promise<Value> {
     const statement = await database.prepareAsync(text);
@@ -20,7 +20,7 @@ export function connectionTo(database: SQLiteDatabase): SqlConnection {
   return {
     exec: (script) => database.execAsync(script),
     run: (text, params) => execute(text, params, (result) => result.changes),
-    all: <Row>(text: string, params: SqlValue[]) =>
+    all: <Row>(text: string, params: SqlParameter[]) =>
       execute<Row, Row[]>(text, params, (result) => result.getAllAsync()),
     close: () => database.closeAsync(),
   };

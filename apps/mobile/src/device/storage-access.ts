@@ -9,3 +9,5 @@ export function reopen(open: () => void): void {
 }
 
 export const isHandoverFailure = (_error: unknown): boolean => false;
+
+export const promptToInstall = async (): Promise<boolean> => false;

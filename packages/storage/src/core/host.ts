@@ -1,5 +1,6 @@
 // What storage needs from the device that it runs on.
 export type SqlValue = string | number | null;
+export type SqlParameter = SqlValue | Uint8Array;
 
 /**
  * One open SQLite database. Storage never has two calls on it under way at once. iOS binds whole numbers
@@ -9,8 +10,8 @@ export interface SqlConnection {
   /** Runs statements that take no parameters. */
   exec(script: string): Promise<void>;
   /** Resolves to the number of rows changed. */
-  run(statement: string, params: SqlValue[]): Promise<number>;
-  all<Row>(statement: string, params: SqlValue[]): Promise<Row[]>;
+  run(statement: string, params: SqlParameter[]): Promise<number>;
+  all<Row>(statement: string, params: SqlParameter[]): Promise<Row[]>;
   close(): Promise<void>;
 }
 
@@ -34,6 +35,8 @@ export interface ListedFile {
 
 /** The app's own folder. Paths are relative to it, because iOS moves it on every update. */
 export interface FileStore {
+  /** Whether a finished `write` has reached the disk, and so survives a power cut. */
+  flushes: boolean;
   read(path: string): Promise<Uint8Array>;
   /** Creates missing folders. The file appears whole or not at all. */
   write(path: string, bytes: Uint8Array): Promise<void>;

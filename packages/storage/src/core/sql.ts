@@ -1,10 +1,10 @@
 // SQL as a tagged template. Every value becomes a parameter, so a learner's text is never code.
-import type { SqlValue } from './host';
+import type { SqlParameter, SqlValue } from './host';
 
 export class Sql {
   constructor(
     readonly text: string,
-    readonly params: SqlValue[] = [],
+    readonly params: SqlParameter[] = [],
   ) {}
 }
 
@@ -17,7 +17,7 @@ export function toSqlValue(value: SqlInput): SqlValue {
 }
 
 export function sql(strings: TemplateStringsArray, ...values: (SqlInput | Sql)[]): Sql {
-  const params: SqlValue[] = [];
+  const params: SqlParameter[] = [];
   const text = values.reduce<string>((before, value, index) => {
     const part = value instanceof Sql ? value : new Sql('?', [toSqlValue(value)]);
     params.push(...part.params);
@@ -28,6 +28,8 @@ export function sql(strings: TemplateStringsArray, ...values: (SqlInput | Sql)[]
 
 /** Text from the source code, such as a table's name. Never a learner's. */
 export const raw = (text: string): Sql => new Sql(text);
+
+export const blob = (bytes: Uint8Array): Sql => new Sql('?', [bytes]);
 
 export const joinSql = (parts: readonly Sql[], separator = ', '): Sql =>
   new Sql(

@@ -2,7 +2,7 @@
 import { type MediaExtension, mediaFileName, type MediaId, mediaIdOf } from '@aqb/domain';
 
 import type { Host, ListedFile } from '../core/host';
-import { sql } from '../core/sql';
+import { inBatches } from '../core/sql';
 import type { Database } from '../database/database';
 
 export const MEDIA_FOLDER = 'media';
@@ -15,19 +15,37 @@ export type MediaFile = ListedFile & { id: MediaId };
 export const listMediaFiles = async (host: Host): Promise<MediaFile[]> =>
   (await host.files.list(MEDIA_FOLDER)).map((file) => ({ ...file, id: `media:${file.name}` }));
 
-/** The file is on disk before any row can name it. Storing the same bytes again adds nothing. */
-export async function storeMedia(
+export interface NewMedia {
+  bytes: Uint8Array;
+  extension: MediaExtension;
+}
+
+const WRITTEN_TOGETHER = 8;
+
+/** Each file is written before any row can name it. Storing the same bytes again adds nothing. */
+export async function storeMediaBatch(database: Database, media: readonly NewMedia[]): Promise<MediaId[]> {
+  const { files, sha256 } = database.host;
+  const named = await Promise.all(
+    media.map(async ({ bytes, extension }) => [mediaIdOf(await sha256(bytes), extension), bytes] as const),
+  );
+  await database.writeInPieces([...inBatches([...new Map(named)], WRITTEN_TOGETHER)], async (tx, piece) => {
+    const writes = piece.map(async ([id, bytes]) => {
+      if (!(await files.exists(mediaPath(id)))) await files.write(mediaPath(id), bytes);
+    });
+    // A failure waits for the other writes, so that none outlives the transaction.
+    await Promise.allSettled(writes);
+    await Promise.all(writes);
+    await tx.insertRows(
+      'media',
+      piece.map(([id, bytes]) => ({ id, bytes: bytes.length, storedAt: tx.now })),
+      'ON CONFLICT DO UPDATE SET storedAt = excluded.storedAt',
+    );
+  });
+  return named.map(([id]) => id);
+}
+
+export const storeMedia = async (
   database: Database,
   bytes: Uint8Array,
   extension: MediaExtension,
-): Promise<MediaId> {
-  const { files, sha256 } = database.host;
-  const id = mediaIdOf(await sha256(bytes), extension);
-  await database.write(async (tx) => {
-    if (!(await files.exists(mediaPath(id)))) await files.write(mediaPath(id), bytes);
-    await tx.run(
-      sql`INSERT OR REPLACE INTO media (id, bytes, storedAt) VALUES (${id}, ${bytes.length}, ${tx.now})`,
-    );
-  });
-  return id;
-}
+): Promise<MediaId> => (await storeMediaBatch(database, [{ bytes, extension }]))[0] as MediaId;

@@ -2,15 +2,7 @@
 import { FacadeVFS } from 'wa-sqlite/FacadeVFS';
 import { SQLITE_FULL, SQLITE_IOERR_SHORT_READ, SQLITE_OK } from 'wa-sqlite/sqlite-api';
 
-/** TypeScript declares this for workers only. */
-export interface SyncFile {
-  read(into: Uint8Array, options: { at: number }): number;
-  write(bytes: Uint8Array, options: { at: number }): number;
-  truncate(size: number): void;
-  getSize(): number;
-  flush(): void;
-  close(): void;
-}
+import type { SyncFile } from '../browser-files/handles';
 
 /** Bytes arrive in a proxy, which `subarray` turns into an array that the browser accepts. */
 export class OneFileVfs extends FacadeVFS {

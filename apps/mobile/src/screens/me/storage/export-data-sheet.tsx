@@ -1,34 +1,44 @@
-// Chooses what to export, and hands the finished zip to the share sheet.
+// Chooses what to export, and saves or sends the finished zip.
 import { counted } from '@aqb/domain';
 import { exportArchive, listBanks, noteExport, type RecordScope } from '@aqb/storage';
 import { useState } from 'react';
 
 import { Button, FailedPart, ListRow, RowGroup, Sheet } from '../../../components/kit';
-import { shareLargeFile } from '../../../device/large-files';
+import { HAS_SHARE_SHEET, type LargeFile, saveLargeFile, shareLargeFile } from '../../../device/large-files';
 import { useLiveQuery } from '../../../hooks/use-live-query';
+import { askToConfirm } from '../../../stores/dialogs';
 import { showToast } from '../../../stores/toasts';
 import { useWorkspace } from '../../../stores/workspaces';
 import type { RunJob } from './use-job';
 
-async function exportAndShare(run: RunJob, scope: RecordScope) {
-  const exported = await run({
+/** Only the learner knows whether the share sheet saved the file. */
+async function sendAndAsk(file: LargeFile): Promise<boolean> {
+  await shareLargeFile(file);
+  return askToConfirm({
+    title: 'Was the export saved?',
+    message: 'The app is not told whether it arrived. It counts as exported only if it did.',
+    confirmLabel: 'It was saved',
+    cancelLabel: 'Not saved',
+  });
+}
+
+/** `deliver` resolves to whether the file is known to be saved. */
+async function exportWith(run: RunJob, scope: RecordScope, deliver: (file: LargeFile) => Promise<boolean>) {
+  const outcome = await run({
     title: 'Exporting',
     failureTitle: 'Not exported',
     async work(database, onProgress) {
       const { path, name, unreadable } = await exportArchive(database, scope, onProgress);
       const fileName = `${name ?? 'Ai Question Bank'} ${database.host.localDay(database.host.now())}.zip`;
-      await shareLargeFile({ path, name: fileName, mimeType: 'application/zip', temporary: true });
+      if (!(await deliver({ path, name: fileName, mimeType: 'application/zip', temporary: true })))
+        return 'Not exported';
       if (scope.kind === 'everything') await database.write(noteExport);
-      return { unreadable };
+      return unreadable === 0
+        ? 'Exported'
+        : `Exported, without ${counted(unreadable, 'item')} that could not be read. Run Check data.`;
     },
   });
-  if (!exported) return;
-  const { unreadable } = exported;
-  showToast(
-    unreadable === 0
-      ? 'Exported'
-      : `Exported, without ${counted(unreadable, 'item')} that could not be read. Run Check data.`,
-  );
+  if (outcome) showToast(outcome);
 }
 
 export function ExportDataSheet({ run, onClose }: { run: RunJob; onClose: () => void }) {
@@ -44,17 +54,25 @@ export function ExportDataSheet({ run, onClose }: { run: RunJob; onClose: () => 
     onPress: () => setScope(offered),
   });
 
-  function start() {
+  const start = (deliver: (file: LargeFile) => Promise<boolean>) => () => {
     onClose();
-    void exportAndShare(run, scope);
-  }
+    void exportWith(run, scope, deliver);
+  };
+  const footer = (
+    <>
+      <Button
+        label={HAS_SHARE_SHEET ? 'Save to a folder' : 'Export'}
+        icon="download"
+        onPress={start(saveLargeFile)}
+      />
+      {HAS_SHARE_SHEET && (
+        <Button label="Send to another app" icon="share" variant="tinted" onPress={start(sendAndAsk)} />
+      )}
+    </>
+  );
 
   return (
-    <Sheet
-      title="Export data"
-      onClose={onClose}
-      footer={<Button label="Export" icon="share" onPress={start} />}
-    >
+    <Sheet title="Export data" onClose={onClose} footer={footer}>
       <RowGroup footnote="One zip file, with readable records and every image and voice clip.">
         <ListRow
           icon="archive"
