@@ -1,0 +1,203 @@
+// Follows a page's drawing operations to learn what is printed where. pdf.js's own text extraction
+// would give neither colours nor graphics.
+import type { PDFPageProxy } from 'pdfjs-dist';
+
+import type { Box } from '../blocks';
+import { highlightOf, textColorOf } from '../colors';
+import { heightOf, intersection, widthOf } from '../pdf/boxes';
+import type { Graphic, PageContent } from '../pdf/page-content';
+import { boxAt, IDENTITY, type Matrix, multiply, type Rectangle } from './matrix';
+import { graphicsOfPath, simplified } from './paths';
+import { SpanWriter } from './span-writer';
+
+interface Font {
+  name?: string;
+  bold?: boolean;
+  italic?: boolean;
+  fontMatrix?: Matrix;
+  isType3Font?: boolean;
+  bbox?: Rectangle;
+}
+type Glyph = number | { unicode: string; width: number; isSpace: boolean };
+
+const BOLD = /bold|black|heavy|demi|-medi(?:ital)?$|cmbx|sfbx/i;
+const ITALIC = /ital|oblique|cmti/i;
+const TEXT_MODE = { outlined: 2, invisible: 3 };
+
+const startingState = (matrix: Matrix, clip: Box) => ({
+  matrix,
+  clip,
+  fill: '000000',
+  stroke: '000000',
+  fillAlpha: 1,
+  strokeAlpha: 1,
+  font: {} as Font,
+  size: 0,
+  letterGap: 0,
+  wordGap: 0,
+  stretch: 1,
+  leading: 0,
+  rise: 0,
+  mode: 0,
+  /** Where the line of text starts, and how far along it the next glyph goes. */
+  line: IDENTITY,
+  advance: 0,
+});
+
+/** Its public methods are named after pdf.js's operations, and take their arguments. */
+class Interpreter {
+  readonly text = new SpanWriter();
+  readonly graphics: Graphic[] = [];
+  private state;
+  private readonly saved: ReturnType<typeof startingState>[] = [];
+  private clipsNext = false;
+  private inAnnotation = false;
+
+  constructor(
+    private readonly names: ReadonlyMap<number, string>,
+    private readonly fontOf: (id: string) => Font,
+    private readonly pageMatrix: Matrix,
+    private readonly pageBox: Box,
+  ) {
+    this.state = startingState(pageMatrix, pageBox);
+  }
+
+  save = () => this.saved.push({ ...this.state });
+  restore = () => (this.state = this.saved.pop() ?? this.state);
+  transform = (...matrix: Matrix) => (this.state.matrix = multiply(this.state.matrix, matrix));
+  clip = () => (this.clipsNext = true);
+  eoClip = this.clip;
+  setFillRGBColor = (color: string) => (this.state.fill = color.slice(1));
+  setStrokeRGBColor = (color: string) => (this.state.stroke = color.slice(1));
+
+  setGState(settings: [string, unknown][]) {
+    for (const [name, value] of settings) {
+      if (name === 'ca') this.state.fillAlpha = Number(value);
+      else if (name === 'CA') this.state.strokeAlpha = Number(value);
+      else if (name === 'Font') this.setFont(...(value as [string, number]));
+    }
+  }
+
+  paintFormXObjectBegin(matrix: Matrix | null, bounds: Rectangle | null) {
+    this.save();
+    if (matrix) this.transform(...matrix);
+    if (bounds) this.narrow(bounds);
+  }
+  paintFormXObjectEnd = this.restore;
+
+  beginAnnotation(_id: string, _bounds: Rectangle, placement: Matrix, matrix: Matrix) {
+    this.state = startingState(multiply(multiply(this.pageMatrix, placement), matrix), this.pageBox);
+    this.inAnnotation = true;
+  }
+
+  setFont = (id: string, size: number) => Object.assign(this.state, { font: this.fontOf(id), size });
+  setCharSpacing = (gap: number) => (this.state.letterGap = gap);
+  setWordSpacing = (gap: number) => (this.state.wordGap = gap);
+  setHScale = (percent: number) => (this.state.stretch = percent / 100);
+  setLeading = (leading: number) => (this.state.leading = leading);
+  setTextRise = (rise: number) => (this.state.rise = rise);
+  setTextRenderingMode = (mode: number) => (this.state.mode = mode & 3);
+  setTextMatrix = (line: Matrix) => Object.assign(this.state, { line, advance: 0 });
+  beginText = () => this.setTextMatrix(IDENTITY);
+  moveText = (x: number, y: number) => this.setTextMatrix(multiply(this.state.line, [1, 0, 0, 1, x, y]));
+  nextLine = () => this.moveText(0, -this.state.leading);
+
+  setLeadingMoveText(x: number, y: number) {
+    this.setLeading(-y);
+    this.moveText(x, y);
+  }
+
+  showText(glyphs: Glyph[]) {
+    const { state } = this;
+    const { font, size, stretch, rise, clip } = state;
+    const [a, b, c, d, e, f] = multiply(state.matrix, state.line);
+    const unit = size * (font.fontMatrix?.[0] ?? 0.001);
+    // A font of bitmaps may have any units, so its size is told from its glyphs' height.
+    const drawnHeight =
+      font.isType3Font && font.bbox && Math.abs(size) <= 1 && (font.bbox[3] - font.bbox[1]) * unit;
+    const name = font.name ?? '';
+    const look = {
+      font: name,
+      size: Math.abs(((drawnHeight || size) * (a * d - b * c)) / Math.hypot(a, b)),
+      bold: font.bold || BOLD.test(name) || state.mode === TEXT_MODE.outlined || undefined,
+      italic: font.italic || ITALIC.test(name) || undefined,
+      color: textColorOf(state.fill),
+      turned: Math.abs(b) > 0.1 * a * Math.sign(size * stretch) || undefined,
+      hidden: state.mode === TEXT_MODE.invisible || state.fillAlpha === 0 || undefined,
+    };
+    for (const glyph of glyphs) {
+      if (typeof glyph === 'number') {
+        state.advance -= (glyph * size * stretch) / 1000;
+        continue;
+      }
+      const width = glyph.width * unit * stretch;
+      const left = a * state.advance + c * rise + e;
+      const baseline = b * state.advance + d * rise + f;
+      const shows =
+        left < clip.right &&
+        left + look.size > clip.left &&
+        baseline > clip.top &&
+        baseline - look.size / 2 < clip.bottom;
+      if (shows && look.size > 0)
+        this.text.glyph(glyph.unicode, left, left + Math.abs(a * width), baseline, look);
+      state.advance += width + (state.letterGap + (glyph.isSpace ? state.wordGap : 0)) * stretch;
+    }
+  }
+
+  constructPath(operation: number, [steps]: [ArrayLike<number> | null], bounds: Rectangle | null) {
+    const { matrix, fill, stroke, fillAlpha, strokeAlpha } = this.state;
+    const painting = this.names.get(operation) ?? '';
+    const color = /fill/i.test(painting) && fillAlpha > 0.05 ? highlightOf(fill) : undefined;
+    const stroked = /stroke/i.test(painting) && strokeAlpha > 0.05 && highlightOf(stroke) !== undefined;
+    if (steps && (color || stroked))
+      for (const graphic of graphicsOfPath(steps, matrix, color, stroked)) this.add(graphic);
+    if (this.clipsNext && bounds) this.narrow(bounds);
+    this.clipsNext = false;
+  }
+
+  paintImageXObject = () => this.addStretched('image');
+  paintInlineImageXObject = this.paintImageXObject;
+  paintImageMaskXObject = this.paintImageXObject;
+  paintSolidColorImageMask = () => this.addStretched('rule');
+
+  private addStretched(kind: Graphic['kind']) {
+    const box = boxAt(this.state.matrix, [0, 0, 1, 1]);
+    this.add({ kind, ...box });
+  }
+
+  private narrow(bounds: Rectangle) {
+    this.state.clip = intersection(this.state.clip, boxAt(this.state.matrix, bounds));
+  }
+
+  private add(graphic: Graphic) {
+    const shown = { ...graphic, ...intersection(graphic, this.state.clip) };
+    if (!(widthOf(shown) >= 0 && heightOf(shown) >= 0)) return;
+    // A reader's own marks are no figures, and a highlighter's stroke has round ends.
+    if (!this.inAnnotation || shown.kind !== 'curve') this.graphics.push(shown);
+    else if (shown.color) this.graphics.push({ ...shown, kind: 'fill' });
+  }
+}
+
+/** `names` gives each of pdf.js's operation codes its name. */
+export async function readPageContent(
+  page: PDFPageProxy,
+  names: ReadonlyMap<number, string>,
+): Promise<PageContent> {
+  const { width, height, transform } = page.getViewport({ scale: 1 });
+  const { fnArray, argsArray } = await page.getOperatorList();
+  const fonts = new Map<string, Font>();
+  for (const [at, operation] of fnArray.entries()) {
+    const id: string | undefined = names.get(operation) === 'setFont' ? argsArray[at][0] : undefined;
+    if (id && !fonts.has(id)) fonts.set(id, await new Promise((resolve) => page.commonObjs.get(id, resolve)));
+  }
+  const pageBox = { left: 0, top: 0, right: width, bottom: height };
+  const interpreter = new Interpreter(
+    names,
+    (id) => fonts.get(id) ?? {},
+    transform as unknown as Matrix,
+    pageBox,
+  );
+  const operations = interpreter as unknown as Record<string, ((...args: unknown[]) => void) | undefined>;
+  fnArray.forEach((operation, at) => operations[names.get(operation) ?? '']?.(...(argsArray[at] ?? [])));
+  return { width, height, spans: interpreter.text.spans, graphics: simplified(interpreter.graphics) };
+}

@@ -1,0 +1,63 @@
+// Joins a page's glyphs into spans, putting in the spaces that a PDF shows only as gaps.
+import type { Span } from '../pdf/page-content';
+import { RIGHT_TO_LEFT, spaceBetween, WIDE_GAP } from '../pdf/spacing';
+
+export type SpanLook = Omit<Span, 'text' | 'left' | 'right' | 'baseline'>;
+
+/** TeX prints an accent by itself, and steps back to print the letter under it. */
+const ACCENTS = new Map(
+  Object.entries({
+    '`': '\u0300',
+    '´': '\u0301',
+    ˆ: '\u0302',
+    '˜': '\u0303',
+    '¯': '\u0304',
+    '˘': '\u0306',
+    '˙': '\u0307',
+    '¨': '\u0308',
+    '˚': '\u030a',
+    ˇ: '\u030c',
+    '¸': '\u0327',
+  }),
+);
+/** Ligatures, Arabic letter forms, and the radicals that some programs give for Chinese characters. */
+const PRESENTATION_FORM = /[\u2f00-\u2fdf\ufb00-\ufdff\ufe70-\ufefc]/;
+
+const looksAlike = (a: SpanLook, b: SpanLook) =>
+  a.font === b.font &&
+  a.size === b.size &&
+  a.color === b.color &&
+  a.bold === b.bold &&
+  a.hidden === b.hidden &&
+  a.turned === b.turned;
+
+export class SpanWriter {
+  readonly spans: Span[] = [];
+  private last = { text: '', left: 0 };
+  private sawSpace = false;
+
+  glyph(unicode: string, left: number, right: number, baseline: number, look: SpanLook): void {
+    let text = PRESENTATION_FORM.test(unicode) ? unicode.normalize('NFKC') : unicode;
+    if (!text.trim()) {
+      this.sawSpace = true;
+      return;
+    }
+    // A span's text is in the order of the page, so the letters of one glyph must be too.
+    if (text.length > 1 && RIGHT_TO_LEFT.test(text)) text = [...text].reverse().join('');
+
+    const span = this.spans.at(-1);
+    const gap = span ? (left - span.right) / look.size : Infinity;
+    const goesOn = span && looksAlike(span, look) && Math.abs(baseline - span.baseline) < 0.1 * look.size;
+    if (goesOn && text === this.last.text && Math.abs(left - this.last.left) < 0.08 * look.size) {
+      // Printed twice, to look bold.
+    } else if (goesOn && gap < -0.2 && gap > -1 && ACCENTS.has(this.last.text)) {
+      span.text = span.text.slice(0, -1) + (text.replace('ı', 'i') + ACCENTS.get(this.last.text)).normalize();
+      span.right = right;
+    } else if (goesOn && gap < WIDE_GAP && left >= this.last.left) {
+      span.text += (this.sawSpace && gap > 0.05 ? ' ' : spaceBetween(this.last.text, text, gap)) + text;
+      span.right = Math.max(span.right, right);
+    } else this.spans.push({ ...look, text, left, right, baseline });
+    this.last = { text, left };
+    this.sawSpace = false;
+  }
+}

@@ -1,0 +1,107 @@
+// Undoes a page's columns. Options set side by side leave a gutter too, so the order of painting is asked as
+// well: columns are painted one after the other, and rows from side to side.
+import { boundsOf, widthOf } from './boxes';
+import type { Phrase } from './phrases';
+import { STARTS_WITH_LABEL } from './pieces';
+import { RIGHT_TO_LEFT } from './spacing';
+
+const MOST_GUTTERS_TRIED = 24;
+const MOST_SPLITS = 3;
+/** A share of the text's width. */
+const NARROWEST_COLUMN = 0.22;
+const NUMBERED = /^\D{0,12}\d+[.)．、:]\s*\D.{5}/;
+
+/** A stretch of the page from one phrase that crosses the gutter to the next. With one part, it has no columns. */
+type Band = Phrase[][];
+
+const shareThat = (phrases: Phrase[], test: (phrase: Phrase) => boolean) =>
+  phrases.filter(test).length / phrases.length;
+
+/** How sure it is that these are two columns: 0 for not at all. */
+function confidence(phrases: Phrase[], gutter: number): number {
+  const text = phrases.filter(({ size }) => size > 0).sort((a, b) => a.order - b.order);
+  const isLeft = (phrase: Phrase) => phrase.left < gutter;
+  const sides = [text.filter(isLeft), text.filter((phrase) => !isLeft(phrase))];
+  const fewest = Math.min(...sides.map((side) => side.length));
+  // Marks or answers in a margin belong to the lines beside them.
+  if (fewest < 2 || !sides.every((side) => side.some((phrase) => widthOf(phrase) > 5 * phrase.size)))
+    return 0;
+
+  const crossings = text.filter((phrase, at) => isLeft(phrase) !== isLeft(text[at - 1] ?? phrase)).length;
+  // A running head and foot account for up to four.
+  if (crossings <= Math.max(1, Math.min(5, fewest / 2, text.length / 8))) return 1;
+
+  const standsAlone = (side: Phrase[]) => {
+    const width = widthOf(boundsOf(side));
+    const isProse =
+      shareThat(
+        side,
+        (line) => widthOf(line) > Math.max(0.8 * width, 12 * line.size) && !STARTS_WITH_LABEL.test(line.text),
+      ) > 0.4;
+    return (
+      isProse ||
+      (side.some(({ text }) => NUMBERED.test(text)) &&
+        shareThat(side, ({ text }) => /^\W?\d/.test(text)) < 0.6)
+    );
+  };
+  return fewest >= 5 && sides.every(standsAlone) ? 0.5 : 0;
+}
+
+/** `phrases` run from the top down. */
+function bandsAt(phrases: Phrase[], gutter: number): { bands: Band[]; score: number } {
+  const bands: Band[] = [];
+  let plain: Phrase[] = [];
+  let open: Phrase[] = [];
+  let score = 0;
+  function close() {
+    const sure = open.length >= 4 ? confidence(open, gutter) : 0;
+    if (sure > 0) {
+      const columns = [open.filter(({ left }) => left < gutter), open.filter(({ left }) => left >= gutter)];
+      bands.push(
+        [plain],
+        shareThat(open, ({ text }) => RIGHT_TO_LEFT.test(text)) > 0.5 ? columns.reverse() : columns,
+      );
+      score += sure * open.length;
+      plain = [];
+    } else for (const phrase of open) plain.push(phrase);
+    open = [];
+  }
+  for (const phrase of phrases) {
+    if (phrase.left >= gutter || phrase.right <= gutter) open.push(phrase);
+    else {
+      close();
+      plain.push(phrase);
+    }
+  }
+  close();
+  return { bands: [...bands, [plain]], score };
+}
+
+/** Just left of the places where phrases most often start. */
+function likelyGutters(phrases: Phrase[]): number[] {
+  const bounds = boundsOf(phrases);
+  const margin = NARROWEST_COLUMN * widthOf(bounds);
+  const counts = new Map<number, number>();
+  for (const { left } of phrases) {
+    const gutter = Math.floor(left / 2) * 2 - 2;
+    if (left > bounds.left + margin && left < bounds.right - margin / 2)
+      counts.set(gutter, (counts.get(gutter) ?? 0) + 1);
+  }
+  return [...counts]
+    .sort((a, b) => b[1] - a[1])
+    .slice(0, MOST_GUTTERS_TRIED)
+    .map(([gutter]) => gutter)
+    .sort((a, b) => a - b);
+}
+
+/** The parts of a page in reading order. Each is read from the top down. */
+export function columnsOf(phrases: Phrase[], splits = 0): Phrase[][] {
+  if (phrases.length < 4 || splits === MOST_SPLITS) return [phrases];
+  const downward = [...phrases].sort((a, b) => a.top - b.top);
+  let best = { bands: [] as Band[], score: 0 };
+  for (const gutter of likelyGutters(downward)) {
+    const tried = bandsAt(downward, gutter);
+    if (tried.score > best.score) best = tried;
+  }
+  return best.score > 0 ? best.bands.flat().flatMap((part) => columnsOf(part, splits + 1)) : [phrases];
+}

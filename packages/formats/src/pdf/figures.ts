@@ -1,0 +1,111 @@
+// Finds a page's figures: pictures and drawings, with the labels in and around them.
+import type { Box } from '../blocks';
+import {
+  areaOf,
+  boundsOf,
+  clustersOf,
+  heightOf,
+  holdsMiddleOf,
+  intersection,
+  isNear,
+  widthOf,
+} from './boxes';
+import type { Graphic } from './page-content';
+import { type Phrase, shareLine } from './phrases';
+import { STARTS_WITH_LABEL } from './pieces';
+
+/** In points. Strokes that are closer belong to one drawing. */
+const STROKE_GAP = 5;
+/** In points. Smaller drawings are bullets, tick boxes and icons. */
+const SMALLEST_DRAWING = 22;
+const SMALLEST_PICTURE = 5;
+/** In ems. */
+const LONGEST_LABEL = 9;
+/** Such as "Figure 3" or "图2", by which questions cite it. */
+const CAPTION = /^(?:\p{L}{3,12}\.? ?|[图圖図表])[A-Z]?-?\d/u;
+
+const isSentence = (phrase: Phrase) => widthOf(phrase) > 2 * LONGEST_LABEL * phrase.size;
+const startsItem = ({ text }: Phrase) => STARTS_WITH_LABEL.test(text);
+
+/** A frame, a banner or a watermark has the page's own text on it. */
+function liesBehindText(box: Box, phrases: Phrase[]): boolean {
+  if (Math.min(widthOf(box), heightOf(box)) < 8) return false;
+  const over = phrases.filter((phrase) => areaOf(intersection(phrase, box)) > 0.4 * areaOf(phrase));
+  const covered = over.reduce((sum, phrase) => sum + areaOf(intersection(phrase, box)), 0) / areaOf(box);
+  const prose = over.filter(
+    (phrase) => isSentence(phrase) || (startsItem(phrase) && phrase.text.length > 4),
+  ).length;
+  return covered > 0.3 || prose > 2 || (prose > 0 && covered > 0.08);
+}
+
+function isFigure(parts: Graphic[], phrases: Phrase[]): boolean {
+  const box = boundsOf(parts);
+  const [shorter, longer] = [Math.min(widthOf(box), heightOf(box)), Math.max(widthOf(box), heightOf(box))];
+  if (parts.some(({ kind }) => kind === 'image')) return shorter >= SMALLEST_PICTURE;
+  if (longer < SMALLEST_DRAWING || shorter < SMALLEST_PICTURE || liesBehindText(box, phrases)) return false;
+  // Root signs and the like are drawn within a line of text.
+  if (
+    heightOf(box) < 2 * SMALLEST_DRAWING &&
+    phrases.some((phrase) => isNear(phrase, box, 0) && (isSentence(phrase) || startsItem(phrase)))
+  )
+    return false;
+  const curves = parts.filter(({ kind }) => kind === 'curve').length;
+  if (shorter < SMALLEST_DRAWING)
+    return parts.length > 5 && !phrases.some((phrase) => holdsMiddleOf(box, phrase));
+  // What only runs along its own edge is a box to write in.
+  const core = { left: box.left + 8, top: box.top + 8, right: box.right - 8, bottom: box.bottom - 8 };
+  const inner = parts.filter((part) => isNear(part, core, 0) && areaOf(part) < 0.9 * areaOf(box));
+  return curves > 0 ? inner.length > 0 || longer < 4 * shorter : inner.length > 1;
+}
+
+function withLabels(figure: Box, phrases: Phrase[]): Box {
+  const isLabel = (phrase: Phrase) =>
+    widthOf(phrase) < LONGEST_LABEL * phrase.size &&
+    !startsItem(phrase) &&
+    !CAPTION.test(phrase.text) &&
+    !/[.?:。？：]$|[:：]/.test(phrase.text);
+  // The last words of a paragraph are short too, but start where its other lines do.
+  const isOfText = (phrase: Phrase) =>
+    phrases.some(
+      (other) =>
+        other !== phrase &&
+        (isSentence(other) || (startsItem(other) && other.text.length > 4)) &&
+        (shareLine(other, phrase)
+          ? isNear(other, phrase, 1.5 * phrase.size)
+          : Math.abs(other.left - phrase.left) < 2.5 * phrase.size && isNear(other, phrase, phrase.size)),
+    );
+  let box = figure;
+  // The numbers along an axis, then its name.
+  for (const reach of [1, 0.8]) {
+    const around = box;
+    const near = phrases.filter((phrase) => isNear(phrase, around, reach * phrase.size));
+    box = boundsOf([
+      box,
+      ...near.filter((phrase) => holdsMiddleOf(figure, phrase) || (isLabel(phrase) && !isOfText(phrase))),
+    ]);
+  }
+  return box;
+}
+
+/** `turned` is the text that does not run level, which is kept only as part of a figure. */
+export function findFigures(graphics: Graphic[], phrases: Phrase[], turned: Box[]): Box[] {
+  const parts = graphics.filter(
+    (graphic) => graphic.kind === 'rule' || widthOf(graphic) < 100 || !liesBehindText(graphic, phrases),
+  );
+  const figures = clustersOf(parts, STROKE_GAP).flatMap((cluster) => {
+    const pictures = cluster.filter(({ kind }) => kind === 'image');
+    // Pictures that merely stand close, as options do, or that touch a frame, stay apart.
+    if (
+      pictures.length > 0 &&
+      (!cluster.some(({ kind }) => kind === 'curve') || liesBehindText(boundsOf(cluster), phrases))
+    ) {
+      return clustersOf(pictures, 0.3)
+        .filter((strips) => isFigure(strips, phrases))
+        .map(boundsOf);
+    }
+    if (!isFigure(cluster, phrases)) return [];
+    const box = withLabels(boundsOf(cluster), phrases);
+    return boundsOf([box, ...turned.filter((glyph) => heightOf(glyph) < 40 && isNear(glyph, box, 12))]);
+  });
+  return clustersOf(figures, -2).map(boundsOf);
+}

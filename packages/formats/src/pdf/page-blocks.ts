@@ -1,0 +1,92 @@
+// Turns what is printed on one page into blocks in reading order.
+import type { Block, Box, Run } from '../blocks';
+import { areaOf, heightOf, holdsMiddleOf, intersection, WHOLE } from './boxes';
+import { columnsOf } from './columns';
+import { findFigures } from './figures';
+import { findGrids } from './grids';
+import { runsOfLine } from './line-runs';
+import { linesOf } from './lines';
+import { withMarks } from './marks';
+import type { PageContent } from './page-content';
+import { type Phrase, phrasesOf } from './phrases';
+import { figurePiece, type Piece, piecesOfSpans } from './pieces';
+
+/** In points. */
+const SMALLEST_TEXT = 2.5;
+
+export const sharesOf = (box: Box, { width, height }: PageContent): Box =>
+  intersection(WHOLE, {
+    left: box.left / width,
+    top: box.top / height,
+    right: box.right / width,
+    bottom: box.bottom / height,
+  });
+
+/** The step from one line to the next within a paragraph, in ems. */
+function usualStep(lines: Phrase[]): number {
+  const steps = lines
+    .map((line, at) => (line.baseline - (lines[at - 1]?.baseline ?? Infinity)) / line.size)
+    .filter((step) => step > 0.8 && step < 2.6);
+  return steps.sort((a, b) => a - b)[Math.floor(steps.length / 4)] ?? 1.2;
+}
+
+export function blocksOfPage(content: PageContent, page: number, pictureOf: (box: Box) => Run): Block[] {
+  function blocksOf(pieces: Piece[]): Block[] {
+    const lines = columnsOf(phrasesOf(pieces)).flatMap(linesOf);
+    const step = usualStep(lines);
+    return lines.map((line, at): Block => {
+      const placed = { line: 0, page, box: sharesOf(line, content) };
+      const first = line.pieces[0]?.content;
+      if (first?.kind === 'table') return { ...first, ...placed };
+      const gapBefore =
+        line.top - (lines[at - 1]?.bottom ?? Infinity) > (step - 0.6) * (line.size || heightOf(line));
+      return {
+        kind: 'text',
+        ...placed,
+        runs: runsOfLine(line.pieces),
+        fontSize: Math.round(line.size * 10) / 10 || undefined,
+        gapBefore,
+      };
+    });
+  }
+
+  const level = content.spans.filter(({ turned, size }) => !turned && size >= SMALLEST_TEXT);
+  const shown = level.filter(({ hidden }) => !hidden);
+  // A scan that was put through text recognition has all its text hidden behind the picture.
+  const isRecognised = shown.length < level.length / 2;
+  const text = piecesOfSpans(isRecognised ? level : shown);
+  const turned = content.spans
+    .filter((span) => span.turned)
+    .map(({ left, baseline, size }) => ({
+      left: left - size,
+      right: left + size,
+      top: baseline - size,
+      bottom: baseline + size,
+    }));
+
+  const grids = findGrids(content.graphics, text, content.height);
+  const borders = new Set(grids.flatMap(({ rules }) => rules));
+  const graphics = isRecognised ? [] : content.graphics.filter((graphic) => !borders.has(graphic));
+  const drawn = graphics.filter(
+    (graphic) => graphic.kind !== 'fill' || !grids.some((grid) => holdsMiddleOf(grid, graphic)),
+  );
+  const figures = findFigures(drawn, phrasesOf(text), turned);
+  const isOutsideFigures = (box: Box) =>
+    !figures.some((figure) => holdsMiddleOf(figure, box) && areaOf(box) < 1.5 * areaOf(figure));
+
+  let pieces = withMarks(text.filter(isOutsideFigures), graphics.filter(isOutsideFigures));
+  pieces.push(...figures.map((box) => figurePiece(box, pictureOf(box))));
+  // The smallest first, so that a table inside another becomes part of its cell.
+  for (const { cellsOf, rules, ...box } of grids
+    .filter(isOutsideFigures)
+    .sort((a, b) => areaOf(a) - areaOf(b))) {
+    const rows = cellsOf(pieces.filter((piece) => holdsMiddleOf(box, piece))).map((cells) =>
+      cells.map(blocksOf),
+    );
+    pieces = [
+      ...pieces.filter((piece) => !holdsMiddleOf(box, piece)),
+      figurePiece(box, { kind: 'table', rows }),
+    ];
+  }
+  return blocksOf(pieces);
+}

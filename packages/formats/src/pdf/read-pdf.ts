@@ -1,0 +1,128 @@
+// Reads a PDF that has text into blocks. Its figures are cut from the page when they are asked for.
+import { Refusal } from '@aqb/domain';
+
+import type { Block, Box, Run } from '../blocks';
+import type { Checkpoint } from '../found';
+import type { HostServices, PdfFile } from '../host';
+import { PictureList } from '../pictures/picture-list';
+import type { DecodedFile } from '../reader';
+import { numberBlocks } from '../word/block-writer';
+import { areaOf, heightOf, holdsMiddleOf, widthOf } from './boxes';
+import { blocksOfPage, sharesOf } from './page-blocks';
+import type { Graphic, PageContent } from './page-content';
+
+const MOST_PAGES = 5000;
+const MOST_SPANS_ON_PAGE = 20_000;
+/** A scan may carry a stamp or a page number as text. */
+const SCAN_TEXT_LENGTH = 100;
+/** The share of a page's height, at the top and at the bottom, where a logo stands. */
+const MARGIN = 0.14;
+const PIXELS_PER_POINT = 2.5;
+
+function explain(error: unknown): never {
+  if (error instanceof Refusal) throw error;
+  throw new Refusal(
+    error instanceof Error && error.name === 'PasswordException'
+      ? 'This PDF is protected by a password. Save a copy without one.'
+      : 'This file is damaged, or is not a PDF.',
+    { cause: error },
+  );
+}
+
+export function openPdfFile(bytes: Uint8Array, host: HostServices): Promise<PdfFile> {
+  if (!host.openPdf) throw new Refusal('PDF files cannot be read here.');
+  return host.openPdf(bytes).catch(explain);
+}
+
+/** Its words are a picture, outlines, handwriting, or glyphs that the file does not name. */
+function isScan({ spans, graphics, width, height }: PageContent): boolean {
+  const text = spans.map((span) => (span.turned ? '' : span.text)).join('');
+  const readable = text.replace(/[\0-\x1f\ue000-\uefff\ufffd]/g, '').length;
+  if (readable < 0.8 * text.length) return true;
+  if (readable >= SCAN_TEXT_LENGTH) return false;
+  const pictured = graphics.reduce(
+    (sum, graphic) => sum + (graphic.kind === 'image' ? areaOf(graphic) : 0),
+    0,
+  );
+  return (
+    pictured > 0.7 * width * height ||
+    (readable === 0 && graphics.length > 200) ||
+    spans.length > 2 * SCAN_TEXT_LENGTH
+  );
+}
+
+/** Tells logos in the margins, and icons such as tick boxes, by how often they come back. */
+function decorationTest(pages: PageContent[]): (graphic: Graphic, page: PageContent) => boolean {
+  function keyOf(graphic: Graphic, { height }: PageContent): string | undefined {
+    if (graphic.kind === 'rule') return undefined;
+    const size = [widthOf(graphic), heightOf(graphic)].map(Math.round);
+    const isIcon =
+      graphic.kind === 'image' && Math.max(...size) <= 20 && Math.max(...size) < 1.25 * Math.min(...size);
+    if (isIcon) return `icon ${size}`;
+    const inMargin = graphic.bottom < MARGIN * height || graphic.top > (1 - MARGIN) * height;
+    return inMargin && graphic.kind !== 'fill' ? `${size} ${Math.round(graphic.top)}` : undefined;
+  }
+  const counts = new Map<string | undefined, number>();
+  for (const page of pages) {
+    for (const key of page.graphics.map((graphic) => keyOf(graphic, page)))
+      if (key) counts.set(key, (counts.get(key) ?? 0) + 1);
+  }
+  return (graphic, page) => {
+    const key = keyOf(graphic, page);
+    return (counts.get(key) ?? 0) > (key?.startsWith('icon') ? 7 : Math.max(1, pages.length / 3));
+  };
+}
+
+export async function readPdf(
+  pdf: PdfFile,
+  checkpoint?: Checkpoint,
+): Promise<DecodedFile & { kind: 'blocks' }> {
+  const { pageCount } = pdf;
+  if (pageCount > MOST_PAGES) {
+    throw new Refusal(
+      `This PDF has over ${MOST_PAGES.toLocaleString('en')} pages. Split it into smaller files.`,
+    );
+  }
+  const pages: PageContent[] = [];
+  for (let page = 1; page <= pageCount; page++) {
+    await checkpoint?.((0.8 * (page - 1)) / pageCount);
+    const content = await pdf.readPage(page).catch(explain);
+    if (content.spans.length > MOST_SPANS_ON_PAGE)
+      throw new Refusal(`Page ${page} of this PDF holds too much text to read.`);
+    pages.push(content);
+  }
+
+  const media = new PictureList({});
+  const isDecoration = decorationTest(pages);
+  const blocks: Block[] = [];
+  const scans: string[] = [];
+  for (const [index, content] of pages.entries()) {
+    await checkpoint?.(0.8 + (0.2 * index) / pageCount);
+    const page = index + 1;
+    function pictureOf(box: Box): Run {
+      const isPhoto =
+        areaOf(box) > 10_000 &&
+        content.graphics.some((graphic) => graphic.kind === 'image' && holdsMiddleOf(box, graphic));
+      // Strokes reach a little past their paths.
+      const padded = { left: box.left - 1, top: box.top - 1, right: box.right + 1, bottom: box.bottom + 1 };
+      const view = {
+        crop: sharesOf(padded, content),
+        width: widthOf(padded) * PIXELS_PER_POINT,
+        type: isPhoto ? 'jpg' : 'png',
+      } as const;
+      const draw = () =>
+        pdf.drawPage(page, view).then(
+          ({ bytes }) => bytes,
+          () => undefined,
+        );
+      return { kind: 'image', name: media.addDrawn(JSON.stringify([page, box]), view.type, draw) };
+    }
+    const graphics = content.graphics.filter((graphic) => !isDecoration(graphic, content));
+    if (isScan(content)) scans.push(String(page));
+    else for (const block of blocksOfPage({ ...content, graphics }, page, pictureOf)) blocks.push(block);
+  }
+  numberBlocks(blocks);
+  const leftOut =
+    scans.length > 0 ? [{ code: 'scannedPage' as const, count: scans.length, names: scans }] : [];
+  return { kind: 'blocks', blocks, wrapped: true, media, leftOut, close: () => pdf.close() };
+}
