@@ -16,8 +16,10 @@ export type ImportProblem =
   | { code: 'lostFigure' }
   | { code: 'missingPicture'; name: string }
   | { code: 'lostEquation' }
+  | { code: 'split' }
+  | { code: 'outdated' }
   | { code: 'unsupportedType'; type: string }
-  /** In the words of the AI model that read the question. */
+  /** In the words of the AI model that read the question, or of release 1.1. */
   | { code: 'reported'; text: string };
 
 /** Cuts from the middle, where long names differ least, and shows the cut. */
@@ -54,6 +56,10 @@ export function describeProblem(problem: ImportProblem, question: QuestionConten
       return 'A figure of this question could not be taken from the file. Add it in the editor.';
     case 'missingPicture':
       return `The picture ${quoted(problem.name)} did not come with the file, or is not a PNG, JPEG, GIF or WebP.`;
+    case 'split':
+      return 'This is one of two copies. Delete what belongs to the other, then save.';
+    case 'outdated':
+      return 'The question in your bank changed during review, so it was not updated.';
     case 'lostEquation':
       return 'An equation of this question could not be converted. Type it in the editor.';
     case 'unsupportedType':

@@ -23,6 +23,7 @@ export * from './questions/content';
 export * from './questions/diff';
 export * from './questions/edit-draft';
 export * from './questions/editing';
+export * from './questions/joining';
 export * from './questions/regrading';
 export * from './questions/validation';
 export * from './refusal';

@@ -7,17 +7,7 @@ export * from './editing/answers';
 export * from './editing/saving';
 export * from './editing/versions';
 export * from './imports/export-pages';
-export {
-  correctionKey,
-  createImport,
-  discardImport,
-  listImports,
-  readImport,
-  targetOfImport,
-  undoImport,
-} from './imports/jobs';
-export type { ImportTarget, StoredImport } from './imports/jobs';
-export * from './imports/review';
+export * from './imports';
 export * from './library/bank-changes';
 export * from './library/banks';
 export * from './library/bulk';
@@ -93,4 +83,3 @@ export { measureSpace, type SpaceUsed } from './check/space';
 export type { RecordScope } from './core/scope';
 export * from './undo/wording';
 export * from './practice/tutor';
-export * from './imports/ai-jobs';

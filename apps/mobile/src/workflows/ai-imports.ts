@@ -101,7 +101,17 @@ const PASSING = ['signed_out', 'rate_limited', 'server_error'];
 async function check(database: Database, id: number, request: ImportRequest): Promise<void> {
   try {
     const job = await askAbout(request);
-    await database.write((tx) => followAiImport(tx, id, job));
+    await database.write((tx) =>
+      followAiImport(
+        tx,
+        id,
+        job,
+        job.drafts.map(({ payload, problem }) => ({
+          question: payload,
+          problem: problem ? { code: 'reported', text: problem } : undefined,
+        })),
+      ),
+    );
     if (job.status === 'ready' || job.status === 'failed') await refreshAccount();
   } catch (error) {
     // The job may have been paid for, so only the server's own no ends it.

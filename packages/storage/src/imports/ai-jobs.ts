@@ -4,7 +4,7 @@ import type { ImportJob, ImportRequest } from '@aqb/domain';
 import type { Reader } from '../core/reader';
 import { sql } from '../core/sql';
 import type { Transaction } from '../core/transaction';
-import { stageDrafts } from './review';
+import { type NewImportDraft, stageDrafts } from './staging';
 
 const RUNNING = sql`status IN ('queued', 'uploading', 'processing')`;
 
@@ -50,16 +50,15 @@ export async function failInterruptedUploads(tx: Transaction): Promise<void> {
 }
 
 /** Takes in the server's word on a job, unless the job has been discarded here. */
-export async function followAiImport(tx: Transaction, id: number, job: ImportJob): Promise<void> {
+export async function followAiImport(
+  tx: Transaction,
+  id: number,
+  job: ImportJob,
+  drafts: readonly NewImportDraft[],
+): Promise<void> {
   if (job.status === 'failed') return failImport(tx, id, job.error ?? 'The import failed.');
   const progress = job.status === 'ready' ? null : job.progress;
   const stillWanted = await tx.run(sql`
     UPDATE importJobs SET status = ${job.status}, progress = ${progress}, sample = ${job.sample} WHERE id = ${id} AND ${RUNNING}`);
-  if (stillWanted && job.status === 'ready') {
-    await stageDrafts(
-      tx,
-      id,
-      job.drafts.map(({ payload, problem }) => ({ question: payload, problem })),
-    );
-  }
+  if (stillWanted && job.status === 'ready') await stageDrafts(tx, id, drafts);
 }

@@ -1,114 +1,98 @@
-// The drafts of an import: kept on disk while they are reviewed, then added all at once.
-import { type LooseQuestion, questionProblems, Refusal, tidyContent } from '@aqb/domain';
-
-import type { Reader } from '../core/reader';
-import { inBatches, raw, sql } from '../core/sql';
-import type { Transaction } from '../core/transaction';
-import { discardDraft } from '../core/drafts';
-import { createBank } from '../library/banks';
-import { addQuestions } from '../library/questions';
-import { markDuplicates } from './duplicates';
+// The drafts of an import while they are reviewed: listing, ticking, correcting, splitting and joining them.
 import {
-  correctionKey,
-  forgetDrafts,
-  importInReview,
-  type ImportTarget,
-  saveTarget,
-  targetOfImport,
-} from './jobs';
-import { draftsInBatches, type Payload, payloadOf, questionOf } from './payload';
+  joinedQuestions,
+  type LooseQuestion,
+  looseQuestionSchema,
+  questionProblems,
+  Refusal,
+  tidyContent,
+} from '@aqb/domain';
 
-export interface NewImportDraft {
-  question: LooseQuestion;
-  /** Why it cannot be added as it is. One that has none must be valid. */
-  problem?: string;
-  sheet?: string;
-  line?: number;
-}
+import { discardDraft, readDraft } from '../core/drafts';
+import type { Reader } from '../core/reader';
+import { joinSql, raw, sql } from '../core/sql';
+import type { Transaction } from '../core/transaction';
+import { compareDraft } from './comparison';
+import { type DraftOrigin, draftsOfFiles, type ImportDraft, rowOfDraft, selectDrafts } from './draft-rows';
+import { correctionKey, importInReview } from './jobs';
+import { replaceDrafts } from './staging';
 
-export interface ImportDraft {
-  id: number;
-  question: LooseQuestion;
-  accepted: boolean;
-  /** The target bank has it already. */
-  duplicate: boolean;
-  problem: string | null;
-  sheet: string | null;
-  line: number | null;
-}
+/** A draft that waits to be fixed. One that the bank has already needs no fixing. */
+export const HELD = `problem IS NOT NULL AND relation IS NOT 'duplicate'`;
 
-/** Told the share done between batches. It may wait, or throw to cancel. */
-type Checkpoint = (done: number) => void | Promise<void>;
-
-/** Hands a job its drafts and makes it ready for review. */
-export async function stageDrafts(
-  tx: Transaction,
-  importId: number,
-  drafts: readonly NewImportDraft[],
-  checkpoint?: Checkpoint,
-): Promise<void> {
-  let staged = 0;
-  for (const batch of inBatches(drafts)) {
-    await checkpoint?.(staged / drafts.length);
-    const firstId = 1 + (await tx.count(sql`SELECT max(id) FROM draftQuestions`));
-    const payloads = batch.map(({ question, line = null, sheet = null }) => payloadOf(question, line, sheet));
-    // Two statements, so that SQLite need not look inside each payload.
-    await tx.run(sql`
-      INSERT INTO draftQuestions (id, importId, accepted, payload)
-      SELECT ${firstId} + key, ${importId}, TRUE, value FROM json_each(${JSON.stringify(payloads)})`);
-    const problems = batch.flatMap(({ problem }, index) => (problem ? [[firstId + index, problem]] : []));
-    await tx.run(sql`
-      UPDATE draftQuestions SET accepted = FALSE, problem = item.value ->> 1
-      FROM json_each(${JSON.stringify(problems)}) AS item WHERE draftQuestions.id = item.value ->> 0`);
-    staged += batch.length;
-  }
-  await tx.run(sql`UPDATE importJobs SET status = 'ready', error = NULL WHERE id = ${importId}`);
-  await markDuplicates(tx, importId);
-}
-
-const GROUPS = { all: 'TRUE', problems: 'problem IS NOT NULL', duplicates: 'duplicate' };
+const GROUPS = {
+  all: `relation IS NOT 'gone'`,
+  problems: HELD,
+  new: 'relation IS NULL AND problem IS NULL',
+  changed: `relation IN ('changed', 'conflict')`,
+  duplicates: `relation IN ('duplicate', 'repeat')`,
+  gone: `relation = 'gone'`,
+};
 export type DraftGroup = keyof typeof GROUPS;
 
-export async function listImportDrafts(
+/** What "Add" would do with the ticked drafts. */
+export const TICKED = {
+  toAdd: `accepted AND coalesce(relation, 'repeat') IN ('duplicate', 'repeat')`,
+  toUpdate: `accepted AND ${GROUPS.changed}`,
+  toRemove: `accepted AND ${GROUPS.gone}`,
+};
+
+const inGroup = (importId: number, group: DraftGroup) =>
+  sql`importId = ${importId} AND ${raw(GROUPS[group])}`;
+
+export const listImportDrafts = (
   db: Reader,
   importId: number,
   group: DraftGroup,
   page: { after?: { id: number }; limit: number },
-): Promise<ImportDraft[]> {
-  type Row = Omit<ImportDraft, 'question' | 'accepted' | 'duplicate'> & {
-    payload: string;
-    accepted: number;
-    duplicate: number;
-  };
-  const rows = await db.all<Row>(sql`
-    SELECT id, payload, accepted, duplicate, problem, payload ->> 9 AS line, payload ->> 10 AS sheet FROM draftQuestions
-    WHERE importId = ${importId} AND id > ${page.after?.id ?? 0} AND ${raw(GROUPS[group])}
-    ORDER BY id LIMIT ${page.limit}`);
-  return rows.map(({ payload, accepted, duplicate, ...row }) => ({
-    ...row,
-    question: questionOf(JSON.parse(payload) as Payload),
-    accepted: accepted === 1,
-    duplicate: duplicate === 1,
-  }));
+): Promise<ImportDraft[]> =>
+  selectDrafts(db, sql`${inGroup(importId, group)} AND id > ${page.after?.id ?? 0}`, page.limit);
+
+export const readImportDraft = async (
+  db: Reader,
+  importId: number,
+  id: number,
+): Promise<ImportDraft | null> =>
+  (await selectDrafts(db, sql`importId = ${importId} AND id = ${id}`, 1))[0] ?? null;
+
+export const draftBefore = async (db: Reader, importId: number, id: number): Promise<ImportDraft | null> =>
+  readImportDraft(
+    db,
+    importId,
+    await db.count(sql`SELECT max(id) FROM draftQuestions WHERE importId = ${importId} AND id < ${id}`),
+  );
+
+/** The draft that a line of a file lies in, or else the first draft. */
+export const draftIdAt = (
+  db: Reader,
+  importId: number,
+  { file = 0, sheet, line = 0 }: DraftOrigin,
+): Promise<number | null> =>
+  db.value(sql`
+    SELECT coalesce(max(id) FILTER (
+      WHERE coalesce(details ->> 'file', 0) = ${file} AND details ->> 'sheet' IS ${sheet ?? null} AND details ->> 'line' <= ${line}), min(id))
+    FROM draftQuestions WHERE ${inGroup(importId, 'all')}`);
+
+export type DraftCounts = Record<DraftGroup | keyof typeof TICKED, number>;
+
+export function countImportDrafts(db: Reader, importId: number): Promise<DraftCounts> {
+  const counts = Object.entries({ ...GROUPS, ...TICKED }).map(([name, where]) =>
+    raw(`'${name}', count(*) FILTER (WHERE ${where})`),
+  );
+  return db.json(
+    sql`SELECT json_object(${joinSql(counts)}) FROM draftQuestions WHERE importId = ${importId}`,
+  );
 }
 
-export async function readImportDraft(db: Reader, importId: number, id: number): Promise<ImportDraft | null> {
-  const [draft] = await listImportDrafts(db, importId, 'all', { after: { id: id - 1 }, limit: 1 });
-  return draft?.id === id ? draft : null;
-}
-
-export type DraftCounts = Record<DraftGroup | 'accepted', number>;
-
-export const countImportDrafts = (db: Reader, importId: number): Promise<DraftCounts> =>
-  db.json(sql`
-    SELECT json_object('all', count(*), 'problems', count(problem), 'duplicates', total(duplicate), 'accepted', total(accepted))
-    FROM draftQuestions WHERE importId = ${importId}`);
-
-/** Corrections that were typed but not saved, which adding the drafts would lose. */
+/** Corrections that were typed but not saved, and that "Add" would lose. Held drafts keep theirs. */
 export const countUnsavedCorrections = (db: Reader, importId: number): Promise<number> =>
-  db.count(sql`SELECT count(*) FROM drafts WHERE key LIKE ${correctionKey(importId, '%')}`);
+  db.count(sql`SELECT count(*) FROM drafts WHERE ${correctionsNotHeld(importId)}`);
 
-/** Accepts or drops one draft, or a whole group. A draft with a problem stays out. */
+export const correctionsNotHeld = (importId: number) => sql`
+  key LIKE ${correctionKey(importId, '%')} AND key NOT IN (
+    SELECT replace(${correctionKey(importId, '%')}, '%', id) FROM draftQuestions WHERE ${inGroup(importId, 'problems')})`;
+
+/** Ticks or unticks one draft, or a group. A draft with a problem stays out, and "all" spares the learner's own edits. */
 export async function acceptDrafts(
   tx: Transaction,
   importId: number,
@@ -118,7 +102,23 @@ export async function acceptDrafts(
   await tx.run(sql`
     UPDATE draftQuestions SET accepted = ${accepted}
     WHERE importId = ${importId} AND problem IS NULL AND accepted <> ${accepted}
-      AND ${typeof which === 'number' ? sql`id = ${which}` : raw(GROUPS[which])}`);
+      AND ${typeof which === 'number' ? sql`id = ${which}` : raw(`${GROUPS[which]} AND (accepted OR relation IS NOT 'conflict')`)}`);
+}
+
+async function existingDraft(db: Reader, importId: number, id: number): Promise<ImportDraft> {
+  const draft = await readImportDraft(db, importId, id);
+  if (!draft || draft.relation === 'gone') throw new Refusal('That draft is gone.');
+  return draft;
+}
+
+async function saveRow(tx: Transaction, importId: number, draft: ImportDraft): Promise<void> {
+  await discardImportDraft(tx, importId, draft.id);
+  await tx.insertRows('draftQuestions', [rowOfDraft(importId, draft)]);
+}
+
+export async function discardImportDraft(tx: Transaction, importId: number, id: number): Promise<void> {
+  await tx.run(sql`DELETE FROM draftQuestions WHERE id = ${id} AND importId = ${importId}`);
+  await discardDraft(tx, correctionKey(importId, id));
 }
 
 /** Saves the learner's correction, which clears the draft's problem and accepts it. */
@@ -126,62 +126,68 @@ export async function reviseDraft(
   tx: Transaction,
   importId: number,
   draftId: number,
-  question: LooseQuestion,
+  revised: LooseQuestion,
 ): Promise<void> {
-  await importInReview(tx, importId);
-  const draft = await readImportDraft(tx, importId, draftId);
-  if (!draft) throw new Refusal('That draft is gone.');
-  const content = tidyContent(question);
-  const [problem] = questionProblems(content);
+  const job = await importInReview(tx, importId);
+  const draft = await existingDraft(tx, importId, draftId);
+  const { tags, folder, reference, paused } = revised;
+  const question = { ...tidyContent(revised), tags, folder, reference, paused };
+  const [problem] = questionProblems(question);
   if (problem) throw new Refusal(problem.message);
-  const payload = payloadOf({ ...question, ...content }, draft.line, draft.sheet);
-  await tx.run(sql`
-    UPDATE draftQuestions SET payload = ${JSON.stringify(payload)},
-      accepted = accepted OR problem IS NOT NULL, problem = NULL
-    WHERE id = ${draftId} AND importId = ${importId}`);
-  await discardDraft(tx, correctionKey(importId, draftId));
-  await markDuplicates(tx, importId, draftId);
+  const sameStem = sql`importId = ${importId} AND id <> ${draftId} AND ${raw(GROUPS.new)} AND instr(content, ${JSON.stringify(question.stem)})`;
+  const accepted = draft.accepted || (!!draft.problem && (draft.relation ?? 'changed') === 'changed');
+  const edited = { ...draft, question, accepted, edited: true, problem: null };
+  await saveRow(tx, importId, await compareDraft(tx, job, edited, await selectDrafts(tx, sameStem, 1_000)));
 }
 
-export async function retargetImport(tx: Transaction, importId: number, target: ImportTarget): Promise<void> {
-  await importInReview(tx, importId);
-  await saveTarget(tx, importId, target);
-  await markDuplicates(tx, importId);
-}
-
-/** "Add N": saves the accepted drafts, with their new bank if there is one, and forgets the rest. */
-export async function applyImport(
+/** Makes one draft of this and the one before it. Resolves to that draft's id. */
+export async function joinDraftToPrevious(
   tx: Transaction,
   importId: number,
-  checkpoint?: Checkpoint,
-): Promise<{ bankId: number; count: number }> {
+  draftId: number,
+  shown: LooseQuestion,
+): Promise<number> {
+  const { line, lastLine = line } = await existingDraft(tx, importId, draftId);
+  const previous = await draftBefore(tx, importId, draftId);
+  if (!previous) throw new Refusal('There is no draft before this one.');
+  const first =
+    looseQuestionSchema.safeParse(await readDraft(tx, correctionKey(importId, previous.id))).data ??
+    previous.question;
+  const question = { ...first, ...joinedQuestions(first, shown) };
+  await discardImportDraft(tx, importId, draftId);
+  await saveRow(tx, importId, {
+    ...previous,
+    question,
+    lastLine,
+    edited: true,
+    accepted: false,
+    problem: { code: 'invalid' },
+  });
+  return previous.id;
+}
+
+/** Makes two held copies of a draft, for the learner to cut each down. Resolves to the first one's id. */
+export async function splitDraft(
+  tx: Transaction,
+  importId: number,
+  draftId: number,
+  shown: LooseQuestion,
+): Promise<number> {
   const job = await importInReview(tx, importId);
-  const accepted = sql`importId = ${importId} AND accepted`;
-  const count = await tx.count(sql`SELECT count(*) FROM draftQuestions WHERE ${accepted}`);
-  if (count === 0) throw new Refusal('Accept at least one question.');
-
-  const target = targetOfImport(job);
-  const place =
-    'bankId' in target
-      ? target
-      : { bankId: await createBank(tx, job.workspaceId, target.newBankName), folderId: null };
-  const firstId = await tx.nextId('questions');
-  let added = 0;
-  for await (const batch of draftsInBatches(tx, accepted)) {
-    await checkpoint?.(added / count);
-    // First, so that the questions reuse the drafts' room in the file.
-    await tx.run(sql`
-      DELETE FROM draftQuestions WHERE ${accepted} AND id BETWEEN ${batch[0]?.id ?? 0} AND ${batch.at(-1)?.id ?? 0}`);
-    const questions = batch.map(({ question }) => question);
-    added += (await addQuestions(tx, place, questions, { source: job.source, importId })).length;
-  }
-  await forgetDrafts(tx, importId);
-  await tx.run(sql`
-    UPDATE importJobs SET status = 'applied', newBankName = NULL, targetBankId = ${place.bankId},
-      firstQuestionId = ${firstId}, addedCount = ${count}
-    WHERE id = ${importId}`);
-
-  const waiting = sql`SELECT id FROM importJobs WHERE status = 'ready' AND targetBankId = ${place.bankId}`;
-  for (const otherId of await tx.column<number>(waiting)) await markDuplicates(tx, otherId);
-  return { bankId: place.bankId, count };
+  const whole = await existingDraft(tx, importId, draftId);
+  const first: ImportDraft = {
+    ...whole,
+    id: 0,
+    question: shown,
+    edited: true,
+    accepted: false,
+    problem: { code: 'split' },
+  };
+  const second = { ...first, externalId: undefined, history: undefined };
+  await discardDraft(tx, correctionKey(importId, draftId));
+  const drafts = (await draftsOfFiles(tx, importId)).flatMap((draft) =>
+    draft.id === draftId ? [first, second] : draft,
+  );
+  await replaceDrafts(tx, job, drafts);
+  return first.id;
 }

@@ -18,6 +18,8 @@ export const FORGET_LOCAL_DATA: Partial<Record<TrashableKind, (tx: Transaction, 
     },
     async questions(tx, ids) {
       await tx.run(sql`DELETE FROM questionSearch WHERE questionId IN ${ids}`);
+      await tx.run(sql`DELETE FROM importedVersions WHERE questionId IN ${ids}`);
+      await tx.run(sql`DELETE FROM draftQuestions WHERE relation = 'gone' AND questionId IN ${ids}`);
       // Their attempts may have gone too, with the workspace.
       await refreshProgress(tx, await idsWhere(tx, 'questions', sql`id IN ${ids} AND lastResult <> 'none'`));
     },

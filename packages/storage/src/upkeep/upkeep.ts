@@ -6,6 +6,7 @@ import { isDamage } from '../core/failures';
 import { lastTimeOf, noteMilestone } from '../core/milestones';
 import { DAY } from '../core/time';
 import { removeUnusedMedia } from './unused-media';
+import { removeUnusedImportFiles } from '../imports/kept-files';
 import { clearStaged } from '../records/staging';
 import type { Database } from '../database/database';
 import { purgeExpiredTrash } from '../trash/emptying';
@@ -29,6 +30,7 @@ export const reclaimSpace = (database: Database): Promise<void> =>
   asJob(database, async () => {
     await shrinkDatabase(database);
     await removeUnusedMedia(database, DAY);
+    await removeUnusedImportFiles(database);
     await database.write((tx) => noteMilestone(tx, 'mediaCleanUp'));
   });
 

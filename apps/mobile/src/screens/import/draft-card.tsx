@@ -1,5 +1,11 @@
 // A draft in Import review: its question and answer, its place in the file, and whether it goes in.
-import { optionLetter, QUESTION_TYPE_NAMES, summarizeRichText, type QuestionContent } from '@aqb/domain';
+import {
+  describeProblem,
+  optionLetter,
+  QUESTION_TYPE_NAMES,
+  summarizeRichText,
+  type QuestionContent,
+} from '@aqb/domain';
 import type { ImportDraft } from '@aqb/storage';
 import { memo } from 'react';
 
@@ -15,7 +21,7 @@ function answerOf({ type, options, correctKeys, blanks, referenceAnswer }: Quest
 }
 
 export function placeInFile({ sheet, line }: ImportDraft): string | undefined {
-  if (line === null) return undefined;
+  if (line === undefined) return undefined;
   return sheet ? `${sheet}, row ${line}` : `Line ${line}`;
 }
 
@@ -55,7 +61,7 @@ export const DraftCard = memo(function DraftCard({ draft, open, onOpen, onAccept
             color={problem ? 'partial' : 'secondary'}
             numberOfLines={problem ? undefined : 1}
           >
-            {problem ?? answerOf(question)}
+            {problem ? describeProblem(problem, question) : answerOf(question)}
           </Text>
         </Column>
       </Row>
@@ -65,7 +71,7 @@ export const DraftCard = memo(function DraftCard({ draft, open, onOpen, onAccept
         ) : (
           <Badge label={QUESTION_TYPE_NAMES[question.type]} />
         )}
-        {draft.duplicate && <Badge label="Already in the bank" tone="accent" icon="copy" />}
+        {draft.relation && <Badge label="Already in the bank" tone="accent" icon="copy" />}
         <Text variant="secondary">{placeInFile(draft)}</Text>
       </Row>
     </Card>

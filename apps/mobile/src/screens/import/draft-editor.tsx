@@ -1,5 +1,5 @@
 // Corrects one draft before it is added.
-import { looseQuestionSchema, questionProblems, tidyContent } from '@aqb/domain';
+import { describeProblem, looseQuestionSchema, questionProblems, tidyContent } from '@aqb/domain';
 import { correctionKey, readImportDraft, reviseDraft, type ImportDraft } from '@aqb/storage';
 import { useRef, useState } from 'react';
 
@@ -96,7 +96,7 @@ function DraftForm({ importId, draft, correction, onClose }: DraftFormProps) {
       }
     >
       <ScrollBody>
-        {draft.problem && <Banner tone="partial" message={draft.problem} />}
+        {draft.problem && <Banner tone="partial" message={describeProblem(draft.problem, draft.question)} />}
         <QuestionForm
           value={question}
           onChange={(content) => correction.set({ ...question, ...content })}

@@ -63,7 +63,7 @@ export function DraftList({ job, openId, onOpen }: DraftListProps) {
   const [retargeting, setRetargeting] = useState(false);
   const drafts = usePagedQuery<ImportDraft>((db, page) => listImportDrafts(db, id, group, page), [id, group]);
   const { data: counts } = useLiveQuery((db) => countImportDrafts(db, id), [id]);
-  const accepted = counts?.accepted ?? 0;
+  const accepted = counts?.toAdd ?? 0;
   const leftOut = (counts?.all ?? 0) - accepted;
 
   const accept = useCallback(

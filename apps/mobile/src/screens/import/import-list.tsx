@@ -55,7 +55,7 @@ async function confirmUndo({ id, fileName, remainingCount }: StoredImport): Prom
   });
   if (confirmed)
     await runChange(
-      (count: number) => ({ code: 'importUndone', count }),
+      (undone: { count: number; restored: number }) => ({ code: 'importUndone', ...undone }),
       (tx) => undoImport(tx, id),
     );
 }

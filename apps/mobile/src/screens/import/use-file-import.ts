@@ -77,9 +77,7 @@ export function useFileImport() {
         throw new Refusal('There are no rows under the header. Fill some in, then choose the file again.');
       return getDatabase().write(async (tx) => {
         const id = await createImport(tx, { workspaceId, fileName: name, source: 'manual', target });
-        await stageDrafts(tx, id, drafts.map(opened.formats.withWordedProblem), (done) =>
-          checkpoint(0.5 + done / 2),
-        );
+        await stageDrafts(tx, id, drafts, (done) => checkpoint(0.5 + done / 2));
         return id;
       });
     });

@@ -1,0 +1,31 @@
+// Imports: from a file's drafts, through review, to questions in a bank.
+export * from './ai-jobs';
+export * from './apply';
+export type { DraftOrigin, DraftRelation, ImportDraft } from './draft-rows';
+export {
+  bankOfEarlierImport,
+  correctionKey,
+  createImport,
+  discardImport,
+  listImports,
+  readImport,
+  targetOfImport,
+} from './jobs';
+export type { ImportTarget, StoredImport } from './jobs';
+export * from './kept-files';
+export {
+  acceptDrafts,
+  countImportDrafts,
+  countUnsavedCorrections,
+  discardImportDraft,
+  draftBefore,
+  draftIdAt,
+  joinDraftToPrevious,
+  listImportDrafts,
+  readImportDraft,
+  reviseDraft,
+  splitDraft,
+} from './review';
+export type { DraftCounts, DraftGroup } from './review';
+export { type NewImportDraft, restageDrafts, retargetImport, stageDrafts } from './staging';
+export * from './undo-import';
