@@ -1,7 +1,9 @@
 // Rich and paper notes: writing, linking from practice, and what survives a reload.
+import { createCanvas, loadImage } from '@napi-rs/canvas';
 import type { Page } from '@playwright/test';
 
 import {
+  answerPrompt,
   button,
   chooseFromMenu,
   createBank,
@@ -10,6 +12,7 @@ import {
   heading,
   onPhoneOnly,
   openTab,
+  takeScreenshots,
   test,
 } from './support';
 
@@ -29,10 +32,10 @@ async function startNote(page: Page, kind: string) {
   await chooseFromMenu(page, 'New note', kind);
 }
 
-async function pickImage(page: Page) {
+async function pickImage(page: Page, file = FIXTURE_IMAGE) {
   const chooser = page.waitForEvent('filechooser');
   await chooseFromMenu(page, 'Add image', 'Choose from library');
-  await (await chooser).setFiles(FIXTURE_IMAGE);
+  await (await chooser).setFiles(file);
 }
 
 /** Drags the mouse through points in page units. */
@@ -60,6 +63,15 @@ async function swipeUp(page: Page, fingers: number) {
   }
   await browser.send('Input.dispatchTouchEvent', { type: 'touchEnd', touchPoints: [] });
   return y - (await place()).y;
+}
+
+/** How bright the screen is at a point of the paper, from 0 to 255. */
+async function brightnessAt(page: Page, across: number, down: number) {
+  const { x, y, width } = (await page.getByTestId('page').boundingBox())!;
+  const clip = { x: x + (across * width) / 1000, y: y + (down * width) / 1000, width: 1, height: 1 };
+  const canvas = createCanvas(1, 1).getContext('2d');
+  canvas.drawImage(await loadImage(await page.screenshot({ clip })), 0, 0);
+  return canvas.getImageData(0, 0, 1, 1).data[0];
 }
 
 test('a rich note is saved as it is typed, with tags, versions and undo @storage', async ({ page }) => {
@@ -121,6 +133,14 @@ test('a note made during practice keeps the question and is found by it @check-9
   await button(page, 'Start').click();
 
   await button(page, 'New note').click();
+  await field(page, 'Title').waitFor();
+  await button(page, 'Back').click();
+  await expect(button(page, 'Keep it')).toBeVisible();
+  await expect(button(page, /^Untitled note/)).toBeHidden();
+  await button(page, 'Keep it').click();
+  await expect(button(page, /^Untitled note/)).toBeVisible();
+
+  await button(page, 'New note').click();
   const snapshot = page.getByRole('group', { name: 'Linked question' });
   await expect(snapshot).toContainText('Name this bone');
   await expect(snapshot.getByRole('button', { name: /^Zoom/ })).toBeVisible();
@@ -144,6 +164,22 @@ test('a note made during practice keeps the question and is found by it @check-9
   await button(page, /^Leg bones/).click();
   await button(page, 'Open in Anatomy').click();
   await expect(field(page, 'Option A')).toHaveValue('Femur');
+
+  await page.goto('/library');
+  await button(page, /^Workspace/).click();
+  await button(page, 'New workspace').click();
+  await answerPrompt(page, 'Finals', 'Create');
+  await button(page, /^Workspace.*Finals/).click();
+  await page.getByRole('dialog').getByText('My studies').click();
+  await chooseFromMenu(page, 'Actions for Anatomy', 'Move to workspace');
+  await expect(page.getByRole('switch', { name: 'Move its 2 linked notes too' })).toBeChecked();
+  await expectAccessible(page, 'bank-move');
+  await button(page, /^Finals/).click();
+  await openTab(page, 'Notes');
+  await button(page, /^Unrelated/).click();
+  await chooseFromMenu(page, 'Note actions', 'Move to workspace');
+  await button(page, /^Finals/).click();
+  await expect(heading(page, 'No notes yet')).toBeVisible();
 });
 
 test('a paper note keeps text, ink, tape and voice @check-10 @storage', async ({ page }) => {
@@ -228,4 +264,59 @@ test('a denied microphone brings guidance, and the rest keeps working', async ({
   await button(page, 'Add text box').click();
   await field(page, 'Text box').fill('Still works');
   await expect(shown(page, 'Saved')).toBeVisible();
+});
+
+test('a paper note loses no sound, text or ink, even in the dark and without WebGL @phone-only', async ({
+  page,
+}) => {
+  await page.addInitScript(() => {
+    const { getContext } = HTMLCanvasElement.prototype;
+    HTMLCanvasElement.prototype.getContext = function (kind, ...rest) {
+      return kind.includes('webgl') ? null : getContext.call(this, kind, ...rest);
+    };
+  });
+  await page.emulateMedia({ colorScheme: 'dark' });
+  await startNote(page, 'Paper note');
+  await button(page, 'Record voice').click();
+  await expect(shown(page, 'Recording…')).toBeVisible();
+
+  await pickImage(page, {
+    name: 'clear.png',
+    mimeType: 'image/png',
+    buffer: createCanvas(60, 30).toBuffer('image/png'),
+  });
+  await button(page, 'Image').waitFor();
+  await button(page, 'Add text box').click();
+  await field(page, 'Text box').fill('Loop of Henle');
+  await drag(page, [900, 900]);
+  await button(page, 'Text box: Loop of Henle').click();
+  await button(page, 'Edit text').click();
+  await field(page, 'Text box').fill('A slip');
+  await button(page, 'Undo').click();
+  await expect(field(page, 'Text box')).toHaveValue('Loop of Henle');
+
+  await chooseTool(page, 'Tape');
+  await expect(ink(page, '0 strokes')).toHaveAttribute('aria-busy', 'false');
+  await drag(page, [850, 200], [950, 200]);
+  await chooseTool(page, 'Pen');
+  await drag(page, [900, 200], [200, 200]);
+  await drag(page, [900, 200]);
+  await expect(button(page, 'Peek under tape')).toHaveAttribute('aria-expanded', 'true');
+  await expect(ink(page, '1 stroke')).toBeVisible();
+  expect(await brightnessAt(page, 400, 200)).toBeLessThan(128);
+  expect(await brightnessAt(page, 720, 200)).toBeGreaterThan(128);
+  await takeScreenshots(page, 'paper-recording');
+
+  await button(page, /^Stop recording, 0:(0[6-9]|[1-5]\d)/).waitFor();
+  await page.reload();
+  await button(page, /^Play voice clip, 0:(0[6-9]|[1-5]\d)/).click();
+  await expect(button(page, /^Stop voice clip/)).toHaveText(/0:0[1-4]/);
+
+  await button(page, 'Record voice').click();
+  await button(page, /^Stop recording, 0:0[1-9]/).waitFor();
+  await chooseFromMenu(page, 'Note actions', 'Delete note');
+  await expect(heading(page, 'No notes yet')).toBeVisible();
+  await button(page, 'Undo').click();
+  await button(page, /^Paper note.*Loop of Henle/).click();
+  await expect(button(page, /^Play voice clip/)).toHaveCount(2);
 });

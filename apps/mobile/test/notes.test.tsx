@@ -42,6 +42,11 @@ test('text is kept through a failed save, and never saved over a change from els
     { markdown: 'typed here', conflicted: true },
     { markdown: 'from the tablet', conflicted: false },
   ]);
+
+  await chooseFromMenu('Note actions', 'Open the original');
+  await screen.findByText('This note has a conflicted copy');
+  await press('button', 'Open copy');
+  await find('button', 'Keep');
 });
 
 test('a note whose body is cut short turns read-only', async () => {

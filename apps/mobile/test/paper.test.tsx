@@ -1,5 +1,5 @@
 // A paper note on a phone's gestures and audio calls. Skia's WebAssembly build stands in for the native one.
-import { readPaperPage } from '@aqb/storage';
+import { mediaPath, readPaperPage } from '@aqb/storage';
 import { act, screen, waitFor } from '@testing-library/react-native';
 import * as Audio from 'expo-audio';
 import { AppState, ScrollView, StyleSheet } from 'react-native';
@@ -8,6 +8,9 @@ import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-han
 
 import { getDatabase } from '../src/stores/database';
 import { chooseFromMenu, find, layOut, press, startApp, type } from './steps';
+
+/** The native recorder's status, and what its file holds so far. */
+const mockRecorder = { isRecording: false, durationMillis: 0, sound: [] };
 
 jest.mock('@shopify/react-native-skia', () => ({
   ...require('@shopify/react-native-skia/lib/commonjs/skia/types'),
@@ -21,17 +24,31 @@ jest.mock('expo-audio', () => ({
   createAudioPlayer: jest.fn(),
   AudioModule: {
     AudioRecorder: class {
-      uri = 'file:///cache/clip.m4a';
-      durationMillis = 0;
+      uri = 'file:///cache/clip.aac';
       prepareToRecordAsync = async () => undefined;
-      record = () => (this.durationMillis = 5_000);
-      getStatus = () => this;
-      stop = async () => (this.durationMillis = 0);
+      addListener = () => ({ remove: () => undefined });
+      record = () => Object.assign(mockRecorder, { isRecording: true, durationMillis: 5_000, sound: [1, 2] });
+      getStatus = () => mockRecorder;
+      stop = async () => Object.assign(mockRecorder, { durationMillis: 0, sound: [1, 2, 3] });
     },
   },
 }));
+jest.mock('expo-file-system', () => ({
+  ...jest.requireActual('expo-file-system'),
+  File: class {
+    get size() {
+      return mockRecorder.sound.length;
+    }
+    open = () => ({
+      offset: 0,
+      readBytes(length) {
+        return Uint8Array.from(mockRecorder.sound.slice(this.offset, this.offset + length));
+      },
+      close: () => undefined,
+    });
+  },
+}));
 jest.mock('../src/device/file-uri', () => ({
-  takeTemporaryFile: async () => Uint8Array.of(1, 2, 3),
   storedFileUri: async (path) => `file:///documents/${path}`,
 }));
 
@@ -113,7 +130,7 @@ test('leaving the app keeps a recording, and a clip that cannot play says so', a
     playsInSilentMode: true,
   });
   await waitFor(async () =>
-    expect(await stored()).toMatchObject([{ mediaId: expect.stringMatching(/\.m4a$/) }]),
+    expect(await stored()).toMatchObject([{ mediaId: expect.stringMatching(/\.aac$/) }]),
   );
 
   let report;
@@ -126,4 +143,19 @@ test('leaving the app keeps a recording, and a clip that cannot play says so', a
   await press('button', 'Play voice clip, 0:05');
   await screen.findByText(/This device cannot play this clip/);
   await waitFor(() => expect(player.release).toHaveBeenCalled());
+});
+
+test('sound is on disk while it is recorded, and a call ends the clip and keeps it', async () => {
+  await startPaperNote();
+  const { files } = getDatabase().host;
+  await press('button', 'Record voice');
+  await screen.findByText('Recording…');
+  expect(await files.list('recordings')).toMatchObject([{ bytes: 2 }]);
+
+  mockRecorder.isRecording = false;
+  await screen.findByText(/The recording was interrupted/);
+  await find('button', 'Play voice clip, 0:05');
+  await screen.findByText('Saved');
+  const [{ mediaId }] = await stored();
+  expect([...(await files.read(mediaPath(mediaId)))]).toEqual([1, 2, 3]);
 });

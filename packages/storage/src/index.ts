@@ -32,6 +32,7 @@ export * from './notes/links';
 export * from './notes/list';
 export * from './notes/notes';
 export * from './notes/paper';
+export * from './notes/recordings';
 export * from './notes/text';
 export {
   applyAiGrade,

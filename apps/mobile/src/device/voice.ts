@@ -1,24 +1,12 @@
 // Records and plays voice clips. The microphone is asked for here and nowhere else.
-import type { MediaExtension } from '@aqb/domain';
 import { createAudioPlayer, requestRecordingPermissionsAsync, setAudioModeAsync } from 'expo-audio';
 import { activateKeepAwakeAsync, deactivateKeepAwake } from 'expo-keep-awake';
 
-import { takeTemporaryFile } from './file-uri';
-import { clipExtension, newRecorder } from './recorder';
+import type { Microphone } from './microphone';
+import { openMicrophone } from './recorder';
 
 const BIT_RATE = 64_000;
 const RECORDING = 'recording';
-
-export interface Clip {
-  bytes: Uint8Array;
-  extension: MediaExtension;
-  durationSec: number;
-}
-
-export interface Recording {
-  seconds(): number;
-  finish(): Promise<Clip>;
-}
 
 let audioMode: Promise<void> | undefined;
 
@@ -26,26 +14,21 @@ let audioMode: Promise<void> | undefined;
 const allowRecording = (allowsRecording: boolean) =>
   (audioMode = setAudioModeAsync({ allowsRecording, playsInSilentMode: true }));
 
-export async function startRecording(): Promise<Recording | 'denied'> {
+export async function startRecording(): Promise<Microphone | 'denied'> {
   if (!(await requestRecordingPermissionsAsync()).granted) return 'denied';
   await allowRecording(true);
-  const recorder = newRecorder(BIT_RATE);
-  await recorder.prepareToRecordAsync();
-  recorder.record();
+  const microphone = await openMicrophone(BIT_RATE);
   // The screen locking by itself would end the clip. A browser may refuse, and records all the same.
   const awake = activateKeepAwakeAsync(RECORDING);
   awake.catch(() => undefined);
-  const seconds = () => recorder.getStatus().durationMillis / 1000;
   return {
-    seconds,
-    async finish() {
-      // Stopping resets it.
-      const durationSec = seconds();
+    ...microphone,
+    async stop() {
       awake.then(() => deactivateKeepAwake(RECORDING)).catch(() => undefined);
-      await recorder.stop();
-      await allowRecording(false);
-      if (!recorder.uri) throw new Error('The recorder made no file.');
-      return { bytes: await takeTemporaryFile(recorder.uri), extension: clipExtension(), durationSec };
+      const last = await microphone.stop();
+      // During a call the system may refuse. The mode is then set before the next playback.
+      await allowRecording(false).catch(() => (audioMode = undefined));
+      return last;
     },
   };
 }

@@ -9,6 +9,7 @@ import { followAiImports } from '../workflows/ai-imports';
 import { useDatabase } from '../stores/database';
 import { openDatabaseAgain, recoverDatabase, startWithEmptyDatabase } from '../workflows/open-database';
 import { askToConfirm } from '../stores/dialogs';
+import { recoverRecordings } from '../workflows/recording';
 import { keepInSync } from '../workflows/sync';
 import { describeTotals, momentLabel } from './me/storage/wording';
 
@@ -17,6 +18,7 @@ export function StartUp({ children }: { children: ReactNode }) {
   useEffect(() => void resumeAccount(), []);
   useEffect(() => database && keepInSync(database), [database]);
   useEffect(() => database && followAiImports(database), [database]);
+  useEffect(() => void (database && recoverRecordings(database)), [database]);
   useUpkeep(database);
 
   if (database) return children;

@@ -13,6 +13,7 @@ import type { Frame, FramedElement, PaperElements } from './paper';
 const SMALLEST = { width: 120, height: 50 };
 const DEFAULT_TAPE_WIDTH = 300;
 export const TAPE_HEIGHT = 70;
+export const VOICE_CLIP_SIZE = { width: 330, height: 125 };
 const MARGIN = 50;
 /** How far a finger may slide in a tap. */
 const TAP_SLIP = 10;

@@ -7,6 +7,12 @@ import type { Transaction } from './transaction';
 export const readDraft = (db: Reader, key: string): Promise<unknown> =>
   db.json(sql`SELECT value FROM drafts WHERE key = ${key} AND json_valid(value)`);
 
+/** The values of all whose keys start with `prefix`. */
+export const listDrafts = (db: Reader, prefix: string): Promise<unknown[]> =>
+  db.json(
+    sql`SELECT json_group_array(json(value)) FROM drafts WHERE key GLOB ${`${prefix}*`} AND json_valid(value)`,
+  );
+
 export async function saveDraft(tx: Transaction, key: string, value: unknown): Promise<void> {
   await tx.run(
     sql`INSERT OR REPLACE INTO drafts (key, updatedAt, value) VALUES (${key}, ${tx.now}, ${JSON.stringify(value)})`,

@@ -1,5 +1,5 @@
 // Duplicates a bank, merges it into another, or moves it to another workspace.
-import { LIMITS, Refusal } from '@aqb/domain';
+import { LIMITS, type PracticeSource, Refusal, sourceKey } from '@aqb/domain';
 
 import { sql } from '../core/sql';
 import type { Transaction } from '../core/transaction';
@@ -10,6 +10,7 @@ import { checkPlace, listFolders, type Place } from './folders';
 import { carryToBank } from './placement';
 import { selectedIds } from './selection';
 import { adoptTags } from './tag-changes';
+import { requireWorkspace } from './require-workspace';
 
 /** Builds a bank's tree again below `root`, using the folders of the same name that are there already. */
 async function mirrorFolders(tx: Transaction, bankId: number, root: Place) {
@@ -59,12 +60,44 @@ export async function mergeBank(tx: Transaction, id: number, into: Place): Promi
   await deleteBank(tx, id);
 }
 
-/** Its attempts go with it, and its questions get that workspace's tags of the same names. */
+/** The runs that were started from the bank, and unfinished ones that ask only its questions. */
+async function moveRunsOfBank(
+  tx: Transaction,
+  bankId: number,
+  workspaceId: number,
+  swappedTags: Map<number, number>,
+) {
+  const runs = await tx.all<{ id: number; sourceFilter: string | null }>(sql`
+    SELECT id, sourceFilter FROM practiceRuns
+    WHERE deleted = 0 AND workspaceId <> ${workspaceId} AND (sourceFilter ->> 'bankId' = ${bankId} OR endedAt IS NULL AND (
+      SELECT min(bankId = ${bankId}) FROM runOrders CROSS JOIN json_each(questionIds) AS place
+      CROSS JOIN questions ON questions.id = place.value WHERE runId = practiceRuns.id))`);
+  const swap = (ids?: number[]) => ids?.map((id) => swappedTags.get(id) ?? id);
+  function movedSource(stored: string): string {
+    const source = JSON.parse(stored) as PracticeSource;
+    return sourceKey({
+      ...source,
+      workspaceId,
+      bankId,
+      tagIds: swap(source.tagIds),
+      excludedTagIds: swap(source.excludedTagIds),
+    });
+  }
+  await tx.updateEach(
+    'practiceRuns',
+    runs.map(({ id, sourceFilter }) => ({
+      id,
+      workspaceId,
+      sourceFilter: sourceFilter && movedSource(sourceFilter),
+    })),
+  );
+}
+
+/** Its attempts and runs go with it, and its questions get that workspace's tags of the same names. */
 export async function moveBank(tx: Transaction, id: number, workspaceId: number): Promise<void> {
   await requireBank(tx, id);
-  if (!(await tx.first(sql`SELECT 1 FROM workspaces WHERE id = ${workspaceId} AND deleted = 0`))) {
-    throw new Refusal('That workspace has been deleted.');
-  }
+  await requireWorkspace(tx, workspaceId);
   await tx.update('banks', sql`id = ${id}`, { workspaceId });
-  await adoptTags(tx, sql`questionId IN (SELECT id FROM questions WHERE bankId = ${id})`, workspaceId);
+  const links = sql`questionId IN (SELECT id FROM questions WHERE bankId = ${id})`;
+  await moveRunsOfBank(tx, id, workspaceId, await adoptTags(tx, links, workspaceId));
 }

@@ -67,10 +67,11 @@ export async function counterpartTags(
   tx: Transaction,
   links: Sql,
   workspaceId: number,
+  kind: TagLinkKind = 'questionTags',
 ): Promise<Map<number, number>> {
   const tags = await tx.all<Tag>(sql`
     SELECT id, name, color FROM tags WHERE deleted = 0
-    AND id IN (SELECT tagId FROM questionTags WHERE ${links} AND deleted = 0)`);
+    AND id IN (SELECT tagId FROM ${raw(kind)} WHERE ${links} AND deleted = 0)`);
   const firstNewId = await tx.nextId('tags');
   const ids = await ensureTags(
     tx,
@@ -85,16 +86,22 @@ export async function counterpartTags(
   return new Map(pairs.map(({ tag, id }) => [tag.id, id]));
 }
 
-/** Swaps tags of other workspaces, on the links that match, for this workspace's own. */
-export async function adoptTags(tx: Transaction, links: Sql, workspaceId: number): Promise<void> {
+/** Swaps tags of other workspaces, on the links that match, for this workspace's own. Resolves to the swaps. */
+export async function adoptTags(
+  tx: Transaction,
+  links: Sql,
+  workspaceId: number,
+  kind: TagLinkKind = 'questionTags',
+): Promise<Map<number, number>> {
   const foreign = sql`${links} AND +tagId IN (SELECT id FROM tags WHERE workspaceId <> ${workspaceId} AND deleted = 0)`;
-  const counterparts = await counterpartTags(tx, foreign, workspaceId);
-  if (counterparts.size === 0) return;
-  const members = await tx.all<{ tagId: number; questionIds: string }>(sql`
-    SELECT tagId, json_group_array(questionId) AS questionIds FROM questionTags
+  const counterparts = await counterpartTags(tx, foreign, workspaceId, kind);
+  if (counterparts.size === 0) return counterparts;
+  const members = await tx.all<{ tagId: number; ownerIds: string }>(sql`
+    SELECT tagId, json_group_array(${raw(TAG_OWNERS[kind])}) AS ownerIds FROM ${raw(kind)}
     WHERE ${foreign} AND deleted = 0 GROUP BY tagId`);
-  await tx.update('questionTags', sql`${foreign} AND deleted = 0`, { deleted: true });
-  for (const { tagId, questionIds } of members) {
-    await linkTag(tx, 'questionTags', JSON.parse(questionIds) as number[], counterparts.get(tagId) ?? tagId);
+  await tx.update(kind, sql`${foreign} AND deleted = 0`, { deleted: true });
+  for (const { tagId, ownerIds } of members) {
+    await linkTag(tx, kind, JSON.parse(ownerIds) as number[], counterparts.get(tagId) ?? tagId);
   }
+  return counterparts;
 }

@@ -68,3 +68,10 @@ export async function createLinkedNote(tx: Transaction, questionId: number, kind
 export async function unlinkNote(tx: Transaction, linkId: number): Promise<void> {
   await tx.update('noteLinks', sql`id = ${linkId}`, { deleted: true });
 }
+
+/** The notes in a bank's own workspace that are linked to its questions. */
+export const listNoteIdsOfBank = (db: Reader, bankId: number): Promise<number[]> =>
+  db.column(sql`
+    SELECT DISTINCT notes.id FROM noteLinks CROSS JOIN notes ON notes.id = noteId CROSS JOIN questions ON questions.id = questionId
+    WHERE noteLinks.deleted = 0 AND notes.deleted = 0 AND bankId = ${bankId}
+      AND workspaceId = (SELECT workspaceId FROM banks WHERE id = ${bankId})`);

@@ -1,5 +1,12 @@
 // The timeline of notes, filtered and a page at a time.
-import { type NoteKind, summarizeRichText } from '@aqb/domain';
+import {
+  foldForSearch,
+  type NoteKind,
+  parseSearch,
+  type QuestionSnapshot,
+  summarizeRichText,
+  toPlainText,
+} from '@aqb/domain';
 
 import type { Reader } from '../core/reader';
 import { allOf, sql } from '../core/sql';
@@ -14,7 +21,7 @@ export interface NoteFilter {
   search?: string;
   /** A note must have all of them. */
   tagIds?: readonly number[];
-  /** Its notes in any workspace, since they stay behind when its bank moves. */
+  /** Its notes in any workspace, since they may stay behind when its bank moves. */
   questionId?: number;
 }
 
@@ -78,25 +85,51 @@ export interface NotedQuestion {
   summary: string;
 }
 
-/** The questions that a workspace's notes are linked to, deleted ones too, newest first. */
+const LINKS_AT_ONCE = 500;
+
+/**
+ * The questions that a workspace's notes are linked to, deleted ones too, newest first. The search looks at the
+ * snapshot, which is what the list shows, and at the question as it is now.
+ */
 export async function listNotedQuestions(
   db: Reader,
-  { workspaceId, search }: Pick<NoteFilter, 'workspaceId' | 'search'>,
+  { workspaceId, search = '' }: Pick<NoteFilter, 'workspaceId' | 'search'>,
   { after, limit }: { after?: NotedQuestion; limit: number },
 ): Promise<NotedQuestion[]> {
+  const { wanted, unwanted } = parseSearch(search);
   const matches = searchCondition(search);
-  const rows = await db.all<{ keptId: number; snapshot: string }>(sql`
-    SELECT coalesce(mergedIntoId, questionId) AS keptId, snapshot, max(noteLinks.updatedAt)
-    FROM noteLinks JOIN notes ON notes.id = noteId JOIN questions ON questions.id = questionId
-    WHERE ${allOf(
-      sql`noteLinks.deleted = 0 AND notes.deleted = 0 AND workspaceId = ${workspaceId}`,
-      after && sql`keptId < ${after.id}`,
-      matches &&
-        sql`EXISTS (SELECT 1 FROM questionSearch WHERE questionSearch.questionId = coalesce(mergedIntoId, noteLinks.questionId) AND ${matches})`,
-    )}
-    GROUP BY keptId ORDER BY keptId DESC LIMIT ${limit}`);
-  return rows.map(({ keptId: id, snapshot }) => ({
-    id,
-    summary: summarizeRichText(decodeSnapshot(snapshot)?.stem ?? ''),
-  }));
+  const questionMatches = matches
+    ? sql`EXISTS (SELECT 1 FROM questionSearch
+        WHERE questionSearch.questionId = coalesce(mergedIntoId, noteLinks.questionId) AND ${matches})`
+    : sql`TRUE`;
+  // A note's search text holds its snapshots, which rules most of them out before any is parsed.
+  const snapshotMayMatch = sql`EXISTS (SELECT 1 FROM noteSearch WHERE ${allOf(
+    sql`noteSearch.noteId = notes.id`,
+    ...wanted.map((term) => sql`instr(text, ${term})`),
+  )})`;
+  function snapshotMatches({ stem, options }: QuestionSnapshot): boolean {
+    const text = [stem, ...options].map((field) => foldForSearch(toPlainText(field))).join('\n');
+    return wanted.every((term) => text.includes(term)) && !unwanted.some((term) => text.includes(term));
+  }
+
+  const found: NotedQuestion[] = [];
+  let below = after?.id;
+  do {
+    const rows = await db.all<{ keptId: number; snapshot: string; isMatch: number }>(sql`
+      SELECT coalesce(mergedIntoId, questionId) AS keptId, snapshot, ${questionMatches} AS isMatch, max(noteLinks.updatedAt)
+      FROM noteLinks JOIN notes ON notes.id = noteId JOIN questions ON questions.id = questionId
+      WHERE ${allOf(
+        sql`noteLinks.deleted = 0 AND notes.deleted = 0 AND workspaceId = ${workspaceId}`,
+        below !== undefined && sql`keptId < ${below}`,
+        sql`(isMatch OR ${snapshotMayMatch})`,
+      )}
+      GROUP BY keptId ORDER BY keptId DESC LIMIT ${LINKS_AT_ONCE}`);
+    for (const { keptId: id, snapshot: stored, isMatch } of rows) {
+      const snapshot = decodeSnapshot(stored);
+      if (!isMatch && !(snapshot && snapshotMatches(snapshot))) continue;
+      if (found.push({ id, summary: summarizeRichText(snapshot?.stem ?? '') }) === limit) return found;
+    }
+    below = rows[LINKS_AT_ONCE - 1]?.keptId;
+  } while (below !== undefined);
+  return found;
 }

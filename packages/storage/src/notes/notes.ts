@@ -2,11 +2,13 @@
 import { type NoteKind, Refusal } from '@aqb/domain';
 
 import type { Reader } from '../core/reader';
-import { raw, type Sql, sql } from '../core/sql';
+import { allOf, listOf, raw, type Sql, sql } from '../core/sql';
 import type { Transaction } from '../core/transaction';
+import { adoptTags } from '../library/tag-changes';
 import { ensureTags, setTags } from '../library/tags';
 import { moveToTrash, openTrashEntry } from '../core/trash-entries';
 import { decodeBody, encodeBody } from '../codecs/note';
+import { requireWorkspace } from '../library/require-workspace';
 
 export const UNTITLED_NOTE = 'Untitled note';
 
@@ -75,10 +77,10 @@ export async function createNote(
   kind: NoteKind,
   uuid = tx.host.newUuid(),
 ): Promise<number> {
-  if (!(await tx.first(sql`SELECT 1 FROM workspaces WHERE id = ${workspaceId} AND deleted = 0`))) {
-    throw new Refusal('That workspace has been deleted.');
-  }
-  return tx.insertOne('notes', { uuid, workspaceId, kind, title: '', body: encodeBody('') });
+  await requireWorkspace(tx, workspaceId);
+  // A note is made by its first change, such as a link. Undoing that must not take what was written since.
+  const blank = { uuid, workspaceId, kind, title: '', body: encodeBody('') };
+  return tx.insertOne('notes', blank, { undoable: false });
 }
 
 /** The id of the note at an address, made now if this is the first thing saved to it. */
@@ -95,6 +97,13 @@ export async function tagNote(tx: Transaction, id: number, names: readonly strin
   await setTags(tx, 'noteTags', id, await ensureTags(tx, workspaceId, names));
 }
 
+/** They get that workspace's tags of the same names, and keep their links. */
+export async function moveNotes(tx: Transaction, ids: readonly number[], workspaceId: number): Promise<void> {
+  await requireWorkspace(tx, workspaceId);
+  const moved = await tx.update('notes', sql`id IN ${listOf(ids)} AND deleted = 0`, { workspaceId });
+  await adoptTags(tx, sql`noteId IN ${listOf(moved)}`, workspaceId, 'noteTags');
+}
+
 export async function deleteNote(tx: Transaction, id: number): Promise<void> {
   const name = await tx.value<string>(sql`
     SELECT coalesce(nullif(trim(title), ''), nullif(substr(summary, 1, 60), ''))
@@ -107,16 +116,35 @@ export async function deleteNote(tx: Transaction, id: number): Promise<void> {
   );
 }
 
-/** Removes a note that holds nothing and has no past, without a stop in Trash. */
-export async function discardNoteIfBlank(tx: Transaction, uuid: string): Promise<void> {
-  const unused = ['noteVersions', 'noteElements', 'noteTags', 'noteLinks']
-    .map((table) => `NOT EXISTS (SELECT 1 FROM ${table} WHERE noteId = notes.id AND deleted = 0)`)
-    .join(' AND ');
-  const blank = sql`uuid = ${uuid} AND title = '' AND body = ${encodeBody('')} AND ${raw(unused)}`;
-  // Another device may have seen it by now, so it leaves the same shell as a purge.
+/**
+ * Removes a note that holds nothing and has no past, without a stop in Trash, and says whether it did. The link to
+ * the question that it was started from counts as nothing.
+ */
+export async function discardNoteIfBlank(
+  tx: Transaction,
+  uuid: string,
+  startedFromId?: number,
+): Promise<boolean> {
+  const partsIn = (table: string) => raw(`SELECT 1 FROM ${table} WHERE noteId = notes.id AND deleted = 0`);
+  const blank = allOf(
+    sql`uuid = ${uuid} AND title = '' AND body = ${encodeBody('')}`,
+    ...['noteVersions', 'noteElements', 'noteTags'].map((table) => sql`NOT EXISTS (${partsIn(table)})`),
+    sql`NOT EXISTS (${partsIn('noteLinks')} AND questionId IS NOT ${startedFromId ?? null})`,
+  );
+  // Another device may have seen it by now, so it leaves the same tombstone as a purge.
   const [id] = await tx.update('notes', blank, { deleted: true });
-  if (id !== undefined) await tx.run(sql`UPDATE notes SET purged = 1 WHERE id = ${id}`);
+  if (id === undefined) return false;
+  await tx.update('noteLinks', sql`noteId = ${id}`, { deleted: true });
+  await tx.run(sql`UPDATE notes SET purged = 1 WHERE id = ${id}`);
+  return true;
 }
+
+/** The other side of a conflict: a copy's original, or else the note's newest conflicted copy. */
+export const findOtherVersion = (db: Reader, id: number) =>
+  db.first<Pick<Note, 'uuid' | 'kind'>>(sql`
+    SELECT uuid, kind FROM notes
+    WHERE deleted = 0 AND (conflictOfId = ${id} OR id = (SELECT conflictOfId FROM notes WHERE id = ${id}))
+    ORDER BY conflictOfId IS ${id}, id DESC LIMIT 1`);
 
 /** Says that the note was kept beside another, and can now stand alone. */
 export async function clearConflictMark(tx: Transaction, id: number): Promise<void> {

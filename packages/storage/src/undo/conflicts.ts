@@ -47,7 +47,12 @@ const CONFLICTS: Partial<Record<RecordKind, string>> = {
     SELECT 1 FROM tags, questions JOIN banks ON banks.id = questions.bankId
     WHERE tags.id = it.tagId AND questions.id = it.questionId AND tags.deleted = 0
       AND (questions.deleted OR banks.workspaceId = tags.workspaceId))`,
-  noteTags: `NOT it.deleted AND EXISTS (SELECT 1 FROM tags WHERE id = it.tagId AND deleted)`,
+  notes: `NOT it.deleted AND (EXISTS (SELECT 1 FROM workspaces WHERE id = it.workspaceId AND deleted) OR EXISTS (
+    SELECT 1 FROM noteTags AS link JOIN tags ON tags.id = link.tagId
+    WHERE link.noteId = it.id AND link.deleted = 0 AND tags.workspaceId <> it.workspaceId))`,
+  noteTags: `NOT it.deleted AND EXISTS (
+    SELECT 1 FROM tags JOIN notes ON notes.id = it.noteId
+    WHERE tags.id = it.tagId AND (tags.deleted OR tags.workspaceId <> notes.workspaceId))`,
 };
 
 const PLACING_FIELDS = ['deleted', 'workspaceId', 'bankId', 'folderId', 'parentId'];

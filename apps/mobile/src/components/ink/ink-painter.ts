@@ -24,7 +24,7 @@ import {
 } from '@shopify/react-native-skia';
 import { PixelRatio } from 'react-native';
 
-import type { Palette } from '../../theme';
+import { PALETTES, type Palette } from '../../theme';
 import { inkShade } from './ink-colors';
 
 /** In screen points, from the top of the page. */
@@ -32,6 +32,8 @@ export interface BandFrame {
   top: number;
   width: number;
   height: number;
+  /** In page units. Ink keeps its light theme's shades there. */
+  whiteAreas: readonly Bounds[];
 }
 
 /** Strokes waiting to be painted. With `area`, they replace what is there and touch nothing outside it. */
@@ -72,6 +74,13 @@ function paintStroke(canvas: SkCanvas, { tool, color, width, points }: Stroke, c
   // A browser's garbage collector does not see Skia's memory.
   for (const used of [builder, curve, paint]) used.dispose();
 }
+
+const rectOf = ({ left: x, top: y, right, bottom }: Bounds) => ({
+  x,
+  y,
+  width: right - x,
+  height: bottom - y,
+});
 
 function areaOfDifference(before: readonly Stroke[], after: readonly Stroke[]): Bounds | undefined {
   const [old, current] = [new Set(before), new Set(after)];
@@ -148,6 +157,20 @@ export class InkPainter {
     canvas.scale(this.scale, this.scale);
   }
 
+  private paint(canvas: SkCanvas, stroke: Stroke): void {
+    canvas.save();
+    for (const area of this.frame.whiteAreas) {
+      if (!boundsOverlap(area, boundsOfStroke(stroke))) continue;
+      canvas.save();
+      canvas.clipRect(rectOf(area), ClipOp.Intersect, false);
+      paintStroke(canvas, stroke, PALETTES.light);
+      canvas.restore();
+      canvas.clipRect(rectOf(area), ClipOp.Difference, false);
+    }
+    paintStroke(canvas, stroke, this.colors);
+    canvas.restore();
+  }
+
   private work(): void {
     clearTimeout(this.timer);
     const deadline = performance.now() + TURN_MS;
@@ -163,12 +186,11 @@ export class InkPainter {
     const { canvas } = this;
     canvas.save();
     if (job.area) {
-      const { left: x, top: y, right, bottom } = job.area;
-      canvas.clipRect({ x, y, width: right - x, height: bottom - y }, ClipOp.Intersect, false);
+      canvas.clipRect(rectOf(job.area), ClipOp.Intersect, false);
       if (job.done === 0) canvas.clear(Skia.Color('transparent'));
     }
     for (const stroke of job.strokes.slice(job.done)) {
-      paintStroke(canvas, stroke, this.colors);
+      this.paint(canvas, stroke);
       job.done++;
       if (performance.now() > deadline) break;
     }
@@ -184,7 +206,7 @@ export class InkPainter {
     if (this.bitmap) canvas.drawImage(this.bitmap, 0, 0);
     canvas.restore();
     this.enterPage(canvas);
-    if (this.live) paintStroke(canvas, this.live, this.colors);
+    if (this.live) this.paint(canvas, this.live);
     this.show(recorder.finishRecordingAsPicture());
     recorder.dispose();
   }

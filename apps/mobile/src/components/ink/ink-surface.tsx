@@ -1,9 +1,10 @@
 // Takes a canvas's touches, and draws the bands of it that are near the screen.
-import { PAGE_WIDTH, type Stroke } from '@aqb/domain';
+import { PAGE_WIDTH, type Bounds, type Stroke } from '@aqb/domain';
 import { useLayoutEffect, useMemo, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { GestureDetector } from 'react-native-gesture-handler';
 
+import { usePalette } from '../../theme';
 import { InkBand } from './ink-band';
 import { InkTracer, type InkHandlers, type InkTool, type Trace } from './ink-tracer';
 
@@ -19,6 +20,8 @@ export interface InkProps extends InkHandlers {
   tool?: InkTool;
   /** The part of a long page that is near the screen, in page units. Only that part is drawn. */
   near?: { top: number; bottom: number };
+  /** Where the ink lies on white even in the dark, as on an image, and so keeps its light shades. */
+  whiteAreas?: readonly Bounds[];
 }
 
 export function InkSurface({
@@ -26,6 +29,7 @@ export function InkSurface({
   height,
   tool,
   near,
+  whiteAreas = [],
   width,
   ...handlers
 }: InkProps & { width: number }) {
@@ -40,6 +44,10 @@ export function InkSurface({
     () => (erased ? strokes.filter((each) => !erased.has(each)) : strokes),
     [strokes, erased],
   );
+
+  // By value, since new areas have the whole page painted again.
+  const whiteKey = JSON.stringify(usePalette().scheme === 'dark' ? whiteAreas : []);
+  const white = useMemo(() => JSON.parse(whiteKey) as Bounds[], [whiteKey]);
 
   const bands = Array.from({ length: Math.ceil(height / BAND_HEIGHT) }, (_, index) => index * BAND_HEIGHT)
     .filter((top) => !near || (top < near.bottom && top + BAND_HEIGHT > near.top))
@@ -56,7 +64,15 @@ export function InkSurface({
         style={[StyleSheet.absoluteFill, canDraw ? styles.touchable : styles.untouchable]}
       >
         {bands.map(({ top, bottom }) => (
-          <InkBand key={top} top={top} width={width} height={bottom - top} strokes={shown} live={live} />
+          <InkBand
+            key={top}
+            top={top}
+            width={width}
+            height={bottom - top}
+            strokes={shown}
+            live={live}
+            whiteAreas={white}
+          />
         ))}
       </View>
     </GestureDetector>

@@ -1,6 +1,6 @@
 // A question's notes, with the ways to start one and to link one. They open over the current screen.
 import type { NoteKind } from '@aqb/domain';
-import { createLinkedNote, linkNote, listNotes, readNote, type NoteSummary } from '@aqb/storage';
+import { linkNote, listNotes, type NoteSummary } from '@aqb/storage';
 import { useState } from 'react';
 
 import { useAction } from '../../hooks/use-action';
@@ -8,6 +8,7 @@ import { useAppNavigation } from '../../hooks/use-app-navigation';
 import { useLiveQuery } from '../../hooks/use-live-query';
 import { useTags } from '../../hooks/use-tags';
 import { noteKey } from '../../routes/note-key';
+import { startLinkedNote } from '../../stores/notes/open-note';
 import { runChange } from '../../workflows/actions';
 import { useWorkspace } from '../../stores/workspaces';
 import { Chip } from '../kit/chip';
@@ -27,9 +28,7 @@ export function QuestionNotes({ questionId }: { questionId: number }) {
 
   const start = (kind: NoteKind) =>
     run(async (database) => {
-      const note = await database.write(async (tx) =>
-        readNote(tx, await createLinkedNote(tx, questionId, kind)),
-      );
+      const note = await startLinkedNote(database, questionId, kind);
       if (note) navigation.push('Note', { note: noteKey(note) });
     });
   const link = ({ id }: NoteSummary) => {

@@ -1,10 +1,11 @@
 // Narrows the timeline by words, tags and linked question.
-import { toggled } from '@aqb/domain';
-import { listNotedQuestions, listTagsOfNotes, type NotedQuestion } from '@aqb/storage';
+import { tagKey, toggled } from '@aqb/domain';
+import { listNotedQuestions, listTagsOfNotes, type NotedQuestion, type Tag } from '@aqb/storage';
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { Chip, ChipRow, Empty, SearchField } from '../../components/kit';
+import { Card, CheckMark, Chip, ChipRow, Empty, Row, SearchField, Text } from '../../components/kit';
+import { SearchSheet } from '../../components/notes/search-sheet';
 import { TagChips } from '../../components/tags/tag-chips';
 import { useLiveQuery } from '../../hooks/use-live-query';
 import { useWorkspace } from '../../stores/workspaces';
@@ -19,6 +20,9 @@ export interface NoteFilters {
 
 export const NO_FILTERS: NoteFilters = { search: '', tagIds: [] };
 
+/** The row is drawn again at each key of a search. The other tags are in a sheet. */
+const MOST_CHIPS = 15;
+
 interface NoteFilterBarProps {
   filters: NoteFilters;
   onChange: (filters: NoteFilters) => void;
@@ -27,9 +31,14 @@ interface NoteFilterBarProps {
 export function NoteFilterBar({ filters, onChange }: NoteFilterBarProps) {
   const { search, tagIds, question } = filters;
   const workspaceId = useWorkspace().id;
-  const tags = useLiveQuery((db) => listTagsOfNotes(db, workspaceId), [workspaceId]).data;
-  const [choosing, setChoosing] = useState(false);
+  const tags = useLiveQuery((db) => listTagsOfNotes(db, workspaceId), [workspaceId]).data ?? [];
+  const [choosing, setChoosing] = useState<'question' | 'tags'>();
   const change = (part: Partial<NoteFilters>) => onChange({ ...filters, ...part });
+  const toggleTag = ({ id }: Tag) => change({ tagIds: toggled(tagIds, id) });
+  const chips = [
+    ...tags.slice(MOST_CHIPS).filter(({ id }) => tagIds.includes(id)),
+    ...tags.slice(0, MOST_CHIPS),
+  ];
 
   return (
     <>
@@ -52,16 +61,36 @@ export function NoteFilterBar({ filters, onChange }: NoteFilterBarProps) {
             trailingIcon="chevronDown"
             label="Question"
             spokenLabel="Filter by question"
-            onPress={() => setChoosing(true)}
+            onPress={() => setChoosing('question')}
           />
         )}
-        <TagChips
-          tags={tags}
-          chosenIds={tagIds}
-          onPress={({ id }) => change({ tagIds: toggled(tagIds, id) })}
-        />
+        <TagChips tags={chips} chosenIds={tagIds} onPress={toggleTag} />
+        {tags.length > MOST_CHIPS && (
+          <Chip icon="tag" label="All tags" count={tags.length} onPress={() => setChoosing('tags')} />
+        )}
       </ChipRow>
-      {choosing && (
+      {choosing === 'tags' && (
+        <SearchSheet<Tag>
+          title="Filter by tag"
+          searchLabel="Search tags"
+          query={async (_db, words, { after, limit }) => {
+            const found = tags.filter(({ name }) => tagKey(name).includes(tagKey(words)));
+            const start = found.findIndex(({ id }) => id === after?.id) + 1;
+            return found.slice(start, start + limit);
+          }}
+          renderItem={(tag) => (
+            <Card checked={tagIds.includes(tag.id)} onPress={() => toggleTag(tag)}>
+              <Row>
+                <CheckMark checked={tagIds.includes(tag.id)} />
+                <Text>{tag.name}</Text>
+              </Row>
+            </Card>
+          )}
+          empty={<Empty icon="tag" title="No tags" message="Choose “Tags” in a note to add some." />}
+          onClose={() => setChoosing(undefined)}
+        />
+      )}
+      {choosing === 'question' && (
         <QuestionChooser<NotedQuestion>
           title="Filter by question"
           query={(db, words, page) => listNotedQuestions(db, { workspaceId, search: words }, page)}
@@ -74,7 +103,7 @@ export function NoteFilterBar({ filters, onChange }: NoteFilterBarProps) {
             />
           }
           onChoose={(chosen) => change({ question: chosen })}
-          onClose={() => setChoosing(false)}
+          onClose={() => setChoosing(undefined)}
         />
       )}
     </>

@@ -1,10 +1,21 @@
 // What both kinds of note have around them: the header, whether they are saved, and their menu.
-import { clearConflictMark, deleteNote } from '@aqb/storage';
+import {
+  clearConflictMark,
+  deleteNote,
+  findOtherVersion,
+  moveNotes,
+  UNTITLED_NOTE,
+  type WorkspaceSummary,
+} from '@aqb/storage';
 import { useState, type ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { ActionMenu, Banner, Column, Screen } from '../../components/kit';
 import { NOTE_KINDS } from '../../components/notes/note-row';
+import { WorkspaceChoice } from '../../components/places/workspace-choice';
+import { useAppNavigation } from '../../hooks/use-app-navigation';
+import { useLiveQuery } from '../../hooks/use-live-query';
+import { noteKey } from '../../routes/note-key';
 import { runChange } from '../../workflows/actions';
 import type { OpenNote, OpenNoteState } from '../../stores/notes/open-note';
 import { describeError } from '../../stores/toasts';
@@ -20,6 +31,8 @@ export interface NoteViewProps {
 interface NoteFrameProps extends NoteViewProps {
   action?: ReactNode;
   footer?: ReactNode;
+  /** Given while a clip is being recorded. */
+  stopRecording?: () => Promise<void>;
   children: ReactNode;
 }
 
@@ -30,14 +43,24 @@ function statusOf({ stored, readOnly, unsaved, saveError }: OpenNoteState): stri
   return stored ? 'Saved' : 'New';
 }
 
-export function NoteFrame({ note, state, onClose, action, footer, children }: NoteFrameProps) {
+export function NoteFrame({ note, state, onClose, action, footer, stopRecording, children }: NoteFrameProps) {
   const { address, stored, readOnly, saveError } = state;
-  const [showsVersions, setShowsVersions] = useState(false);
+  const [sheet, setSheet] = useState<'versions' | 'move'>();
+  const navigation = useAppNavigation();
+  const noteId = stored?.id;
+  const other = useLiveQuery(async (db) => (noteId ? findOtherVersion(db, noteId) : null), [noteId]).data;
+  const openOther = other ? () => navigation.push('Note', { note: noteKey(other) }) : undefined;
 
   async function remove() {
+    await stopRecording?.();
     await note.save();
     if (await runChange({ code: 'noteDeleted' }, async (tx) => deleteNote(tx, await note.idIn(tx))))
       onClose();
+  }
+  async function moveTo({ id, name }: WorkspaceSummary) {
+    await note.save();
+    const label = { code: 'noteMoved', to: name } as const;
+    if (await runChange(label, async (tx) => moveNotes(tx, [await note.idIn(tx)], id))) onClose();
   }
   const keep = () =>
     runChange({ code: 'noteCopyKept' }, async (tx) => clearConflictMark(tx, await note.idIn(tx)));
@@ -50,9 +73,18 @@ export function NoteFrame({ note, state, onClose, action, footer, children }: No
           label: 'Versions',
           icon: 'history',
           disabled: !stored,
-          onPress: () => setShowsVersions(true),
+          onPress: () => setSheet('versions'),
         },
-        { label: 'Delete note', icon: 'trash', destructive: true, disabled: !stored, onPress: remove },
+        !!openOther &&
+          !!stored?.conflicted && { label: 'Open the original', icon: 'note', onPress: openOther },
+        { label: 'Move to workspace', icon: 'workspace', disabled: !stored, onPress: () => setSheet('move') },
+        {
+          label: 'Delete note',
+          icon: 'trash',
+          destructive: true,
+          disabled: !stored && !stopRecording,
+          onPress: remove,
+        },
       ]}
     />
   );
@@ -60,7 +92,7 @@ export function NoteFrame({ note, state, onClose, action, footer, children }: No
   return (
     <Screen
       title={NOTE_KINDS[address.kind].label}
-      subtitle={statusOf(state)}
+      subtitle={stopRecording && !saveError ? 'Recording…' : statusOf(state)}
       actions={
         <>
           {action}
@@ -69,7 +101,7 @@ export function NoteFrame({ note, state, onClose, action, footer, children }: No
       }
       footer={!readOnly && footer}
     >
-      {(readOnly || !!saveError || stored?.conflicted) && (
+      {(readOnly || !!saveError || stored?.conflicted || openOther) && (
         <Column style={styles.notices}>
           {readOnly && (
             <Banner
@@ -94,15 +126,32 @@ export function NoteFrame({ note, state, onClose, action, footer, children }: No
               action={{ label: 'Keep', onPress: keep }}
             />
           )}
+          {openOther && !stored?.conflicted && (
+            <Banner
+              tone="partial"
+              title="This note has a conflicted copy"
+              message="It was edited in two places. The copy holds the other version."
+              action={{ label: 'Open copy', onPress: openOther }}
+            />
+          )}
         </Column>
       )}
       {children}
-      {showsVersions && stored && (
+      {sheet === 'versions' && stored && (
         <NoteVersionsSheet
           note={note}
           noteId={stored.id}
           readOnly={readOnly}
-          onClose={() => setShowsVersions(false)}
+          onClose={() => setSheet(undefined)}
+        />
+      )}
+      {sheet === 'move' && stored && (
+        <WorkspaceChoice
+          subject={stored.title.trim() || UNTITLED_NOTE}
+          fromId={stored.workspaceId}
+          footnote="Its tags go with it, and it stays linked to its questions."
+          onChoose={moveTo}
+          onClose={() => setSheet(undefined)}
         />
       )}
     </Screen>

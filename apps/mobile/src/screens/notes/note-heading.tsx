@@ -9,7 +9,7 @@ import { GROWING, releaseToolbar } from '../../components/rich-text';
 import { TagField, type TagFieldHandle } from '../../components/tags/tag-field';
 import { useLiveQuery } from '../../hooks/use-live-query';
 import { useTags } from '../../hooks/use-tags';
-import { runAction, runChange } from '../../workflows/actions';
+import { runChange } from '../../workflows/actions';
 import type { OpenNote } from '../../stores/notes/open-note';
 import { textStyles, themedStyles, TOUCH_TARGET, usePalette } from '../../theme';
 import { LinkedQuestion } from './linked-question';
@@ -104,17 +104,16 @@ function NoteTagsSheet({
 }) {
   const field = useRef<TagFieldHandle>(null);
   const [names, setNames] = useState(initial);
-  const change = (chosen: string[]) => {
-    setNames(chosen);
-    void runAction((database) => database.write(async (tx) => tagNote(tx, await note.idIn(tx), chosen)));
-  };
+  // One change on closing, so that its Undo takes back all that was done in the sheet.
   const close = () => {
-    field.current?.finish();
+    const chosen = field.current?.finish() ?? names;
     onClose();
+    if (chosen.join('\n') === initial.join('\n')) return;
+    void runChange({ code: 'noteTagged' }, async (tx) => tagNote(tx, await note.idIn(tx), chosen));
   };
   return (
     <Sheet title="Tag this note" onClose={close} footer={<Button label="Done" onPress={close} />}>
-      <TagField ref={field} value={names} onChange={change} />
+      <TagField ref={field} value={names} onChange={setNames} />
     </Sheet>
   );
 }

@@ -2,11 +2,13 @@
 import {
   applyPaperEdits,
   sameNoteText,
+  type NoteKind,
   type NoteText,
   type PaperEdit,
   type PaperElements,
 } from '@aqb/domain';
 import {
+  createLinkedNote,
   discardNoteIfBlank,
   editPaper,
   ensureNote,
@@ -46,12 +48,28 @@ const LONGEST_REST_MS = 1_000;
 /** By UUID. A note stays here until it is saved, so that reopening it after a failure shows what was typed. */
 const openNotes = new Map<string, OpenNote>();
 
+/** By UUID, the question that each new note was started from, until the note is first closed. */
+const startedFrom = new Map<string, number>();
+
+/** Makes a note that is linked to a question. If it is closed with nothing added, it is discarded. */
+export async function startLinkedNote(
+  database: Database,
+  questionId: number,
+  kind: NoteKind,
+): Promise<Note | null> {
+  const note = await database.write(async (tx) => readNote(tx, await createLinkedNote(tx, questionId, kind)));
+  if (note) startedFrom.set(note.uuid, questionId);
+  return note;
+}
+
 export class OpenNote {
   readonly state;
   /** The text as it was last read or saved. */
   private base = NO_TEXT;
   /** For each element, the difference between what is stored and what is shown. */
   private readonly waitingEdits = new Map<string, PaperEdit>();
+  /** Writes that `saveAlso` was given, and that have yet to succeed. */
+  private readonly waitingWrites: (() => Promise<void>)[] = [];
   private readonly ownWrites = new WeakSet<ReadonlySet<string>>();
   private unsubscribe: (() => void) | undefined;
   private holders = 0;
@@ -110,6 +128,13 @@ export class OpenNote {
     void this.save();
   }
 
+  /** Makes a write of the caller's, such as a recorded clip, part of the note's saving: its status and its retry. */
+  saveAlso(write: () => Promise<void>): Promise<void> {
+    this.waitingWrites.push(write);
+    this.state.setState({ unsaved: true });
+    return this.save();
+  }
+
   /** Its id, for a command. A new note is stored now. */
   idIn(tx: Transaction): Promise<number> {
     return ensureNote(tx, this.state.getState().address);
@@ -152,14 +177,18 @@ export class OpenNote {
   }
 
   private differsFromStored(): boolean {
-    return this.waitingEdits.size > 0 || !sameNoteText(this.state.getState().text, this.base);
+    return (
+      this.waitingEdits.size + this.waitingWrites.length > 0 ||
+      !sameNoteText(this.state.getState().text, this.base)
+    );
   }
 
   private async writeAll(): Promise<void> {
     try {
       while (this.differsFromStored()) {
         const startedAt = performance.now();
-        await this.write();
+        const [extra] = this.waitingWrites;
+        await (extra ? extra().then(() => this.waitingWrites.shift()) : this.write());
         this.state.setState({ unsaved: this.differsFromStored(), saveError: undefined });
         const rest = Math.min(LONGEST_REST_MS, REST_FACTOR * (performance.now() - startedAt));
         await new Promise((resume) => setTimeout(resume, rest));
@@ -209,7 +238,18 @@ export class OpenNote {
     this.unsubscribe();
     this.unsubscribe = undefined;
     openNotes.delete(address.uuid);
-    if (this.isNew && stored)
-      this.database.write((tx) => discardNoteIfBlank(tx, address.uuid)).catch(showError);
+    if (stored && (this.isNew || startedFrom.has(address.uuid)))
+      this.discardIfBlank(address).catch(showError);
+  }
+
+  private async discardIfBlank({ uuid, kind }: NoteAddress): Promise<void> {
+    const questionId = startedFrom.get(uuid);
+    startedFrom.delete(uuid);
+    const discarded = await this.database.write((tx) => discardNoteIfBlank(tx, uuid, questionId));
+    if (!discarded || questionId === undefined) return;
+    // The copy of the question may be all that the learner wanted.
+    const keep = () =>
+      void this.database.write((tx) => createLinkedNote(tx, questionId, kind)).catch(showError);
+    showToast('The note held only the question, so it was not kept.', { label: 'Keep it', onPress: keep });
   }
 }

@@ -1,42 +1,55 @@
 // What can be done to a bank as a whole, from its card or from its own screen.
 import { counted, LIMITS } from '@aqb/domain';
-import { type Bank, deleteBank, duplicateBank, mergeBank, moveBank, readBank } from '@aqb/storage';
+import {
+  type Bank,
+  deleteBank,
+  duplicateBank,
+  listNoteIdsOfBank,
+  mergeBank,
+  moveBank,
+  moveNotes,
+  readBank,
+  type WorkspaceSummary,
+} from '@aqb/storage';
+import { useState } from 'react';
 
-import { ListRow, type MenuAction, RowGroup, Sheet, Text } from '../../../components/kit';
+import { type MenuAction, RowGroup, SwitchRow } from '../../../components/kit';
+import { WorkspaceChoice } from '../../../components/places/workspace-choice';
+import { useLiveQuery } from '../../../hooks/use-live-query';
 import { runChange } from '../../../workflows/actions';
 import { askToConfirm } from '../../../stores/dialogs';
 import { showToast } from '../../../stores/toasts';
-import { useWorkspaces } from '../../../stores/workspaces';
 import { PlaceChange } from '../place-change';
 import type { OpenSheet } from '../use-sheet';
 import { BankForm } from './bank-form';
 
-function WorkspaceChoice({ bank, onClose }: { bank: Bank; onClose: () => void }) {
-  const others = useWorkspaces((state) => state.workspaces).filter(({ id }) => id !== bank.workspaceId);
-  const moveTo = (id: number, name: string) => {
-    onClose();
-    void runChange({ code: 'bankMoved', name: bank.name, to: name }, (tx) => moveBank(tx, bank.id, id));
-  };
+function BankMove({ bank, onClose }: { bank: Bank; onClose: () => void }) {
+  const { data: noteIds = [] } = useLiveQuery((db) => listNoteIdsOfBank(db, bank.id), [bank.id]);
+  const [withNotes, setWithNotes] = useState(true);
+  const moveTo = ({ id, name }: WorkspaceSummary) =>
+    runChange({ code: 'bankMoved', name: bank.name, to: name }, async (tx) => {
+      await moveBank(tx, bank.id, id);
+      if (withNotes) await moveNotes(tx, noteIds, id);
+    });
   return (
-    <Sheet title="Move to workspace" subtitle={bank.name} onClose={onClose}>
-      {others.length === 0 ? (
-        <Text color="secondary">
-          This is your only workspace. Create another from the top of the Library.
-        </Text>
-      ) : (
-        <RowGroup footnote="Its folders, tags and attempts go with it. Notes stay here.">
-          {others.map(({ id, name, bankCount }) => (
-            <ListRow
-              key={id}
-              icon="workspace"
-              title={name}
-              subtitle={counted(bankCount, 'bank')}
-              onPress={() => moveTo(id, name)}
-            />
-          ))}
+    <WorkspaceChoice
+      subject={bank.name}
+      fromId={bank.workspaceId}
+      footnote="Its folders, tags, attempts and unfinished practice go with it."
+      onChoose={moveTo}
+      onClose={onClose}
+    >
+      {noteIds.length > 0 && (
+        <RowGroup>
+          <SwitchRow
+            icon="note"
+            title={`Move its ${counted(noteIds.length, 'linked note')} too`}
+            value={withNotes}
+            onChange={setWithNotes}
+          />
         </RowGroup>
       )}
-    </Sheet>
+    </WorkspaceChoice>
   );
 }
 
@@ -82,7 +95,7 @@ export function bankActions(bank: Bank, openSheet: OpenSheet): MenuAction[] {
     {
       label: 'Move to workspace',
       icon: 'workspace',
-      onPress: () => openSheet((close) => <WorkspaceChoice bank={bank} onClose={close} />),
+      onPress: () => openSheet((close) => <BankMove bank={bank} onClose={close} />),
     },
     { label: 'Delete bank', icon: 'trash', destructive: true, onPress: remove },
   ];

@@ -24,6 +24,8 @@ interface MovableFrameProps {
   /** Screen points to a page unit. */
   scale: number;
   selected: boolean;
+  /** Touches pass through it to the ink. */
+  untouchable: boolean;
   /** A tap on it while it is selected. */
   onTap: () => void;
   onChange: (element: FramedElement) => void;
@@ -36,6 +38,7 @@ export function MovableFrame({
   element,
   scale,
   selected,
+  untouchable,
   onTap,
   onChange,
   onMeasure,
@@ -63,7 +66,7 @@ export function MovableFrame({
           setShownHeight(layout.height);
           onMeasure(layout.height / scale);
         }}
-        style={[frame, { minHeight: height * scale }]}
+        style={[frame, { minHeight: height * scale }, untouchable && styles.untouchable]}
       >
         {children}
       </View>
@@ -90,6 +93,7 @@ export function MovableFrame({
 
 const useStyles = themedStyles((colors) => ({
   frame: { position: 'absolute' },
+  untouchable: { pointerEvents: 'none' },
   raised: { zIndex: 1 },
   outline: { flex: 1, borderWidth: 1.5, borderColor: colors.accent, borderRadius: radius.small },
   corner: { position: 'absolute', right: -TOUCH_TARGET / 2, bottom: -TOUCH_TARGET / 2 },

@@ -1,6 +1,5 @@
 // One text box, image, tape or voice clip on the page. A tap selects it, and peeks, plays or edits.
-import type { Bounds, FramedElement, MediaId } from '@aqb/domain';
-import { useState } from 'react';
+import { boundsOfFrame, boundsOverlap, type Bounds, type FramedElement, type MediaId } from '@aqb/domain';
 import { Image, StyleSheet, Text as PlainText, TextInput, View } from 'react-native';
 
 import { Badge, Tappable } from '../../../components/kit';
@@ -32,6 +31,12 @@ interface PaperItemProps {
   onSelect: (selection: Selection) => void;
   onMeasure: (height: number) => void;
   editor: PageEditor;
+  /** Tape is lifted, or a clip is playing. */
+  active: boolean;
+  onActive: (active: boolean) => void;
+  /** The page's images, which stay white in the dark. */
+  whiteAreas: readonly Bounds[];
+  untouchable: boolean;
 }
 
 export function PaperItem({
@@ -43,14 +48,16 @@ export function PaperItem({
   onSelect,
   onMeasure,
   editor,
+  active,
+  onActive,
+  whiteAreas,
+  untouchable,
 }: PaperItemProps) {
   const styles = useStyles();
   const colors = usePalette();
-  /** Tape is lifted, or a clip is playing. */
-  const [active, setActive] = useState(false);
   const tap = () => {
     onSelect({ uuid, typing: element.type === 'text' && !!selection });
-    setActive(!active);
+    onActive(!active);
   };
 
   const target = [styles.fill, reachingOut(margins, scale)];
@@ -59,6 +66,9 @@ export function PaperItem({
     switch (element.type) {
       case 'text': {
         const [fontSize, lineHeight, padding] = [TEXT.size * scale, TEXT.line * scale, TEXT.padding * scale];
+        const meetsImage = whiteAreas.some((area) => boundsOverlap(area, boundsOfFrame(element)));
+        // White lettering would vanish there, so its lines get the page's own colour behind them.
+        const backing = colors.scheme === 'dark' && meetsImage && styles.backed;
         const type = [
           styles.words,
           { fontSize, lineHeight, padding, color: inkShade(colors, element.color) },
@@ -71,7 +81,7 @@ export function PaperItem({
                 allowFontScaling={false}
                 style={[type, !element.text && styles.prompt, selection?.typing && styles.unseen]}
               >
-                {`${element.text || PROMPT}\u200b`}
+                <PlainText style={backing}>{`${element.text || PROMPT}\u200b`}</PlainText>
               </PlainText>
             </Tappable>
             {selection?.typing && (
@@ -86,7 +96,7 @@ export function PaperItem({
                 keyboardAppearance={colors.scheme}
                 value={element.text}
                 onChangeText={(text) => editor.replace(uuid, { ...element, text }, true)}
-                style={[StyleSheet.absoluteFill, type, styles.field]}
+                style={[StyleSheet.absoluteFill, type, styles.field, backing]}
               />
             )}
           </>
@@ -114,7 +124,7 @@ export function PaperItem({
             scale={scale}
             playing={active}
             onPress={tap}
-            onEnd={() => setActive(false)}
+            onEnd={() => onActive(false)}
           />
         );
     }
@@ -125,6 +135,7 @@ export function PaperItem({
       element={element}
       scale={scale}
       selected={!!selection && !selection.typing}
+      untouchable={untouchable}
       onTap={tap}
       onChange={(changed) => editor.replace(uuid, changed)}
       onMeasure={onMeasure}
@@ -145,6 +156,7 @@ const useStyles = themedStyles((colors) => ({
   fill: { flexGrow: 1 },
   words: { fontFamily: fonts.regular },
   prompt: { color: colors.secondary },
+  backed: { backgroundColor: colors.card },
   unseen: { opacity: 0 },
   field: {
     textAlignVertical: 'top',

@@ -1,10 +1,12 @@
 // A paper note: one scrolling page, with its tools.
 import { detectShape, frameForNew, tapeAlong, type Stroke } from '@aqb/domain';
+import { finishClip } from '@aqb/storage';
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { Button, IconButton, ScrollBody } from '../../../components/kit';
 import { AddImageMenu } from '../../../components/images';
+import { getDatabase } from '../../../stores/database';
 import { NoteFrame, type NoteViewProps } from '../note-frame';
 import { NoteHeading } from '../note-heading';
 import type { Selection } from './paper-item';
@@ -18,7 +20,6 @@ import { clipLength } from './voice-clip';
 
 /** In page units. */
 const TEXT_BOX = { width: 700, height: 125 };
-const VOICE_CLIP = { width: 330, height: 125 };
 const IMAGE_SIDE = 600;
 
 export function PaperNote(props: NoteViewProps) {
@@ -38,13 +39,17 @@ export function PaperNote(props: NoteViewProps) {
     reveal(frame.y);
     return frame;
   }
-  const voice = useVoiceRecorder(note, (mediaId, durationSec) =>
-    editor.add({ type: 'voice', mediaId, durationSec, ...place(VOICE_CLIP) }),
-  );
+  const voice = useVoiceRecorder(note, async (clip) => {
+    const added = await finishClip(getDatabase(), clip, topInView(), shownHeights);
+    if (added?.after?.type !== 'voice') return;
+    editor.remember([added]);
+    reveal(added.after.y);
+  });
 
   function select(next: Selection | undefined) {
     const leftEmpty = selected?.type === 'text' && selected.text === '' && next?.uuid !== selection?.uuid;
     if (selection && leftEmpty) editor.replace(selection.uuid, null, true);
+    editor.endTyping();
     setSelection(tool === 'select' && !readOnly ? next : undefined);
   }
   function draw(stroke: Stroke) {
@@ -129,7 +134,12 @@ export function PaperNote(props: NoteViewProps) {
   );
 
   return (
-    <NoteFrame {...props} action={history} footer={footer}>
+    <NoteFrame
+      {...props}
+      action={history}
+      footer={footer}
+      stopRecording={voice.seconds === undefined ? undefined : voice.stop}
+    >
       <ScrollBody ref={scroller} onScroll={onScroll}>
         <NoteHeading note={note} state={state} />
         <View testID="page" onLayout={onPageLayout} style={styles.page}>

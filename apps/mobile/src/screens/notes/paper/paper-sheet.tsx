@@ -1,9 +1,14 @@
 // The page itself, in layers: images and text, then ink, then tape, then voice clips.
 import {
+  boundsOfFrame,
+  holdsPoint,
   inStackingOrder,
   pageHeight,
   tapMargins,
+  tapOf,
+  toggled,
   type FramedElement,
+  type PaperElement,
   type PaperElements,
   type Stroke,
 } from '@aqb/domain';
@@ -36,6 +41,7 @@ export function PaperSheet({
   selection,
   onSelect,
   onMeasure,
+  onDraw,
   ...ink
 }: PaperSheetProps) {
   const colors = usePalette();
@@ -45,12 +51,27 @@ export function PaperSheet({
     () => stacked.map(([, element]) => element).filter((each) => each.type === 'stroke'),
     [stacked],
   );
+  const images = useMemo(
+    () => stacked.flatMap(([, element]) => (element.type === 'image' ? boundsOfFrame(element) : [])),
+    [stacked],
+  );
+  /** Tape that is lifted, and clips that are playing. */
+  const [activeIds, setActiveIds] = useState<string[]>([]);
   const height = useMemo(() => pageHeight(elements, reach), [elements, reach]);
 
   const erase = (gone: Stroke[]) =>
     editor.remove(
       stacked.filter(([, each]) => each.type === 'stroke' && gone.includes(each)).map(([uuid]) => uuid),
     );
+  // The ink gets every touch while a tool is in use, so a tap on tape or a clip arrives as a dot.
+  function draw(stroke: Stroke) {
+    const tap = tapOf(stroke.points);
+    const isTapped = (each: PaperElement) =>
+      tap && (each.type === 'tape' || each.type === 'voice') && holdsPoint(boundsOfFrame(each), tap);
+    const [uuid] = stacked.filter(([, each]) => isTapped(each)).at(-1) ?? [];
+    if (uuid) setActiveIds(toggled(activeIds, uuid));
+    else onDraw(stroke);
+  }
   // While a tool is in use, the paper right beside an element is for drawing on.
   const target = ink.tool ? 0 : TOUCH_TARGET / scale;
   function layer(type: FramedElement['type']) {
@@ -65,11 +86,17 @@ export function PaperSheet({
         margins={tapMargins(element, target, frames)}
         selection={selection?.uuid === uuid ? selection : undefined}
         onSelect={onSelect}
+        active={activeIds.includes(uuid)}
+        onActive={(active) =>
+          setActiveIds((ids) => (ids.includes(uuid) === active ? ids : toggled(ids, uuid)))
+        }
+        whiteAreas={images}
         onMeasure={(shown) => {
           onMeasure(uuid, shown);
           setReach((lowest) => Math.max(lowest, element.y + shown));
         }}
         editor={editor}
+        untouchable={!!ink.tool}
       />
     ));
   }
@@ -93,7 +120,15 @@ export function PaperSheet({
       )}
       {layer('image')}
       {layer('text')}
-      <InkCanvas {...ink} label="Ink" strokes={strokes} height={height} onErase={erase} />
+      <InkCanvas
+        {...ink}
+        label="Ink"
+        strokes={strokes}
+        height={height}
+        whiteAreas={images}
+        onDraw={draw}
+        onErase={erase}
+      />
       {layer('tape')}
       {layer('voice')}
     </View>

@@ -1,6 +1,6 @@
 // Changes a paper note's elements, with undo and redo for as long as it is open.
-import { nextOrder, reversedEdits, type PaperEdit, type PaperElement } from '@aqb/domain';
-import { useState } from 'react';
+import { nextOrder, reversedEdits, withUndoStep, type PaperEdit, type PaperElement } from '@aqb/domain';
+import { useRef, useState } from 'react';
 
 import { getDatabase } from '../../../stores/database';
 import type { OpenNote } from '../../../stores/notes/open-note';
@@ -8,12 +8,12 @@ import type { OpenNote } from '../../../stores/notes/open-note';
 type Unstacked<Element> = Element extends unknown ? Omit<Element, 'order'> : never;
 type History = Record<'done' | 'undone', PaperEdit[][]>;
 
-const UNDO_DEPTH = 200;
-
 export type PageEditor = ReturnType<typeof usePageEditor>;
 
 export function usePageEditor(note: OpenNote) {
   const [{ done, undone }, setHistory] = useState<History>({ done: [], undone: [] });
+  /** The last step is typing in a text box that has not been left since, so more typing may join it. */
+  const typingGoesOn = useRef(false);
   const elements = () => note.state.getState().elements;
   const editOf = (uuid: string, after: PaperElement | null) => ({
     uuid,
@@ -21,36 +21,38 @@ export function usePageEditor(note: OpenNote) {
     after,
   });
 
-  /** With `joins`, a change to the element that was changed last is undone together with that one. */
-  function apply(edits: PaperEdit[], joins = false) {
-    note.editPage(edits);
-    setHistory((history) => {
-      const [edit] = edits;
-      const [last, another] = history.done.at(-1) ?? [];
-      if (!joins || !edit || another || last?.uuid !== edit.uuid) {
-        return { done: [...history.done.slice(1 - UNDO_DEPTH), edits], undone: [] };
-      }
-      const joined = last.before || edit.after ? [[{ ...last, after: edit.after }]] : [];
-      return { done: [...history.done.slice(0, -1), ...joined], undone: [] };
-    });
+  function remember(edits: PaperEdit[], typing = false) {
+    const joins = typing && typingGoesOn.current;
+    typingGoesOn.current = typing;
+    setHistory((history) => ({ done: withUndoStep(history.done, edits, joins), undone: [] }));
   }
+  function apply(edits: PaperEdit[], typing?: boolean) {
+    note.editPage(edits);
+    remember(edits, typing);
+  }
+  const endTyping = () => void (typingGoesOn.current = false);
 
   return {
     add(element: Unstacked<PaperElement>): string {
       const uuid = getDatabase().host.newUuid();
-      apply([editOf(uuid, { ...element, order: nextOrder(elements()) })]);
+      apply([editOf(uuid, { ...element, order: nextOrder(elements()) })], element.type === 'text');
       return uuid;
     },
-    replace: (uuid: string, after: PaperElement | null, joins?: boolean) =>
-      apply([editOf(uuid, after)], joins),
+    replace: (uuid: string, after: PaperElement | null, typing?: boolean) =>
+      apply([editOf(uuid, after)], typing),
+    /** For a change that has been stored already. */
+    remember,
+    endTyping,
     remove: (uuids: string[]) => apply(uuids.map((uuid) => editOf(uuid, null))),
     canUndo: done.length > 0,
     canRedo: undone.length > 0,
     undo() {
+      endTyping();
       note.editPage(reversedEdits(done.at(-1) ?? []));
       setHistory({ done: done.slice(0, -1), undone: [...undone, ...done.slice(-1)] });
     },
     redo() {
+      endTyping();
       note.editPage(undone.at(-1) ?? []);
       setHistory({ done: [...done, ...undone.slice(-1)], undone: undone.slice(0, -1) });
     },

@@ -1,71 +1,52 @@
 // Records a clip for an open note. Leaving the note or the app ends the clip and keeps it.
-import type { MediaId } from '@aqb/domain';
-import { storeMedia } from '@aqb/storage';
-import { useEffect, useEffectEvent, useState } from 'react';
+import type { PendingClip } from '@aqb/storage';
+import { useCallback, useEffect, useLayoutEffect, useRef, useState } from 'react';
 import { AppState } from 'react-native';
 
-import { startRecording, type Clip, type Recording } from '../../../device/voice';
 import { useInView } from '../../../hooks/use-in-view';
-import { runAction } from '../../../workflows/actions';
-import { getDatabase } from '../../../stores/database';
 import type { OpenNote } from '../../../stores/notes/open-note';
-import { explainDenial } from '../../../workflows/permissions';
-import { describeError, showError, showToast } from '../../../stores/toasts';
+import { runAction } from '../../../workflows/actions';
+import { recordClip } from '../../../workflows/recording';
 
-/** About 29 MB, which is well within what sync carries. */
-const LONGEST_CLIP_SEC = 60 * 60;
-
-type OnClip = (mediaId: MediaId, durationSec: number) => void;
-
-async function keepClip(clip: Clip, onClip: OnClip): Promise<void> {
-  try {
-    onClip(await storeMedia(getDatabase(), clip.bytes, clip.extension), clip.durationSec);
-  } catch (error) {
-    showToast(describeError(error), { label: 'Try again', onPress: () => void keepClip(clip, onClip) });
-  }
-}
-
-export function useVoiceRecorder(note: OpenNote, onClip: OnClip) {
+/** `finish` puts the clip on the page. */
+export function useVoiceRecorder(note: OpenNote, finish: (clip: PendingClip) => Promise<void>) {
   const inView = useInView();
-  const [wanted, setWanted] = useState(false);
   /** Undefined unless the microphone is on. */
   const [seconds, setSeconds] = useState<number>();
-  const deliver = useEffectEvent(onClip);
-  if (wanted && !inView) setWanted(false);
+  const wanted = useRef(false);
+  const running = useRef<Promise<void>>(undefined);
+  const latestFinish = useRef(finish);
+  useLayoutEffect(() => void (latestFinish.current = finish));
 
-  useEffect(() => {
-    if (!wanted) return;
+  async function record() {
+    wanted.current = true;
     const release = note.hold();
-    const addClip: OnClip = (...clip) => deliver(...clip);
-    let running: Recording | undefined;
-    const started = runAction(async () => {
-      const recording = await startRecording();
-      if (recording !== 'denied') return (running = recording);
-      void explainDenial('Microphone', 'record a voice clip');
-      return undefined;
-    });
-    void started.then((recording) => recording ?? setWanted(false));
-    const timer = setInterval(() => {
-      const elapsed = running?.seconds();
-      setSeconds(elapsed && Math.floor(elapsed));
-      if (elapsed && elapsed >= LONGEST_CLIP_SEC) setWanted(false);
-    }, 200);
-    // Android's permission dialog sends the app to the background too, before anything is running.
-    const leaving = AppState.addEventListener(
-      'change',
-      (state) => state === 'background' && running && setWanted(false),
-    );
+    const control = { isWanted: () => wanted.current, onTick: setSeconds };
+    const clip = await runAction((database) => recordClip(database, note.state.getState().address, control));
+    const saving = clip && note.saveAlso(() => latestFinish.current(clip));
+    setSeconds(undefined);
+    running.current = undefined;
+    await saving;
+    release();
+  }
 
-    return () => {
-      clearInterval(timer);
-      leaving.remove();
-      setSeconds(undefined);
-      started
-        .then(async (recording) => recording && keepClip(await recording.finish(), addClip))
-        .catch(showError)
-        .finally(release);
-    };
-  }, [wanted, note]);
+  /** Resolves once the clip has been handed to the note. */
+  const stop = useCallback(async () => {
+    wanted.current = false;
+    await running.current;
+  }, []);
+  useEffect(() => (inView ? () => void stop() : undefined), [inView, stop]);
 
-  return { seconds, start: () => setWanted(true), stop: () => setWanted(false) };
+  // Only once it runs, since Android's permission dialog sends the app to the background too.
+  const isOn = seconds !== undefined;
+  useEffect(() => {
+    if (!isOn) return;
+    const leaving = AppState.addEventListener('change', (state) => state === 'background' && void stop());
+    return () => leaving.remove();
+  }, [isOn, stop]);
+
+  function start() {
+    if (!running.current) running.current = record();
+  }
+  return { seconds, start, stop };
 }
