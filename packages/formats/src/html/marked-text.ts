@@ -13,6 +13,9 @@ const EMPHASES = [
 ] as const;
 export type Emphasis = (typeof EMPHASES)[number]['name'];
 
+const markOf = (edge: string) =>
+  EMPHASES.find(({ open, close }) => edge === open || edge === close)?.mark ?? '';
+
 const SPAN = /([\ue012\ue014\ue016])([^\ue012-\ue017]+)[\ue013\ue015\ue017]/g;
 export const PRIVATE = /[\ue010-\ue019]/g;
 const EMPHASIS = /[\ue012-\ue017]/g;
@@ -30,7 +33,7 @@ const FORMULAS: [pattern: RegExp, open: string, close: string][] = [
 ];
 
 /** Collapses spaces and block edges as a browser does, to at most one empty line. */
-export const collapsed = (text: string): string =>
+const collapsed = (text: string): string =>
   text
     .replace(SPACING, (run) => {
       const breaks = run.replaceAll(' ', '');
@@ -58,20 +61,18 @@ const withPlainFormulas = (text: string) =>
   );
 
 /** Emphasis is dropped where Markdown would show its marks: `2*x*` reads as a product. */
-function withEmphasisMarks(text: string): string {
+function withoutUnsafeEmphasis(text: string): string {
   const joined = text.replace(/\ue013( ?)\ue012|\ue015( ?)\ue014|\ue017( ?)\ue016/g, '$1$2$3');
-  const marked = joined.replace(SPAN, (span, opener: string, inner: string, start: number) => {
-    const mark = EMPHASES.find(({ open }) => open === opener)?.mark;
+  return joined.replace(SPAN, (span, opener: string, inner: string, start: number) => {
+    const clashing = markOf(opener) === '*' ? /[\ue012-\ue017*_~\\a-z\d()]/i : /[\ue012-\ue017*_~\\]/;
     const fits = (outside = ' ', inside = ' ') =>
-      !(mark === '*' ? /[\ue012-\ue017*~\\a-z\d()]/i : /[\ue012-\ue017*~\\]/).test(outside) &&
-      (!WORD.test(outside) || WORD.test(inside));
-    return WORD.test(inner) &&
+      !clashing.test(outside) && (!WORD.test(outside) || WORD.test(inside));
+    const isSafe =
+      WORD.test(inner) &&
       fits(joined[start - 1], inner[0]) &&
-      fits(joined[start + span.length], inner.at(-1))
-      ? mark + inner + mark
-      : inner;
+      fits(joined[start + span.length], inner.at(-1));
+    return isSafe ? span : inner;
   });
-  return marked.replace(EMPHASIS, '');
 }
 
 export class MarkedText {
@@ -88,7 +89,9 @@ export class MarkedText {
     const escaped =
       plain.search(EMPHASIS) < 0
         ? escapePlainText(plain)
-        : withEmphasisMarks(escapePlainText(`${plain}\n*`).slice(0, -'\n\\*'.length));
+        : escapePlainText(`${withoutUnsafeEmphasis(plain)}\n*`)
+            .slice(0, -'\n\\*'.length)
+            .replace(EMPHASIS, markOf);
     return escaped.replaceAll('\u00a0', ' ').replace(HELD, (_, before: string, at: string) => {
       const piece = this.pieces[Number(at)] ?? '';
       // After "!" a link would be a picture, which is loaded.

@@ -3,7 +3,7 @@ import { escapePlainText, isSafeLink, raisedOrLowered } from '@aqb/domain';
 
 import { childrenOf, descendantsOf, type XmlElement } from '../containers';
 import type { LeftOut } from '../reader';
-import { collapsed, emphasised, LINE_EDGE, MarkedText, PARAGRAPH_EDGE, PRIVATE } from './marked-text';
+import { emphasised, LINE_EDGE, MarkedText, PARAGRAPH_EDGE, PRIVATE } from './marked-text';
 import type { Emphasis } from './marked-text';
 import { texOfMathMl } from './mathml';
 import { LINES, PARAGRAPHS, parseHtml } from './parse';
