@@ -1,5 +1,5 @@
 // Question files in and out. The app loads only this entry point, so that its bundler makes one lazy chunk.
-export { exportQuestions, type ExportFormat } from './export';
+export * from './export';
 export { csvTemplate } from './export/csv';
 export { withWordedProblem, type Checkpoint, type FoundQuestion, type PastReview } from './found';
 export { readTypedList } from './lists/read-list';

@@ -29,3 +29,4 @@ export {
 export type { DraftCounts, DraftGroup } from './review';
 export { type NewImportDraft, restageDrafts, retargetImport, stageDrafts } from './staging';
 export * from './undo-import';
+export * from './export-pages';

@@ -1,0 +1,7 @@
+// Answers, grades and runs.
+export * from './answer';
+export * from './answering';
+export * from './grading';
+export * from './progress';
+export * from './source';
+export * from './statistics';

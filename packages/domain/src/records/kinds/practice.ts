@@ -1,0 +1,67 @@
+// Runs, attempts and tutor threads.
+import { z } from 'zod';
+
+import { answerSchema, gradeSchema } from '../../practice/answer';
+import type { KindDeclaration } from '../declaration';
+import { FILTER_REFERENCES, flag, reference, timeSchema, uuid, weakReference } from './fields';
+
+export const PRACTICE_RECORDS = {
+  practiceRuns: {
+    noun: 'practice run',
+    owner: 'workspaceId',
+    pulled: 'sliced',
+    fields: {
+      workspaceId: reference('workspaces'),
+      title: { schema: z.string() },
+      sourceFilter: {
+        schema: z.looseObject({}).nullable(),
+        json: true,
+        nestedReferences: FILTER_REFERENCES,
+        weak: true,
+      },
+      shuffled: flag,
+      currentIndex: { schema: z.int().nonnegative(), default: 0 },
+      endedAt: { schema: timeSchema.nullable(), default: null },
+    },
+  },
+  runOrders: {
+    noun: 'run order',
+    owner: 'runId',
+    pulled: 'withOwner',
+    fields: {
+      runId: reference('practiceRuns'),
+      questionIds: { schema: z.array(uuid), json: true, references: 'questions' },
+    },
+  },
+  attempts: {
+    noun: 'attempt',
+    owner: 'questionId',
+    outlivesOwner: true,
+    pulled: 'sliced',
+    fields: {
+      runId: weakReference('practiceRuns'),
+      questionId: reference('questions'),
+      versionId: reference('questionVersions'),
+      day: { schema: z.iso.date() },
+      durationSec: { schema: z.number().nonnegative() },
+      answer: { schema: answerSchema.or(z.string()), json: true },
+      verdict: { schema: gradeSchema.shape.verdict },
+      score: { schema: gradeSchema.shape.score },
+      gradedBy: { schema: gradeSchema.shape.gradedBy },
+      firstGrade: { schema: gradeSchema.nullable(), json: true, default: null },
+      aiFeedback: { schema: z.string().nullable(), default: null },
+      aiSample: flag,
+    },
+  },
+  tutorMessages: {
+    noun: 'tutor message',
+    owner: 'attemptId',
+    pulled: 'sliced',
+    fields: {
+      attemptId: reference('attempts'),
+      role: { schema: z.enum(['user', 'tutor']) },
+      text: { schema: z.string() },
+      sample: flag,
+    },
+  },
+} as const satisfies Record<string, KindDeclaration>;

@@ -1,0 +1,20 @@
+// Workspaces, banks, folders, tags and questions.
+export * from './bank-changes';
+export * from './banks';
+export * from './bulk';
+export { copyQuestions } from './copies';
+export * from './duplicates';
+export * from './folder-changes';
+export * from './folder-tree';
+export * from './folders';
+export * from './ordering';
+export { moveQuestions } from './placement';
+export * from './question-list';
+export * from './questions';
+export { addToStems, applyEdits, previewReplacement, type ProposedEdit } from './rewrites';
+export { selectedIds } from './selection';
+export type { GroupProgress } from './group-progress';
+export { deleteTag, mergeTag, namesakeOf, recolorTag, renameTag } from './tag-changes';
+export * from './tag-usage';
+export * from './tags';
+export * from './workspaces';
