@@ -231,7 +231,7 @@ it("limits each account's feedback apart from the others'", async () => {
 it('deletes an account with all its rows and files, and leaves its devices and other accounts whole', async () => {
   const [user, other] = [await server.signUp(50), await server.signUp()];
   const device = await openSyncDevice(user);
-  await device.store.write((tx) => createWorkspace(tx, 'Physics'));
+  await device.database.write((tx) => createWorkspace(tx, 'Physics'));
   await device.sync();
   const { id } = (await other.upload('figure.png', 'the same bytes')).body;
   await user.upload('figure.png', 'the same bytes');
@@ -266,5 +266,5 @@ it('deletes an account with all its rows and files, and leaves its devices and o
   await device.sync({ as: other });
   const second = await openSyncDevice(other);
   await second.sync();
-  expect(await second.store.read(listWorkspaces)).toMatchObject([{ name: 'Physics' }]);
+  expect(await second.database.read(listWorkspaces)).toMatchObject([{ name: 'Physics' }]);
 });
