@@ -52,7 +52,11 @@ function withoutOuterFence(text: string): string {
   return closing > 0 && !text.slice(closing + 4).trim() ? text.slice(opening?.length, closing) : text;
 }
 
-async function openText(written: string, extension: string, checkpoint?: Checkpoint): Promise<QuestionFile> {
+export async function openText(
+  written: string,
+  extension: string,
+  checkpoint?: Checkpoint,
+): Promise<QuestionFile> {
   const text = withoutOuterFence(withUnixLineEnds(written));
   if (!/\S/.test(text)) throw new Refusal('There is no text to import.');
   if (text.includes('\0'))
