@@ -3,5 +3,6 @@ export * from './answer';
 export * from './answering';
 export * from './grading';
 export * from './progress';
+export * from './run-title';
 export * from './source';
 export * from './statistics';

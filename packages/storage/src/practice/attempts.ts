@@ -96,13 +96,20 @@ export async function readAttempt(db: Reader, id: number): Promise<Attempt | nul
   };
 }
 
-/** A run has at most one attempt at each question. */
-export const attemptInRun = (runId: number | null, questionId: number | Sql): Sql => sql`
+/** A run has at most one attempt at each place of its order. */
+export const attemptInRun = (
+  runId: number | null,
+  place: number | null,
+  questionId: number | Sql,
+): Sql => sql`
   SELECT attempts.id FROM attempts INDEXED BY attemptsByQuestion
-  WHERE questionId IN ${withMerged(questionId)} AND runId = ${runId} AND attempts.deleted = 0`;
+  WHERE questionId IN ${withMerged(questionId)} AND runId = ${runId} AND attempts.deleted = 0
+    AND (place IS NULL OR place = ${place})`;
 
 export interface Submission {
   runId: number | null;
+  /** In the run's order, from 0. */
+  place?: number | null;
   /** The version of the question that was on show. */
   versionId: number;
   answer: Answer;
@@ -118,7 +125,7 @@ function encodeAnswer(answer: Answer): string {
 
 async function storeAttempt(
   tx: Transaction,
-  { runId, versionId, answer, durationSec }: Submission,
+  { runId, place = null, versionId, answer, durationSec }: Submission,
   judge: (content: QuestionContent, answer: Answer) => Grade,
 ): Promise<number> {
   const asked = await tx.first<{
@@ -128,7 +135,7 @@ async function storeAttempt(
     earlierId: number | null;
     latestAt: number | null;
   }>(sql`
-    SELECT questions.id AS questionId, bankId, content, (${attemptInRun(runId, raw('questions.id'))}) AS earlierId,
+    SELECT questions.id AS questionId, bankId, content, (${attemptInRun(runId, place, raw('questions.id'))}) AS earlierId,
       (SELECT max(createdAt) FROM attempts WHERE questionId IN ${withMerged(raw('questions.id'))}) AS latestAt
     FROM questionVersions JOIN questions ON questions.id = questionVersions.questionId
     WHERE questionVersions.id = ${versionId}`);
@@ -152,7 +159,7 @@ async function storeAttempt(
   const day = tx.host.localDay(tx.now);
   return tx.insertOne(
     'attempts',
-    { ...fields, runId, questionId, bankId, day, createdAt },
+    { ...fields, runId, place, questionId, bankId, day, createdAt },
     { undoable: false },
   );
 }

@@ -1,5 +1,5 @@
 // Chooses the questions of a new run, and starts it.
-import { type PracticeSource, Refusal, sourceKey } from '@aqb/domain';
+import { type PracticeSource, Refusal, type RunTitle, sourceKey, titleCodeOf } from '@aqb/domain';
 
 import type { Reader } from '../core/reader';
 import { allOf, raw, type Sql, sql } from '../core/sql';
@@ -40,6 +40,7 @@ export const measureSource = (db: Reader, source: PracticeSource): Promise<Sourc
     FROM questions WHERE ${sourceCondition(source)}`);
 
 export interface RunPlan {
+  /** The names of the source's bank, folder and tags. */
   title: string;
   source: PracticeSource;
   /** `continued` is sequential, from where the last such run stopped. */
@@ -50,7 +51,7 @@ export interface RunPlan {
 
 async function insertRun(
   tx: Transaction,
-  run: { workspaceId: number; title: string; sourceFilter: string | null; shuffled: boolean },
+  run: RunTitle & { workspaceId: number; sourceFilter: string | null; shuffled: boolean },
   ids: Sql,
 ): Promise<number> {
   const questionIds = await tx.value<string>(sql`SELECT json_group_array(id) FROM (${ids})`);
@@ -75,11 +76,22 @@ export async function startRun(tx: Transaction, { title, source, order, count }:
   const shuffled = order === 'shuffled';
   return insertRun(
     tx,
-    { workspaceId, title, sourceFilter, shuffled },
+    { workspaceId, titleCode: titleCodeOf(source), title, sourceFilter, shuffled },
     sql`SELECT id FROM questions WHERE ${allOf(sourceCondition(source), order === 'continued' && beyondLastRun(source))}
       ORDER BY ${raw(shuffled ? 'random()' : SEQUENCE)} LIMIT ${count ?? -1}`,
   );
 }
+
+/** Asks the questions in the order given. One that is listed twice is asked twice, and gets two attempts. */
+export const startListedRun = (
+  tx: Transaction,
+  { questionIds, ...run }: RunTitle & { workspaceId: number; questionIds: readonly number[] },
+): Promise<number> =>
+  insertRun(
+    tx,
+    { ...run, sourceFilter: null, shuffled: false },
+    sql`SELECT value AS id FROM json_each(${JSON.stringify(questionIds)})`,
+  );
 
 /** A new run of the questions that were answered wrongly or in part in another. */
 export async function retryMistakes(tx: Transaction, runId: number): Promise<number> {
@@ -89,7 +101,7 @@ export async function retryMistakes(tx: Transaction, runId: number): Promise<num
   if (!run) throw new Refusal('That practice run has been deleted.');
   return insertRun(
     tx,
-    { ...run, sourceFilter: null, shuffled: true },
+    { ...run, titleCode: 'mistakes', sourceFilter: null, shuffled: true },
     sql`SELECT id FROM questions WHERE ${filterCondition({ workspaceId: run.workspaceId })} AND id IN (
         SELECT coalesce(mergedIntoId, asked.id) FROM attempts JOIN questions AS asked ON asked.id = questionId
         WHERE runId = ${runId} AND verdict IN ('wrong', 'partial'))

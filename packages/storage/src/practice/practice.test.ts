@@ -26,6 +26,7 @@ import {
   rewriteQuestions,
   saveUngradedAnswer,
   selectedIds,
+  startListedRun,
   startRun,
   submitAnswer,
 } from '..';
@@ -46,9 +47,9 @@ async function addBank(workspace, questions) {
   return [bank, await write(addQuestions, { bankId: bank, folderId: null }, questions)];
 }
 
-async function answer(questionId, given, { runId = null, command = submitAnswer } = {}) {
+async function answer(questionId, given, { runId = null, place = null, command = submitAnswer } = {}) {
   const { versionId } = await read(readQuestion, questionId);
-  return write(command, { runId, versionId, answer: given, durationSec: 3.4 });
+  return write(command, { runId, place, versionId, answer: given, durationSec: 3.4 });
 }
 
 const change = (kind, id, patch) => database.write((tx) => tx.update(kind, sql`id = ${id}`, patch));
@@ -69,7 +70,7 @@ async function play(runId, answers) {
   for (const given of answers) {
     const { run, question } = await read(readRunStep, runId);
     met.push(question.id);
-    if (given) await answer(question.id, given, { runId });
+    if (given) await answer(question.id, given, { runId, place: run.index });
     await write(moveInRun, run, 'next');
   }
   return met;
@@ -203,6 +204,15 @@ describe('a run', () => {
     );
     expect(await read(measureSource, source)).toEqual({ total: 5, remaining: 0 });
     expect(await read(listUnfinishedRuns, workspaceId)).toEqual([]);
+  });
+
+  it('asks a question that is listed twice afresh, and keeps both attempts', async () => {
+    const questionIds = [ids[2], ids[0], ids[2]];
+    const runId = await write(startListedRun, { workspaceId, titleCode: 'today', title: '', questionIds });
+    expect(await play(runId, [WRONG, RIGHT])).toEqual([ids[2], ids[0]]);
+    expect(await read(readRunStep, runId)).toMatchObject({ question: { id: ids[2] }, attempt: null });
+    await play(runId, [RIGHT]);
+    expect(await read(readRunTotals, runId)).toMatchObject({ right: 2, wrong: 1 });
   });
 
   it('can take the questions of a part of History', async () => {

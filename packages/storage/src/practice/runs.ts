@@ -1,5 +1,5 @@
 // Steps through a practice run, and sums it up.
-import type { Tally } from '@aqb/domain';
+import type { RunTitle, Tally } from '@aqb/domain';
 
 import type { Reader } from '../core/reader';
 import { raw, type Sql, sql } from '../core/sql';
@@ -7,9 +7,8 @@ import type { Transaction } from '../core/transaction';
 import { type Question, readQuestion } from '../library/questions';
 import { type Attempt, type AttemptEntry, attemptInRun, readAttempt, readAttemptEntries } from './attempts';
 
-export interface Run {
+export interface Run extends RunTitle {
   id: number;
-  title: string;
   /** The place of the question on show, from 0. */
   index: number;
   length: number;
@@ -17,7 +16,7 @@ export interface Run {
 }
 
 const RUNS = raw(`
-  SELECT practiceRuns.id, title, currentIndex AS "index", json_array_length(questionIds) AS length, endedAt
+  SELECT practiceRuns.id, titleCode, title, currentIndex AS "index", json_array_length(questionIds) AS length, endedAt
   FROM practiceRuns JOIN runOrders ON runId = practiceRuns.id WHERE practiceRuns.deleted = 0`);
 
 /** The places in a run's order whose question can still be asked. */
@@ -49,7 +48,7 @@ export async function readRunStep(db: Reader, runId: number): Promise<RunStep | 
     SELECT coalesce(mergedIntoId, id) FROM questions
     WHERE id = (SELECT questionIds ->> ${`$[${run.index}]`} FROM runOrders WHERE runId = ${runId})`);
   if (run.endedAt !== null || questionId === null) return { run, question: null, attempt: null };
-  const attemptId = await db.value<number>(attemptInRun(runId, questionId));
+  const attemptId = await db.value<number>(attemptInRun(runId, run.index, questionId));
   return {
     run,
     question: await readQuestion(db, questionId),

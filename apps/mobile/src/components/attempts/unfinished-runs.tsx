@@ -1,4 +1,5 @@
 // Offers to resume the workspace's unfinished practice runs. Draws nothing when there are none.
+import { describeRun } from '@aqb/domain';
 import { finishRun, listUnfinishedRuns } from '@aqb/storage';
 import type { StyleProp, ViewStyle } from 'react-native';
 
@@ -26,17 +27,17 @@ export function UnfinishedRuns({ most = 1, onResume, style }: UnfinishedRunsProp
   return (
     <Column style={style}>
       <RowGroup>
-        {runs.map(({ id: runId, title, index, length }) => (
+        {runs.map(({ id: runId, index, length, ...run }) => (
           <ListRow
             key={runId}
             icon="play"
-            title={`Resume ${title}`}
+            title={`Resume ${describeRun(run)}`}
             subtitle={`Question ${(index + 1).toLocaleString()} of ${length.toLocaleString()}`}
             onPress={() => (onResume ? onResume(runId) : navigation.navigate('Practice', { runId }))}
             accessory={
               <IconButton
                 icon="close"
-                label={`End the run of ${title}`}
+                label={`End the run of ${describeRun(run)}`}
                 color="secondary"
                 onPress={() => runAction((database) => database.write((tx) => finishRun(tx, runId)))}
               />

@@ -1,4 +1,5 @@
 // What surrounds every question of a run: its place, its progress and the ways to move.
+import { describeRun } from '@aqb/domain';
 import { finishRun, moveInRun, type Run } from '@aqb/storage';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
@@ -21,7 +22,7 @@ interface RunFrameProps {
 }
 
 export function RunFrame({ run, stage, actions = [], footer, children }: RunFrameProps) {
-  const { id, title, index, length } = run;
+  const { id, index, length } = run;
   const previous = () => move(run, 'previous');
   const finish = () => void runAction((database) => database.write((tx) => finishRun(tx, id)));
   useShortcuts({ ArrowLeft: previous, ArrowRight: () => move(run, 'next') });
@@ -29,7 +30,7 @@ export function RunFrame({ run, stage, actions = [], footer, children }: RunFram
   return (
     <Screen
       title={`${(index + 1).toLocaleString()} of ${length.toLocaleString()}`}
-      subtitle={title}
+      subtitle={describeRun(run)}
       footer={<DoubleTapGuard key={`${index} ${stage}`}>{footer}</DoubleTapGuard>}
       actions={
         <ActionMenu

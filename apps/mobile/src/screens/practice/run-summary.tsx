@@ -1,5 +1,5 @@
 // The end of a run: how it went, each answer, and a second go at the mistakes.
-import { accuracyOf, answeredIn, counted } from '@aqb/domain';
+import { accuracyOf, answeredIn, counted, describeRun } from '@aqb/domain';
 import {
   listRunAttempts,
   readRunTotals,
@@ -78,7 +78,7 @@ export function RunSummary({ run }: { run: Run }) {
   return (
     <Screen
       title="Summary"
-      subtitle={run.title}
+      subtitle={describeRun(run)}
       footer={
         <DoubleTapGuard>
           <ButtonRow>

@@ -49,6 +49,7 @@ export function useAnswering({ run, question, content, attempt }: StepProps): An
     action.run((database) => {
       const submission = {
         runId: run.id,
+        place: run.index,
         versionId: question.versionId,
         answer,
         durationSec: secondsSoFar(),

@@ -2,6 +2,7 @@
 import { z } from 'zod';
 
 import { answerSchema, gradeSchema } from '../../practice/answer';
+import { titleCodeSchema } from '../../practice/run-title';
 import type { KindDeclaration } from '../declaration';
 import { FILTER_REFERENCES, flag, reference, timeSchema, uuid, weakReference } from './fields';
 
@@ -12,6 +13,7 @@ export const PRACTICE_RECORDS = {
     pulled: 'sliced',
     fields: {
       workspaceId: reference('workspaces'),
+      titleCode: { schema: titleCodeSchema, default: 'questions' },
       title: { schema: z.string() },
       sourceFilter: {
         schema: z.looseObject({}).nullable(),
@@ -40,6 +42,7 @@ export const PRACTICE_RECORDS = {
     pulled: 'sliced',
     fields: {
       runId: weakReference('practiceRuns'),
+      place: { schema: z.int().nonnegative().nullable(), default: null },
       questionId: reference('questions'),
       versionId: reference('questionVersions'),
       day: { schema: z.iso.date() },

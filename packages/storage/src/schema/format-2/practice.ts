@@ -1,4 +1,10 @@
 // Mock exams and quicker practice.
 import type { Migration } from '../migration';
 
-export const PRACTICE_CHANGES: Migration = [];
+export const PRACTICE_CHANGES: Migration = [
+  `
+  ALTER TABLE practiceRuns ADD COLUMN titleCode TEXT NOT NULL DEFAULT 'questions';
+
+  -- Its place in its run's order, which may hold a question twice. Null in format 1, where none did.
+  ALTER TABLE attempts ADD COLUMN place INTEGER;`,
+];

@@ -21,12 +21,9 @@ export async function readSourceChoices(db: Reader, { workspaceId, bankId }: Pra
 
 export type SourceChoices = Awaited<ReturnType<typeof readSourceChoices>>;
 
-/** Such as "Wrong questions · Physics · Optics". */
+/** Such as "Physics · Optics". */
 export function titleOf(source: PracticeSource, { banks, folders, tags }: SourceChoices): string {
   const parts = [
-    source.inWrongSet && 'Wrong questions',
-    source.favorite && 'Favorites',
-    source.answered && 'History',
     banks.find(({ id }) => id === source.bankId)?.name,
     folders.find(({ id }) => id === source.folderId)?.name,
     tags
@@ -34,7 +31,7 @@ export function titleOf(source: PracticeSource, { banks, folders, tags }: Source
       .map(({ name }) => name)
       .join(', '),
   ];
-  return parts.filter(Boolean).join(' · ') || 'All banks';
+  return parts.filter(Boolean).join(' · ');
 }
 
 /** The conditions that came with the list that opened setup, and have no control of their own here. */
