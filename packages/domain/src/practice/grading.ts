@@ -1,19 +1,13 @@
 // Turns answers and scores into verdicts.
-import { foldAnswer } from '../folding';
 import type { QuestionContent } from '../questions/content';
 import type { Answer, Grade, Verdict } from './answer';
+import { markBlanks } from './blanks/marking';
 
 export const UNGRADED: Grade = { verdict: 'ungraded', score: 0, gradedBy: 'local' };
 
-/** For each blank, whether the answer in the same place is an accepted one. */
-export const matchBlanks = ({ blanks }: QuestionContent, { blankAnswers = [] }: Answer): boolean[] =>
-  blanks.map(({ accepted }, index) =>
-    accepted.map(foldAnswer).includes(foldAnswer(blankAnswers[index] ?? '')),
-  );
-
 function localScore(content: QuestionContent, answer: Answer): number {
   if (content.type === 'blank') {
-    return (100 * matchBlanks(content, answer).filter(Boolean).length) / content.blanks.length;
+    return (100 * markBlanks(content, answer).filter(({ right }) => right).length) / content.blanks.length;
   }
   const selected = new Set(answer.selectedKeys);
   const correct = new Set(content.correctKeys);

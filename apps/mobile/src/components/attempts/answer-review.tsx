@@ -1,5 +1,5 @@
 // An answer beside the key, followed by the explanation.
-import { inkDepth, isEmptyAnswer, matchBlanks, type Answer, type QuestionContent } from '@aqb/domain';
+import { inkDepth, isEmptyAnswer, markBlanks, type Answer, type QuestionContent } from '@aqb/domain';
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 
@@ -11,6 +11,7 @@ import { InkCanvas } from '../ink';
 import { Beside, Column, Row } from '../kit/layout';
 import { RichText } from '../rich-text';
 import { Text } from '../kit/text';
+import { BlankKey } from './blank-key';
 import { OptionList } from './option-list';
 import { blankLabel } from './wording';
 
@@ -42,8 +43,8 @@ export function LabelledCard({
 }
 
 function MarkedBlanks({ content, answer }: MarkingProps) {
-  return matchBlanks(content, answer).map((matches, index) => {
-    const given = answer.blankAnswers?.[index]?.trim();
+  return markBlanks(content, answer).map(({ given, right: matches, blankIndex }, index) => {
+    const blank = content.blanks[blankIndex];
     const tone = matches ? 'right' : 'wrong';
     return (
       <LabelledCard key={index} label={blankLabel(index, content.blanks.length)}>
@@ -61,9 +62,7 @@ function MarkedBlanks({ content, answer }: MarkingProps) {
             {given || 'No answer'}
           </Text>
         </Beside>
-        <Text selectable variant={matches ? 'secondary' : 'strong'} color={matches ? 'secondary' : 'right'}>
-          Accepted: {content.blanks[index]?.accepted.join('  /  ')}
-        </Text>
+        {blank && <BlankKey blank={blank} />}
       </LabelledCard>
     );
   });

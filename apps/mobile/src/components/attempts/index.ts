@@ -1,6 +1,7 @@
 // Answers, their grades and the runs that they belong to.
 export * from './answer-review';
 export * from './attempt-card';
+export * from './blank-key';
 export * from './favorite-button';
 export * from './option-list';
 export * from './question-text';

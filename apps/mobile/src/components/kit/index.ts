@@ -20,6 +20,7 @@ export * from './screen';
 export * from './segmented-control';
 export * from './sheet';
 export * from './states';
+export * from './swipe-area';
 export * from './tappable';
 export * from './text';
 export * from './text-field';

@@ -52,6 +52,8 @@ export const PRACTICE_RECORDS = {
       score: { schema: gradeSchema.shape.score },
       gradedBy: { schema: gradeSchema.shape.gradedBy },
       firstGrade: { schema: gradeSchema.nullable(), json: true, default: null },
+      regradedVersionId: weakReference('questionVersions'),
+      regradedAnswer: { schema: answerSchema.nullable(), json: true, default: null },
       aiFeedback: { schema: z.string().nullable(), default: null },
       aiSample: flag,
     },

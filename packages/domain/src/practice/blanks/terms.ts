@@ -1,0 +1,94 @@
+// Splits an answer into numbers, words, signs and bracketed groups, and drops the brackets that change nothing.
+import { GREEK_NAMES } from './characters';
+
+/** A list stands for what is inside a pair of round brackets. */
+export type Term = string | Term[];
+
+/** Scripts that are written without spaces, where each character is a term of its own. */
+const UNSPACED = '\\u0e00-\\u0eff\\u1000-\\u109f\\u1780-\\u17ff\\u3005-\\u30ff\\u3400-\\u9fff';
+const TOKEN = new RegExp(
+  `\\d+(?:\\.\\d+){2,}|(?<![\\p{L}.)])\\.\\d+|\\d+(?:\\.\\d+)?|(?:(?![${UNSPACED}])[\\p{L}\\p{M}])+|\\S`,
+  'gu',
+);
+const WORD = new RegExp(`^(?![${UNSPACED}])\\p{L}`, 'u');
+const FUNCTION = /(?:sin|cos|tan|cot|sec|csc|sinh|cosh|tanh|ln|lg|log|exp)$/i;
+
+const matches = (pattern: RegExp) => (term: Term | undefined) =>
+  typeof term === 'string' && pattern.test(term);
+export const isNumber = matches(/^\d*\.?\d+$/);
+export const isWord = matches(WORD);
+const isFunction = matches(FUNCTION);
+export const isName = (word: string): boolean =>
+  FUNCTION.test(word) || GREEK_NAMES.includes(word.toLowerCase());
+const isSign = matches(/^[-+]$/);
+/** What takes only the one term after it. */
+export const bindsNext = matches(/^[\^_√∛/]$/);
+const isOperand = (term: Term | undefined) =>
+  Array.isArray(term) || isNumber(term) || isWord(term) || term === '∞';
+
+/** A bracket without its partner, as in the interval `(0, 1]`, stays a sign. */
+export function termsOf(text: string): Term[] {
+  const open: Term[][] = [];
+  let terms: Term[] = [];
+  for (const token of text.match(TOKEN) ?? []) {
+    const outer = token === ')' ? open.pop() : undefined;
+    if (token === '(') open.push(terms);
+    terms = token === '(' ? [] : outer ? [...outer, terms] : [...terms, token];
+  }
+  return open.reduceRight((inner, outer) => [...outer, '(', ...inner], terms);
+}
+
+/** A letter for each term, so that a pattern can ask what shape a group has: `o` is an operand and `f` a function. */
+const shapeOf = (terms: readonly Term[]) =>
+  terms.map((term) => (isFunction(term) ? 'f' : isOperand(term) ? 'o' : term)).join('');
+
+const FACTOR = '[f√∛]?o(?:_o)?(?:\\^-?o)?[!°]?';
+const ONE_FACTOR = new RegExp(`^${FACTOR}$`);
+const PRODUCT = new RegExp(`^-?${FACTOR}(?:[*/]?${FACTOR})*$`);
+
+function isNeedless(group: Term[], before: readonly Term[], after: Term | undefined): boolean {
+  const shape = shapeOf(group);
+  const previous = before.at(-1);
+  if (previous === '_') return shape === 'o';
+  // An exponent, or the charge of an ion.
+  if (previous === '^') return /^(?:-?o|o?[-+])$/.test(shape) && after !== '^';
+  if (after === '^' || after === '!' || after === '_')
+    return shape === 'o' && previous !== undefined && bindsNext(previous);
+  if (previous === '√' || previous === '∛') return shape === 'o';
+  if (previous === '/') return ONE_FACTOR.test(shape);
+  const argument = isFunction(previous) || (isFunction(before.at(-3)) && bindsNext(before.at(-2)));
+  if (argument) return shape === 'o' || (shape === 'oo' && (after === undefined || isSign(after)));
+  if (shape.startsWith('-') && (isOperand(previous) || isSign(previous) || previous === '*')) return false;
+  return PRODUCT.test(shape) && (after === '/' || shape.includes('/'));
+}
+
+/** `((x+1)/(2))` becomes `(x+1)/2`. Nothing is reordered or worked out, since a question may ask for a form. */
+export function withoutNeedlessBrackets(terms: readonly Term[]): Term[] {
+  const kept: Term[] = [];
+  terms.forEach((term, index) => {
+    if (typeof term === 'string') return kept.push(term);
+    let group = withoutNeedlessBrackets(term);
+    while (group.length === 1 && Array.isArray(group[0])) group = group[0];
+    const after = terms[index + 1];
+    if (!isNeedless(group, kept, after)) return kept.push(group);
+    // 2(1/4) is a product, and 2 1/4 a mixed number.
+    if (isNumber(kept.at(-1)) && isNumber(group[0]) && !bindsNext(kept.at(-2))) kept.push('*');
+    return kept.push(...group);
+  });
+  return kept;
+}
+
+/** `2*x` becomes `2x`, but `2*3` keeps its sign. `3 x 10^8` and `3e8` become `3*10^8`. */
+export function withPlainProducts(terms: readonly Term[]): Term[] {
+  return terms.flatMap((term, index): Term[] => {
+    if (Array.isArray(term)) return [withPlainProducts(term)];
+    const [previous, next] = [terms[index - 1], terms[index + 1]];
+    const exponent = isSign(next) ? terms[index + 2] : next;
+    if (/^e$/i.test(term) && isNumber(previous) && isNumber(exponent)) return ['*', '10', '^'];
+    if (term === '+' && /^e$/i.test(String(previous)) && isNumber(terms[index - 2]) && isNumber(next))
+      return [];
+    if (/^x$/i.test(term) && isNumber(previous) && isNumber(next)) return ['*'];
+    if (term !== '*' || (isNumber(previous) && isNumber(next))) return [term];
+    return isOperand(previous) && (isOperand(next) || next === '√') ? [] : [term];
+  });
+}
