@@ -9,6 +9,7 @@ export * from './lists';
 export * from './media';
 export * from './names';
 export * from './notes';
+export * from './planning';
 export * from './practice';
 export * from './questions';
 export * from './records';

@@ -2,6 +2,7 @@
 import { IMPORT_LABELS } from './imports';
 import { LIBRARY_LABELS } from './library';
 import { NOTE_LABELS } from './notes';
+import { PLANNING_LABELS } from './planning';
 import { PRACTICE_LABELS } from './practice';
 import { STORAGE_LABELS } from './storage';
 
@@ -10,6 +11,7 @@ const WORDINGS = {
   ...LIBRARY_LABELS,
   ...IMPORT_LABELS,
   ...PRACTICE_LABELS,
+  ...PLANNING_LABELS,
   ...NOTE_LABELS,
   ...STORAGE_LABELS,
 };

@@ -32,8 +32,10 @@ export const sumOf = (tallies: readonly Tally[]): Tally =>
   );
 
 /** Dates are counted in UTC, where every day is as long as the next. */
+export const dayNumber = (day: string): number => Date.parse(day) / DAY_MS;
+
 export const shiftDay = (day: string, days: number): string =>
-  new Date(Date.parse(day) + days * DAY_MS).toISOString().slice(0, 10);
+  new Date((dayNumber(day) + days) * DAY_MS).toISOString().slice(0, 10);
 
 export type StatisticsSpan = 'week' | 'month' | 'year';
 
@@ -49,9 +51,13 @@ export interface Period extends DayTally {
   days: number;
 }
 
-/** Every day of a week or month, or every month of a year, the idle ones too. */
+/**
+ * Every day of a week or month, or every month of a year, the idle ones too. Results dated after today, as they are
+ * once the learner has flown west or put the clock back, count as today's.
+ */
 export function periodsOf(span: StatisticsSpan, today: string, results: readonly DayTally[]): Period[] {
   const byDay = new Map(results.map((result) => [result.day, result]));
+  byDay.set(today, { day: today, ...sumOf(results.filter(({ day }) => day >= today)) });
   const periods: Period[] = [];
   for (let day = firstDayOf(span, today); day <= today; day = shiftDay(day, 1)) {
     const open = span === 'year' && !day.endsWith('-01') ? periods.pop() : undefined;

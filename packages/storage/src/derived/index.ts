@@ -22,7 +22,7 @@ const DERIVATIONS: Derivation[] = [
     ignoresNew: true as const,
     refresh: markRevived(kind),
   })),
-  { kind: 'questions', fields: ['versionId'], refresh: refreshQuestionSearch },
+  { kind: 'questions', fields: ['versionId', 'reference'], refresh: refreshQuestionSearch },
   { kind: 'questions', fields: ['mergedIntoId'], refresh: refreshAfterMerges },
   { kind: 'attempts', fields: ['verdict', 'deleted'], refresh: refreshAfterAttempts },
   { kind: 'notes', fields: ['title', 'body'], refresh: refreshNoteSearch },

@@ -21,7 +21,7 @@ const refreshingAll =
   async (tx: Transaction, onProgress: OnProgress) => {
     const ids = await idsWhere(tx, kind, where);
     let done = 0;
-    for (const batch of inBatches(ids)) {
+    for (const batch of inBatches(ids, 100)) {
       await refresh(tx, batch);
       await onProgress((done += batch.length) / ids.length);
     }
@@ -40,7 +40,10 @@ export const REBUILDS: Record<DerivedValues, Rebuild> = {
     },
   },
   progress: {
-    stored: sql`SELECT id AS key, rightCount, wrongCount, lastResult, inWrongSet FROM questions WHERE NOT purged`,
+    // Stability and difficulty are left out, as they may rightly lag behind a model that has just been fitted.
+    stored: sql`
+      SELECT id AS key, rightCount, wrongCount, lastResult, inWrongSet, firstDay, rightAtFirst, lastDay
+      FROM questions WHERE NOT purged`,
     rebuild: refreshingAll('questions', sql`mergedIntoId IS NULL`, refreshProgress),
   },
   noteSearch: {

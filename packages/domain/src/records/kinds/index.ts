@@ -1,6 +1,7 @@
 // Every kind of record that outlives one device. Writes, undo, purging, archives and sync all work from this table.
 import { LIBRARY_RECORDS } from './library';
 import { NOTE_RECORDS } from './notes';
+import { PLANNING_RECORDS } from './planning';
 import { PRACTICE_RECORDS } from './practice';
 
 export { timeSchema } from './fields';
@@ -9,4 +10,4 @@ export { timeSchema } from './fields';
 export const RECORD_FORMAT = 2;
 
 /** Owners come before what they own. */
-export const RECORDS = { ...LIBRARY_RECORDS, ...PRACTICE_RECORDS, ...NOTE_RECORDS };
+export const RECORDS = { ...LIBRARY_RECORDS, ...PRACTICE_RECORDS, ...PLANNING_RECORDS, ...NOTE_RECORDS };

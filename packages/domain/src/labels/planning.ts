@@ -1,0 +1,6 @@
+// Labels for changes to study plans.
+export const PLANNING_LABELS = {
+  planCreated: () => 'Made a study plan',
+  planEdited: () => 'Changed a study plan',
+  planDeleted: () => 'Deleted a study plan',
+};
