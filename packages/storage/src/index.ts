@@ -23,6 +23,7 @@ export * from './imports';
 export * from './library';
 export * from './media/files';
 export * from './notes';
+export * from './planning';
 export * from './practice';
 export { countTotals, type Totals } from './records/totals';
 export { restoreArchive } from './restore/archive';

@@ -27,7 +27,11 @@ export function unpacking(rows: readonly Fields[]): { columns: Record<string, Sq
   const items = rows.map((row) =>
     lone ? toSqlValue(row[lone] ?? null) : varying.map((field) => toSqlValue(row[field] ?? null)),
   );
-  return { columns, items: sql`json_each(${JSON.stringify(items)}) AS item` };
+  const each = sql`json_each(${JSON.stringify(items)})`;
+  // json_each writes a row out as text each time that a column reads it. The OFFSET makes SQLite do that once.
+  const source =
+    varying.length > 1 ? sql`(SELECT key, jsonb(value) AS value FROM ${each} LIMIT -1 OFFSET 0)` : each;
+  return { columns, items: sql`${source} AS item` };
 }
 
 /** `defaults` are expressions for the columns that the rows leave out. */

@@ -43,7 +43,7 @@ async function eraseWithDependents(tx: Transaction, kind: RecordKind, where: Sql
 const unnamedBySurvivors = (kind: RecordKind, ownerIds: Sql): Sql[] =>
   REFERENCES.filter((reference) => reference.target === kind && outlivesOwner(reference)).map(
     ({ kind: survivors, field }) =>
-      sql`id NOT IN (${raw(`SELECT ${field} FROM ${survivors} WHERE ${ownerOf(survivors)?.field}`)} IN ${ownerIds})`,
+      sql`id NOT IN (${raw(`SELECT ${field} FROM ${survivors} WHERE ${field} IS NOT NULL AND ${ownerOf(survivors)?.field}`)} IN ${ownerIds})`,
   );
 
 async function purgeWhere(
