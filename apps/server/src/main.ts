@@ -14,7 +14,7 @@ const COMMANDS: Record<string, Command> = {
     run: async () => (await import('./commands/serve')).serve(),
   },
   convert: {
-    usage: 'convert FILE [--to json|csv|md|moodle|gift] [--answers FILE] [--media DIR]',
+    usage: 'convert FILE... [OPTIONS]',
     summary: 'Print the questions that a file holds, and its problems',
     run: async (args) => (await import('./commands/convert')).convert(args),
   },
@@ -36,7 +36,7 @@ const COMMANDS: Record<string, Command> = {
 };
 
 const HELP = Object.values(COMMANDS)
-  .map(({ usage, summary }) => `  ai-question-bank ${usage}\n      ${summary}`)
+  .map(({ usage, summary }) => `  ai-question-bank ${usage.padEnd(28)} ${summary}`)
   .join('\n');
 
 const [name = 'serve', ...args] = process.argv.slice(2);

@@ -6,6 +6,7 @@ export const API_PATHS = {
   signInCallback: '/auth/callback',
   session: '/auth/session',
   account: '/account',
+  password: '/account/password',
   ledger: '/credits/ledger',
   media: '/media',
   missingMedia: '/media/missing',
@@ -13,6 +14,7 @@ export const API_PATHS = {
   aiEdit: '/ai/edit',
   aiGrade: '/ai/grade',
   aiTutor: '/ai/tutor',
+  aiRequests: '/ai/requests',
   products: '/store/products',
   purchases: '/store/purchases',
   restorePurchases: '/store/restore',
@@ -20,6 +22,7 @@ export const API_PATHS = {
   feedback: '/feedback',
   syncPull: '/sync/pull',
   syncPush: '/sync/push',
+  syncMedia: '/sync/media',
   health: '/health',
 } as const;
 
