@@ -1,4 +1,4 @@
 // Zip and XML, which several formats are built on.
 export { childOf, childrenOf, descendantsOf, eachElement, parseXml, streamXml, textOf } from './xml';
 export type { XmlAttributes, XmlElement, XmlListener, XmlSource } from './xml';
-export { damagedFile, DOCUMENT_LIMITS, openZip, type Zip, type ZipLimits } from './zip';
+export { damagedFile, DOCUMENT_LIMITS, openZip, PACKAGE_LIMITS, type Zip, type ZipLimits } from './zip';

@@ -13,6 +13,8 @@ export interface ZipLimits {
 }
 
 export const DOCUMENT_LIMITS: ZipLimits = { entries: 50_000, unpackedMb: 500 };
+/** For a deck or a bank with all its pictures. */
+export const PACKAGE_LIMITS: ZipLimits = { entries: 200_000, unpackedMb: 8_192 };
 /** For an entry that is held in memory whole. */
 const LARGEST_ENTRY_MB = 100;
 /** What a phone can parse between two frames or so. */

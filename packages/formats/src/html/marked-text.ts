@@ -32,6 +32,9 @@ const FORMULAS: [pattern: RegExp, open: string, close: string][] = [
   [/\$\$([^$]{1,10000})\$\$/g, '$$', '$$'],
 ];
 
+/** MathJax takes these inside a line, where KaTeX needs `aligned`. */
+const ALIGN = /\\(begin|end)\{(?:align|eqnarray)\*?\}/g;
+
 /** Collapses spaces and block edges as a browser does, to at most one empty line. */
 const collapsed = (text: string): string =>
   text
@@ -54,7 +57,7 @@ const withPlainFormulas = (text: string) =>
   FORMULAS.reduce(
     (done, [pattern, open, close]) =>
       done.replace(pattern, (_, tex: string) => {
-        const plain = tex.replace(EMPHASIS, '').replace(/\s+/g, ' ').trim();
+        const plain = tex.replace(EMPHASIS, '').replace(/\s+/g, ' ').replace(ALIGN, '\\$1{aligned}').trim();
         return open + plain + (plain.endsWith('\\') ? ' ' : '') + close;
       }),
     text.replace(/\[\/?latex\]/g, ''),

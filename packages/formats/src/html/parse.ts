@@ -8,7 +8,7 @@ const DEEPEST_NESTING = 60;
 
 const setOf = (names: string) => new Set(names.split(/\s+/));
 
-const VOID = setOf('area base br col embed hr img input link meta param source track wbr');
+export const VOID = setOf('area base br col embed hr img input link meta param source track wbr');
 export const PARAGRAPHS = setOf('p h1 h2 h3 h4 h5 h6 hr figure');
 export const LINES =
   setOf(`div address article aside caption center dd details dl dt fieldset figcaption footer

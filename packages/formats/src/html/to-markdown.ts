@@ -39,7 +39,7 @@ const LEFT_OUT = byName<LeftOut['code']>([
   ['svg canvas', 'picture'],
 ]);
 
-const isHidden = ({ name, attributes }: XmlElement) =>
+export const isHidden = ({ name, attributes }: XmlElement): boolean =>
   UNSHOWN.test(name) ||
   attributes.hidden !== undefined ||
   attributes.class === 'katex-html' ||
