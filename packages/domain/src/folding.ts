@@ -29,10 +29,15 @@ export function foldAnswer(text: string): string {
 }
 
 /**
- * Ignores case, width, accents, the kind of quote, invisible characters and spacing. Devices store its results,
- * so changing them takes a migration that rebuilds their search text.
+ * Ignores case, accents, invisible characters, spacing, the kind of quote or dash, and special forms such as the
+ * `ﬁ`, `µ`, `𝑥` and `₂` of a PDF. Devices store its results, so changing them takes a migration that rebuilds
+ * their search text.
  */
 export function foldForSearch(text: string): string {
   if (PLAIN_ASCII.test(text)) return squeeze(text.toLowerCase());
-  return squeeze(foldForm(text).normalize('NFD').replace(ACCENTS, '').normalize('NFC'));
+  const plain = foldForm(text.normalize('NFKD'))
+    .replace(ACCENTS, '')
+    .replace(/[\u2010-\u2015\u2212]/g, '-')
+    .replace(/\u2044/g, '/');
+  return squeeze(plain.normalize('NFC'));
 }

@@ -8,13 +8,14 @@ export interface SearchTerms {
 }
 
 // An unclosed quote is a phrase that is still being typed.
-const TERM = /(-?)(?:"([^"]*)"?|(\S+))/g;
+const TERM = /(-?)(?:["“”＂]([^"“”＂]*)["“”＂]?|(\S+))/g;
 const MOST_TERMS = 50;
 
 export function parseSearch(typed: string): SearchTerms {
   const terms: SearchTerms = { wanted: [], unwanted: [] };
-  for (const [, minus, phrase, word] of [...foldForSearch(typed).matchAll(TERM)].slice(0, MOST_TERMS)) {
-    const text = (phrase ?? word ?? '').trim();
+  // Folded one by one, so that the minus sign of a pasted `−5` leaves nothing out.
+  for (const [, minus, phrase, word] of [...typed.matchAll(TERM)].slice(0, MOST_TERMS)) {
+    const text = foldForSearch(phrase ?? word ?? '');
     if (text) (minus ? terms.unwanted : terms.wanted).push(text);
   }
   return terms;

@@ -38,6 +38,8 @@ export const LIBRARY_LABELS = {
   questionsDeleted: doneTo('Deleted', 'question'),
   questionsFavorited: doneTo('Favorited', 'question'),
   questionsUnfavorited: doneTo('Unfavorited', 'question'),
+  questionsPaused: doneTo('Paused', 'question'),
+  questionsResumed: doneTo('Resumed', 'question'),
   questionsTagged: doneTo('Tagged', 'question'),
   questionsUntagged: doneTo('Untagged', 'question'),
   questionsRetagged: doneTo('Retagged', 'question'),

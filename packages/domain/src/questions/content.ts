@@ -76,7 +76,7 @@ export function tidyContent(content: QuestionContent): QuestionContent {
     ...(match && { match }),
     ...(match === 'number' && tolerance ? { tolerance } : undefined),
   }));
-  return contentOf(type, { stem, explanation, blanks, anyOrder: content.anyOrder });
+  return contentOf(type, { stem, explanation, blanks, anyOrder: content.anyOrder && blanks.length > 1 });
 }
 
 /** The Markdown fields, in reading order. */

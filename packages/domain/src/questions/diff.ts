@@ -1,7 +1,7 @@
 // Word by word, how one version of a question differs from another.
 import { diffArrays } from 'diff';
 
-import { optionLetter, type QuestionContent, type QuestionType } from './content';
+import { type Blank, optionLetter, type QuestionContent, type QuestionType } from './content';
 
 export interface DiffPart {
   kind: 'same' | 'added' | 'removed';
@@ -46,6 +46,16 @@ const keyText = ({ options, correctKeys }: QuestionContent) =>
     correctKeys.includes(key) ? [`${optionLetter(index)}. ${text}`] : [],
   );
 
+/** How a blank is matched, where that is not the usual way. */
+export function describeMatch({ match, tolerance }: Blank): string | undefined {
+  if (match === 'number') return tolerance ? `any number within ${tolerance}` : 'any equal number';
+  return match && 'exactly as written';
+}
+
+const blankText = (blank?: Blank) =>
+  blank && blank.accepted.join(' / ') + (blank.match ? ` (${describeMatch(blank)})` : '');
+const orderText = ({ anyOrder }: QuestionContent) => (anyOrder ? 'Any order' : 'In order');
+
 /** The fields that differ, in reading order. Options are matched by key, so a moved one is not a rewritten one. */
 export function diffContents(before: QuestionContent, after: QuestionContent): FieldDiff[] {
   const diffs: FieldDiff[] = [];
@@ -78,12 +88,9 @@ export function diffContents(before: QuestionContent, after: QuestionContent): F
     replace('Correct answer', keyText(before).join('\n'), keyText(after).join('\n'));
   }
   for (let index = 0; index < Math.max(before.blanks.length, after.blanks.length); index += 1) {
-    compare(
-      `Blank ${index + 1}`,
-      before.blanks[index]?.accepted.join(' / '),
-      after.blanks[index]?.accepted.join(' / '),
-    );
+    compare(`Blank ${index + 1}`, blankText(before.blanks[index]), blankText(after.blanks[index]));
   }
+  replace('Order of answers', orderText(before), orderText(after));
   compare('Reference answer', before.referenceAnswer, after.referenceAnswer);
   compare('Explanation', before.explanation, after.explanation);
   return diffs;

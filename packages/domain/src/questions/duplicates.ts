@@ -1,23 +1,7 @@
 // When two questions are the same one, and how to compare the copies.
 import { foldForSearch } from '../folding';
-import { mediaIdsIn } from '../media';
-import { toPlainText } from '../rich-text';
+import { comparableField, comparableText } from './comparing';
 import { type QuestionContent, type QuestionOption, tidyContent } from './content';
-
-/** Only here does a capital carry no meaning: `CO` is not `Co`, and `Polish` is not `polish`. */
-const SENTENCE_CAPITAL = /^\p{Lu}(?=\p{Ll}{2,} )/u;
-
-const comparable = (text: string) =>
-  text
-    .normalize('NFC')
-    .replace(/[\uff01-\uff5e]+/g, (wide) => wide.normalize('NFKC'))
-    .replace(/[\u2018\u2019]/g, "'")
-    .replace(/[\u201c\u201d]/g, '"')
-    .replace(/\s+/g, ' ')
-    .trim()
-    .replace(SENTENCE_CAPITAL, (capital) => capital.toLowerCase());
-
-const comparableField = (markdown: string) => comparable(toPlainText(markdown)) + mediaIdsIn(markdown).join();
 
 /**
  * Equal for duplicates: the same stem and pictures with the same options in any order or, where there are no
@@ -26,11 +10,15 @@ const comparableField = (markdown: string) => comparable(toPlainText(markdown)) 
 export function duplicateKeyOf({ type, stem, options, blanks, referenceAnswer }: QuestionContent): string {
   const rest = {
     choice: () => options.map(({ text }) => comparableField(text)).sort(),
-    blank: () => blanks.map(({ accepted }) => accepted.map(comparable).sort().join('\t')),
+    blank: () => blanks.map(({ accepted }) => accepted.map(comparableText).sort().join('\t')),
     open: () => [comparableField(referenceAnswer)],
   };
   return [comparableField(stem), ...rest[type]()].join('\n');
 }
+
+/** Equal for copies that differ in nothing but the order of their options. */
+export const fingerprintOf = ({ options, correctKeys, ...rest }: QuestionContent): string =>
+  JSON.stringify([rest, options.map(({ key, text }) => `${correctKeys.includes(key)} ${text}`).sort()]);
 
 /** Gives a duplicate's options the order and keys of the original's, so that only real differences are left. */
 export function alignOptions(copy: QuestionContent, original: QuestionContent): QuestionContent {

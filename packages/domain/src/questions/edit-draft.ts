@@ -8,6 +8,8 @@ import { isSameContent } from './editing';
 const questionEditSchema = z.object({
   content: questionContentSchema,
   tags: z.array(z.string()),
+  /** A draft of release 1.1 has none. */
+  reference: z.string().default(''),
   place: z.object({ bankId: z.number().int(), folderId: z.number().int().nullable() }),
 });
 export type QuestionEdit = z.infer<typeof questionEditSchema>;
@@ -25,6 +27,7 @@ const tagsMissingFrom = (tags: readonly string[], others: readonly string[]) =>
 export const isSameEdit = (a: QuestionEdit, b: QuestionEdit): boolean =>
   isSameContent(a.content, b.content) &&
   isSamePlace(a, b) &&
+  a.reference.trim() === b.reference.trim() &&
   tagsMissingFrom(a.tags, b.tags).length + tagsMissingFrom(b.tags, a.tags).length === 0;
 
 /** The draft's own changes on top of `saved`, so that an old draft does not take back a later move or tag. */
@@ -38,7 +41,12 @@ export function rebaseDraft({ base, edit }: EditDraft, saved: QuestionEdit): Edi
     edit: {
       content: untouched ? saved.content : edit.content,
       tags: [...kept, ...gained],
-      place: isSamePlace(edit, base) ? saved.place : edit.place,
+      reference: edit.reference === base.reference ? saved.reference : edit.reference,
+      place: isSamePlace(edit, base) || !isSamePlace(saved, base) ? saved.place : edit.place,
     },
   };
 }
+
+/** A new question goes where the learner is now, unless they chose its folder themselves. */
+export const relocateDraft = ({ base, edit }: EditDraft, { place }: QuestionEdit): EditDraft =>
+  isSamePlace(edit, base) ? { base: { ...base, place }, edit: { ...edit, place } } : { base, edit };

@@ -60,6 +60,41 @@ test('answers stay with their gaps while the stem is typed', () => {
   expect(withStem(withStem(salt, '__ and ___'), '___ and ___')).toEqual(salt);
 });
 
+test('answers move with their clause, whether it is cut and pasted or dragged', () => {
+  const sizes = contentOf('blank', {
+    stem: 'The ___ is big. The ___ is small. ',
+    blanks: [{ accepted: ['sun'], match: 'exact' }, { accepted: ['moon'] }],
+  });
+  const moved = 'The ___ is small. The ___ is big. ';
+  for (const steps of [['The ___ is small. ', moved], ['The ___ is big. ', moved], [moved]])
+    expect(steps.reduce(withStem, sizes).blanks).toEqual([...sizes.blanks].reverse());
+});
+
+test('any clause that is moved takes its answer along', () => {
+  const clauses = [
+    'Iron is ___.',
+    '___ is a gas;',
+    'water boils at ___ °C,',
+    '光速是___。',
+    'Neon is ___, too.',
+  ];
+  const orders = fc.shuffledSubarray(clauses, { minLength: 2 });
+  fc.assert(
+    fc.property(orders, fc.nat(), fc.nat(), (order, from, to) => {
+      const rest = order.filter((_, index) => index !== from % order.length);
+      const after = [...rest];
+      after.splice(to % order.length, 0, order[from % order.length]);
+      const content = contentOf('blank', {
+        stem: order.join(' '),
+        blanks: order.map((one) => ({ accepted: [one] })),
+      });
+      expect(answers(withStem(withStem(content, rest.join(' ')), after.join(' ')))).toEqual(after);
+      expect(answers(withStem(content, after.join(' ')))).toEqual(after);
+    }),
+    { seed: 7 },
+  );
+});
+
 test('a diff names what changed, and follows a moved option', () => {
   const after = { ...toggleCorrect(moveOption(planets, 0, 1), 'D'), stem: 'Largest gas planet?' };
   const diffs = diffContents(planets, after);

@@ -2,9 +2,8 @@
 import { blankMarks } from '../rich-text/atoms';
 import { trimSelection, type EditedText } from '../rich-text/edits';
 import { escapePlainText, toReadableText } from '../rich-text/plain-text';
-import { tidyContent, type QuestionContent, type QuestionType } from './content';
-
-type Blank = QuestionContent['blanks'][number];
+import { type Blank, tidyContent, type QuestionContent, type QuestionType } from './content';
+import { followGaps } from './gaps';
 
 const GAP = '___';
 const emptyBlanks = (count: number): Blank[] => Array.from({ length: count }, () => ({ accepted: [''] }));
@@ -49,23 +48,22 @@ export function withType(
   return { ...next, blanks: [...next.blanks, ...emptyBlanks(Math.max(0, missing))] };
 }
 
-/** Keeps each blank's answers with its gap as gaps are typed or deleted. Typed answers are never dropped. */
+/**
+ * Keeps each blank's answers with its gap as gaps are typed, moved or deleted. Typed answers are never dropped:
+ * without a gap they wait at the end for the next new one, as between cutting a clause and pasting it.
+ */
 export function withStem(content: QuestionContent, stem: string): QuestionContent {
   if (content.type !== 'blank') return { ...content, stem };
-  const marks = blankMarks(stem);
-  const blanks = [...content.blanks];
-  let changedAt = 0;
-  while (changedAt < stem.length && stem[changedAt] === content.stem[changedAt]) changedAt += 1;
-  const oldMarks = blankMarks(content.stem);
-  const index = Math.min(
-    ...[marks, oldMarks].map((list) => list.filter(({ end }) => end <= changedAt).length),
+  const origins = followGaps(content.stem, stem);
+  const oldGaps = blankMarks(content.stem).length;
+  const waiting = content.blanks.filter(
+    (blank, index) => !origins.includes(index) && (index >= oldGaps || !isUnanswered(blank)),
   );
-
-  if (marks.length > blanks.length) blanks.splice(index, 0, ...emptyBlanks(marks.length - blanks.length));
-  const removed = Math.min(oldMarks.length, blanks.length) - Math.max(1, marks.length);
-  if (removed > 0)
-    blanks.splice(index, 0, ...blanks.splice(index, removed).filter((blank) => !isUnanswered(blank)));
-  return { ...content, stem, blanks };
+  const placed = origins.map(
+    (origin) => (origin === undefined ? waiting.shift() : content.blanks[origin]) ?? { accepted: [''] },
+  );
+  const blanks = [...placed, ...waiting];
+  return { ...content, stem, blanks: blanks.length > 0 ? blanks : emptyBlanks(1) };
 }
 
 /** Turns the stem's selection into a gap whose accepted answer is the selected text. */

@@ -1,5 +1,6 @@
 // What a list shows of a question: its stem and one more line, with what was searched for marked.
 import { foldForSearch } from '../folding';
+import { keyAsMarkdown } from '../practice/blanks/marking';
 import { summarizeRichText, toPlainText, toReadableText } from '../rich-text';
 import { optionLetter, type QuestionContent } from './content';
 
@@ -11,7 +12,7 @@ export interface TextRun {
 export interface QuestionExcerpt {
   stem: TextRun[];
   /** The answer, or the field that holds a match which the stem does not show. */
-  detail: { label: string; runs: TextRun[] };
+  detail: { label: string; runs: TextRun[] } | null;
 }
 
 /** A character with the accents and voicing marks that fold together with it. */
@@ -73,21 +74,28 @@ function lineOf(markdown: string, wanted: readonly string[]): TextRun[] {
 
 function answerOf({ type, options, correctKeys, blanks, referenceAnswer }: QuestionContent): string {
   if (type === 'open') return referenceAnswer;
-  if (type === 'blank') return blanks.map(({ accepted }) => accepted.join(' / ')).join('; ');
+  if (type === 'blank')
+    return blanks.map(({ accepted }) => accepted.map(keyAsMarkdown).join(' / ')).join('; ');
   return options.flatMap(({ key, text }) => (correctKeys.includes(key) ? text : [])).join('; ');
 }
 
 /** `wanted` are the folded terms of a search, if there is one. */
-export function excerptOf(content: QuestionContent, wanted: readonly string[] = []): QuestionExcerpt {
+export function excerptOf(
+  content: QuestionContent,
+  wanted: readonly string[] = [],
+  { withAnswer } = { withAnswer: true },
+): QuestionExcerpt {
+  const stem = lineOf(content.stem, wanted);
   const inStem = wanted.length > 0 ? termsIn(toPlainText(content.stem), wanted) : [];
   const missing = wanted.filter((term) => !inStem.includes(term));
   const answer = { label: 'Answer', markdown: answerOf(content) };
-  const fields = [
-    answer,
-    ...content.options.map(({ text }, index) => ({ label: `Option ${optionLetter(index)}`, markdown: text })),
-    { label: 'Explanation', markdown: content.explanation },
-  ];
+  const options = content.options.map(({ text }, index) => ({
+    label: `Option ${optionLetter(index)}`,
+    markdown: text,
+  }));
+  const explanation = { label: 'Explanation', markdown: content.explanation };
   const holdsMissing = ({ markdown }: typeof answer) => termsIn(toPlainText(markdown), missing).length > 0;
-  const { label, markdown } = (missing.length > 0 && fields.find(holdsMissing)) || answer;
-  return { stem: lineOf(content.stem, wanted), detail: { label, runs: lineOf(markdown, wanted) } };
+  const shown = withAnswer ? [answer, ...options, explanation] : options;
+  const field = (missing.length > 0 && shown.find(holdsMissing)) || (withAnswer && answer);
+  return { stem, detail: field ? { label: field.label, runs: lineOf(field.markdown, wanted) } : null };
 }

@@ -22,7 +22,10 @@ export const questionFilterSchema = z
     sources: z.array(questionSourceSchema),
     /** `none` is never practised. */
     lastResults: z.array(z.enum(['none', 'right', 'partial', 'wrong'])),
+    /** Any of these. A known question has been practised and is not in the Wrong set. */
+    statuses: z.array(z.enum(['unseen', 'wrong', 'known'])),
     favorite: z.boolean(),
+    paused: z.boolean(),
     inWrongSet: z.boolean(),
   })
   .partial()
@@ -33,7 +36,7 @@ export type QuestionFilter = z.infer<typeof questionFilterSchema>;
 export type QuestionSelection =
   { ids: readonly number[] } | { filter: QuestionFilter; except?: readonly number[] };
 
-export type QuestionSort = 'position' | 'newest' | 'edited' | 'missed';
+export type QuestionSort = 'position' | 'reference' | 'newest' | 'edited' | 'missed';
 
 /** A list of questions as the learner has narrowed and ordered it. */
 export interface QuestionListing {

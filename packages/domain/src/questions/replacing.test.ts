@@ -11,9 +11,13 @@ const IMAGE = `![figure](media:${'ab'.repeat(32)}.png)`;
 
 describe('find and replace', () => {
   it.each([
-    ['Cell cells', 'cell', 'x', {}, 'x xs'],
+    ['Cell cells', 'cell', 'x', {}, 'X xs'],
+    ['Colour, colour, COLOUR', 'colour', 'color', {}, 'Color, color, COLOR'],
+    ['Colour, colour', 'Colour', 'Color', {}, 'Color, color'],
+    ['Mrna MRNA', 'mrna', 'mRNA', {}, 'mRNA mRNA'],
+    ['Uk uk', 'uk', 'Britain', {}, 'Britain Britain'],
     ['Cell cells', 'cell', 'x', { matchCase: true }, 'Cell xs'],
-    ['Cell cells écell', 'cell', 'x', { wholeWords: true }, 'x cells écell'],
+    ['Cell cells écell', 'cell', 'x', { wholeWords: true }, 'X cells écell'],
     ['首选ECG检查', '检查', '化验', { wholeWords: true }, '首选ECG化验'],
     ['Ödem', 'ödem', 'Edema', {}, 'Edema'],
     ['a.c abc $\\frac$', '$\\frac$', '$&$1', {}, 'a.c abc $&$1'],
@@ -26,12 +30,12 @@ describe('find and replace', () => {
   it('keeps to the chosen parts, and reports no change where there is none', () => {
     const content = contentOf('blank', {
       stem: 'Na is ___',
-      blanks: [{ accepted: ['Na'] }],
+      blanks: [{ accepted: ['Na'], match: 'exact' }],
       explanation: IMAGE,
     });
     expect(replace(content, 'Na', 'K', { parts: ['answers'] })).toEqual({
       ...content,
-      blanks: [{ accepted: ['K'] }],
+      blanks: [{ accepted: ['K'], match: 'exact' }],
     });
     expect(replace(content, 'media', 'x')).toBeNull();
     expect(replace(content, 'Na', 'Na')).toBeNull();

@@ -25,9 +25,22 @@ function patternOf({ find, matchCase, wholeWords }: Replacement): RegExp {
   return new RegExp(start + find.replace(/[\\^$.*+?()[\]{}|]/g, '\\$&') + end, matchCase ? 'g' : 'gi');
 }
 
+const capitalized = (text: string) => text.charAt(0).toUpperCase() + text.slice(1);
+const hasInnerCapital = (text: string) => text.slice(1) !== text.slice(1).toLowerCase();
+
+/** The replacement in the case of what was found, unless its case is the point, as in `mRNA` or `ph` to `PH`. */
+function inCaseOf(found: string, { find, replaceWith }: Replacement): string {
+  if (found === find || hasInnerCapital(replaceWith) || find.toLowerCase() === replaceWith.toLowerCase())
+    return replaceWith;
+  if (found.length > 1 && found === found.toUpperCase()) return replaceWith.toUpperCase();
+  if (found.charAt(0) === find.charAt(0)) return replaceWith;
+  if (found === capitalized(found)) return capitalized(replaceWith);
+  return replaceWith.charAt(0).toLowerCase() + replaceWith.slice(1);
+}
+
 /** Makes a function that gives a question's new content, or null where nothing changes. Images are left alone. */
 export function replacer(replacement: Replacement): (content: QuestionContent) => QuestionContent | null {
-  const { find, replaceWith, parts } = replacement;
+  const { find, parts } = replacement;
   const pattern = patternOf(replacement);
 
   return (content) => {
@@ -36,7 +49,9 @@ export function replacer(replacement: Replacement): (content: QuestionContent) =
       if (find === '' || !parts.includes(part) || text.search(pattern) < 0) return text;
       const replaced = text
         .split(IMAGE)
-        .map((piece, index) => (index % 2 === 0 ? piece.replace(pattern, () => replaceWith) : piece))
+        .map((piece, index) =>
+          index % 2 === 0 ? piece.replace(pattern, (found) => inCaseOf(found, replacement)) : piece,
+        )
         .join('');
       changed ||= replaced !== text;
       return replaced;
@@ -45,8 +60,9 @@ export function replacer(replacement: Replacement): (content: QuestionContent) =
       ...content,
       stem: within('stem', content.stem),
       options: content.options.map(({ key, text }) => ({ key, text: within('options', text) })),
-      blanks: content.blanks.map(({ accepted }) => ({
-        accepted: accepted.map((answer) => within('answers', answer)),
+      blanks: content.blanks.map((blank) => ({
+        ...blank,
+        accepted: blank.accepted.map((answer) => within('answers', answer)),
       })),
       referenceAnswer: within('answers', content.referenceAnswer),
       explanation: within('explanation', content.explanation),

@@ -88,6 +88,9 @@ describe('escapePlainText', () => {
 });
 
 test.each([
+  ['$\\mathrm { d } t$ and __init__', 'dt and __init__'],
+  ['$\\frac { \\mathrm { d } y } { \\mathrm { d } x } = 1 0 ^ { - 3 } \\sin x$', 'dy/dx = 10⁻³ sin x'],
+  ['$x _ { 1 } \\text { if so }$', 'x₁ if so'],
   ['Solve $\\frac{x+1}{2} \\le \\sqrt{y^2}$', 'Solve (x+1)/2 ≤ √y²'],
   ['$\\text{H}_2\\text{O}$ at $90^\\circ$,\n$e^{i\\pi}$', 'H₂O at 90°, e^(iπ)'],
   ['$\\sqrt[3]{\\text{vol}} = \\frac12$ $\\ce{NaCl}$', '³√(vol) = 1/2 NaCl'],

@@ -33,8 +33,20 @@ export function raisedOrLowered(sign: keyof typeof SCRIPTS, term: string): strin
   return small.every(Boolean) ? small.join('') : `${sign}${term.length > 1 ? `(${term})` : term}`;
 }
 
+/** Words, whose spaces count, or else a space beside a brace, a bracket or a script's sign. */
+const LOOSE_SPACE = /(\\text[a-z]{0,2}) ?(\{[^{}]*\})|(?<!\\) (?=[{}^_)])|(?<=[{^_(]) /g;
+/** Words again, or else a space between lone symbols of one term. */
+const SPACE_IN_TERM =
+  /(\\text[a-z]{0,2}\{[^{}]*\})|(?<=\{[-+]) |(?<=(?:^|[^\\a-zA-Z])[a-zA-Z]|[\d.}]) (?=[a-zA-Z\d.(](?![a-zA-Z]))/g;
+
+/** Programs that read formulas from pages put a space after each symbol: `\mathrm { d } t = 1 0 ^ { 2 }`. */
+function unspaced(tex: string): string {
+  const tight = tex.replace(LOOSE_SPACE, '$1$2');
+  return tex.includes(' { ') ? tight.replace(SPACE_IN_TERM, '$1') : tight;
+}
+
 export function readableFormula(tex: string): string {
-  let text = tex
+  let text = unspaced(tex)
     .replace(/\\\\/g, '; ')
     .replace(SILENT, '')
     .replace(/\\(?:vec|mathbf) (?=\w)/g, '')

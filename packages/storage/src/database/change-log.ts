@@ -5,20 +5,29 @@ import { readLabelled } from '../core/labels';
 import type { Reader } from '../core/reader';
 import { inBatches, sql } from '../core/sql';
 import type { Transaction } from '../core/transaction';
+import { type ChangeSubject, subjectOf } from './change-subject';
 
-export interface RecentChange {
+export interface RecentChange extends ChangeSubject {
   id: number;
   label: Label;
   createdAt: number;
   undone: 0 | 1;
 }
 
-export const listRecentChanges = (db: Reader): Promise<RecentChange[]> =>
-  readLabelled(db, sql`SELECT id, label, createdAt, undone FROM changes ORDER BY id DESC`);
+export async function listRecentChanges(db: Reader): Promise<RecentChange[]> {
+  const rows = await readLabelled<Omit<RecentChange, keyof ChangeSubject> & { subject: string }>(
+    db,
+    sql`SELECT id, label, subject, createdAt, undone FROM changes ORDER BY id DESC`,
+  );
+  return rows.map(({ subject, ...row }) => ({ ...row, ...(JSON.parse(subject) as ChangeSubject) }));
+}
 
 export async function recordChange(tx: Transaction, label: Label): Promise<number | null> {
   if (tx.steps.length === 0) return null;
-  await tx.run(sql`INSERT INTO changes (label, createdAt) VALUES (${JSON.stringify(label)}, ${tx.now})`);
+  const subject = JSON.stringify(await subjectOf(tx, tx.steps));
+  await tx.run(
+    sql`INSERT INTO changes (label, subject, createdAt) VALUES (${JSON.stringify(label)}, ${subject}, ${tx.now})`,
+  );
   const changeId = await tx.count(sql`SELECT max(id) FROM changes`);
   for (const step of tx.steps) {
     for (const rows of inBatches(step.rows, 10_000)) {

@@ -1,4 +1,5 @@
 // Saving a question, its versions, and what an edit means for its attempts.
-export * from './answers';
+export { type AnswerRecord, type PastAnswer, readAnswerRecords } from './answers';
+export * from './regrading';
 export * from './saving';
 export * from './versions';

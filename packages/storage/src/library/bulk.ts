@@ -1,4 +1,4 @@
-// Tags, favourites and deletes any number of questions at once. Each resolves to how many it changed.
+// Tags, favourites, pauses and deletes any number of questions at once. Each resolves to how many it changed.
 import { type Label, type QuestionSelection, Refusal, summarizeRichText } from '@aqb/domain';
 
 import { listOf, sql } from '../core/sql';
@@ -19,14 +19,16 @@ export async function retagQuestions(
     SELECT DISTINCT workspaceId FROM banks WHERE id IN (SELECT bankId FROM questions WHERE id IN ${listOf(ids)})`);
   if (workspaceId === undefined) return 0;
   if (another !== undefined) throw new Refusal('Choose questions from one workspace to tag them.');
-  if (remove.length > 0) {
-    await tx.update('questionTags', sql`+tagId IN ${listOf(remove)} AND questionId IN ${listOf(ids)}`, {
-      deleted: true,
-    });
+  const added = [...new Set(await ensureTags(tx, workspaceId, add))];
+  const removed = remove.filter((id) => !added.includes(id));
+  const changed: number[][] = [];
+  if (removed.length > 0) {
+    const links = sql`+tagId IN ${listOf(removed)} AND questionId IN ${listOf(ids)} AND deleted = 0`;
+    changed.push(await tx.json(sql`SELECT json_group_array(questionId) FROM questionTags WHERE ${links}`));
+    await tx.update('questionTags', links, { deleted: true });
   }
-  for (const tagId of new Set(await ensureTags(tx, workspaceId, add)))
-    await linkTag(tx, 'questionTags', ids, tagId);
-  return ids.length;
+  for (const tagId of added) changed.push(await linkTag(tx, 'questionTags', ids, tagId));
+  return new Set(changed.flat()).size;
 }
 
 export const favoriteQuestions = async (
@@ -34,6 +36,16 @@ export const favoriteQuestions = async (
   selection: QuestionSelection,
   favorite: boolean,
 ): Promise<number> => (await setFavorite(tx, await selectedIds(tx, selection), favorite)).length;
+
+/** Paused questions stay in their bank and out of practice. */
+export async function pauseQuestions(
+  tx: Transaction,
+  selection: QuestionSelection,
+  paused: boolean,
+): Promise<number> {
+  return (await tx.update('questions', sql`id IN ${listOf(await selectedIds(tx, selection))}`, { paused }))
+    .length;
+}
 
 const TRASH_LABEL_LENGTH = 80;
 

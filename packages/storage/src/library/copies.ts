@@ -1,8 +1,9 @@
 // Copies questions. A copy has the content, reference, tags, star and pause of its original, and none of its attempts.
 import type { QuestionSelection, QuestionSource, QuestionType } from '@aqb/domain';
 
-import { inBatches, listOf, sql } from '../core/sql';
+import { inBatches, listOf, raw, sql } from '../core/sql';
 import type { Transaction } from '../core/transaction';
+import { SEARCH_COLUMNS } from '../derived/question-search';
 import { workspaceOfBank } from './banks';
 import { checkPlace, type Place } from './folders';
 import { endOfBank, POSITION_GAP } from './questions';
@@ -60,8 +61,8 @@ export async function copyToBank(
     });
     copies.push(...(await tx.insert('questions', rows, { derivedAlready: true })));
     await tx.run(sql`
-      INSERT INTO questionSearch (questionId, liveBankId, images, text)
-      SELECT ${firstId} + wanted.key, ${bankId}, images, text
+      INSERT INTO questionSearch (questionId, liveBankId, ${raw(SEARCH_COLUMNS.join())})
+      SELECT ${firstId} + wanted.key, ${bankId}, ${raw(SEARCH_COLUMNS.join())}
       FROM json_each(${JSON.stringify(batch)}) AS wanted CROSS JOIN questionSearch ON questionId = wanted.value`);
     await tx.insert('questionVersions', versions, { undoable: false });
     await tx.insert('questionTags', links, { undoable: false });

@@ -1,6 +1,7 @@
 // Finds questions that ask the same thing, and merges them.
-import { type QuestionContent, type QuestionFilter, Refusal } from '@aqb/domain';
+import { duplicateKeyOf, fingerprintOf, type QuestionFilter, Refusal } from '@aqb/domain';
 
+import { encodeContent } from '../codecs/content';
 import type { Reader } from '../core/reader';
 import { raw, sql } from '../core/sql';
 import type { Transaction } from '../core/transaction';
@@ -18,25 +19,48 @@ export interface DuplicateGroup {
   identical: boolean;
 }
 
-const fingerprintOf = ({ options, correctKeys, ...rest }: QuestionContent) =>
-  JSON.stringify([rest, options.map(({ key, text }) => `${correctKeys.includes(key)} ${text}`).sort()]);
-
-/** Groups with the same folded stem and options, in any order, and the same images. */
+/** Groups with the same stem and images, and the same options in any order or else the same answer. */
 export async function findDuplicates(db: Reader, filter: QuestionFilter): Promise<DuplicateGroup[]> {
-  const groups = await db.json<number[][]>(sql`
+  // Search text ignores case and accents, so it only finds the few that are worth reading.
+  const candidates = await db.json<number[][]>(sql`
     SELECT json_group_array(json(ids) ORDER BY oldest) FROM (
       SELECT json_group_array(questionId ORDER BY questionId) AS ids, min(questionId) AS oldest FROM questionSearch
       WHERE text <> '' AND questionId IN (SELECT id FROM questions WHERE ${filterCondition(filter)})
       GROUP BY ${IDENTITY_TEXT}, images HAVING count(*) > 1)`);
-  const fingerprints = new Map<number, string>();
-  for await (const batch of readContents(db, groups.flat())) {
-    for (const { id, content } of batch) fingerprints.set(id, fingerprintOf(content));
+  const groups = new Map<string, { ids: number[]; fingerprints: Set<string> }>();
+  for await (const batch of readContents(db, candidates.flat())) {
+    for (const { id, content } of batch) {
+      const key = duplicateKeyOf(content);
+      const group = groups.get(key) ?? { ids: [], fingerprints: new Set() };
+      group.ids.push(id);
+      group.fingerprints.add(fingerprintOf(content));
+      groups.set(key, group);
+    }
   }
-  return groups.map((ids) => ({ ids, identical: new Set(ids.map((id) => fingerprints.get(id))).size === 1 }));
+  return [...groups.values()]
+    .filter(({ ids }) => ids.length > 1)
+    .map(({ ids, fingerprints }) => ({ ids, identical: fingerprints.size === 1 }));
+}
+
+/** What a copy says that the kept question does not becomes one of its versions, to be read or restored. */
+async function keepAsVersions(tx: Transaction, groups: readonly (readonly number[])[]): Promise<void> {
+  const keptIdOf = new Map(groups.flatMap((ids) => ids.map((id) => [id, ids[0] ?? id])));
+  let seen = new Set<string>();
+  for await (const batch of readContents(tx, groups.flat())) {
+    const versions = batch.flatMap(({ id, content }) => {
+      const questionId = keptIdOf.get(id) ?? id;
+      const fingerprint = fingerprintOf(content);
+      if (questionId === id) seen = new Set([fingerprint]);
+      if (seen.has(fingerprint)) return [];
+      seen.add(fingerprint);
+      return { questionId, content: encodeContent(content) };
+    });
+    await tx.insert('questionVersions', versions, { undoable: false });
+  }
 }
 
 /**
- * Keeps the first question of each group. It gains the tags and star of the others, and their attempts and
+ * Keeps the first question of each group. It gains the tags, star and wording of the others, and their attempts and
  * note links through `mergedIntoId`. Resolves to how many were merged away.
  */
 export async function mergeQuestions(
@@ -71,6 +95,14 @@ export async function mergeQuestions(
     await tx.json(sql`SELECT json_group_array(kept.id) FROM ${merging} WHERE gone.favorite`),
     true,
   );
+
+  await tx.updateEach(
+    'questions',
+    await tx.all<{ id: number; reference: string }>(sql`
+      SELECT kept.id, min(gone.reference) AS reference FROM ${merging}
+      WHERE kept.reference = '' AND gone.reference <> '' GROUP BY kept.id`),
+  );
+  await keepAsVersions(tx, groups);
 
   // Those merged earlier point straight at the one that is kept, so that no read has a chain to follow.
   const absorbed = await tx.all<{

@@ -1,4 +1,5 @@
-import { contentOf, REPLACEABLE_PARTS } from '@aqb/domain';
+import { contentOf, foldForSearch, REPLACEABLE_PARTS } from '@aqb/domain';
+import fc from 'fast-check';
 import { beforeEach, describe, expect, it } from 'vitest';
 
 import * as storage from '..';
@@ -14,7 +15,8 @@ beforeEach(async () => {
 
 const read = (query, ...inputs) => database.read((db) => query(db, ...inputs));
 const write = (command, ...inputs) => database.write((tx) => command(tx, ...inputs));
-const change = (command, ...inputs) => database.change('Change', (tx) => command(tx, ...inputs));
+const change = (command, ...inputs) =>
+  database.change({ code: 'text', text: 'Change' }, (tx) => command(tx, ...inputs));
 const undo = ({ changeId }) => write(storage.undoChange, changeId);
 
 /** Each is a stem, or a stem with other fields. */
@@ -53,6 +55,7 @@ async function answer(id, key) {
 describe('finding', () => {
   const CHINESE = '急性心肌梗死首选ECG检查';
   const GERMAN = 'Ödem in Ménière disease';
+  const FROM_PDF = 'De\ufb01ne a cell of 5\u201310 \u00b5m';
   const STEMS = [
     CHINESE,
     GERMAN,
@@ -61,6 +64,7 @@ describe('finding', () => {
     "Say it's so",
     'Halve $\\frac{1}{2}$',
     'A frac job',
+    FROM_PDF,
   ];
 
   it.each([
@@ -70,6 +74,8 @@ describe('finding', () => {
     ['ＥＣＧ', [CHINESE]],
     ['ödem', [GERMAN]],
     ['meniere', [GERMAN]],
+    ['define 5-10 \u03bcm', [FROM_PDF]],
+    ['de\ufb01ne 5\u201310 \u00b5m', [FROM_PDF]],
     ['100%', ['It is 100% a_b']],
     ['a_b', ['It is 100% a_b']],
     ["it's", ["Say it's so"]],
@@ -123,7 +129,7 @@ describe('finding', () => {
     expect(await stems({ untagged: true })).toEqual(['None']);
   });
 
-  it('sorts four ways, filters by progress, and finds neighbours', async () => {
+  it('sorts four ways, and filters by progress and by pause', async () => {
     const [first, second] = await add(['First', 'Second']);
     clock.offset = 1000;
     const [third] = await add(['Third']);
@@ -134,9 +140,25 @@ describe('finding', () => {
     expect(await stems({}, 'edited')).toEqual(['Edited', 'Third', 'Second']);
     expect(await stems({}, 'missed')).toEqual(['Second', 'Edited', 'Third']);
     expect(await stems({ lastResults: ['none'], sources: ['manual'] })).toEqual(['Edited', 'Third']);
-    const listing = { filter: { workspaceId, bankId, lastResults: ['none'] }, sort: 'position' };
-    expect(await read(storage.neighboursOf, listing, second)).toEqual({ previous: first, next: third });
-    expect(await read(storage.neighboursOf, listing, first)).toEqual({ previous: null, next: third });
+    await answer(third, 'A');
+    expect(await stems({ statuses: ['known'] })).toEqual(['Third']);
+    const listing = { filter: { workspaceId, bankId, statuses: ['unseen', 'wrong'] }, sort: 'missed' };
+    expect(await read(storage.listQuestionIds, listing)).toEqual([second, first]);
+    expect(await write(storage.pauseQuestions, { ids: [third] }, true)).toBe(1);
+    expect(await stems({ paused: true })).toEqual(['Third']);
+  });
+
+  it('finds every piece of every text, whatever its trigrams', async () => {
+    const texts = fc.sample(fc.string({ unit: fc.constantFrom(...'abcxyzéß心肌😀 1.'), minLength: 8 }), {
+      seed: 3,
+      numRuns: 60,
+    });
+    await add(texts.map((text) => `Q${text}`));
+    for (const text of texts) {
+      const piece = foldForSearch([...text].slice(2, 7).join(''));
+      const holders = texts.filter((other) => foldForSearch(`Q${other}`).includes(piece));
+      expect(await stems({ search: `"${piece}"` })).toEqual(holders.map((one) => `Q${one}`));
+    }
   });
 
   it('pages through thousands of matches without a gap or a repeat', async () => {
@@ -224,6 +246,27 @@ describe('tags', () => {
     expect((await list({ tagIds })).total).toBe(20_000);
     await undo(tagging);
     expect((await list({ untagged: true })).total).toBe(20_001);
+  });
+
+  it('counts the questions whose tags changed, not those that were selected', async () => {
+    const ids = await add(numbered(10, (n) => ({ tags: n < 3 ? ['hard'] : [] })));
+    expect(await write(storage.retagQuestions, { ids }, { remove: [await tagId('hard')] })).toBe(3);
+    expect(await write(storage.retagQuestions, { ids: ids.slice(1, 5) }, { add: ['hard'] })).toBe(4);
+    expect(await write(storage.retagQuestions, { ids }, { add: ['hard'] })).toBe(6);
+  });
+
+  it('tells how far a tag reaches beyond one bank', async () => {
+    await add([{ stem: 'Here', tags: ['hard'] }]);
+    const other = { bankId: await write(storage.createBank, workspaceId, 'Other'), folderId: null };
+    await add(
+      numbered(4, () => ({ tags: ['hard'] })),
+      other,
+    );
+    expect(await read(storage.readTagReach, workspaceId, await tagId('hard'))).toEqual({
+      questionCount: 5,
+      bankCount: 2,
+      noteCount: 0,
+    });
   });
 });
 
@@ -357,7 +400,9 @@ describe('bulk work', () => {
       choiceQuestion('Which is true?', ['two', 'one'], ['B']),
       choiceQuestion('Which is true?', ['three', 'four']),
       choiceQuestion('Ödem?', ['yes', 'no'], ['A']),
-      choiceQuestion('**odem?**', ['yes', 'no'], ['B']),
+      choiceQuestion('**Ödem?**', ['yes', 'no'], ['B']),
+      choiceQuestion('What is CO?'),
+      choiceQuestion('What is Co?'),
       image('1'),
       image('2'),
     ]);

@@ -4,11 +4,18 @@ import type { QuestionFilter, QuestionListing, QuestionSort } from '@aqb/domain'
 import type { Reader } from '../core/reader';
 import { allOf, joinSql, listOf, raw, type Sql, sql } from '../core/sql';
 import { type Question, readQuestions } from './questions';
-import { filterCondition, inBanksOf, narrowingConditions, searchCondition } from './selection';
+import { filterCondition, inBanksOf, narrowingConditions, questionSearchCondition } from './selection';
 
 /** Each ascends and ends in the id, so that one comparison of rows finds the next page. One import keeps its order. */
 const SORT_KEYS: Record<QuestionSort, string[]> = {
   position: ['bankId', 'position', 'id'],
+  // Those without one come last.
+  reference: [
+    `iif(reference = '', char(1114111), (SELECT referenceOrder FROM questionSearch WHERE questionId = questions.id))`,
+    'bankId',
+    'position',
+    'id',
+  ],
   newest: ['-createdAt', 'id'],
   edited: ['-updatedAt', 'id'],
   missed: ['-wrongCount', 'bankId', 'position', 'id'],
@@ -23,7 +30,7 @@ const FEW = 1_000;
 
 export interface ListedQuestion extends Question {
   /** Its place in the list, from which the next page starts. */
-  sortKey: number[];
+  sortKey: (number | string)[];
 }
 
 interface Matches {
@@ -54,7 +61,7 @@ async function matchText(db: Reader, filter: QuestionFilter, search: Sql): Promi
 }
 
 async function match(db: Reader, filter: QuestionFilter): Promise<Matches> {
-  const search = searchCondition(filter.search);
+  const search = questionSearchCondition(filter.search);
   if (search) return matchText(db, filter, search);
   const total = await countWhere(db, filterCondition(filter));
   return { total, where: filterCondition(filter, total < FEW ? 'gather' : 'walk') };
@@ -82,23 +89,13 @@ export async function findQuestions(
   );
   const items = questions.map((question, index) => ({
     ...question,
-    sortKey: JSON.parse(rows[index]?.sortKey ?? '[]') as number[],
+    sortKey: JSON.parse(rows[index]?.sortKey ?? '[]') as ListedQuestion['sortKey'],
   }));
   return { items, total };
 }
 
-/** The questions on either side of one, which need not match the filter any longer. */
-export async function neighboursOf(
-  db: Reader,
-  listing: QuestionListing,
-  id: number,
-): Promise<{ previous: number | null; next: number | null }> {
-  const parts = sortKeyOf(listing);
-  const key = raw(parts.join());
-  const nearest = (side: '<' | '>', direction: 'ASC' | 'DESC') =>
-    db.value<number>(sql`
-      SELECT id FROM questions WHERE ${filterCondition(listing.filter, 'walk')}
-      AND (${key}) ${raw(side)} (SELECT ${key} FROM questions WHERE id = ${id})
-      ORDER BY ${raw(parts.map((part) => `${part} ${direction}`).join())} LIMIT 1`);
-  return { previous: await nearest('<', 'DESC'), next: await nearest('>', 'ASC') };
-}
+/** The whole list as ids, for stepping through it. */
+export const listQuestionIds = (db: Reader, listing: QuestionListing): Promise<number[]> =>
+  db.json(sql`
+    SELECT json_group_array(id) FROM (
+      SELECT id FROM questions WHERE ${filterCondition(listing.filter)} ORDER BY ${raw(sortKeyOf(listing).join())})`);

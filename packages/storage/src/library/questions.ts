@@ -108,11 +108,6 @@ export async function addQuestions(
       questionId: firstId + index,
       content: encodeContent(content),
     }));
-    const searchRows = contents.map((content, index) => ({
-      questionId: firstId + index,
-      liveBankId: place.bankId,
-      ...searchRowOf(content),
-    }));
     const rows = batch.map(({ type, reference = '', paused = false }, index) => ({
       versionId: firstVersionId + index,
       bankId: place.bankId,
@@ -124,6 +119,9 @@ export async function addQuestions(
       source,
       importId,
     }));
+    const searchRows = rows.map(({ reference }, index) =>
+      searchRowOf(firstId + index, place.bankId, contents[index] ?? null, reference),
+    );
     const links = batch.flatMap(({ tags = [] }, index) =>
       [...new Set(tags.flatMap((name) => tagIds.get(name) ?? []))].map((tagId) => ({
         questionId: firstId + index,

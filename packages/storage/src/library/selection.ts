@@ -3,6 +3,7 @@ import { parseSearch, type QuestionFilter, type QuestionSelection } from '@aqb/d
 
 import type { Reader } from '../core/reader';
 import { allOf, joinSql, listOf, raw, Sql, sql } from '../core/sql';
+import { mayHold } from '../derived/trigrams';
 import { withSubfolders } from './folders';
 
 /** SQLite refuses a LIKE pattern of 50,000 bytes. */
@@ -19,6 +20,12 @@ export function searchCondition(typed = ''): Sql | null {
   const { wanted, unwanted } = parseSearch(typed);
   if (wanted.length + unwanted.length === 0) return null;
   return allOf(...wanted.map(holds), ...unwanted.map((term) => sql`NOT (${holds(term)})`));
+}
+
+/** The same for questionSearch, whose trigrams rule out most rows before their text is read. */
+export function questionSearchCondition(typed = ''): Sql | null {
+  const text = searchCondition(typed);
+  return text && allOf(...mayHold(parseSearch(typed).wanted), text);
 }
 
 /**
@@ -45,6 +52,13 @@ function untagged(workspaceId: number, approach: Approach): Sql {
 const oneOf = (column: Sql, values: readonly string[] = []) =>
   values.length > 0 && sql`${column} IN ${listOf(values)}`;
 
+// Naming `lastResult` lets SQLite read the practised questions alone.
+const STATUSES = {
+  unseen: sql`questions.lastResult = 'none'`,
+  wrong: sql`questions.inWrongSet = 1 AND questions.lastResult <> 'none'`,
+  known: sql`questions.inWrongSet = 0 AND questions.lastResult <> 'none'`,
+};
+
 /** Follows a column that holds a bank's id: the filter's bank, or any bank of its workspace. */
 export const inBanksOf = ({ workspaceId, bankId }: QuestionFilter): Sql =>
   bankId === undefined
@@ -53,7 +67,7 @@ export const inBanksOf = ({ workspaceId, bankId }: QuestionFilter): Sql =>
 
 /** What a filter asks of a question besides its bank and its text. */
 export function narrowingConditions(filter: QuestionFilter, approach: Approach): Sql[] {
-  const { folderId, tagIds = [], excludedTagIds = [] } = filter;
+  const { folderId, tagIds = [], excludedTagIds = [], statuses = [] } = filter;
   const tagGroups = filter.tagMatch === 'all' ? tagIds.map((id) => [id]) : tagIds.length > 0 ? [tagIds] : [];
   return [
     folderId !== undefined && sql`questions.folderId IN ${withSubfolders(folderId)}`,
@@ -63,14 +77,19 @@ export function narrowingConditions(filter: QuestionFilter, approach: Approach):
     oneOf(sql`questions.type`, filter.types),
     oneOf(sql`questions.source`, filter.sources),
     oneOf(sql`questions.lastResult`, filter.lastResults),
+    statuses.length > 0 &&
+      joinSql(
+        statuses.map((status) => STATUSES[status]),
+        ' OR ',
+      ),
+    filter.paused && sql`questions.paused = 1`,
     filter.favorite && sql`questions.favorite = 1`,
-    // The second term lets SQLite read the practised questions alone.
-    filter.inWrongSet && sql`questions.inWrongSet = 1 AND questions.lastResult <> 'none'`,
+    filter.inWrongSet && STATUSES.wrong,
   ].filter((condition) => condition instanceof Sql);
 }
 
 export function filterCondition(filter: QuestionFilter, approach: Approach = 'gather'): Sql {
-  const search = searchCondition(filter.search);
+  const search = questionSearchCondition(filter.search);
   const gathers =
     approach === 'gather' && (search !== null || !!filter.tagIds?.length || filter.folderId !== undefined);
   return allOf(
@@ -80,7 +99,7 @@ export function filterCondition(filter: QuestionFilter, approach: Approach = 'ga
     ...narrowingConditions(filter, approach),
     search &&
       (approach === 'gather'
-        ? sql`questions.id IN (SELECT questionId FROM questionSearch WHERE liveBankId ${inBanksOf(filter)} AND ${search})`
+        ? sql`questions.id IN (SELECT questionId FROM questionSearch WHERE ${search} AND liveBankId ${inBanksOf(filter)})`
         : sql`EXISTS (SELECT 1 FROM questionSearch WHERE questionId = questions.id AND ${search})`),
   );
 }

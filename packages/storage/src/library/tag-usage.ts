@@ -57,3 +57,17 @@ export const listTagsOnSelection = (
     WHERE questionTags.deleted = 0 AND tags.deleted = 0
       AND questionId IN (SELECT id FROM questions WHERE ${selectionCondition(selection)})
     GROUP BY tags.id ORDER BY name COLLATE NOCASE`);
+
+export interface TagReach {
+  questionCount: number;
+  bankCount: number;
+  noteCount: number;
+}
+
+/** All that a change to the tag itself would touch. */
+export const readTagReach = (db: Reader, workspaceId: number, tagId: number): Promise<TagReach> =>
+  db.json(sql`
+    SELECT json_object('questionCount', count(*), 'bankCount', count(DISTINCT bankId), 'noteCount', (
+      SELECT count(*) FROM noteTags JOIN notes ON notes.id = noteId
+      WHERE tagId = ${tagId} AND noteTags.deleted = 0 AND notes.deleted = 0))
+    FROM ${linksIn({ workspaceId })} AND tagId = ${tagId}`);

@@ -41,29 +41,33 @@ export async function ensureTags(
 export const TAG_OWNERS = { questionTags: 'questionId', noteTags: 'noteId' } as const;
 export type TagLinkKind = keyof typeof TAG_OWNERS;
 
-/** Puts one tag on questions or notes. Resolves to how many gained it. */
+/** Puts one tag on questions or notes. Resolves to those that gained it. */
 export async function linkTag(
   tx: Transaction,
   kind: TagLinkKind,
   ownerIds: readonly number[],
   tagId: number,
-): Promise<number> {
+): Promise<number[]> {
   const owner = TAG_OWNERS[kind];
-  let gained = 0;
+  const gained: number[][] = [];
   for (const batch of inBatches(ownerIds, 10_000)) {
-    const revived = await tx.update(kind, sql`tagId = ${tagId} AND ${raw(owner)} IN ${listOf(batch)}`, {
-      deleted: false,
-    });
-    const missing = await tx.json<number[]>(sql`
-      SELECT json_group_array(DISTINCT value) FROM ${listOf(batch)}
-      WHERE NOT EXISTS (SELECT 1 FROM ${raw(kind)} WHERE ${raw(owner)} = value AND tagId = ${tagId})`);
+    const { revived, missing } = await tx.json<Record<'revived' | 'missing', number[]>>(sql`
+      SELECT json_object(
+        'revived', json_group_array(value) FILTER (WHERE link.deleted),
+        'missing', json_group_array(value) FILTER (WHERE link.deleted IS NULL))
+      FROM json_each(${JSON.stringify([...new Set(batch)])})
+      LEFT JOIN ${raw(kind)} AS link ON ${raw(owner)} = value AND tagId = ${tagId}`);
+    if (revived.length > 0)
+      await tx.update(kind, sql`tagId = ${tagId} AND ${raw(owner)} IN ${listOf(revived)}`, {
+        deleted: false,
+      });
     await tx.insert(
       kind,
       missing.map((id) => (kind === 'noteTags' ? { noteId: id, tagId } : { questionId: id, tagId })),
     );
-    gained += revived.length + missing.length;
+    gained.push(revived, missing);
   }
-  return gained;
+  return gained.flat();
 }
 
 /** Makes these the only tags of one question or note. */

@@ -1,12 +1,14 @@
 // The blanks of a fill-in question, each with the answers that count as right.
-import { addBlank, LIMITS, removeBlank } from '@aqb/domain';
+import { addBlank, type Blank, LIMITS, removeBlank } from '@aqb/domain';
 import { useState } from 'react';
 
 import { Button, IconButton } from '../kit/button';
+import { Checkbox } from '../kit/checkbox';
 import { Column, Row } from '../kit/layout';
 import { releaseToolbar } from '../rich-text';
 import { Text } from '../kit/text';
 import { FieldError, TextField } from '../kit/text-field';
+import { BlankMatching } from './blank-matching';
 import { problemAt, type QuestionFormProps } from './form-parts';
 
 export function BlanksFields({ value, onChange, problems }: QuestionFormProps) {
@@ -17,11 +19,9 @@ export function BlanksFields({ value, onChange, problems }: QuestionFormProps) {
       {blanks.map((blank, index) => {
         const name = `Blank ${index + 1}`;
         const accepted = blank.accepted.length > 0 ? blank.accepted : [''];
-        const accept = (answers: string[]) =>
-          onChange({
-            ...value,
-            blanks: blanks.map((other, at) => (at === index ? { accepted: answers } : other)),
-          });
+        const change = (changed: Blank) =>
+          onChange({ ...value, blanks: blanks.map((other, at) => (at === index ? changed : other)) });
+        const accept = (answers: string[]) => change({ ...blank, accepted: answers });
         return (
           <Column key={index} gap="xs">
             <Text variant="label" color="secondary">
@@ -52,6 +52,7 @@ export function BlanksFields({ value, onChange, problems }: QuestionFormProps) {
                 }
               />
             ))}
+            <BlankMatching name={name} blank={blank} onChange={change} />
             <Row justify="space-between" wrap>
               <Button
                 variant="plain"
@@ -75,6 +76,13 @@ export function BlanksFields({ value, onChange, problems }: QuestionFormProps) {
         );
       })}
       <FieldError message={problemAt(problems, 'blanks')} />
+      {blanks.length > 1 && (
+        <Checkbox
+          label="Accept the answers in any order"
+          checked={!!value.anyOrder}
+          onChange={(anyOrder) => onChange({ ...value, anyOrder })}
+        />
+      )}
       {blanks.length < LIMITS.blanks && (
         <Row>
           <Button variant="plain" icon="add" label="Add blank" onPress={() => onChange(addBlank(value))} />

@@ -1,11 +1,11 @@
 // A question in a list: its stem, its answer or the match of a search, its tags and how it last went.
-import { excerptOf, QUESTION_TYPE_NAMES, type TextRun } from '@aqb/domain';
+import { excerptOf, markMatches, QUESTION_TYPE_NAMES, type TextRun } from '@aqb/domain';
 import type { Question, Tag } from '@aqb/storage';
 import { useMemo } from 'react';
 import { Text as PlainText } from 'react-native';
 
 import { fonts, themedStyles } from '../../theme';
-import { VerdictBadge } from '../kit/badge';
+import { Badge, VerdictBadge } from '../kit/badge';
 import { Card } from '../kit/card';
 import { CheckMark } from '../kit/checkbox';
 import { Icon } from '../kit/icon';
@@ -25,6 +25,8 @@ interface QuestionCardProps {
   checked?: boolean;
   /** Its detail is on show in the other pane. */
   open?: boolean;
+  /** The row leaves out its answer. */
+  hidesAnswer?: boolean;
   onPress: () => void;
   onLongPress?: () => void;
 }
@@ -49,12 +51,16 @@ export function QuestionCard({
   placeName,
   checked,
   open,
+  hidesAnswer = false,
   onPress,
   onLongPress,
 }: QuestionCardProps) {
   const styles = useStyles();
-  const { content, tagIds, favorite, lastResult, wrongCount } = question;
-  const excerpt = useMemo(() => content && excerptOf(content, terms), [content, terms]);
+  const { content, tagIds, favorite, paused, reference, lastResult, wrongCount } = question;
+  const excerpt = useMemo(
+    () => content && excerptOf(content, terms, { withAnswer: !hidesAnswer }),
+    [content, terms, hidesAnswer],
+  );
   const facts = [
     content && QUESTION_TYPE_NAMES[content.type],
     placeName,
@@ -76,17 +82,24 @@ export function QuestionCard({
               </Row>
             )}
           </Row>
-          {excerpt && (
+          {excerpt?.detail && (
             <Text variant="secondary" numberOfLines={1}>
               {excerpt.detail.label}: <Runs runs={excerpt.detail.runs} />
             </Text>
           )}
           <Row wrap gap="xs">
             <Text variant="caption" color="secondary" numberOfLines={1} style={styles.facts}>
+              {reference !== '' && (
+                <PlainText style={styles.reference}>
+                  <Runs runs={markMatches(reference, terms ?? [])} />
+                  {' · '}
+                </PlainText>
+              )}
               {facts.filter(Boolean).join(' · ')}
             </Text>
             <Row wrap gap="xs" style={styles.badges}>
               <TagBadges tagIds={tagIds} tags={tags} />
+              {paused && <Badge icon="pause" label="Paused" />}
               {lastResult !== 'none' && <VerdictBadge verdict={lastResult} />}
             </Row>
           </Row>
@@ -99,6 +112,7 @@ export function QuestionCard({
 const useStyles = themedStyles((colors) => ({
   stem: { flex: 1, fontFamily: fonts.medium },
   star: { paddingTop: 3 },
+  reference: { color: colors.text, fontFamily: fonts.semibold },
   facts: { flexGrow: 1, flexShrink: 1 },
   // They go to a line of their own together.
   badges: { maxWidth: '100%' },

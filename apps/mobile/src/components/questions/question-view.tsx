@@ -1,5 +1,5 @@
 // A whole question to read: its stem, its options or blanks, the key and the explanation.
-import { optionLetter, type QuestionContent } from '@aqb/domain';
+import { describeMatch, keyAsMarkdown, optionLetter, type QuestionContent } from '@aqb/domain';
 import type { ReactNode } from 'react';
 
 import { radius, themedStyles } from '../../theme';
@@ -19,17 +19,23 @@ function Section({ heading, children }: { heading: string; children: ReactNode }
   );
 }
 
+interface QuestionViewProps {
+  content: QuestionContent;
+  /** Without, it is the question as it is asked. */
+  withAnswer?: boolean;
+}
+
 /** Draws no surface of its own, so put it in a `Card`. */
-export function QuestionView({ content }: { content: QuestionContent }) {
+export function QuestionView({ content, withAnswer = true }: QuestionViewProps) {
   const styles = useStyles();
-  const { type, stem, options, correctKeys, blanks, referenceAnswer, explanation } = content;
+  const { type, stem, options, correctKeys, blanks, anyOrder, referenceAnswer, explanation } = content;
   return (
     <Column gap="md">
       <RichText markdown={stem} size="large" />
       {type === 'choice' && (
         <Column role="list">
           {options.map(({ key, text }, index) => {
-            const correct = correctKeys.includes(key);
+            const correct = withAnswer && correctKeys.includes(key);
             return (
               <Row
                 key={index}
@@ -54,24 +60,30 @@ export function QuestionView({ content }: { content: QuestionContent }) {
                   }
                 >
                   <RichText markdown={text} />
-                </Beside>{' '}
+                </Beside>
               </Row>
             );
           })}
         </Column>
       )}
-      {type === 'blank' &&
-        blanks.map(({ accepted }, index) => (
-          <Section key={index} heading={blanks.length > 1 ? `Blank ${index + 1}` : 'Answer'}>
-            <Text>{accepted.filter((answer) => answer.trim()).join('  /  ') || '—'}</Text>
-          </Section>
-        ))}
-      {type === 'open' && referenceAnswer !== '' && (
+      {withAnswer &&
+        type === 'blank' &&
+        blanks.map((blank, index) => {
+          const name = blanks.length > 1 ? `Blank ${index + 1}` : 'Answer';
+          const heading = [name, describeMatch(blank), blanks.length > 1 && anyOrder && 'in any order'];
+          const answers = blank.accepted.filter((answer) => answer.trim()).map(keyAsMarkdown);
+          return (
+            <Section key={index} heading={heading.filter(Boolean).join(' · ')}>
+              <RichText markdown={answers.join(' *or* ') || '—'} />
+            </Section>
+          );
+        })}
+      {withAnswer && type === 'open' && referenceAnswer !== '' && (
         <Section heading="Reference answer">
           <RichText markdown={referenceAnswer} />
         </Section>
       )}
-      {explanation !== '' && (
+      {withAnswer && explanation !== '' && (
         <Section heading="Explanation">
           <RichText markdown={explanation} />
         </Section>

@@ -22,11 +22,13 @@ import { ImageViewer } from '../images/image-viewer';
 import { IMAGE_MISSING, remoteImageLabel } from '../images/picture';
 import { type FieldViewProps, openLink } from './field-view';
 
+export { FORMULA_STYLES } from '../../device/formula/page';
+
 /** A preview is drawn again at each keystroke, while all but one of its formulas stay the same. */
 const recent = new Map<string, string | undefined>();
 const MOST_REMEMBERED = 10_000;
 
-function typeset(tex: string, displayMode: boolean): string | undefined {
+export function typeset(tex: string, displayMode: boolean): string | undefined {
   const key = `${displayMode}${tex}`;
   if (recent.has(key)) return recent.get(key);
   if (recent.size >= MOST_REMEMBERED) recent.clear();

@@ -10,7 +10,10 @@ import { TextField } from '../kit/text-field';
 import { ChipWrap } from './chip-wrap';
 
 export interface TagFieldHandle {
-  /** Takes a name that is still being typed, and gives all the names. A phone's Save button blurs no field. */
+  /**
+   * Takes a name that is still being typed, as a phone's Save button blurs no field, and gives all the names. One
+   * that is too long is among them, so that saving is refused: `tagProblemIn` tells beforehand.
+   */
   finish: () => string[];
 }
 
@@ -55,7 +58,7 @@ export function TagField({ value, onChange, label = 'Tags', ref }: TagFieldProps
     }
     setTyped([...refused, rest].filter(Boolean).join(', '));
     if (all.length > value.length) onChange(all);
-    return all;
+    return [...all, ...refused];
   }
   const finish = () => add(typed.split(COMMA));
   useImperativeHandle(ref, () => ({ finish }));

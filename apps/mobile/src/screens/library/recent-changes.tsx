@@ -42,7 +42,7 @@ export function RecentChanges({ onClose }: { onClose: () => void }) {
             message={`Your last ${LIMITS.undoDepth} changes can be undone here.`}
           />
         }
-        renderItem={({ id, label, createdAt, undone }, index) => (
+        renderItem={({ id, label, question, banks, createdAt, undone }, index) => (
           <TimelineRow time={createdAt} previousTime={changes.data?.[index - 1]?.createdAt}>
             <Card>
               <Beside
@@ -61,7 +61,12 @@ export function RecentChanges({ onClose }: { onClose: () => void }) {
                 }
               >
                 <Text color={undone ? 'secondary' : 'text'}>{describeLabel(label)}</Text>
-                <Text variant="secondary">{timeLabel(createdAt)}</Text>
+                {question !== undefined && (
+                  <Text variant="secondary" numberOfLines={2}>{`“${question}”`}</Text>
+                )}
+                <Text variant="secondary" numberOfLines={2}>
+                  {[timeLabel(createdAt), ...banks].join(' · ')}
+                </Text>
               </Beside>
             </Card>
           </TimelineRow>

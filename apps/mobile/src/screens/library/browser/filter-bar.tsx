@@ -16,6 +16,7 @@ import { filterChoices, hasFilters, switchTag } from './narrowing';
 
 const SORT_NAMES: Record<QuestionSort, string> = {
   position: 'Bank order',
+  reference: 'By reference',
   newest: 'Newest first',
   edited: 'Last edited first',
   missed: 'Most missed first',

@@ -9,19 +9,24 @@ import { useAppNavigation, useGoToTab } from '../../../hooks/use-app-navigation'
 import { useDraft } from '../../../hooks/use-draft';
 import { useLiveQuery } from '../../../hooks/use-live-query';
 import type { ScreenProps, StackRoutes } from '../../../routes';
+import { useWorkspace } from '../../../stores/workspaces';
+import { type ListSteps, useListSteps } from '../reading/use-list-steps';
 import { QuestionEditor } from './question-editor';
 import { UnreadableQuestion } from './unreadable-question';
 
 type EditorParams = StackRoutes['QuestionEditor'];
 
-const emptyLike = ({ content, tags, place }: QuestionEdit): QuestionEdit => ({
+const emptyLike = ({ content, tags, place }: Omit<QuestionEdit, 'reference'>): QuestionEdit => ({
   content: withType(contentOf(content.type), content.type, newOptionKey),
   tags,
+  reference: '',
   place,
 });
 
 export function EditorScreen({ route: { params, path }, navigation }: ScreenProps<'QuestionEditor'>) {
-  const { bankId, folderId = null, questionId } = params;
+  const { bankId, folderId = null, questionId, listing } = params;
+  const workspaceId = useWorkspace().id;
+  const steps = useListSteps(listing ?? { filter: { workspaceId, bankId }, sort: 'position' }, questionId);
   const [fresh, setFresh] = useState(() => ({
     round: 0,
     edit: emptyLike({ content: contentOf('choice'), tags: [], place: { bankId, folderId } }),
@@ -33,7 +38,11 @@ export function EditorScreen({ route: { params, path }, navigation }: ScreenProp
 
   function addAnother(last: QuestionEdit) {
     setFresh({ round: fresh.round + 1, edit: emptyLike(last) });
-    navigation.setParams({ questionId: undefined, bankId: last.place.bankId });
+    navigation.setParams({
+      questionId: undefined,
+      bankId: last.place.bankId,
+      folderId: last.place.folderId ?? undefined,
+    });
   }
 
   return (
@@ -41,6 +50,7 @@ export function EditorScreen({ route: { params, path }, navigation }: ScreenProp
       key={`${questionId}:${fresh.round}`}
       params={params}
       blank={fresh.edit}
+      steps={steps}
       onAddAnother={addAnother}
       onClose={close}
     />
@@ -51,11 +61,12 @@ interface LoadedEditorProps {
   params: EditorParams;
   /** What a new question starts as. */
   blank: QuestionEdit;
+  steps: ListSteps | undefined;
   onAddAnother: (last: QuestionEdit) => void;
   onClose: () => void;
 }
 
-function LoadedEditor({ params: { bankId, questionId, listing }, blank, ...exits }: LoadedEditorProps) {
+function LoadedEditor({ params: { bankId, questionId }, blank, ...rest }: LoadedEditorProps) {
   const navigation = useAppNavigation();
   const draftKey = questionId === undefined ? `new-question:${bankId}` : `question:${questionId}`;
   const draft = useDraft(draftKey, editDraftSchema);
@@ -100,8 +111,7 @@ function LoadedEditor({ params: { bankId, questionId, listing }, blank, ...exits
       bankName={data.bank?.name}
       gone={gone}
       draft={{ ...draft, key: draftKey }}
-      listing={listing}
-      {...exits}
+      {...rest}
     />
   );
 }

@@ -7,7 +7,7 @@ import { View } from 'react-native';
 import { ScrollBody, SegmentedControl, Sheet, Text } from '../../../components/kit';
 import { QuestionNotes } from '../../../components/notes/question-notes';
 import { space } from '../../../theme';
-import { AttemptList } from './attempt-list';
+import { QuestionAttempts } from '../reading/question-attempts';
 import { VersionList } from './version-list';
 
 const PARTS = [
@@ -31,7 +31,11 @@ export function HistorySheet({ question, onRestore, onClose }: HistorySheetProps
         <SegmentedControl label="Part of the history" options={PARTS} value={part} onChange={setPart} />
       </View>
       {part === 'versions' && <VersionList questionId={question.id} onRestore={onRestore} />}
-      {part === 'attempts' && <AttemptList question={question} />}
+      {part === 'attempts' && (
+        <ScrollBody>
+          <QuestionAttempts questionId={question.id} withAnswers />
+        </ScrollBody>
+      )}
       {part === 'notes' && (
         <ScrollBody>
           <QuestionNotes questionId={question.id} />

@@ -1,21 +1,21 @@
 // The editor's form and its actions.
-import { type QuestionContent, type QuestionEdit, type QuestionListing } from '@aqb/domain';
+import { LIMITS, type QuestionContent, type QuestionEdit } from '@aqb/domain';
 import { deleteQuestions, duplicateQuestion, type Question } from '@aqb/storage';
 import { useDeferredValue, useRef, useState } from 'react';
 
-import { ActionMenu, Banner, Button, Card, Column, Screen, Text } from '../../../components/kit';
+import { ActionMenu, Banner, Button, Card, Column, Screen, Text, TextField } from '../../../components/kit';
 import { PlaceField } from '../../../components/places/place-field';
 import { QuestionForm, QuestionView } from '../../../components/questions';
-import { BesidePreview, MarkdownToolbar } from '../../../components/rich-text';
+import { BesidePreview, MarkdownToolbar, releaseToolbar } from '../../../components/rich-text';
 import { TagField, type TagFieldHandle } from '../../../components/tags/tag-field';
 import { useAfterImages } from '../../../hooks/use-after-images';
 import { useAppNavigation } from '../../../hooks/use-app-navigation';
 import { useShortcuts } from '../../../hooks/use-shortcuts';
 import { runChange } from '../../../workflows/actions';
 import { askToConfirm } from '../../../stores/dialogs';
+import type { ListSteps } from '../reading/use-list-steps';
 import { HistorySheet } from './history-sheet';
 import { QuestionStepper } from './question-stepper';
-import { RegradeSheet } from './regrade-sheet';
 import { type StoredDraft, useQuestionEdit } from './use-question-edit';
 
 interface QuestionEditorProps {
@@ -26,7 +26,7 @@ interface QuestionEditorProps {
   /** The question or its bank was deleted while there were unsaved changes. */
   gone: boolean;
   draft: StoredDraft;
-  listing: QuestionListing | undefined;
+  steps: ListSteps | undefined;
   onAddAnother: (last: QuestionEdit) => void;
   onClose: () => void;
 }
@@ -40,7 +40,7 @@ export function QuestionEditor({
   bankName,
   gone,
   draft,
-  listing,
+  steps,
   onAddAnother,
   onClose,
 }: QuestionEditorProps) {
@@ -48,24 +48,15 @@ export function QuestionEditor({
   const editing = useQuestionEdit(question?.id, saved, draft);
   const { edit, dirty, change } = editing;
   const [showHistory, setShowHistory] = useState(false);
-  const [afterRegrade, setAfterRegrade] = useState<() => void>();
 
   const tagField = useRef<TagFieldHandle>(null);
 
   const open = (questionId: number) => navigation.setParams({ questionId });
 
-  /** Goes on once the question is saved, and any regrade that it calls for has been answered. */
   const saveThen = useAfterImages(async (proceed: Proceed, { staying }: Staying = { staying: false }) => {
     const whole = { ...edit, tags: tagField.current?.finish() ?? edit.tags };
-    const result = await editing.save(
-      whole,
-      { code: question ? 'questionSaved' : 'questionAdded' },
-      {
-        staying,
-      },
-    );
-    if (result?.regradable) setAfterRegrade(() => () => proceed(whole));
-    else if (result) proceed(whole);
+    if (await editing.save(whole, { code: question ? 'questionSaved' : 'questionAdded' }, { staying }))
+      proceed(whole);
   });
 
   useShortcuts({ Enter: editing.busy ? undefined : () => void saveThen(onClose) });
@@ -94,13 +85,8 @@ export function QuestionEditor({
 
   async function restore(content: QuestionContent, number: number) {
     if (dirty && !(await confirmDiscard())) return;
-    const result = await editing.save(
-      { ...saved, content },
-      { code: 'questionVersionRestored', number },
-      { staying: true },
-    );
-    if (result) setShowHistory(false);
-    if (result?.regradable) setAfterRegrade(() => () => undefined);
+    const label = { code: 'questionVersionRestored', number } as const;
+    if (await editing.save({ ...saved, content }, label, { staying: true })) setShowHistory(false);
   }
 
   const discard = { label: 'Discard', onPress: async () => (await confirmDiscard()) && editing.discard() };
@@ -137,7 +123,7 @@ export function QuestionEditor({
       {question && (
         <QuestionStepper
           question={question}
-          listing={listing}
+          steps={steps}
           onStep={(id) => onceSaved(() => open(id))}
           onShowHistory={() => setShowHistory(true)}
         />
@@ -167,6 +153,15 @@ export function QuestionEditor({
               previews={!beside}
               autoFocus={!question}
             />
+            <TextField
+              label="Reference"
+              placeholder="Optional, such as T1A01 or 2023 Q14"
+              value={edit.reference}
+              maxLength={LIMITS.reference}
+              autoCorrect={false}
+              onFocus={releaseToolbar}
+              onChangeText={(reference) => change({ reference })}
+            />
             <TagField ref={tagField} value={edit.tags} onChange={(tags) => change({ tags })} />
             <PlaceField
               label="Folder"
@@ -185,15 +180,6 @@ export function QuestionEditor({
       </BesidePreview>
       {question && showHistory && (
         <HistorySheet question={question} onRestore={restore} onClose={() => setShowHistory(false)} />
-      )}
-      {question && afterRegrade && (
-        <RegradeSheet
-          questionId={question.id}
-          onClose={() => {
-            setAfterRegrade(undefined);
-            afterRegrade();
-          }}
-        />
       )}
     </Screen>
   );

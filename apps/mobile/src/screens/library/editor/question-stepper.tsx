@@ -1,25 +1,20 @@
 // The bar over a saved question: its history, and steps through the list that it was opened from.
-import { counted, type QuestionListing } from '@aqb/domain';
-import { neighboursOf, type Question } from '@aqb/storage';
+import { counted } from '@aqb/domain';
+import type { Question } from '@aqb/storage';
 
 import { Button, IconButton, Row, TextScale } from '../../../components/kit';
-import { useLiveQuery } from '../../../hooks/use-live-query';
-import { useWorkspace } from '../../../stores/workspaces';
 import { space } from '../../../theme';
+import type { ListSteps } from '../reading/use-list-steps';
 
 interface QuestionStepperProps {
   question: Question;
-  /** Without one, the steps go through the whole bank. */
-  listing: QuestionListing | undefined;
+  steps: ListSteps | undefined;
   onStep: (questionId: number) => void;
   onShowHistory: () => void;
 }
 
-export function QuestionStepper({ question, listing, onStep, onShowHistory }: QuestionStepperProps) {
-  const { id, bankId } = question;
-  const workspaceId = useWorkspace().id;
-  const list = listing ?? { filter: { workspaceId, bankId }, sort: 'position' };
-  const { previous, next } = useLiveQuery((db) => neighboursOf(db, list, id), [list, id]).data ?? {};
+export function QuestionStepper({ question, steps, onStep, onShowHistory }: QuestionStepperProps) {
+  const { previous, next } = steps ?? {};
   const attempts = question.rightCount + question.wrongCount;
 
   return (

@@ -7,9 +7,11 @@ import {
   type QuestionEdit,
   questionProblems,
   rebaseDraft,
+  relocateDraft,
+  tagProblemIn,
   tidyContent,
 } from '@aqb/domain';
-import { discardDraft, readAnswerRecord, saveQuestion } from '@aqb/storage';
+import { discardDraft, saveQuestion } from '@aqb/storage';
 import { useEffect, useEffectEvent, useRef, useState } from 'react';
 import { Keyboard } from 'react-native';
 
@@ -28,16 +30,19 @@ export interface StoredDraft {
 export function useQuestionEdit(questionId: number | undefined, saved: QuestionEdit, draft: StoredDraft) {
   const { run, busy } = useAction();
   const [checked, setChecked] = useState(false);
-  const [restored, setRestored] = useState(draft.value !== undefined);
   /** Set during a save, and after one that this editor closes on. Nothing may write the draft again then. */
   const closing = useRef(false);
 
   const isNew = questionId === undefined;
-  const { base, edit } = !draft.value
-    ? { base: saved, edit: saved }
-    : isNew
-      ? draft.value
-      : rebaseDraft(draft.value, saved);
+  // A draft whose changes were all taken back would only bring its old type and tags.
+  const [emptyDraft] = useState(
+    () => draft.value && isSameEdit(draft.value.base, draft.value.edit) && draft.value,
+  );
+  const { base, edit } =
+    !draft.value || draft.value === emptyDraft
+      ? { base: saved, edit: saved }
+      : (isNew ? relocateDraft : rebaseDraft)(draft.value, saved);
+  const [restored, setRestored] = useState(draft.value !== undefined && !emptyDraft);
   const dirty = !isSameEdit(edit, isNew ? base : saved);
   const problems = questionProblems(tidyContent(edit.content));
 
@@ -52,16 +57,16 @@ export function useQuestionEdit(questionId: number | undefined, saved: QuestionE
     setChecked(false);
   }
 
-  /** Resolves to nothing when the question was not saved, and the learner has then been told why. */
+  /** Resolves to whether the question was saved. If not, the learner has been told why. */
   async function save(version: QuestionEdit, label: Label, { staying }: { staying: boolean }) {
-    if (closing.current) return undefined;
+    if (closing.current) return false;
     Keyboard.dismiss();
-    const [problem] = questionProblems(tidyContent(version.content));
+    const problem = questionProblems(tidyContent(version.content))[0]?.message ?? tagProblemIn(version.tags);
     if (problem) {
       setChecked(true);
       // The marked field may be out of sight.
-      showToast(`Not saved yet. ${problem.message}`);
-      return undefined;
+      showToast(`Not saved yet. ${problem}`);
+      return false;
     }
     closing.current = true;
     const result = await run(async (database) => {
@@ -71,15 +76,11 @@ export function useQuestionEdit(questionId: number | undefined, saved: QuestionE
         return saveQuestion(tx, questionId, version);
       });
       if (staying) discard();
-      const { id, keyChanged } = changed.value;
-      const record = keyChanged ? await database.read((db) => readAnswerRecord(db, id)) : undefined;
-      const regradable = record?.attempts.some(({ regrade }) => regrade) ?? false;
-      // A toast would cover the offer to regrade.
-      if (changed.changeId !== null && !regradable) offerUndo(changed);
-      return { regradable };
+      if (changed.changeId !== null) offerUndo(changed);
+      return true;
     });
     closing.current = !!result && !staying;
-    return result;
+    return !!result;
   }
 
   return {

@@ -1,6 +1,7 @@
-// Every saved version of a question, with what it changed and a way back to it.
-import type { QuestionContent } from '@aqb/domain';
+// Every saved version of a question, with what it changed or read whole, and a way back to it.
+import { type QuestionContent, toggled } from '@aqb/domain';
 import { listQuestionVersions, type QuestionVersion } from '@aqb/storage';
+import { useState } from 'react';
 
 import {
   Badge,
@@ -11,6 +12,7 @@ import {
   dayLabel,
   Empty,
   PagedList,
+  Row,
   Text,
   timeLabel,
 } from '../../../components/kit';
@@ -27,6 +29,7 @@ export function VersionList({ questionId, onRestore }: VersionListProps) {
     (db, page) => listQuestionVersions(db, questionId, page),
     [questionId],
   );
+  const [readWhole, setReadWhole] = useState<number[]>([]);
   return (
     <PagedList
       source={versions}
@@ -62,11 +65,21 @@ export function VersionList({ questionId, onRestore }: VersionListProps) {
             </Beside>
             {!content && <Text variant="secondary">This version cannot be read.</Text>}
             {content &&
-              (previous ? (
+              (previous && !readWhole.includes(number) ? (
                 <QuestionDiff before={previous} after={content} />
               ) : (
                 <QuestionView content={content} />
               ))}
+            {content && previous && (
+              <Row>
+                <Button
+                  variant="plain"
+                  label={readWhole.includes(number) ? 'Show what changed' : 'Read it whole'}
+                  spokenLabel={`${readWhole.includes(number) ? 'Show what changed in' : 'Read all of'} version ${number}`}
+                  onPress={() => setReadWhole(toggled(readWhole, number))}
+                />
+              </Row>
+            )}
           </Column>
         </Card>
       )}

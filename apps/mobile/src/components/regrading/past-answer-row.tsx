@@ -2,7 +2,7 @@
 import { summarizeRichText } from '@aqb/domain';
 import type { PastAnswer } from '@aqb/storage';
 
-import { Beside, dayLabel, Icon, Row, Text, timeLabel, VerdictBadge } from '../../../components/kit';
+import { Beside, dayLabel, Icon, Row, Text, timeLabel, VerdictBadge } from '../kit';
 
 /** Options go by their text, since their letters may have changed. */
 function answerInWords({ answer, content }: PastAnswer): string {
@@ -18,7 +18,13 @@ function answerInWords({ answer, content }: PastAnswer): string {
   return parts.filter(Boolean).join(' · ') || 'No answer';
 }
 
-export function PastAnswerRow({ past, withRegrade }: { past: PastAnswer; withRegrade?: boolean }) {
+interface PastAnswerRowProps {
+  past: PastAnswer;
+  withAnswer?: boolean;
+  withRegrade?: boolean;
+}
+
+export function PastAnswerRow({ past, withAnswer = true, withRegrade }: PastAnswerRowProps) {
   const regrade = withRegrade ? past.regrade : null;
   const partly = [past, regrade].some((grade) => grade?.verdict === 'partial');
   const scores = [past, ...(regrade ? [regrade] : [])].map(({ score }) => Math.round(score)).join(' → ');
@@ -32,7 +38,7 @@ export function PastAnswerRow({ past, withRegrade }: { past: PastAnswer; withReg
         </Row>
       }
     >
-      <Text numberOfLines={2}>{answerInWords(past)}</Text>
+      {withAnswer && <Text numberOfLines={2}>{answerInWords(past)}</Text>}
       <Text variant="secondary">
         {dayLabel(past.createdAt)}, {timeLabel(past.createdAt)}
         {partly && ` · score ${scores}`}

@@ -1,0 +1,32 @@
+// A few bits that say which runs of three characters a text may hold. A search reads only the texts that pass.
+import { raw, type Sql } from '../core/sql';
+
+/** Two halves make a column, as bit operators stop at 32 bits and exact numbers at 53. */
+const HALF = 26;
+const HALVES = 6;
+const halves = new Int32Array(HALVES);
+
+/** Devices store these, so changing them takes a migration that rebuilds the search table. */
+export function trigramsOf(text: string) {
+  halves.fill(0);
+  let first = 0;
+  let second = 0;
+  for (let at = 0; at < text.length; at += 1) {
+    const third = text.charCodeAt(at);
+    // Runs that span words would fill the bits and rule out little.
+    if (first > 32 && second > 32 && third > 32) {
+      const bit = (Math.imul((first << 14) ^ (second << 7) ^ third, 0x9e3779b1) >>> 12) % (HALF * HALVES);
+      halves[bit % HALVES] = (halves[bit % HALVES] as number) | (1 << (bit / HALVES));
+    }
+    first = second;
+    second = third;
+  }
+  const column = (index: number) => (halves[index] as number) * 2 ** HALF + (halves[index + 1] as number);
+  return { trigrams0: column(0), trigrams1: column(2), trigrams2: column(4) };
+}
+
+/** Conditions on questionSearch that hold for every text with all of these terms, and for few others. */
+export const mayHold = (terms: readonly string[]): Sql[] =>
+  Object.entries(trigramsOf(terms.join(' '))).flatMap(([column, bits]) =>
+    bits === 0 ? [] : raw(`${column} & ${bits} = ${bits}`),
+  );
