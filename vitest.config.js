@@ -3,7 +3,7 @@ import { defineConfig } from 'vitest/config';
 
 export default defineConfig({
   test: {
-    include: ['packages/**/*.test.ts', 'apps/server/**/*.test.ts'],
+    include: ['packages/**/*.test.ts', 'apps/server/**/*.test.ts', 'apps/mobile/plugins/*.test.js'],
     globalSetup: ['scripts/test-scratch.js', 'apps/server/testing/build-first.js'],
     // No test mocks a module, so files can share a process and load the libraries once.
     isolate: false,

@@ -1,5 +1,7 @@
 #!/usr/bin/env node
 // The `ai-question-bank` command. With no arguments it serves the app.
+import './node-version.js';
+
 import { existsSync } from 'node:fs';
 
 const main = new URL('../dist/server/main.js', import.meta.url);

@@ -1,5 +1,7 @@
 // Makes what a command needs, if it is missing or stale: `node scripts/ensure.js [web] [server] [chromium]`.
 // Dependencies are always checked first, so nothing here may import one before that.
+import '../bin/node-version.js';
+
 import { createHash } from 'node:crypto';
 import { existsSync, readdirSync, readFileSync, rmSync, writeFileSync } from 'node:fs';
 import { join } from 'node:path';
@@ -7,7 +9,7 @@ import { join } from 'node:path';
 import { ROOT, run } from './run.js';
 
 const NOT_SOURCE =
-  /^(?:\..*|node_modules|android|ios|fixtures|generated|test)$|\.test\.tsx?$|\.tsbuildinfo$|\.generated\.js$/;
+  /^(?:\..*|node_modules|android|ios|fixtures|generated|test)$|\.test\.[jt]sx?$|\.tsbuildinfo$|\.generated\.js$/;
 
 const read = (path) => (existsSync(join(ROOT, path)) ? readFileSync(join(ROOT, path), 'utf8') : undefined);
 
