@@ -11,7 +11,7 @@ import { ROOT } from '../../../scripts/run.js';
 
 const project = mkdtempSync(join(tmpdir(), 'aqb-native-'));
 const read = (path) => readFileSync(join(project, path), 'utf8');
-const readPlist = (name) => plist.default.parse(read(`ios/AiQuestionBank/${name}`));
+const readPlist = (name) => plist.parse(read(`ios/AiQuestionBank/${name}`));
 const MANIFEST = 'android/app/src/main/AndroidManifest.xml';
 
 beforeAll(() => {

@@ -6,6 +6,7 @@ import { SafeAreaProvider } from 'react-native-safe-area-context';
 
 import { CrashBoundary } from './components/kit';
 import { StoreSheetHost } from './components/account/store-sheet';
+import { RegradeHost } from './components/regrading/regrade-host';
 import { DialogHost } from './components/kit/dialog-host';
 import { LayerHost } from './components/kit/layers';
 import { TextScale } from './components/kit/text-scale';
@@ -46,6 +47,7 @@ export function App() {
                 <LayerHost>
                   <StartUp>
                     <AppNavigator />
+                    <RegradeHost />
                   </StartUp>
                   <StoreSheetHost />
                   <DialogHost />
