@@ -1,7 +1,9 @@
 // An answer while it is being put together.
+import { z } from 'zod';
+
 import { boundsOfStroke, type Stroke } from '../ink';
-import type { QuestionContent } from '../questions/content';
-import type { Answer } from './answer';
+import { optionSchema, type QuestionContent } from '../questions/content';
+import { type Answer, answerSchema } from './answer';
 
 export const takesSeveralOptions = ({ correctKeys }: QuestionContent): boolean => correctKeys.length > 1;
 
@@ -18,6 +20,34 @@ export function fitAnswer({ type, options, blanks }: QuestionContent, answer: An
   if (type === 'open') return written;
   if (type === 'blank') return { blankAnswers: blanks.map((_, index) => blankAnswers[index] ?? '') };
   return { selectedKeys: options.map(({ key }) => key).filter((key) => selectedKeys.includes(key)) };
+}
+
+/** What is kept of a question on show, so that it comes back after a skip or a kill. */
+export const answerDraftSchema = z.object({
+  answer: answerSchema,
+  seconds: z.number(),
+  /** The options that were picked and struck out among. */
+  options: z.array(optionSchema).optional(),
+  struckKeys: z.array(z.string()).optional(),
+  flagged: z.boolean().optional(),
+});
+export type AnswerDraft = z.infer<typeof answerDraftSchema>;
+
+/** Those of a draft's keys that still name the option that the learner saw. */
+export function keysStillMeant(
+  { options }: QuestionContent,
+  draft: AnswerDraft | undefined,
+  keys: readonly string[] = [],
+): string[] {
+  const textIn = (among: typeof options, key: string) => among.find((option) => option.key === key)?.text;
+  return keys.filter((key) => textIn(draft?.options ?? options, key) === textIn(options, key));
+}
+
+/** A draft's answer to the question as it is now. Picks go if their option was edited, or if only one may be made. */
+export function answerInDraft(content: QuestionContent, draft: AnswerDraft | undefined): Answer {
+  const picks = keysStillMeant(content, draft, draft?.answer.selectedKeys);
+  const selectedKeys = picks.length > 1 && !takesSeveralOptions(content) ? [] : picks;
+  return fitAnswer(content, { ...draft?.answer, selectedKeys });
 }
 
 export function isEmptyAnswer(answer: Answer): boolean {

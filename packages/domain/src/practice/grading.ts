@@ -21,6 +21,8 @@ export function gradeLocally(content: QuestionContent, answer: Answer): Grade {
   return { verdict: score === 100 ? 'right' : score === 0 ? 'wrong' : 'partial', score, gradedBy: 'local' };
 }
 
+export const NOT_ANSWERED: Grade = { verdict: 'wrong', score: 0, gradedBy: 'local' };
+
 export const aiGrade = (score: number): Grade => ({
   verdict: score >= 80 ? 'right' : score >= 40 ? 'partial' : 'wrong',
   score,

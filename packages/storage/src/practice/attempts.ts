@@ -45,6 +45,10 @@ export interface Attempt extends AttemptEntry {
   aiSample: boolean;
   /** The question has been edited since. */
   outdated: boolean;
+  /** What the question says now. Null when it is deleted or cannot be read. */
+  current: QuestionContent | null;
+  /** After a regrade: the version whose key gave the grade, and the answer in its terms. */
+  regrade: { content: QuestionContent; answer: Answer } | null;
 }
 
 type Stored<Value, Flags extends keyof Value, Texts extends keyof Value> = Omit<Value, Flags | Texts> &
@@ -52,10 +56,11 @@ type Stored<Value, Flags extends keyof Value, Texts extends keyof Value> = Omit<
   Record<Texts, string | null>;
 type EntryRow = Stored<AttemptEntry, 'questionDeleted', 'content'>;
 type AttemptRow = Stored<
-  Attempt,
+  Omit<Attempt, 'regrade'>,
   'questionDeleted' | 'aiSample' | 'outdated',
-  'content' | 'answer' | 'firstGrade'
->;
+  'content' | 'current' | 'answer' | 'firstGrade'
+> &
+  Record<'regradedContent' | 'regradedAnswer', string | null>;
 
 const ENTRY_COLUMNS = raw(`
   attempts.id, verdict, score, gradedBy, day, attempts.createdAt, content, banks.name AS bankName,
@@ -81,15 +86,27 @@ export async function readAttemptEntries(db: Reader, ids: Sql, order: Sql): Prom
   return rows.map(entryOf);
 }
 
+const contentOf = (versionId: string) =>
+  raw(`SELECT content FROM questionVersions AS other WHERE other.id = ${versionId}`);
+const decodeAnswer = (json: string | null) => answerSchema.safeParse(JSON.parse(json ?? 'null')).data ?? null;
+
 export async function readAttempt(db: Reader, id: number): Promise<Attempt | null> {
   const row = await db.first<AttemptRow>(sql`
     SELECT ${ENTRY_COLUMNS}, durationSec, aiFeedback, aiSample, attempts.versionId <> asked.versionId AS outdated,
+      iif(attempts.versionId <> questions.versionId, (${contentOf('questions.versionId')}), NULL) AS current,
+      (${contentOf('regradedVersionId')}) AS regradedContent,
+      iif(json_valid(regradedAnswer), regradedAnswer, NULL) AS regradedAnswer,
       iif(json_valid(answer), answer, NULL) AS answer, iif(json_valid(firstGrade), firstGrade, NULL) AS firstGrade
     FROM ${WITH_QUESTION} WHERE attempts.id = ${id} AND attempts.deleted = 0`);
   if (!row) return null;
+  const { regradedContent, regradedAnswer, ...entry } = entryOf(row);
+  const [content, answer] = [decodeContent(regradedContent), decodeAnswer(regradedAnswer)];
+  const current = row.current === null ? entry.content : decodeContent(row.current);
   return {
-    ...entryOf(row),
-    answer: answerSchema.safeParse(JSON.parse(row.answer ?? 'null')).data ?? null,
+    ...entry,
+    answer: decodeAnswer(row.answer),
+    current: entry.questionDeleted ? null : current,
+    regrade: content && answer && { content, answer },
     firstGrade: gradeSchema.safeParse(JSON.parse(row.firstGrade ?? 'null')).data ?? null,
     aiSample: row.aiSample === 1,
     outdated: row.outdated === 1,
@@ -116,18 +133,21 @@ export interface Submission {
   durationSec: number;
 }
 
-function encodeAnswer(answer: Answer): string {
-  if (![answer.typedAnswer ?? '', ...(answer.blankAnswers ?? [])].every(fitsInField)) {
-    throw new Refusal(`An answer can have at most ${LIMITS.fieldLength.toLocaleString('en')} characters.`);
-  }
-  return JSON.stringify(Object.fromEntries(Object.entries(answer).filter(([, part]) => part?.length)));
-}
+export const encodeAnswer = (answer: Answer): string =>
+  JSON.stringify(Object.fromEntries(Object.entries(answer).filter(([, part]) => part?.length)));
+
+/** A new attempt is stamped after this, so that a clock which goes back cannot reorder the Wrong set. */
+export const lastAttemptAt = (questionId: Sql): Sql =>
+  sql`SELECT max(createdAt) FROM attempts WHERE questionId IN ${withMerged(questionId)}`;
 
 async function storeAttempt(
   tx: Transaction,
   { runId, place = null, versionId, answer, durationSec }: Submission,
   judge: (content: QuestionContent, answer: Answer) => Grade,
 ): Promise<number> {
+  if (![answer.typedAnswer ?? '', ...(answer.blankAnswers ?? [])].every(fitsInField)) {
+    throw new Refusal(`An answer can have at most ${LIMITS.fieldLength.toLocaleString('en')} characters.`);
+  }
   const asked = await tx.first<{
     questionId: number;
     bankId: number;
@@ -136,7 +156,7 @@ async function storeAttempt(
     latestAt: number | null;
   }>(sql`
     SELECT questions.id AS questionId, bankId, content, (${attemptInRun(runId, place, raw('questions.id'))}) AS earlierId,
-      (SELECT max(createdAt) FROM attempts WHERE questionId IN ${withMerged(raw('questions.id'))}) AS latestAt
+      (${lastAttemptAt(raw('questions.id'))}) AS latestAt
     FROM questionVersions JOIN questions ON questions.id = questionVersions.questionId
     WHERE questionVersions.id = ${versionId}`);
   const content = decodeContent(asked?.content ?? null);
@@ -154,7 +174,6 @@ async function storeAttempt(
     await tx.update('attempts', sql`id = ${earlierId} AND verdict = 'ungraded'`, fields);
     return earlierId;
   }
-  // The order of attempts decides the Wrong set, so it holds even when the clock goes back.
   const createdAt = Math.max(tx.now, (latestAt ?? 0) + 1);
   const day = tx.host.localDay(tx.now);
   return tx.insertOne(

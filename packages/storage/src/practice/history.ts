@@ -58,10 +58,15 @@ export function listQuestionAttempts(db: Reader, questionId: number, limit: numb
   return readAttemptEntries(db, ids, order);
 }
 
-/** The days with graded attempts, oldest first, in one workspace or in all. */
+/** The days with graded attempts, oldest first, in one bank, one workspace or all. */
 export const readDailyResults = (
   db: Reader,
-  { workspaceId, from, to }: { workspaceId: number | null; from: string; to: string },
+  {
+    workspaceId,
+    bankId,
+    from,
+    to,
+  }: { workspaceId: number | null; bankId?: number; from: string; to?: string },
 ): Promise<DayTally[]> =>
   db.all(sql`
     SELECT day, sum(iif(verdict = 'right', attempts, 0)) AS "right",
@@ -69,5 +74,5 @@ export const readDailyResults = (
     FROM dailyResults
     WHERE ${attemptCondition({ from, to })} AND verdict <> 'ungraded' AND attempts > 0 AND bankId IN (
       SELECT banks.id FROM banks JOIN workspaces ON workspaces.id = workspaceId
-      WHERE ${allOf(raw('workspaces.deleted = 0'), workspaceId !== null && sql`workspaceId = ${workspaceId}`)})
+      WHERE ${allOf(raw('workspaces.deleted = 0'), workspaceId !== null && sql`workspaceId = ${workspaceId}`, bankId !== undefined && sql`banks.id = ${bankId}`)})
     GROUP BY day ORDER BY day`);

@@ -1,4 +1,4 @@
-// Runs, attempts and their history.
+// Runs, mock exams, attempts and their history.
 export {
   applyAiGrade,
   type Attempt,
@@ -9,6 +9,10 @@ export {
   type Submission,
   submitAnswer,
 } from './attempts';
+export * from './exams/draw';
+export * from './exams/presets';
+export * from './exams/result';
+export * from './exams/sitting';
 export {
   countHistory,
   listHistory,
@@ -16,6 +20,24 @@ export {
   listQuestionAttempts,
   readDailyResults,
 } from './history';
-export * from './planning';
-export * from './runs';
+export {
+  countMistakes,
+  countRuns,
+  listRunAttempts,
+  listRuns,
+  readRunTotals,
+  type RunEntry,
+  type RunTotals,
+} from './run-results';
+export {
+  finishRun,
+  jumpInRun,
+  listUnfinishedRuns,
+  moveInRun,
+  readRunStep,
+  readRunVerdicts,
+  type Run,
+  type RunStep,
+} from './runs';
+export { measureSource, retryMistakes, type RunPlan, startListedRun, startRun } from './starting';
 export * from './tutor';

@@ -7,6 +7,11 @@ import {
   addQuestions,
   applyAiGrade,
   countHistory,
+  countMistakes,
+  countRuns,
+  jumpInRun,
+  listRuns,
+  readRunVerdicts,
   createBank,
   createWorkspace,
   deleteWorkspace,
@@ -182,6 +187,8 @@ describe('a run', () => {
       wrong: 1,
       ungraded: 0,
       durationSec: 6,
+      earned: 0,
+      pending: 0,
     });
     expect(await read(listRunAttempts, runId, undefined, 9)).toMatchObject([
       { verdict: 'right' },
@@ -204,6 +211,56 @@ describe('a run', () => {
     );
     expect(await read(measureSource, source)).toEqual({ total: 5, remaining: 0 });
     expect(await read(listUnfinishedRuns, workspaceId)).toEqual([]);
+  });
+
+  it('leaves paused questions out, also when they are paused on the way', async () => {
+    await change('questions', ids[0], { paused: true });
+    expect(await read(measureSource, { workspaceId })).toMatchObject({ total: 4 });
+    const runId = await start();
+    await change('questions', ids[2], { paused: true });
+    expect(await play(runId, [WRONG, WRONG, WRONG])).toEqual([ids[1], ids[3], ids[4]]);
+    expect(await read(readRunStep, runId)).toMatchObject({ run: { length: 3 } });
+    await change('questions', ids[1], { paused: true });
+    await change('questions', ids[3], { deleted: true });
+    expect(await read(countMistakes, runId)).toBe(1);
+    expect(await play(await write(retryMistakes, runId), [RIGHT])).toEqual([ids[4]]);
+  });
+
+  it('keeps its skips when it is finished further back', async () => {
+    const runId = await start();
+    await play(runId, [RIGHT, null, null]);
+    await write(jumpInRun, runId, 0);
+    expect(await read(readRunVerdicts, runId)).toEqual({ 0: 'right' });
+    await write(finishRun, runId);
+    expect(await read(readRunStep, runId)).toMatchObject({ run: { length: 3 } });
+  });
+
+  it('continues at a question whose answer awaits its grade', async () => {
+    const runId = await start();
+    await play(runId, [RIGHT]);
+    await answer(ids[1], {}, { runId, place: 1, command: saveUngradedAnswer });
+    expect(await play(await start({ order: 'continued' }), [RIGHT])).toEqual([ids[1]]);
+  });
+
+  it('is listed in History with its score, once it has an answer', async () => {
+    const [otherBank] = await addBank(workspaceId, [choiceQuestion('Elsewhere')]);
+    const first = await start({ count: 2 });
+    await play(first, [RIGHT, WRONG]);
+    const second = await start({ source: { workspaceId, inWrongSet: true }, title: '' });
+    await play(second, [RIGHT]);
+    await start();
+    const [newest] = await read(listRuns, { workspaceId }, undefined, 1);
+    expect(newest).toMatchObject({
+      id: second,
+      titleCode: 'wrong',
+      title: '',
+      totals: { right: 1, wrong: 0 },
+    });
+    expect(await read(listRuns, { workspaceId }, newest, 9)).toMatchObject([
+      { id: first, totals: { right: 1, wrong: 1 } },
+    ]);
+    expect(await read(countRuns, { workspaceId, bankId })).toBe(2);
+    expect(await read(countRuns, { workspaceId, bankId: otherBank })).toBe(0);
   });
 
   it('asks a question that is listed twice afresh, and keeps both attempts', async () => {

@@ -2,6 +2,7 @@
 import type { Blank, QuestionContent } from '../../questions/content';
 import { escapePlainText } from '../../rich-text';
 import type { Answer } from '../answer';
+import { bestMatching } from '../matching';
 import { isExactAnswer, isSameAnswer } from './forms';
 import { isBareLatex } from './latex';
 import { isSameQuantity } from './quantities';
@@ -24,22 +25,6 @@ export interface MarkedBlank {
   acceptable: boolean;
 }
 
-/** For each blank, the answer that fills it, so that as many as possible are filled and none is used twice. */
-function pairUp(fits: boolean[][]): Map<number, number> {
-  const filledBy = new Map<number, number>();
-  const place = (answer: number, tried: Set<number>): boolean =>
-    (fits[answer] ?? []).some((fit, blank) => {
-      if (!fit || tried.has(blank)) return false;
-      tried.add(blank);
-      const holder = filledBy.get(blank);
-      if (holder !== undefined && !place(holder, tried)) return false;
-      filledBy.set(blank, answer);
-      return true;
-    });
-  fits.forEach((_, answer) => place(answer, new Set()));
-  return filledBy;
-}
-
 /** One entry for each place where an answer was asked for. */
 export function markBlanks(
   { blanks, anyOrder }: QuestionContent,
@@ -47,16 +32,18 @@ export function markBlanks(
 ): MarkedBlank[] {
   const answers = blanks.map((_, index) => blankAnswers[index]?.trim() ?? '');
   const fits = answers.map((given, place) =>
-    blanks.map((blank, index) => (anyOrder === true || index === place) && acceptsAnswer(blank, given)),
+    blanks.flatMap((blank, index) =>
+      (anyOrder || index === place) && acceptsAnswer(blank, given) ? index : [],
+    ),
   );
-  const filledBy = pairUp(fits);
+  const filledBy = bestMatching(fits);
   const blankOf = new Map([...filledBy].map(([blank, answer]) => [answer, blank]));
   const unfilled = [...blanks.keys()].filter((blank) => !filledBy.has(blank));
   return answers.map((given, place) => ({
     given,
     right: blankOf.has(place),
     blankIndex: blankOf.get(place) ?? unfilled.shift() ?? place,
-    acceptable: given !== '' && !fits[place]?.includes(true),
+    acceptable: given !== '' && fits[place]?.length === 0,
   }));
 }
 

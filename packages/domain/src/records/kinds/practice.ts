@@ -1,10 +1,20 @@
-// Runs, attempts and tutor threads.
+// Runs, attempts, tutor threads and the presets of mock exams.
 import { z } from 'zod';
 
 import { answerSchema, gradeSchema } from '../../practice/answer';
+import { EXAM_LIMITS } from '../../practice/exam-preset';
 import { titleCodeSchema } from '../../practice/run-title';
 import type { KindDeclaration } from '../declaration';
-import { FILTER_REFERENCES, flag, reference, timeSchema, uuid, weakReference } from './fields';
+import {
+  document,
+  FILTER_REFERENCES,
+  flag,
+  reference,
+  text,
+  timeSchema,
+  uuid,
+  weakReference,
+} from './fields';
 
 export const PRACTICE_RECORDS = {
   practiceRuns: {
@@ -23,6 +33,9 @@ export const PRACTICE_RECORDS = {
       },
       shuffled: flag,
       currentIndex: { schema: z.int().nonnegative(), default: 0 },
+      furthestIndex: { schema: z.int().nonnegative(), default: 0 },
+      optionSeed: { schema: z.int().nullable(), default: null },
+      exam: { schema: z.looseObject({}).nullable(), json: true, default: null },
       endedAt: { schema: timeSchema.nullable(), default: null },
     },
   },
@@ -51,6 +64,7 @@ export const PRACTICE_RECORDS = {
       verdict: { schema: gradeSchema.shape.verdict },
       score: { schema: gradeSchema.shape.score },
       gradedBy: { schema: gradeSchema.shape.gradedBy },
+      points: { schema: z.number().nonnegative().nullable(), default: null },
       firstGrade: { schema: gradeSchema.nullable(), json: true, default: null },
       regradedVersionId: weakReference('questionVersions'),
       regradedAnswer: { schema: answerSchema.nullable(), json: true, default: null },
@@ -67,6 +81,16 @@ export const PRACTICE_RECORDS = {
       role: { schema: z.enum(['user', 'tutor']) },
       text: { schema: z.string() },
       sample: flag,
+    },
+  },
+  examPresets: {
+    noun: 'mock exam',
+    owner: 'workspaceId',
+    pulled: 'sliced',
+    fields: {
+      workspaceId: reference('workspaces'),
+      name: text(EXAM_LIMITS.name),
+      settings: { ...document, nestedReferences: { ...FILTER_REFERENCES, tagId: 'tags' } },
     },
   },
 } as const satisfies Record<string, KindDeclaration>;

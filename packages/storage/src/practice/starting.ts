@@ -6,25 +6,28 @@ import { allOf, raw, type Sql, sql } from '../core/sql';
 import type { Transaction } from '../core/transaction';
 import { filterCondition } from '../library/selection';
 import { attemptCondition } from './history';
+import { mistakesOf } from './run-results';
 import { finishRun } from './runs';
 
-const SEQUENCE = 'questions.bankId, questions.position, questions.id';
+export const SEQUENCE = 'questions.bankId, questions.position, questions.id';
 
-const sourceCondition = ({ answered, ...filter }: PracticeSource): Sql =>
+export const sourceCondition = ({ answered, ...filter }: PracticeSource): Sql =>
   allOf(
     filterCondition(filter),
+    raw('questions.paused = 0'),
     answered &&
       sql`questions.id IN (
         SELECT coalesce(asked.mergedIntoId, asked.id) FROM questions AS asked WHERE asked.id IN (
           SELECT questionId FROM attempts WHERE attempts.deleted = 0 AND ${attemptCondition(answered)}))`,
   );
 
-/** Questions beyond the furthest one that was answered in this source's last sequential run. */
+/** Questions beyond the furthest one that was graded in this source's last sequential run. */
 const beyondLastRun = (source: PracticeSource): Sql => sql`(${raw(SEQUENCE)}) > (
-  SELECT ${raw(SEQUENCE)} FROM attempts JOIN questions ON questions.id = questionId WHERE runId = (
+  SELECT ${raw(SEQUENCE)} FROM attempts JOIN questions ON questions.id = questionId
+  WHERE verdict <> 'ungraded' AND runId = (
     SELECT id FROM practiceRuns
     WHERE sourceFilter = ${sourceKey(source)} AND shuffled = 0 AND deleted = 0
-      AND EXISTS (SELECT 1 FROM attempts WHERE runId = practiceRuns.id)
+      AND EXISTS (SELECT 1 FROM attempts WHERE runId = practiceRuns.id AND verdict <> 'ungraded')
     ORDER BY createdAt DESC, id DESC LIMIT 1)
   ORDER BY ${raw(SEQUENCE.replaceAll(',', ' DESC,'))} DESC LIMIT 1)`;
 
@@ -47,22 +50,37 @@ export interface RunPlan {
   order: 'sequential' | 'continued' | 'shuffled';
   /** Null takes them all. */
   count: number | null;
+  shuffleOptions?: boolean;
 }
 
-async function insertRun(
+const OPTION_SEEDS = 1_000_000;
+
+export const listedIds = (questionIds: readonly number[]): Sql =>
+  sql`SELECT value AS id FROM json_each(${JSON.stringify(questionIds)})`;
+
+export async function insertRun(
   tx: Transaction,
-  run: RunTitle & { workspaceId: number; sourceFilter: string | null; shuffled: boolean },
+  run: RunTitle & { workspaceId: number; sourceFilter?: string; shuffled?: boolean; exam?: string },
   ids: Sql,
+  shuffleOptions = false,
 ): Promise<number> {
   const questionIds = await tx.value<string>(sql`SELECT json_group_array(id) FROM (${ids})`);
   if (!questionIds || questionIds === '[]') throw new Refusal('There are no questions to practise here.');
-  const runId = await tx.insertOne('practiceRuns', run, { undoable: false });
+  const optionSeed = shuffleOptions ? Math.floor(Math.random() * OPTION_SEEDS) : null;
+  const runId = await tx.insertOne(
+    'practiceRuns',
+    { sourceFilter: null, shuffled: false, ...run, optionSeed },
+    { undoable: false },
+  );
   await tx.insertOne('runOrders', { runId, questionIds }, { undoable: false });
   return runId;
 }
 
 /** It takes the place of an unfinished run of the same source. */
-export async function startRun(tx: Transaction, { title, source, order, count }: RunPlan): Promise<number> {
+export async function startRun(
+  tx: Transaction,
+  { title, source, order, count, shuffleOptions }: RunPlan,
+): Promise<number> {
   const { workspaceId } = source;
   if (!(await tx.first(sql`SELECT 1 FROM banks WHERE workspaceId = ${workspaceId} AND deleted = 0`))) {
     throw new Refusal('Practice needs a question bank. Create or import one first.');
@@ -79,6 +97,7 @@ export async function startRun(tx: Transaction, { title, source, order, count }:
     { workspaceId, titleCode: titleCodeOf(source), title, sourceFilter, shuffled },
     sql`SELECT id FROM questions WHERE ${allOf(sourceCondition(source), order === 'continued' && beyondLastRun(source))}
       ORDER BY ${raw(shuffled ? 'random()' : SEQUENCE)} LIMIT ${count ?? -1}`,
+    shuffleOptions,
   );
 }
 
@@ -86,25 +105,19 @@ export async function startRun(tx: Transaction, { title, source, order, count }:
 export const startListedRun = (
   tx: Transaction,
   { questionIds, ...run }: RunTitle & { workspaceId: number; questionIds: readonly number[] },
-): Promise<number> =>
-  insertRun(
-    tx,
-    { ...run, sourceFilter: null, shuffled: false },
-    sql`SELECT value AS id FROM json_each(${JSON.stringify(questionIds)})`,
-  );
+): Promise<number> => insertRun(tx, run, listedIds(questionIds));
 
 /** A new run of the questions that were answered wrongly or in part in another. */
 export async function retryMistakes(tx: Transaction, runId: number): Promise<number> {
-  const run = await tx.first<{ workspaceId: number; title: string }>(
-    sql`SELECT workspaceId, title FROM practiceRuns WHERE id = ${runId}`,
+  const run = await tx.first<{ workspaceId: number; title: string; optionSeed: number | null }>(
+    sql`SELECT workspaceId, title, optionSeed FROM practiceRuns WHERE id = ${runId}`,
   );
   if (!run) throw new Refusal('That practice run has been deleted.');
+  const { workspaceId, title, optionSeed } = run;
   return insertRun(
     tx,
-    { ...run, titleCode: 'mistakes', sourceFilter: null, shuffled: true },
-    sql`SELECT id FROM questions WHERE ${filterCondition({ workspaceId: run.workspaceId })} AND id IN (
-        SELECT coalesce(mergedIntoId, asked.id) FROM attempts JOIN questions AS asked ON asked.id = questionId
-        WHERE runId = ${runId} AND verdict IN ('wrong', 'partial'))
-      ORDER BY random()`,
+    { workspaceId, title, titleCode: 'mistakes', shuffled: true },
+    sql`SELECT id FROM (${mistakesOf(runId)}) ORDER BY random()`,
+    optionSeed !== null,
   );
 }
