@@ -3,14 +3,23 @@ import { expect, type Page } from '@playwright/test';
 
 import { button, heading } from './steps';
 
-/** On the Import material screen, picks a file with this content. */
-export async function chooseImportFile(page: Page, name: string, content: string | Buffer) {
+/** On the Import material screen, picks files, each given as its name and content. */
+export async function chooseImportFiles(page: Page, files: Record<string, string | Uint8Array>) {
   const chooser = page.waitForEvent('filechooser');
   await page.getByRole('button', { name: /^Choose a file/ }).click();
   await (
     await chooser
-  ).setFiles({ name, mimeType: 'application/octet-stream', buffer: Buffer.from(content) });
+  ).setFiles(
+    Object.entries(files).map(([name, content]) => ({
+      name,
+      mimeType: 'application/octet-stream',
+      buffer: Buffer.from(content),
+    })),
+  );
 }
+
+export const chooseImportFile = (page: Page, name: string, content: string | Uint8Array) =>
+  chooseImportFiles(page, { [name]: content });
 
 /**
  * Makes a bank in the current workspace from CSV text, and ends on that bank's detail. Columns are known by

@@ -3,6 +3,7 @@ const { existsSync, mkdirSync, readFileSync, renameSync, writeFileSync } = requi
 const { basename, dirname, join } = require('node:path');
 
 const { formulaStyles } = require('./formula-styles');
+const { enginePage, engineZip } = require('./pdf-engine');
 const { TYPEFACES, withoutLigatures } = require('./typefaces');
 
 /** Jest and Metro run side by side, and one may be reading the file. */
@@ -17,6 +18,8 @@ function replaceFile(path, bytes) {
 
 exports.generateFiles = async () => {
   replaceFile('src/device/formula/katex-styles.generated.js', formulaStyles());
+  replaceFile('assets/generated/pdf-engine.zip', engineZip());
+  replaceFile('assets/generated/pdf-engine.html', await enginePage());
   for (const path of TYPEFACES)
     replaceFile(`assets/generated/${basename(path)}`, await withoutLigatures(path));
 };

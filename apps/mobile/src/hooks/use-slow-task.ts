@@ -53,7 +53,8 @@ export function useCancellable(pause: () => Promise<void> | undefined) {
 
 let drewAt = 0;
 
-function letDraw(): Promise<void> | undefined {
+/** Asks for a pause when the interface has not had a turn for a while. */
+export function letDraw(): Promise<void> | undefined {
   if (Math.abs(Date.now() - drewAt) < SLICE_MS) return undefined;
   return new Promise((resolve) => setTimeout(resolve)).then(() => void (drewAt = Date.now()));
 }

@@ -24,6 +24,7 @@ export {
   listImportDrafts,
   readImportDraft,
   reviseDraft,
+  setDraftKey,
   splitDraft,
 } from './review';
 export type { DraftCounts, DraftGroup } from './review';

@@ -144,7 +144,7 @@ export async function finishImport(tx: Transaction, id: number): Promise<void> {
   await tx.run(sql`DELETE FROM draftQuestions WHERE importId = ${id}`);
   await tx.run(sql`DELETE FROM drafts WHERE key LIKE ${correctionKey(id, '%')}`);
   await tx.run(
-    sql`UPDATE importJobs SET status = 'applied', files = '[]', corrections = '{}', leftOut = '[]' WHERE id = ${id}`,
+    sql`UPDATE importJobs SET status = 'applied', files = '[]', corrections = '{}', leftOut = '[]', dismissed = '[]' WHERE id = ${id}`,
   );
 }
 

@@ -1,28 +1,70 @@
 // The files of an import, kept while it is in review so that they can be shown and read again after a restart.
-import type { Database } from '../database/database';
+import { type ByteSource, sourceOfBytes } from '@aqb/zip';
+
+import { between, ignoreProgress } from '../core/progress';
 import { sql } from '../core/sql';
 import type { Transaction } from '../core/transaction';
+import type { Database } from '../database/database';
+import { createImport, type NewImport, type StoredImport } from './jobs';
+import { type NewImportDraft, stageDrafts } from './staging';
 
 const FOLDER = 'imports';
+const PIECE_BYTES = 4 * 2 ** 20;
 
 export interface KeptFile {
   name: string;
   path: string;
 }
 
+type FileToKeep = { name: string } & (ByteSource | { bytes: Uint8Array });
+
+/** Empty for a package, and once review has ended. */
+export const keptFilesOf = ({ files }: StoredImport) => JSON.parse(files) as KeptFile[];
+
 /** In the job's own transaction, so that no clean-up comes between a file and the row that names it. */
 export async function keepImportFiles(
   tx: Transaction,
   importId: number,
-  files: readonly { name: string; bytes: Uint8Array }[],
+  files: readonly FileToKeep[],
+  onProgress = ignoreProgress,
 ): Promise<void> {
   const kept: KeptFile[] = [];
-  for (const { name, bytes } of files) {
+  for (const { name, ...content } of files) {
+    const file = 'bytes' in content ? sourceOfBytes(content.bytes) : content;
     const path = `${FOLDER}/${tx.host.newUuid()}`;
-    await tx.host.files.write(path, bytes);
+    const copy = await tx.host.files.create(path);
+    try {
+      for (let offset = 0; offset < file.size; offset += PIECE_BYTES) {
+        await onProgress((kept.length + offset / file.size) / files.length);
+        await copy.write(await file.read(offset, Math.min(PIECE_BYTES, file.size - offset)));
+      }
+    } finally {
+      await copy.close();
+    }
     kept.push({ name, path });
   }
   await tx.run(sql`UPDATE importJobs SET files = ${JSON.stringify(kept)} WHERE id = ${importId}`);
+}
+
+export interface FileReading {
+  files: readonly FileToKeep[];
+  drafts: readonly NewImportDraft[];
+  corrections: object;
+  leftOut: object[];
+}
+
+/** Resolves to the new import's id. */
+export async function stageFileImport(
+  tx: Transaction,
+  job: Omit<NewImport, 'source'>,
+  { files, drafts, corrections, leftOut }: FileReading,
+  onProgress = ignoreProgress,
+): Promise<number> {
+  const id = await createImport(tx, { ...job, source: 'manual' });
+  await stageDrafts(tx, id, drafts, between(onProgress, 0, 0.9));
+  await saveImportReading(tx, id, corrections, leftOut);
+  await keepImportFiles(tx, id, files, between(onProgress, 0.9, 1));
+  return id;
 }
 
 /** Both are the file readers' plain data, which storage does not look into. */

@@ -14,8 +14,8 @@ import { joinSql, raw, sql } from '../core/sql';
 import type { Transaction } from '../core/transaction';
 import { compareDraft } from './comparison';
 import { type DraftOrigin, draftsOfFiles, type ImportDraft, rowOfDraft, selectDrafts } from './draft-rows';
-import { correctionKey, importInReview } from './jobs';
-import { replaceDrafts } from './staging';
+import { correctionKey, finishImport, importInReview, readImport } from './jobs';
+import { noteDismissed, replaceDrafts } from './staging';
 
 /** A draft that waits to be fixed. One that the bank has already needs no fixing. */
 export const HELD = `problem IS NOT NULL AND relation IS NOT 'duplicate'`;
@@ -111,14 +111,29 @@ async function existingDraft(db: Reader, importId: number, id: number): Promise<
   return draft;
 }
 
+/** With the learner's correction, if one was typed but not saved. */
+const latestTextOf = async (db: Reader, importId: number, draft: ImportDraft): Promise<LooseQuestion> =>
+  looseQuestionSchema.safeParse(await readDraft(db, correctionKey(importId, draft.id))).data ??
+  draft.question;
+
+async function deleteRow(tx: Transaction, importId: number, id: number): Promise<void> {
+  await tx.run(sql`DELETE FROM draftQuestions WHERE id = ${id} AND importId = ${importId}`);
+  await discardDraft(tx, correctionKey(importId, id));
+}
+
 async function saveRow(tx: Transaction, importId: number, draft: ImportDraft): Promise<void> {
-  await discardImportDraft(tx, importId, draft.id);
+  await deleteRow(tx, importId, draft.id);
   await tx.insertRows('draftQuestions', [rowOfDraft(importId, draft)]);
 }
 
+/** Review ends with the last draft that "Add" left behind. */
 export async function discardImportDraft(tx: Transaction, importId: number, id: number): Promise<void> {
-  await tx.run(sql`DELETE FROM draftQuestions WHERE id = ${id} AND importId = ${importId}`);
-  await discardDraft(tx, correctionKey(importId, id));
+  const draft = await readImportDraft(tx, importId, id);
+  if (!draft) return;
+  await noteDismissed(tx, importId, draft);
+  await deleteRow(tx, importId, id);
+  const isEmpty = !(await tx.first(sql`SELECT 1 FROM draftQuestions WHERE importId = ${importId} LIMIT 1`));
+  if (isEmpty && (await readImport(tx, importId))?.appliedBefore) await finishImport(tx, importId);
 }
 
 /** Saves the learner's correction, which clears the draft's problem and accepts it. */
@@ -140,6 +155,17 @@ export async function reviseDraft(
   await saveRow(tx, importId, await compareDraft(tx, job, edited, await selectDrafts(tx, sameStem, 1_000)));
 }
 
+/** Marks the one correct option of a draft that came without a key. */
+export async function setDraftKey(
+  tx: Transaction,
+  importId: number,
+  draftId: number,
+  key: string,
+): Promise<void> {
+  const question = await latestTextOf(tx, importId, await existingDraft(tx, importId, draftId));
+  await reviseDraft(tx, importId, draftId, { ...question, correctKeys: [key] });
+}
+
 /** Makes one draft of this and the one before it. Resolves to that draft's id. */
 export async function joinDraftToPrevious(
   tx: Transaction,
@@ -150,9 +176,7 @@ export async function joinDraftToPrevious(
   const { line, lastLine = line } = await existingDraft(tx, importId, draftId);
   const previous = await draftBefore(tx, importId, draftId);
   if (!previous) throw new Refusal('There is no draft before this one.');
-  const first =
-    looseQuestionSchema.safeParse(await readDraft(tx, correctionKey(importId, previous.id))).data ??
-    previous.question;
+  const first = await latestTextOf(tx, importId, previous);
   const question = { ...first, ...joinedQuestions(first, shown) };
   await discardImportDraft(tx, importId, draftId);
   await saveRow(tx, importId, {

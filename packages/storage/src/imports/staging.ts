@@ -1,6 +1,7 @@
 // Hands an import its drafts: at first, and again whenever its files are read anew or its target changes.
 import type { ImportProblem, LooseQuestion } from '@aqb/domain';
 
+import { discardDraft } from '../core/drafts';
 import { between, ignoreProgress, type OnProgress } from '../core/progress';
 import { inBatches, sql } from '../core/sql';
 import type { Transaction } from '../core/transaction';
@@ -94,6 +95,17 @@ export async function stageDrafts(
 
 const placeOf = ({ file = 0, sheet = '' }: DraftOrigin, line = 0) => `${file}/${sheet}/${line}`;
 
+/** A draft that reads differently after a correction is a new one. */
+const identityOf = (draft: DraftOrigin & { question: LooseQuestion }) =>
+  `${placeOf(draft, draft.line)}/${draft.lastLine}/${draft.question.stem.slice(0, 200)}`;
+
+/** Keeps a draft from coming back when its file is read again. */
+export async function noteDismissed(tx: Transaction, importId: number, draft: ImportDraft): Promise<void> {
+  await tx.run(
+    sql`UPDATE importJobs SET dismissed = json_insert(dismissed, '$[#]', ${identityOf(draft)}) WHERE id = ${importId}`,
+  );
+}
+
 /** Labels drafts by where they start. Several may start on one line, as the gaps of a cloze do. */
 function byStart(drafts: readonly ImportDraft[]): Map<string, ImportDraft> {
   const counts = new Map<string, number>();
@@ -117,6 +129,7 @@ export async function restageDrafts(
   { replacing = [], onProgress }: { replacing?: readonly number[]; onProgress?: OnProgress } = {},
 ): Promise<void> {
   const job = await importInReview(tx, importId);
+  for (const id of replacing) await discardDraft(tx, correctionKey(importId, id));
   const typed = await halfCorrected(tx, importId);
   const former = byStart(await draftsOfFiles(tx, importId));
   const isKept = ({ id, edited }: ImportDraft) => (edited || typed.has(id)) && !replacing.includes(id);
@@ -125,9 +138,12 @@ export async function restageDrafts(
     for (let { line = 0 } = draft; line <= (draft.lastLine ?? draft.line ?? 0); line++)
       linesLeft.add(placeOf(draft, line));
 
-  const fresh = byStart(
-    found.filter((each) => !job.appliedBefore || linesLeft.has(placeOf(each, each.line))).map(draftOf),
+  const dismissed = new Set(
+    await tx.json<string[]>(sql`SELECT dismissed FROM importJobs WHERE id = ${importId}`),
   );
+  const isWanted = (each: NewImportDraft) =>
+    (!job.appliedBefore || linesLeft.has(placeOf(each, each.line))) && !dismissed.has(identityOf(each));
+  const fresh = byStart(found.filter(isWanted).map(draftOf));
   // An edited draft at whose place nothing starts any more follows the draft that it followed before.
   const following = new Map<string, ImportDraft[]>();
   let previous = '';

@@ -1,7 +1,7 @@
 // The screens of an import.
 import type { ImportRoutes } from '../../routes/import';
 import { ImportMaterial } from '../../screens/import/import-material';
-import { ImportReview } from '../../screens/import/import-review';
+import { ImportReview } from '../../screens/import/review/import-review';
 import type { Destinations } from './destination';
 
 export const IMPORT_SCREENS: Destinations<keyof ImportRoutes> = {

@@ -5,14 +5,22 @@ import { useState } from 'react';
 
 import { Banner, Column, ListRow, RowGroup, Sheet, SwitchRow } from '../../components/kit';
 
-const ROLES: Record<ColumnRole, { name: string; hint?: string }> = {
+const ROLES: Record<
+  ColumnRole | 'reference' | 'passage' | 'picture' | 'correctMark' | 'optionReason',
+  { name: string; hint?: string }
+> = {
   stem: { name: 'Question' },
   option: { name: 'Option' },
   optionList: { name: 'All options', hint: 'Together in one cell' },
   wrongOption: { name: 'Wrong option', hint: 'The answer column holds the right one' },
+  correctMark: { name: 'Marks a correct option', hint: 'Yes or no, beside an option' },
+  optionReason: { name: 'Reason for an option', hint: 'Goes into the explanation' },
   answer: { name: 'Answer', hint: 'Letters, numbers or text' },
   blank: { name: 'Blank', hint: 'What one gap accepts' },
   explanation: { name: 'Explanation' },
+  passage: { name: 'Shared case', hint: 'Goes above the question' },
+  picture: { name: 'Picture', hint: 'Names an image file' },
+  reference: { name: 'Number or id' },
   type: { name: 'Type' },
   tags: { name: 'Tags' },
   folder: { name: 'Folder' },

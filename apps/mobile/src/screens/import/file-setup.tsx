@@ -1,65 +1,84 @@
-// The step between opening a file and reviewing it: where its questions go, and what its columns hold.
+// The step between opening files and reviewing them: where their questions go, and what each file and column holds.
 import { counted } from '@aqb/domain';
-import type { Place } from '@aqb/storage';
+import type { Corrections, MaterialFile } from '@aqb/formats';
+import { bankOfEarlierImport, type Place } from '@aqb/storage';
 import { useState } from 'react';
 
-import { Banner, Button, Chip, Screen, ScrollBody } from '../../components/kit';
-import { ChipWrap } from '../../components/tags/chip-wrap';
+import { Banner, Button, RowGroup, Screen, ScrollBody, SwitchRow } from '../../components/kit';
+import { useLiveQuery } from '../../hooks/use-live-query';
 import { describeError } from '../../stores/toasts';
-import { ColumnPreview } from './column-preview';
-import { JobRow } from './job-row';
+import { useWorkspace } from '../../stores/workspaces';
+import { nameOfFiles, PASTED_TEXT } from '../../workflows/file-imports';
+import type { ImportSource } from '../../workflows/import-sources';
+import { FileRoles } from './file-roles';
+import { RunningJob } from './running-job';
+import { SheetColumns, useSheets } from './sheet-columns';
 import { bankNameFor, TargetPicker, useTargetChoice } from './target-picker';
 import type { FileImport } from './use-file-import';
 
-export function RunningJob({ reading }: { reading: FileImport }) {
-  return (
-    <JobRow
-      fileName={reading.name}
-      status={{ label: 'Reading', tone: 'accent' }}
-      progress={reading.progress}
-      accessory={<Button variant="plain" label="Cancel" onPress={reading.cancel} />}
-    />
-  );
+const countPastAnswers = ({ content }: MaterialFile) =>
+  content.kind === 'questions'
+    ? content.questions.reduce((sum, { history }) => sum + (history?.length ?? 0), 0)
+    : 0;
+
+/** A key or pictures that come beside a paper do not name the import. */
+function namingFiles({ picked, material }: ImportSource): readonly { name: string }[] {
+  const papers = material.files.filter(({ keyFor }) => keyFor === undefined);
+  return picked.length > 1 && papers.length > 0 ? papers : picked;
 }
 
 interface FileSetupProps {
   reading: FileImport;
+  source: ImportSource;
   place: Place | null;
   onStaged: (importId: number) => void;
 }
 
-export function FileSetup({ reading, place, onStaged }: FileSetupProps) {
-  const { name, sheets, progress, error } = reading;
-  const choice = useTargetChoice(place, bankNameFor(name));
+export function FileSetup({ reading, source, place, onStaged }: FileSetupProps) {
+  const { progress, failure } = reading;
+  const workspaceId = useWorkspace().id;
+  const named = namingFiles(source);
+  const fileName = nameOfFiles(named);
+  const choice = useTargetChoice(place, bankNameFor(nameOfFiles(named.slice(0, 1))));
+  const { data: earlier } = useLiveQuery(
+    async (db) => (fileName === PASTED_TEXT ? null : bankOfEarlierImport(db, workspaceId, fileName)),
+    [workspaceId, fileName],
+  );
+  // Corrections go by a file's place, which another file may take.
+  const [said, setSaid] = useState<{ source: ImportSource; corrections: Corrections }>({
+    source,
+    corrections: {},
+  });
+  if (said.source !== source) setSaid({ source, corrections: {} });
+  const { corrections } = said;
+  const setCorrections = (next: Corrections) => setSaid({ source, corrections: next });
+  const sheets = useSheets(source, corrections);
+  const [shownSheet, setShownSheet] = useState<number>();
+  const [withHistory, setWithHistory] = useState(false);
+  const [asked, setAsked] = useState(false);
+
   const unsettled = sheets.findIndex(
     ({ table, styleChoices }) => styleChoices.length > 0 && !table.answerStyle,
   );
-  const [shown, setShown] = useState(Math.max(0, unsettled));
-  const [asked, setAsked] = useState(false);
-  const sheet = sheets[shown];
   const rowCount = sheets.reduce((sum, { table }) => sum + table.rows.length - table.header - 1, 0);
-  const unreadable = sheets.every(({ missing }) => missing) ? sheet?.missing : undefined;
-  const blocker = unsettled >= 0 ? 'Choose what the answers mean first.' : unreadable;
+  const pastAnswers = source.material.files.reduce((sum, file) => sum + countPastAnswers(file), 0);
 
   async function review() {
     const target = choice.confirm();
     setAsked(true);
-    if (unsettled >= 0) setShown(unsettled);
-    const importId = target && !blocker ? await reading.readIntoDrafts(target) : undefined;
+    if (unsettled >= 0) return setShownSheet(unsettled);
+    const importId = target && (await reading.readIntoDrafts({ fileName, target, corrections, withHistory }));
     if (importId) onStaged(importId);
   }
 
-  const complaint = error
-    ? describeError(error)
-    : asked
-      ? choice.error
-        ? 'Say where the questions go.'
-        : blocker
-      : undefined;
+  const unanswered = choice.error
+    ? 'Say where the questions go.'
+    : unsettled >= 0 && 'Choose what the answers mean first.';
+  const complaint = failure ? describeError(failure.error) : asked && unanswered;
   return (
     <Screen
-      title={name}
-      subtitle={sheets.length > 0 ? counted(rowCount, 'row') : 'Typed list'}
+      title={fileName}
+      subtitle={sheets.length > 0 ? counted(rowCount, 'row') : undefined}
       onBack={progress === undefined ? reading.close : reading.cancel}
       footer={
         progress === undefined ? (
@@ -68,26 +87,49 @@ export function FileSetup({ reading, place, onStaged }: FileSetupProps) {
             <Button label="Review questions" onPress={() => void review()} />
           </>
         ) : (
-          <RunningJob reading={reading} />
+          <RunningJob fileName={fileName} doing="Reading" progress={progress} onCancel={reading.cancel} />
         )
       }
     >
       <ScrollBody>
-        <TargetPicker choice={choice} />
-        {sheets.length > 1 && (
-          <ChipWrap>
-            {sheets.map(({ table }, index) => (
-              <Chip
-                key={index}
-                icon="table"
-                label={table.sheet ?? ''}
-                selected={index === shown}
-                onPress={() => setShown(index)}
-              />
-            ))}
-          </ChipWrap>
+        {earlier && (choice.kind === 'new' || choice.place?.bankId !== earlier.bankId) && (
+          <Banner
+            icon="history"
+            title="A newer edition?"
+            message={`A file of this name went to ${earlier.bankName}. Compare the two to see what changed.`}
+            action={{
+              label: 'Compare',
+              onPress: () => choice.choose({ bankId: earlier.bankId, folderId: earlier.folderId }),
+            }}
+          />
         )}
-        {sheet && <ColumnPreview {...sheet} onChange={(table) => reading.changeTable(shown, table)} />}
+        <TargetPicker choice={choice} />
+        {pastAnswers > 0 && (
+          <RowGroup footnote="They become attempts, so Wrong, statistics and your plan carry on from there. Leave it off for someone else’s deck.">
+            <SwitchRow
+              icon="history"
+              title="Bring the review history"
+              subtitle={counted(pastAnswers, 'past answer')}
+              value={withHistory}
+              onChange={setWithHistory}
+            />
+          </RowGroup>
+        )}
+        {source.hasLayout && (
+          <FileRoles
+            source={source}
+            corrections={corrections}
+            onChange={setCorrections}
+            onAdd={progress === undefined ? () => void reading.addFiles() : undefined}
+          />
+        )}
+        <SheetColumns
+          sheets={sheets}
+          shown={shownSheet ?? 0}
+          onShow={setShownSheet}
+          corrections={corrections}
+          onChange={setCorrections}
+        />
       </ScrollBody>
     </Screen>
   );

@@ -1,6 +1,6 @@
 // The workspace's imports: those waiting for review, and past ones that can be undone.
-import { counted, type ImportStatus } from '@aqb/domain';
-import { discardImport, listImports, undoImport, type StoredImport } from '@aqb/storage';
+import { describeLabel, type ImportStatus } from '@aqb/domain';
+import { listImports, type StoredImport } from '@aqb/storage';
 import { useState } from 'react';
 
 import {
@@ -14,10 +14,10 @@ import {
 } from '../../components/kit';
 import { useAppNavigation, useGoToTab } from '../../hooks/use-app-navigation';
 import { useLiveQuery } from '../../hooks/use-live-query';
-import { runAction, runChange } from '../../workflows/actions';
+import { runAction } from '../../workflows/actions';
 import { canRetryImport, retryImport } from '../../workflows/ai-imports';
-import { askToConfirm } from '../../stores/dialogs';
 import { useWorkspace } from '../../stores/workspaces';
+import { confirmDiscard, confirmUndo } from './job-actions';
 import { JobRow, type JobStatus } from './job-row';
 
 const SHOWN_AT_ONCE = 20;
@@ -31,50 +31,24 @@ const STATUSES: Record<ImportStatus, JobStatus> = {
   applied: { label: 'Added', tone: 'right' },
 };
 const REMOVED: JobStatus = { label: 'Removed', tone: 'neutral' };
-
-/** Resolves to whether it was discarded. */
-export async function confirmDiscard({ id, fileName }: StoredImport): Promise<boolean> {
-  const confirmed = await askToConfirm({
-    title: `Discard ${fileName}?`,
-    message: 'Its drafts and your corrections to them will be lost.',
-    confirmLabel: 'Discard',
-    destructive: true,
-  });
-  return (
-    confirmed &&
-    ((await runAction((database) => database.write((tx) => discardImport(tx, id)).then(() => true))) ?? false)
-  );
-}
-
-async function confirmUndo({ id, fileName, remainingCount }: StoredImport): Promise<void> {
-  const confirmed = await askToConfirm({
-    title: `Undo the import of ${fileName}?`,
-    message: `${counted(remainingCount, 'question')} will go to Trash, also any that you have edited or moved.`,
-    confirmLabel: 'Move to Trash',
-    destructive: true,
-  });
-  if (confirmed)
-    await runChange(
-      (undone: { count: number; restored: number }) => ({ code: 'importUndone', ...undone }),
-      (tx) => undoImport(tx, id),
-    );
-}
+const HELD: JobStatus = { label: 'Drafts held', tone: 'partial' };
 
 function StoredJobRow({ job }: { job: StoredImport }) {
   const navigation = useAppNavigation();
   const goToTab = useGoToTab();
-  const { id, status, bankName, targetBankId, remainingCount } = job;
+  const { id, status, bankName, targetBankId, appliedBefore, addedCount, updatedCount } = job;
+  const canUndo = job.remainingCount + job.revertibleCount > 0;
   const applied = status === 'applied';
   const bank = bankName ?? 'a deleted bank';
-  const outcome =
-    job.error ?? (applied ? `${counted(job.addedCount, 'question')} to ${bank}` : `For ${bank}`);
+  const done = describeLabel({ code: 'questionsImported', count: addedCount, updated: updatedCount });
+  const outcome = job.error ?? (appliedBefore ? `${done} in ${bank}` : `For ${bank}`);
   const review = () => navigation.navigate('ImportReview', { importId: id });
   const openBank =
     targetBankId !== null && bankName ? () => goToTab('Library', { bankId: targetBankId }) : undefined;
   return (
     <JobRow
       fileName={job.fileName}
-      status={applied && remainingCount === 0 ? REMOVED : STATUSES[status]}
+      status={applied && !canUndo ? REMOVED : appliedBefore && !applied ? HELD : STATUSES[status]}
       detail={`${outcome} · ${dayLabel(job.createdAt)}, ${timeLabel(job.createdAt)}`}
       progress={job.progress ?? undefined}
       onPress={status === 'ready' ? review : applied ? openBank : undefined}
@@ -83,20 +57,19 @@ function StoredJobRow({ job }: { job: StoredImport }) {
         <ActionMenu
           label={`Actions for ${job.fileName}`}
           actions={[
-            applied
-              ? {
-                  label: 'Undo import',
-                  icon: 'undo',
-                  destructive: true,
-                  disabled: remainingCount === 0,
-                  onPress: () => void confirmUndo(job),
-                }
-              : {
-                  label: 'Discard',
-                  icon: 'trash',
-                  destructive: true,
-                  onPress: () => void confirmDiscard(job),
-                },
+            !!appliedBefore && {
+              label: 'Undo import',
+              icon: 'undo',
+              destructive: true,
+              disabled: !canUndo,
+              onPress: () => void confirmUndo(job),
+            },
+            !applied && {
+              label: appliedBefore ? 'Discard held drafts' : 'Discard',
+              icon: 'trash',
+              destructive: true,
+              onPress: () => void confirmDiscard(job),
+            },
           ]}
         />
       }

@@ -1,18 +1,21 @@
 // Import material: choose a file or paste text, and see past imports.
-import { useState } from 'react';
+import { useEffect, useEffectEvent, useState } from 'react';
 import { z } from 'zod';
 
 import { Banner, ListRow, RowGroup, Screen, ScrollBody } from '../../components/kit';
 import { useDraft } from '../../hooks/use-draft';
+import { useInView } from '../../hooks/use-in-view';
 import type { ScreenProps } from '../../routes';
 import type { Material } from '../../workflows/ai-imports';
+import { useIncomingFiles } from '../../stores/incoming-files';
 import { describeError, showError } from '../../stores/toasts';
 import { AiSetup } from './ai-setup';
 import { AiSources } from './ai-sources';
-import { FileSetup, RunningJob } from './file-setup';
+import { FileSetup } from './file-setup';
 import { ImportList } from './import-list';
 import { PasteSheet } from './paste-sheet';
-import { PASTED_TEXT, saveTemplate, useFileImport } from './use-file-import';
+import { RunningJob } from './running-job';
+import { saveTemplate, useFileImport } from './use-file-import';
 
 const pastedSchema = z.string();
 
@@ -22,26 +25,35 @@ export function ImportMaterial({ route, navigation }: ScreenProps<'Import'>) {
   const pasted = useDraft('import:pasted', pastedSchema);
   const [pasting, setPasting] = useState(false);
   const [material, setMaterial] = useState<Material>();
-  const busy = reading.progress !== undefined;
+  const { source, progress, failure } = reading;
+  const busy = progress !== undefined;
+
+  const incoming = useIncomingFiles(({ files }) => files);
+  const inView = useInView();
+  const takeIncoming = useEffectEvent((files: NonNullable<typeof incoming>) => {
+    useIncomingFiles.setState({ files: undefined });
+    setMaterial(undefined);
+    void reading.open(files);
+  });
+  useEffect(() => void (incoming && inView && takeIncoming(incoming)), [incoming, inView]);
 
   function review(importId: number) {
-    if (reading.name === PASTED_TEXT) pasted.discard();
+    if (source?.picked.some(({ name }) => !name)) pasted.discard();
     navigation.navigate('ImportReview', { importId });
-    reading.close();
   }
 
   const place = bankId === undefined ? null : { bankId, folderId };
   if (material) return <AiSetup material={material} place={place} onClose={() => setMaterial(undefined)} />;
-  if (reading.file) {
-    return <FileSetup reading={reading} place={place} onStaged={review} />;
-  }
+  if (source) return <FileSetup reading={reading} source={source} place={place} onStaged={review} />;
   return (
     <Screen title="Import material">
       <ScrollBody>
-        {!!reading.error && (
-          <Banner tone="wrong" title="Nothing was imported" message={describeError(reading.error)} />
+        {failure && (
+          <Banner tone="wrong" title="Nothing was imported" message={describeError(failure.error)} />
         )}
-        {busy && <RunningJob reading={reading} />}
+        {busy && (
+          <RunningJob fileName={reading.name} doing="Opening" progress={progress} onCancel={reading.cancel} />
+        )}
         <ImportList added={false} />
         <RowGroup
           heading="Questions that you have"
@@ -50,9 +62,9 @@ export function ImportMaterial({ route, navigation }: ScreenProps<'Import'>) {
           <ListRow
             icon="import"
             title="Choose a file"
-            subtitle="CSV, Excel, text, Markdown or Anki text"
+            subtitle="Word, PDF, spreadsheet, text, Anki, Moodle or a zip"
             disabled={busy}
-            onPress={() => void reading.chooseFile()}
+            onPress={() => void reading.chooseFiles()}
           />
           <ListRow
             icon="text"
@@ -79,7 +91,7 @@ export function ImportMaterial({ route, navigation }: ScreenProps<'Import'>) {
           onClose={() => setPasting(false)}
           onDone={() => {
             setPasting(false);
-            void reading.openText(pasted.value ?? '');
+            void reading.openBytes('', new TextEncoder().encode(pasted.value));
           }}
         />
       )}

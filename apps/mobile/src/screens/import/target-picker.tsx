@@ -38,7 +38,21 @@ export function useTargetChoice(initial: Place | null, suggestedName: string) {
     if (problem) return null;
     return kind === 'new' ? { newBankName: name } : place;
   }
-  return { kind, setKind, name, setName, place, setPlace, error: tried ? problem : undefined, confirm };
+  function choose(chosen: Place) {
+    setKind('existing');
+    setPlace(chosen);
+  }
+  return {
+    choose,
+    kind,
+    setKind,
+    name,
+    setName,
+    place,
+    setPlace,
+    error: tried ? problem : undefined,
+    confirm,
+  };
 }
 
 export function TargetPicker({ choice }: { choice: ReturnType<typeof useTargetChoice> }) {

@@ -1,18 +1,17 @@
-// The steps of an import that is read on the device: open, adjust the columns, read into drafts.
-import { Refusal } from '@aqb/domain';
-import type * as Formats from '@aqb/formats';
-import { createImport, stageDrafts, type ImportTarget } from '@aqb/storage';
-import { useMemo, useState } from 'react';
+// The steps of an import that is read on the device: open the files, then read them into drafts.
+import type { Checkpoint } from '@aqb/formats';
+import { useEffect, useRef, useState } from 'react';
 
-import { pickDocument, shareFile } from '../../device/documents';
-import { useSlowTask, type Checkpoint } from '../../hooks/use-slow-task';
-import { getDatabase } from '../../stores/database';
+import { shareFile } from '../../device/documents';
+import { type LocalFile, pickFiles } from '../../device/local-files';
+import { useSlowTask } from '../../hooks/use-slow-task';
+import { showToast } from '../../stores/toasts';
 import { useWorkspace } from '../../stores/workspaces';
+import { type FileImportOrder, nameOfFiles, startFileImport } from '../../workflows/file-imports';
+import { loadFormats } from '../../workflows/formats';
+import { discardSource, ImportSource, releaseFiles } from '../../workflows/import-sources';
 
-export const PASTED_TEXT = 'Pasted text';
-
-/** The readers are large, so they load on first use. */
-export const loadFormats = () => import('@aqb/formats');
+export { loadFormats };
 
 export async function saveTemplate(): Promise<void> {
   const content = (await loadFormats()).csvTemplate();
@@ -23,80 +22,65 @@ export function useFileImport() {
   const workspaceId = useWorkspace().id;
   const { run, cancel, progress } = useSlowTask();
   const [name, setName] = useState('');
-  const [opened, setOpened] = useState<{ file: Formats.QuestionFile; formats: typeof Formats }>();
-  const [error, setError] = useState<unknown>();
+  const [source, setSource] = useState<ImportSource>();
+  /** `files` are those that could not be opened, which AI may yet read. */
+  const [failure, setFailure] = useState<{ error: unknown; files?: LocalFile[] }>();
+  useEffect(() => () => releaseFiles(failure?.files ?? []), [failure]);
 
-  async function attempt<Value>(work: (checkpoint: Checkpoint) => Promise<Value>) {
-    setError(undefined);
-    return run(work).catch((failure: unknown) => void setError(failure));
-  }
-
-  const open = (
-    fileName: string,
-    load: (formats: typeof Formats, checkpoint: Checkpoint) => Promise<Formats.QuestionFile>,
-  ) =>
-    attempt(async (checkpoint) => {
-      setName(fileName);
-      const formats = await loadFormats();
-      setOpened({ formats, file: await load(formats, checkpoint) });
-    });
-
-  async function chooseFile() {
-    const picked = await pickDocument().catch(setError);
-    if (!picked) return;
-    await open(picked.name, async (formats, checkpoint) => {
-      formats.refuseIfTooLarge(picked.size);
-      return formats.openQuestionFile({ name: picked.name, bytes: await picked.read() }, checkpoint);
-    });
-  }
-
-  const sheets = useMemo(
-    () =>
-      opened?.file.kind === 'tables'
-        ? opened.file.tables.map((table) => ({
-            table,
-            optionColumns: opened.formats.columnsWith(table, 'option'),
-            missing: opened.formats.whatIsMissing(table),
-            styleChoices: opened.formats.answerStyleChoices(table),
-          }))
-        : [],
-    [opened],
-  );
-
-  function changeTable(index: number, table: Formats.Table) {
-    const tables = sheets.map((sheet, at) => (at === index ? table : sheet.table));
-    if (opened) setOpened({ ...opened, file: { kind: 'tables', tables } });
-  }
-
-  /** Resolves to the new job's id. The job and its drafts are saved together, so a cancel or a kill leaves nothing. */
-  const readIntoDrafts = (target: ImportTarget) =>
-    attempt(async (checkpoint) => {
-      if (!opened) return undefined;
-      const drafts = await opened.formats.readQuestionFile(opened.file, (done) => checkpoint(done / 2));
-      if (drafts.length === 0)
-        throw new Refusal('There are no rows under the header. Fill some in, then choose the file again.');
-      return getDatabase().write(async (tx) => {
-        const id = await createImport(tx, { workspaceId, fileName: name, source: 'manual', target });
-        await stageDrafts(tx, id, drafts, (done) => checkpoint(0.5 + done / 2));
-        return id;
-      });
-    });
+  /** The source that is this screen's to close. */
+  const owned = useRef<ImportSource>(undefined);
+  useEffect(() => () => void (owned.current && discardSource(owned.current)), []);
+  const own = (next?: ImportSource) => setSource((owned.current = next));
 
   function close() {
-    setOpened(undefined);
-    setError(undefined);
+    if (owned.current) void discardSource(owned.current);
+    own(undefined);
+    setFailure(undefined);
+  }
+
+  async function openFiles(files: LocalFile[], former: ImportSource | undefined, checkpoint: Checkpoint) {
+    const all = [...(former?.picked ?? []), ...files];
+    if (!former) close();
+    setName(nameOfFiles(all));
+    own(await ImportSource.open(all, checkpoint));
+    await former?.material.close();
+    return true;
+  }
+
+  /** With `former`, the files join those that are open. */
+  async function open(arriving: Promise<LocalFile[]>, former?: ImportSource) {
+    let files: LocalFile[] = [];
+    try {
+      files = await arriving;
+      if (files.length === 0) return;
+      setFailure(undefined);
+      if (progress !== undefined) showToast('Another file is being read. Try again when it is done.');
+      if (!(await run((checkpoint) => openFiles(files, former, checkpoint)))) releaseFiles(files);
+    } catch (error) {
+      setFailure({ error, files });
+    }
+  }
+
+  /** Resolves to the new import's id. */
+  function readIntoDrafts(order: Omit<FileImportOrder, 'workspaceId'>) {
+    setFailure(undefined);
+    return run(async (checkpoint) => {
+      const importId = source && (await startFileImport(source, { ...order, workspaceId }, checkpoint));
+      own(undefined);
+      return importId;
+    }).catch((error: unknown) => void setFailure({ error }));
   }
 
   return {
     name,
-    file: opened?.file,
-    sheets,
+    source,
     progress,
-    error,
-    chooseFile,
-    openText: (text: string) =>
-      open(PASTED_TEXT, (formats, checkpoint) => formats.openPastedText(text, checkpoint)),
-    changeTable,
+    failure,
+    open,
+    chooseFiles: () => open(pickFiles()),
+    addFiles: () => open(pickFiles(), source),
+    openBytes: (fileName: string, bytes: Uint8Array) =>
+      open(loadFormats().then(({ sourceOfBytes }) => [sourceOfBytes(fileName, bytes)])),
     readIntoDrafts,
     cancel,
     close,

@@ -11,6 +11,8 @@ const TABLES = `
   ALTER TABLE importJobs ADD COLUMN files TEXT NOT NULL DEFAULT '[]';
   ALTER TABLE importJobs ADD COLUMN corrections TEXT NOT NULL DEFAULT '{}';
   ALTER TABLE importJobs ADD COLUMN leftOut TEXT NOT NULL DEFAULT '[]';
+  -- JSON: the drafts that the learner discarded or joined to another, which a new reading must not bring back.
+  ALTER TABLE importJobs ADD COLUMN dismissed TEXT NOT NULL DEFAULT '[]';
   -- The import whose held or scanned part this one reads with AI.
   ALTER TABLE importJobs ADD COLUMN parentId INTEGER;
   -- The group of questions of which it is a newer edition.

@@ -1,0 +1,68 @@
+// The hidden WebView that holds a phone's PDF engine. It belongs at the app's root, where no screen detaches it.
+import { Asset } from 'expo-asset';
+import { createRef, type RefObject } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { WebView } from 'react-native-webview';
+import { create } from 'zustand';
+
+import enginePage from '../../../assets/generated/pdf-engine.html';
+import type { PageEvents, StartPage } from './bridge';
+
+interface ShownPage extends PageEvents {
+  key: number;
+  uri: string;
+  webView: RefObject<WebView | null>;
+}
+
+const useShownPage = create<{ page?: ShownPage }>(() => ({}));
+let pagesStarted = 0;
+
+export const startPage: StartPage = (events) => {
+  const key = ++pagesStarted;
+  const webView = createRef<WebView>();
+  // In a release the page is part of the app, and this only gives it a path.
+  Asset.fromModule(enginePage)
+    .downloadAsync()
+    .then(
+      ({ localUri, uri }) =>
+        useShownPage.setState({ page: { ...events, key, webView, uri: localUri ?? uri } }),
+      events.onGone,
+    );
+  return {
+    send: (text) => webView.current?.postMessage(text),
+    stop: () => useShownPage.setState({ page: undefined }),
+  };
+};
+
+export function EngineView() {
+  const { page } = useShownPage();
+  if (!page) return null;
+  return (
+    <View aria-hidden style={styles.hidden}>
+      <WebView
+        key={page.key}
+        ref={page.webView}
+        source={{ uri: page.uri }}
+        originWhitelist={['file://*']}
+        allowFileAccess
+        allowingReadAccessToURL={page.uri}
+        onMessage={({ nativeEvent }) => page.onMessage(nativeEvent.data)}
+        onError={page.onGone}
+        onContentProcessDidTerminate={page.onGone}
+        onRenderProcessGone={page.onGone}
+      />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  // A view with no size, or off the screen, would have its page suspended.
+  hidden: {
+    position: 'absolute',
+    width: 1,
+    height: 1,
+    opacity: 0.01,
+    overflow: 'hidden',
+    pointerEvents: 'none',
+  },
+});
