@@ -42,7 +42,7 @@ test('a spreadsheet is mapped, reviewed, corrected over a reload, added and undo
   await page.getByRole('radio', { name: 'Explanation', exact: true }).click();
   await button(page, 'Review questions').click();
 
-  await expect(page.getByText('B. Jupiter')).toBeVisible();
+  await expect(row(page, /largest.*B\. Jupiter/)).toBeVisible();
   await page.getByRole('checkbox', { name: 'Accept Which planet is red?' }).click();
   await expect(button(page, 'Add 2')).toBeVisible();
   await expectAccessible(page, 'import-review');
