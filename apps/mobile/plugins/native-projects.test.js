@@ -75,3 +75,26 @@ it('keeps the app’s own backups out of Android’s cloud backup', () => {
     expect(read(`${folder}/${name}`)).toContain('<exclude domain="file" path="backups"/>');
   }
 });
+
+it('is offered under "Open with" for question files', () => {
+  const info = readPlist('Info.plist');
+  expect(info.CFBundleDocumentTypes.flatMap((type) => type.LSItemContentTypes)).toEqual([
+    info.UTExportedTypeDeclarations[0].UTTypeIdentifier,
+    'public.data',
+  ]);
+  // iOS then hands over a copy, which the app may read without asking.
+  expect(info.LSSupportsOpeningDocumentsInPlace).toBe(false);
+
+  const filter = read(MANIFEST)
+    .split('<intent-filter')
+    .find((each) => each.includes('scheme="content"'));
+  for (const part of [
+    'action.VIEW',
+    'application/pdf',
+    'wordprocessingml',
+    'spreadsheetml',
+    'octet-stream',
+    'text/*',
+  ])
+    expect(filter).toContain(part);
+});

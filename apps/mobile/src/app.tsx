@@ -11,6 +11,7 @@ import { DialogHost } from './components/kit/dialog-host';
 import { LayerHost } from './components/kit/layers';
 import { TextScale } from './components/kit/text-scale';
 import { ToastHost } from './components/kit/toast-host';
+import { EngineView } from './device/engine/engine';
 import { GestureRoot } from './device/gesture-root';
 import { KeyboardProvider } from './device/keyboard';
 import { keepAppOffline } from './device/offline-start';
@@ -54,6 +55,7 @@ export function App() {
                 </LayerHost>
               </CrashBoundary>
               <ToastHost />
+              <EngineView />
             </TextScale>
           </PaletteContext>
         </KeyboardProvider>
