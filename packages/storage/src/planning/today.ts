@@ -16,9 +16,8 @@ import { listOf, type Sql, sql } from '../core/sql';
 import type { Database } from '../database/database';
 import { patientReader } from '../database/jobs';
 import { readMemoryModel } from '../derived/progress';
-import { startListedRun } from '../practice/planning';
-import { finishRun } from '../practice/runs';
-import { askable, type Plan, requirePlan, scheduleOf } from './plans';
+import { finishRun, startListedRun } from '../practice';
+import { askable, type DatedSettings, requirePlan, scheduleOf } from './plans';
 
 export interface PlanDay extends DayShare {
   answeredToday: number;
@@ -36,10 +35,12 @@ export const countAnswers = (db: Reader, bankIds: readonly number[], when: Sql):
   db.count(sql`
     SELECT sum(attempts) FROM dailyResults WHERE bankId IN ${listOf(bankIds)} AND verdict <> 'ungraded' AND ${when}`);
 
-export async function readPlanDay(db: Reader, plan: Plan, today: string): Promise<PlanDay> {
+export async function readPlanDay(db: Reader, plan: DatedSettings, today: string): Promise<PlanDay> {
   const model = await readMemoryModel(db);
   const schedule = scheduleOf(plan, today);
-  const { total, ...counts } = await db.json<Omit<PlanCounts, 'unseen' | 'answeredToday'> & { total: number }>(sql`
+  const { total, ...counts } = await db.json<
+    Omit<PlanCounts, 'unseen' | 'answeredToday'> & { total: number }
+  >(sql`
     SELECT json_object(
       'total', count(*),
       'seen', count(*) FILTER (WHERE firstDay <> ${schedule.today}),
@@ -79,7 +80,10 @@ async function listUnseen(db: Reader, bankIds: readonly number[], count: number)
       ORDER BY position, uuid LIMIT ${count}`);
     turns.push(...ids.entries());
   }
-  return turns.sort(([one], [other]) => one - other).slice(0, count).map(([, id]) => id);
+  return turns
+    .sort(([one], [other]) => one - other)
+    .slice(0, count)
+    .map(([, id]) => id);
 }
 
 /** Starts a run of what is left of the day, reviews first, in place of this plan's unfinished one. */
