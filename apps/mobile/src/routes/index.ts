@@ -21,6 +21,7 @@ export type StackRoutes = LibraryRoutes &
     Tabs: NavigatorScreenParams<TabStacks> | undefined;
     /** `note` is from `noteKey`. */
     Note: { note: string };
+    Plan: { planId: number };
     Trash: undefined;
     Backups: undefined;
   };

@@ -5,7 +5,7 @@ import { askToConfirm } from '../stores/dialogs';
 
 /** `purpose` follows "To", as in "add a picture". */
 export async function explainDenial(
-  what: 'Camera' | 'Photos' | 'Microphone',
+  what: 'Camera' | 'Photos' | 'Microphone' | 'Notifications',
   purpose: string,
 ): Promise<void> {
   // A page cannot open its browser's settings.

@@ -13,12 +13,16 @@ import { listOf, type Sql, sql } from '../core/sql';
 import type { Transaction } from '../core/transaction';
 import { requireBank } from '../library/banks';
 
-export interface Plan extends PlanSettings {
+export interface DatedSettings extends PlanSettings {
+  /** When the exam's date was set. */
+  startDay: string;
+}
+
+export interface Plan extends DatedSettings {
   id: number;
   workspaceId: number;
   /** The names of its banks. */
   name: string;
-  startDay: string;
 }
 
 const LIVE_BANKS = sql`
@@ -52,7 +56,7 @@ export async function requirePlan(db: Reader, id: number): Promise<Plan> {
   return plan;
 }
 
-export const scheduleOf = ({ startDay, examDay, dailyAmount }: Plan, today: string): Schedule => ({
+export const scheduleOf = ({ startDay, examDay, dailyAmount }: DatedSettings, today: string): Schedule => ({
   today: dayNumber(today),
   startDay: dayNumber(startDay),
   examDay: examDay === null ? null : dayNumber(examDay),
@@ -89,7 +93,10 @@ export async function savePlan(
   });
   const linked = await tx.column<number>(sql`SELECT bankId FROM planBanks WHERE planId = ${planId}`);
   const added = bankIds.filter((bankId) => !linked.includes(bankId));
-  await tx.insert('planBanks', added.map((bankId) => ({ planId, bankId })));
+  await tx.insert(
+    'planBanks',
+    added.map((bankId) => ({ planId, bankId })),
+  );
   return planId;
 }
 

@@ -5,6 +5,7 @@ import { BackupsScreen } from '../../screens/me/storage/backups-screen';
 import { TrashScreen } from '../../screens/me/storage/trash-screen';
 import { NoteScreen } from '../../screens/notes/note-screen';
 import { NotesTab } from '../../screens/notes/notes-tab';
+import { PlanScreen } from '../../screens/plan/plan-screen';
 import type { Destinations, TabDestinations } from './destination';
 import { IMPORT_SCREENS } from './import';
 import { LIBRARY_SCREENS, LIBRARY_TABS } from './library';
@@ -21,6 +22,7 @@ export const STACK_SCREENS: Destinations<Exclude<keyof StackRoutes, 'Tabs'>> = {
   ...IMPORT_SCREENS,
   ...PRACTICE_SCREENS,
   Note: { component: NoteScreen, path: 'note/:note' },
+  Plan: { component: PlanScreen, path: 'plan/:planId', parse: { planId: Number } },
   Trash: { component: TrashScreen, path: 'trash' },
   Backups: { component: BackupsScreen, path: 'backups' },
 };

@@ -1,4 +1,4 @@
-// Me → Statistics: accuracy and questions per day, over a week, month or year, in one workspace or all.
+// Me → Statistics: accuracy and questions per day, over a week, month or year, by workspace and bank.
 import {
   accuracyOf,
   answeredIn,
@@ -8,7 +8,7 @@ import {
   type DayTally,
   type StatisticsSpan,
 } from '@aqb/domain';
-import { readDailyResults } from '@aqb/storage';
+import { listBanks, readDailyResults } from '@aqb/storage';
 import { format } from 'date-fns/format';
 import { parseISO } from 'date-fns/parseISO';
 import { useState } from 'react';
@@ -16,7 +16,6 @@ import { useState } from 'react';
 import {
   Card,
   ChoiceRow,
-  Column,
   Empty,
   Failed,
   Loading,
@@ -25,13 +24,14 @@ import {
   Screen,
   ScrollBody,
   SegmentedControl,
-  Text,
 } from '../../components/kit';
 import { TallyBar } from '../../components/attempts';
 import { useLiveQuery } from '../../hooks/use-live-query';
+import { useToday } from '../../hooks/use-today';
 import { useWorkspaces } from '../../stores/workspaces';
 import { space } from '../../theme';
 import { ChartCard } from './chart-card';
+import { Figure } from './figure';
 
 const SPANS = [
   { value: 'week', label: 'Week' },
@@ -44,15 +44,6 @@ const DATE_FORMATS = {
   month: { axis: 'd MMM', spoken: 'd MMMM' },
   year: { axis: 'MMMMM', spoken: 'MMMM' },
 };
-
-function Figure({ label, value }: { label: string; value: string }) {
-  return (
-    <Column accessible role="group" aria-label={`${label}: ${value}`} gap="none" style={{ flexGrow: 1 }}>
-      <Text variant="heading">{value}</Text>
-      <Text variant="secondary">{label}</Text>
-    </Column>
-  );
-}
 
 function Results({ span, today, days }: { span: StatisticsSpan; today: string; days: DayTally[] }) {
   if (days.length === 0) {
@@ -106,16 +97,26 @@ export function StatisticsPage() {
   const [chosenId, setChosenId] = useState<number | null>(null);
   const workspaceId = workspaces.find(({ id }) => id === chosenId)?.id ?? null;
 
-  const { data, error, reload } = useLiveQuery(
+  const { data: banks = [] } = useLiveQuery(
     async (db) => {
-      const today = db.host.localDay(db.host.now());
-      return {
-        span,
-        today,
-        days: await readDailyResults(db, { workspaceId, from: firstDayOf(span, today), to: today }),
-      };
+      const lists = [];
+      for (const { id } of workspaces)
+        if (id === (workspaceId ?? id)) lists.push(await listBanks(db, id, 'name'));
+      return lists.flat();
     },
-    [span, workspaceId],
+    [workspaces, workspaceId],
+  );
+  const [chosenBankId, setChosenBankId] = useState<number>();
+  const bankId = banks.find(({ id }) => id === chosenBankId)?.id;
+
+  const today = useToday();
+  const { data, error, reload } = useLiveQuery(
+    async (db) => ({
+      span,
+      today,
+      days: await readDailyResults(db, { workspaceId, bankId, from: firstDayOf(span, today) }),
+    }),
+    [span, today, workspaceId, bankId],
   );
 
   return (
@@ -132,6 +133,16 @@ export function StatisticsPage() {
             ]}
             value={workspaceId}
             onChange={setChosenId}
+          />
+          <ChoiceRow
+            title="Bank"
+            icon="library"
+            choices={[
+              { value: undefined, label: 'All banks' },
+              ...banks.map(({ id, name }) => ({ value: id, label: name })),
+            ]}
+            value={bankId}
+            onChange={setChosenBankId}
           />
         </RowGroup>
         {error ? <Failed error={error} onRetry={reload} /> : data ? <Results {...data} /> : <Loading />}

@@ -8,6 +8,7 @@ import {
   mergeBank,
   moveBank,
   moveNotes,
+  movePlansWithBank,
   readBank,
   type WorkspaceSummary,
 } from '@aqb/storage';
@@ -29,13 +30,14 @@ function BankMove({ bank, onClose }: { bank: Bank; onClose: () => void }) {
   const moveTo = ({ id, name }: WorkspaceSummary) =>
     runChange({ code: 'bankMoved', name: bank.name, to: name }, async (tx) => {
       await moveBank(tx, bank.id, id);
+      await movePlansWithBank(tx, bank.id, id);
       if (withNotes) await moveNotes(tx, noteIds, id);
     });
   return (
     <WorkspaceChoice
       subject={bank.name}
       fromId={bank.workspaceId}
-      footnote="Its folders, tags, attempts and unfinished practice go with it."
+      footnote="Its folders, tags, attempts, plan and unfinished practice go with it."
       onChoose={moveTo}
       onClose={onClose}
     >

@@ -1,17 +1,12 @@
 // The banks of the current workspace.
-import { counted } from '@aqb/domain';
-import { type BankSort, type BankSummary, listBanks } from '@aqb/storage';
-import { parseISO } from 'date-fns/parseISO';
+import { type BankSort, listBanks, readBankProgress } from '@aqb/storage';
 
 import {
   ActionMenu,
   Button,
-  Card,
   Column,
-  dayLabel,
   Empty,
   Icon,
-  type MenuAction,
   PagedList,
   Row,
   Tappable,
@@ -26,11 +21,14 @@ import { ALL_BANKS } from '../../../routes';
 import { useLibraryView } from '../../../stores/library';
 import { useWorkspace } from '../../../stores/workspaces';
 import { radius, space, themedStyles, TOUCH_TARGET } from '../../../theme';
+import { PlanForm } from '../../plan/plan-form';
+import { TodayCards } from '../../plan/today-cards';
 import { RecentChanges } from '../recent-changes';
 import { SortMenu } from '../sort-menu';
 import { TagManager } from '../tags/tag-manager';
 import { useSheet } from '../use-sheet';
 import { bankActions } from './bank-actions';
+import { BankCard } from './bank-card';
 import { BankForm } from './bank-form';
 
 const SORT_NAMES: Record<BankSort, string> = {
@@ -46,10 +44,15 @@ export function BankList({ route }: { route: DetailRoute<number> }) {
   const { id: workspaceId } = useWorkspace();
   const sort = useLibraryView((view) => view.bankSort);
   const banks = useLiveQuery((db) => listBanks(db, workspaceId, sort), [workspaceId, sort]);
+  const { data: progress } = useLiveQuery((db) => readBankProgress(db, workspaceId), [workspaceId]);
   const [sheet, openSheet] = useSheet();
 
   const createBank = () => openSheet((close) => <BankForm onClose={close} onCreated={route.open} />);
   const importMaterial = () => navigation.navigate('Import');
+  const filledBankIds =
+    banks.data?.filter(({ questionCount }) => questionCount > 0).map(({ id }) => id) ?? [];
+  const planStudy = () => openSheet((close) => <PlanForm bankIds={filledBankIds} onClose={close} />);
+  const planAction = { label: 'New study plan', icon: 'calendar', onPress: planStudy } as const;
   const menus = (
     <>
       <ActionMenu
@@ -73,6 +76,7 @@ export function BankList({ route }: { route: DetailRoute<number> }) {
         actions={[
           { label: 'New bank', icon: 'library', onPress: createBank },
           { label: 'Import material', icon: 'import', onPress: importMaterial },
+          ...(filledBankIds.length > 0 ? [planAction] : []),
         ]}
       />
     </>
@@ -101,10 +105,21 @@ export function BankList({ route }: { route: DetailRoute<number> }) {
       <PagedList
         source={{ ...banks, items: banks.data }}
         keyOf={({ id }) => id}
-        header={<UnfinishedRuns style={styles.unfinished} />}
+        header={
+          filledBankIds.length > 0 ? (
+            <Column style={styles.today}>
+              <TodayCards onPlan={planStudy} />
+              <UnfinishedRuns />
+            </Column>
+          ) : undefined
+        }
         renderItem={(bank) => (
           <BankCard
             bank={bank}
+            progress={progress?.[bank.id]}
+            onPractise={() =>
+              navigation.navigate('PracticeSetup', { source: { workspaceId, bankId: bank.id } })
+            }
             open={bank.id === route.openId}
             actions={bankActions({ ...bank, workspaceId }, openSheet)}
             onPress={() => route.open(bank.id)}
@@ -126,46 +141,9 @@ export function BankList({ route }: { route: DetailRoute<number> }) {
   );
 }
 
-interface BankCardProps {
-  bank: BankSummary;
-  open: boolean;
-  actions: MenuAction[];
-  onPress: () => void;
-}
-
-function BankCard({
-  bank: { name, description, questionCount, lastPractised },
-  open,
-  actions,
-  onPress,
-}: BankCardProps) {
-  const practised = lastPractised
-    ? `Last practised: ${dayLabel(parseISO(lastPractised))}`
-    : 'Not practised yet';
-  return (
-    <Card
-      open={open}
-      onPress={onPress}
-      accessory={<ActionMenu label={`Options for ${name}`} color="secondary" actions={actions} />}
-    >
-      <Column gap="xs">
-        <Text variant="title" numberOfLines={2}>
-          {name}
-        </Text>
-        {description !== '' && (
-          <Text color="secondary" numberOfLines={2}>
-            {description}
-          </Text>
-        )}
-        <Text variant="secondary">{`${counted(questionCount, 'question')} · ${practised}`}</Text>
-      </Column>
-    </Card>
-  );
-}
-
 const useStyles = themedStyles((colors) => ({
   tools: { paddingLeft: space.md, paddingRight: space.sm, paddingBottom: space.xs },
-  unfinished: { paddingBottom: space.md },
+  today: { paddingBottom: space.md },
   prompt: { flexShrink: 1 },
   search: {
     flex: 1,
