@@ -8,7 +8,7 @@ import { moveToTrash, openTrashEntry } from '../core/trash-entries';
 import { createBank } from '../library/banks';
 import { checkPlace, type Place } from '../library/folders';
 import { addQuestions, rewriteQuestions } from '../library/questions';
-import { draftsInBatches, type ImportDraft } from './draft-rows';
+import { draftsInBatches, type ImportDraft, type StoredDraft } from './draft-rows';
 import { finishImport, importInReview, type StoredImport, targetOfImport } from './jobs';
 import { correctionsNotHeld, countImportDrafts, HELD, TICKED } from './review';
 import { compareAgain } from './staging';
@@ -40,7 +40,7 @@ async function addDrafts(
   tx: Transaction,
   job: StoredImport,
   place: Place,
-  drafts: ImportDraft[],
+  drafts: StoredDraft[],
 ): Promise<void> {
   const firstVersionId = await tx.nextId('questionVersions');
   const [firstId = 0] = await addQuestions(

@@ -1,5 +1,5 @@
 // A draft, and its row. Its content is stored as a saved version's is.
-import { contentOf, type ImportProblem, type LooseQuestion } from '@aqb/domain';
+import { contentOf, type ImportProblem, type LooseQuestion, tidyContent } from '@aqb/domain';
 
 import { decodeContent, encodeContent } from '../codecs/content';
 import type { Reader } from '../core/reader';
@@ -41,18 +41,45 @@ export interface ImportDraft extends DraftOrigin {
   versionId: number | null;
 }
 
-export function rowOfDraft(importId: number, draft: ImportDraft) {
-  const { id, question, accepted, edited, problem, relation, questionId, versionId } = draft;
-  const { file, sheet, line, lastLine, page, box, excerpt, externalId, history } = draft;
-  const { tags, folder, reference, paused } = question;
-  const details = {
+type Details = Omit<DraftOrigin, 'line'> &
+  Partial<Pick<LooseQuestion, 'tags' | 'folder' | 'reference' | 'paused'>>;
+
+/** Most rows of a sheet have none, and are then spared a call of JSON.stringify. */
+function detailsOf({
+  question,
+  file,
+  sheet,
+  lastLine,
+  page,
+  box,
+  excerpt,
+  externalId,
+  history,
+}: ImportDraft): string {
+  const { reference, paused } = question;
+  const tags = question.tags.length > 0 ? question.tags : undefined;
+  const folder = question.folder.length > 0 ? question.folder : undefined;
+  const first =
+    tags ??
+    folder ??
+    reference ??
+    paused ??
+    file ??
+    sheet ??
+    lastLine ??
+    page ??
+    box ??
+    excerpt ??
+    externalId ??
+    history;
+  if (first === undefined) return '{}';
+  const details: Details = {
     tags,
     folder,
     reference,
     paused,
     file,
     sheet,
-    line,
     lastLine,
     page,
     box,
@@ -60,6 +87,11 @@ export function rowOfDraft(importId: number, draft: ImportDraft) {
     externalId,
     history,
   };
+  return JSON.stringify(details);
+}
+
+export function rowOfDraft(importId: number, draft: ImportDraft) {
+  const { id, question, accepted, edited, problem, relation, questionId, versionId, line = null } = draft;
   return {
     id,
     importId,
@@ -69,39 +101,75 @@ export function rowOfDraft(importId: number, draft: ImportDraft) {
     relation,
     questionId,
     versionId,
-    details: JSON.stringify(details),
-    content: encodeContent(question),
+    line,
+    details: detailsOf(draft),
+    content: encodeContent(problem ? question : tidyContent(question)),
   };
 }
 
-type DraftRow = ReturnType<typeof rowOfDraft>;
-type Details = DraftOrigin & Pick<LooseQuestion, 'tags' | 'folder' | 'reference' | 'paused'>;
+type DraftState = [
+  id: number,
+  accepted: number,
+  edited: number,
+  problem: ImportProblem | null,
+  relation: DraftRelation | null,
+  questionId: number | null,
+  versionId: number | null,
+  line: number | null,
+  details: Details,
+];
 
-function draftOfRow(row: DraftRow): ImportDraft {
-  const { tags, folder, reference, paused, ...origin } = JSON.parse(row.details) as Details;
-  const content = decodeContent(row.content) ?? contentOf('open');
+/** A draft, with its content as it is stored. */
+export type StoredDraft = ImportDraft & { encoded: string };
+
+function draftOf(
+  [id, accepted, edited, problem, relation, questionId, versionId, line, details]: DraftState,
+  encoded: string,
+): StoredDraft {
+  const question = (decodeContent(encoded) ?? contentOf('open')) as LooseQuestion;
+  question.tags = details.tags ?? [];
+  question.folder = details.folder ?? [];
+  question.reference = details.reference;
+  question.paused = details.paused;
+  const { file, sheet, lastLine, page, box, excerpt, externalId, history } = details;
   return {
-    id: row.id,
-    question: Object.assign(content, { tags, folder, reference, paused }),
-    accepted: !!row.accepted,
-    edited: !!row.edited,
-    problem: row.problem ? (JSON.parse(row.problem) as ImportProblem) : null,
-    relation: row.relation,
-    questionId: row.questionId,
-    versionId: row.versionId,
-    ...origin,
+    id,
+    question,
+    encoded,
+    accepted: !!accepted,
+    edited: !!edited,
+    problem,
+    relation,
+    questionId,
+    versionId,
+    line: line ?? undefined,
+    file,
+    sheet,
+    lastLine,
+    page,
+    box,
+    excerpt,
+    externalId,
+    history,
   };
 }
 
-export const selectDrafts = async (db: Reader, where: Sql, limit: number): Promise<ImportDraft[]> =>
-  (await db.all<DraftRow>(sql`SELECT * FROM draftQuestions WHERE ${where} ORDER BY id LIMIT ${limit}`)).map(
-    draftOfRow,
+/** Two long texts cross from SQLite several times sooner than many rows. JSON holds no line break. */
+export async function selectDrafts(db: Reader, where: Sql, limit: number): Promise<StoredDraft[]> {
+  const found = await db.first<{ states: string; contents: string | null }>(sql`
+    SELECT json_group_array(json_array(id, accepted, edited, json(problem), relation, questionId, versionId, line, json(details))) AS states,
+      group_concat(content, char(10)) AS contents
+    FROM (SELECT * FROM draftQuestions WHERE ${where} ORDER BY id LIMIT ${limit})`);
+  const contents = found?.contents?.split('\n') ?? [];
+  return (JSON.parse(found?.states ?? '[]') as DraftState[]).map((state, at) =>
+    draftOf(state, contents[at] ?? ''),
   );
+}
 
 /** The drafts that match, in order, in batches small enough to leave the interface free. */
-export async function* draftsInBatches(db: Reader, where: Sql): AsyncGenerator<ImportDraft[]> {
+export async function* draftsInBatches(db: Reader, where: Sql): AsyncGenerator<StoredDraft[]> {
   for (let after: number | undefined = 0; after !== undefined;) {
-    const batch: ImportDraft[] = await selectDrafts(db, sql`id > ${after} AND ${where}`, 1_000);
+    const batch: StoredDraft[] = await selectDrafts(db, sql`id > ${after} AND ${where}`, 1_000);
     if (batch.length > 0) yield batch;
     after = batch.at(-1)?.id;
   }

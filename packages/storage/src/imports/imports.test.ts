@@ -260,6 +260,58 @@ it('joins a draft to the one before it, and splits one in two', async () => {
   expect(await relations(device, id)).toEqual(['first new+', 'A case.\n\nWhy? new-', 'last new+']);
 });
 
+it('does not bring back a joined or discarded draft on reading again, and ends with the last held one', async () => {
+  const device = await openDevice();
+  const write = (command, ...args) => device.database.write((tx) => command(tx, ...args));
+  const unkeyed = (stem, line) => ({
+    question: loose(stem, undefined, { correctKeys: [] }),
+    line,
+    problem: { code: 'noAnswer' },
+  });
+  const read = [
+    { ...card('A case.', ''), line: 1, problem: { code: 'noAnswer' } },
+    ...drafts('Why?'),
+    unkeyed('junk', 3),
+    unkeyed('keyless', 4),
+  ];
+  const id = await stage(device, { newBankName: 'Mock' }, read);
+  const [, second, junk, keyless] = await listed(device, id);
+  await write(storage.joinDraftToPrevious, id, second.id, second.question);
+  await write(storage.discardImportDraft, id, junk.id);
+  await write(storage.saveDraft, storage.correctionKey(id, keyless.id), {
+    ...keyless.question,
+    stem: 'typed',
+  });
+  await write(storage.setDraftKey, id, keyless.id, 'B');
+  await write(storage.restageDrafts, id, read);
+  expect(await relations(device, id)).toEqual(['A case.\n\nWhy? new-', 'typed new+']);
+
+  await apply(device, id);
+  expect(await exported(device)).toMatchObject([{ stem: 'typed', correctKeys: ['B'] }]);
+  await write(storage.discardImportDraft, id, (await listed(device, id))[0].id);
+  expect(await write(storage.readImport, id)).toMatchObject({ status: 'applied' });
+});
+
+it('keeps an import’s files, piece by piece, for as long as it is in review', async () => {
+  const { database, workspaceId } = await openDevice();
+  const bytes = Buffer.alloc(9 * 2 ** 20, 'abcdefg');
+  const file = {
+    name: '../large.zip',
+    size: bytes.length,
+    read: async (at, length) => bytes.subarray(at, at + length),
+  };
+  const job = { workspaceId, fileName: file.name, target: { newBankName: 'Mock' } };
+  const id = await database.write((tx) =>
+    storage.stageFileImport(tx, job, { files: [file], drafts: drafts('one'), corrections: {}, leftOut: [] }),
+  );
+  const [{ path }] = storage.keptFilesOf(await database.read((db) => storage.readImport(db, id)));
+  await storage.removeUnusedImportFiles(database);
+  expect(bytes.equals(await database.host.files.read(path))).toBe(true);
+  await apply({ database }, id);
+  await storage.removeUnusedImportFiles(database);
+  expect(await database.host.files.exists(path)).toBe(false);
+});
+
 const numbered = (...cards) =>
   cards.map(([stem, answer], at) => ({ ...card(stem, answer), reference: `${at + 1}` }));
 const UNCHANGED = [

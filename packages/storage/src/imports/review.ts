@@ -70,7 +70,7 @@ export const draftIdAt = (
 ): Promise<number | null> =>
   db.value(sql`
     SELECT coalesce(max(id) FILTER (
-      WHERE coalesce(details ->> 'file', 0) = ${file} AND details ->> 'sheet' IS ${sheet ?? null} AND details ->> 'line' <= ${line}), min(id))
+      WHERE coalesce(details ->> 'file', 0) = ${file} AND details ->> 'sheet' IS ${sheet ?? null} AND line <= ${line}), min(id))
     FROM draftQuestions WHERE ${inGroup(importId, 'all')}`);
 
 export type DraftCounts = Record<DraftGroup | keyof typeof TICKED, number>;

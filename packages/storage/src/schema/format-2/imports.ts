@@ -1,5 +1,5 @@
 // Drafts in the form of saved versions, imports that can be read again, and what newer editions are matched by.
-import { contentOf, type QuestionType } from '@aqb/domain';
+import { contentOf, type QuestionType, tidyContent } from '@aqb/domain';
 
 import { encodeContent } from '../../codecs/content';
 import { sql } from '../../core/sql';
@@ -36,6 +36,7 @@ const TABLES = `
     relation TEXT,
     questionId INTEGER,
     versionId INTEGER,
+    line INTEGER,
     details TEXT NOT NULL,
     content TEXT NOT NULL
   );
@@ -92,8 +93,9 @@ function converted({ duplicate, problem, payload, ...same }: FormerDraft) {
     ...same,
     problem: problem && JSON.stringify({ code: 'reported', text: problem }),
     relation: duplicate ? 'duplicate' : null,
-    details: JSON.stringify({ tags, folder, line: line ?? undefined, sheet: sheet ?? undefined }),
-    content: encodeContent(content),
+    line,
+    details: JSON.stringify({ tags, folder, sheet: sheet ?? undefined }),
+    content: encodeContent(problem ? content : tidyContent(content)),
   };
 }
 
