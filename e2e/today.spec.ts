@@ -53,10 +53,26 @@ async function study(page: Page, count: number) {
   await button(page, 'Done').click();
 }
 
-test('@today a plan says what to study each day, how ready the learner is, and the same on a second device', async ({
+/** How far the middle of the tallest bar in the first chart is from that of a day's label. */
+function barOffset(page: Page, day: number) {
+  const weekday = new Date(dateOf(day)).toLocaleDateString('en', { weekday: 'short', timeZone: 'UTC' });
+  return page.getByRole('img', { name: /^Questions per day/ }).evaluate((chart, label) => {
+    const parts = [...chart.querySelectorAll('div')];
+    const middleOf = (part?: Element) => {
+      const { left = NaN, width = 0 } = part?.getBoundingClientRect() ?? {};
+      return left + width / 2;
+    };
+    const bar = parts.find(
+      (part) => part.clientHeight > 50 && getComputedStyle(part).borderTopLeftRadius === '3px',
+    );
+    return Math.abs(middleOf(bar) - middleOf(parts.findLast((part) => part.textContent === label)));
+  }, weekday);
+}
+
+test('@today @phone-only a plan says what to study each day, how ready the learner is, and the same on a second device', async ({
   page,
   otherDevice,
-}, { project }) => {
+}) => {
   await page.clock.setSystemTime(FIRST_DAY);
   await importBank(page, 'Numbers', BANK);
   await showBanks(page);
@@ -100,10 +116,10 @@ test('@today a plan says what to study each day, how ready the learner is, and t
   await page.getByRole('radio', { name: 'Numbers' }).click();
   await expect(page.getByRole('group', { name: 'Answered: 16' })).toBeVisible();
   await takeScreenshots(page, 'week');
+  await expect.poll(() => barOffset(page, 6)).toBeLessThan(2);
   // The clock goes back to before those answers.
   await goToDay(page, 5);
   await expect(page.getByRole('group', { name: 'Answered: 32' })).toBeVisible();
-  if (project.name !== 'phone') return;
 
   await goToDay(page, 8);
   await otherDevice.clock.setSystemTime(FIRST_DAY + 8 * DAY_MS);

@@ -1,5 +1,5 @@
 // Finds the memory model that best predicts one learner's own answers.
-import { type Memory, MemoryModel, type Review, type Trait, TRAITS, type Traits } from './memory';
+import { type Memory, MemoryModel, type Review, type Trait, TRAIT_RANGES, type Traits } from './memory';
 
 /** Awaited between slices of long work, so that the screen can draw. */
 export type Pause = () => Promise<void> | void;
@@ -7,7 +7,7 @@ export type Pause = () => Promise<void> | void;
 /** The model is fitted to the whole histories of the questions answered last, up to this many answers. */
 export const MOST_ANSWERS_FITTED = 6_000;
 
-const FEWEST_ANSWERS_FITTED = 50;
+const FEWEST_ANSWERS_FITTED = 25;
 /** What one step from the average must gain in log likelihood. It keeps a few answers from moving the model far. */
 const STEP_COST = 0.25;
 
@@ -58,10 +58,11 @@ export async function fitTraits(histories: readonly (readonly Review[])[], pause
   let leastCost = await costOf(best);
   for (let moved = true; moved;) {
     moved = false;
-    for (const trait of Object.keys(TRAITS) as Trait[]) {
+    for (const trait of Object.keys(TRAIT_RANGES) as Trait[]) {
+      const [least, most] = TRAIT_RANGES[trait];
       const from = best[trait] ?? 0;
       for (const steps of [from + 1, from - 1]) {
-        if (steps < TRAITS[trait].least || steps > TRAITS[trait].most) continue;
+        if (steps < least || steps > most) continue;
         const tried = { ...best, [trait]: steps };
         const cost = await costOf(tried);
         if (cost >= leastCost) continue;

@@ -119,13 +119,13 @@ export async function chooseReviews<Question extends Memory>(
   const groups = new Map<number, { urgency: number; questions: Question[] }>();
   for (const [index, question] of due.entries()) {
     if (index % 500 === 499) await pause?.();
-    const { stability, difficulty } = question;
+    const { stability, difficulty, right } = question;
     const rested = Math.max(1, schedule.today - question.day);
-    const key = (stepOf(stability) * 100 + stepOf(rested)) * 100 + Math.round(difficulty);
+    const key = (stepOf(stability) * 100 + stepOf(rested)) * 100 + Math.round(difficulty) + (right ? 50 : 0);
     const group = groups.get(key);
     if (group) group.questions.push(question);
     else {
-      const urgency = urgencyOf(model, { stability, difficulty, day: -rested }, days);
+      const urgency = urgencyOf(model, { stability, difficulty, right, day: -rested }, days);
       groups.set(key, { urgency, questions: [question] });
     }
   }
@@ -152,7 +152,7 @@ export async function planDay<Question extends PlannedQuestion>(
   const due = questions.flatMap((question) => {
     const { memory } = question;
     return memory && schedule.today - memory.day >= Math.max(1, rest * memory.stability)
-      ? { stability: memory.stability, difficulty: memory.difficulty, day: memory.day, question }
+      ? { ...memory, question }
       : [];
   });
   const { reviews, fresh } = shareOfDay(model, schedule, {

@@ -45,11 +45,26 @@ it('remembers as the library’s own scheduler does', () => {
 
 it('never asks for more than the day has left, and wastes none of it', () => {
   const count = fc.nat(300);
-  const state = fc.record({ unseen: count, seen: count, due: count, answeredToday: fc.nat(60), newToday: count });
-  const days = fc.record({ today: fc.nat(50), examDay: fc.option(fc.nat(100)), dailyAmount: fc.integer({ min: 1, max: 80 }) });
+  const state = fc.record({
+    unseen: count,
+    seen: count,
+    due: count,
+    answeredToday: fc.nat(60),
+    newToday: count,
+  });
+  const days = fc.record({
+    today: fc.nat(50),
+    examDay: fc.option(fc.nat(100)),
+    dailyAmount: fc.integer({ min: 1, max: 80 }),
+  });
   const property = fc.property(state, days, (drawn, schedule) => {
     const newToday = Math.min(drawn.newToday, drawn.unseen, drawn.answeredToday);
-    const counts = { ...drawn, newToday, due: Math.min(drawn.due, drawn.seen), knownAtFirst: drawn.seen >> 1 };
+    const counts = {
+      ...drawn,
+      newToday,
+      due: Math.min(drawn.due, drawn.seen),
+      knownAtFirst: drawn.seen >> 1,
+    };
     const { reviews, fresh } = shareOfDay(new MemoryModel(), { ...schedule, startDay: 0 }, counts);
     const left = Math.max(0, schedule.dailyAmount - counts.answeredToday);
     expect(reviews + fresh).toBe(Math.min(left, counts.due + counts.unseen - newToday));
@@ -60,22 +75,30 @@ it('never asks for more than the day has left, and wastes none of it', () => {
 
 it('scores above going through the bank in order', async () => {
   const plan = { size: 200, examDay: 40, dailyAmount: 16 };
-  const [planned, inOrder] = [1, 1].map((seed) => simulate(new MemoryModel({ forgetting: 3 }), plan, seeded(seed)));
+  const [planned, inOrder] = [1, 1].map((seed) =>
+    simulate(new MemoryModel({ forgetting: 3 }), plan, seeded(seed)),
+  );
   await planned.study(0, 40);
-  await inOrder.study(0, 40, (day) => Array.from({ length: 16 }, (_, at) => inOrder.questions[(16 * day + at) % 200]));
+  await inOrder.study(0, 40, (day) =>
+    Array.from({ length: 16 }, (_, at) => inOrder.questions[(16 * day + at) % 200]),
+  );
   expect(planned.scoreOn(40)).toBeGreaterThan(inOrder.scoreOn(40) + 2);
 });
 
 it.each([
   ['an average', {}],
   ['a forgetful', { forgetting: 4, growth: -1 }],
+  ['a mistake-repeating', { repeatedMistakes: 4 }],
   ['a retentive', { growth: 2, afterFirstRight: 2, afterFirstWrong: 2 }],
 ])('gives %s learner ranges that hold their true scores', async (_, traits) => {
   const learner = simulate(new MemoryModel(traits), { size: 300, examDay: 40, dailyAmount: 30 }, seeded(5));
   await learner.study(0, 18);
   const model = new MemoryModel(await fitTraits(learner.questions.map(({ history }) => history)));
   const questions = learner.questions.map((each) => ({ ...each, memory: model.memoryOf(each.history) }));
-  const scores = await expectedScores(model, learner.scheduleOn(18), questions, { answers: 540, answeredToday: 0 });
+  const scores = await expectedScores(model, learner.scheduleOn(18), questions, {
+    answers: 540,
+    answeredToday: 0,
+  });
   const holds = ({ low, high }, score) => {
     expect(score).toBeGreaterThanOrEqual(low);
     expect(score).toBeLessThanOrEqual(high);
@@ -88,5 +111,5 @@ it.each([
 
 it('fits again only when the answers have grown', () => {
   const days = (count) => Array.from({ length: count }, (_, day) => [day, 10]);
-  expect([4, 5, 6, 7, 8, 9].map((count) => lastDayFitted(days(count)))).toEqual([undefined, 4, 4, 6, 6, 8]);
+  expect([2, 3, 4, 5, 6, 7].map((count) => lastDayFitted(days(count)))).toEqual([undefined, 2, 3, 4, 4, 6]);
 });

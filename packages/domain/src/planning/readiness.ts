@@ -23,11 +23,14 @@ const FORECAST = { questions: 240, steps: 40 };
 const GOLDEN_RATIO = (Math.sqrt(5) - 1) / 2;
 
 /** To the model, an answer given today is certain until tomorrow, even a wrong one. So it is asked about tomorrow. */
-export const chanceToday = (model: MemoryModel, memory: Memory, today: number): number =>
+const chanceToday = (model: MemoryModel, memory: Memory, today: number): number =>
   model.recall(memory, Math.max(today, memory.day + 1));
 
 function meanChance(model: MemoryModel, questions: readonly PlannedQuestion[], day: number, atFirst: number) {
-  const total = questions.reduce((sum, { memory }) => sum + (memory ? chanceToday(model, memory, day) : atFirst), 0);
+  const total = questions.reduce(
+    (sum, { memory }) => sum + (memory ? chanceToday(model, memory, day) : atFirst),
+    0,
+  );
   return total / questions.length;
 }
 
@@ -97,20 +100,26 @@ export async function expectedScores(
   return { today, onExamDay: rangeAround(score, doubtThen + 0.1 * Math.abs(gain), doubtThen) };
 }
 
-const WEAK = { listed: 3, fewestSeen: 3, recallBelow: 0.9 };
+const WEAK = { listed: 3, fewestSeen: 3, recallBelow: 0.8 };
 
-/** The groups, such as folders, whose seen questions are remembered worst. `recalls` has each seen question's. */
+/** The groups, such as folders, whose seen questions are remembered worst. `memories` has each seen question's. */
 export function weakestOf<Group extends { questionIds: readonly number[] }>(
+  model: MemoryModel,
+  today: number,
   groups: readonly Group[],
-  recalls: ReadonlyMap<number, number>,
-): (Omit<Group, 'questionIds'> & { recall: number; seen: number })[] {
+  memories: ReadonlyMap<number, Memory>,
+): (Omit<Group, 'questionIds'> & { seen: number; missed: number })[] {
   return groups
     .map(({ questionIds, ...group }) => {
-      const seen = questionIds.filter((id) => recalls.has(id));
-      const recall = seen.reduce((sum, id) => sum + (recalls.get(id) ?? 0), 0) / seen.length;
-      return { ...group, recall, seen: seen.length };
+      const seen = questionIds.map((id) => memories.get(id)).filter((memory) => memory !== undefined);
+      const recall = seen.reduce((sum, memory) => sum + chanceToday(model, memory, today), 0) / seen.length;
+      return {
+        recall,
+        spot: { ...group, seen: seen.length, missed: seen.filter(({ right }) => !right).length },
+      };
     })
-    .filter(({ seen, recall }) => seen >= WEAK.fewestSeen && recall < WEAK.recallBelow)
+    .filter(({ spot, recall }) => spot.seen >= WEAK.fewestSeen && recall < WEAK.recallBelow)
     .sort((one, other) => one.recall - other.recall)
-    .slice(0, WEAK.listed);
+    .slice(0, WEAK.listed)
+    .map(({ spot }) => spot);
 }

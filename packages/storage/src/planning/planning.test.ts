@@ -170,6 +170,10 @@ it('adapts to a learner who forgets quickly, and says where they are weak', asyn
   const { scores, weakest } = await readiness();
   expect(scores.today.high).toBeLessThan(before.scores.today.high - 5);
   expect(scores.onExamDay.high).toBeGreaterThan(scores.today.high);
-  expect(weakest.filter(({ kind }) => kind === 'folder')[0]).toMatchObject({ name: 'Optics', seen: 30 });
+  expect(weakest.filter(({ kind }) => kind === 'folder')[0]).toMatchObject({
+    name: 'Optics',
+    seen: 30,
+    missed: 30,
+  });
   expect(weakest.filter(({ kind }) => kind === 'tag')[0]).toMatchObject({ name: 'odd', source: { bankId } });
 });

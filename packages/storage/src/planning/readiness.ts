@@ -1,8 +1,8 @@
 // How ready the learner is for a plan's exam, and where they are weakest.
 import {
-  chanceToday,
   type ExpectedScores,
   expectedScores,
+  type Memory,
   type Pause,
   type PlannedQuestion,
   type PracticeSource,
@@ -21,9 +21,9 @@ import { countAnswers } from './today';
 export interface WeakSpot {
   kind: 'folder' | 'tag';
   name: string;
-  /** The chance of a right answer to one of its seen questions, from 0 to 1. */
-  recall: number;
   seen: number;
+  /** Questions whose last answer was not right. */
+  missed: number;
   /** For practising it. */
   source: PracticeSource;
 }
@@ -37,7 +37,7 @@ export interface Readiness {
   weakest: WeakSpot[];
 }
 
-type Row = [id: number, folderId: number | null, ...memory: [number, number, number, number] | [null]];
+type Row = [id: number, folderId: number | null, lastDay: number | null, ...memory: number[]];
 type Question = PlannedQuestion & { id: number; folderId: number | null };
 
 const PAGE = 5_000;
@@ -46,10 +46,10 @@ async function readQuestions(db: Reader, { bankIds }: Plan, pause?: Pause): Prom
   const questions: Question[] = [];
   for (let after: number | undefined = 0; after !== undefined;) {
     const rows: Row[] = await db.json(sql`
-      SELECT json_group_array(json_array(id, folderId, lastDay, stability, difficulty, rightAtFirst)) FROM (
+      SELECT json_group_array(json_array(id, folderId, lastDay, stability, difficulty, lastResult = 'right', rightAtFirst)) FROM (
         SELECT * FROM questions NOT INDEXED WHERE id > ${after} AND ${askable(bankIds)} ORDER BY id LIMIT ${PAGE})`);
-    for (const [id, folderId, day, stability = 0, difficulty = 0, rightAtFirst] of rows) {
-      const memory = day === null ? null : { day, stability, difficulty };
+    for (const [id, folderId, day, stability = 0, difficulty = 0, right, rightAtFirst] of rows) {
+      const memory = day === null ? null : { day, stability, difficulty, right: right === 1 };
       questions.push({ id, folderId, memory, rightAtFirst: rightAtFirst === 1 });
     }
     after = rows[PAGE - 1]?.[0];
@@ -58,7 +58,7 @@ async function readQuestions(db: Reader, { bankIds }: Plan, pause?: Pause): Prom
   return questions;
 }
 
-type Group = Omit<WeakSpot, 'recall' | 'seen'> & { questionIds: number[] };
+type Group = Omit<WeakSpot, 'missed' | 'seen'> & { questionIds: number[] };
 
 /** A folder stands for its own questions, so that a weak section does not list its chapter too. */
 async function listFolderGroups(db: Reader, plan: Plan, questions: readonly Question[]): Promise<Group[]> {
@@ -110,9 +110,9 @@ export async function readReadiness(
   const answeredToday = await countAnswers(db, plan.bankIds, sql`day = ${today}`);
   const scores = await expectedScores(model, schedule, questions, { answers, answeredToday }, pause);
 
-  const recalls = new Map<number, number>();
-  for (const { id, memory } of questions) if (memory) recalls.set(id, chanceToday(model, memory, schedule.today));
+  const memories = new Map<number, Memory>();
+  for (const { id, memory } of questions) if (memory) memories.set(id, memory);
   const groups = scores ? [await listFolderGroups(db, plan, questions), await listTagGroups(db, plan)] : [];
-  const weakest = groups.flatMap((ofOneKind) => weakestOf(ofOneKind, recalls));
-  return { questions: questions.length, seen: recalls.size, answers, scores, weakest };
+  const weakest = groups.flatMap((ofOneKind) => weakestOf(model, schedule.today, ofOneKind, memories));
+  return { questions: questions.length, seen: memories.size, answers, scores, weakest };
 }

@@ -62,11 +62,19 @@ export async function readPlanDay(db: Reader, plan: DatedSettings, today: string
 async function listDue(db: Reader, bankIds: readonly number[], due: Sql, pause?: Pause) {
   const banks: (Memory & { id: number })[][] = [];
   for (const bankId of bankIds) {
-    const rows = await db.json<[number, number, number, number][]>(sql`
-      SELECT json_group_array(json_array(id, stability, difficulty, lastDay) ORDER BY position, uuid)
+    const rows = await db.json<[number, number, number, number, 0 | 1][]>(sql`
+      SELECT json_group_array(json_array(id, stability, difficulty, lastDay, lastResult = 'right') ORDER BY position, uuid)
       FROM questions WHERE ${askable([bankId])} AND ${due}`);
     await pause?.();
-    banks.push(rows.map(([id, stability, difficulty, day]) => ({ id, stability, difficulty, day })));
+    banks.push(
+      rows.map(([id, stability, difficulty, day, right]) => ({
+        id,
+        stability,
+        difficulty,
+        day,
+        right: right === 1,
+      })),
+    );
   }
   return banks.flat();
 }

@@ -24,7 +24,7 @@ export function ReadinessView({ questions, seen, scores, weakest }: Readiness) {
                 <Figure label="On the day, if you keep to the plan" value={describeRange(scores.onExamDay)} />
               )}
             </Row>
-            <Text variant="secondary">This speaks of these questions, not of the real exam.</Text>
+            <Text variant="secondary">For these questions, not for the real exam.</Text>
           </>
         ) : (
           <Text color="secondary">
@@ -44,15 +44,14 @@ export function ReadinessView({ questions, seen, scores, weakest }: Readiness) {
       {weakest.length > 0 && (
         <RowGroup
           heading="Weakest"
-          footnote="Your likely recall today of the questions that you have seen. Tap one to practise it."
+          footnote="Where you are least likely to be right today. Tap one to practise it."
         >
-          {weakest.map(({ kind, name, recall, seen: count, source }) => (
+          {weakest.map(({ kind, name, missed, seen: count, source }) => (
             <ListRow
               key={JSON.stringify(source)}
               icon={kind}
               title={name}
-              subtitle={`${count.toLocaleString()} seen`}
-              value={`${Math.round(100 * recall)}%`}
+              subtitle={`${count.toLocaleString()} seen · ${missed.toLocaleString()} missed last time`}
               onPress={() => navigation.navigate('PracticeSetup', { source })}
             />
           ))}

@@ -37,6 +37,8 @@ export function Bars({ bars, tone, percent, width, height }: BarsProps) {
   const plotWidth = width - AXIS_WIDTH;
   const slot = plotWidth / bars.length;
   const barWidth = Math.min(36, slot * 0.65);
+  // The axis is widened by this, as a browser would apply the chart's own initialSpacing twice.
+  const inset = (slot - barWidth) / 2;
   const step = percent ? 100 / SECTIONS : stepFor(Math.max(...bars.map(({ value }) => value ?? 0)));
   // A sliver tells a day with nothing right from a day without practice.
   const data = bars.map(({ value }) => ({ value: value === null ? 0 : Math.max(value, step / 16) }));
@@ -49,11 +51,11 @@ export function Bars({ bars, tone, percent, width, height }: BarsProps) {
     <View style={{ width, height }}>
       <BarChart
         data={data}
-        width={plotWidth}
+        width={plotWidth - inset}
         height={height - MARGINS}
         barWidth={barWidth}
         spacing={slot - barWidth}
-        initialSpacing={(slot - barWidth) / 2}
+        initialSpacing={0}
         endSpacing={0}
         noOfSections={SECTIONS}
         maxValue={step * SECTIONS}
@@ -64,7 +66,7 @@ export function Bars({ bars, tone, percent, width, height }: BarsProps) {
         rulesColor={colors.fill}
         xAxisColor={colors.hairline}
         yAxisThickness={0}
-        yAxisLabelWidth={AXIS_WIDTH}
+        yAxisLabelWidth={AXIS_WIDTH + inset}
         yAxisLabelTexts={ticks}
         yAxisTextStyle={{ fontFamily, fontSize: fontSize * shrink, color: colors.secondary }}
         disablePress
