@@ -59,3 +59,10 @@ jest.mock('expo-network', () => ({
 
 // Its timer would start a backup at a chance moment of a slow test, and that can outlive the test.
 jest.mock('../src/hooks/use-upkeep', () => ({ useUpkeep: () => undefined }));
+
+jest.mock('expo-audio', () => jest.requireActual('expo-audio/build/RecordingConstants'));
+jest.mock('@react-native-community/datetimepicker', () => ({
+  __esModule: true,
+  default: 'DateTimePicker',
+  DateTimePickerAndroid: { open: () => undefined },
+}));
