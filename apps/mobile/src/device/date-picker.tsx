@@ -37,14 +37,14 @@ export function DatePicker({ label, mode, value, earliest, onChange }: DatePicke
     <Pressable
       role="button"
       aria-label={`${label}: ${shown}`}
-      android_ripple={{ color: colors.hairline }}
       onPress={() => DateTimePickerAndroid.open(picker)}
-      style={{
+      style={({ pressed }) => ({
+        backgroundColor: pressed ? colors.fill : undefined,
         minHeight: TOUCH_TARGET,
         justifyContent: 'center',
         paddingHorizontal: space.sm,
         borderRadius: radius.small,
-      }}
+      })}
     >
       <Text style={[textStyles.body, { color: colors.tones.accent.text }]}>{shown}</Text>
     </Pressable>
