@@ -96,7 +96,12 @@ test('exports, Trash, backups and Check data keep a library whole @storage', asy
   await row(page, 'Backups').click();
   await button(page, /Made by you/).click();
   await page.getByRole('radio', { name: /^Replace/ }).click();
+  await button(page, 'See what it removes').click();
+  await expect(page.getByRole('dialog')).toContainText(/Goes to Trash.*In Trash/i);
+  await expectAccessible(page, 'replace');
   await button(page, 'Replace everything').click();
+  await expect(page.getByText('Moved 1 item to Trash')).toBeVisible();
+  await expectAccessible(page, 'replaced');
   await expect(button(page, /Before a restore · 1 bank, 4 questions/)).toBeVisible();
   await button(page, 'Back').click();
   await row(page, 'Trash').click();

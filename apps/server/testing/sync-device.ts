@@ -1,5 +1,12 @@
 // A device on real SQLite that syncs with a real server, over a network that a test can spoil.
-import { API_PATHS, type ApiErrorBody, mediaFileName, type PullReply, type PushReply } from '@aqb/domain';
+import {
+  API_PATHS,
+  type ApiErrorBody,
+  mediaFileName,
+  type PullReply,
+  type PushReply,
+  RECORD_FORMAT,
+} from '@aqb/domain';
 import { mediaPath, type Database, synchronize, type SyncTransport, syncWithAccount } from '@aqb/storage';
 import { openDevice } from '@aqb/storage/testing';
 
@@ -16,8 +23,13 @@ function transportFor(user: TestUser, database: Database, network: Network): Syn
       return body as Body;
     });
   return {
-    pull: (since) => call<PullReply>(() => user.get(API_PATHS.syncPull + (since ? `?since=${since}` : ''))),
-    push: (request) => call<PushReply>(() => user.post(API_PATHS.syncPush, request)),
+    pull: (since) =>
+      call<PullReply>(() =>
+        user.get(`${API_PATHS.syncPull}?format=${RECORD_FORMAT}${since ? `&since=${since}` : ''}`),
+      ),
+    push: (request) =>
+      call<PushReply>(() => user.post(`${API_PATHS.syncPush}?format=${RECORD_FORMAT}`, request)),
+    wantedMedia: (ids) => call(() => user.post(API_PATHS.syncMedia, { ids })),
     async missingMedia(ids) {
       const reply = await call<{ ids: string[] }>(() =>
         user.post(API_PATHS.missingMedia, { ids: ids.map(mediaFileName) }),

@@ -11,7 +11,7 @@ import { referencedMedia } from '../src/media/references';
 import { raw, sql } from '../testing';
 
 /** These hold work in progress that the learner never sees, such as a file stored ahead of its record. */
-const UNSEEN = ['stagedRecords', 'media', 'milestones'];
+const UNSEEN = ['media', 'mediaCopies', 'milestones'];
 
 /** A hash of the format and of every row, derived values, Trash, undo and sync marks included. */
 export async function digestOf(db: Reader): Promise<string> {

@@ -1,5 +1,5 @@
 // The network side of sync.
-import { API_PATHS, Refusal } from '@aqb/domain';
+import { API_PATHS, RECORD_FORMAT, Refusal } from '@aqb/domain';
 import type { SyncTransport } from '@aqb/storage';
 
 import { callAsLearner, SLOW_CALL } from './client';
@@ -12,8 +12,19 @@ export function syncTransport(mayGoOn: () => boolean): SyncTransport {
     (input: Input) =>
       mayGoOn() ? call(input) : Promise.reject(new Refusal('Sync was stopped.'));
   return {
-    pull: guarded((since) => callAsLearner({ timeout: 120_000, url: API_PATHS.syncPull, params: { since } })),
-    push: guarded((data) => callAsLearner({ ...SLOW_CALL, method: 'POST', url: API_PATHS.syncPush, data })),
+    pull: guarded((since) =>
+      callAsLearner({ timeout: 120_000, url: API_PATHS.syncPull, params: { format: RECORD_FORMAT, since } }),
+    ),
+    push: guarded((data) =>
+      callAsLearner({
+        ...SLOW_CALL,
+        method: 'POST',
+        url: API_PATHS.syncPush,
+        params: { format: RECORD_FORMAT },
+        data,
+      }),
+    ),
+    wantedMedia: guarded((ids) => callAsLearner({ method: 'POST', url: API_PATHS.syncMedia, data: { ids } })),
     missingMedia: guarded(findMissingMedia),
     upload: guarded((id) => uploadMedia(id, 'sync')),
     download: guarded(downloadMedia),

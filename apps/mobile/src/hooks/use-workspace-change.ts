@@ -1,7 +1,7 @@
 // For a tab whose open item and filters belong to one workspace.
 import { useEffect, useEffectEvent, useRef } from 'react';
 
-import { useWorkspace } from '../stores/workspaces';
+import { useWorkspace, useWorkspaces } from '../stores/workspaces';
 
 /** Calls `onChange` when another workspace becomes the current one. */
 export function useWorkspaceChange(onChange: () => void): void {
@@ -9,7 +9,8 @@ export function useWorkspaceChange(onChange: () => void): void {
   const previous = useRef(id);
   const changed = useEffectEvent(onChange);
   useEffect(() => {
-    if (previous.current !== id) changed();
+    const wasMerged = useWorkspaces.getState().mergedInto.get(previous.current) === id;
+    if (previous.current !== id && !wasMerged) changed();
     previous.current = id;
   }, [id]);
 }

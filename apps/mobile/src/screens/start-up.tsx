@@ -67,7 +67,7 @@ async function confirmEmptyStart() {
 
 function Recovery({ backup }: { backup: Backup | undefined }) {
   const offer = backup
-    ? `The newest good backup (${momentLabel(backup.createdAt)}) holds ${describeTotals(backup.holdings)}.`
+    ? `The newest good backup (${momentLabel(backup.createdAt)}) holds ${describeTotals(backup.totals)}.`
     : 'There is no backup on this device. If you have an export, restore it under Me → Storage.';
   return (
     <Empty

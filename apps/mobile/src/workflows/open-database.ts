@@ -1,5 +1,12 @@
 // Opens the device's database, and gets past what stands in the way.
-import { type Backup, type Database, openStorage, recoverFrom, setMainAside } from '@aqb/storage';
+import {
+  type Backup,
+  type Database,
+  openStorage,
+  recoverFrom,
+  setMainAside,
+  verifyNewMedia,
+} from '@aqb/storage';
 
 import { deviceHost } from '../device/host';
 import { claimStorage, isHandoverFailure, reopen } from '../device/storage-access';
@@ -27,6 +34,8 @@ async function open({ startEmpty, first }: OpeningOptions): Promise<void> {
     });
     if (opening.state !== 'ready') return useDatabase.setState({ obstacle: opening });
     await followWorkspaces(opening.database);
+    // Upkeep tries again soon, and reports a failure.
+    verifyNewMedia(opening.database).catch(() => undefined);
     useDatabase.setState({ database: opening.database }, true);
   } catch (error) {
     if (isHandoverFailure(error)) setTimeout(openDatabaseAgain, HANDOVER_MS);

@@ -32,7 +32,7 @@ export async function turnSyncOn(accountId: string): Promise<void> {
     (await askToConfirm({
       title: 'Sync into this account?',
       message:
-        'This device last synced with another account. All its banks, attempts and notes will be added to this one.',
+        'This device holds the banks, attempts and notes of the account that it last synced with. All of that account’s data will be copied into this one, and to its other devices.',
       confirmLabel: 'Sync',
     }));
   if (!agreed) return;

@@ -1,16 +1,23 @@
 // Sync between a learner's devices.
 import {
   API_PATHS,
+  OUTDATED_MESSAGES,
   pullQuerySchema,
   pullReplySchema,
   pushReplySchema,
   pushRequestSchema,
+  RECORD_FORMAT,
   SYNC_LIMITS,
+  syncQuerySchema,
+  wantedMediaReplySchema,
+  wantedMediaRequestSchema,
 } from '@aqb/domain';
 import type { FastifyPluginAsyncZod } from 'fastify-type-provider-zod';
 
+import { ApiFailure } from '../failure';
+import { commitPush } from '../services/sync/commit';
 import { holdPage } from '../services/sync/hold';
-import { landPush } from '../services/sync/land';
+import { wantedMedia } from '../services/sync/media';
 import { pullPage } from '../services/sync/pull';
 import { atMost } from './context';
 
@@ -19,6 +26,12 @@ const BODY_LIMIT = 3 * (SYNC_LIMITS.pageLength + SYNC_LIMITS.recordLength);
 
 export const syncRoutes: FastifyPluginAsyncZod = async (app) => {
   const config = atMost(6_000, '1 minute');
+
+  // Before the body is checked, as a newer app may send kinds of record that this server has never heard of.
+  app.addHook('preValidation', async ({ query }) => {
+    if ((syncQuerySchema.safeParse(query).data?.format ?? 1) > RECORD_FORMAT)
+      throw new ApiFailure('conflict', OUTDATED_MESSAGES.server);
+  });
 
   app.get(
     API_PATHS.syncPull,
@@ -32,7 +45,9 @@ export const syncRoutes: FastifyPluginAsyncZod = async (app) => {
     },
     async ({ backend, userId, query }, reply) =>
       // Fastify sends a string of a stated type as it is.
-      reply.type('application/json').send((await pullPage(backend.db, userId, query.since)) as never),
+      reply
+        .type('application/json')
+        .send((await pullPage(backend, userId, query.format, query.since)) as never),
   );
 
   app.post(
@@ -41,14 +56,28 @@ export const syncRoutes: FastifyPluginAsyncZod = async (app) => {
       config,
       bodyLimit: BODY_LIMIT,
       schema: {
-        summary: 'Hold a page of records, or land the pages held',
+        summary: 'Hold a page of records, or commit the pages held',
+        querystring: syncQuerySchema,
         body: pushRequestSchema,
         response: { 200: pushReplySchema },
       },
     },
-    ({ backend, userId, body }) =>
+    ({ backend, userId, query, body }) =>
       body.step === 'hold'
         ? holdPage(backend, userId, body.pageId, body.entries)
-        : landPush(backend, userId, body.since, body.pageIds),
+        : commitPush(backend, userId, { ...body, format: query.format }),
+  );
+
+  app.post(
+    API_PATHS.syncMedia,
+    {
+      config,
+      schema: {
+        summary: 'Which of these files your records name and the server lacks, and the room that is left',
+        body: wantedMediaRequestSchema,
+        response: { 200: wantedMediaReplySchema },
+      },
+    },
+    ({ backend, userId, body }) => wantedMedia(backend, userId, body.ids),
   );
 };

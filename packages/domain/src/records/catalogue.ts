@@ -81,3 +81,8 @@ export const ownerOf = (kind: RecordKind): Reference | undefined =>
 /** The references by which other records belong to one of this kind. */
 export const contentsOf = (kind: RecordKind): Reference[] =>
   REFERENCES.filter((each) => each.target === kind && each === ownerOf(each.kind));
+
+/** The kinds that a record may name before the named one has been written: its own, or a later one. */
+export const FORWARD_TARGETS: readonly RecordKind[] = RECORD_KINDS.filter((target, index) =>
+  REFERENCES.some((each) => each.target === target && RECORD_KINDS.indexOf(each.kind) <= index),
+);

@@ -39,6 +39,8 @@ export interface KindDeclaration<Kind extends string = string> {
   trashable?: true;
   /** An earlier state of its owner, which no restore removes. */
   history?: true;
+  /** One can be megabytes long, so few are read at once. */
+  large?: true;
   /** Undoing its creation leaves it alone once this field has been edited. */
   editedField?: string;
   /**

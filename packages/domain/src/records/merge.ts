@@ -1,13 +1,19 @@
 // Decides, stamp by stamp, between a record on the device and the same record from elsewhere.
-import { fieldsOf, perKind, type RecordKind, stampedFieldsOf, stampsOf } from './catalogue';
+import { fieldsOf, isTrashable, perKind, type RecordKind, stampedFieldsOf, stampsOf } from './catalogue';
 import type { PortableRecord } from './schemas';
 
 /**
  * - `sync`: the last writer wins, and the server's copy wins a tie.
  * - `merge`: the same, but what is deleted on only one side is kept.
- * - `replace`: the incoming record wins, as a new change.
+ * - `replace`: the incoming record wins, as a new change. Deleting is left to the caller, which keeps a way back.
  */
 export type MergeMode = 'sync' | 'merge' | 'replace';
+
+/** A stamp that is further than this ahead of the true time came from a wrong clock. */
+export const CLOCK_TOLERANCE_MS = 24 * 60 * 60 * 1000;
+
+/** Deleted, and not living on in another. */
+export const isRemoved = (record: PortableRecord): boolean => record.deleted && !record.mergedIntoId;
 
 /** What a purge leaves of a record: its identity and place, without its content. */
 export function tombstoneOf(kind: RecordKind, record: PortableRecord): PortableRecord {
@@ -28,6 +34,7 @@ const partsOf = perKind((kind) =>
       stamp,
       fields: fields.map(({ name }) => name),
       lasting,
+      hasDeleted: fields.some(({ name }) => name === 'deleted'),
       hasContent: lasting.length < fields.length,
     };
   }),
@@ -50,7 +57,11 @@ export function mergeRecord(
   mode: MergeMode,
   now: number,
 ): { merged: PortableRecord; keptLocal: boolean } {
+  if (mode === 'replace' && isRemoved(incoming) && !(isTrashable(kind) && local.deleted))
+    return { merged: local, keptLocal: false };
+
   const merged = { ...local };
+  const horizon = now + CLOCK_TOLERANCE_MS;
   let keptLocal = false;
   const refills = local.purged === true && !incoming.purged;
 
@@ -67,14 +78,22 @@ export function mergeRecord(
     const takeAsNewChange = () =>
       differs && take(Math.max(now, timeOf(local, stamp) + 1, timeOf(incoming, stamp)));
 
+    // A backup may date from when the clock was fast. Sync puts such stamps right before it sends them.
+    const isMisdated =
+      mode === 'merge' && timeOf(incoming, stamp) > horizon && timeOf(local, stamp) <= horizon;
+    const isLater = timeOf(incoming, stamp) >= timeOf(local, stamp) && !isMisdated;
+
     // What was purged along with its owner looks deleted, though nobody deleted it.
     if (incoming.purged && stamp === 'deletionAt' && incoming[stamp] === local[stamp]) continue;
     if (mode === 'replace') takeAsNewChange();
-    else if (mode === 'merge' && stamp === 'deletionAt') {
+    else if (
+      mode === 'merge' &&
+      part.hasDeleted &&
+      (stamp === 'deletionAt' || local.deleted !== incoming.deleted)
+    ) {
       if (!incoming.deleted && !local.mergedIntoId) takeAsNewChange();
-    } else if (timeOf(incoming, stamp) >= timeOf(local, stamp) || (refills && part.hasContent)) {
-      take(timeOf(incoming, stamp));
-    } else if (!fromTombstone) keptLocal = true;
+    } else if (isLater || (refills && part.hasContent)) take(timeOf(incoming, stamp));
+    else if (!fromTombstone) keptLocal = true;
   }
 
   if (refills) merged.purged = false;

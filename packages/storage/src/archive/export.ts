@@ -7,7 +7,7 @@ import { countTotals } from '../records/totals';
 import { asJob } from '../database/jobs';
 import { requireRoomFor } from '../core/free-space';
 import { between, ignoreProgress, type OnProgress } from '../core/progress';
-import type { Host } from '../core/host';
+import type { FileSink, Host } from '../core/host';
 import { jsonBytes } from '../core/json-file';
 import type { Reader } from '../core/reader';
 import { raw, sql } from '../core/sql';
@@ -16,6 +16,7 @@ import type { RecordScope } from '../core/scope';
 import type { Database } from '../database/database';
 import { ARCHIVE_APP, ARCHIVE_FORMAT, type Manifest, MANIFEST_PATH } from './manifest';
 import { pagesOf } from '../records/pages';
+import { listTrashLabels } from '../trash/labels';
 
 export const EXPORT_FOLDER = 'exports';
 
@@ -80,20 +81,18 @@ async function writeMedia(host: Host, zip: ZipWriter, wanted: Set<MediaId>, onPr
 }
 
 async function describeScope(db: Reader, scope: RecordScope) {
-  if (scope.kind === 'everything') return { name: null, holdings: await countTotals(db) };
+  if (scope.kind === 'everything') return { name: null, totals: await countTotals(db) };
   return {
     name: await db.value<string>(sql`SELECT name FROM ${raw(scope.kind)} WHERE id = ${scope.id}`),
-    holdings: await countTotals(
-      db,
-      scope.kind === 'banks' ? { bankId: scope.id } : { workspaceId: scope.id },
-    ),
+    totals: await countTotals(db, scope.kind === 'banks' ? { bankId: scope.id } : { workspaceId: scope.id }),
   };
 }
 
 async function writeArchive(database: Database, zip: ZipWriter, scope: RecordScope, onProgress: OnProgress) {
   // One read, so that the records are those of one moment. Media never changes, and needs no such care.
-  const { name, holdings, pages, media, unreadable } = await database.read(async (db) => ({
+  const { name, totals, trash, pages, media, unreadable } = await database.read(async (db) => ({
     ...(await describeScope(db, scope)),
+    trash: await listTrashLabels(db, scope),
     ...(await writeRecords(db, zip, scope, between(onProgress, 0, RECORDS_SHARE))),
   }));
   const written = await writeMedia(database.host, zip, media, between(onProgress, RECORDS_SHARE, 1));
@@ -103,9 +102,10 @@ async function writeArchive(database: Database, zip: ZipWriter, scope: RecordSco
     createdAt: new Date(database.host.now()).toISOString(),
     scope: scope.kind,
     name,
-    holdings,
+    holdings: totals,
     pages,
     media: written,
+    trash,
   };
   await zip.addCompressed(MANIFEST_PATH, jsonBytes(manifest));
   await zip.finish();
@@ -120,20 +120,20 @@ export async function discardExports(host: Host, olderThan = 0): Promise<void> {
   }
 }
 
-export const exportArchive = (
+/** Has `write` fill a file that is on its way out of the app. After a failure nothing is left of it. */
+export const writeExportFile = <Value>(
   database: Database,
-  scope: RecordScope,
-  onProgress = ignoreProgress,
-): Promise<Exported> =>
+  write: (sink: Pick<FileSink, 'write'>) => Promise<Value>,
+): Promise<{ path: string; value: Value }> =>
   asJob(database, async () => {
     const { host } = database;
     await discardExports(host);
     const path = `${EXPORT_FOLDER}/${host.now()}.zip`;
     const sink = await host.files.create(path);
     try {
-      const summary = await writeArchive(database, new ZipWriter(sink), scope, onProgress);
+      const value = await write(sink);
       await sink.close();
-      return { path, ...summary };
+      return { path, value };
     } catch (error) {
       // A sink that has failed may fail again, with less to say.
       await sink.close().catch(() => undefined);
@@ -141,3 +141,14 @@ export const exportArchive = (
       throw error;
     }
   });
+
+export async function exportArchive(
+  database: Database,
+  scope: RecordScope,
+  onProgress = ignoreProgress,
+): Promise<Exported> {
+  const { path, value } = await writeExportFile(database, (sink) =>
+    writeArchive(database, new ZipWriter(sink), scope, onProgress),
+  );
+  return { path, ...value };
+}

@@ -1,12 +1,12 @@
 // Opens an archive and checks what can be checked without unpacking it.
-import { type MediaId, mediaHash, Refusal } from '@aqb/domain';
+import { type MediaId, mediaHash, type RecordKind, Refusal } from '@aqb/domain';
 import { BrokenZip, readEntry, readZipDirectory, startsLikeZip, unpackEntry, type ZipEntry } from '@aqb/zip';
 
 import type { FileSource, Host } from '../core/host';
 import { parseJsonBytes } from '../core/json-file';
 import { mediaPath } from '../media/files';
 import { ARCHIVE_FORMAT, type Manifest, MANIFEST_PATH, manifestHeadSchema, manifestSchema } from './manifest';
-import type { Page } from '../records/pages';
+import { inKindOrder, type Page } from '../records/pages';
 
 /** An entry is unpacked in memory. No record or media file that the app stores comes near this. */
 const LARGEST_ENTRY_MB = 128;
@@ -17,7 +17,8 @@ export interface Archive {
   /** Unpacked. */
   recordBytes: number;
   mediaBytes(id: MediaId): number;
-  pages(): AsyncGenerator<Page<unknown>>;
+  /** Owners first. */
+  pages(kinds: readonly RecordKind[]): AsyncGenerator<Page<unknown>>;
   readMedia(id: MediaId): Promise<Uint8Array>;
 }
 
@@ -72,11 +73,12 @@ export async function openArchive(host: Host, fileName: string, source: FileSour
     recordBytes: manifest.pages.reduce((sum, { path }) => sum + entryAt(path).size, 0),
     mediaBytes: (id) => entryAt(mediaPath(id)).size,
 
-    async *pages() {
-      for (const [index, { path, kind, outside }] of manifest.pages.entries()) {
+    async *pages(kinds) {
+      const pages = inKindOrder(manifest.pages).filter(({ kind }) => kinds.includes(kind));
+      for (const [index, { path, kind, outside }] of pages.entries()) {
         const records = await readJson(path);
         if (!Array.isArray(records)) throw damagedArchive(fileName, `${path} is not a list of records`);
-        yield { kind, records, outside, progress: (index + 1) / manifest.pages.length };
+        yield { kind, records, outside, progress: (index + 1) / pages.length };
       }
     },
 

@@ -36,3 +36,11 @@ export async function takeExportReminder(tx: Transaction): Promise<boolean> {
   await noteMilestone(tx, 'exportReminder');
   return true;
 }
+
+/** From the first import until the learner has exported or answered the offer to keep their data safe. */
+export const isKeepingOfferDue = async (db: Reader): Promise<boolean> =>
+  Boolean(await db.first(sql`SELECT 1 FROM importJobs WHERE addedCount > 0 LIMIT 1`)) &&
+  (await lastTimeOf(db, 'export')) === null &&
+  (await lastTimeOf(db, 'keepingOffer')) === null;
+
+export const noteKeepingOffer = (tx: Transaction): Promise<void> => noteMilestone(tx, 'keepingOffer');

@@ -9,26 +9,27 @@ import type { Database } from '../database/database';
 import { type Backup, BACKUP_FOLDER, backupPath, keepOnly, listBackups, writeLabel } from './catalogue';
 import { databaseBytes, requireSound, withCopy } from './copies';
 import { countTotals, fingerprintOf } from '../records/totals';
-import { backupsToKeep } from './retention';
+import { backupsToKeep, lostWorkSince } from './retention';
 
 const UNFINISHED = `${BACKUP_FOLDER}/unfinished.part`;
 
-/** A store, or a connection that nothing else is using yet. */
+/** A database, or a connection that nothing else is using yet. */
 type Source = Pick<Database, 'host' | 'exclusive'>;
 
 /** A backup that is put back must not claim to have synced what this database has. */
 async function forgetSync(db: Reader, connection: SqlConnection): Promise<void> {
   const tables = await db.column<string>(
-    sql`SELECT name FROM sqlite_schema WHERE type = 'table' AND (name LIKE 'sync%' OR name = 'stagedRecords')`,
+    sql`SELECT name FROM sqlite_schema WHERE type = 'table' AND (name LIKE 'sync%' OR name LIKE 'staged%' OR name = 'mediaCopies')`,
   );
   const deletions = tables.map((name) => `DELETE FROM "${name}";`).join('');
   await connection.exec(`PRAGMA secure_delete = ON; ${deletions} PRAGMA incremental_vacuum;`);
 }
 
-/** Removes no backup, so the one that is about to be restored is safe. */
+/** Removes no backup, so the one that is being restored is safe. */
 export async function writeBackup(source: Source, reason: Backup['reason']): Promise<Backup> {
   const { host } = source;
-  const number = ((await listBackups(host))[0]?.number ?? 0) + 1;
+  const [previous] = await listBackups(host);
+  const number = (previous?.number ?? 0) + 1;
   try {
     await requireRoomFor(
       host,
@@ -38,12 +39,14 @@ export async function writeBackup(source: Source, reason: Backup['reason']): Pro
     await withCopy(host, UNFINISHED, forgetSync);
     const backup = await withCopy(host, UNFINISHED, async (db): Promise<Backup> => {
       await requireSound(db);
+      if (previous && reason !== 'migration' && (await lostWorkSince(db, previous.createdAt)))
+        await writeLabel(host, { ...previous, holdsRemovedWork: true });
       return {
         number,
         createdAt: host.now(),
         reason,
         bytes: await databaseBytes(db),
-        holdings: await countTotals(db),
+        totals: await countTotals(db),
         // An older format lacks some of today's stamps, and can never equal the current database.
         fingerprint: reason === 'migration' ? '' : await fingerprintOf(db),
         media: [...(await referencedMedia(db))],
@@ -57,7 +60,7 @@ export async function writeBackup(source: Source, reason: Backup['reason']): Pro
   }
 }
 
-export const pruneBackups = async (host: Host): Promise<void> =>
+const pruneBackups = async (host: Host): Promise<void> =>
   keepOnly(host, backupsToKeep(await listBackups(host)));
 
 /** False on a fresh install, and true once anything has been made, even if it is all in Trash. */

@@ -52,13 +52,13 @@ describe('making backups', () => {
     await addQuestion('Same day');
     await storage.runUpkeep(database);
     expect(await backups()).toMatchObject([
-      { reason: 'daily', holdings: { banks: 1, questions: 3, attempts: 3, notes: 2 } },
+      { reason: 'daily', totals: { banks: 1, questions: 3, attempts: 3, notes: 2 } },
     ]);
     for (let day = 0; day < 3; day++) {
       clock.offset += DAY;
       await storage.runUpkeep(database);
     }
-    expect((await backups()).map(({ holdings }) => holdings.questions)).toEqual([4, 3]);
+    expect((await backups()).map(({ totals }) => totals.questions)).toEqual([4, 3]);
   });
 
   it('keeps five daily and four weekly ones', async () => {

@@ -14,11 +14,13 @@ const labelSchema = z.object({
   createdAt: z.number(),
   reason: z.enum(['daily', 'manual', 'restore', 'migration']),
   bytes: z.int(),
-  holdings: totalsSchema,
+  totals: totalsSchema,
   /** Tells whether anything has changed since. */
   fingerprint: z.string(),
   /** These stay in the media folder for as long as the backup is kept. */
   media: z.array(mediaIdSchema),
+  /** It is the last backup to hold something that was then removed without a stop in Trash. */
+  holdsRemovedWork: z.boolean().optional(),
 });
 export type Backup = z.infer<typeof labelSchema>;
 
@@ -30,7 +32,9 @@ export async function listBackups({ files }: Host): Promise<Backup[]> {
   const paths = (await files.list(BACKUP_FOLDER)).map(({ name }) => `${BACKUP_FOLDER}/${name}`);
   const backups: Backup[] = [];
   for (const path of paths.filter((each) => each.endsWith('.json'))) {
-    const { data } = labelSchema.safeParse(parseJsonBytes(await files.read(path)));
+    const stored = parseJsonBytes(await files.read(path)) as { holdings?: unknown } | undefined;
+    // Release 1.1 had another name for the totals.
+    const { data } = labelSchema.safeParse({ totals: stored?.holdings, ...stored });
     if (data && paths.includes(backupPath(data))) backups.push(data);
   }
   return backups.sort((a, b) => b.number - a.number);

@@ -3,6 +3,7 @@ import { explainFailure, isDamage } from '../core/failures';
 import type { Host, SqlConnection } from '../core/host';
 import type { OnProgress } from '../core/progress';
 import { Reader } from '../core/reader';
+import { repairStructure } from '../library/repair';
 import { listWorkspaces } from '../library/workspaces';
 import { MIGRATIONS } from '../schema/migrations';
 import { formatOf, migrate, type MigrateOptions } from '../database/migrate';
@@ -59,6 +60,8 @@ async function open(
   }
   await upgrade(connection, host, { onProgress: onUpgrade });
   const database = await Database.open(connection, host);
+  // An older release may have left what this one mends, such as two starter workspaces.
+  if (format > 0 && format < MIGRATIONS.length) await database.write(repairStructure);
   // No screen can be drawn without this, so damage here would leave no way to reach Check data.
   await listWorkspaces(new Reader(connection, host));
   return { state: 'ready', database };

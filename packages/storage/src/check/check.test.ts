@@ -69,6 +69,7 @@ it('finds a home for whatever has lost its parent', async () => {
 });
 
 it('reports media that is missing or altered, which merging an export brings back', async () => {
+  await database.write((tx) => tx.run(sql`DELETE FROM mediaCopies`));
   const { host } = database;
   const source = await openFileSource(
     join(folder, (await storage.exportArchive(database, { kind: 'everything' })).path),

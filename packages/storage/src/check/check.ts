@@ -8,6 +8,7 @@ import { DatabaseDamage } from '../core/failures';
 import { sql } from '../core/sql';
 import { removeUnusedMedia } from '../upkeep/unused-media';
 import { listMediaFiles, mediaPath } from '../media/files';
+import { verifyNewMedia } from '../media/copies';
 import { referencedMedia } from '../media/references';
 import type { Database } from '../database/database';
 import { shrinkDatabase } from '../upkeep/upkeep';
@@ -59,6 +60,7 @@ export const checkData = (database: Database, onProgress = ignoreProgress): Prom
     await onProgress(0.3);
     const valuesCorrected = await database.write(repairDerivedValues);
     await onProgress(0.6);
+    await verifyNewMedia(database);
     const missingMedia = await countMissingMedia(database, between(onProgress, 0.6, 1));
     const unused = await removeUnusedMedia(database, ATTACHING_MS);
     await shrinkDatabase(database);

@@ -7,8 +7,8 @@ import { raw, sql } from '../core/sql';
 import type { Transaction } from '../core/transaction';
 import { createBank } from '../library/banks';
 import { ensureWorkspace } from '../library/workspaces';
-import { syncTrashWith } from '../records/arrivals-in-trash';
 import { repairStructure } from '../library/repair';
+import { fileInTrash } from '../trash/filing';
 import { erase } from '../trash/purge';
 
 const RECOVERED_BANK = 'Recovered';
@@ -55,7 +55,7 @@ async function returnStraysToTrash(tx: Transaction): Promise<number> {
     );
     const unmerged = raw(isMergeable(kind) ? 'mergedIntoId IS NULL' : 'TRUE');
     const ids = await idsWhere(tx, kind, sql`deleted AND NOT purged AND trashId IS NULL AND ${unmerged}`);
-    await syncTrashWith(tx, { [kind]: ids });
+    await fileInTrash(tx, { [kind]: ids });
     count += ids.length;
   }
   return count;

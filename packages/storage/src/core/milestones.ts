@@ -3,7 +3,7 @@ import type { Reader } from './reader';
 import { sql } from './sql';
 import type { Transaction } from './transaction';
 
-type Milestone = 'export' | 'exportReminder' | 'mediaCleanUp';
+type Milestone = 'export' | 'exportReminder' | 'keepingOffer' | 'mediaCleanUp' | 'deletionForGood';
 
 export const lastTimeOf = (db: Reader, name: Milestone): Promise<number | null> =>
   db.value(sql`SELECT at FROM milestones WHERE name = ${name}`);

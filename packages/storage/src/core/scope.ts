@@ -17,7 +17,7 @@ export function ownedBy(kind: RecordKind, rootKind: RecordKind, root: Sql): Sql 
   return above && sql`${raw(owner.field)} IN (SELECT id FROM ${raw(owner.target)} WHERE ${above})`;
 }
 
-function scopeCondition(kind: RecordKind, scope: RecordScope): Sql {
+export function scopeCondition(kind: RecordKind, scope: RecordScope): Sql {
   if (scope.kind === 'everything') return raw('TRUE');
   if (scope.kind === 'banks' && kind === 'workspaces')
     return sql`id = (SELECT workspaceId FROM banks WHERE id = ${scope.id})`;

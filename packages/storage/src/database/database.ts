@@ -32,6 +32,9 @@ const PRAGMAS = `
 /** Bounds the commit that a tap may have to wait for. */
 const MOST_PIECES_IN_A_COMMIT = 20;
 
+/** After some errors, such as a full disk, SQLite has rolled back already and refuses to do it again. */
+const rollBack = (connection: SqlConnection) => connection.exec('ROLLBACK').catch(() => undefined);
+
 export class Database {
   private queue: Promise<unknown> = Promise.resolve();
   private waiting = 0;
@@ -66,13 +69,20 @@ export class Database {
         await refreshDerived(tx);
         await connection.exec('COMMIT');
       } catch (error) {
-        // After some errors, such as a full disk, SQLite has rolled back already and refuses to do it again.
-        await connection.exec('ROLLBACK').catch(() => undefined);
+        await rollBack(connection);
         throw error;
       }
       if (tx.tablesWritten.size > 0)
         this.listeners.forEach((listener) => listener(tx.tablesWritten, tx.steps));
       return value;
+    });
+  }
+
+  /** Runs a write to see what it would do, and keeps nothing of it. */
+  tryOut<Value>(work: (tx: Transaction) => Promise<Value>): Promise<Value> {
+    return this.exclusive(async (connection) => {
+      await connection.exec('BEGIN IMMEDIATE');
+      return work(new Transaction(connection, this.host)).finally(() => rollBack(connection));
     });
   }
 

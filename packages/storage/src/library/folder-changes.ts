@@ -4,7 +4,7 @@ import { folderNameSchema, parseOrRefuse, Refusal } from '@aqb/domain';
 import type { Reader } from '../core/reader';
 import { listOf, sql } from '../core/sql';
 import type { Transaction } from '../core/transaction';
-import { moveToTrash, openTrashEntry } from '../core/trash-entries';
+import { moveToTrash, noteKeptContents, openTrashEntry } from '../core/trash-entries';
 import { checkPlace, type Folder, listFolders, type Place, withSubfolders } from './folders';
 import { carryToBank } from './placement';
 
@@ -99,17 +99,20 @@ export async function deleteFolder(
   contents: 'moveUp' | 'delete',
 ): Promise<void> {
   const { bankId, parentId, name } = await requireFolder(tx, id);
+  const trashId = await openTrashEntry(tx, 'folders', { code: 'text', text: name });
   if (contents === 'moveUp') {
     const siblings = await foldersIn(tx, { bankId, folderId: parentId });
     const children = await foldersIn(tx, { bankId, folderId: id });
     const start = indexAfter(siblings);
-    await tx.updateEach(
+    const folderIds = await tx.updateEach(
       'folders',
       children.map((child, index) => ({ id: child.id, parentId, sortIndex: start + index })),
     );
-    await tx.update('questions', sql`folderId = ${id} AND deleted = 0`, { folderId: parentId });
+    const questionIds = await tx.update('questions', sql`folderId = ${id} AND deleted = 0`, {
+      folderId: parentId,
+    });
+    await noteKeptContents(tx, trashId, { folderIds, questionIds });
   }
-  const trashId = await openTrashEntry(tx, 'folders', { code: 'text', text: name });
   await moveToTrash(tx, trashId, 'questions', sql`folderId IN ${withSubfolders(id)}`);
   await moveToTrash(tx, trashId, 'folders', sql`id IN ${withSubfolders(id)}`);
 }

@@ -1,8 +1,9 @@
-// Mends what can go wrong when changes from two places meet: cycles, orphans and tags with one name.
+// Mends what can go wrong when changes from two places meet: cycles, orphans, two starter workspaces and tags with one name.
 import { tagKey } from '@aqb/domain';
 
 import { listOf, raw, type Sql, sql } from '../core/sql';
 import type { Transaction } from '../core/transaction';
+import { emptyMergedWorkspaces, mergeStarters } from './starter';
 import { ensureTags, linkTag, type TagLinkKind } from './tags';
 
 type Pointers = Map<number, number | null>;
@@ -38,7 +39,7 @@ async function repairFolders(tx: Transaction, questions: Sql): Promise<void> {
 }
 
 /** Of records that were merged into each other, one comes back. Every pointer then leads straight to the end of its chain. */
-async function repairMerges(tx: Transaction, kind: 'questions' | 'tags'): Promise<void> {
+async function repairMerges(tx: Transaction, kind: 'workspaces' | 'questions' | 'tags'): Promise<void> {
   const next = await pointersIn(tx, kind, 'mergedIntoId');
   const revived = cycleMembers(next);
   for (const id of revived) next.delete(id);
@@ -105,6 +106,9 @@ export async function repairStructure(tx: Transaction, questionIds?: readonly nu
   const stepsBefore = tx.steps.length;
   const among = (column: string) =>
     questionIds ? sql`${raw(column)} IN ${listOf(questionIds)}` : raw('TRUE');
+  await mergeStarters(tx);
+  await repairMerges(tx, 'workspaces');
+  await emptyMergedWorkspaces(tx);
   await repairMerges(tx, 'questions');
   await repairFolders(tx, among('id'));
   await repairMerges(tx, 'tags');

@@ -2,7 +2,7 @@
 import { type MediaExtension, mediaFileName, type MediaId, mediaIdOf } from '@aqb/domain';
 
 import type { Host, ListedFile } from '../core/host';
-import { inBatches } from '../core/sql';
+import { blob, inBatches, sql } from '../core/sql';
 import type { Database } from '../database/database';
 
 export const MEDIA_FOLDER = 'media';
@@ -22,7 +22,10 @@ export interface NewMedia {
 
 const WRITTEN_TOGETHER = 8;
 
-/** Each file is written before any row can name it. Storing the same bytes again adds nothing. */
+/**
+ * Each file is written before any row can name it. Storing the same bytes again adds nothing. Where files cannot
+ * be flushed, the database keeps a copy until `verifyNewMedia` has found the file whole.
+ */
 export async function storeMediaBatch(database: Database, media: readonly NewMedia[]): Promise<MediaId[]> {
   const { files, sha256 } = database.host;
   const named = await Promise.all(
@@ -30,11 +33,18 @@ export async function storeMediaBatch(database: Database, media: readonly NewMed
   );
   await database.writeInPieces([...inBatches([...new Map(named)], WRITTEN_TOGETHER)], async (tx, piece) => {
     const writes = piece.map(async ([id, bytes]) => {
-      if (!(await files.exists(mediaPath(id)))) await files.write(mediaPath(id), bytes);
+      if (await files.exists(mediaPath(id))) return [];
+      await files.write(mediaPath(id), bytes);
+      return { id, bytes };
     });
     // A failure waits for the other writes, so that none outlives the transaction.
     await Promise.allSettled(writes);
-    await Promise.all(writes);
+    const written = (await Promise.all(writes)).flat();
+    for (const { id, bytes } of files.flushes ? [] : written) {
+      await tx.run(
+        sql`INSERT OR REPLACE INTO mediaCopies (id, writtenAt, bytes) VALUES (${id}, ${tx.now}, ${blob(bytes)})`,
+      );
+    }
     await tx.insertRows(
       'media',
       piece.map(([id, bytes]) => ({ id, bytes: bytes.length, storedAt: tx.now })),

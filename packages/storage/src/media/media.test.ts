@@ -100,6 +100,6 @@ it('finds its media and backups after the app’s folder has moved', async () =>
   const [backup] = await storage.listBackups(database.host);
   expect(await storage.restoreBackup(database, backup, 'replace')).toMatchObject({
     leftOut: 0,
-    holdings: { questions: 3 },
+    totals: { questions: 3 },
   });
 });

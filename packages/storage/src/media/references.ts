@@ -21,7 +21,7 @@ const tablesWithText = (db: Reader): Promise<Table[]> =>
       group_concat('coalesce("' || columns.name || '", '''')', ' || '' '' || ') AS text
     FROM pragma_table_list AS tables JOIN pragma_table_info(tables.name) AS columns
     WHERE tables.schema = 'main' AND tables.type = 'table' AND columns.type = 'TEXT' AND columns.name <> 'uuid'
-      AND tables.name NOT IN ('media', 'unsynced') AND tables.name NOT LIKE 'sync%' AND tables.name NOT LIKE 'sqlite%'
+      AND tables.name NOT IN ('media', 'mediaCopies', 'unsynced') AND tables.name NOT LIKE 'sync%' AND tables.name NOT LIKE 'sqlite%'
     GROUP BY tables.name`);
 
 async function scanTable(db: Reader, { name, text, withoutRowid }: Table, onText: (text: string) => void) {

@@ -1,5 +1,5 @@
 // Makes, reads and deletes one note.
-import { type NoteKind, Refusal } from '@aqb/domain';
+import { type Label, type NoteKind, Refusal } from '@aqb/domain';
 
 import type { Reader } from '../core/reader';
 import { allOf, listOf, raw, type Sql, sql } from '../core/sql';
@@ -9,6 +9,7 @@ import { ensureTags, setTags } from '../library/tags';
 import { moveToTrash, openTrashEntry } from '../core/trash-entries';
 import { decodeBody, encodeBody } from '../codecs/note';
 import { requireWorkspace } from '../library/require-workspace';
+import { survivingWorkspace } from '../library/workspaces';
 
 export const UNTITLED_NOTE = 'Untitled note';
 
@@ -73,10 +74,11 @@ export async function editableNote(db: Reader, id: number): Promise<Note & { mar
 
 export async function createNote(
   tx: Transaction,
-  workspaceId: number,
+  startedInId: number,
   kind: NoteKind,
   uuid = tx.host.newUuid(),
 ): Promise<number> {
+  const workspaceId = await survivingWorkspace(tx, startedInId);
   await requireWorkspace(tx, workspaceId);
   // A note is made by its first change, such as a link. Undoing that must not take what was written since.
   const blank = { uuid, workspaceId, kind, title: '', body: encodeBody('') };
@@ -104,13 +106,18 @@ export async function moveNotes(tx: Transaction, ids: readonly number[], workspa
   await adoptTags(tx, sql`noteId IN ${listOf(moved)}`, workspaceId, 'noteTags');
 }
 
-export async function deleteNote(tx: Transaction, id: number): Promise<void> {
-  const name = await tx.value<string>(sql`
+/** Its title, or else how it starts. */
+export async function labelOfNote(db: Reader, id: number): Promise<Label> {
+  const text = await db.value<string>(sql`
     SELECT coalesce(nullif(trim(title), ''), nullif(substr(summary, 1, 60), ''))
     FROM notes LEFT JOIN noteSearch ON noteId = id WHERE id = ${id}`);
+  return text === null ? { code: 'untitledNote' } : { code: 'text', text };
+}
+
+export async function deleteNote(tx: Transaction, id: number): Promise<void> {
   await moveToTrash(
     tx,
-    await openTrashEntry(tx, 'notes', { code: 'text', text: name ?? UNTITLED_NOTE }),
+    await openTrashEntry(tx, 'notes', await labelOfNote(tx, id)),
     'notes',
     sql`id = ${id}`,
   );

@@ -1,7 +1,6 @@
 // The elements of a paper note, read as a page and written one at a time.
 import {
   LIMITS,
-  mediaIdsIn,
   type PaperEdit,
   type PaperElement,
   type PaperElements,
@@ -63,18 +62,19 @@ export async function editPaper(
 
     if (row && !changedElsewhere) {
       await tx.update('noteElements', sql`uuid = ${uuid}`, { element, deleted: after === null });
-      if (!after) await spareMedia(tx, row.element);
     } else if (after) {
       await tx.insertOne('noteElements', { ...(!row && { uuid }), noteId, type: after.type, element });
     }
   }
-  await tx.run(sql`UPDATE notes SET updatedAt = max(${tx.now}, updatedAt + 1) WHERE id = ${noteId}`);
-  await tx.noteChanged('notes', [noteId], ['updatedAt']);
+  await restampPages(tx, [noteId]);
   return { keptBoth };
 }
 
-/** A removed element names no file, but the open page can still undo it. Clean-up spares files that are fresh. */
-async function spareMedia(tx: Transaction, storedElement: string): Promise<void> {
-  const ids = mediaIdsIn(storedElement);
-  if (ids.length > 0) await tx.run(sql`UPDATE media SET storedAt = ${tx.now} WHERE id IN ${listOf(ids)}`);
+/** A page's stamp is how sync tells that it has changed. */
+export async function restampPages(tx: Transaction, noteIds: number[]): Promise<void> {
+  if (noteIds.length === 0) return;
+  await tx.run(
+    sql`UPDATE notes SET updatedAt = max(${tx.now}, updatedAt + 1) WHERE id IN ${listOf(noteIds)}`,
+  );
+  await tx.noteChanged('notes', noteIds, ['updatedAt']);
 }

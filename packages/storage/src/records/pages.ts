@@ -1,9 +1,11 @@
 // The records of a scope, a page at a time, in a form that any device can restore.
 import {
   checkRecord,
+  isLink,
   type PortableRecord,
   RECORD_KINDS,
   type RecordKind,
+  REFERENCES,
   tombstoneOf,
   stampsOf,
 } from '@aqb/domain';
@@ -11,7 +13,7 @@ import {
 import { idsWhere } from '../core/ids';
 import type { Reader } from '../core/reader';
 import { inBatches, listOf, raw, sql } from '../core/sql';
-import { readRecords } from './read';
+import { readRecords, recordsAtOnce } from './read';
 import { listRecordIds, type RecordScope } from '../core/scope';
 
 export interface Page<Item = PortableRecord> {
@@ -24,17 +26,17 @@ export interface Page<Item = PortableRecord> {
   invalid?: PortableRecord[];
 }
 
-/** Fewer at once of the kinds whose records can be megabytes each. */
-const ROWS_AT_ONCE: Partial<Record<RecordKind, number>> = { runOrders: 5, notes: 20, noteVersions: 20 };
-const USUAL_ROWS = 500;
-
 interface Part {
   kind: RecordKind;
   ids: number[];
   outside: boolean;
 }
 
-/** A bank that has moved leaves tags behind in its old workspace, and notes there that link to its questions. */
+/** Owners first. */
+export const inKindOrder = <Item extends { kind: RecordKind }>(items: readonly Item[]): Item[] =>
+  RECORD_KINDS.flatMap((kind) => items.filter((item) => item.kind === kind));
+
+/** What has moved leaves links that reach into another workspace. A note keeps its own, as they hold snapshots. */
 async function closeOver(db: Reader, parts: Part[]): Promise<Part[]> {
   const partOf = (kind: RecordKind) => parts.find((part) => part.kind === kind) as Part;
   const inScope = (kind: RecordKind) => sql`id IN ${listOf(partOf(kind).ids)}`;
@@ -43,7 +45,8 @@ async function closeOver(db: Reader, parts: Part[]): Promise<Part[]> {
     partOf(kind).ids = await idsWhere(db, kind, where);
   };
   await narrow('tags', 'workspaceId', 'workspaces');
-  await narrow('questionTags', 'tagId', 'tags');
+  for (const { kind, field, target } of REFERENCES)
+    if (isLink(kind) && kind !== 'noteLinks') await narrow(kind, field, target);
 
   const tombstones: Part[] = [];
   let naming = partOf('noteLinks');
@@ -56,7 +59,7 @@ async function closeOver(db: Reader, parts: Part[]): Promise<Part[]> {
     naming = { kind, ids: await idsWhere(db, kind, sql`${named} AND NOT ${inScope(kind)}`), outside: true };
     tombstones.push(naming);
   }
-  return [...parts, ...tombstones];
+  return inKindOrder([...parts, ...tombstones]);
 }
 
 /** Its stamps are 0, so the real record outranks it wherever the two meet. */
@@ -66,16 +69,22 @@ const outsideTombstoneOf = (kind: RecordKind, record: PortableRecord): PortableR
   deleted: true,
 });
 
-export async function* pagesOf(db: Reader, scope: RecordScope): AsyncGenerator<Page> {
+export async function* pagesOf(
+  db: Reader,
+  scope: RecordScope,
+  kinds: readonly RecordKind[] = RECORD_KINDS,
+): AsyncGenerator<Page> {
   let parts: Part[] = [];
   for (const kind of RECORD_KINDS)
     parts.push({ kind, ids: await listRecordIds(db, kind, scope), outside: false });
   if (scope.kind !== 'everything') parts = await closeOver(db, parts);
 
+  parts = parts.filter(({ kind }) => kinds.includes(kind));
+
   const total = parts.reduce((sum, { ids }) => sum + ids.length, 0);
   let done = 0;
   for (const { kind, ids, outside } of parts) {
-    for (const batch of inBatches(ids, ROWS_AT_ONCE[kind] ?? USUAL_ROWS)) {
+    for (const batch of inBatches(ids, recordsAtOnce(kind))) {
       const records: PortableRecord[] = [];
       const invalid: PortableRecord[] = [];
       for (const record of (await readRecords(db, kind, batch)).values()) {

@@ -1,10 +1,56 @@
 // Reads records in the form that they have in archives and on the server.
-import { fieldsOf, isLink, type PortableRecord, type RecordKind, withLinkId } from '@aqb/domain';
+import {
+  blankRecord,
+  declarationOf,
+  type Field,
+  fieldsOf,
+  isLink,
+  perKind,
+  type PortableRecord,
+  type RecordKind,
+  withLinkId,
+} from '@aqb/domain';
 
 import type { Reader } from '../core/reader';
+import { type Key, referencesIn, referringFieldsOf, translateField } from '../core/references';
 import { listOf, raw, sql } from '../core/sql';
 import { fromColumn } from './columns';
-import { translateReferences } from './translation';
+
+/** How many to hand to `readRecords` in one go. A list of references can name every question there is. */
+export const recordsAtOnce = perKind((kind) =>
+  declarationOf(kind).large || fieldsOf(kind).some(({ json, references }) => json && references) ? 20 : 1_000,
+);
+
+function columnOf(kind: RecordKind, { name, references, json, schema }: Field): string {
+  if (name === 'id') return isLink(kind) ? 'NULL' : 'uuid';
+  if (references && !json) return `(SELECT uuid FROM ${references} WHERE id = it.${name})`;
+  // SQLite writes a fraction into JSON with 15 digits, which is not all of it.
+  const isPlain = json || schema.type === 'string' || schema.type === 'boolean';
+  return isPlain ? name : `iif(typeof(${name}) = 'real', json(quote(${name})), ${name})`;
+}
+
+/** One JSON array for the whole batch, which crosses from SQLite several times faster than rows do. */
+const selectionOf = perKind((kind) => {
+  const columns = fieldsOf(kind).map((field) => columnOf(kind, field));
+  return raw(`SELECT json_group_array(json_array(it.id, ${columns.join()})) FROM ${kind} AS it`);
+});
+
+async function translateJsonFields(db: Reader, kind: RecordKind, records: PortableRecord[]): Promise<void> {
+  const fields = referringFieldsOf(kind).filter(({ json }) => json);
+  const uuids = new Map<RecordKind, Map<Key, string>>();
+  for (const [target, ids] of referencesIn(fields, records)) {
+    const pairs = sql`SELECT json_group_array(json_array(id, uuid)) FROM ${raw(target)} WHERE id IN ${listOf([...ids])}`;
+    uuids.set(target, new Map(await db.json<[number, string][]>(pairs)));
+  }
+  for (const field of fields) {
+    for (const record of records)
+      record[field.name] = translateField(
+        field,
+        record[field.name],
+        (target, id) => uuids.get(target)?.get(id) ?? null,
+      );
+  }
+}
 
 /** By local id, in that order. Ids that name no row are left out. */
 export async function readRecords(
@@ -12,21 +58,16 @@ export async function readRecords(
   kind: RecordKind,
   ids: readonly number[],
 ): Promise<Map<number, PortableRecord>> {
+  const rows = await db.json<[id: number, ...values: unknown[]][]>(
+    sql`${selectionOf(kind)} WHERE it.id IN ${listOf(ids)}`,
+  );
   const fields = fieldsOf(kind);
-  const columns = fields.map(({ name }) => (name === 'id' && !isLink(kind) ? 'uuid AS id' : name));
-  const rows = await db.all<Record<string, unknown> & { localId: number }>(sql`
-    SELECT id AS localId, ${raw(columns.join())} FROM ${raw(kind)} WHERE ${raw(kind)}.id IN ${listOf(ids)} ORDER BY localId`);
-  const records = await translateReferences(
-    kind,
-    rows.map((row) =>
-      Object.fromEntries(fields.map((field) => [field.name, fromColumn(field, row[field.name])])),
-    ),
-    (target, keys) =>
-      db.json(
-        sql`SELECT json_group_array(json_array(id, uuid)) FROM ${raw(target)} WHERE id IN ${listOf(keys)}`,
-      ),
-  );
-  return new Map(
-    rows.map(({ localId }, index) => [localId, withLinkId(kind, records[index] as PortableRecord)]),
-  );
+  const records = new Map<number, PortableRecord>();
+  for (const row of rows) {
+    const record = blankRecord(kind);
+    fields.forEach((field, index) => (record[field.name] = fromColumn(field, row[index + 1])));
+    records.set(row[0], withLinkId(kind, record));
+  }
+  await translateJsonFields(db, kind, [...records.values()]);
+  return records;
 }

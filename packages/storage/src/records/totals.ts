@@ -28,14 +28,22 @@ export async function countTotals(
       (SELECT count(*) FROM notes WHERE deleted = 0 AND workspaceId IN ${workspaces} AND ${bankId} IS NULL) AS notes`)) as Totals;
 }
 
-/** Every change adds a record or raises a stamp, so it changes this. The modulus keeps the sums from overflowing. */
+/** Few enough that a tap need not wait long for the query. */
+const ROWS_SUMMED_AT_ONCE = 5_000;
+const MODULUS = 1_000_000_007;
+
+/** Every change adds a record or moves a stamp, so it changes this. */
 export async function fingerprintOf(db: Reader): Promise<string> {
-  const parts: (string | null)[] = [];
+  const parts: number[] = [];
   for (const kind of RECORD_KINDS) {
-    const stamps = raw(stampsOf(kind).join(' + '));
-    parts.push(
-      await db.value<string>(sql`SELECT count(*) || ':' || sum((${stamps}) % 1000000007) FROM ${raw(kind)}`),
-    );
+    const lastId = await db.count(sql`SELECT max(id) FROM ${raw(kind)}`);
+    let sum = 0;
+    for (let after = 0; after < lastId; after += ROWS_SUMMED_AT_ONCE) {
+      sum += await db.count(sql`
+        SELECT sum(1 + ${raw(`(${stampsOf(kind).join(' + ')}) % ${MODULUS}`)}) % ${raw(`${MODULUS}`)} FROM ${raw(kind)}
+        WHERE id > ${after} AND id <= ${after + ROWS_SUMMED_AT_ONCE}`);
+    }
+    parts.push(sum);
   }
   return parts.join();
 }

@@ -1,58 +1,67 @@
-// Merges one batch of incoming records into their table.
+// Merges incoming records into their tables, for a restore and for sync alike.
 import {
   adoptRecord,
+  blankRecord,
+  contentsOf,
   fieldsOf,
   isLink,
   type MergeMode,
   mergeRecord,
   type PortableRecord,
-  RECORD_KINDS,
   type RecordKind,
   sameValue,
   tombstoneOf,
 } from '@aqb/domain';
 
-import { listOf, raw, sql } from '../core/sql';
-import type { Fields, Transaction } from '../core/transaction';
-import { toColumn } from './columns';
 import { markDirty, markDirtyWithContents } from '../core/dirty-flags';
+import { type Translate, translateField } from '../core/references';
+import { listOf, sql } from '../core/sql';
+import type { Fields, Transaction } from '../core/transaction';
+import { repairStructure } from '../library/repair';
+import { ensureWorkspace } from '../library/workspaces';
+import { fileInTrash } from '../trash/filing';
+import { toColumn } from './columns';
+import { LocalIds } from './local-ids';
 import { readRecords } from './read';
-import { type RecordSource, stagedFrom } from './staging';
-import { type LookUp, translateReferences } from './translation';
 
-export interface Incoming {
+export type IdsByKind = Partial<Record<RecordKind, number[]>>;
+
+export interface Change {
   localId: number;
-  record: PortableRecord;
+  incoming: PortableRecord;
+  /** Missing for a record that is new to the device. */
+  local: PortableRecord | undefined;
+  merged: PortableRecord;
 }
 
-export interface BatchResult {
-  /** Local ids of the records that were added or changed. */
-  written: number[];
-  /** Local ids of the records that name a parent which the device lacks. */
-  orphaned: number[];
-  /** A record that the device had purged has content again. */
-  refilled: boolean;
+export interface WrittenBatch {
+  /** For each record, in order. */
+  localIds: number[];
+  changes: Change[];
+  /** They name a parent which the device lacks, and were not written. */
+  orphans: PortableRecord[];
 }
 
-const localIdsFor =
-  (tx: Transaction, source: RecordSource, kind: RecordKind): LookUp =>
-  (target, uuids) => {
-    const pending = RECORD_KINDS.indexOf(target) >= RECORD_KINDS.indexOf(kind);
-    return tx.json(sql`
-      SELECT json_group_array(json_array(uuid, id)) FROM (
-        SELECT uuid, id FROM ${raw(target)} WHERE uuid IN ${listOf(uuids)}
-        UNION ALL SELECT uuid, localId FROM stagedRecords
-        WHERE ${pending} AND ${stagedFrom(source, target)} AND uuid IN ${listOf(uuids)})`);
-  };
+/** Undefined for an orphan. */
+function rowOf(kind: RecordKind, { localId, merged }: Change, translate: Translate): Fields | undefined {
+  const row = blankRecord(kind) as unknown as Fields;
+  for (const field of fieldsOf(kind)) {
+    const value = translateField(field, merged[field.name], translate);
+    if (value === null && merged[field.name] !== null && !field.weak) return undefined;
+    row[field.name] = toColumn(value);
+  }
+  row.id = localId;
+  if (!isLink(kind)) row.uuid = merged.id;
+  return row;
+}
 
 async function upsert(tx: Transaction, kind: RecordKind, rows: Fields[]): Promise<void> {
   if (kind === 'attempts') {
-    const bankIds = new Map(
-      await tx.json<[number, number][]>(sql`
-      SELECT json_group_array(json_array(id, bankId)) FROM questions
-      WHERE id IN ${listOf(rows.map(({ questionId }) => questionId as number))}`),
+    const questionIds = JSON.stringify(rows.map(({ questionId }) => questionId));
+    const bankIds = await tx.json<number[]>(
+      sql`SELECT json_group_array((SELECT bankId FROM questions WHERE id = value)) FROM json_each(${questionIds})`,
     );
-    for (const row of rows) row.bankId = bankIds.get(row.questionId as number) ?? null;
+    rows.forEach((row, index) => (row.bankId = bankIds[index] ?? null));
   }
   const assignments = fieldsOf(kind)
     .filter(({ name }) => name !== 'id')
@@ -60,77 +69,107 @@ async function upsert(tx: Transaction, kind: RecordKind, rows: Fields[]): Promis
   await tx.insertRows(kind, rows, `ON CONFLICT (id) DO UPDATE SET ${assignments.join()}`);
 }
 
-/** The questions whose content is nowhere to be had. Attempts and notes still need them, as tombstones. */
-async function withoutContent(batch: readonly Incoming[], lookUp: LookUp): Promise<Set<Incoming>> {
-  const named = batch.filter(({ record }) => record.versionId !== null);
-  const found = new Map(
-    await lookUp(
-      'questionVersions',
-      named.map(({ record }) => record.versionId as string),
-    ),
-  );
-  return new Set(named.filter(({ record }) => !found.has(record.versionId as string)));
+/** For a new record, the fields that are set. */
+const isChangedIn = (field: string, { local, merged }: Change) =>
+  local ? !sameValue(local[field], merged[field]) : merged[field] !== null && merged[field] !== false;
+
+async function repairAround(tx: Transaction, written: IdsByKind): Promise<void> {
+  const { workspaces, banks, folders, tags, questions, questionTags, noteTags } = written;
+  if (workspaces ?? banks ?? folders ?? tags) await repairStructure(tx);
+  else if (
+    questions ??
+    questionTags ??
+    noteTags ??
+    contentsOf('workspaces').some(({ kind }) => written[kind])
+  ) {
+    const tagged = await tx.json<number[]>(
+      sql`SELECT json_group_array(questionId) FROM questionTags WHERE id IN ${listOf(questionTags ?? [])}`,
+    );
+    await repairStructure(tx, tagged.concat(questions ?? []));
+  }
 }
 
-/** For a new record, the fields that are set. */
-const changedIn = (local: PortableRecord | undefined, merged: PortableRecord) =>
-  Object.keys(merged).filter((field) =>
-    local ? !sameValue(local[field], merged[field]) : merged[field] !== null && merged[field] !== false,
-  );
+/** For one transaction. Give it owners first, with `ids.expect` for each of `FORWARD_TARGETS`, and then `finish`. */
+export class RecordWriter {
+  readonly ids: LocalIds;
+  /** Something that the device had purged has content again. */
+  refilled = false;
+  private readonly written: IdsByKind = {};
 
-export async function writeBatch(
-  tx: Transaction,
-  source: RecordSource,
-  kind: RecordKind,
-  batch: readonly Incoming[],
-  mode: MergeMode,
-): Promise<BatchResult> {
-  const lookUp = localIdsFor(tx, source, kind);
-  const existing = await readRecords(
-    tx,
-    kind,
-    batch.map(({ localId }) => localId),
-  );
-  const contentless = kind === 'questions' ? await withoutContent(batch, lookUp) : undefined;
-  const result: BatchResult = { written: [], orphaned: [], refilled: false };
-  const newerHere: number[] = [];
-  const changes = batch.flatMap((incoming) => {
-    const { localId } = incoming;
-    const record = contentless?.has(incoming) ? tombstoneOf(kind, incoming.record) : incoming.record;
-    const local = existing.get(localId);
-    if (!local) return { localId, local, merged: adoptRecord(record, mode, tx.now) };
-    const { merged, keptLocal } = mergeRecord(kind, local, record, mode, tx.now);
-    if (keptLocal || (contentless?.has(incoming) && !local.purged)) newerHere.push(localId);
-    if (local.purged && !incoming.record.purged) result.refilled = true;
-    return sameValue(merged, local) ? [] : { localId, local, merged };
-  });
-
-  const translated = await translateReferences(
-    kind,
-    changes.map(({ merged }) => merged),
-    lookUp,
-  );
-  const fields = fieldsOf(kind);
-  const changedFields = new Set<string>();
-  const rows = changes.flatMap(({ localId, local, merged }, index): Fields[] => {
-    const values = translated[index] as PortableRecord;
-    if (fields.some(({ name, weak }) => values[name] === null && merged[name] !== null && !weak)) {
-      result.orphaned.push(localId);
-      return [];
-    }
-    for (const field of changedIn(local, merged)) changedFields.add(field);
-    result.written.push(localId);
-    const row: Fields = isLink(kind) ? {} : { uuid: merged.id };
-    for (const { name } of fields) row[name] = name === 'id' ? localId : toColumn(values[name]);
-    return [row];
-  });
-
-  if (rows.length > 0) {
-    await upsert(tx, kind, rows);
-    await tx.noteChanged(kind, result.written, [...changedFields], { fromServer: mode === 'sync' });
+  constructor(
+    private readonly tx: Transaction,
+    private readonly mode: MergeMode,
+  ) {
+    this.ids = new LocalIds(tx);
   }
-  // The server may have fallen behind on a question or note by purging it, so its parts go back too.
-  const mark = kind === 'questions' || kind === 'notes' ? markDirtyWithContents : markDirty;
-  if (mode === 'sync' && newerHere.length > 0) await mark(tx, kind, sql`id IN ${listOf(newerHere)}`);
-  return result;
+
+  async write(kind: RecordKind, records: readonly PortableRecord[]): Promise<WrittenBatch> {
+    const { tx, ids, mode } = this;
+    const localIds = await ids.assign(
+      kind,
+      records.map(({ id }) => id),
+    );
+    const { candidates, newerHere } = await this.merge(kind, records, localIds);
+    const translate = await ids.translatorFor(
+      kind,
+      candidates.map(({ merged }) => merged),
+    );
+    const batch: WrittenBatch = { localIds, changes: [], orphans: [] };
+    const rows: Fields[] = [];
+    for (const change of candidates) {
+      const row = rowOf(kind, change, translate);
+      if (row) {
+        rows.push(row);
+        batch.changes.push(change);
+      } else {
+        batch.orphans.push(change.incoming);
+        ids.forget(kind, change.incoming.id);
+      }
+    }
+
+    if (rows.length > 0) {
+      await upsert(tx, kind, rows);
+      const writtenIds = batch.changes.map(({ localId }) => localId);
+      const fields = fieldsOf(kind).flatMap(({ name }) =>
+        batch.changes.some((change) => isChangedIn(name, change)) ? name : [],
+      );
+      await tx.noteChanged(kind, writtenIds, fields, { fromServer: mode === 'sync' });
+      (this.written[kind] ??= []).push(...writtenIds);
+    }
+    // The server may have fallen behind on a question or note by purging it, so its parts go back too.
+    const mark = kind === 'questions' || kind === 'notes' ? markDirtyWithContents : markDirty;
+    if (mode === 'sync' && newerHere.length > 0) await mark(tx, kind, sql`id IN ${listOf(newerHere)}`);
+    return batch;
+  }
+
+  /** Leaves the database sound. */
+  async finish(): Promise<void> {
+    const { tx, written } = this;
+    await repairAround(tx, written);
+    await fileInTrash(tx, written);
+    if (written.workspaces) await ensureWorkspace(tx);
+  }
+
+  private async merge(kind: RecordKind, records: readonly PortableRecord[], localIds: number[]) {
+    const { tx, mode } = this;
+    const existing = await readRecords(tx, kind, localIds);
+    const translate = kind === 'questions' ? await this.ids.translatorFor(kind, records) : undefined;
+    const candidates: Change[] = [];
+    const newerHere: number[] = [];
+    records.forEach((incoming, index) => {
+      const localId = localIds[index] as number;
+      const local = existing.get(localId);
+      // Its content is nowhere to be had. Attempts and notes still need the question, as a tombstone.
+      const lacksContent =
+        incoming.versionId && translate?.('questionVersions', incoming.versionId as string) === null;
+      const record = lacksContent ? tombstoneOf(kind, incoming) : incoming;
+      if (!local)
+        return candidates.push({ localId, incoming, local, merged: adoptRecord(record, mode, tx.now) });
+      const { merged, keptLocal } = mergeRecord(kind, local, record, mode, tx.now);
+      if (keptLocal || (lacksContent && !local.purged)) newerHere.push(localId);
+      if (local.purged && !incoming.purged) this.refilled = true;
+      if (!sameValue(merged, local)) candidates.push({ localId, incoming, local, merged });
+    });
+    return { candidates, newerHere };
+  }
 }

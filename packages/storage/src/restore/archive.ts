@@ -3,16 +3,18 @@ import { type MediaId, Refusal } from '@aqb/domain';
 
 import { asJob } from '../database/jobs';
 import { hasRoomFor } from '../core/free-space';
-import { between, ignoreProgress } from '../core/progress';
+import { ignoreProgress } from '../core/progress';
 import { listOf, sql } from '../core/sql';
 import { listMediaFiles, mediaPath } from '../media/files';
 import type { Database } from '../database/database';
 import type { Archive } from '../archive/open';
-import { DamagedRecord } from '../records/staging';
-import { type Restored, type RestoreMode, restoreRecords, stagePages } from './records';
+import { DamagedRecord } from '../records/checking';
+import { type RestoreAction, type Restored, restoreRecords } from './records';
 
-/** Records are on disk three times over until the restore commits: staged, applied, and in SQLite's log. */
-const RECORD_COPIES = 3;
+/** Records are on disk twice until the restore commits: in their tables, and in SQLite's log. */
+const RECORD_COPIES = 2;
+/** How many bytes of media are restored in the time of one byte of records. */
+const RECORD_COST = 10;
 
 /** A file that has gained a row meanwhile was stored for some other purpose as well. */
 const takeBack = (database: Database, ids: readonly MediaId[]) =>
@@ -24,7 +26,7 @@ const takeBack = (database: Database, ids: readonly MediaId[]) =>
 export const restoreArchive = (
   database: Database,
   archive: Archive,
-  mode: RestoreMode,
+  action: RestoreAction,
   onProgress = ignoreProgress,
 ): Promise<Restored> =>
   asJob(database, async () => {
@@ -40,36 +42,37 @@ export const restoreArchive = (
     }
 
     const added: MediaId[] = [];
-    const nameTheFile = (error: unknown) => {
-      throw error instanceof DamagedRecord
-        ? new Refusal(`“${fileName}” cannot be restored. ${error.message}`)
-        : error;
-    };
     try {
       return await restoreRecords(
         database,
         {
-          mode,
           scope: manifest.scope,
-          async prepare(onPrepared) {
-            await stagePages(database, archive.pages(), between(onPrepared, 0, 0.5)).catch(nameTheFile);
-            for (const [index, id] of lacking.entries()) {
-              await host.files.write(mediaPath(id), await archive.readMedia(id));
-              if (!sizesHere.has(id)) added.push(id);
-              await between(onPrepared, 0.5, 1)((index + 1) / lacking.length);
-            }
+          pages: archive.pages,
+          trashLabels: manifest.trash,
+          media: {
+            share: lackingBytes / (lackingBytes + RECORD_COST * recordBytes || 1),
+            async store(onStored) {
+              for (const [index, id] of lacking.entries()) {
+                await host.files.write(mediaPath(id), await archive.readMedia(id));
+                if (!sizesHere.has(id)) added.push(id);
+                await onStored((index + 1) / lacking.length);
+              }
+            },
+            list: (tx) =>
+              tx.insertRows(
+                'media',
+                manifest.media.map((id) => ({ id, bytes: mediaBytes(id), storedAt: tx.now })),
+                'ON CONFLICT DO UPDATE SET storedAt = excluded.storedAt',
+              ),
           },
-          finish: (tx) =>
-            tx.insertRows(
-              'media',
-              manifest.media.map((id) => ({ id, bytes: mediaBytes(id), storedAt: tx.now })),
-              'ON CONFLICT DO UPDATE SET storedAt = excluded.storedAt',
-            ),
         },
+        action,
         onProgress,
       );
     } catch (error) {
       await takeBack(database, added);
-      throw error;
+      throw error instanceof DamagedRecord
+        ? new Refusal(`“${fileName}” cannot be restored. ${error.message}`)
+        : error;
     }
   });

@@ -1,129 +1,153 @@
-// What restoring an archive and restoring a backup share: stage the records, back up, and apply them at once.
-import type { RecordKind } from '@aqb/domain';
+// What restoring an archive and restoring a backup share: back up, then write every record in one transaction.
+import {
+  FORWARD_TARGETS,
+  type PortableRecord,
+  RECORD_KINDS,
+  type RecordCounts,
+  type RecordKind,
+} from '@aqb/domain';
 
-import { holdsAnyWork, pruneBackups, writeBackup } from '../backup/back-up';
-import { countTotals, type Totals } from '../records/totals';
+import { holdsAnyWork, writeBackup } from '../backup/back-up';
+import type { Backup } from '../backup/catalogue';
 import { between, type OnProgress } from '../core/progress';
-import { raw, sql } from '../core/sql';
-import type { Transaction } from '../core/transaction';
-import { applyStaged } from '../records/apply';
+import { referringFieldsOf, translateField } from '../core/references';
 import type { RecordScope } from '../core/scope';
-import { clearStaged, stagedFrom, stageRecords } from '../records/staging';
+import { inBatches, listOf, raw, sql } from '../core/sql';
+import type { Transaction } from '../core/transaction';
 import type { Database } from '../database/database';
-import { dropUntouchedStarter } from '../library/starter';
+import { dropUntouchedStarter, followingMerges } from '../library/starter';
+import { ensureWorkspace, readMergedWorkspaces } from '../library/workspaces';
+import { checkRecords } from '../records/checking';
 import type { Page } from '../records/pages';
+import { countTotals, type Totals } from '../records/totals';
+import { RecordWriter } from '../records/write';
+import { listTrash, type TrashEntry } from '../trash/contents';
+import { applyTrashLabels, type TrashLabel } from '../trash/labels';
+import { removeUnlisted } from './replace';
+import { Tally } from './tally';
 
 /** `merge` brings back what is missing or deleted and keeps newer work. `replace` goes back to what was saved. */
 export type RestoreMode = 'merge' | 'replace';
+/** A preview reports what replacing would do, and changes nothing. */
+export type RestoreAction = RestoreMode | 'preview';
 
 export interface Restored {
-  /** How many records of each kind were added or changed. */
-  written: Partial<Record<RecordKind, number>>;
+  broughtBack: RecordCounts;
+  changed: RecordCounts;
+  /** What was here, and has gone to Trash. */
+  removed: TrashEntry[];
   /** Records whose parent is neither in what was restored nor on the device. */
   leftOut: number;
   /** Of the whole device, afterwards. */
-  holdings: Totals;
+  totals: Totals;
+  /** Made first, unless the device was empty. Replacing with it takes the restore back. */
+  backup?: Backup;
 }
 
-export async function stagePages(
-  database: Database,
-  pages: AsyncIterable<Page<unknown>>,
-  onProgress: OnProgress,
-): Promise<void> {
-  for await (const { kind, records, outside, progress } of pages) {
-    await database.write(async (tx) => {
-      const before = await tx.count(sql`SELECT max(id) FROM stagedRecords`);
-      await stageRecords(tx, 'archive', kind, records);
-      if (!outside) return;
-      await tx.run(sql`
-        DELETE FROM stagedRecords WHERE id > ${before}
-        AND EXISTS (SELECT 1 FROM ${raw(kind)} AS here WHERE here.uuid = stagedRecords.uuid)`);
-    });
-    await onProgress(progress);
-  }
-}
-
-/** Notes the text of each rich note that may be overwritten. The function returned keeps, as versions, those that were. */
-async function watchNoteTexts(tx: Transaction): Promise<() => Promise<void>> {
-  const texts = await tx.all<{ noteId: number; title: string; body: string; createdAt: number }>(sql`
-    SELECT notes.id AS noteId, title, body, updatedAt AS createdAt
-    FROM (SELECT uuid, record FROM stagedRecords WHERE ${stagedFrom('archive', 'notes')}) JOIN notes USING (uuid)
-    WHERE kind = 'rich' AND NOT purged AND (title, body) IS NOT (record ->> 'title', record ->> 'body')`);
-  return async () => {
-    for (const text of texts) {
-      const same = sql`title = ${text.title} AND body = ${text.body}`;
-      const kept = await tx.first(sql`
-        SELECT 1 FROM notes WHERE id = ${text.noteId} AND ${same}
-        UNION ALL SELECT 1 FROM noteVersions WHERE noteId = ${text.noteId} AND ${same}`);
-      if (!kept) await tx.insertOne('noteVersions', text);
-    }
+export interface RestoreSource {
+  scope: RecordScope['kind'];
+  /** Owners first. It is asked more than once. */
+  pages(kinds: readonly RecordKind[]): AsyncIterable<Page<unknown>>;
+  trashLabels: readonly TrashLabel[];
+  media?: {
+    /** Of the whole job. */
+    share: number;
+    store(onProgress: OnProgress): Promise<void>;
+    /** Joins the transaction that writes the records. */
+    list(tx: Transaction): Promise<void>;
   };
 }
 
-const NOT_RESTORED = sql`id NOT IN (
-  SELECT id FROM workspaces WHERE uuid IN (SELECT uuid FROM stagedRecords WHERE ${stagedFrom('archive', 'workspaces')}))`;
+const IDS_READ = 0.1;
+const RECORDS_WRITTEN = 0.9;
 
-/** A bank shares its workspace and tags with other banks, so replacing it leaves those that exist as they are. */
-async function unstageShared(tx: Transaction): Promise<void> {
-  for (const kind of ['workspaces', 'tags'] as const) {
-    await tx.run(sql`
-      DELETE FROM stagedRecords WHERE ${stagedFrom('archive', kind)}
-      AND uuid IN (SELECT uuid FROM ${raw(kind)} WHERE deleted = 0)`);
+async function withoutThoseHere(tx: Transaction, kind: RecordKind, records: PortableRecord[], which: string) {
+  const uuids = listOf(records.map(({ id }) => id));
+  const here = new Set(
+    await tx.column(sql`SELECT uuid FROM ${raw(kind)} WHERE uuid IN ${uuids} AND ${raw(which)}`),
+  );
+  return records.filter(({ id }) => !here.has(id));
+}
+
+async function writePages(
+  tx: Transaction,
+  writer: RecordWriter,
+  source: RestoreSource,
+  mode: RestoreMode,
+  onProgress: OnProgress,
+) {
+  for await (const { kind, records, progress } of source.pages(FORWARD_TARGETS)) {
+    await writer.ids.expect(
+      kind,
+      records.map((record) => String((record as PortableRecord | null)?.id)),
+    );
+    await between(onProgress, 0, IDS_READ)(progress);
   }
+
+  const tally = new Tally();
+  const merged = mode === 'merge' ? await readMergedWorkspaces(tx, 'uuid') : new Map();
+  const translate = followingMerges(merged);
+  for await (const { kind, outside, progress, ...page } of source.pages(RECORD_KINDS)) {
+    let records = checkRecords(kind, page.records);
+    if (outside) records = await withoutThoseHere(tx, kind, records, 'TRUE');
+    // A bank shares its workspace and tags with other banks, so replacing it leaves those that exist as they are.
+    if (mode === 'replace' && source.scope === 'banks' && (kind === 'workspaces' || kind === 'tags'))
+      records = await withoutThoseHere(tx, kind, records, 'deleted = 0');
+    for (const field of merged.size > 0 ? referringFieldsOf(kind) : [])
+      for (const record of records) record[field.name] = translateField(field, record[field.name], translate);
+    for (const batch of inBatches(records)) tally.add(kind, batch, await writer.write(kind, batch));
+    await between(onProgress, IDS_READ, RECORDS_WRITTEN)(progress);
+  }
+  return tally;
 }
 
-export interface RestorePlan {
-  mode: RestoreMode;
-  scope: RecordScope['kind'];
-  /** Stages the records, and puts their media in place. */
-  prepare(onProgress: OnProgress): Promise<void>;
-  /** Joins the transaction that applies the records. */
-  finish?(tx: Transaction): Promise<void>;
-}
+const lastTrashEntry = (tx: Transaction) => tx.count(sql`SELECT max(id) FROM trash`);
 
-const PREPARED = 0.6;
-
-/** Run it as a job. Until its last transaction commits, nothing that the learner can see has changed. */
-export async function restoreRecords(
-  database: Database,
-  plan: RestorePlan,
+async function applySource(
+  tx: Transaction,
+  source: RestoreSource,
+  mode: RestoreMode,
   onProgress: OnProgress,
 ): Promise<Restored> {
-  const { mode, scope } = plan;
-  const unstage = () => database.write((tx) => clearStaged(tx, 'archive'));
-  await unstage();
-  try {
-    await plan.prepare(between(onProgress, 0, PREPARED));
-    const holdsWork = await database.read(holdsAnyWork);
-    if (holdsWork) {
-      await writeBackup(database, 'restore');
-      await pruneBackups(database.host);
-    }
+  if (!(await holdsAnyWork(tx))) await dropUntouchedStarter(tx, raw('TRUE'));
+  const writer = new RecordWriter(tx, mode);
+  const tally = await writePages(tx, writer, source, mode, onProgress);
 
-    return await database.write(async (tx) => {
-      const total = await tx.count(sql`SELECT count(*) FROM stagedRecords WHERE source = 'archive'`);
-      let done = 0;
-      if (!holdsWork) await dropUntouchedStarter(tx, NOT_RESTORED);
-      if (scope === 'banks' && mode === 'replace') await unstageShared(tx);
-      const keepOverwrittenTexts = await watchNoteTexts(tx);
-      const { written, orphaned } = await applyStaged(tx, 'archive', {
-        mode,
-        replaces: mode === 'replace' ? scope : undefined,
-        onBatch: (count) => void between(onProgress, PREPARED, 1)((done += count) / total),
-      });
-      await keepOverwrittenTexts();
-      await plan.finish?.(tx);
-      await clearStaged(tx, 'archive');
-      const counts = Object.entries(written).map(([kind, ids]) => [kind, ids.length]);
-      return {
-        written: Object.fromEntries(counts) as Restored['written'],
-        leftOut: orphaned,
-        holdings: await countTotals(tx),
-      };
-    });
-  } catch (error) {
-    // On a full disk this can fail too, and upkeep then does it later.
-    await unstage().catch(() => undefined);
-    throw error;
-  }
+  const beforeRemovals = await lastTrashEntry(tx);
+  if (mode === 'replace') await removeUnlisted(tx, tally.listed, source.scope);
+  await tally.keepOverwritten(tx);
+  const afterRemovals = await lastTrashEntry(tx);
+  await writer.finish();
+  await ensureWorkspace(tx);
+  await applyTrashLabels(tx, source.trashLabels, afterRemovals);
+  await tally.countRevived(tx);
+  await onProgress(1);
+
+  const removed = afterRemovals > beforeRemovals ? await listTrash(tx) : [];
+  return {
+    broughtBack: tally.broughtBack,
+    changed: tally.changed,
+    removed: removed.filter(({ id }) => id > beforeRemovals && id <= afterRemovals),
+    leftOut: tally.leftOut,
+    totals: await countTotals(tx),
+  };
+}
+
+/** Run it as a job. Until its one transaction commits, nothing that the learner can see has changed. */
+export async function restoreRecords(
+  database: Database,
+  source: RestoreSource,
+  action: RestoreAction,
+  onProgress: OnProgress,
+): Promise<Restored> {
+  if (action === 'preview') return database.tryOut((tx) => applySource(tx, source, 'replace', onProgress));
+
+  const mediaShare = source.media?.share ?? 0;
+  await source.media?.store(between(onProgress, 0, mediaShare));
+  const backup = (await database.read(holdsAnyWork)) ? await writeBackup(database, 'restore') : undefined;
+  const restored = await database.write(async (tx) => {
+    await source.media?.list(tx);
+    return applySource(tx, source, action, between(onProgress, mediaShare, 1));
+  });
+  return { ...restored, backup };
 }

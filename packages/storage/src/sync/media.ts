@@ -1,5 +1,5 @@
 // Files that records name travel apart from them, once each. The queues survive a restart.
-import { mediaExtension, type MediaId, MISSING_MEDIA_BATCH } from '@aqb/domain';
+import { LIMITS, mediaExtension, type MediaId, MISSING_MEDIA_BATCH } from '@aqb/domain';
 
 import { inBatches, listOf, sql } from '../core/sql';
 import type { Transaction } from '../core/transaction';
@@ -32,12 +32,43 @@ const dequeue = (database: Database, direction: Direction, id: MediaId) =>
 
 const isHere = (database: Database, id: MediaId) => database.host.files.exists(mediaPath(id));
 
-/** A file that this device lacks too is left to the device that has it. */
-export async function uploadQueued(database: Database, transport: SyncTransport): Promise<void> {
-  for (const id of await queued(database, 'up')) {
-    if (await isHere(database, id)) await transport.upload(id);
-    await dequeue(database, 'up', id);
+/** So that other devices find the files with the records. After a failure, the commit's answer asks for the rest. */
+export async function uploadAhead(
+  database: Database,
+  transport: SyncTransport,
+  ids: Iterable<MediaId>,
+): Promise<void> {
+  try {
+    for (const id of ids) if (await isHere(database, id)) await transport.upload(id);
+  } catch {
+    // One that does not fit must not hold back the records.
   }
+}
+
+/**
+ * Resolves to how many files do not fit, and stay queued. One that no record on the server names any more is
+ * dropped, and one that this device lacks too is left to the device that has it.
+ */
+export async function uploadQueued(database: Database, transport: SyncTransport): Promise<number> {
+  let left = 0;
+  for (const batch of inBatches(await queued(database, 'up'), MISSING_MEDIA_BATCH)) {
+    const reply = await transport.wantedMedia(batch);
+    const wanted = new Set(reply.ids);
+    let { freeBytes } = reply;
+    for (const id of batch) {
+      if (wanted.has(id) && (await isHere(database, id))) {
+        const bytes = await database.read((db) => db.count(sql`SELECT bytes FROM media WHERE id = ${id}`));
+        if (bytes > Math.min(freeBytes, LIMITS.fileBytes)) {
+          left += 1;
+          continue;
+        }
+        await transport.upload(id);
+        freeBytes -= bytes;
+      }
+      await dequeue(database, 'up', id);
+    }
+  }
+  return left;
 }
 
 /** A file that has yet to reach the server stays queued. */

@@ -1,11 +1,12 @@
 // A note that was edited on two devices is kept twice, one marked as the conflicted copy.
 import type { PortableRecord } from '@aqb/domain';
 
-import { listOf, raw, type Sql, sql } from '../core/sql';
+import { raw, type Sql, sql } from '../core/sql';
 import type { Transaction } from '../core/transaction';
 import { copyAsConflicted } from '../notes/conflicted-copy';
+import { restampPages } from '../notes/paper';
 import { toColumn } from '../records/columns';
-import { stagedFrom } from '../records/staging';
+import { stagedAs } from './staging';
 
 type Text = Record<'title' | 'body', string>;
 
@@ -26,10 +27,13 @@ async function yieldPage(tx: Transaction, noteId: number): Promise<void> {
   await tx.run(sql`UPDATE notes SET updatedAt = 0 WHERE id = ${noteId}`);
   await tx.run(sql`
     UPDATE noteElements SET updatedAt = 0
-    WHERE noteId = ${noteId} AND uuid IN (SELECT uuid FROM stagedRecords WHERE ${stagedFrom('slice', 'noteElements')})`);
+    WHERE noteId = ${noteId} AND uuid IN (SELECT uuid FROM stagedRecords WHERE ${stagedAs('noteElements')})`);
 }
 
-/** Once the server has purged a note, no device knows what another's next text grew from, so a difference is a conflict unless the note itself shows otherwise. */
+/**
+ * Once the server has purged a note, no device knows what another's next text grew from, so a difference is a
+ * conflict unless the note itself shows otherwise.
+ */
 const forgetBases = (tx: Transaction, purged: (kind: 'notes' | 'workspaces') => Sql) =>
   tx.run(sql`
     DELETE FROM syncNotes WHERE noteId IN (${purged('notes')})
@@ -39,17 +43,28 @@ const forgetBases = (tx: Transaction, purged: (kind: 'notes' | 'workspaces') => 
 const wasEditedFrom = (tx: Transaction, { id, uuid }: LocalNote, { title, body }: Text) =>
   tx.first(sql`
     SELECT 1 FROM noteVersions WHERE noteId = ${id} AND (title, body) = (${title}, ${body})
-    UNION ALL SELECT 1 FROM stagedRecords WHERE ${stagedFrom('slice', 'noteVersions')}
+    UNION ALL SELECT 1 FROM stagedRecords WHERE ${stagedAs('noteVersions')}
       AND (record ->> 'noteId', record ->> 'title', record ->> 'body') = (${uuid}, ${title}, ${body})`);
 
 /** Whether the arriving page holds every element of the one here, unchanged. */
 const isContained = async (tx: Transaction, { id }: LocalNote) =>
   !(await tx.first(sql`
     SELECT 1 FROM noteElements WHERE noteId = ${id} AND NOT EXISTS (
-      SELECT 1 FROM stagedRecords WHERE ${stagedFrom('slice', 'noteElements')}
+      SELECT 1 FROM stagedRecords WHERE ${stagedAs('noteElements')}
         AND uuid = noteElements.uuid AND record ->> 'updatedAt' = noteElements.updatedAt)`));
 
-/** For the notes of a push that has just landed. */
+/** Whether the page here holds every element of the arriving one, unchanged. */
+const containsArriving = async (tx: Transaction, { uuid }: LocalNote) =>
+  !(await tx.first(sql`
+    SELECT 1 FROM stagedRecords WHERE ${stagedAs('noteElements')} AND record ->> 'noteId' = ${uuid} AND NOT EXISTS (
+      SELECT 1 FROM noteElements WHERE uuid = stagedRecords.uuid AND updatedAt = record ->> 'updatedAt')`));
+
+/** A server that has lost pushes may hold a text that grew from an older one than this device last synced. */
+export async function forgetAllNoteBases(tx: Transaction): Promise<void> {
+  await tx.run(sql`DELETE FROM syncNotes`);
+}
+
+/** For the notes of a push that has just been committed. */
 export async function advanceNoteBases(tx: Transaction): Promise<void> {
   await tx.run(sql`
     INSERT OR REPLACE INTO syncNotes (noteId, baseStamp)
@@ -66,10 +81,10 @@ export async function keepingBothNotes<Result>(
     tx,
     (kind) => sql`
     SELECT id FROM ${raw(kind)} WHERE uuid IN (
-      SELECT uuid FROM stagedRecords WHERE ${stagedFrom('slice', kind)} AND record ->> 'purged')`,
+      SELECT uuid FROM stagedRecords WHERE ${stagedAs(kind)} AND record ->> 'purged')`,
   );
   const arriving = sql`(
-    SELECT uuid, record FROM stagedRecords WHERE ${stagedFrom('slice', 'notes')} AND NOT record ->> 'purged'
+    SELECT uuid, record FROM stagedRecords WHERE ${stagedAs('notes')} AND NOT record ->> 'purged'
   ) AS arriving`;
   const changedOnBoth = await tx.all<LocalNote>(sql`
     SELECT id, uuid, workspaceId, kind, title, body, updatedAt, baseStamp, record AS incoming
@@ -83,7 +98,8 @@ export async function keepingBothNotes<Result>(
     const baseIsUnknown = local.baseStamp === null;
     if (local.kind === 'paper') {
       if (baseIsUnknown && local.updatedAt === incoming.updatedAt) continue;
-      if (baseIsUnknown && ours.title === theirs.title && (await isContained(tx, local))) continue;
+      const holdsTheOther = incoming.updatedAt > local.updatedAt ? isContained : containsArriving;
+      if (baseIsUnknown && ours.title === theirs.title && (await holdsTheOther(tx, local))) continue;
       await copyAsConflicted(tx, local, ours);
       await yieldPage(tx, local.id);
       mergedPages.push(local.id);
@@ -101,12 +117,7 @@ export async function keepingBothNotes<Result>(
   await tx.run(sql`
     INSERT OR REPLACE INTO syncNotes (noteId, baseStamp)
     SELECT notes.id, base.value ->> 1 FROM json_each(${JSON.stringify(bases)}) AS base CROSS JOIN notes ON uuid = base.value ->> 0`);
-  if (mergedPages.length > 0) {
-    // These pages still hold strokes that only this device has, which other devices must see as an edit.
-    await tx.run(
-      sql`UPDATE notes SET updatedAt = max(${tx.now}, updatedAt + 1) WHERE id IN ${listOf(mergedPages)}`,
-    );
-    await tx.noteChanged('notes', mergedPages, ['updatedAt']);
-  }
+  // These pages still hold strokes that only this device has, which other devices must see as an edit.
+  await restampPages(tx, mergedPages);
   return result;
 }

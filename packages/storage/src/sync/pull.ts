@@ -1,45 +1,60 @@
 // Brings in what other devices have pushed. None of it is applied until all of it is here.
-import { mediaIdsIn, type PullReply, RECORD_KINDS } from '@aqb/domain';
+import { type PullReply, RECORD_FORMAT, RECORD_KINDS } from '@aqb/domain';
 
+import { markDirty } from '../core/dirty-flags';
 import { raw, sql } from '../core/sql';
 import type { Transaction } from '../core/transaction';
-import { applyStaged } from '../records/apply';
-import { markDirty } from '../core/dirty-flags';
-import { clearStaged, stageRecords } from '../records/staging';
 import type { Database } from '../database/database';
-import { purgeRecords } from '../trash/purge';
-import { queueMedia } from './media';
-import { keepingBothNotes } from './note-conflicts';
-import { resendingWhatWasPurged } from './resend';
-import { FIRST_SLICE, forLaterSlices, returnOrphans, takeSlice } from './slices';
 import { dropUntouchedStarter } from '../library/starter';
+import { checkRecords } from '../records/checking';
+import { purgeRecords } from '../trash/purge';
+import { type ClockReading, correctStamps, highestStampHere, highestStampIn } from './clock';
+import { queueMedia } from './media';
+import { forgetAllNoteBases, keepingBothNotes } from './note-conflicts';
+import { resendingWhatWasPurged } from './resend';
+import { applyFirstSlice, applyLaterSlices } from './slices';
+import { clearStaged, stageRecords } from './staging';
 import { abandonPush, readSyncState, saveSyncState } from './state';
-import type { SyncTransport } from './transport';
+import { requireFormat, type SyncTransport } from './transport';
 
 /** Stands for a cursor while the whole account is pulled again from a server that has lost nothing. */
 const FROM_THE_START = '';
+
+/** After an update of the app. What it had staged lacks the new fields, so it is pulled again. */
+async function adoptFormat(tx: Transaction): Promise<void> {
+  const { cursor, highestStamp } = await readSyncState(tx);
+  const hasStaged = await tx.first(
+    sql`SELECT 1 FROM stagedRecords UNION ALL SELECT 1 FROM stagedPages LIMIT 1`,
+  );
+  await saveSyncState(tx, {
+    format: RECORD_FORMAT,
+    highestStamp: highestStamp ?? (cursor ? await highestStampHere(tx) : undefined),
+    ...(hasStaged ? { stagedCursor: FROM_THE_START } : {}),
+  });
+}
 
 async function stagePage(
   tx: Transaction,
   since: string | undefined,
   { reset, entries, cursor }: PullReply,
 ): Promise<void> {
-  if (reset) await clearStaged(tx, 'sync');
+  if (reset) await clearStaged(tx);
   // A record's absence is never a delete: a server that does not know this device gets all that it has.
   if (reset && since !== FROM_THE_START) {
     await abandonPush(tx);
+    await forgetAllNoteBases(tx);
     for (const kind of RECORD_KINDS) await markDirty(tx, kind, raw('TRUE'));
   }
-  for (const kind of RECORD_KINDS) {
-    await stageRecords(
-      tx,
-      'sync',
+  let { stagedStamp = 0 } = await readSyncState(tx);
+  for (const kind of new Set(entries.map((entry) => entry.kind))) {
+    const records = checkRecords(
       kind,
       entries.filter((entry) => entry.kind === kind).map(({ record }) => record),
     );
+    await queueMedia(tx, 'down', await stageRecords(tx, kind, records));
+    stagedStamp = Math.max(stagedStamp, highestStampIn(kind, records));
   }
-  await queueMedia(tx, 'down', mediaIdsIn(JSON.stringify(entries)));
-  await saveSyncState(tx, { stagedCursor: cursor });
+  await saveSyncState(tx, { stagedCursor: cursor, stagedStamp });
 }
 
 /** What arrives for a bank or workspace that has been purged here could never be seen. Its own device has it in Trash. */
@@ -54,25 +69,21 @@ async function purgeLateArrivals(tx: Transaction): Promise<void> {
   await purgeRecords(tx, 'banks', await purgedWith('banks', 'questions', 'folders', 'bankId'));
 }
 
-async function applySlice(tx: Transaction): Promise<void> {
-  const { refilled } = await applyStaged(tx, 'slice', { mode: 'sync' });
-  await returnOrphans(tx);
-  if (refilled) await saveSyncState(tx, { refilled });
-}
-
 /** Cut off between two slices, it carries on in the next round, before anything is pushed. */
-async function applyPulled(database: Database): Promise<void> {
+async function applyPulled(database: Database, clocks: ClockReading): Promise<void> {
   await database.write(async (tx) => {
-    await takeSlice(tx, FIRST_SLICE);
-    await resendingWhatWasPurged(tx, () => keepingBothNotes(tx, () => applySlice(tx)));
+    const { highestStamp = 0, stagedStamp = 0 } = await readSyncState(tx);
+    if (stagedStamp > 0) await correctStamps(tx, clocks);
+    await saveSyncState(tx, { highestStamp: Math.max(highestStamp, stagedStamp), stagedStamp: undefined });
+    await resendingWhatWasPurged(tx, () => keepingBothNotes(tx, () => applyFirstSlice(tx)));
   });
-  await forLaterSlices(database, applySlice);
+  await applyLaterSlices(database);
 }
 
 /** Resolves to whether everything must be pulled again, because what arrived needs records that were purged here. */
 async function finishPull(tx: Transaction, cursor: string, mayRepeat: boolean): Promise<boolean> {
   const before = await readSyncState(tx);
-  const orphans = await tx.count(sql`SELECT count(*) FROM stagedRecords WHERE source = 'sync'`);
+  const orphans = await tx.count(sql`SELECT count(*) FROM stagedRecords`);
   const repeats = mayRepeat && (before.refilled === true || orphans > (before.orphans ?? 0));
   await purgeLateArrivals(tx);
   await dropUntouchedStarter(tx);
@@ -85,21 +96,30 @@ async function finishPull(tx: Transaction, cursor: string, mayRepeat: boolean): 
   return repeats;
 }
 
+async function requestPage(database: Database, transport: SyncTransport, since: string | undefined) {
+  const page = await transport.pull(since || undefined);
+  requireFormat(page);
+  return { ...page, since, clocks: { server: page.now, device: database.host.now() } };
+}
+
 export async function pullChanges(
   database: Database,
   transport: SyncTransport,
   mayRepeat = true,
-): Promise<void> {
+): Promise<ClockReading> {
+  if ((await database.read(readSyncState)).format !== RECORD_FORMAT) await database.write(adoptFormat);
   const { cursor, stagedCursor } = await database.read(readSyncState);
-  let since = stagedCursor ?? cursor;
-  let page: PullReply;
-  do {
-    page = await transport.pull(since || undefined);
-    if (stagedCursor === undefined && since === cursor && page.cursor === cursor) return;
-    await database.write((tx) => stagePage(tx, since, page));
-    since = page.cursor;
-  } while (page.more);
-  await applyPulled(database);
-  if (await database.write((tx) => finishPull(tx, page.cursor, mayRepeat)))
-    await pullChanges(database, transport, false);
+  let page = await requestPage(database, transport, stagedCursor ?? cursor);
+  if (stagedCursor === undefined && page.cursor === cursor) return page.clocks;
+  for (;;) {
+    // The next page is on its way while this one is staged.
+    const next = page.more ? requestPage(database, transport, page.cursor) : undefined;
+    next?.catch(() => undefined);
+    await database.write((tx) => stagePage(tx, page.since, page));
+    if (!next) break;
+    page = await next;
+  }
+  await applyPulled(database, page.clocks);
+  const repeats = await database.write((tx) => finishPull(tx, page.cursor, mayRepeat));
+  return repeats ? pullChanges(database, transport, false) : page.clocks;
 }

@@ -1,124 +1,170 @@
-// Sends marked records to the server, which holds them until they land together.
+// Sends dirty records to the server, which holds them until they are committed together.
 import {
+  type MediaId,
   type PushReply,
-  RECORD_KINDS,
   type RecordKind,
+  REFERENCES,
   Refusal,
   SYNC_LIMITS,
   type SyncEntry,
 } from '@aqb/domain';
 
-import type { Reader } from '../core/reader';
-import { sql } from '../core/sql';
-import type { Transaction } from '../core/transaction';
 import { markDirty } from '../core/dirty-flags';
-import { readRecords } from '../records/read';
+import type { Reader } from '../core/reader';
+import { inBatches, raw, sql } from '../core/sql';
+import type { Transaction } from '../core/transaction';
 import type { Database } from '../database/database';
+import { UNTOUCHED_STARTERS } from '../library/starter';
+import { readRecords, recordsAtOnce } from '../records/read';
+import { type ClockReading, correctStamps, highestStampIn, latestTrustedStamp } from './clock';
 import { queueMedia } from './media';
 import { advanceNoteBases } from './note-conflicts';
-import { UNTOUCHED_STARTERS } from '../library/starter';
-import { abandonPush, readSyncState, saveSyncState } from './state';
-import type { SyncTransport } from './transport';
+import { abandonPush, readSyncState, saveSyncState, type SyncRefusal } from './state';
+import { requireFormat, type SyncTransport } from './transport';
 
 // A type alias, because an interface would not fit where a row's fields are expected.
-type Mark = { kind: RecordKind; id: number; revision: number };
-type Sent = Mark & { updatedAt: number | null; deleted: boolean; refusal: string | null };
+type Mark = {
+  kind: RecordKind;
+  id: number;
+  revision: number;
+  updatedAt: number | null;
+  deleted: boolean;
+  refusal: string | null;
+};
 
 interface Page {
-  marks: Sent[];
+  marks: Mark[];
   entries: SyncEntry[];
   /** For each entry, its mark. */
-  senders: Sent[];
+  senders: Mark[];
+  highestStamp: number;
   /** No mark after this page's last is waiting. */
   last: boolean;
 }
 
+const refusalOf = (refusal: SyncRefusal) => JSON.stringify(refusal);
+
 const waitingMarks = (db: Reader, after: Mark | undefined) =>
-  db.all<Mark>(sql`
-    SELECT kind, id, revision FROM unsynced
-    WHERE (kind, id) > (${after?.kind ?? ''}, ${after?.id ?? 0})
-      AND NOT EXISTS (SELECT 1 FROM syncSent AS sent WHERE (sent.kind, sent.id, sent.revision) = (unsynced.kind, unsynced.id, unsynced.revision))
-      AND NOT (kind = 'workspaces' AND id IN ${UNTOUCHED_STARTERS})
-    ORDER BY kind, id LIMIT ${SYNC_LIMITS.pageRecords}`);
+  db.json<[kind: RecordKind, id: number, revision: number][]>(sql`
+    SELECT json_group_array(json_array(kind, id, revision)) FROM (
+      SELECT kind, id, revision FROM unsynced
+      WHERE (kind, id) > (${after?.kind ?? ''}, ${after?.id ?? 0})
+        AND NOT EXISTS (SELECT 1 FROM syncSent AS sent WHERE (sent.kind, sent.id, sent.revision) = (unsynced.kind, unsynced.id, unsynced.revision))
+        AND NOT (kind = 'workspaces' AND id IN ${UNTOUCHED_STARTERS})
+      ORDER BY kind, id LIMIT ${SYNC_LIMITS.pageRecords})`);
 
 async function readPage(db: Reader, after: Mark | undefined): Promise<Page> {
   const waiting = await waitingMarks(db, after);
-  const page: Page = { marks: [], entries: [], senders: [], last: false };
+  const page: Page = { marks: [], entries: [], senders: [], highestStamp: 0, last: false };
   let length = 0;
-  for (const kind of [...RECORD_KINDS].sort()) {
-    const marks = waiting.filter((mark) => mark.kind === kind);
-    if (marks.length === 0) continue;
-    const records = await readRecords(
-      db,
-      kind,
-      marks.map(({ id }) => id),
-    );
-    for (const mark of marks) {
-      if (length > SYNC_LIMITS.pageLength) return page;
-      const record = records.get(mark.id);
-      const recordLength = JSON.stringify(record ?? '').length;
-      const refusal = recordLength > SYNC_LIMITS.recordLength ? `${kind}: Too large to sync` : null;
-      const sent = {
-        ...mark,
-        updatedAt: record?.updatedAt ?? null,
-        deleted: record?.deleted ?? false,
-        refusal,
-      };
-      page.marks.push(sent);
-      if (!record || refusal) continue;
-      page.entries.push({ kind, record });
-      page.senders.push(sent);
-      length += recordLength;
+  for (const kind of new Set(waiting.map(([each]) => each))) {
+    for (const batch of inBatches(
+      waiting.filter(([each]) => each === kind),
+      recordsAtOnce(kind),
+    )) {
+      const records = await readRecords(
+        db,
+        kind,
+        batch.map(([, id]) => id),
+      );
+      page.highestStamp = Math.max(page.highestStamp, highestStampIn(kind, records.values()));
+      for (const [, id, revision] of batch) {
+        if (length > SYNC_LIMITS.pageLength) return page;
+        const record = records.get(id);
+        const recordLength = JSON.stringify(record ?? '').length;
+        const refusal =
+          recordLength > SYNC_LIMITS.recordLength ? refusalOf({ kind, code: 'tooLarge' }) : null;
+        const updatedAt = record && kind === 'notes' ? record.updatedAt : null;
+        const mark = { kind, id, revision, updatedAt, deleted: record?.deleted ?? false, refusal };
+        page.marks.push(mark);
+        if (!record || refusal) continue;
+        page.entries.push({ kind, record });
+        page.senders.push(mark);
+        length += recordLength;
+      }
     }
   }
   return { ...page, last: waiting.length < SYNC_LIMITS.pageRecords };
 }
 
-async function holdPage(
+/** Stamps are checked page by page, as the learner may go on working under a wrong clock. */
+async function readCorrectedPage(
   database: Database,
-  transport: SyncTransport,
-  { marks, entries, senders }: Page,
-): Promise<void> {
+  after: Mark | undefined,
+  clocks: ClockReading,
+): Promise<Page> {
+  const [page, { highestStamp }] = await database.read(
+    async (db) => [await readPage(db, after), await readSyncState(db)] as const,
+  );
+  if (page.highestStamp <= latestTrustedStamp(clocks, highestStamp)) return page;
+  return database.write((tx) => correctStamps(tx, clocks).then(() => readPage(tx, after)));
+}
+
+/** Resolves to the files that it names and the server lacks. */
+async function holdPage(database: Database, transport: SyncTransport, page: Page): Promise<MediaId[]> {
   const pageId = database.host.newUuid();
-  const reply = await transport.push({ step: 'hold', pageId, entries });
+  const reply = await transport.push({ step: 'hold', pageId, entries: page.entries });
   if (reply.outcome !== 'held') throw new Error('The server did not take the page.');
-  for (const { index, reason } of reply.refused) Object.assign(senders[index] ?? {}, { refusal: reason });
+  requireFormat(reply);
+  for (const { index, reason } of reply.refused) {
+    const mark = page.senders[index];
+    if (mark) mark.refusal = refusalOf({ kind: mark.kind, code: 'invalid', detail: reason });
+  }
   await database.write(async (tx) => {
     const refresh = ['revision', 'updatedAt', 'deleted', 'refusal'].map(
       (column) => `${column} = excluded.${column}`,
     );
-    await tx.insertRows('syncSent', marks, `ON CONFLICT DO UPDATE SET ${refresh.join()}`);
-    await saveSyncState(tx, { pageIds: [...((await readSyncState(tx)).pageIds ?? []), pageId] });
-    await queueMedia(tx, 'up', reply.missingMedia);
+    await tx.insertRows('syncSent', page.marks, `ON CONFLICT DO UPDATE SET ${refresh.join()}`);
+    const { pageIds = [], highestStamp = 0 } = await readSyncState(tx);
+    await saveSyncState(tx, {
+      pageIds: [...pageIds, pageId],
+      highestStamp: Math.max(highestStamp, page.highestStamp),
+    });
   });
+  return reply.missingMedia;
 }
 
 /** The server purges the versions of a deleted question that no attempt had named when it heard of the delete. */
-const markAnsweredVersions = (tx: Transaction) =>
-  markDirty(
+async function markAnsweredVersions(tx: Transaction): Promise<void> {
+  const fields = REFERENCES.filter(
+    ({ kind, target }) => kind === 'attempts' && target === 'questionVersions',
+  );
+  await markDirty(
     tx,
     'questionVersions',
     sql`id IN (
-    SELECT attempts.versionId FROM unsynced CROSS JOIN attempts USING (id)
-    JOIN questions ON questions.id = questionId JOIN banks ON banks.id = questions.bankId
-    WHERE kind = 'attempts' AND (questions.deleted OR banks.deleted))`,
+      SELECT value FROM unsynced CROSS JOIN attempts USING (id)
+      CROSS JOIN questions ON questions.id = questionId CROSS JOIN banks ON banks.id = questions.bankId
+      CROSS JOIN json_each(json_array(${raw(fields.map(({ field }) => `attempts.${field}`).join())}))
+      WHERE kind = 'attempts' AND (questions.deleted OR banks.deleted))`,
   );
+}
 
 /**
  * Work goes on meanwhile, so this ends only on a page that held every mark still waiting. What the server
- * then holds is the device's state at that one moment.
+ * then holds is the device's state at that one moment. Resolves to the files that the server lacks.
  */
-export async function holdChanges(database: Database, transport: SyncTransport): Promise<void> {
+export async function holdChanges(
+  database: Database,
+  transport: SyncTransport,
+  clocks: ClockReading,
+): Promise<Set<MediaId>> {
   await database.write(markAnsweredVersions);
-  for (let after: Mark | undefined; ;) {
-    const page: Page = await database.read((db) => readPage(db, after));
-    if (page.marks.length > 0) await holdPage(database, transport, page);
-    if (page.last && !after) return;
-    after = page.last ? undefined : page.marks[page.marks.length - 1];
+  const missing = new Set<MediaId>();
+  let after: Mark | undefined;
+  for (let page = await readCorrectedPage(database, after, clocks); ;) {
+    const [isWhole, next] = [page.last && !after, page.last ? undefined : page.marks.at(-1)];
+    // The next page is read while this one is on its way.
+    const reading = next && readCorrectedPage(database, next, clocks);
+    reading?.catch(() => undefined);
+    if (page.marks.length > 0) for (const id of await holdPage(database, transport, page)) missing.add(id);
+    if (isWhole) return missing;
+    after = next;
+    page = await (reading ?? readCorrectedPage(database, undefined, clocks));
   }
 }
 
-async function noteLanded(
+async function noteCommitted(
   tx: Transaction,
   { cursor, missingMedia }: PushReply & { outcome: 'landed' },
 ): Promise<void> {
@@ -128,18 +174,18 @@ async function noteLanded(
   );
   await tx.run(sql`DELETE FROM syncSent WHERE refusal IS NULL`);
   await queueMedia(tx, 'up', missingMedia);
-  await saveSyncState(tx, { cursor, pageIds: undefined, landing: undefined });
+  await saveSyncState(tx, { cursor, pageIds: undefined, committing: undefined });
 }
 
 /** Safe to repeat. Resolves to false when the device must pull and push again. */
-export async function landChanges(database: Database, transport: SyncTransport): Promise<boolean> {
+export async function commitChanges(database: Database, transport: SyncTransport): Promise<boolean> {
   const { cursor, pageIds } = await database.read(readSyncState);
   if (!cursor || !pageIds) return true;
-  await database.write((tx) => saveSyncState(tx, { landing: true }));
+  await database.write((tx) => saveSyncState(tx, { committing: true }));
   const reply = await transport.push({ step: 'land', since: cursor, pageIds });
   await database.write((tx) => {
-    if (reply.outcome === 'landed') return noteLanded(tx, reply);
-    return reply.outcome === 'expired' ? abandonPush(tx) : saveSyncState(tx, { landing: undefined });
+    if (reply.outcome === 'landed') return noteCommitted(tx, reply);
+    return reply.outcome === 'expired' ? abandonPush(tx) : saveSyncState(tx, { committing: undefined });
   });
   if (reply.outcome === 'full') throw new Refusal(reply.message);
   return reply.outcome === 'landed';

@@ -6,10 +6,9 @@ import { joinSql, listOf, raw, type Sql, sql } from '../core/sql';
 import type { Transaction } from '../core/transaction';
 import { markDirtyWithContents } from '../core/dirty-flags';
 import { ownedBy } from '../core/scope';
-import { stagedFrom } from '../records/staging';
+import { stagedAs } from './staging';
 
-const arriving = (kind: TrashableKind) =>
-  sql`SELECT uuid FROM stagedRecords WHERE ${stagedFrom('slice', kind)}`;
+const arriving = (kind: TrashableKind) => sql`SELECT uuid FROM stagedRecords WHERE ${stagedAs(kind)}`;
 const arrivingPurged = (kind: TrashableKind) => sql`${arriving(kind)} AND record ->> 'purged'`;
 
 /** Holds for a record when `condition` holds for it or for one of its owners. */
@@ -38,8 +37,8 @@ export async function resendingWhatWasPurged(tx: Transaction, apply: () => Promi
   await resendLocalChanges(tx);
   const exposed = new Map<TrashableKind, number[]>();
   for (const kind of TRASHABLE_KINDS) {
-    const wasDoomed = atOrAbove(kind, (level) => sql`deleted OR uuid IN (${arrivingPurged(level)})`);
-    const ids = await idsWhere(tx, kind, sql`uuid IN (${arriving(kind)}) AND ${wasDoomed}`);
+    const wasInDeleted = atOrAbove(kind, (level) => sql`deleted OR uuid IN (${arrivingPurged(level)})`);
+    const ids = await idsWhere(tx, kind, sql`uuid IN (${arriving(kind)}) AND ${wasInDeleted}`);
     if (ids.length > 0) exposed.set(kind, ids);
   }
   await apply();

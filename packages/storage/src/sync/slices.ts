@@ -1,59 +1,155 @@
-// Cuts a pull into slices that each leave the database sound, so that the learner's taps get in between them.
-import { declarationOf, type KindDeclaration, ownerOf, RECORD_KINDS, type RecordKind } from '@aqb/domain';
+// Applies a pull in slices that each leave the database sound, so that the learner's taps get in between them.
+import {
+  declarationOf,
+  FORWARD_TARGETS,
+  type KindDeclaration,
+  ownerOf,
+  type PortableRecord,
+  RECORD_KINDS,
+  type RecordKind,
+} from '@aqb/domain';
 
+import type { Reader } from '../core/reader';
 import { inBatches, joinSql, listOf, type Sql, sql } from '../core/sql';
 import type { Transaction } from '../core/transaction';
-import { hasLocalRow, stagedFrom } from '../records/staging';
 import type { Database } from '../database/database';
+import { localIdOfValue } from '../records/local-ids';
+import { recordsAtOnce } from '../records/read';
+import { RecordWriter } from '../records/write';
+import { stagedAs, stageSingly } from './staging';
+import { readSyncState, saveSyncState } from './state';
 
 const SLICE_RECORDS = 500;
-
-const pulled = (...kinds: RecordKind[]) =>
-  sql`SELECT id FROM stagedRecords WHERE source = 'sync' AND kind IN ${listOf(kinds)}`;
-const pulledAgain = (kind: RecordKind) => sql`${pulled(kind)} AND ${hasLocalRow(kind)}`;
 
 const kindsPulled = (...places: KindDeclaration['pulled'][]) =>
   RECORD_KINDS.filter((kind) => places.includes(declarationOf(kind).pulled));
 
-export const FIRST_SLICE = joinSql(
-  [pulled(...kindsPulled('first')), ...kindsPulled('slicedIfNew').map(pulledAgain)],
-  ' UNION ALL ',
-);
+const stagedIds = (db: Reader, query: Sql) =>
+  db.json<number[]>(sql`SELECT json_group_array(id ORDER BY id) FROM (${query})`);
 
-const LATER_KINDS = kindsPulled('sliced', 'slicedIfNew', 'withOwner');
+const ofKinds = (...kinds: RecordKind[]) => sql`SELECT id FROM stagedRecords WHERE kind IN ${listOf(kinds)}`;
 
-/** Takes each slice that follows the first, and has `apply` deal with it. */
-export async function forLaterSlices(
-  database: Database,
-  apply: (tx: Transaction) => Promise<void>,
-): Promise<void> {
-  for (const kind of LATER_KINDS) {
-    const ids = await database.read((db) =>
-      db.json<number[]>(sql`SELECT json_group_array(id ORDER BY id) FROM (${pulled(kind)})`),
-    );
-    const slices = [...inBatches(ids, SLICE_RECORDS)];
-    await database.writeInPieces(slices, async (tx, slice) => {
-      await takeSlice(tx, sql`SELECT value FROM ${listOf(slice)}`);
-      await apply(tx);
-    });
+const knownHere = (kind: RecordKind) =>
+  sql`SELECT id FROM (SELECT id, uuid AS value FROM stagedRecords WHERE ${stagedAs(kind)}) WHERE ${localIdOfValue(kind)}`;
+
+/** A question takes along its content and the question that it was merged into, and a run its order. */
+async function withCompanions(tx: Transaction, chosen: number[]): Promise<number[]> {
+  const ids = new Set(chosen);
+  const inSlice = (kind: RecordKind) =>
+    sql`FROM stagedRecords WHERE id IN ${listOf([...ids])} AND +kind = ${kind}`;
+  async function take(kind: RecordKind, which: Sql): Promise<boolean> {
+    const { size } = ids;
+    for (const id of await stagedIds(
+      tx,
+      sql`SELECT id FROM stagedRecords WHERE ${stagedAs(kind)} AND ${which}`,
+    ))
+      ids.add(id);
+    return ids.size > size;
   }
-}
-
-/** A question takes along its content, and the question that it was merged into. */
-export async function takeSlice(tx: Transaction, ids: Sql): Promise<void> {
-  const take = (chosen: Sql) =>
-    tx.run(sql`UPDATE stagedRecords SET source = 'slice' WHERE id IN (${chosen})`);
-  const namedBy = (field: string, kind: RecordKind) => sql`
-    SELECT id FROM stagedRecords WHERE ${stagedFrom('sync', kind)} AND uuid IN (
-      SELECT record ->> ${field} FROM stagedRecords WHERE ${stagedFrom('slice', 'questions')})`;
-  for (let chosen = ids; (await take(chosen)) > 0;) chosen = namedBy('mergedIntoId', 'questions');
-  await take(namedBy('versionId', 'questionVersions'));
+  const namedBy = (field: string) => sql`uuid IN (SELECT record ->> ${field} ${inSlice('questions')})`;
+  while (await take('questions', namedBy('mergedIntoId')));
+  await take('questionVersions', namedBy('versionId'));
   for (const { kind, field, target } of kindsPulled('withOwner').flatMap((each) => ownerOf(each) ?? [])) {
-    await take(sql`${pulled(kind)} AND EXISTS (SELECT 1 FROM stagedRecords WHERE ${stagedFrom('slice', target)})
-      AND record ->> ${field} IN (SELECT uuid FROM stagedRecords WHERE ${stagedFrom('slice', target)})`);
+    if (await tx.first(sql`SELECT 1 ${inSlice(target)} LIMIT 1`))
+      await take(kind, sql`record ->> ${field} IN (SELECT uuid ${inSlice(target)})`);
   }
+  return [...ids];
 }
 
-/** What is left of a slice lacks a parent, and waits for a later pull. */
-export const returnOrphans = (tx: Transaction): Promise<number> =>
-  tx.run(sql`UPDATE stagedRecords SET source = 'sync' WHERE source = 'slice'`);
+async function finish(tx: Transaction, writer: RecordWriter): Promise<void> {
+  await writer.finish();
+  if (writer.refilled) await saveSyncState(tx, { refilled: true });
+}
+
+/** Records that lack a parent stay staged, and wait for a later pull. */
+async function applyRecords(tx: Transaction, chosen: number[]): Promise<void> {
+  const groups = await tx.json<Partial<Record<RecordKind, [id: number, uuid: string][]>>>(sql`
+    SELECT json_group_object(kind, json(items)) FROM (
+      SELECT kind, json_group_array(json_array(id, uuid) ORDER BY id) AS items
+      FROM stagedRecords WHERE id IN ${listOf(await withCompanions(tx, chosen))} GROUP BY +kind)`);
+  const writer = new RecordWriter(tx, 'sync');
+  for (const kind of FORWARD_TARGETS)
+    for (const batch of inBatches(groups[kind] ?? []))
+      await writer.ids.expect(
+        kind,
+        batch.map(([, uuid]) => uuid),
+      );
+  for (const kind of RECORD_KINDS) {
+    for (const batch of inBatches(groups[kind] ?? [], recordsAtOnce(kind))) {
+      const these = sql`FROM stagedRecords WHERE id IN ${listOf(batch.map(([id]) => id))}`;
+      const records = await tx.json<PortableRecord[]>(
+        sql`SELECT '[' || group_concat(record) || ']' ${these}`,
+      );
+      const { orphans } = await writer.write(kind, records);
+      await tx.run(sql`DELETE ${these} AND uuid NOT IN ${listOf(orphans.map(({ id }) => id))}`);
+    }
+  }
+  await finish(tx, writer);
+}
+
+async function applyPage(tx: Transaction, kind: RecordKind, pageId: number): Promise<void> {
+  const records = await tx.json<PortableRecord[]>(sql`SELECT records FROM stagedPages WHERE id = ${pageId}`);
+  await tx.run(sql`DELETE FROM stagedPages WHERE id = ${pageId}`);
+  const writer = new RecordWriter(tx, 'sync');
+  await stageSingly(tx, kind, (await writer.write(kind, records)).orphans);
+  await finish(tx, writer);
+}
+
+/** The attempts at one question lie in many pages, so its progress is worked out once, after the last. */
+async function applyAttemptPages(database: Database, pageIds: number[]): Promise<void> {
+  const firstNewId = await database.write(async (tx) => {
+    const uncountedFrom = (await readSyncState(tx)).uncountedFrom ?? (await tx.nextId('attempts'));
+    await saveSyncState(tx, { uncountedFrom });
+    return uncountedFrom;
+  });
+  await database.writeInPieces(pageIds, async (tx, pageId) => {
+    await applyPage(tx, 'attempts', pageId);
+    // Upkeep may have counted what there was, and must find the rest if this is cut off.
+    await saveSyncState(tx, { uncountedFrom: firstNewId });
+    for (const touched of tx.touched)
+      if (touched.kind === 'attempts') touched.ids = touched.ids.filter((id) => id < firstNewId);
+  });
+}
+
+/** Works out the progress that a pull put off, also when it was cut short. */
+export async function refreshAfterPull(database: Database): Promise<void> {
+  const { uncountedFrom } = await database.read(readSyncState);
+  if (uncountedFrom === undefined) return;
+  const lastId = sql`SELECT max(id) FROM attempts`;
+  const [oneOfEachQuestion, countedUpTo] = await database.read(
+    async (db) =>
+      [
+        await db.json<number[]>(sql`
+      SELECT json_group_array(id) FROM (SELECT min(id) AS id FROM attempts WHERE id >= ${uncountedFrom} GROUP BY questionId)`),
+        await db.count(lastId),
+      ] as const,
+  );
+  await database.writeInPieces(
+    [...inBatches(oneOfEachQuestion)],
+    async (tx, ids) => void tx.touched.push({ kind: 'attempts', ids }),
+  );
+  await database.write(async (tx) =>
+    saveSyncState(tx, {
+      uncountedFrom: (await tx.count(lastId)) > countedUpTo ? countedUpTo + 1 : undefined,
+    }),
+  );
+}
+
+/** What repairs and conflicts look at, as they would go wrong on a half. */
+export async function applyFirstSlice(tx: Transaction): Promise<void> {
+  const parts = [ofKinds(...kindsPulled('first')), ...kindsPulled('slicedIfNew').map(knownHere)];
+  await applyRecords(tx, await stagedIds(tx, joinSql(parts, ' UNION ALL ')));
+}
+
+export async function applyLaterSlices(database: Database): Promise<void> {
+  for (const kind of kindsPulled('sliced', 'slicedIfNew', 'withOwner')) {
+    const [ids, pageIds] = await database.read(async (db) => [
+      await stagedIds(db, ofKinds(kind)),
+      await stagedIds(db, sql`SELECT id FROM stagedPages WHERE ${stagedAs(kind)}`),
+    ]);
+    await database.writeInPieces([...inBatches(ids, SLICE_RECORDS)], applyRecords);
+    if (kind === 'attempts' && pageIds.length > 1) await applyAttemptPages(database, pageIds);
+    else await database.writeInPieces(pageIds, (tx, pageId) => applyPage(tx, kind, pageId));
+  }
+  await refreshAfterPull(database);
+}

@@ -1,4 +1,6 @@
 // What this device remembers of the account that it syncs with.
+import type { RecordKind } from '@aqb/domain';
+
 import type { Reader } from '../core/reader';
 import { sql } from '../core/sql';
 import type { Transaction } from '../core/transaction';
@@ -15,8 +17,17 @@ export interface SyncState {
   refilled?: boolean;
   /** The pages that the server holds for the push under way. */
   pageIds?: string[];
-  /** The server was asked to land them, and its answer is not known. */
-  landing?: boolean;
+  /** The server was asked to commit them, and its answer is not known. */
+  committing?: boolean;
+  /** The record format that the app had when it last pulled. */
+  format?: number;
+  /** The highest stamp that has been pushed or applied, and the highest that is staged. */
+  highestStamp?: number;
+  stagedStamp?: number;
+  /** Attempts from this id on have yet to be counted in their questions' progress. */
+  uncountedFrom?: number;
+  /** How many files stayed behind in the last round, for want of room on the server. */
+  filesLeft?: number;
   syncedAt?: number;
 }
 
@@ -37,28 +48,37 @@ export async function saveSyncState(tx: Transaction, changes: SyncState): Promis
 /** Its records stay marked, so they go out again. */
 export async function abandonPush(tx: Transaction): Promise<void> {
   await tx.run(sql`DELETE FROM syncSent`);
-  await saveSyncState(tx, { pageIds: undefined, landing: undefined });
+  await saveSyncState(tx, { pageIds: undefined, committing: undefined });
 }
 
 /** Makes this the account that the device's data belongs to. Another than before gets everything. */
 export async function syncWithAccount(tx: Transaction, accountId: string): Promise<void> {
   if ((await readSyncState(tx)).accountId === accountId) return;
   await abandonPush(tx);
-  await saveSyncState(tx, { accountId, cursor: undefined, stagedCursor: undefined, syncedAt: undefined });
+  await saveSyncState(tx, {
+    accountId,
+    cursor: undefined,
+    stagedCursor: undefined,
+    syncedAt: undefined,
+    filesLeft: undefined,
+  });
 }
+
+/** Why a record is not synced. `detail` is the server's own complaint, for whoever runs it. */
+export type SyncRefusal = { kind: RecordKind } & ({ code: 'tooLarge' } | { code: 'invalid'; detail: string });
 
 export interface SyncStatus {
   accountId: string | null;
   syncedAt: number | null;
   /** Records that the server turned down, and why it did the first. */
   refused: number;
-  refusal: string | null;
+  refusal: SyncRefusal | null;
+  filesLeft: number;
 }
 
 export async function readSyncStatus(db: Reader): Promise<SyncStatus> {
-  const { accountId = null, syncedAt = null } = await readSyncState(db);
-  const refusals = await db.first<Pick<SyncStatus, 'refused' | 'refusal'>>(
-    sql`SELECT count(*) AS refused, min(refusal) AS refusal FROM syncSent JOIN unsynced USING (kind, id) WHERE refusal IS NOT NULL`,
-  );
-  return { accountId, syncedAt, refused: 0, refusal: null, ...refusals };
+  const { accountId = null, syncedAt = null, filesLeft = 0 } = await readSyncState(db);
+  const [refused, refusal] = await db.json<[number, SyncRefusal | null]>(sql`
+    SELECT json_array(count(*), json(min(refusal))) FROM syncSent JOIN unsynced USING (kind, id) WHERE refusal IS NOT NULL`);
+  return { accountId, syncedAt, refused, refusal, filesLeft };
 }

@@ -1,15 +1,16 @@
 // What is in Trash.
-import { type Label, TRASHABLE_KINDS, type TrashableKind } from '@aqb/domain';
+import { type Label, type RecordKind, TRASHABLE_KINDS, type TrashableKind } from '@aqb/domain';
 
 import { readLabelled } from '../core/labels';
 import type { Reader } from '../core/reader';
 import { joinSql, raw, type Sql, sql } from '../core/sql';
 import { DAY } from '../core/time';
 import { ageInTrash, TRASH_TERM } from './ageing';
+import { PARTS_IN_TRASH } from './parts';
 
 export interface TrashEntry {
   id: number;
-  kind: TrashableKind;
+  kind: RecordKind;
   label: Label;
   deletedAt: number;
   daysLeft: number;
@@ -57,7 +58,7 @@ export function listTrash(db: Reader): Promise<TrashEntry[]> {
         WHEN banks.deleted AND banks.trashId IS NOT trash.id THEN banks.name END AS deletedPlace
     FROM (
       SELECT trashId, min(bankId) AS bankId, min(workspaceId) AS workspaceId, sum(questionCount) AS questionCount
-      FROM (${joinSql(held, ' UNION ALL ')}) GROUP BY trashId
+      FROM (${joinSql([...held, PARTS_IN_TRASH], ' UNION ALL ')}) GROUP BY trashId
     ) AS held
     JOIN trash ON trash.id = held.trashId
     LEFT JOIN banks ON banks.id = held.bankId

@@ -2,19 +2,28 @@
 import { TRASHABLE_KINDS } from '@aqb/domain';
 
 import { idsWhere } from '../core/ids';
+import { noteMilestone } from '../core/milestones';
 import { listOf, sql } from '../core/sql';
 import type { Transaction } from '../core/transaction';
 import { ageInTrash, timeServed, TRASH_TERM } from './ageing';
 import { IN_TRASH } from './contents';
+import { purgeParts } from './parts';
 import { purgeRecords } from './purge';
 
-export async function purgeTrashEntries(tx: Transaction, entryIds: readonly number[]): Promise<void> {
+async function purgeEntries(tx: Transaction, entryIds: readonly number[]): Promise<void> {
   if (entryIds.length === 0) return;
   for (const kind of TRASHABLE_KINDS) {
     const ids = await idsWhere(tx, kind, sql`${IN_TRASH} AND trashId IN ${listOf(entryIds)}`);
     await purgeRecords(tx, kind, ids);
   }
+  await purgeParts(tx, entryIds);
   await tx.run(sql`DELETE FROM trash WHERE id IN ${listOf(entryIds)}`);
+}
+
+/** "Delete for good". */
+export async function purgeTrashEntries(tx: Transaction, entryIds: readonly number[]): Promise<void> {
+  await purgeEntries(tx, entryIds);
+  await noteMilestone(tx, 'deletionForGood');
 }
 
 export async function purgeExpiredTrash(tx: Transaction): Promise<void> {
@@ -22,5 +31,5 @@ export async function purgeExpiredTrash(tx: Transaction): Promise<void> {
   const expired = await tx.column<number>(
     sql`SELECT id FROM trash WHERE ${ageInTrash(tx.now)} >= ${TRASH_TERM}`,
   );
-  await purgeTrashEntries(tx, expired);
+  await purgeEntries(tx, expired);
 }

@@ -6,6 +6,11 @@ import { type Sql, sql } from '../core/sql';
 import type { Transaction } from '../core/transaction';
 import { refreshProgress } from '../derived/progress';
 
+/** Drafts are keyed like `question:12`, perhaps with more after another colon. */
+const discardDraftsOf = (tx: Transaction, prefix: string, ids: Sql) =>
+  tx.run(sql`
+    DELETE FROM drafts WHERE key GLOB ${`${prefix}:[0-9]*`} AND CAST(substr(key, ${prefix.length + 2}) AS INTEGER) IN ${ids}`);
+
 export const FORGET_LOCAL_DATA: Partial<Record<TrashableKind, (tx: Transaction, ids: Sql) => Promise<void>>> =
   {
     async workspaces(tx, ids) {
@@ -16,7 +21,11 @@ export const FORGET_LOCAL_DATA: Partial<Record<TrashableKind, (tx: Transaction, 
       );
       await tx.run(sql`DELETE FROM importJobs WHERE ${inIt}`);
     },
+    async banks(tx, ids) {
+      await discardDraftsOf(tx, 'new-question', ids);
+    },
     async questions(tx, ids) {
+      for (const prefix of ['question', 'answer']) await discardDraftsOf(tx, prefix, ids);
       await tx.run(sql`DELETE FROM questionSearch WHERE questionId IN ${ids}`);
       await tx.run(sql`DELETE FROM importedVersions WHERE questionId IN ${ids}`);
       await tx.run(sql`DELETE FROM draftQuestions WHERE relation = 'gone' AND questionId IN ${ids}`);

@@ -112,7 +112,7 @@ describe('purging', () => {
     expect(JSON.stringify(await allRecords(database))).not.toContain('Private');
   });
 
-  it('leaves only shells of a workspace', async () => {
+  it('leaves only tombstones of a workspace', async () => {
     await write(storage.deleteWorkspace, workspaceId, 'My studies');
     await purgeLatest();
     const left = Object.values(await allRecords(database)).flat();

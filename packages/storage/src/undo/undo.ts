@@ -1,18 +1,19 @@
 // Reverses a change field by field, leaving alone whatever has changed since.
-import { isTrashable, type Label, type RecordKind, Refusal, TRASHABLE_KINDS } from '@aqb/domain';
+import { isLink, isTrashable, type Label, type RecordKind, Refusal, TRASHABLE_KINDS } from '@aqb/domain';
 
 import type { SqlValue } from '../core/host';
 import { readLabelled } from '../core/labels';
 import { listOf, raw, sql } from '../core/sql';
 import type { Step, Transaction } from '../core/transaction';
 import { openTrashEntry } from '../core/trash-entries';
+import { repairStructure } from '../library/repair';
 import { canMisplace, findConflicts, withLostVersions } from './conflicts';
 
 export interface UndoResult {
   label: Label;
   /** How many records of each kind were left as they are, because they changed, were purged or gained contents. */
   skipped: Partial<Record<RecordKind, number>>;
-  /** All of it was skipped. It stays on offer, for when the change in its way has been undone. */
+  /** Nothing changed. It stays on offer, for when the change in its way has been undone. */
   blocked?: true;
 }
 
@@ -35,7 +36,8 @@ async function reverse(
   const reversible = rows.flatMap(([id, ...values]) => {
     const holds = (offset: number) =>
       valuesById.get(id)?.every((value, index) => value === values[offset + index]);
-    if (holds(0)) return [];
+    // A link that is gone already may live on as another, after its tag was merged or its owner moved.
+    if (holds(0) && !isLink(kind)) return [];
     if (!holds(fields.length)) skipped.add(id);
     if (skipped.has(id)) return [];
     return { ...Object.fromEntries(fields.map((field, index) => [field, values[index] ?? null])), id };
@@ -98,7 +100,9 @@ export async function undoChange(tx: Transaction, changeId: number): Promise<Und
   await trashUncreated(tx, placed, label);
   const counts = [...skipped].filter(([, ids]) => ids.size > 0).map(([kind, ids]) => [kind, ids.size]);
   const result: UndoResult = { label, skipped: Object.fromEntries(counts) };
-  if (tx.steps.length === stepsBefore && counts.length > 0) return { ...result, blocked: true };
+  if (tx.steps.length === stepsBefore) return { ...result, blocked: true };
+  // A starter that comes back, or gets its name back, joins the other.
+  if (tx.steps.some(({ kind }) => kind === 'workspaces')) await repairStructure(tx);
   await tx.run(sql`UPDATE changes SET undone = 1 WHERE id = ${changeId}`);
   await tx.run(sql`DELETE FROM changeSteps WHERE changeId = ${changeId}`);
   return result;

@@ -1,4 +1,6 @@
 // Removes media files that nothing needs any more.
+import type { MediaId } from '@aqb/domain';
+
 import { listBackups } from '../backup/catalogue';
 import { mediaKeptAside } from '../backup/set-aside';
 import { patientReader } from '../database/jobs';
@@ -20,6 +22,17 @@ export async function holdingMedia<Value>(database: Database, work: () => Promis
     add(-1);
   }
 }
+
+const pins = new WeakMap<Database, Set<ReadonlySet<MediaId>>>();
+
+/** Spares the files that `ids` holds at the time, until the result is called. It is for an undo list in memory. */
+export function pinMedia(database: Database, ids: ReadonlySet<MediaId>): () => void {
+  pins.set(database, (pins.get(database) ?? new Set()).add(ids));
+  return () => void pins.get(database)?.delete(ids);
+}
+
+const isPinned = (database: Database, id: MediaId) =>
+  [...(pins.get(database) ?? [])].some((ids) => ids.has(id));
 
 async function unusedAmong(db: Reader, files: MediaFile[], grace: number): Promise<MediaFile[]> {
   if (files.length === 0) return [];
@@ -44,9 +57,11 @@ export async function removeUnusedMedia(database: Database, grace: number): Prom
   if (suspects.length === 0) return [];
   return database.write(async (tx) => {
     if (holds.get(database)) return [];
-    const unused = await unusedAmong(tx, suspects, grace);
+    const unused = (await unusedAmong(tx, suspects, grace)).filter(({ id }) => !isPinned(database, id));
     for (const { name } of unused) await host.files.remove(`${MEDIA_FOLDER}/${name}`);
-    await tx.run(sql`DELETE FROM media WHERE id IN ${listOf(unused.map(({ id }) => id))}`);
+    const ids = listOf(unused.map(({ id }) => id));
+    await tx.run(sql`DELETE FROM media WHERE id IN ${ids}`);
+    await tx.run(sql`DELETE FROM mediaCopies WHERE id IN ${ids}`);
     return unused;
   });
 }

@@ -7,7 +7,8 @@ import { lastTimeOf, noteMilestone } from '../core/milestones';
 import { DAY } from '../core/time';
 import { removeUnusedMedia } from './unused-media';
 import { removeUnusedImportFiles } from '../imports/kept-files';
-import { clearStaged } from '../records/staging';
+import { verifyNewMedia } from '../media/copies';
+import { refreshAfterPull } from '../sync/slices';
 import type { Database } from '../database/database';
 import { purgeExpiredTrash } from '../trash/emptying';
 
@@ -18,9 +19,8 @@ const HANDOVER_MS = 60 * 60 * 1000;
 const foldLog = (database: Database) =>
   database.exclusive((connection) => connection.exec('PRAGMA wal_checkpoint'));
 
-/** Run it as a job. Drops what an interrupted restore had staged, and gives empty pages back to the device. */
+/** Run it as a job. Gives empty pages back to the device. */
 export async function shrinkDatabase(database: Database): Promise<void> {
-  await database.write((tx) => clearStaged(tx, 'archive'));
   await database.exclusive((connection) => connection.exec('PRAGMA incremental_vacuum'));
   await foldLog(database);
 }
@@ -39,7 +39,7 @@ export async function runUpkeep(database: Database): Promise<void> {
   await asJob(database, () => discardExports(database.host, HANDOVER_MS));
   const failures: unknown[] = [];
   // A step that found no room must not stop those that make room. Damage stops everything.
-  for (const step of [foldLog, backUpIfDue])
+  for (const step of [verifyNewMedia, refreshAfterPull, foldLog, backUpIfDue])
     await step(database).catch((error: unknown) => failures.push(error));
   if (!failures.some(isDamage)) {
     await database.write(purgeExpiredTrash);

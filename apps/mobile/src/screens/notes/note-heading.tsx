@@ -1,5 +1,5 @@
 // The top of a note: its title, its tags and the questions that it is linked to.
-import { LIMITS, summarizeRichText } from '@aqb/domain';
+import { LIMITS, summarizeRichText, tagProblemIn } from '@aqb/domain';
 import { findQuestions, linkNote, listNoteLinks, tagNote, type ListedQuestion } from '@aqb/storage';
 import { useRef, useState } from 'react';
 import { TextInput } from 'react-native';
@@ -11,6 +11,7 @@ import { useLiveQuery } from '../../hooks/use-live-query';
 import { useTags } from '../../hooks/use-tags';
 import { runChange } from '../../workflows/actions';
 import type { OpenNote } from '../../stores/notes/open-note';
+import { showToast } from '../../stores/toasts';
 import { textStyles, themedStyles, TOUCH_TARGET, usePalette } from '../../theme';
 import { LinkedQuestion } from './linked-question';
 import type { NoteViewProps } from './note-frame';
@@ -107,6 +108,8 @@ function NoteTagsSheet({
   // One change on closing, so that its Undo takes back all that was done in the sheet.
   const close = () => {
     const chosen = field.current?.finish() ?? names;
+    const problem = tagProblemIn(chosen);
+    if (problem) return showToast(problem);
     onClose();
     if (chosen.join('\n') === initial.join('\n')) return;
     void runChange({ code: 'noteTagged' }, async (tx) => tagNote(tx, await note.idIn(tx), chosen));

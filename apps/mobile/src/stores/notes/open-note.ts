@@ -1,6 +1,7 @@
 // A note that is open: it shows each change at once, saves it behind, and follows changes made elsewhere.
 import {
   applyPaperEdits,
+  type MediaId,
   sameNoteText,
   type NoteKind,
   type NoteText,
@@ -13,6 +14,7 @@ import {
   editPaper,
   ensureNote,
   findNote,
+  pinMedia,
   readNote,
   readPaperPage,
   saveNoteText,
@@ -71,6 +73,9 @@ export class OpenNote {
   /** Writes that `saveAlso` was given, and that have yet to succeed. */
   private readonly waitingWrites: (() => Promise<void>)[] = [];
   private readonly ownWrites = new WeakSet<ReadonlySet<string>>();
+  /** Images and clips that were taken off the page, and that Undo can still bring back. */
+  private readonly removedMedia = new Set<MediaId>();
+  private unpin: (() => void) | undefined;
   private unsubscribe: (() => void) | undefined;
   private holders = 0;
   private saving: Promise<void> | undefined;
@@ -106,6 +111,7 @@ export class OpenNote {
         if (!NOTE_TABLES.some((table) => tables.has(table))) return;
         void this.read({ page: tables.has('noteElements') && !this.ownWrites.has(tables) });
       });
+      this.unpin = pinMedia(this.database, this.removedMedia);
       void this.read();
     }
     return () => {
@@ -122,6 +128,7 @@ export class OpenNote {
 
   editPage(edits: readonly PaperEdit[]): void {
     for (const edit of edits) {
+      if (edit.before && 'mediaId' in edit.before) this.removedMedia.add(edit.before.mediaId);
       this.waitingEdits.set(edit.uuid, { ...(this.waitingEdits.get(edit.uuid) ?? edit), after: edit.after });
     }
     this.state.setState(({ elements }) => ({ elements: applyPaperEdits(elements, edits), unsaved: true }));
@@ -237,6 +244,7 @@ export class OpenNote {
     if (this.holders > 0 || this.saving || unsaved || !this.unsubscribe) return;
     this.unsubscribe();
     this.unsubscribe = undefined;
+    this.unpin?.();
     openNotes.delete(address.uuid);
     if (stored && (this.isNew || startedFrom.has(address.uuid)))
       this.discardIfBlank(address).catch(showError);

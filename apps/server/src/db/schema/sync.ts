@@ -15,7 +15,7 @@ export const syncRecords = pgTable(
     kind: text().$type<RecordKind>().notNull(),
     seq: sequenceNumber(),
     ownerId: text(),
-    /** For an attempt, the version that it answered, which outlives its question. */
+    /** For an attempt, the versions that it names, with spaces between. They outlive their question. */
     answeredId: text(),
     deleted: boolean().notNull(),
     /** Its content is gone, because it or an owner of it is deleted. */
@@ -34,14 +34,21 @@ export const syncRecords = pgTable(
   ],
 );
 
-/** Every push that landed. A cursor names one, so a database with another history does not know it. */
+/** Every committed push. A cursor names one, so a database with another history does not know it. */
 export const syncPushes = pgTable(
   'sync_pushes',
-  { userId: owner(), id: uuid().notNull(), afterSeq: sequenceNumber(), lastSeq: sequenceNumber() },
+  {
+    userId: owner(),
+    id: uuid().notNull(),
+    afterSeq: sequenceNumber(),
+    lastSeq: sequenceNumber(),
+    /** The newest record format in the account, which a device must know to sync with it. It never falls. */
+    format: integer().notNull().default(1),
+  },
   (table) => [primaryKey({ columns: [table.id, table.userId] }), index().on(table.userId, table.lastSeq)],
 );
 
-/** Pages of pushes that have yet to land. */
+/** Pages of a push, until their records have moved into `sync_records`. */
 export const syncPages = pgTable(
   'sync_pages',
   {
@@ -49,7 +56,16 @@ export const syncPages = pgTable(
     id: uuid().notNull(),
     bytes: integer().notNull(),
     createdAt: createdAt(),
+    /** One record a line, as `lineOf` writes it. Empty once they have moved. */
     rows: text().notNull(),
+    /** Null for a page that release 1.1 held in another form, and that has to be sent again. */
+    records: integer(),
+    /** The ids of its records, one a line. */
+    ids: text().notNull().default(''),
+    /** The same of the records that may be deleted, or inside something deleted. */
+    purgeFrom: text().notNull().default(''),
+    /** Set by the commit: the sequence number that its records follow. */
+    afterSeq: bigint({ mode: 'number' }),
   },
   (table) => [primaryKey({ columns: [table.userId, table.id] })],
 );

@@ -1,16 +1,18 @@
-// Cursors: points in the line of pushes that an account has landed.
+// Cursors: points in the line of an account's committed pushes.
+import { OUTDATED_MESSAGES } from '@aqb/domain';
 import { and, desc, eq } from 'drizzle-orm';
 import { z } from 'zod';
 
 import type { Db } from '../../db/database';
 import { syncPushes } from '../../db/schema/sync';
+import { ApiFailure } from '../../failure';
 
 export type Push = typeof syncPushes.$inferSelect;
 
 export const cursorAt = (push: Push, seq = push.lastSeq): string => `${push.id}.${seq}`;
 
 /** Before its first push, an account's history is named after the account. */
-const origin = (userId: string): Push => ({ userId, id: userId, afterSeq: 0, lastSeq: 0 });
+const origin = (userId: string): Push => ({ userId, id: userId, afterSeq: 0, lastSeq: 0, format: 1 });
 
 export async function findPush(db: Db, userId: string, id: string): Promise<Push | undefined> {
   const [push] = await db
@@ -28,6 +30,11 @@ export async function latestPush(db: Db, userId: string): Promise<Push> {
     .orderBy(desc(syncPushes.lastSeq))
     .limit(1);
   return push ?? origin(userId);
+}
+
+/** A device that knows only an older format would drop, and later erase, what it does not know. */
+export function requireFormatOf(latest: Push, format: number): void {
+  if (format < latest.format) throw new ApiFailure('conflict', OUTDATED_MESSAGES.app);
 }
 
 const cursorParts = z.tuple([z.guid(), z.coerce.number<string>().int().nonnegative()]);

@@ -1,10 +1,12 @@
 // One page of what an account's devices have pushed since a cursor.
-import { type PortableRecord, type RecordKind, tombstoneOf, SYNC_LIMITS } from '@aqb/domain';
+import { type PortableRecord, RECORD_FORMAT, type RecordKind, tombstoneOf, SYNC_LIMITS } from '@aqb/domain';
 import { between, gt, sql } from 'drizzle-orm';
 
 import type { Db } from '../../db/database';
 import { syncRecords } from '../../db/schema/sync';
-import { cursorAt, latestPush, seqOfCursor } from './history';
+import type { Backend } from '../backend';
+import { cursorAt, latestPush, requireFormatOf, seqOfCursor } from './history';
+import { finishCommitted, hasCommittedPages } from './pages';
 import { ofAccount, RECORD_BYTES } from './records';
 
 /** Pages are ranges of numbers, so that each costs the same however many records follow it. */
@@ -42,22 +44,39 @@ async function entriesBetween(db: Db, userId: string, first: number, last: numbe
   });
 }
 
+/** Undefined while a committed push has yet to be finished. */
+async function readPage(tx: Db, userId: string, format: number, since?: string): Promise<string | undefined> {
+  const latest = await latestPush(tx, userId);
+  requireFormatOf(latest, format);
+  if (await hasCommittedPages(tx, userId)) return undefined;
+  const known = await seqOfCursor(tx, userId, since);
+  const after = known ?? 0;
+  const last = Math.min(await endOfPage(tx, userId, after), latest.lastSeq);
+  const entries = await entriesBetween(tx, userId, after + 1, last);
+  const page = {
+    format: RECORD_FORMAT,
+    now: Date.now(),
+    reset: known === undefined,
+    cursor: cursorAt(latest, last),
+    more: last < latest.lastSeq,
+  };
+  return `{"entries":[${entries.join()}],${JSON.stringify(page).slice(1)}`;
+}
+
 /** A `PullReply` as JSON, so that records pass through without being parsed. */
-export const pullPage = (db: Db, userId: string, since?: string): Promise<string> =>
-  db.transaction(
-    async (tx) => {
-      const latest = await latestPush(tx, userId);
-      const known = await seqOfCursor(tx, userId, since);
-      const after = known ?? 0;
-      const last = Math.min(await endOfPage(tx, userId, after), latest.lastSeq);
-      const entries = await entriesBetween(tx, userId, after + 1, last);
-      const page = {
-        reset: known === undefined,
-        cursor: cursorAt(latest, last),
-        more: last < latest.lastSeq,
-      };
-      return `{"entries":[${entries.join()}],${JSON.stringify(page).slice(1)}`;
-    },
-    // The cursor and the rows must come from one moment, whatever lands meanwhile.
-    { isolationLevel: 'repeatable read', accessMode: 'read only' },
-  );
+export async function pullPage(
+  backend: Backend,
+  userId: string,
+  format: number,
+  since?: string,
+): Promise<string> {
+  for (;;) {
+    // The cursor and the rows must come from one moment, whatever is committed meanwhile.
+    const page = await backend.db.transaction((tx) => readPage(tx, userId, format, since), {
+      isolationLevel: 'repeatable read',
+      accessMode: 'read only',
+    });
+    if (page) return page;
+    await finishCommitted(backend, userId);
+  }
+}

@@ -7,7 +7,7 @@ import {
   type RecordKind,
   tombstoneOf,
 } from '@aqb/domain';
-import { eq } from 'drizzle-orm';
+import { eq, sql } from 'drizzle-orm';
 
 import type { Db } from '../../db/database';
 import { syncRecords } from '../../db/schema/sync';
@@ -17,19 +17,28 @@ type IdsByKind = Map<RecordKind, string[]>;
 
 const { id, kind, ownerId, answeredId, deleted, purged, record } = syncRecords;
 
-/** The deleted records among these and their owners. */
-async function deletedAtOrAbove(tx: Db, userId: string, start: string[]): Promise<IdsByKind> {
+/** The deleted records among these and their owners, apart from those in `seen`, to which it adds. */
+async function deletedAtOrAbove(
+  tx: Db,
+  userId: string,
+  start: string[],
+  seen: Set<string>,
+): Promise<IdsByKind> {
   const found: IdsByKind = new Map(RECORD_KINDS.map((each) => [each, []]));
-  const seen = new Set(start);
-  for (let level = start; level.length > 0;) {
-    const rows = await tx
-      .select({ id, kind, ownerId, deleted })
+  const unseen = (ids: string[]) => ids.filter((each) => !seen.has(each) && seen.add(each));
+  for (let level = unseen(start); level.length > 0;) {
+    // Fetching costs by the row, so it all comes as one.
+    const [summary] = await tx
+      .select({
+        deleted: sql<
+          [RecordKind, string][] | null
+        >`json_agg(json_build_array(${kind}, ${id})) filter (where ${deleted})`,
+        ownerIds: sql<string[] | null>`json_agg(distinct ${ownerId}) filter (where ${ownerId} is not null)`,
+      })
       .from(syncRecords)
       .where(keyedBy(userId, id, level));
-    for (const row of rows) if (row.deleted) found.get(row.kind)?.push(row.id);
-    level = rows.flatMap((row) =>
-      row.ownerId && !seen.has(row.ownerId) && seen.add(row.ownerId) ? row.ownerId : [],
-    );
+    for (const [each, deletedId] of summary?.deleted ?? []) found.get(each)?.push(deletedId);
+    level = unseen(summary?.ownerIds ?? []);
   }
   return found;
 }
@@ -51,7 +60,7 @@ async function withOwned(
       .from(syncRecords)
       .where(keyedBy(userId, ownerId, ownerIds, eq(kind, each)));
     if (each === 'attempts' && sparesAttempts) {
-      const answered = new Set(rows.map((row) => row.answeredId));
+      const answered = new Set(rows.flatMap((row) => row.answeredId?.split(' ') ?? []));
       doomed.set(
         'questionVersions',
         (doomed.get('questionVersions') ?? []).filter((version) => !answered.has(version)),
@@ -61,7 +70,7 @@ async function withOwned(
   return doomed;
 }
 
-async function empty(tx: Db, userId: string, doomed: IdsByKind, freed: Freed): Promise<void> {
+async function removeContent(tx: Db, userId: string, doomed: IdsByKind, freed: Freed): Promise<void> {
   for (const [each, ids] of doomed) {
     if (ids.length === 0) continue;
     const these = keyedBy(userId, id, ids, eq(purged, false));
@@ -85,10 +94,16 @@ async function empty(tx: Db, userId: string, doomed: IdsByKind, freed: Freed): P
 }
 
 /** Purges below whatever is deleted at or above `ids`. Attempts outlive their question and bank, but not their workspace. */
-export async function purgeDeleted(tx: Db, userId: string, ids: string[], freed: Freed): Promise<void> {
-  const roots = await deletedAtOrAbove(tx, userId, ids);
+export async function purgeDeleted(
+  tx: Db,
+  userId: string,
+  ids: string[],
+  freed: Freed,
+  seen: Set<string>,
+): Promise<void> {
+  const roots = await deletedAtOrAbove(tx, userId, ids, seen);
   const workspaces: IdsByKind = new Map([['workspaces', roots.get('workspaces') ?? []]]);
   roots.delete('workspaces');
-  await empty(tx, userId, await withOwned(tx, userId, workspaces, false), freed);
-  await empty(tx, userId, await withOwned(tx, userId, roots, true), freed);
+  await removeContent(tx, userId, await withOwned(tx, userId, workspaces, false), freed);
+  await removeContent(tx, userId, await withOwned(tx, userId, roots, true), freed);
 }

@@ -186,12 +186,12 @@ it('keeps an edit that the device which restores a note never saw', async () => 
 
 it('makes no copy when only the answer to a push was lost', async () => {
   await writeNote(one, 'second');
-  const losesLanding = async (request) => {
+  const losesAnswer = async (request) => {
     const reply = await request();
     if (reply.outcome === 'landed') throw new Error('Offline');
     return reply;
   };
-  await expect(one.sync({ network: losesLanding })).rejects.toThrow('Offline');
+  await expect(one.sync({ network: losesAnswer })).rejects.toThrow('Offline');
   await two.sync();
   await writeNote(two, 'third');
   await two.sync();
@@ -367,7 +367,7 @@ it('reports a refused record and syncs the rest', async () => {
   expect(stemsOf(await visibleState(two.database))).toEqual(['Q', 'R']);
   expect(await one.database.read(storage.readSyncStatus)).toMatchObject({
     refused: 1,
-    refusal: expect.stringContaining('notes.kind'),
+    refusal: { kind: 'notes', code: 'invalid', detail: expect.stringContaining('notes.kind') },
   });
   await write(one, (tx) => tx.update('notes', raw('TRUE'), { kind: 'rich' }));
   await one.sync();

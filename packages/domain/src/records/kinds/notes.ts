@@ -10,6 +10,7 @@ export const NOTE_RECORDS = {
     noun: 'note',
     owner: 'workspaceId',
     trashable: true,
+    large: true,
     pulled: 'first',
     fields: {
       workspaceId: { ...reference('workspaces'), stamp: 'placedAt' },
@@ -23,6 +24,7 @@ export const NOTE_RECORDS = {
     noun: 'note version',
     owner: 'noteId',
     history: true,
+    large: true,
     pulled: 'first',
     fields: { noteId: reference('notes'), title: text(LIMITS.noteTitle), body: document },
   },

@@ -1,6 +1,6 @@
 // Me → Sync: the switch, how the last round went, and "Sync now".
-import { counted } from '@aqb/domain';
-import { readSyncStatus } from '@aqb/storage';
+import { counted, declarationOf } from '@aqb/domain';
+import { readSyncStatus, type SyncRefusal } from '@aqb/storage';
 
 import { Banner, Button, ListRow, RowGroup, Screen, ScrollBody, SwitchRow } from '../../../components/kit';
 import { SignInPrompt } from '../../../components/account/sign-in-prompt';
@@ -20,6 +20,11 @@ export function useSyncLabel(): string {
   if (!on || !signedIn) return 'Off';
   return !online ? 'Offline' : running ? 'Syncing…' : failure ? 'Failed' : 'On';
 }
+
+const describeRefusal = (refusal: SyncRefusal) =>
+  refusal.code === 'tooLarge'
+    ? `One ${declarationOf(refusal.kind).noun} is too large to sync. It stays on this device.`
+    : `One ${declarationOf(refusal.kind).noun} is not valid (${refusal.detail}). It stays on this device.`;
 
 export function SyncPage() {
   const account = useAccount((state) => state.account);
@@ -67,7 +72,14 @@ function SyncControls({ accountId }: { accountId: string }) {
         <Banner
           tone="partial"
           title={`The server turned down ${counted(status.refused, 'record')}`}
-          message={status.refusal}
+          message={describeRefusal(status.refusal)}
+        />
+      )}
+      {on && !!status?.filesLeft && (
+        <Banner
+          tone="partial"
+          title={`No room on the server for ${counted(status.filesLeft, 'file')}`}
+          message="Everything else is synced. These images or clips follow once you delete something."
         />
       )}
       {on && (

@@ -5,7 +5,6 @@ import {
   deleteBackup,
   listBackups,
   restoreBackup,
-  type RestoreMode,
   type Database,
 } from '@aqb/storage';
 import { useState } from 'react';
@@ -26,7 +25,8 @@ import { showToast } from '../../../stores/toasts';
 import { RestoreSheet } from './restore-sheet';
 import { useDiskSurvey } from './use-disk-survey';
 import { useJob } from './use-job';
-import { describeTotals, describeRestore, momentLabel, sizeLabel } from './wording';
+import { useRestore } from './use-restore';
+import { describeTotals, momentLabel, sizeLabel } from './wording';
 
 const REASONS: Record<Backup['reason'], string> = {
   daily: 'Automatic',
@@ -36,12 +36,13 @@ const REASONS: Record<Backup['reason'], string> = {
 };
 
 const SCHEDULE =
-  'A backup is made on each day that something changes. Five daily and four weekly ones are kept, with the images and clips that they need.';
+  'A backup is made on each day that something changes. Five daily and four weekly ones are kept, and for 30 days any that alone holds removed work. Those that you make stay until you delete them.';
 
 const surveyBackups = (database: Database) => listBackups(database.host);
 
 export function BackupsScreen() {
   const job = useJob();
+  const restoring = useRestore(job.run);
   const action = useAction();
   const [chosen, setChosen] = useState<Backup>();
   const { data: backups, error, reload } = useDiskSurvey(surveyBackups, job.busy);
@@ -49,16 +50,6 @@ export function BackupsScreen() {
   async function backUp() {
     if (await action.run(backUpNow)) showToast('Backed up');
     reload();
-  }
-
-  async function restore(backup: Backup, mode: RestoreMode) {
-    setChosen(undefined);
-    const restored = await job.run({
-      title: 'Restoring',
-      failureTitle: 'Not restored',
-      work: (database, onProgress) => restoreBackup(database, backup, mode, onProgress),
-    });
-    if (restored) showToast(describeRestore(restored));
   }
 
   async function remove(backup: Backup) {
@@ -86,13 +77,14 @@ export function BackupsScreen() {
         <Empty icon="backup" title="No backups yet" message={SCHEDULE} />
       ) : (
         <ScrollBody>
+          {restoring.banner}
           <RowGroup footnote={SCHEDULE}>
             {backups.map((backup) => (
               <ListRow
                 key={backup.number}
                 icon="backup"
                 title={momentLabel(backup.createdAt)}
-                subtitle={`${REASONS[backup.reason]} · ${describeTotals(backup.holdings)} · ${sizeLabel(backup.bytes)}`}
+                subtitle={`${REASONS[backup.reason]} · ${describeTotals(backup.totals)} · ${sizeLabel(backup.bytes)}`}
                 onPress={() => setChosen(backup)}
               />
             ))}
@@ -103,14 +95,20 @@ export function BackupsScreen() {
         <RestoreSheet
           title="Backup"
           subtitle={momentLabel(chosen.createdAt)}
-          holdings={chosen.holdings}
+          totals={chosen.totals}
           extent="everything"
-          onRestore={(mode) => restore(chosen, mode)}
+          onRestore={(mode) => {
+            setChosen(undefined);
+            void restoring.start(mode, 'everything', (database, ...rest) =>
+              restoreBackup(database, chosen, ...rest),
+            );
+          }}
           onClose={() => setChosen(undefined)}
         >
           <Button label="Delete this backup" variant="plain" destructive onPress={() => remove(chosen)} />
         </RestoreSheet>
       )}
+      {restoring.sheet}
       {job.sheet}
     </Screen>
   );

@@ -7,7 +7,7 @@ import { Button, Card, Column, ListRow, Row, RowGroup, Sheet, Text } from '../..
 interface RestoreSheetProps {
   title: string;
   subtitle: string;
-  holdings: Totals;
+  totals: Totals;
   /** What "Replace" would replace, such as "everything" or "this bank". */
   extent: string;
   onRestore: (mode: RestoreMode) => void;
@@ -18,21 +18,17 @@ interface RestoreSheetProps {
 export function RestoreSheet({
   title,
   subtitle,
-  holdings,
+  totals,
   extent,
   onRestore,
   onClose,
   children,
 }: RestoreSheetProps) {
   const [mode, setMode] = useState<RestoreMode>('merge');
-  const { banks, questions, attempts, notes } = holdings;
+  const { banks, questions, attempts, notes } = totals;
   const replaces = mode === 'replace';
   const footer = (
-    <Button
-      label={replaces ? `Replace ${extent}` : 'Restore'}
-      destructive={replaces}
-      onPress={() => onRestore(mode)}
-    />
+    <Button label={replaces ? 'See what it removes' : 'Restore'} onPress={() => onRestore(mode)} />
   );
   return (
     <Sheet title={title} subtitle={subtitle} onClose={onClose} footer={footer}>
@@ -59,7 +55,7 @@ export function RestoreSheet({
         <ListRow
           icon="history"
           title="Replace"
-          subtitle={`Puts ${extent} back as it was. Newer questions and notes go to Trash, and newer attempts are removed.`}
+          subtitle={`Puts ${extent} back as it was. Newer work goes to Trash.`}
           checked={replaces}
           onPress={() => setMode('replace')}
         />

@@ -11,12 +11,12 @@ import {
 import { useState } from 'react';
 
 import { Banner, dayLabel, FailedPart, ListRow, RowGroup, Screen, ScrollBody } from '../../../components/kit';
+import { KeepDataSheet } from '../../../components/keep-data-banner';
 import { shareLargeFile } from '../../../device/large-files';
 import { useAppNavigation } from '../../../hooks/use-app-navigation';
 import { useLiveQuery } from '../../../hooks/use-live-query';
 import { runAction } from '../../../workflows/actions';
-import { describeError, showToast } from '../../../stores/toasts';
-import { askForLastingStorage } from '../../../workflows/upkeep';
+import { describeError } from '../../../stores/toasts';
 import { useUpkeepOutcome } from '../../../stores/upkeep';
 import { ExportDataSheet } from './export-data-sheet';
 import { SpaceCard } from './space-card';
@@ -38,11 +38,6 @@ const surveyDisk = async (database: Database) => ({
   setAside: await listSetAside(database.host),
 });
 
-async function askBrowserAgain() {
-  if (await askForLastingStorage()) return;
-  showToast('The browser still says no. Installing or bookmarking the app often changes its mind.');
-}
-
 const saveCopyOf = ({ path, name }: SetAsideFile) =>
   runAction(() => shareLargeFile({ path, name, mimeType: 'application/octet-stream' }));
 
@@ -51,6 +46,7 @@ export function StoragePage() {
   const job = useJob();
   const restore = useArchiveRestore(job.run);
   const check = useDataCheck(job.run);
+  const [keeping, setKeeping] = useState(false);
   const [exporting, setExporting] = useState(false);
   const { data: disk, error: diskError, reload } = useDiskSurvey(surveyDisk, job.busy);
   const { data: exportStatus } = useLiveQuery(readExportStatus, []);
@@ -60,6 +56,7 @@ export function StoragePage() {
   return (
     <Screen title="Storage">
       <ScrollBody>
+        {restore.banner}
         {failure !== undefined && (
           <Banner
             tone="wrong"
@@ -80,8 +77,8 @@ export function StoragePage() {
         {mayBeCleared && (
           <Banner
             tone="neutral"
-            message="This browser has not promised to keep your data, and may clear it when space runs low."
-            action={{ label: 'Ask again', onPress: askBrowserAgain }}
+            message="This browser has not promised to keep your data, and may clear it when space runs low or, in Safari, after a week without a visit."
+            action={{ label: 'Keep it safe', onPress: () => setKeeping(true) }}
           />
         )}
         <SpaceCard used={disk?.used} />
@@ -139,6 +136,7 @@ export function StoragePage() {
         )}
       </ScrollBody>
       {exporting && <ExportDataSheet run={job.run} onClose={() => setExporting(false)} />}
+      {keeping && <KeepDataSheet onExport={() => setExporting(true)} onClose={() => setKeeping(false)} />}
       {restore.sheet}
       {check.sheet}
       {job.sheet}

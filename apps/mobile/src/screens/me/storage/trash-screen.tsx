@@ -1,5 +1,5 @@
 // Trash: what was deleted, how long it has left, and the way back.
-import { counted, describeLabel, LIMITS, type TrashableKind } from '@aqb/domain';
+import { counted, LIMITS } from '@aqb/domain';
 import { listTrash, purgeTrashEntries, reclaimSpace, restoreFromTrash, type TrashEntry } from '@aqb/storage';
 import { StyleSheet } from 'react-native';
 
@@ -12,7 +12,6 @@ import {
   Empty,
   Icon,
   IconButton,
-  type IconName,
   PagedList,
   Row,
   Screen,
@@ -24,24 +23,9 @@ import { runAction } from '../../../workflows/actions';
 import { askToConfirm } from '../../../stores/dialogs';
 import { showToast } from '../../../stores/toasts';
 import { READING_WIDTH } from '../../../theme';
-
-const KINDS: Record<TrashableKind, { noun: string; icon: IconName }> = {
-  workspaces: { noun: 'Workspace', icon: 'workspace' },
-  banks: { noun: 'Bank', icon: 'library' },
-  folders: { noun: 'Folder', icon: 'folder' },
-  questions: { noun: 'Questions', icon: 'list' },
-  notes: { noun: 'Note', icon: 'note' },
-};
+import { describeEntry, iconOf, titleOf } from './trash-wording';
 
 const LAST_DAYS = 3;
-
-const titleOf = ({ label, kind }: TrashEntry) => describeLabel(label) || KINDS[kind].noun;
-
-function describe({ kind, questionCount, place }: TrashEntry): string {
-  const noun = kind !== 'questions' && KINDS[kind].noun;
-  const questions = questionCount > 0 && counted(questionCount, 'question');
-  return [noun, questions, place && `in ${place}`].filter(Boolean).join(' · ');
-}
 
 async function restore(entry: TrashEntry) {
   const { deletedPlace } = entry;
@@ -71,6 +55,7 @@ async function deleteForGood(entries: readonly TrashEntry[], title: string) {
 
 function EntryCard({ entry }: { entry: TrashEntry }) {
   const title = titleOf(entry);
+  const description = describeEntry(entry);
   // The largest text needs the room that the icons take.
   const large = useTextScale().scale > 2;
   const remove = () => deleteForGood([entry], `Delete “${title}” for good?`);
@@ -89,12 +74,12 @@ function EntryCard({ entry }: { entry: TrashEntry }) {
   return (
     <Card accessory={controls}>
       <Row gap="md" align="flex-start">
-        {!large && <Icon name={KINDS[entry.kind].icon} color="secondary" />}
+        {!large && <Icon name={iconOf(entry)} color="secondary" />}
         <Column grow gap="xs" align="flex-start">
           <Text variant="title" numberOfLines={2}>
             {title}
           </Text>
-          <Text variant="secondary">{describe(entry)}</Text>
+          {!!description && <Text variant="secondary">{description}</Text>}
           <Badge
             label={entry.daysLeft > 0 ? `${counted(entry.daysLeft, 'day')} left` : 'Goes today'}
             tone={entry.daysLeft <= LAST_DAYS ? 'partial' : 'neutral'}

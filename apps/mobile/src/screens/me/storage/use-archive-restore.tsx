@@ -5,15 +5,16 @@ import { useState } from 'react';
 import { pickDocument } from '../../../device/documents';
 import { openPicked } from '../../../device/large-files';
 import { runAction } from '../../../workflows/actions';
-import { showToast } from '../../../stores/toasts';
 import { RestoreSheet } from './restore-sheet';
 import type { RunJob } from './use-job';
-import { describeRestore, momentLabel } from './wording';
+import { useRestore } from './use-restore';
+import { momentLabel } from './wording';
 
 const EXTENTS = { everything: 'everything', workspaces: 'this workspace', banks: 'this bank' };
 
 export function useArchiveRestore(run: RunJob) {
   const [opened, setOpened] = useState<{ archive: Archive; source: FileSource }>();
+  const restoring = useRestore(run);
 
   async function pick() {
     const picked = await runAction(pickDocument);
@@ -33,7 +34,7 @@ export function useArchiveRestore(run: RunJob) {
     });
   }
 
-  if (!opened) return { pick, sheet: null };
+  if (!opened) return { pick, ...restoring };
   const { archive, source } = opened;
   const { name, scope, holdings, createdAt } = archive.manifest;
 
@@ -44,12 +45,9 @@ export function useArchiveRestore(run: RunJob) {
 
   async function restore(mode: RestoreMode) {
     setOpened(undefined);
-    const restored = await run({
-      title: 'Restoring',
-      failureTitle: 'Not restored',
-      work: (database, onProgress) => restoreArchive(database, archive, mode, onProgress),
-    });
-    if (restored) showToast(describeRestore(restored));
+    await restoring.start(mode, EXTENTS[scope], (database, ...rest) =>
+      restoreArchive(database, archive, ...rest),
+    );
     await runAction(source.close);
   }
 
@@ -57,11 +55,11 @@ export function useArchiveRestore(run: RunJob) {
     <RestoreSheet
       title={name ?? 'Export of everything'}
       subtitle={momentLabel(Date.parse(createdAt))}
-      holdings={holdings}
+      totals={holdings}
       extent={EXTENTS[scope]}
       onRestore={restore}
       onClose={close}
     />
   );
-  return { pick, sheet };
+  return { pick, ...restoring, sheet };
 }

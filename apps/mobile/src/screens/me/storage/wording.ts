@@ -1,6 +1,6 @@
 // How the Storage pages word sizes, moments and what a backup or export holds.
-import { counted } from '@aqb/domain';
-import type { Totals, Restored } from '@aqb/storage';
+import { counted, describeCounts } from '@aqb/domain';
+import type { Restored, Totals } from '@aqb/storage';
 
 import { dayLabel, timeLabel } from '../../../components/kit';
 
@@ -22,12 +22,15 @@ export function describeTotals({ banks, questions, attempts, notes }: Totals): s
   return parts.join(', ') || 'no banks or notes';
 }
 
-export function describeRestore({ written, leftOut, holdings }: Restored): string {
-  const outcome =
-    Object.keys(written).length === 0
-      ? `Done. You have ${describeTotals(holdings)}; nothing was missing.`
-      : `Restored. You now have ${describeTotals(holdings)}.`;
-  return leftOut === 0
-    ? outcome
-    : `${outcome} ${counted(leftOut, 'record')} belonged to nothing and stayed out.`;
+export function describeRestore({ broughtBack, changed, removed, leftOut, totals }: Restored): string {
+  const done = [
+    describeCounts(broughtBack) && `Brought back ${describeCounts(broughtBack)}.`,
+    describeCounts(changed) && `Changed ${describeCounts(changed)}.`,
+    removed.length > 0 && `Moved ${counted(removed.length, 'item')} to Trash.`,
+  ].filter(Boolean);
+  return [
+    ...(done.length > 0 ? done : ['Nothing was missing.']),
+    `You now have ${describeTotals(totals)}.`,
+    ...(leftOut > 0 ? [`${counted(leftOut, 'record')} belonged to nothing and stayed out.`] : []),
+  ].join(' ');
 }

@@ -1,0 +1,80 @@
+// Finds the local ids of incoming records, and hands out new ones.
+import { declarationOf, perKind, type PortableRecord, type RecordKind } from '@aqb/domain';
+
+import type { Reader } from '../core/reader';
+import { type Key, referencesIn, referringFieldsOf, type Translate } from '../core/references';
+import { raw, type Sql, sql } from '../core/sql';
+import type { Transaction } from '../core/transaction';
+
+/** The id of the row whose UUID, or pair of UUIDs, is `value`. */
+export const localIdOfValue = perKind((kind): Sql => {
+  const { linkEnds, fields } = declarationOf(kind);
+  const halves = ['substr(value, 1, 36)', 'substr(value, 38)'];
+  const ends = linkEnds?.map(
+    (end, index) => `${end} = (SELECT id FROM ${fields[end]?.references} WHERE uuid = ${halves[index]})`,
+  );
+  return raw(`(SELECT id FROM ${kind} WHERE ${ends?.join(' AND ') ?? 'uuid = value'})`);
+});
+
+/** In the same order, with null for each that the device lacks. */
+export const findLocalIds = async (
+  db: Reader,
+  kind: RecordKind,
+  uuids: readonly Key[],
+): Promise<(number | null)[]> =>
+  uuids.length === 0
+    ? []
+    : db.json(sql`SELECT json_group_array(${localIdOfValue(kind)}) FROM json_each(${JSON.stringify(uuids)})`);
+
+/** Nothing else may add records while one of these is in use. */
+export class LocalIds {
+  private readonly expected = new Map<RecordKind, Map<Key, number>>();
+  private readonly nextIds = new Map<RecordKind, number>();
+
+  constructor(private readonly tx: Transaction) {}
+
+  /** Gives these their ids now, so that records which are written before them can name them. */
+  async expect(kind: RecordKind, uuids: readonly string[]): Promise<void> {
+    const ids = await this.assign(kind, uuids);
+    const expected = this.expected.get(kind) ?? new Map<Key, number>();
+    uuids.forEach((uuid, index) => expected.set(uuid, ids[index] as number));
+    this.expected.set(kind, expected);
+  }
+
+  /** For one that will not be written after all. */
+  forget(kind: RecordKind, uuid: string): void {
+    this.expected.get(kind)?.delete(uuid);
+  }
+
+  /** Each one's row, or the id that its row will get. */
+  async assign(kind: RecordKind, uuids: readonly string[]): Promise<number[]> {
+    const [expected, found] = [this.expected.get(kind), await this.find(kind, uuids)];
+    let nextId = this.nextIds.get(kind) ?? (await this.tx.nextId(kind));
+    const ids = uuids.map((uuid) => {
+      const known = expected?.get(uuid) ?? found.get(uuid);
+      if (known === undefined) found.set(uuid, nextId);
+      return known ?? nextId++;
+    });
+    this.nextIds.set(kind, nextId);
+    return ids;
+  }
+
+  /** Knows all that these records name. */
+  async translatorFor(kind: RecordKind, records: readonly PortableRecord[]): Promise<Translate> {
+    const found = new Map<RecordKind, Map<Key, number>>();
+    for (const [target, uuids] of referencesIn(referringFieldsOf(kind), records))
+      found.set(target, await this.find(target, [...uuids]));
+    return (target, uuid) => this.expected.get(target)?.get(uuid) ?? found.get(target)?.get(uuid) ?? null;
+  }
+
+  /** Those that have a row and are not expected. */
+  private async find(kind: RecordKind, uuids: readonly Key[]): Promise<Map<Key, number>> {
+    const expected = this.expected.get(kind);
+    const unknown = expected ? uuids.filter((uuid) => !expected.has(uuid)) : uuids;
+    const found = new Map<Key, number>();
+    (await findLocalIds(this.tx, kind, unknown)).forEach(
+      (id, index) => id && found.set(unknown[index] as Key, id),
+    );
+    return found;
+  }
+}
