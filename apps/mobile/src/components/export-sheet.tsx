@@ -39,11 +39,9 @@ export function ExportSheet({ name, selection, onClose }: ExportSheetProps) {
   const { run, progress } = useSlowTask();
 
   const save = (wanted: number[]) =>
-    run(async (checkpoint) => {
+    run(async () => {
       const { exportQuestions } = await import('@aqb/formats');
-      const content = await exportQuestions(readForExport(getDatabase(), wanted), format, (written) =>
-        checkpoint(written / wanted.length),
-      );
+      const content = await exportQuestions(readForExport(getDatabase(), wanted), format);
       const { mimeType } = FORMATS.find((one) => one.format === format) ?? FORMATS[0];
       await shareFile({ name: `${name.slice(0, 60)}.${format}`, mimeType, content });
       onClose();

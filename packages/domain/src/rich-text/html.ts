@@ -11,6 +11,8 @@ export interface HtmlParts {
   image: (source: string) => { uri: string } | { label: string };
   /** Inside a button, links and images are not controls of their own. */
   passive?: boolean;
+  /** For another program, which has none of our styles or taps: links are real, and a blank is underscores. */
+  standalone?: boolean;
 }
 
 const escapeHtml = (text: string) => text.replace(/[&<>"']/g, (character) => `&#${character.charCodeAt(0)};`);
@@ -21,7 +23,7 @@ const escapeHtml = (text: string) => text.replace(/[&<>"']/g, (character) => `&#
  */
 export function richTextToHtml({ tokens, atoms, numbersBlanks }: ParsedRichText, parts: HtmlParts): string[] {
   const literal = (masked: string) => escapeHtml(unmask(masked, atoms));
-  const scrollable = parts.passive ? '' : ' tabindex="0"';
+  const scrollable = parts.passive || parts.standalone ? '' : ' tabindex="0"';
   const all = (children: Token[]) => (children as MarkedToken[]).map(htmlOf).join('');
 
   function pieceOf(piece: string | Atom): string {
@@ -29,6 +31,7 @@ export function richTextToHtml({ tokens, atoms, numbersBlanks }: ParsedRichText,
     if (piece.kind === 'text') return escapeHtml(piece.text);
     if (piece.kind === 'code') return `<code>${escapeHtml(piece.text)}</code>`;
     if (piece.kind === 'blank') {
+      if (parts.standalone) return '_____';
       return `<span class="blank" role="img" aria-label="blank ${piece.number}">${numbersBlanks ? piece.number : '&nbsp;'}</span>`;
     }
     const typeset = parts.formula(piece.tex.replace(/_{3,}/g, '\\underline{\\qquad}'), piece.display);
@@ -41,6 +44,7 @@ export function richTextToHtml({ tokens, atoms, numbersBlanks }: ParsedRichText,
       'uri' in image
         ? `<img src="${escapeHtml(image.uri)}" alt="${literal(text) || 'Image'}">`
         : `<span>${escapeHtml(image.label)}</span>`;
+    if (parts.standalone) return inner;
     if (parts.passive) return `<span class="image">${inner}</span>`;
     return `<button type="button" class="image" data-image="${literal(href)}">${inner}</button>`;
   }
@@ -71,6 +75,7 @@ export function richTextToHtml({ tokens, atoms, numbersBlanks }: ParsedRichText,
       case 'code':
         return `<pre${scrollable}>${literal(token.text)}</pre>`;
       case 'link':
+        if (parts.standalone) return `<a href="${literal(token.href)}">${all(token.tokens)}</a>`;
         return `<a${parts.passive ? '' : ` href="#" data-link="${literal(token.href)}"`}>${all(token.tokens)}</a>`;
       case 'image':
         return imageOf(token);

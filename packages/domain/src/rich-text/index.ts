@@ -1,5 +1,5 @@
 // Markdown as this app reads and edits it.
-export { maskAtoms, splitAtoms, unmask, type Atom, type MaskedText } from './atoms';
+export { blankMarks, maskAtoms, splitAtoms, unmask, type Atom, type MaskedText } from './atoms';
 export * from './edits';
 export * from './html';
 export * from './parse';

@@ -44,6 +44,7 @@ const outsideAddress = (address: string) =>
 
 export class FileAssets {
   private readonly pictures: PictureList;
+  private readonly ownPictures = new Map<string, PictureSource>();
   private readonly leftOut = new Map<LeftOut['code'], { count: number; names: Set<string> }>();
 
   constructor(
@@ -68,6 +69,11 @@ export class FileAssets {
     return name && `<img src="${LISTED}${name}">`;
   }
 
+  /** A picture of our own export, which Markdown already calls by this name. */
+  keep(name: string, source: PictureSource): void {
+    this.ownPictures.set(name, source);
+  }
+
   addressOf(address: string, find = this.find): string {
     if (address.startsWith(LISTED)) return `media:${address.slice(LISTED.length)}`;
     const source = find(address);
@@ -90,6 +96,10 @@ export class FileAssets {
       count,
       ...(names.size > 0 && { names: [...names].slice(0, MOST_NAMED) }),
     }));
-    return { kind: 'questions', questions, media: this.pictures, leftOut };
+    const media = {
+      names: [...this.pictures.names, ...this.ownPictures.keys()],
+      read: (name: string) => this.ownPictures.get(name)?.read() ?? this.pictures.read(name),
+    };
+    return { kind: 'questions', questions, media, leftOut };
   }
 }

@@ -17,9 +17,9 @@ const present = (names: string[]) => names.map((name) => name.trim()).filter(Boo
 export function labelled(line: number, attempted: Attempted, labels: Labels): FoundQuestion {
   const { tags = [], folder = [], reference, externalId, paused, history, excerpt } = labels;
   const result = found(line, attempted, [...new Set(present(tags))], present(folder));
-  if (reference) result.reference = shorten(reference, LIMITS.reference);
+  if (reference) result.question.reference = shorten(reference, LIMITS.reference);
   if (externalId) result.externalId = externalId;
-  if (paused) result.paused = true;
+  if (paused) result.question.paused = true;
   if (history) result.history = history;
   if (result.problem && excerpt) result.excerpt = excerpt().slice(0, EXCERPT_LENGTH);
   return result;

@@ -169,3 +169,25 @@ export function descendantsOf(
 
 export const textOf = (node: XmlElement | string | undefined): string =>
   typeof node === 'string' ? node : (node?.children.map(textOf).join('') ?? '');
+
+const escaped = (text: string) => text.replace(/[&<"]/g, (mark) => `&#${mark.charCodeAt(0)};`);
+
+/** The HTML that an element holds, whether it was escaped, as it should be, or written as XML. */
+export function markupOf(element: XmlElement): string {
+  if (element.children.every((node) => typeof node === 'string')) return element.children.join('');
+  const written = (node: XmlElement | string): string => {
+    if (typeof node === 'string') return escaped(node);
+    const attributes = Object.entries(node.attributes).map(
+      ([name, value = '']) => ` ${name}="${escaped(value)}"`,
+    );
+    const content = node.children.map(written).join('');
+    return `<${node.name}${attributes.join('')}${content ? `>${content}</${node.name}>` : '/>'}`;
+  };
+  return element.children.map(written).join('');
+}
+
+/** From the start of a file. Empty if that is not XML. */
+export function rootNameOf(start: string): string {
+  if (!/^\s*</.test(start)) return '';
+  return localName(/<([\w:-]+)/.exec(start.replace(/<!--[^]*?(?:-->|$)/g, ''))?.[1] ?? '');
+}

@@ -1,22 +1,22 @@
 // Writes questions, and the template, as CSV that spreadsheets open as UTF-8.
-import Papa from 'papaparse';
-
 import { LIMITS, optionLetter, type LooseQuestion } from '@aqb/domain';
 
 import { exact } from '../name-lists';
 import { EXPORTED_STEM_HEADER } from '../tables/columns';
-import { guarded } from './spreadsheet-guard';
+import { writeMatching } from './matching';
+import { csvCell } from './spreadsheet-guard';
 
 const BYTE_ORDER_MARK = '\ufeff';
 const OPTION_LETTERS = Array.from({ length: LIMITS.maxOptions }, (_, index) => optionLetter(index));
 
-const lines = (rows: string[][]) => (rows.length > 0 ? `${Papa.unparse(rows)}\r\n` : '');
+const lines = (rows: string[][]) => rows.map((cells) => `${cells.map(csvCell).join()}\r\n`).join('');
 
-const header = (stem: string, letters: string[]) =>
-  BYTE_ORDER_MARK +
-  lines([
-    ['Type', stem, ...letters.map((letter) => `Option ${letter}`), 'Answer', 'Explanation', 'Tags', 'Folder'],
-  ]);
+function header(stem: string, letters: string[], more: string[] = []): string {
+  const options = letters.map((letter) => `Option ${letter}`);
+  return (
+    BYTE_ORDER_MARK + lines([['Type', stem, ...options, 'Answer', 'Explanation', 'Tags', 'Folder', ...more]])
+  );
+}
 
 function answerCell({ type, options, correctKeys, blanks, referenceAnswer }: LooseQuestion): string {
   if (type === 'open') return referenceAnswer;
@@ -24,20 +24,19 @@ function answerCell({ type, options, correctKeys, blanks, referenceAnswer }: Loo
   return options.map(({ key }, index) => (correctKeys.includes(key) ? optionLetter(index) : '')).join('');
 }
 
-const cellsOf = (question: LooseQuestion) =>
-  [
-    question.type,
-    question.stem,
-    ...OPTION_LETTERS.map((_, index) => question.options[index]?.text ?? ''),
-    answerCell(question),
-    question.explanation,
-    exact.writeTags(question.tags),
-    exact.writeFolder(question.folder),
-  ].map(guarded);
+function rowOf(question: LooseQuestion): string {
+  const { type, stem, options, explanation, tags, folder, reference = '', paused } = question;
+  let row = `${type},${csvCell(stem)}`;
+  for (let at = 0; at < LIMITS.maxOptions; at++) row += `,${csvCell(options[at]?.text ?? '')}`;
+  row += `,${csvCell(answerCell(question))},${csvCell(explanation)}`;
+  row += `,${csvCell(exact.writeTags(tags))},${csvCell(exact.writeFolder(folder))}`;
+  return `${row},${csvCell(reference)},${paused ? 'yes' : ''},${csvCell(writeMatching(question))}\r\n`;
+}
 
-export const csvOpening = (): string => header(EXPORTED_STEM_HEADER, OPTION_LETTERS);
+export const csvOpening = (): string =>
+  header(EXPORTED_STEM_HEADER, OPTION_LETTERS, ['Reference', 'Paused', 'Matching']);
 
-export const csvRows = (questions: LooseQuestion[]): string => lines(questions.map(cellsOf));
+export const csvRows = (questions: LooseQuestion[]): string => questions.map(rowOf).join('');
 
 /** One example of each kind of question, to overwrite. Its cells are read as plain text. */
 export const csvTemplate = (): string =>

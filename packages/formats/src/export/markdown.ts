@@ -2,6 +2,7 @@
 import type { LooseQuestion } from '@aqb/domain';
 
 import { exact } from '../name-lists';
+import { writeMatching } from './matching';
 
 export const EXPORT_MARK = '<!-- Ai Question Bank export -->';
 export const INDENT = '    ';
@@ -13,9 +14,12 @@ function entry(question: LooseQuestion, number: number): string {
   const labelled = {
     Answer: question.referenceAnswer,
     Blanks: exact.writeBlanks(question.blanks),
+    Matching: writeMatching(question),
     Explanation: question.explanation,
     Tags: exact.writeTags(question.tags),
     Folder: exact.writeFolder(question.folder),
+    Reference: question.reference,
+    Paused: question.paused ? 'yes' : '',
   };
   return [
     `\n${field(`${number}.`, question.stem)}\n`,

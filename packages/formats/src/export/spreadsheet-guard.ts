@@ -1,7 +1,23 @@
 // Keeps a cell such as `=1+1` from running as a formula, with an apostrophe that import takes off again.
-const NEEDS_GUARD = /^'*[=+\-@\t\r＝＋－＠]/;
+const FORMULA_START = /^'*[=+\-@\t\r＝＋－＠]/;
+/**
+ * A spreadsheet that splits only on semicolons or tabs ignores our quotes. The closing quote spoils a formula at the
+ * end of a cell, but not one that ends sooner, or one that calls a function or a program.
+ */
+const INNER_FORMULA =
+  /([;\t\r\n])(?='*(?:=[^;\t\r\n]*[;\t\r\n]|[=+\-@][^;\t\r\n]*?(?:\w\(|\|[^;\t\r\n|]*!)))/;
+const TO_GUARD = new RegExp(INNER_FORMULA.source, 'g');
+const TO_UNGUARD = new RegExp(`${INNER_FORMULA.source}'`, 'g');
+const NEEDS_CARE = /[",;\t\r\n]|^[ '=+\-@＝＋－＠\ufeff]| $/;
 
-export const guarded = (cell: string): string => (cell && NEEDS_GUARD.test(cell) ? `'${cell}` : cell);
+/** A cell as our CSV writes it: guarded, and quoted if it holds anything that a spreadsheet may split on. */
+export function csvCell(text: string): string {
+  if (!text || !NEEDS_CARE.test(text)) return text;
+  const cell = (FORMULA_START.test(text) ? "'" : '') + text.replace(TO_GUARD, "$1'");
+  return /[",;\t\r\n\ufeff]|^ | $/.test(cell) ? `"${cell.replaceAll('"', '""')}"` : cell;
+}
 
-export const unguarded = (cell: string): string =>
-  cell.startsWith("'") && NEEDS_GUARD.test(cell) ? cell.slice(1) : cell;
+export function unguarded(cell: string): string {
+  if (!cell.includes("'")) return cell;
+  return (cell.startsWith("'") && FORMULA_START.test(cell) ? cell.slice(1) : cell).replace(TO_UNGUARD, '$1');
+}

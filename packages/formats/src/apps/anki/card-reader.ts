@@ -86,7 +86,7 @@ export class CardReader {
   }
 
   private markdown(html: string): string {
-    return this.assets.markdownOf(withLatexAsHtml(html));
+    return this.assets.markdownOf(withLatexAsHtml(html, this.note.type.preamble, this.assets.find));
   }
 
   private shown(at: number): string {

@@ -74,8 +74,8 @@ function keyIn(lines: string[], { options, lettered }: Listed): { picks: Picks; 
       ?.join('')
       .toUpperCase() ?? '';
   // Letters out of order put the options in order, and pick none.
-  const picks = letters === [...letters].sort().join('') ? byLetters(first, options) : null;
-  if (picks) return { picks, rest: lines.slice(1) };
+  const picks = byLetters(first, options);
+  if (picks) return { picks: letters === [...letters].sort().join('') ? picks : null, rest: lines.slice(1) };
   const { position = -1, rest = '' } = letterThenText(first) ?? {};
   const isOnlyOne = !lines.slice(1).some((line) => LETTER.test(line)) && !/\s\(?[b-h][.)]\s/i.test(rest);
   const agrees =
