@@ -58,7 +58,10 @@ const NOTATION: Rewrites = [
   [/>=|⩾|≧/g, '≥'],
   [/(?<!\w)!=|!=(?= ?[\w-])/g, '≠'],
   [/->/g, '→'],
-  [/\+\/-/g, '±'],
+  [/\+\/?-/g, '±'],
+  [/(?<=[)\]}] ?)[Uu](?= ?[([{])/g, '∪'],
+  // A whole number on its own keeps its plus, as an oxidation state has to.
+  [/^\+(?=\d+\D)/g, ''],
   [/sqrt/gi, '√'],
   [/cbrt/gi, '∛'],
 ];
@@ -78,7 +81,8 @@ export const withSymbolsNamed = (text: string): string =>
       const name = GREEK_NAMES[small.charCodeAt(0) - 'α'.charCodeAt(0)] ?? letter;
       return ` ${small === letter ? name : name.charAt(0).toUpperCase() + name.slice(1)} `;
     })
-    .replace(/\binf(?:inity|ty)?\b/gi, '∞');
+    .replace(/\binf(?:inity|ty)?\b/gi, '∞')
+    .replace(/(?<=^|[,([]) ?\+ ?∞/g, '∞');
 
 /** Turkish pairs I with ı, so `dotless` says that either text has one. */
 export const withoutCase = (text: string, dotless: boolean): string =>

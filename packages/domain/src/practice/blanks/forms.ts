@@ -1,13 +1,13 @@
 // Whether two texts are forms of the same answer: the same numbers, words and signs, however they were typed.
 import { asTyped, hasScripts, plainNotation, withoutCase, withSymbolsNamed } from './characters';
-import { hasFormula, isBareLatex, withoutLatex } from './latex';
+import { hasFormula, withoutLatex } from './latex';
 import {
-  bindsNext,
-  isName,
   isNumber,
   isWord,
   type Term,
   termsOf,
+  withDivisorsLast,
+  withFactorsJoined,
   withoutNeedlessBrackets,
   withPlainProducts,
 } from './terms';
@@ -19,7 +19,8 @@ const SIGN_OF_MATHS = /[\d=+*×·/^_<>≤≥√∞\\]|(?<![ά-ώΑ-Ω])[α-ωΑ-
 /** One full stop, but not the last of `0.33...`, nor the argument of `git add .`. */
 const FULL_STOP = /(?<=[^\s.])[.。।۔]$/;
 const INITIALS = /(?<![\p{L}.])\p{L}(?:\.\p{L})+(?![\p{L}(])\.?/gu;
-const TITLE_MARKS = /[《》「」『』]/g;
+/** Around a title, or around a lone letter such as (B). */
+const ENCLOSING_MARKS = /[《》「」『』]|^\((?=\p{L}\)$)|(?<=^\(\p{L})\)$/gu;
 
 const THOUSANDS = /(?<![\d.]|\d,)[1-9]\d{0,2}(?:(?:,\d\d)*(?:,\d{3})+(?!,?\d)|(?:[ ']\d{3})+(?![\d/]))/g;
 const POINTED_THOUSANDS = /(?<![\d.,])[1-9]\d{0,2}(?:(?:\.\d{3}){2,}(?![\d.])|(?:\.\d{3})+(?=,\d))/g;
@@ -41,13 +42,27 @@ const UNIT_POWER =
   /(?<=(?<!\p{L})(?:[cdkmn]?m|s|ft|in|yd|mi|mol|kg|min|sp)|\d[spdf])\^(?:\((-?\d+)\)|(-?\d))/giu;
 const WORD_BELOW = /(?<=\p{L})_(?:\((\p{L}+)\)|(\p{L})(?!\p{L}))/gu;
 
-function flattenings(text: string): string[] {
-  const lowered = (gap: string) =>
-    [CHARGE, UNIT_POWER].reduce(
-      (result, pattern) => result.replace(pattern, (raised) => gap + raised.replace(/[\^()]/g, '') + gap),
-      text.replace(WORD_BELOW, '$1$2'),
-    );
-  return [lowered(''), lowered(' ')];
+const onTheLine = (text: string, gap: string) =>
+  [CHARGE, UNIT_POWER].reduce(
+    (result, pattern) => result.replace(pattern, (raised) => gap + raised.replace(/[\^()]/g, '') + gap),
+    text.replace(WORD_BELOW, '$1$2'),
+  );
+
+const PER_UNIT = /(?<=\p{L})[ ·*]+([cdkm]?m|s|h|min|mol|k?g|[kl])\^\(?-(\d)\)?/giu;
+const MICRO = /(?<=\d) *mu +(?=\p{L})/gu;
+
+/** Other ways that the same thing is typed: SO4 2- for SO₄²⁻, m/s2 for m s⁻², and uF for μF. */
+function flattenings(original: string): string[] {
+  const divided = original.replace(
+    PER_UNIT,
+    (_, unit: string, power: string) => `/${unit}${power === '1' ? '' : `^${power}`}`,
+  );
+  return [original, divided].flatMap((text) => [
+    text,
+    text.replace(MICRO, 'u'),
+    onTheLine(text, ''),
+    onTheLine(text, ' '),
+  ]);
 }
 
 /** Keyboard and typeset notation brought to one, before anything is read into it. */
@@ -55,40 +70,33 @@ export function plainText(text: string): string {
   return plainNotation(withoutLatex(asTyped(text).replace(FULL_STOP, '')))
     .trim()
     .replace(FULL_STOP, '')
-    .replace(TITLE_MARKS, '');
+    .replace(ENCLOSING_MARKS, '');
 }
 
 /** H_2O is H2O, but the bases of 101_2 and log_2 stay apart. */
 const NUMBER_BELOW = /(?<=[\p{L})\]])(?<!log ?)_(?:\((\d+)\)|(\d+))/giu;
 
-export const plainTerms = (text: string): Term[] =>
-  withPlainProducts(
-    withoutNeedlessBrackets(termsOf(text.replace(NUMBER_BELOW, '$1$2').replace(/[×·]/g, '*'))),
-  );
+export const termsIn = (text: string): Term[] =>
+  withPlainProducts(termsOf(text.replace(NUMBER_BELOW, '$1$2').replace(/[×·]/g, '*')));
+
+/** Opening a bracket may bring more factors together, so those steps come both before it and after. */
+function plainTerms(text: string, maths: boolean): Term[] {
+  const joined = (terms: Term[]) => (maths ? withFactorsJoined(terms) : terms);
+  return withDivisorsLast(joined(withPlainProducts(withoutNeedlessBrackets(joined(termsIn(text))))));
+}
 
 /** `.60` becomes `0.6`. Leading zeros stay, as `007` is a name. */
 const plainNumber = (number: string) =>
   number.includes('.') ? number.replace(/^\./, '0.').replace(/\.?0*$/, '') : number;
 
-export interface Strictness {
-  /** Letters may be factors, so `x y` is `xy`. */
-  maths: boolean;
-  /** Case and the digits of a number count. */
-  exact: boolean;
-}
-
 /** Terms with a space only where one matters: between two numbers, and between two words. */
-export function spell(terms: readonly Term[], strictness: Strictness): string {
+export function spell(terms: readonly Term[], keepsZeros: boolean): string {
   const spelt = terms.map((term, index) => {
-    if (Array.isArray(term)) return `(${spell(term, strictness)})`;
+    if (Array.isArray(term)) return `(${spell(term, keepsZeros)})`;
     const previous = terms[index - 1];
-    if (/^\.?\d/.test(term)) {
-      const apart = typeof previous === 'string' && /[\d.]$/.test(previous);
-      return (apart ? ' ' : '') + (isNumber(term) && !strictness.exact ? plainNumber(term) : term);
-    }
-    if (typeof previous !== 'string' || !isWord(term) || !isWord(previous)) return term;
-    const factors = [previous, term].some((word) => word.length === 1 || isName(word));
-    return strictness.maths && factors && !bindsNext(terms[index - 2]) ? term : ` ${term}`;
+    const afterDigit = typeof previous === 'string' && /[\d.]$/.test(previous);
+    const apart = /^\.?\d/.test(term) ? afterDigit : isWord(term) && isWord(previous);
+    return (apart ? ' ' : '') + (isNumber(term) && !keepsZeros ? plainNumber(term) : term);
   });
   return spelt.join('');
 }
@@ -111,13 +119,11 @@ function sameNotation(key: string, given: string, exact: boolean): boolean {
   if (crossed(left, right) || crossed(right, left)) return false;
 
   const formsOf = (texts: string[]) =>
-    texts.flatMap(numberReadings).map((text) => spell(plainTerms(text), { maths, exact }));
+    texts.flatMap(numberReadings).map((text) => spell(plainTerms(text, maths), exact));
   // Only one side is flattened at a time, since O²⁻ and O₂⁻ would both become O2-.
   const reaches = (one: string, other: string) => {
     const targets = formsOf([other]);
-    return formsOf([...new Set([one, ...flattenings(one)])]).some(
-      (form) => form !== '' && targets.includes(form),
-    );
+    return formsOf([...new Set(flattenings(one))]).some((form) => form !== '' && targets.includes(form));
   };
   return reaches(left, right) || reaches(right, left);
 }
@@ -133,6 +139,6 @@ export function isSameAnswer(key: string, given: string): boolean {
 /** Character for character. A typeset key cannot be typed that way, so its notation may differ, but not its case. */
 export function isExactAnswer(key: string, given: string): boolean {
   if (asTyped(key) === asTyped(given)) return true;
-  const typeset = hasFormula(key) || isBareLatex(key) || hasScripts(key);
+  const typeset = hasFormula(key) || hasScripts(key);
   return typeset && isShort(key, given) && sameNotation(key, given, true);
 }

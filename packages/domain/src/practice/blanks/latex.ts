@@ -12,7 +12,7 @@ const SYMBOLS =
   varepsilon:ε varphi:φ vartheta:θ ell:l`);
 /** Commands that only size, space or style what follows. */
 const STYLE =
-  /^(?:left|right|[bB]igg?[lr]?|q?quad|displaystyle|limits|text[a-z]{0,6}|math[a-z]{2,4}|mbox|rm|bf|it|operatorname|boldsymbol|boxed|ce|pu|vec|overrightarrow)$/;
+  /^(?:left|right|[bB]igg?[lr]?|q?quad|displaystyle|limits|text[a-z]*|math[a-z]{2,4}|mbox|rm|bf|it|operatorname|boldsymbol|boxed|ce|pu|vec|overrightarrow)$/;
 const FRACTION = /^[cdt]?frac$/;
 const PIECE = /\\[a-zA-Z]+|\\[^]|[^]/g;
 
@@ -75,20 +75,24 @@ const OTHER_COMMANDS =
 const isCommand = (name: string) =>
   SYMBOLS.has(name) || [STYLE, FRACTION, OTHER_COMMANDS].some((pattern) => pattern.test(name));
 
-export const hasFormula = (text: string): boolean => FORMULA.test(text);
+/** `\n` and `C:\Users` have none. */
+const hasCommands = (text: string) =>
+  /[\^_]\{|\\[%{]|\d\{,\}|,\\!/.test(text) ||
+  [...text.matchAll(COMMAND)].some(([, name = '']) => isCommand(name));
 
-/** LaTeX without its dollar signs, as answer keys often hold it. `\n` and `C:\Users` are not. */
-export const isBareLatex = (text: string): boolean =>
-  !hasFormula(text) &&
-  (/[\^_]\{|\\[%{]|\d\{,\}|,\\!/.test(text) ||
-    [...text.matchAll(COMMAND)].some(([, name = '']) => isCommand(name)));
+/** Answer keys often hold LaTeX with no dollar signs, or with spaces inside them. This marks it as a formula. */
+export function withFormulasMarked(text: string): string {
+  if (!hasCommands(text)) return text;
+  const tight = text.replace(/(?<!\\)\$([^$]+)\$/g, (_, tex: string) => `$${tex.trim()}$`);
+  return FORMULA.test(tight) ? tight : `\\(${text}\\)`;
+}
+
+export const hasFormula = (text: string): boolean => FORMULA.test(withFormulasMarked(text));
+
+const DELIMITERS = /^(?:\$\$?|\\[[(])|(?:(?<!\\)\$\$?|\\[\])])$/g;
 
 /** `$\frac{x+1}{2}$` becomes `((x+1)/(2))`. Text outside a formula stays as it is. */
-export function withoutLatex(text: string): string {
-  if (isBareLatex(text)) return toLine(text);
-  return text
-    .replace(FORMULAS, (formula) =>
-      toLine(formula.replace(/^(?:\$\$?|\\[[(])|(?:(?<!\\)\$\$?|\\[\])])$/g, '')),
-    )
+export const withoutLatex = (text: string): string =>
+  withFormulasMarked(text)
+    .replace(FORMULAS, (formula) => toLine(formula.replace(DELIMITERS, '')))
     .replace(/\\\$/g, '$');
-}

@@ -42,6 +42,18 @@ const SAME = table`
   $\left( -\infty, 3 \right]$ | (-inf, 3] | (−∞,3]
   $x \leq 5$ | x<=5 | x ≤ 5
   $90^\circ$ | 90° | 90 degrees | 90º
+  $(0,1) \cup \{\pm 2\}$ | (0,1)U{+-2}
+  +3.60 kJ | 3.6 kJ
+  $\textcircled{2}\textcircled{3}$ | ②③ | 23
+  $\frac{3 \pi}{G T^{2}}$ | 3π/(GT²) | 3pi/(G*T^2)
+  $\frac{21}{2}\pi$ | 21π/2 | (21/2)pi
+  $\frac{1}{2}(x+1)$ | (x+1)/2
+  $\frac{1}{\sin x}$ | 1/sin(x) | 1/sin x
+  $(0,+\infty)$ | (0, inf)
+  9.8 m s⁻² | 9.8 m/s^2 | 9.8 m/s2 | 9.8 m s-2
+  $0.32$ $\mu C$ | 0.32 uC | 0.32µC
+  $\mathrm{MgSO}_{4} $、$ \mathrm{NaCl}$ | MgSO4, NaCl
+  \text{(B)} | B
   25 ℃ | 25°C
   10² | 10^2
   $3 \times 10^{8}\,\text{m/s}$ | 3 x 10^8 m/s | 3e8 m/s | 3×10⁸ m/s | 3E+8 m/s
@@ -77,11 +89,14 @@ const DIFFERENT = table`
   101₂ | 1012
   x² | x2 | x₂ | 2x
   2*3 | 23
+  1/(ab)^2 | 1/(a b^2)
+  x y^-1 | x/y
   5! | 5
+  +2 | 2
   0.33... | 0.33
   $0.\overline{3}$ | 0.3
   $\frac{x+1}{2}$ | x+1/2
-  $\frac{1}{2x}$ | (1/2)x
+  $\frac{1}{2x}$ | (1/2)x | x/2
   $\frac{1}{ab}$ | (1/a)b
   $x^{a}b$ | x^(ab)
   $e^{2x}$ | e^2 x

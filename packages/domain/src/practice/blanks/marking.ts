@@ -4,7 +4,7 @@ import { escapePlainText } from '../../rich-text';
 import type { Answer } from '../answer';
 import { bestMatching } from '../matching';
 import { isExactAnswer, isSameAnswer } from './forms';
-import { isBareLatex } from './latex';
+import { withFormulasMarked } from './latex';
 import { isSameQuantity } from './quantities';
 
 export function acceptsAnswer({ accepted, match, tolerance = 0 }: Blank, given: string): boolean {
@@ -60,6 +60,4 @@ export const withAcceptedAnswer = (
 
 /** An accepted answer as Markdown that typesets its formulas and shows the rest as it was typed. */
 export const keyAsMarkdown = (key: string): string =>
-  isBareLatex(key)
-    ? `\\(${key}\\)`
-    : escapePlainText(key).replace(/_{3,}/g, (run) => '\\_'.repeat(run.length));
+  escapePlainText(withFormulasMarked(key)).replace(/_{3,}/g, (run) => '\\_'.repeat(run.length));

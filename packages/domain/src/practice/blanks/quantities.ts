@@ -1,6 +1,6 @@
 // Reads an answer as a value with a unit, for blanks that ask for a number in any form.
 import { withSymbolsNamed } from './characters';
-import { isSameAnswer, isShort, numberReadings, plainTerms, plainText, spell } from './forms';
+import { isSameAnswer, isShort, numberReadings, plainText, spell, termsIn } from './forms';
 import { isNumber, type Term } from './terms';
 
 interface Quantity {
@@ -62,9 +62,9 @@ function quantitiesIn(text: string): Quantity[] {
   if (!isShort(text)) return [];
   const plain = withSymbolsNamed(plainText(text)).replace(CURRENCY, '$1$3 $2');
   return numberReadings(plain).flatMap((reading) => {
-    const { value, rest } = evaluate(plainTerms(reading));
+    const { value, rest } = evaluate(termsIn(reading));
     const scale = SCALES.get(String(rest[0]).toLowerCase());
-    const unit = spell(scale ? rest.slice(1) : rest, { maths: true, exact: true });
+    const unit = spell(scale ? rest.slice(1) : rest, true);
     // What follows the value has to be a unit, and not more numbers, as in `1, 2` or `3:4`.
     return Number.isFinite(value) && /^(?:$|\/?[\p{L}°$€£¥₹])/u.test(unit)
       ? { value, scale: scale ?? 1, unit }

@@ -18,11 +18,10 @@ const matches = (pattern: RegExp) => (term: Term | undefined) =>
 export const isNumber = matches(/^\d*\.?\d+$/);
 export const isWord = matches(WORD);
 const isFunction = matches(FUNCTION);
-export const isName = (word: string): boolean =>
-  FUNCTION.test(word) || GREEK_NAMES.includes(word.toLowerCase());
+const isName = (word: string): boolean => FUNCTION.test(word) || GREEK_NAMES.includes(word.toLowerCase());
 const isSign = matches(/^[-+]$/);
 /** What takes only the one term after it. */
-export const bindsNext = matches(/^[\^_√∛/]$/);
+const bindsNext = matches(/^[\^_√∛/]$/);
 const isOperand = (term: Term | undefined) =>
   Array.isArray(term) || isNumber(term) || isWord(term) || term === '∞';
 
@@ -53,7 +52,7 @@ function isNeedless(group: Term[], before: readonly Term[], after: Term | undefi
   // An exponent, or the charge of an ion.
   if (previous === '^') return /^(?:-?o|o?[-+])$/.test(shape) && after !== '^';
   if (after === '^' || after === '!' || after === '_')
-    return shape === 'o' && previous !== undefined && bindsNext(previous);
+    return shape === 'o' && bindsNext(previous) && !/^\p{L}{2}/u.test(String(group[0]));
   if (previous === '√' || previous === '∛') return shape === 'o';
   if (previous === '/') return ONE_FACTOR.test(shape);
   const argument = isFunction(previous) || (isFunction(before.at(-3)) && bindsNext(before.at(-2)));
@@ -72,7 +71,7 @@ export function withoutNeedlessBrackets(terms: readonly Term[]): Term[] {
     const after = terms[index + 1];
     if (!isNeedless(group, kept, after)) return kept.push(group);
     // 2(1/4) is a product, and 2 1/4 a mixed number.
-    if (isNumber(kept.at(-1)) && isNumber(group[0]) && !bindsNext(kept.at(-2))) kept.push('*');
+    if (isNumber(kept.at(-1)) && isNumber(group[0])) kept.push('*');
     return kept.push(...group);
   });
   return kept;
@@ -90,5 +89,36 @@ export function withPlainProducts(terms: readonly Term[]): Term[] {
     if (/^x$/i.test(term) && isNumber(previous) && isNumber(next)) return ['*'];
     if (term !== '*' || (isNumber(previous) && isNumber(next))) return [term];
     return isOperand(previous) && (isOperand(next) || next === '√') ? [] : [term];
+  });
+}
+
+/** In a formula `x y` is `xy`, but two words stay two, and `1/a b` stays apart from `1/ab`. */
+export function withFactorsJoined(terms: readonly Term[]): Term[] {
+  const joined: Term[] = [];
+  terms.forEach((term, index) => {
+    const previous = terms[index - 1];
+    const words = [previous, term].filter(isWord) as string[];
+    const areFactors = words.length === 2 && words.some((word) => word.length === 1 || isName(word));
+    if (areFactors && (isFunction(previous) || !bindsNext(terms[index - 2])))
+      joined.push(`${joined.pop()}${term}`);
+    else joined.push(Array.isArray(term) ? withFactorsJoined(term) : term);
+  });
+  return joined;
+}
+
+const endsProduct = matches(/^[-+±=<>≤≥≠,;[\]{}∪]$/);
+
+/** `3/4 x` becomes `3x/4`, and `1/2 x` becomes `x/2`. */
+export function withDivisorsLast(terms: readonly Term[]): Term[] {
+  const products: Term[][] = [[]];
+  for (const term of terms) {
+    if (endsProduct(term)) products.push([term], []);
+    else products.at(-1)?.push(Array.isArray(term) ? withDivisorsLast(term) : term);
+  }
+  return products.flatMap((product) => {
+    const [top = '', bar, bottom = '', ...factors] = product;
+    const isScaled = isNumber(top) && bar === '/' && isNumber(bottom) && /^[of√]/.test(shapeOf(factors));
+    if (!isScaled || isNumber(factors[0]) || factors.includes('/')) return product;
+    return [...(top === '1' ? [] : [top]), ...factors, '/', bottom];
   });
 }
