@@ -142,15 +142,16 @@ export async function handInExam(tx: Transaction, runId: number): Promise<void> 
 
 /**
  * Notes the time that is left, so that a device clock which goes back gives none, and hands the exam in once it is
- * up. `msSinceCheck` is the time since the last call, by a clock that cannot be set. Resolves to whether time is up.
+ * up. `msSinceCheck` is the time since the last call, by a clock that cannot be set. Resolves to the time
+ * that is left, or to null if there is no such clock.
  */
-export async function checkExamClock(tx: Transaction, runId: number, msSinceCheck = 0): Promise<boolean> {
+export async function checkExamClock(tx: Transaction, runId: number, msSinceCheck = 0): Promise<number | null> {
   const sitting = await readExamSitting(tx);
-  if (sitting?.runId !== runId || !sitting.clock) return false;
+  if (sitting?.runId !== runId || !sitting.clock) return null;
   const msLeft = Math.round(timeLeft(sitting.clock, tx.now, msSinceCheck));
   await tx.run(sql`UPDATE examSittings SET msLeft = ${msLeft}, checkedAt = ${tx.now}`);
   if (msLeft <= 0) await handInExam(tx, runId);
-  return msLeft <= 0;
+  return msLeft;
 }
 
 /** Gives an exam up. It leaves no attempt and no result. */
