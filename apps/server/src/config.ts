@@ -18,6 +18,15 @@ const originList = z
   .transform((list) => list.split(','))
   .pipe(z.array(webAddress.transform((address) => new URL(address).origin)));
 
+const jsonObject = z.string().transform((text, context) => {
+  try {
+    return z.looseObject({}).parse(JSON.parse(text));
+  } catch {
+    context.addIssue('Give a JSON object, such as {"enable_thinking": false}.');
+    return z.NEVER;
+  }
+});
+
 const settingsSchema = z
   .object({
     PORT: z.coerce.number().int().min(0).max(65_535).default(4680),
@@ -34,6 +43,8 @@ const settingsSchema = z
     MODEL_NAME: z.string().optional(),
     MODEL_KEY: z.string().optional(),
     MODEL_TIMEOUT_SECONDS: amount.max(300).default(120),
+    MODEL_EXTRA_BODY: jsonObject.optional(),
+    MODEL_IMAGES: z.stringbool().default(true),
     STAND_IN_FAILURE: z.enum(['402', '500']).optional(),
     STAND_IN_DELAY_MS: z.coerce.number().nonnegative().default(0),
     SANDBOX_PURCHASES: z.stringbool().optional(),

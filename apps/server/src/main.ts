@@ -18,6 +18,11 @@ const COMMANDS: Record<string, Command> = {
     summary: 'Print the questions that a file holds, and its problems',
     run: async (args) => (await import('./commands/convert')).convert(args),
   },
+  'check-model': {
+    usage: 'check-model',
+    summary: 'Try the configured model on cases with known answers',
+    run: async () => (await import('./commands/check-model')).checkModel(),
+  },
   feedback: {
     usage: 'feedback',
     summary: "List learners' feedback",

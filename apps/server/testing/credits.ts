@@ -59,3 +59,15 @@ export async function endedJob(user: TestUser, id: string): Promise<ImportJob> {
     await setTimeout(100);
   }
 }
+
+/** A text file of 3,000 characters a page, each page with one question: "Q1?", "Q2?" and so on. */
+export const pagedText = (pages: number): string =>
+  Array.from({ length: pages }, (_, index) => `${`Q${index + 1}?\n`.padEnd(2_999, 'filler ')}\n`).join('');
+
+/** What a model would copy out of the part of a `pagedText` that it is asked about. */
+export const copiedFrom = (said: string) => ({
+  questions: [...(said.split('NEXT:')[0] ?? '').matchAll(/^Q(\d+)\?/gm)].map(([, number]) => ({
+    number,
+    question: { ...OPEN_QUESTION, stem: `Q${number}?` },
+  })),
+});

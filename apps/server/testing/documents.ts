@@ -34,8 +34,15 @@ const WORD = `xmlns:w="${OOXML}/wordprocessingml/2006/main" xmlns:m="${OOXML}/of
 const level = (depth: number, format: string) =>
   `<w:lvl w:ilvl="${depth}"><w:start w:val="1"/><w:numFmt w:val="${format}"/><w:lvlText w:val="%${depth + 1}."/></w:lvl>`;
 
+/** The run that shows the `image` of a `numberedDocx`. */
+export const IMAGE_RUN =
+  `<w:r><w:drawing xmlns:a="${OOXML}/drawingml/2006/main" xmlns:r="${OOXML}/officeDocument/2006/relationships" ` +
+  `xmlns:wp="${OOXML}/drawingml/2006/wordprocessingDrawing" xmlns:pic="${OOXML}/drawingml/2006/picture"><wp:inline>` +
+  '<wp:extent cx="1905000" cy="952500"/><a:graphic><a:graphicData><pic:pic><pic:blipFill><a:blip r:embed="image"/>' +
+  '</pic:blipFill></pic:pic></a:graphicData></a:graphic></wp:inline></w:drawing></w:r>';
+
 /** Each item is a list level and the XML of its runs. Word numbers level 0 as "1." and level 1 as "A.". */
-export function numberedDocx(items: [depth: number, runs: string][]): Uint8Array {
+export function numberedDocx(items: [depth: number, runs: string][], image?: Uint8Array): Uint8Array {
   const paragraphs = items.map(
     ([depth, runs]) =>
       `<w:p><w:pPr><w:numPr><w:ilvl w:val="${depth}"/><w:numId w:val="1"/></w:numPr></w:pPr>${runs}</w:p>`,
@@ -43,6 +50,13 @@ export function numberedDocx(items: [depth: number, runs: string][]): Uint8Array
   return zipSync({
     '[Content_Types].xml': strToU8(CONTENT_TYPES),
     'word/document.xml': strToU8(`<w:document ${WORD}><w:body>${paragraphs.join('')}</w:body></w:document>`),
+    ...(image && {
+      'word/media/image1.png': image,
+      'word/_rels/document.xml.rels': strToU8(
+        `<Relationships xmlns="${OOXML}/package/2006/relationships"><Relationship Id="image" ` +
+          `Type="${OOXML}/officeDocument/2006/relationships/image" Target="media/image1.png"/></Relationships>`,
+      ),
+    }),
     'word/numbering.xml': strToU8(
       `<w:numbering ${WORD}><w:abstractNum w:abstractNumId="0">${level(0, 'decimal')}${level(1, 'upperLetter')}` +
         '</w:abstractNum><w:num w:numId="1"><w:abstractNumId w:val="0"/></w:num></w:numbering>',

@@ -8,7 +8,7 @@ import type OpenAI from 'openai';
 
 type Request = OpenAI.ChatCompletionCreateParams & { headers: IncomingHttpHeaders; url?: string };
 /** `said` is the last message's text. */
-type Responder = (response: ServerResponse, said: string) => void;
+type Responder = (response: ServerResponse, said: string, request: Request) => void;
 
 const JSON_TYPE = { 'content-type': 'application/json' };
 
@@ -25,12 +25,30 @@ export const says =
       .end(JSON.stringify({ choices: [{ index: 0, message, finish_reason }] }));
   };
 
+/** Asks the client library for the shortest pause, unless given other headers. */
 export const failsWith =
-  (status: number): Responder =>
+  (
+    status: number,
+    error: unknown = { message: 'For the operator only' },
+    headers: object = { 'retry-after-ms': '1' },
+  ): Responder =>
   (response) =>
-    response
-      .writeHead(status, JSON_TYPE)
-      .end(JSON.stringify({ error: { message: 'For the operator only' } }));
+    response.writeHead(status, { ...JSON_TYPE, ...headers }).end(JSON.stringify({ error }));
+
+export const hasImages = ({ messages }: Request): boolean =>
+  messages.some(({ content }) => Array.isArray(content));
+
+/** As llama.cpp does without a vision model. */
+export const withoutVision =
+  (responder: Responder): Responder =>
+  (response, said, request) =>
+    (hasImages(request)
+      ? failsWith(500, {
+          code: 500,
+          type: 'server_error',
+          message: 'image input is not supported - hint: provide the mmproj',
+        })
+      : responder)(response, said, request);
 
 export const neverAnswers: Responder = () => {};
 
@@ -41,7 +59,11 @@ export async function startModelServer() {
     const body = (await json(request)) as Request;
     requests.push({ ...body, headers: request.headers, url: request.url });
     const content = body.messages.at(-1)?.content;
-    (script.length > 1 ? script.shift() : script[0])?.(response, typeof content === 'string' ? content : '');
+    (script.length > 1 ? script.shift() : script[0])?.(
+      response,
+      typeof content === 'string' ? content : '',
+      body,
+    );
   }).listen(0, '127.0.0.1');
   await once(server, 'listening');
   return {

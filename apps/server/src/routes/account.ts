@@ -1,14 +1,16 @@
-// The account, its ledger, signing out and feedback.
+// The account, its password and ledger, signing out and feedback.
 import {
   accountSchema,
   API_PATHS,
   feedbackRequestSchema,
   ledgerPageSchema,
   ledgerQuerySchema,
+  passwordChangeSchema,
 } from '@aqb/domain';
 import type { FastifyPluginAsyncZod } from 'fastify-type-provider-zod';
 
 import { deleteAccount, readAccount } from '../services/accounts';
+import { changePassword } from '../services/auth/credentials';
 import { closeSession } from '../services/auth/sessions';
 import { saveFeedback } from '../services/feedback';
 import { readLedger } from '../services/ledger';
@@ -26,6 +28,23 @@ export const accountRoutes: FastifyPluginAsyncZod = async (app) => {
     { schema: { summary: 'Delete the account and all that the server holds for it', response: NO_CONTENT } },
     async ({ backend, userId }, reply) => {
       await deleteAccount(backend, userId);
+      return reply.code(204).send();
+    },
+  );
+
+  app.post(
+    API_PATHS.password,
+    {
+      config: atMost(20, '1 hour'),
+      schema: {
+        summary: 'Change the password, and end all other sessions',
+        body: passwordChangeSchema,
+        response: NO_CONTENT,
+      },
+    },
+    async (request, reply) => {
+      const { backend, userId, body } = request;
+      await changePassword(backend.db, { userId, token: bearerToken(request) }, body);
       return reply.code(204).send();
     },
   );

@@ -8,6 +8,7 @@ import {
   importJobSchema,
   importRequestSchema,
   requestIdSchema,
+  requestStateSchema,
   tutorReplySchema,
   tutorRequestSchema,
 } from '@aqb/domain';
@@ -17,12 +18,14 @@ import { z } from 'zod';
 import { askTutor, gradeAnswer } from '../services/ai/coaching';
 import { editQuestions } from '../services/ai/edit';
 import { readImportJob, startImport } from '../services/ai/import-jobs';
+import { cancelRequest, readRequest } from '../services/ai/requests';
 import { atMost } from './context';
 
 /** Room for pages of handwriting, or fifty long questions. */
 const bodyLimit = 8 * 2 ** 20;
 /** A failed call is free for the learner, and not for the server. */
 const config = atMost(300, '1 minute');
+const params = z.object({ id: requestIdSchema });
 
 export const aiRoutes: FastifyPluginAsyncZod = async (app) => {
   app.post(
@@ -43,8 +46,8 @@ export const aiRoutes: FastifyPluginAsyncZod = async (app) => {
     `${API_PATHS.aiImport}/:id`,
     {
       schema: {
-        summary: 'An import job, with its drafts once ready',
-        params: z.object({ id: requestIdSchema }),
+        summary: 'An import job, with its drafts once ready. Fetching them settles its charge',
+        params,
         response: { 200: importJobSchema },
       },
     },
@@ -87,5 +90,22 @@ export const aiRoutes: FastifyPluginAsyncZod = async (app) => {
       },
     },
     ({ backend, userId, body }) => askTutor(backend, userId, body),
+  );
+
+  const response = { 200: requestStateSchema };
+
+  app.get(
+    `${API_PATHS.aiRequests}/:id`,
+    { schema: { summary: 'How a paid request stands, with its reply once it has one', params, response } },
+    ({ backend, userId, params }) => readRequest(backend.db, userId, params.id),
+  );
+
+  app.delete(
+    `${API_PATHS.aiRequests}/:id`,
+    {
+      config,
+      schema: { summary: 'Stop a paid request and refund it, unless it has been answered', params, response },
+    },
+    ({ backend, userId, params }) => cancelRequest(backend, userId, params.id),
   );
 };

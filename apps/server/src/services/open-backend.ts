@@ -5,22 +5,10 @@ import { PgBoss } from 'pg-boss';
 import type { Settings } from '../config';
 import { connect } from '../db/connect';
 import { FileStore } from '../providers/file-store';
+import { configuredModel } from '../providers/model/configured-model';
 import { StandIn } from '../providers/model/stand-in';
-import type { StudyModel } from '../providers/model/types';
 import type { Backend } from './backend';
 import { startBackgroundWork } from './background';
-
-async function chooseModel(settings: Settings): Promise<StudyModel> {
-  const {
-    MODEL_URL: url,
-    MODEL_NAME: model,
-    MODEL_KEY: key,
-    MODEL_TIMEOUT_SECONDS: timeoutSeconds,
-  } = settings;
-  if (!url || !model) return new StandIn(settings);
-  const { ChatModel } = await import('../providers/model/chat-model');
-  return new ChatModel({ url, model, key, timeoutSeconds });
-}
 
 export async function openBackend(
   settings: Settings,
@@ -33,7 +21,7 @@ export async function openBackend(
     db,
     log,
     files: new FileStore(settings.MEDIA_DIR),
-    model: await chooseModel(settings),
+    model: (await configuredModel(settings)) ?? new StandIn(settings),
     queue: new PgBoss({
       ...queueOptions,
       superviseIntervalSeconds: checkSeconds,

@@ -6,12 +6,12 @@ import { eq } from 'drizzle-orm';
 import { z } from 'zod';
 
 import type { Db } from '../db/database';
-import { sessions, signInAttempts, signInCodes, users } from '../db/schema/accounts';
+import { users } from '../db/schema/accounts';
 import { readAccount } from './accounts';
-import { emailSchema } from './auth/credentials';
+import { emailSchema, setPassword } from './auth/credentials';
 import { listFeedback } from './feedback';
 import { postEntry } from './ledger';
-import { hashPassword, randomToken } from './secrets';
+import { randomToken } from './secrets';
 
 const BAD_AMOUNT = 'Give a whole number of credits, from 1 to 1000000.';
 const creditsSchema = z.coerce.number(BAD_AMOUNT).int(BAD_AMOUNT).min(1, BAD_AMOUNT).max(1e6, BAD_AMOUNT);
@@ -51,13 +51,7 @@ async function grantCredits(db: Db, email: string, delta: number): Promise<strin
 async function resetPassword(db: Db, email: string): Promise<string> {
   const userId = await userIdOf(db, email);
   const password = randomToken(12);
-  const passwordHash = await hashPassword(password);
-  await db.transaction(async (tx) => {
-    await tx.update(users).set({ passwordHash }).where(eq(users.id, userId));
-    await tx.delete(signInCodes).where(eq(signInCodes.userId, userId));
-    await tx.delete(sessions).where(eq(sessions.userId, userId));
-    await tx.delete(signInAttempts).where(eq(signInAttempts.email, email));
-  });
+  await setPassword(db, userId, password);
   return `${email} is signed out everywhere. The new password is: ${password}`;
 }
 

@@ -116,9 +116,13 @@ export const releaseUpload = (backend: Backend, userId: string, id: string, sinc
     and(eq(uploads.id, id), eq(uploads.kept, false), lte(uploads.uploadedAt, since)),
   );
 
-/** Removes what was sent for the AI over a day ago. */
+/** Removes what was sent for the AI over a day ago, apart from the figures of an import's drafts. */
 export async function removeStaleUploads(backend: Backend): Promise<void> {
-  const stale = and(eq(uploads.kept, false), lt(uploads.uploadedAt, daysFromNow(-1)));
+  const showingIt = backend.db
+    .select({ id: importJobs.id })
+    .from(importJobs)
+    .where(and(eq(importJobs.userId, uploads.userId), sql`${uploads.id} = any(${importJobs.figures})`));
+  const stale = and(eq(uploads.kept, false), lt(uploads.uploadedAt, daysFromNow(-1)), notExists(showingIt));
   const owners = await backend.db.selectDistinct({ userId: uploads.userId }).from(uploads).where(stale);
   for (const { userId } of owners) await removeUploads(backend, userId, stale);
   await backend.files.removeArrivalsBefore(new Date(Date.now() - 86_400_000));

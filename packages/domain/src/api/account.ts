@@ -63,9 +63,16 @@ export type LedgerQuery = z.infer<typeof ledgerQuerySchema>;
 export const ledgerPageSchema = z.object({ entries: z.array(ledgerEntrySchema), next: z.int().nullable() });
 export type LedgerPage = z.infer<typeof ledgerPageSchema>;
 
-/** As people type it: the scheme and a closing slash are optional. */
-export const serverAddressSchema = z
+export const MIN_PASSWORD_LENGTH = 8;
+const MAX_PASSWORD_LENGTH = 500;
+
+export const passwordSchema = z
   .string()
-  .trim()
-  .transform((typed) => (typed.includes('://') ? typed : `https://${typed}`).replace(/\/$/, '').toLowerCase())
-  .pipe(z.string().regex(/^https?:\/\/[^\s/?#@]+$/, 'Enter an address such as https://study.example.org.'));
+  .min(MIN_PASSWORD_LENGTH, `A password has at least ${MIN_PASSWORD_LENGTH} characters.`)
+  .max(MAX_PASSWORD_LENGTH, `A password has at most ${MAX_PASSWORD_LENGTH} characters.`);
+
+export const passwordChangeSchema = z.object({
+  currentPassword: z.string().min(1, 'Enter your current password.').max(MAX_PASSWORD_LENGTH),
+  newPassword: passwordSchema,
+});
+export type PasswordChange = z.infer<typeof passwordChangeSchema>;

@@ -39,12 +39,14 @@ export const editRequestSchema = z.object({
 export type EditRequest = z.infer<typeof editRequestSchema>;
 
 export const editReplySchema = receiptSchema.extend({
-  /** Each `after` is a valid question, whose options keep their keys. It may equal `before`. */
+  /** Each `after` is a valid question, whose options keep their keys. One that is `before` again costs nothing. */
   diffs: z.array(
     z.object({ questionId: z.string(), before: questionContentSchema, after: questionContentSchema }),
   ),
   /** Questions for which the AI gave nothing usable. They cost nothing. */
   failedIds: z.array(z.string()),
+  /** Why, if there are any. */
+  failure: z.string().optional(),
 });
 export type EditReply = z.infer<typeof editReplySchema>;
 
@@ -91,3 +93,13 @@ export type TutorRequest = z.infer<typeof tutorRequestSchema>;
 
 export const tutorReplySchema = receiptSchema.extend({ text: z.string() });
 export type TutorReply = z.infer<typeof tutorReplySchema>;
+
+/**
+ * How a paid request stands, for an app that lost its reply or cancels it. `answered` has been paid for: it comes with
+ * its reply, unless it is an import. `unknown` has not arrived, or failed and was refunded.
+ */
+export const requestStateSchema = z.object({
+  status: z.enum(['unknown', 'working', 'answered', 'cancelled']),
+  reply: z.union([editReplySchema, gradeReplySchema, tutorReplySchema]).optional(),
+});
+export type RequestState = z.infer<typeof requestStateSchema>;

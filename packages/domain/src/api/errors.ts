@@ -1,6 +1,8 @@
 // How the server says no.
 import { z } from 'zod';
 
+import { Refusal } from '../refusal';
+
 export const API_ERROR_STATUS = {
   bad_request: 400,
   signed_out: 401,
@@ -30,3 +32,13 @@ export const apiErrorSchema = z.object({
   refunded: z.int().optional(),
 });
 export type ApiErrorBody = z.infer<typeof apiErrorSchema>;
+
+/** A failed call as the app sees it. `details` is missing when no answer came from the server. */
+export class ApiError extends Refusal {
+  constructor(
+    message: string,
+    readonly details?: ApiErrorBody,
+  ) {
+    super(message);
+  }
+}

@@ -34,7 +34,10 @@ export const ledger = pgTable(
   ],
 );
 
-/** A charge opens with its debit, before the work. It ends once: settled, or refunded in full. */
+/**
+ * A charge opens with its debit, before the work. It ends once: settled, or refunded in full. A cancelled one is
+ * refunded too, and stays to stop a copy of its request that is still on the way.
+ */
 export const charges = pgTable(
   'charges',
   {
@@ -45,10 +48,10 @@ export const charges = pgTable(
     fingerprint: text().notNull(),
     /** What was debited, less what has been refunded. */
     credits: integer().notNull(),
-    status: text({ enum: ['open', 'settled', 'refunded'] })
+    status: text({ enum: ['open', 'settled', 'refunded', 'cancelled'] })
       .notNull()
       .default('open'),
-    /** Kept for repeats. Not jsonb, which refuses some characters that JSON allows. */
+    /** Kept for repeats. While the charge is open, the part done so far. Not jsonb, which refuses some characters that JSON allows. */
     reply: json(),
     /** Renewed while an instance works on the call. Null for an import, which the job queue watches. */
     leaseUntil: moment(),

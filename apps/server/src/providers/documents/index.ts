@@ -24,10 +24,9 @@ export const countDocumentPages = isolated('count');
 export const readDocument = isolated('read');
 export const drawPictures = isolated('draw');
 
-/** The text of a PDF or an office file. */
+/** The text of slides or of an OpenDocument file. */
 export async function readDocumentText(path: string): Promise<string> {
-  const pages = await readDocument({ path, withPictures: false });
-  const text = pages.map((page) => page.text).join('\n');
+  const text = await isolated('officeText')({ path });
   if (!text.trim()) throw new Refusal('This file holds no text. A scan can be read by AI import in the app.');
   return text;
 }

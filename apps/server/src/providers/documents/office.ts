@@ -1,38 +1,30 @@
-// The text of a Word, PowerPoint, Excel or OpenDocument file, with its automatic numbering and its equations.
-import { Refusal } from '@aqb/domain';
+// Slides and OpenDocument text, for which there is no shared reader: their words, equations and pictures.
+import { MEDIA_TYPES, Refusal } from '@aqb/domain';
 import { parseOffice, type OfficeContentNode, type OfficeError, type SupportedFileType } from 'officeparser';
+
+import { scripted } from './block-text';
+import { figureMark, LOST_FIGURES } from './types';
 
 /** As many as fit in the worker's memory, so that a larger file is refused before it is parsed. */
 const MOST_ELEMENTS = 1_300_000;
 
-const SCRIPTABLE = '0123456789+-−=()';
-const SCRIPTS = {
-  superscript: { glyphs: '⁰¹²³⁴⁵⁶⁷⁸⁹⁺⁻⁻⁼⁽⁾', mark: '^' },
-  subscript: { glyphs: '₀₁₂₃₄₅₆₇₈₉₊₋₋₌₍₎', mark: '_' },
-};
-
-/** Plain text would turn 10² into 102. */
-function scripted(text: string, { glyphs, mark }: (typeof SCRIPTS)[keyof typeof SCRIPTS]): string {
-  if (/^(?:st|nd|rd|th|[®™©])?$/.test(text.trim())) return text;
-  const characters = [...text].map((character) =>
-    character === ' ' ? ' ' : glyphs[SCRIPTABLE.indexOf(character)],
-  );
-  return characters.every(Boolean) ? characters.join('') : `$${mark}{${text}}$`;
-}
-
 /** Writes into the text what the text generator would drop. */
-function keepingNotation(node: OfficeContentNode): OfficeContentNode {
+function keepingNotation(node: OfficeContentNode, nameOf: (attachment: string) => string): OfficeContentNode {
   const { text = '', formatting } = node;
+  if (node.type === 'image') {
+    const mark = figureMark(nameOf(node.metadata?.attachmentName ?? ''));
+    return { type: 'paragraph', text: mark, children: [{ type: 'text', text: mark }] };
+  }
   if (node.type === 'code' && node.metadata?.math) {
     const formula = `$${text.trim()}$`;
     const run: OfficeContentNode = { type: 'text', text: formula };
     return node.metadata.math === 'inline' ? run : { type: 'paragraph', text: formula, children: [run] };
   }
-  if (node.type === 'text' && formatting?.superscript)
-    return { ...node, text: scripted(text, SCRIPTS.superscript) };
-  if (node.type === 'text' && formatting?.subscript)
-    return { ...node, text: scripted(text, SCRIPTS.subscript) };
-  return node.children ? { ...node, children: node.children.map(keepingNotation) } : node;
+  if (node.type === 'text' && formatting?.superscript) return { ...node, text: scripted(text, 'raised') };
+  if (node.type === 'text' && formatting?.subscript) return { ...node, text: scripted(text, 'lowered') };
+  return node.children
+    ? { ...node, children: node.children.map((child) => keepingNotation(child, nameOf)) }
+    : node;
 }
 
 function explain({ officeIssue }: OfficeError, extension: string): string {
@@ -44,9 +36,11 @@ function explain({ officeIssue }: OfficeError, extension: string): string {
   return `This file is damaged, or is not a .${extension} file.`;
 }
 
-export async function readOfficeText(bytes: Uint8Array, extension: string): Promise<string> {
+/** `texts` has one for each slide of a PowerPoint file, and otherwise only one. */
+export async function readOffice(bytes: Uint8Array, extension: string) {
   const document = await parseOffice(Buffer.from(bytes), {
     fileType: extension as SupportedFileType,
+    extractAttachments: true,
     ignoreComments: true,
     ignoreHeadersAndFooters: true,
     ignoreSlideMasters: true,
@@ -55,8 +49,25 @@ export async function readOfficeText(bytes: Uint8Array, extension: string): Prom
   }).catch((error: OfficeError) => {
     throw new Refusal(explain(error, extension));
   });
-  document.content.forEach((node, index) => (document.content[index] = keepingNotation(node)));
-  const { value } = await document.to('text');
-  // Tables come padded into columns, which only costs the model room.
-  return value.replace(/(?<=\S) {3,}/g, '  ');
+
+  const files = new Map<string, Uint8Array>();
+  function nameOf(attachment: string): string {
+    const at = document.attachments.findIndex(({ name }) => name === attachment);
+    const { mimeType, data = '' } = document.attachments[at] ?? {};
+    const type = Object.entries(MEDIA_TYPES).find(([, known]) => known === mimeType)?.[0];
+    if (!type) return LOST_FIGURES.figure;
+    const name = `picture${at + 1}.${type}`;
+    if (!files.has(name)) files.set(name, Buffer.from(data, 'base64'));
+    return name;
+  }
+
+  const nodes = document.content.map((node) => keepingNotation(node, nameOf));
+  const texts: string[] = [];
+  for (const part of extension === 'pptx' ? nodes.map((slide) => [slide]) : [nodes]) {
+    document.content.length = 0;
+    for (const node of part) document.content.push(node);
+    // Tables come padded into columns, which only costs the model room.
+    texts.push((await document.to('text')).value.replace(/(?<=\S) {3,}/g, '  '));
+  }
+  return { texts, files };
 }

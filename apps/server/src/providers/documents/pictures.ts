@@ -7,7 +7,7 @@ import type { Picture } from './types';
 /** The longer side, in pixels: enough for small print. */
 export const PICTURE_SIDE = 1_600;
 
-export const toPicture = (canvas: Canvas): Promise<Picture> => canvas.encode('jpeg', 85);
+const toPicture = (canvas: Canvas): Promise<Picture> => canvas.encode('jpeg', 85);
 
 /** White, since JPEG would turn a transparent ground black. Drawing on it uses the units of `width`. */
 function sheetOfPaper(width: number, height: number, longestSide: number) {

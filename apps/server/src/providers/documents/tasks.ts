@@ -1,9 +1,10 @@
 // The work that is done in the documents worker. Each task loads only the libraries that it needs.
 import { readFile } from 'node:fs/promises';
 
-import { IMPORT_FILE_TYPES, uploadExtension, type Stroke } from '@aqb/domain';
+import { uploadExtension, type Stroke } from '@aqb/domain';
 
-import type { DocumentPage, Picture } from './types';
+import type { DocumentOrder } from './read-document';
+import { FIGURE_MARK, type Picture, type ReadDocument } from './types';
 
 export const DOCUMENT_TASKS = {
   async count({ path }: { path: string }): Promise<number> {
@@ -11,20 +12,14 @@ export const DOCUMENT_TASKS = {
     return countPages({ name: path, bytes: await readFile(path) });
   },
 
-  /** The path's extension says what the file is. */
-  async read({ path, withPictures }: { path: string; withPictures: boolean }): Promise<DocumentPage[]> {
-    const bytes = await readFile(path);
-    const extension = uploadExtension(path);
-    switch (IMPORT_FILE_TYPES.get(extension)) {
-      case 'pdf':
-        return (await import('./pdf')).readPdf(bytes, withPictures);
-      case 'image':
-        return [{ text: '', picture: await (await import('./pictures')).redrawImage(bytes) }];
-      case 'text':
-        return [{ text: await (await import('@aqb/formats')).decodeText(bytes) }];
-      default:
-        return [{ text: await (await import('./office')).readOfficeText(bytes, extension) }];
-    }
+  read: async (order: DocumentOrder): Promise<ReadDocument> =>
+    (await import('./read-document')).readDocument(order),
+
+  async officeText({ path }: { path: string }): Promise<string> {
+    const { texts } = await (
+      await import('./office')
+    ).readOffice(await readFile(path), uploadExtension(path));
+    return texts.join('\n').replace(FIGURE_MARK, '');
   },
 
   /** One picture for each path, then one of the handwriting if there is any. */

@@ -1,7 +1,8 @@
 // Joins what was detected in each piece: drops repeats, and fills in answers from a separate key.
 import { foldAnswer, type QuestionContent } from '@aqb/domain';
 
-import type { Detection } from './prompts';
+import type { Detection } from './reply-shapes';
+import type { ModelQuestion } from './types';
 
 const bareNumber = (number: string) => foldAnswer(number).replace(/[^\p{L}\p{N}.-]|\.$/gu, '');
 
@@ -38,9 +39,9 @@ function distinct<Item>(items: Item[], identify: (item: Item) => string[]): Item
 }
 
 /** Where sections restart their numbers, a key is ambiguous, and those questions are left for the learner. */
-export function joinDetections(detections: Detection[]): QuestionContent[] {
+export function joinDetections(detections: (Detection & { page?: number })[]): ModelQuestion[] {
   const found = distinct(
-    detections.flatMap(({ questions }) => questions),
+    detections.flatMap(({ questions, page }) => questions.map((each) => ({ ...each, page }))),
     ({ number, question }) => [
       bareNumber(number),
       question.stem,
@@ -53,8 +54,12 @@ export function joinDetections(detections: Detection[]): QuestionContent[] {
   );
   const numbered = byUniqueNumber(found);
   const key = byUniqueNumber(entries);
-  return found.map(({ number, question }) => {
+  return found.map(({ number, question, page }) => {
     const entry = numbered.get(bareNumber(number)) && key.get(bareNumber(number));
-    return entry && !isAnswered(question) ? withAnswers(question, entry.answers) : question;
+    return {
+      question: entry && !isAnswered(question) ? withAnswers(question, entry.answers) : question,
+      reference: number.trim().replace(/[.)、．]$/, '') || undefined,
+      page,
+    };
   });
 }

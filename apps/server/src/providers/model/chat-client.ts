@@ -1,104 +1,71 @@
-// Asks an OpenAI-compatible endpoint, and accepts only a whole, valid reply.
-import { setTimeout } from 'node:timers/promises';
-
-import OpenAI from 'openai';
+// Asks a model for text or for an object, in the strictest way that its endpoint takes.
 import { z } from 'zod';
 
-import { ModelFailure } from './types';
+import { type CallOptions, ChatEndpoint, type EndpointSettings, type Message } from './chat-endpoint';
+import { failedAs, ModelFailure } from './failures';
+import { readJson, withoutThinking } from './reply-text';
 
-export type Message = OpenAI.ChatCompletionMessageParam;
+const REPLY_FORMATS = ['json_schema', 'json_object', 'none'] as const;
+export type ReplyFormat = (typeof REPLY_FORMATS)[number];
 
-export interface Endpoint {
-  url: string;
-  model: string;
-  key: string | undefined;
-  timeoutSeconds: number;
-}
-
-const RETRY_PAUSE_MS = 1_000;
-
-/** Models forget to double LaTeX's backslashes, and JSON then reads `\frac` as a form feed and "rac". */
-function restoreBackslashes(_key: string, value: unknown): unknown {
-  if (typeof value !== 'string') return value;
-  const spelledOut = (control: string) => JSON.stringify(control).slice(1, -1);
-  return value
-    .replace(/[\b\f]/g, spelledOut)
-    .replace(/\$[^$]+\$/g, (formula) =>
-      formula.replace(/[\t\r](?=[a-z])|\n(?=(?:eq?|u|abla|ot|otin)(?![a-z]))/g, spelledOut),
-    );
-}
-
-function parseObject<Schema extends z.ZodType>(reply: string, schema: Schema): z.output<Schema> {
-  // Not every server enforces the schema, and a model may wrap the object in a code fence or a sentence.
-  const object = reply.slice(reply.indexOf('{'), reply.lastIndexOf('}') + 1);
-  try {
-    return schema.parse(JSON.parse(object, restoreBackslashes));
-  } catch {
-    throw new ModelFailure('malformed');
-  }
-}
-
-function failureOf(error: unknown, deadline: AbortSignal): ModelFailure {
-  if (deadline.aborted || error instanceof OpenAI.APIConnectionTimeoutError) return new ModelFailure('slow');
-  const status = error instanceof OpenAI.APIError ? error.status : undefined;
-  if (status === 429) return new ModelFailure('busy', error);
-  return new ModelFailure([400, 413, 422].includes(status) ? 'rejected' : 'unavailable', error);
+function formatField(type: ReplyFormat, shape: z.ZodType) {
+  if (type === 'none') return {};
+  if (type === 'json_object') return { response_format: { type } };
+  const { $schema, ...schema } = z.toJSONSchema(shape);
+  return { response_format: { type, json_schema: { name: 'reply', strict: true, schema } } };
 }
 
 async function withSecondTry<Result>(attempt: () => Promise<Result>): Promise<Result> {
   try {
     return await attempt();
   } catch (error) {
-    const kind = error instanceof ModelFailure && error.kind;
-    if (kind === 'busy' || kind === 'unavailable') await setTimeout(RETRY_PAUSE_MS);
-    else if (kind !== 'malformed') throw error;
+    if (!failedAs(error, 'malformed')) throw error;
     return attempt();
   }
 }
 
 export class ChatClient {
-  private readonly client: OpenAI;
+  /** The first that the endpoint has not refused. */
+  format: ReplyFormat = 'json_schema';
+  private readonly endpoint: ChatEndpoint;
 
-  constructor(private readonly endpoint: Endpoint) {
-    // Each is given so that the library takes no address, key or account from the environment.
-    this.client = new OpenAI({
-      baseURL: endpoint.url,
-      apiKey: endpoint.key ?? 'none',
-      organization: null,
-      project: null,
-      maxRetries: 0,
-      logLevel: 'off',
+  constructor(settings: EndpointSettings) {
+    this.endpoint = new ChatEndpoint(settings);
+  }
+
+  askForText(messages: Message[], options: CallOptions): Promise<string> {
+    return withSecondTry(async () => withoutThinking(await this.endpoint.complete({ messages }, options)));
+  }
+
+  /** `complete` may fill in the reply before it is checked. */
+  askForObject<Shape extends z.ZodType>(
+    shape: Shape,
+    messages: Message[],
+    options: CallOptions,
+    complete = (reply: unknown) => reply,
+  ): Promise<z.output<Shape>> {
+    return withSecondTry(async () => {
+      const reply = readJson(await this.askInBestFormat(shape, messages, options));
+      const { data, error } = shape.safeParse(complete(reply));
+      if (!error) return data;
+      const [{ code, path } = { code: '', path: [] }] = error.issues;
+      throw new ModelFailure('malformed', `${code} at ${path.join('.') || 'the top'} of the reply`);
     });
   }
 
-  askForText(messages: Message[]): Promise<string> {
-    return withSecondTry(() => this.complete({ messages }));
-  }
-
-  askForObject<Schema extends z.ZodType>(schema: Schema, messages: Message[], signal?: AbortSignal) {
-    const json_schema = { name: 'reply', strict: true, schema: z.toJSONSchema(schema) };
-    const request = { messages, response_format: { type: 'json_schema', json_schema } } as const;
-    return withSecondTry(async () => parseObject(await this.complete(request, signal), schema));
-  }
-
-  private async complete(
-    request: Omit<OpenAI.ChatCompletionCreateParamsNonStreaming, 'model'>,
-    stop?: AbortSignal,
-  ): Promise<string> {
-    stop?.throwIfAborted();
-    // The library's own timeout ends when the headers arrive. This one covers the body too.
-    const deadline = AbortSignal.timeout(Math.ceil(this.endpoint.timeoutSeconds * 1000));
-    const signal = stop ? AbortSignal.any([stop, deadline]) : deadline;
-    const completion: Partial<OpenAI.ChatCompletion> | undefined = await this.client.chat.completions
-      .create({ ...request, model: this.endpoint.model }, { signal })
-      .catch((error: unknown) => {
-        throw failureOf(error, deadline);
-      });
-    const choice = completion?.choices?.[0];
-    if (choice?.finish_reason === 'length') throw new ModelFailure('cutOff');
-    // A reasoning model may think aloud first.
-    const reply = choice?.message?.content?.split('</think>').at(-1)?.trim();
-    if (!reply) throw new ModelFailure('malformed');
-    return reply;
+  /** A plainer format is kept only once it has been taken, since the refusal may have had another cause. */
+  private async askInBestFormat(shape: z.ZodType, messages: Message[], options: CallOptions) {
+    let refusal: unknown;
+    for (const format of REPLY_FORMATS.slice(REPLY_FORMATS.indexOf(this.format))) {
+      try {
+        const reply = await this.endpoint.complete({ messages, ...formatField(format, shape) }, options);
+        if (refusal) this.format = format;
+        return reply;
+      } catch (error) {
+        if (!failedAs(error, 'rejected')) throw error;
+        refusal = error;
+      }
+    }
+    throw refusal;
   }
 }

@@ -1,101 +1,97 @@
 // The provider for a real model behind any OpenAI-compatible endpoint.
-import { questionContentSchema, type QuestionContent, type TutorTurn } from '@aqb/domain';
+import type { QuestionContent, TutorTurn } from '@aqb/domain';
 
 import type { DocumentPage } from '../documents/types';
-import { joinDetections } from './answer-key';
-import { ChatClient, type Endpoint } from './chat-client';
-import { cutText, PIECE_LENGTH, piecesOf, shareOf } from './pieces';
-import {
-  detectionSchema,
-  detectPrompt,
-  editPrompt,
-  generatePrompt,
-  generationSchema,
-  gradePrompt,
-  markSchema,
-  tutorPrompt,
-  type Detection,
-} from './prompts';
-import {
-  ModelFailure,
-  type AnsweredQuestion,
-  type DetectedQuestion,
-  type JobControl,
-  type Material,
-  type StudyModel,
-} from './types';
+import { ChatClient, type ReplyFormat } from './chat-client';
+import type { EndpointSettings } from './chat-endpoint';
+import { ChatJob } from './chat-job';
+import { failedAs, ModelFailure } from './failures';
+import { editPrompt, gradePrompt, type ShownWork, tutorPrompt } from './prompts';
+import { markOfImagesShape, markShape, overlaidOn, questionShape } from './reply-shapes';
+import type { AnsweredQuestion, JobControl, JobResult, Mark, StudyModel } from './types';
 
-const QUESTIONS_PER_REPLY = 8;
+export const UNSEEN_NOTE = "*This server's AI cannot see images, so it went by the text alone.*";
+
+const withoutImages = (work: AnsweredQuestion): ShownWork => ({
+  ...work,
+  questionPictures: [],
+  answerPictures: [],
+  unseen: true,
+});
+
+/** Not every endpoint says that it was the image that it turned down. */
+const mayBeBlind = (error: unknown) => failedAs(error, 'blind', 'rejected');
+
+/** The model is not shown how blanks are matched, so each blank keeps its setting. */
+function withMatching(before: QuestionContent, after: QuestionContent): QuestionContent {
+  const inPlace = before.blanks.length === after.blanks.length;
+  const blanks = after.blanks.map(({ accepted }, at) => ({
+    ...(before.blanks.find((blank) => blank.accepted[0] === accepted[0]) ?? (inPlace && before.blanks[at])),
+    accepted,
+  }));
+  return { ...after, blanks, ...(before.anyOrder && { anyOrder: true }) };
+}
 
 export class ChatModel implements StudyModel {
   readonly sample = false;
   readonly refusesPayment = false;
   private readonly chat: ChatClient;
 
-  constructor(endpoint: Endpoint) {
-    this.chat = new ChatClient(endpoint);
+  constructor(settings: EndpointSettings) {
+    this.chat = new ChatClient(settings);
   }
 
-  async detect({ pages }: Material, { signal, onProgress }: JobControl): Promise<DetectedQuestion[]> {
-    const pieces = piecesOf(pages);
-    const detections: Detection[] = [];
-    for (const [index, piece] of pieces.entries()) {
-      detections.push(...(await this.detectIn(piece, pieces[index + 1], signal)));
-      await onProgress((index + 1) / pieces.length);
-    }
-    return joinDetections(detections).map((question) => ({ question }));
+  get replyFormat(): ReplyFormat {
+    return this.chat.format;
   }
 
-  /** A piece that holds more questions than fit in one reply is read again in smaller parts. */
-  private async detectIn(
-    piece: DocumentPage,
-    next: DocumentPage | undefined,
-    signal: AbortSignal,
-  ): Promise<Detection[]> {
+  detect(pages: DocumentPage[], control: JobControl): Promise<JobResult> {
+    return new ChatJob(this.chat, control).detect(pages);
+  }
+
+  generate(pages: DocumentPage[], count: number, control: JobControl): Promise<JobResult> {
+    return new ChatJob(this.chat, control).generate(pages, count);
+  }
+
+  async edit(question: QuestionContent, request: string, signal?: AbortSignal): Promise<QuestionContent> {
+    const shown = questionShape.parse(question);
+    const options = { signal, patient: true };
+    const edited = await this.chat.askForObject(
+      questionShape,
+      editPrompt(shown, request),
+      options,
+      overlaidOn(shown),
+    );
+    return withMatching(question, edited);
+  }
+
+  /** A question's figure can be done without. Handwriting and photos of the answer cannot. */
+  async grade(work: ShownWork, signal?: AbortSignal): Promise<Mark> {
+    const isInImages = work.answerPictures.length > 0;
     try {
-      return [await this.chat.askForObject(detectionSchema, detectPrompt(piece, next), signal)];
+      const mark = await this.chat.askForObject(
+        isInImages ? markOfImagesShape : markShape,
+        gradePrompt(work),
+        { signal },
+      );
+      if ('sawImages' in mark && !mark.sawImages) throw new ModelFailure('blind', 'the model saw no images');
+      const feedback = work.unseen ? `${UNSEEN_NOTE}\n\n${mark.feedback}` : mark.feedback;
+      return { score: Math.floor(mark.score), feedback };
     } catch (error) {
-      const wasCutOff = error instanceof ModelFailure && error.kind === 'cutOff';
-      if (!wasCutOff || piece.text.length < PIECE_LENGTH / 4) throw error;
-      const parts = cutText(piece.text, Math.ceil(piece.text.length * 0.6)).map((text) => ({ text }));
-      const detections: Detection[] = [];
-      for (const [index, part] of parts.entries()) {
-        detections.push(...(await this.detectIn(part, parts[index + 1] ?? next, signal)));
-      }
-      return detections;
+      if (isInImages || work.questionPictures.length === 0 || !mayBeBlind(error)) throw error;
+      return this.grade(withoutImages(work), signal);
     }
   }
 
-  async generate(
-    { pages }: Material,
-    count: number,
-    { signal, onProgress }: JobControl,
-  ): Promise<QuestionContent[]> {
-    const pieces = piecesOf(pages);
-    const written: QuestionContent[] = [];
-    let asked = 0;
-    for (const [index, piece] of pieces.entries()) {
-      for (let left = shareOf(count, index, pieces.length); left > 0; left -= QUESTIONS_PER_REPLY) {
-        const wanted = Math.min(left, QUESTIONS_PER_REPLY);
-        const prompt = generatePrompt(piece, wanted, written);
-        const { questions } = await this.chat.askForObject(generationSchema, prompt, signal);
-        written.push(...questions.slice(0, wanted));
-        await onProgress((asked += wanted) / count);
-      }
+  async tutor(work: ShownWork, thread: TutorTurn[], signal?: AbortSignal): Promise<string> {
+    try {
+      const text = await this.chat.askForText(tutorPrompt(work, thread), { signal });
+      return work.unseen ? `${UNSEEN_NOTE}\n\n${text}` : text;
+    } catch (error) {
+      const hasImages = work.questionPictures.length + work.answerPictures.length > 0;
+      if (hasImages && mayBeBlind(error)) return this.tutor(withoutImages(work), thread, signal);
+      if (thread.length === 1 || !failedAs(error, 'tooLong', 'cutOff')) throw error;
+      return this.tutor(work, thread.slice(Math.ceil(thread.length / 2)), signal);
     }
-    return written;
-  }
-
-  edit(question: QuestionContent, request: string): Promise<QuestionContent> {
-    return this.chat.askForObject(questionContentSchema, editPrompt(question, request));
-  }
-
-  async grade(work: AnsweredQuestion): Promise<{ score: number; feedback: string }> {
-    const { score, feedback } = await this.chat.askForObject(markSchema, gradePrompt(work));
-    return { score: Math.floor(score), feedback };
-  }
-
-  tutor(work: AnsweredQuestion, thread: TutorTurn[]): Promise<string> {
-    return this.chat.askForText(tutorPrompt(work, thread));
   }
 }

@@ -1,38 +1,45 @@
 // Cuts material into pieces that fit a small model's context, together with its reply.
-import type { DocumentPage } from '../documents/types';
+import { cutText } from '../documents/cut-text';
+import type { DocumentPage, Picture } from '../documents/types';
 
-export const PIECE_LENGTH = 5_000;
+const PIECE_LENGTH = 5_000;
 
-/** Cuts at the end of a line where the second half of a piece has one. Joined, the parts are the text again. */
-export function cutText(text: string, length: number): string[] {
-  const parts: string[] = [];
-  let start = 0;
-  while (text.length - start > length) {
-    const window = text.slice(start, start + length);
-    const lineEnd = window.lastIndexOf('\n') + 1;
-    const splitsCharacter = /[\ud800-\udbff]$/.test(window);
-    const end = lineEnd > length / 2 ? lineEnd : length - Number(splitsCharacter);
-    parts.push(window.slice(0, end));
-    start += end;
-  }
-  return [...parts, text.slice(start)];
+export interface Piece {
+  text: string;
+  picture?: Picture;
+  /** The pages that it holds, or holds a part of. */
+  pages: number[];
 }
 
-/** Runs of text pages are joined and cut anew. A picture is a piece of its own. */
-export function piecesOf(pages: DocumentPage[]): DocumentPage[] {
-  const runs: DocumentPage[] = [];
-  for (const page of pages) {
-    const last = runs.at(-1);
-    if (last && !last.picture && !page.picture) last.text += `\n${page.text}`;
-    else runs.push({ ...page });
+/** Short pages share a piece and a long one is cut, so that a piece that fails costs few pages. */
+export function piecesOf(pages: DocumentPage[]): Piece[] {
+  const pieces: Piece[] = [];
+  for (const { number, text, picture } of pages) {
+    const last = pieces.at(-1);
+    if (picture) {
+      pieces.push({ text, picture, pages: [number] });
+    } else if (last && !last.picture && last.text.length + text.length < PIECE_LENGTH) {
+      last.text += `\n${text}`;
+      last.pages.push(number);
+    } else {
+      pieces.push(...cutText(text, PIECE_LENGTH).map((part) => ({ text: part, pages: [number] })));
+    }
   }
-  return runs
-    .flatMap((run): DocumentPage[] =>
-      run.picture ? [run] : cutText(run.text, PIECE_LENGTH).map((text) => ({ text })),
-    )
-    .filter(({ text, picture }) => picture ?? text.trim());
+  return pieces.filter(({ text, picture }) => picture ?? text.trim());
 }
 
-/** Shares a count out evenly. With fewer questions than pieces, they fall on the middle of equal stretches. */
+/** Shares a count out evenly. */
 export const shareOf = (count: number, index: number, pieces: number): number =>
   Math.round(((index + 1) * count) / pieces) - Math.round((index * count) / pieces);
+
+/** At most `most` pieces. Each is the middle one of an equal stretch, and stands for all its pages. */
+export function sampleOf(pieces: Piece[], most: number): Piece[] {
+  const stretches = Math.min(most, pieces.length);
+  const edge = (index: number) => Math.round((index * pieces.length) / stretches);
+  return Array.from({ length: stretches }, (_, index) => pieces.slice(edge(index), edge(index + 1))).flatMap(
+    (stretch) => {
+      const middle = stretch[Math.floor(stretch.length / 2)];
+      return middle ? { ...middle, pages: stretch.flatMap(({ pages }) => pages) } : [];
+    },
+  );
+}

@@ -1,18 +1,16 @@
 // The one interface behind which every model provider stands.
-import type { Answer, LooseQuestion, QuestionContent, TutorTurn } from '@aqb/domain';
+import type { Answer, ImportProblem, LooseQuestion, QuestionContent, TutorTurn } from '@aqb/domain';
 
 import type { DocumentPage, Picture } from '../documents/types';
-
-export interface Material {
-  /** The uploaded file. */
-  path: string;
-  pages: DocumentPage[];
-}
+import type { ModelFailure } from './failures';
 
 export interface JobControl {
-  /** Aborted when the server stops. */
+  /** Aborted when the job is cancelled or the server stops. */
   signal: AbortSignal;
-  onProgress(fraction: number): Promise<void>;
+  /** What `onPiece` was given before the job was interrupted. Those pieces are not asked for again. */
+  finished: ReadonlyMap<string, unknown>;
+  onPiece(key: string, result: unknown, progress: number): Promise<void>;
+  onFailure(failure: ModelFailure): void;
 }
 
 export interface AnsweredQuestion {
@@ -23,40 +21,36 @@ export interface AnsweredQuestion {
   answerPictures: Picture[];
 }
 
-export interface DetectedQuestion {
+export interface ModelQuestion {
   question: QuestionContent & Partial<LooseQuestion>;
+  /** Its printed number. */
+  reference?: string;
+  page?: number;
   /** A doubt about it that validation alone would not raise. */
-  problem?: string;
+  problem?: ImportProblem;
 }
 
+export interface JobResult {
+  questions: ModelQuestion[];
+  /** Pages that were not read, or only in part. */
+  unread: number[];
+}
+
+export interface Mark {
+  score: number;
+  feedback: string;
+}
+
+/** A job gives what it could read. The other methods throw a `ModelFailure`. */
 export interface StudyModel {
   /** True when the output is canned. */
   readonly sample: boolean;
   /** True when every paid call is to be answered with 402. */
   readonly refusesPayment: boolean;
-  /** Questions as the material has them, so one may lack its answer. */
-  detect(material: Material, control: JobControl): Promise<DetectedQuestion[]>;
-  generate(material: Material, count: number, control: JobControl): Promise<QuestionContent[]>;
-  edit(question: QuestionContent, request: string): Promise<QuestionContent>;
-  grade(work: AnsweredQuestion): Promise<{ score: number; feedback: string }>;
-  tutor(work: AnsweredQuestion, thread: TutorTurn[]): Promise<string>;
+  /** Questions as the pages have them, so one may lack its answer. */
+  detect(pages: DocumentPage[], control: JobControl): Promise<JobResult>;
+  generate(pages: DocumentPage[], count: number, control: JobControl): Promise<JobResult>;
+  edit(question: QuestionContent, request: string, signal?: AbortSignal): Promise<QuestionContent>;
+  grade(work: AnsweredQuestion, signal?: AbortSignal): Promise<Mark>;
+  tutor(work: AnsweredQuestion, thread: TutorTurn[], signal?: AbortSignal): Promise<string>;
 }
-
-/** Why a model gave no result. The message is for the learner, and the cause for the operator's log. */
-export class ModelFailure extends Error {
-  constructor(
-    readonly kind: keyof typeof FAILURE_MESSAGES,
-    cause?: unknown,
-  ) {
-    super(FAILURE_MESSAGES[kind], { cause });
-  }
-}
-
-const FAILURE_MESSAGES = {
-  malformed: "The AI's reply could not be used.",
-  cutOff: "The AI's reply was cut off.",
-  slow: 'The AI took too long to reply.',
-  busy: 'The AI is busy.',
-  unavailable: 'The AI is not available.',
-  rejected: 'The AI turned the request down. It may be too long, or hold images that this model cannot read.',
-};

@@ -1,7 +1,7 @@
 // The two pages of the sign-in window.
 import { createHash } from 'node:crypto';
 
-import { MIN_PASSWORD_LENGTH } from '../../services/auth/credentials';
+import { MIN_PASSWORD_LENGTH } from '@aqb/domain';
 
 const STYLE = `
   :root { color-scheme: light dark; --page: #f2f2f7; --card: #fff; --text: #000; --soft: #636368;

@@ -14,7 +14,7 @@ import {
 } from '@aqb/domain';
 
 import { drawPictures } from '../../providers/documents';
-import type { AnsweredQuestion } from '../../providers/model/types';
+import type { AnsweredQuestion, Mark } from '../../providers/model/types';
 import type { Backend } from '../backend';
 import { findUpload } from '../uploads';
 import { runPaidCall } from './paid-call';
@@ -46,26 +46,26 @@ async function withPictures(
 }
 
 export const gradeAnswer = (backend: Backend, userId: string, request: GradeRequest): Promise<GradeReply> =>
-  runPaidCall(backend, {
+  runPaidCall<Mark>(backend, {
     userId,
     request,
     reason: 'grade',
     price: CREDIT_PRICES.grade,
-    work: async () => ({ result: await backend.model.grade(await withPictures(backend, userId, request)) }),
+    async work({ signal }) {
+      return { result: await backend.model.grade(await withPictures(backend, userId, request), signal) };
+    },
   });
 
 export const askTutor = (backend: Backend, userId: string, request: TutorRequest): Promise<TutorReply> =>
-  runPaidCall(backend, {
+  runPaidCall<{ text: string }>(backend, {
     userId,
     request,
     reason: 'tutor',
     price: CREDIT_PRICES.tutorReply,
-    async work() {
+    async work({ signal }) {
       const work = await withPictures(backend, userId, request);
-      const text = await backend.model.tutor(work, [
-        ...request.history,
-        { role: 'user', text: request.message },
-      ]);
+      const thread = [...request.history, { role: 'user' as const, text: request.message }];
+      const text = await backend.model.tutor(work, thread, signal);
       return { result: { text } };
     },
   });

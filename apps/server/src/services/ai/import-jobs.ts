@@ -1,5 +1,6 @@
-// Starting an AI import, and reading how it stands.
+// Starting an AI import, reading how it stands, and ending it for nothing.
 import {
+  counted,
   IMPORT_FILE_TYPES,
   importPrice,
   Refusal,
@@ -12,11 +13,11 @@ import { fromDrizzle } from 'pg-boss';
 
 import { storableText, type Db } from '../../db/database';
 import { charges } from '../../db/schema/credits';
-import { importJobs } from '../../db/schema/imports';
+import { importJobs, importPieces } from '../../db/schema/imports';
 import { ApiFailure } from '../../failure';
 import { countDocumentPages } from '../../providers/documents';
 import type { Backend } from '../backend';
-import { openCharge, refuseReusedId, type Order } from '../charges';
+import { closeCharge, openCharge, refuseReusedId, type Order } from '../charges';
 import { findUpload, releaseUpload } from '../uploads';
 
 export const IMPORT_QUEUE = 'import';
@@ -25,6 +26,8 @@ export interface JobKey {
   userId: string;
   id: string;
 }
+
+export type Job = typeof importJobs.$inferSelect;
 
 export const theJob = ({ userId, id }: JobKey) => and(eq(importJobs.userId, userId), eq(importJobs.id, id));
 
@@ -37,10 +40,16 @@ async function findJob(db: Db, key: JobKey) {
   return found;
 }
 
+/** Drafts are paid for when they are first fetched, so a job that is cancelled or never collected costs nothing. */
 export async function readImportJob(db: Db, key: JobKey): Promise<ImportJob> {
   const found = await findJob(db, key);
   if (!found) throw new ApiFailure('not_found', 'The server has no such import. It keeps one for 30 days.');
   const { job, charge } = found;
+  if (job.status === 'ready' && charge.status === 'open') {
+    await db.transaction((tx) => closeCharge(tx, charge, job.earned));
+    // Read again, since a cancel may have come first.
+    return readImportJob(db, key);
+  }
   return {
     ...job,
     createdAt: job.createdAt.toISOString(),
@@ -64,13 +73,16 @@ async function appraise(backend: Backend, userId: string, request: ImportRequest
     const fileType = IMPORT_FILE_TYPES.get(uploadExtension(uploadId));
     if (!fileType) throw new Refusal('AI import reads PDFs, images, text and office documents.');
     const pages = await countDocumentPages({ path });
-    const credits = importPrice(mode, pages, requestedCount);
+    const chosenPages = request.pages && [...new Set(request.pages)].sort((left, right) => left - right);
+    if (chosenPages?.some((page) => page > pages))
+      throw new Refusal(`This file has only ${counted(pages, 'page')}.`);
+    const credits = importPrice(mode, chosenPages?.length ?? pages, requestedCount);
     if (credits > maxCredits) {
       throw new Refusal(
         `This import would cost ${credits} credits, which is more than the estimate of ${maxCredits}.`,
       );
     }
-    return { fileType, pages, credits };
+    return { fileType, pages, chosenPages, credits };
   } catch (error) {
     if (error instanceof Refusal) await releaseUpload(backend, userId, uploadId, started);
     throw error;
@@ -118,4 +130,29 @@ export async function startImport(
     if (!(await isRepeat(db))) throw error;
   }
   return readImportJob(db, key);
+}
+
+/** Writes a job's outcome, and removes what only its work needed. Call it in a transaction. */
+export async function endJob(backend: Backend, tx: Db, job: Job, outcome: Partial<Job>): Promise<void> {
+  await tx
+    .update(importJobs)
+    .set({ ...outcome, progress: 1, sample: backend.model.sample })
+    .where(theJob(job));
+  await tx.delete(importPieces).where(eq(importPieces.chargeId, job.chargeId));
+  // Last, and inside, so that a job is never seen as ended while its file remains.
+  await releaseUpload({ ...backend, db: tx }, job.userId, job.uploadId, job.createdAt);
+}
+
+/** Refunds a job in full, unless its drafts have been fetched. Call it in a transaction. */
+export async function failJob(backend: Backend, tx: Db, key: JobKey, cause: string): Promise<void> {
+  const found = await findJob(tx, key);
+  if (!found || !(await closeCharge(tx, found.charge, 0))) return;
+  const error = `${cause} Your credits were refunded.`;
+  await endJob(backend, tx, found.job, {
+    status: 'failed',
+    error,
+    drafts: null,
+    unreadPages: [],
+    figures: [],
+  });
 }

@@ -1,111 +1,106 @@
-// Does an import's work. A job may be run again after a crash, and still ends only once.
-import {
-  foldAnswer,
-  importPrice,
-  questionProblems,
-  Refusal,
-  tidyContent,
-  type DraftContent,
-  type QuestionContent,
-} from '@aqb/domain';
-import { and, inArray } from 'drizzle-orm';
+// Does an import's work. A job may be run again after a crash: it goes on where it was, and still ends only once.
+import { importPrice, Refusal } from '@aqb/domain';
+import { and, eq, inArray } from 'drizzle-orm';
 
-import { importJobs } from '../../db/schema/imports';
+import { charges } from '../../db/schema/credits';
+import { importJobs, importPieces } from '../../db/schema/imports';
 import { readDocument } from '../../providers/documents';
-import { ModelFailure, type DetectedQuestion, type Material } from '../../providers/model/types';
+import type { DocumentPage } from '../../providers/documents/types';
+import { ModelFailure } from '../../providers/model/failures';
+import type { JobControl } from '../../providers/model/types';
+import { lockAccount } from '../accounts';
 import type { Backend } from '../backend';
-import { closeCharge } from '../charges';
-import { releaseUpload } from '../uploads';
-import { theJob, type JobKey } from './import-jobs';
+import { theOpenCharge, whileOpen } from '../charges';
+import { draftsOf } from './import-drafts';
+import { endJob, failJob, type Job, type JobKey, theJob } from './import-jobs';
 import { explainFailure } from './paid-call';
-
-type Job = typeof importJobs.$inferSelect;
-type Outcome = { drafts: DraftContent[] } | { error: string };
 
 /** Characters. The price is by the page, so a page cannot be allowed to hide a book. */
 const DENSEST_PAGE = 20_000;
 
-const draftOf = ({ question, problem }: DetectedQuestion): DraftContent => ({
-  payload: { tags: [], folder: [], ...question },
-  problem: problem ?? questionProblems(question)[0]?.message,
-});
-
 const unfinished = (key: JobKey) => and(theJob(key), inArray(importJobs.status, ['queued', 'processing']));
 
-/** A generated question is paid for, so it must be valid and no repeat. */
-function worthPayingFor(questions: QuestionContent[]): QuestionContent[] {
-  const valid = questions.map(tidyContent).filter((question) => questionProblems(question).length === 0);
-  const wording = ({ stem, options }: QuestionContent) =>
-    foldAnswer([stem, ...options.map(({ text }) => text)].join('|'));
-  return [...new Map(valid.map((question) => [wording(question), question])).values()];
-}
+const hasContent = ({ text, picture }: DocumentPage) => picture !== undefined || text.trim() !== '';
 
-async function readMaterial({ files }: Backend, job: Job): Promise<Material> {
-  const path = files.pathOf(job.userId, job.uploadId);
-  const pages = await readDocument({ path, withPictures: true });
-  if (!pages.some(({ text, picture }) => picture ?? text.trim()))
-    throw new Refusal('This file holds no text.');
-  if (pages.reduce((sum, { text }) => sum + text.length, 0) > Math.max(job.pages, 10) * DENSEST_PAGE) {
+async function readPages({ files }: Backend, { userId, uploadId, pages: pageCount, chosenPages }: Job) {
+  const { pages, figures } = await readDocument({
+    path: files.pathOf(userId, uploadId),
+    pageCount,
+    chosenPages,
+  });
+  if (!pages.some(hasContent))
+    throw new Refusal(`${chosenPages ? 'Those pages hold' : 'This file holds'} no text.`);
+  if (pages.reduce((sum, { text }) => sum + text.length, 0) > Math.max(pages.length, 10) * DENSEST_PAGE) {
     throw new Refusal('This file holds too much text for its pages. Save it as plain text.');
   }
-  return { path, pages };
+  return { pages: pages.filter(hasContent), figures };
 }
 
-async function draftQuestions(backend: Backend, job: Job, signal: AbortSignal): Promise<DraftContent[]> {
-  const { db, model } = backend;
-  const material = await readMaterial(backend, job);
-  async function onProgress(progress: number): Promise<void> {
-    const going = await db.update(importJobs).set({ progress }).where(unfinished(job)).returning();
-    // Its account was deleted, so no more of the file goes to the model.
-    if (going.length === 0) throw new Refusal('The import was stopped.');
+async function keptPieces({ db }: Backend, job: Job): Promise<Pick<JobControl, 'finished' | 'onPiece'>> {
+  const { chargeId } = job;
+  const rows = await db.select().from(importPieces).where(eq(importPieces.chargeId, chargeId));
+  return {
+    finished: new Map(rows.map(({ key, result }) => [key, result])),
+    onPiece: (key, result, progress) =>
+      db.transaction(async (tx) => {
+        const going = await tx.update(importJobs).set({ progress }).where(unfinished(job)).returning();
+        // It was cancelled, or its account deleted, so no more of the file goes to the model.
+        if (going.length === 0) throw new Refusal('The import was stopped.');
+        await tx.insert(importPieces).values({ chargeId, key, result }).onConflictDoNothing();
+      }),
+  };
+}
+
+/** Blank pages, pages that were not read and generated questions that are held cost nothing. */
+async function draftQuestions(backend: Backend, job: Job, signal: AbortSignal): Promise<Partial<Job>> {
+  const { model } = backend;
+  const document = await readPages(backend, job);
+  let error: string | null = null;
+  const control: JobControl = {
+    ...(await keptPieces(backend, job)),
+    signal,
+    onFailure: (failure) => void (error = explainFailure(backend, 'import', failure)),
+  };
+  const { questions, unread } = await (job.mode === 'detect'
+    ? model.detect(document.pages, control)
+    : model.generate(document.pages, job.requestedCount, control));
+  const { drafts, figures } = await draftsOf(backend, job, document, questions);
+  if (drafts.length === 0) {
+    if (error) throw new Refusal(error);
+    if (job.mode === 'generate') throw new ModelFailure('malformed', 'no valid question was generated');
+    throw new Refusal('No questions were found in this file. Try generating some.');
   }
-  if (job.mode === 'detect') {
-    const detected = await model.detect(material, { signal, onProgress });
-    if (detected.length === 0)
-      throw new Refusal('No questions were found in this file. Try generating some.');
-    return detected.map(draftOf);
-  }
-  const generated = worthPayingFor(
-    await model.generate(material, job.requestedCount, { signal, onProgress }),
-  );
-  if (generated.length === 0) throw new ModelFailure('malformed');
-  return generated.map((question) => draftOf({ question }));
+  const sound = drafts.filter(({ problem }) => problem === undefined);
+  const earned = importPrice(job.mode, document.pages.length - unread.length, sound.length);
+  return { status: 'ready', drafts, figures, earned, error, unreadPages: unread };
 }
 
-async function endJob(backend: Backend, job: Job, outcome: Outcome): Promise<void> {
-  const ready = 'drafts' in outcome;
-  const earned = ready ? importPrice(job.mode, job.pages, outcome.drafts.length) : 0;
-  await backend.db.transaction(async (tx) => {
-    if (!(await closeCharge(tx, { id: job.chargeId, userId: job.userId }, earned))) return;
-    await tx
-      .update(importJobs)
-      .set({ ...outcome, status: ready ? 'ready' : 'failed', progress: 1, sample: backend.model.sample })
-      .where(theJob(job));
-    // Last, and inside, so that a job is never seen as ended while its file remains.
-    await releaseUpload({ ...backend, db: tx }, job.userId, job.uploadId, job.createdAt);
-  });
-}
-
-export async function runImport(backend: Backend, key: JobKey, signal: AbortSignal): Promise<void> {
-  const [job] = await backend.db
-    .update(importJobs)
-    .set({ status: 'processing' })
-    .where(unfinished(key))
-    .returning();
+export async function runImport(backend: Backend, key: JobKey, stopping: AbortSignal): Promise<void> {
+  const { db } = backend;
+  const [job] = await db.update(importJobs).set({ status: 'processing' }).where(unfinished(key)).returning();
   if (!job) return;
-  const outcome = await draftQuestions(backend, job, signal).then(
-    (drafts): Outcome => ({ drafts }),
-    (error: unknown): Outcome => {
-      // The server is stopping, so the queue will hand the job out again.
-      if (signal.aborted) throw error;
-      return { error: `${explainFailure(backend, error)} Your credits were refunded.` };
-    },
-  );
-  await endJob(backend, job, outcome);
+  try {
+    const outcome = await whileOpen(backend, job.chargeId, (cancelled) =>
+      draftQuestions(backend, job, AbortSignal.any([stopping, cancelled])),
+    );
+    await db.transaction(async (tx) => {
+      await lockAccount(tx, job.userId);
+      if ((await tx.$count(importJobs, unfinished(job))) > 0) await endJob(backend, tx, job, outcome);
+    });
+  } catch (error) {
+    // The server is stopping, so the queue will hand the job out again.
+    if (stopping.aborted) throw error;
+    if ((await db.$count(charges, theOpenCharge(job.chargeId))) > 0)
+      await abandonImport(backend, key, explainFailure(backend, 'import', error));
+  }
 }
 
-/** For a job that the queue has given up on. */
-export async function abandonImport(backend: Backend, key: JobKey): Promise<void> {
-  const [job] = await backend.db.select().from(importJobs).where(unfinished(key));
-  if (job) await endJob(backend, job, { error: 'The import was interrupted too many times.' });
-}
+/** Also for a job that the queue has given up on. */
+export const abandonImport = (
+  backend: Backend,
+  key: JobKey,
+  cause = 'The import was interrupted too many times.',
+): Promise<void> =>
+  backend.db.transaction(async (tx) => {
+    if ((await tx.$count(importJobs, unfinished(key))) > 0) await failJob(backend, tx, key, cause);
+  });

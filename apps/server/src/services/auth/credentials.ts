@@ -1,14 +1,14 @@
-// Creating an account and checking a password.
-import { and, eq, lt, sql } from 'drizzle-orm';
+// Creating an account, and checking and changing its password.
+import { type PasswordChange, passwordSchema } from '@aqb/domain';
+import { and, eq, lt, ne, sql } from 'drizzle-orm';
 import { z } from 'zod';
 
 import { NOW, secondsFromNow, type Db } from '../../db/database';
-import { signInAttempts, users } from '../../db/schema/accounts';
+import { sessions, signInAttempts, signInCodes, users } from '../../db/schema/accounts';
 import { ApiFailure } from '../../failure';
-import { hashPassword, passwordMatches } from '../secrets';
+import { readAccount } from '../accounts';
+import { hashPassword, passwordMatches, sha256 } from '../secrets';
 
-export const MIN_PASSWORD_LENGTH = 8;
-const MAX_PASSWORD_LENGTH = 500;
 const MAX_ATTEMPTS = 10;
 const ATTEMPT_WINDOW_MINUTES = 15;
 
@@ -20,13 +20,7 @@ export const emailSchema = z
   .max(254, BAD_EMAIL)
   .regex(/^[^\s@\p{C}]+@[^\s@\p{C}]+$/u, BAD_EMAIL);
 
-export const credentialsSchema = z.object({
-  email: emailSchema,
-  password: z
-    .string()
-    .min(MIN_PASSWORD_LENGTH, `A password has at least ${MIN_PASSWORD_LENGTH} characters.`)
-    .max(MAX_PASSWORD_LENGTH, `A password has at most ${MAX_PASSWORD_LENGTH} characters.`),
-});
+export const credentialsSchema = z.object({ email: emailSchema, password: passwordSchema });
 type Credentials = z.infer<typeof credentialsSchema>;
 
 /** Returns the new account's id. */
@@ -59,12 +53,44 @@ async function countAttempt(db: Db, email: string): Promise<void> {
   }
 }
 
-/** Returns the account's id. */
-export async function signIn(db: Db, { email, password }: Credentials): Promise<string> {
+/** The id of the account that they open, if any. */
+async function checkCredentials(db: Db, { email, password }: Credentials): Promise<string | undefined> {
   await countAttempt(db, email);
   const [user] = await db.select().from(users).where(eq(users.email, email));
-  const matches = await passwordMatches(password, user?.passwordHash);
-  if (!user || !matches) throw new ApiFailure('signed_out', 'The email or the password is wrong.');
+  if (!(await passwordMatches(password, user?.passwordHash))) return undefined;
   await db.delete(signInAttempts).where(eq(signInAttempts.email, email));
-  return user.id;
+  return user?.id;
+}
+
+/** Returns the account's id. */
+export async function signIn(db: Db, credentials: Credentials): Promise<string> {
+  const userId = await checkCredentials(db, credentials);
+  if (!userId) throw new ApiFailure('signed_out', 'The email or the password is wrong.');
+  return userId;
+}
+
+/** Ends every session but that of `keptToken`, and every sign-in that is under way. */
+export async function setPassword(db: Db, userId: string, password: string, keptToken = ''): Promise<void> {
+  const passwordHash = await hashPassword(password);
+  const { email } = await readAccount(db, userId);
+  await db.transaction(async (tx) => {
+    await tx.update(users).set({ passwordHash }).where(eq(users.id, userId));
+    await tx.delete(signInCodes).where(eq(signInCodes.userId, userId));
+    await tx
+      .delete(sessions)
+      .where(and(eq(sessions.userId, userId), ne(sessions.tokenHash, sha256(keptToken))));
+    await tx.delete(signInAttempts).where(eq(signInAttempts.email, email));
+  });
+}
+
+export async function changePassword(
+  db: Db,
+  { userId, token }: { userId: string; token: string },
+  { currentPassword, newPassword }: PasswordChange,
+): Promise<void> {
+  const { email } = await readAccount(db, userId);
+  // Not `signed_out`, which would make the app forget its session.
+  if (!(await checkCredentials(db, { email, password: currentPassword })))
+    throw new ApiFailure('forbidden', 'That is not your current password.');
+  await setPassword(db, userId, newPassword, token);
 }
