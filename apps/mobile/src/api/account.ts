@@ -4,6 +4,7 @@ import {
   API_PATHS,
   type FeedbackRequest,
   type LedgerPage,
+  type PasswordChange,
   type SessionReply,
   type SessionRequest,
 } from '@aqb/domain';
@@ -22,6 +23,9 @@ export const fetchAccount = (): Promise<Account> => callAsLearner({ url: API_PAT
 
 export const requestAccountDeletion = (): Promise<void> =>
   callAsLearner({ method: 'DELETE', url: API_PATHS.account });
+
+export const changePassword = (data: PasswordChange): Promise<void> =>
+  callAsLearner({ method: 'POST', url: API_PATHS.password, data });
 
 export const fetchLedger = (before?: number): Promise<LedgerPage> =>
   callAsLearner({ url: API_PATHS.ledger, params: { before } });

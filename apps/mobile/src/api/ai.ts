@@ -1,28 +1,16 @@
-// The AI calls that answer at once.
-import {
-  API_PATHS,
-  type EditReply,
-  type EditRequest,
-  type GradeReply,
-  type GradeRequest,
-  type ImportJob,
-  type ImportRequest,
-  type TutorReply,
-  type TutorRequest,
-} from '@aqb/domain';
+// The AI calls, and asking after or cancelling one.
+import { API_PATHS, type ImportJob, type RequestState } from '@aqb/domain';
 
 import { callAsLearner, SLOW_CALL } from './client';
 
-const post =
-  <Request, Reply>(url: string) =>
-  (data: Request): Promise<Reply> =>
-    callAsLearner({ ...SLOW_CALL, method: 'POST', url, data });
-
-export const requestEdit = post<EditRequest, EditReply>(API_PATHS.aiEdit);
-export const requestGrade = post<GradeRequest, GradeReply>(API_PATHS.aiGrade);
-export const requestTutorReply = post<TutorRequest, TutorReply>(API_PATHS.aiTutor);
-
-export const requestImport = post<ImportRequest, ImportJob>(API_PATHS.aiImport);
+export const postPaidRequest = <Reply>(url: string, data: object): Promise<Reply> =>
+  callAsLearner({ ...SLOW_CALL, method: 'POST', url, data });
 
 export const fetchImport = (id: string): Promise<ImportJob> =>
   callAsLearner({ url: `${API_PATHS.aiImport}/${id}` });
+
+export const fetchRequest = (id: string): Promise<RequestState> =>
+  callAsLearner({ url: `${API_PATHS.aiRequests}/${id}` });
+
+export const cancelRequest = (id: string): Promise<RequestState> =>
+  callAsLearner({ method: 'DELETE', url: `${API_PATHS.aiRequests}/${id}` });

@@ -1,16 +1,6 @@
 // The one HTTP client. Every failure leaves it as an ApiError, worded for the learner.
-import { type ApiErrorBody, apiErrorSchema, Refusal } from '@aqb/domain';
+import { ApiError, apiErrorSchema } from '@aqb/domain';
 import axios, { type AxiosRequestConfig, isAxiosError } from 'axios';
-
-/** `details` is missing when no answer came from the server. */
-export class ApiError extends Refusal {
-  constructor(
-    message: string,
-    readonly details?: ApiErrorBody,
-  ) {
-    super(message);
-  }
-}
 
 /** A token only ever goes to the server that it came with. */
 export interface Session {

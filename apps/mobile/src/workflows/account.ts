@@ -1,5 +1,5 @@
 // Signs in and out, and keeps the account up to date.
-import { Refusal } from '@aqb/domain';
+import { ApiError, Refusal } from '@aqb/domain';
 
 import {
   endSession,
@@ -11,11 +11,11 @@ import {
 } from '../api/account';
 import { type Session, setSession } from '../api/client';
 import { DEFAULT_SERVER } from '../device/addresses';
-import { watchConnectivity } from '../device/connectivity';
 import { secrets } from '../device/secrets';
 import { openSignInWindow } from '../device/sign-in-window';
-import { serverOf, updateAccount, useAccount, useConnectivity } from '../stores/account';
+import { serverOf, updateAccount, useAccount } from '../stores/account';
 import { showError, showToast } from '../stores/toasts';
+import { watchServerReach } from './connectivity';
 
 const SESSION_KEY = 'session';
 
@@ -43,7 +43,7 @@ export async function loadLedger({ older = false } = {}): Promise<void> {
 
 /** Called once, at start. A signed-out app makes no request. */
 export async function resumeAccount(): Promise<void> {
-  watchConnectivity((online) => useConnectivity.setState({ online }));
+  watchServerReach();
   const stored = await secrets.read(SESSION_KEY).catch(() => null);
   // The token is in place before anything sees the account and calls the server.
   if (stored) setSession(JSON.parse(stored) as Session, onSessionEnded);
@@ -81,11 +81,19 @@ export async function deleteAccount(typedEmail: string): Promise<void> {
   showToast('Your account was deleted.');
 }
 
+async function checkServer(address: string): Promise<void> {
+  const health = await fetchHealth(address).catch((error: unknown) => {
+    if (!(error instanceof ApiError)) throw error;
+    const hint = address.startsWith('https:') ? ' If it speaks plain HTTP, type http:// first.' : '';
+    throw new Refusal(`No Ai Question Bank server answers at ${address}.${hint}`);
+  });
+  if (health.status !== 'ok')
+    throw new Refusal('That address answers, but not as an Ai Question Bank server.');
+}
+
 /** Null goes back to the default. An account belongs to one server, so changing it signs out. */
 export async function chooseServer(address: string | null): Promise<void> {
-  if (address !== null && (await fetchHealth(address)).status !== 'ok') {
-    throw new Refusal('That address answers, but not as an Ai Question Bank server.');
-  }
+  if (address !== null) await checkServer(address);
   const state = useAccount.getState();
   if (state.account && serverOf(state) !== (address ?? DEFAULT_SERVER)) await signOut();
   useAccount.setState({ chosenServer: address });

@@ -5,8 +5,8 @@ import { StyleSheet } from 'react-native';
 
 import { useAction } from '../../hooks/use-action';
 import { updateAccount, useAccount } from '../../stores/account';
-import { billing } from '../../workflows/billing';
-import { closeStore, useStoreSheet } from '../../stores/store-sheet';
+import { billing, onlyResumes } from '../../workflows/billing';
+import { closeStore, openStore, useStoreSheet } from '../../stores/store-sheet';
 import { describeError, showToast } from '../../stores/toasts';
 import { space } from '../../theme';
 import { Badge } from '../kit/badge';
@@ -42,8 +42,26 @@ function StoreSheet({ account, reason }: { account: Account; reason?: string }) 
       const settled = await work();
       if (!settled) return;
       updateAccount(settled);
+      // What it said of the balance no longer holds.
+      if (settled.balance > account.balance) openStore();
       showToast(done);
     });
+
+  function buyButton({ id, kind, title }: Product) {
+    const resumes = onlyResumes(id, account);
+    const label = kind === 'pack' ? 'Buy' : resumes ? 'Resume' : 'Subscribe';
+    return (
+      <Button
+        variant="tinted"
+        label={label}
+        spokenLabel={`${label === 'Subscribe' ? 'Subscribe to' : label} ${title}`}
+        disabled={busy || !shelf.list?.canPurchase}
+        onPress={() =>
+          settle(() => billing.purchase(id), resumes ? `${title} will renew again` : `Bought ${title}`)
+        }
+      />
+    );
+  }
 
   const renderProduct = ({ id, kind, title, credits }: Product) => (
     <Beside
@@ -53,13 +71,7 @@ function StoreSheet({ account, reason }: { account: Account; reason?: string }) 
         kind === 'subscription' && account.proRenewsAt ? (
           <Badge tone="right" label="Active" />
         ) : (
-          <Button
-            variant="tinted"
-            label={kind === 'pack' ? 'Buy' : 'Subscribe'}
-            spokenLabel={`${kind === 'pack' ? 'Buy' : 'Subscribe to'} ${title}`}
-            disabled={busy || !shelf.list?.canPurchase}
-            onPress={() => settle(() => billing.purchase(id), `Bought ${title}`)}
-          />
+          buyButton({ id, kind, title, credits })
         )
       }
     >

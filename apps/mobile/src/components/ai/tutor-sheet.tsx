@@ -2,13 +2,13 @@
 import { counted, CREDIT_PRICES } from '@aqb/domain';
 import { listTutorMessages, readAttempt, type TutorMessage } from '@aqb/storage';
 import { useRef } from 'react';
-import { ActivityIndicator, ScrollView, View } from 'react-native';
+import { ScrollView, View } from 'react-native';
 import { z } from 'zod';
 
 import { useDraft } from '../../hooks/use-draft';
 import { useLiveQuery } from '../../hooks/use-live-query';
-import { usePaidAction } from '../../hooks/use-paid-action';
-import { askTutor } from '../../workflows/ai';
+import { usePaidAction, usePaidRequest, withRequest } from '../../hooks/use-paid-action';
+import { startPaidWork } from '../../workflows/ai';
 import { radius, space, themedStyles } from '../../theme';
 import { AiWarning } from '../kit/ai-warning';
 import { LabelledCard, QuestionText } from '../attempts';
@@ -46,12 +46,17 @@ export function TutorSheet({ attemptId, onClose }: { attemptId: number; onClose:
   );
   const { attempt, thread = [] } = data ?? {};
   const draft = useDraft(`tutor:${attemptId}`, messageSchema);
-  const typed = draft.value ?? '';
-  const ask = usePaidAction((database) => askTutor(database, attemptId, typed).then(draft.discard));
+  const request = usePaidRequest('tutor', attemptId);
+  // A message is kept with its request until the reply comes, and is offered again if none does.
+  const typed = draft.value ?? request?.details.message ?? '';
+  const action = usePaidAction((database) =>
+    startPaidWork(database, (ai, accountId) => ai.tutor(accountId, attemptId, typed)).then(draft.discard),
+  );
+  const ask = withRequest(action, request, () => draft.set(typed));
 
   const inputBar = (
     <>
-      <PaidStatus action={ask} />
+      <PaidStatus action={ask} doing="The tutor is writing…" />
       <Row align="flex-end">
         <Column grow>
           <TextField
@@ -114,9 +119,6 @@ export function TutorSheet({ attemptId, onClose }: { attemptId: number; onClose:
             <Bubble key={id} {...message} />
           ))}
           {ask.busy && <Bubble role="user" text={typed} sample={0} />}
-          {ask.busy && (
-            <ActivityIndicator aria-label="The tutor is writing" style={[styles.bubble, styles.waiting]} />
-          )}
         </Column>
         <AiWarning />
       </ScrollView>
@@ -130,6 +132,5 @@ const useStyles = themedStyles((colors) => ({
   user: { alignSelf: 'flex-end', backgroundColor: colors.tones.accent.tint },
   // A typeset reply has no width of its own.
   tutor: { width: '88%', backgroundColor: colors.card },
-  waiting: { alignSelf: 'flex-start', backgroundColor: colors.card },
   input: { minHeight: 44, maxHeight: 120 },
 }));

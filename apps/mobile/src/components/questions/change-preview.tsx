@@ -24,6 +24,9 @@ interface ChangePreviewProps {
   describe: (count: number) => Label;
   /** Above the first edit. */
   notice?: ReactNode;
+  /** For a preview that is kept: the ids that were unticked when it was last shown, and word of each change. */
+  declinedBefore?: readonly number[];
+  onDeclinedChange?: (ids: number[]) => void;
   onAccepted: () => void;
   onDiscard: () => void;
 }
@@ -37,9 +40,21 @@ function describeSkipped(skipped: readonly ProposedEdit[]): string {
 }
 
 /** Fills a `Screen`, or a `Sheet` with `fill`, and brings its own buttons. */
-export function ChangePreview({ edits, describe, notice, onAccepted, onDiscard }: ChangePreviewProps) {
+export function ChangePreview({
+  edits,
+  describe,
+  notice,
+  declinedBefore,
+  onDeclinedChange,
+  onAccepted,
+  onDiscard,
+}: ChangePreviewProps) {
   const { run, busy } = useAction();
-  const [declined, setDeclined] = useState<ReadonlySet<number>>(new Set());
+  const [declined, showDeclined] = useState<ReadonlySet<number>>(new Set(declinedBefore));
+  const setDeclined = (ids: Set<number>) => {
+    showDeclined(ids);
+    onDeclinedChange?.([...ids]);
+  };
   const valid = useMemo(() => edits.filter(({ problem }) => !problem), [edits]);
   const accepted = valid.filter(({ id }) => !declined.has(id));
 

@@ -1,100 +1,40 @@
-// The step before an AI import starts: what to do with the file, where its questions go, and what it will cost.
-import { counted, type ImportMode, importPrice, LIMITS } from '@aqb/domain';
+// The step before an AI import starts: what to do with the file, and where its questions go.
+import { counted } from '@aqb/domain';
 import type { Place } from '@aqb/storage';
-import { useState } from 'react';
 
-import {
-  AiWarning,
-  Button,
-  ListRow,
-  RowGroup,
-  Screen,
-  ScrollBody,
-  Text,
-  TextField,
-} from '../../components/kit';
-import { PaidStatus } from '../../components/ai/paid-status';
-import { usePaidAction } from '../../hooks/use-paid-action';
-import { refreshAccount } from '../../workflows/account';
-import { useAccount } from '../../stores/account';
-import { type Material, startAiImport } from '../../workflows/ai-imports';
-import { openStore } from '../../stores/store-sheet';
-import { useWorkspace } from '../../stores/workspaces';
+import { AiWarning, ListRow, RowGroup, Screen, ScrollBody } from '../../components/kit';
+import type { Material } from '../../workflows/ai-imports';
+import { AiOrderFields, AiStart, useAiOrder } from './ai-order';
 import { bankNameFor, TargetPicker, useTargetChoice } from './target-picker';
 
-const MODES: { mode: ImportMode; title: string; subtitle: string }[] = [
-  { mode: 'detect', title: 'Detect existing questions', subtitle: 'For a past paper or a worksheet' },
-  { mode: 'generate', title: 'Generate questions', subtitle: 'For notes, slides or a chapter' },
-];
+const READ_FREE = /\.(?:pdf|docx|xlsx|ods|txt|md|markdown|csv|tsv)$/i;
 
 interface AiSetupProps {
   material: Material;
   place: Place | null;
   onClose: () => void;
+  /** Left out when the device has already tried the file. */
+  onReadFree?: () => void;
 }
 
-export function AiSetup({ material, place, onClose }: AiSetupProps) {
-  const workspaceId = useWorkspace().id;
-  const balance = useAccount(({ account }) => account?.balance ?? 0);
+export function AiSetup({ material, place, onClose, onReadFree }: AiSetupProps) {
   const choice = useTargetChoice(place, bankNameFor(material.name));
-  const [mode, setMode] = useState<ImportMode>('detect');
-  const [typedCount, setTypedCount] = useState('10');
-  const count = Number(typedCount.normalize('NFKC'));
-  const countFits = Number.isInteger(count) && count >= 1 && count <= LIMITS.generatedQuestions;
-  const ready = mode === 'detect' || countFits;
-  const requestedCount = mode === 'generate' && countFits ? count : 0;
-  const estimate = importPrice(mode, material.pages, requestedCount);
-
-  const importing = usePaidAction(async (database) => {
-    const target = choice.confirm();
-    if (!target) return;
-    // The server would refuse it too, but only after the upload.
-    if (estimate > balance) await refreshAccount();
-    if (estimate > (useAccount.getState().account?.balance ?? 0))
-      return openStore(`This import needs ${counted(estimate, 'credit')}.`);
-    await startAiImport(database, { workspaceId, material, mode, requestedCount, target });
-    onClose();
-  });
-
-  const footer = (
-    <>
-      <Text variant="secondary" centered>
-        Estimate: {counted(estimate, 'credit')}, of your {balance.toLocaleString()}. It never costs more.
-      </Text>
-      <PaidStatus action={importing} />
-      <Button
-        label="Start import"
-        icon="sparkles"
-        busy={importing.busy}
-        disabled={!ready || !!importing.unavailable}
-        onPress={importing.start}
-      />
-    </>
-  );
-
+  const form = useAiOrder(material);
+  const footer = <AiStart form={form} confirmTarget={choice.confirm} onStarted={onClose} />;
   return (
     <Screen title={material.name} subtitle={counted(material.pages, 'page')} onBack={onClose} footer={footer}>
       <ScrollBody>
-        <RowGroup heading="What to do">
-          {MODES.map((each) => (
+        {onReadFree && READ_FREE.test(material.name) && (
+          <RowGroup>
             <ListRow
-              key={each.mode}
-              title={each.title}
-              subtitle={each.subtitle}
-              checked={each.mode === mode}
-              onPress={() => setMode(each.mode)}
+              icon="import"
+              title="Read it free first"
+              subtitle="Finds its questions on this device. AI can then read just what is left."
+              onPress={onReadFree}
             />
-          ))}
-        </RowGroup>
-        {mode === 'generate' && (
-          <TextField
-            label="How many questions"
-            inputMode="numeric"
-            value={typedCount}
-            error={countFits ? null : `Ask for 1 to ${LIMITS.generatedQuestions}.`}
-            onChangeText={setTypedCount}
-          />
+          </RowGroup>
         )}
+        <AiOrderFields form={form} />
         <TargetPicker choice={choice} />
         <AiWarning />
       </ScrollBody>

@@ -1,27 +1,37 @@
 // The ways to pick material for an AI import. A file is counted, or refused, before anything is sent.
-import { mediaExtension } from '@aqb/domain';
+import { IMPORT_FILE_TYPES, mediaExtension, uploadExtension } from '@aqb/domain';
 import { mediaPath } from '@aqb/storage';
 
-import { ListRow, RowGroup } from '../../components/kit';
+import { Button, ListRow, RowGroup } from '../../components/kit';
 import { pickDocument } from '../../device/documents';
 import { deviceFiles } from '../../device/files';
 import { useAction } from '../../hooks/use-action';
 import { useImageAttachment } from '../../hooks/use-image-attachment';
 import { useUnavailableReason } from '../../stores/account';
-import type { Material } from '../../workflows/ai-imports';
+import { type Material, materialOf } from '../../workflows/ai-imports';
 import { clearToast } from '../../stores/toasts';
-import { loadFormats } from './use-file-import';
+import { loadFormats } from '../../workflows/formats';
 
 async function pickMaterial(): Promise<Material | null> {
   const picked = await pickDocument();
   if (!picked) return null;
-  const { refuseIfTooLarge, countPages } = await loadFormats();
-  refuseIfTooLarge(picked.size);
-  const file = { name: picked.name, bytes: await picked.read() };
-  return { ...file, pages: await countPages(file) };
+  (await loadFormats()).refuseIfTooLarge(picked.size);
+  return materialOf({ name: picked.name, bytes: await picked.read() });
 }
 
-export function AiSources({ onPicked }: { onPicked: (material: Material) => void }) {
+interface AiSourcesProps {
+  onPicked: (material: Material) => void;
+}
+
+/** For a file that the device could not read. Draws nothing if AI import cannot either. */
+export function AiOffer({ file, onPicked }: AiSourcesProps & { file: Omit<Material, 'pages'> }) {
+  const { run, busy } = useAction();
+  if (!IMPORT_FILE_TYPES.has(uploadExtension(file.name))) return null;
+  const offer = () => void run(async () => onPicked(await materialOf(file)));
+  return <Button variant="tinted" icon="sparkles" label="Read it with AI" busy={busy} onPress={offer} />;
+}
+
+export function AiSources({ onPicked }: AiSourcesProps) {
   const unavailable = useUnavailableReason();
   const { run, busy } = useAction();
   const take = (pick: () => Promise<Material | null>) => {
@@ -44,7 +54,7 @@ export function AiSources({ onPicked }: { onPicked: (material: Material) => void
       footnote={
         unavailable
           ? `AI is unavailable. ${unavailable}`
-          : 'Finds the questions in study material, or writes new ones. Costs credits.'
+          : 'Finds the questions in scans and photos, or writes new ones from study material. Costs credits.'
       }
     >
       <ListRow

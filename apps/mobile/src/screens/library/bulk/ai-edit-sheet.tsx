@@ -1,18 +1,18 @@
-// AI edit: a change request, then a preview of every question that would change.
-import { counted, editPrice, LIMITS } from '@aqb/domain';
-import { discardDraft, readDraft } from '@aqb/storage';
+// AI edit: a change request, then a preview of every question that would change. Both belong to their bank.
+import { counted, editPrice, LIMITS, summarizeRichText } from '@aqb/domain';
+import { discardDraft, editedBank, type EditPreview, listEditPreviews, saveEditPreview } from '@aqb/storage';
 import { z } from 'zod';
 
-import { Banner, Button, Column, Failed, Loading, Sheet, TextField } from '../../../components/kit';
 import { AiNotice } from '../../../components/ai/ai-notice';
 import { PaidStatus } from '../../../components/ai/paid-status';
+import { Banner, Button, Column, Empty, Failed, Loading, Sheet, TextField } from '../../../components/kit';
 import { ChangePreview } from '../../../components/questions/change-preview';
 import { useDraft } from '../../../hooks/use-draft';
 import { useLiveQuery } from '../../../hooks/use-live-query';
-import { usePaidAction } from '../../../hooks/use-paid-action';
+import { usePaidAction, usePaidRequest, withRequest } from '../../../hooks/use-paid-action';
+import { askToConfirm } from '../../../stores/dialogs';
 import { runAction } from '../../../workflows/actions';
-import { editPreviewKey, editPreviewSchema, previewAiEdit } from '../../../workflows/ai';
-import { useWorkspace } from '../../../stores/workspaces';
+import { startPaidWork } from '../../../workflows/ai';
 import type { Chosen } from '../browser/use-selection';
 
 interface AiEditSheetProps {
@@ -20,63 +20,101 @@ interface AiEditSheetProps {
   onClose: () => void;
 }
 
+interface Bank {
+  id: number;
+  name: string;
+}
+
 const promptSchema = z.string();
 
 export function AiEditSheet({ chosen, onClose }: AiEditSheetProps) {
-  const key = editPreviewKey(useWorkspace().id);
-  const { data: stored, error, reload } = useLiveQuery((db) => readDraft(db, key), [key]);
-  if (stored === undefined) {
+  const { data, error, reload } = useLiveQuery(
+    async (db) => {
+      const bank = await editedBank(db, chosen.selection);
+      return bank ? { bank, previews: await listEditPreviews(db, bank.id) } : null;
+    },
+    [chosen.selection],
+  );
+  if (!data) {
     return (
       <Sheet title="AI edit" onClose={onClose}>
-        {error ? <Failed error={error} onRetry={reload} /> : <Loading />}
+        {error ? <Failed error={error} onRetry={reload} /> : data === undefined && <Loading />}
+        {data === null && (
+          <Empty icon="search" title="Nothing to edit" message="Choose some questions first." />
+        )}
       </Sheet>
     );
   }
-  const preview = editPreviewSchema.safeParse(stored).data;
-  if (!preview) return <RequestForm chosen={chosen} onClose={onClose} />;
+  const [preview] = data.previews;
+  return preview ? (
+    <Preview key={preview.key} bank={data.bank} preview={preview} onClose={onClose} />
+  ) : (
+    <RequestForm bank={data.bank} chosen={chosen} onClose={onClose} />
+  );
+}
 
+function Preview({ bank, preview, onClose }: { bank: Bank; preview: EditPreview; onClose: () => void }) {
+  const { key, prompt, edits, declined, unedited, failure = '', sample } = preview;
   const finish = () => {
     onClose();
     void runAction((database) => database.write((tx) => discardDraft(tx, key)));
   };
+  const discard = async () => {
+    const message = `It cost ${counted(editPrice(edits.length), 'credit')}, which are not returned.`;
+    const question = { title: 'Discard this preview?', message, confirmLabel: 'Discard', destructive: true };
+    if (edits.length === 0 || (await askToConfirm(question))) finish();
+  };
+  const remember = (ids: number[]) =>
+    void runAction((database) => database.write((tx) => saveEditPreview(tx, { ...preview, declined: ids })));
+
+  const names = unedited.map((stem) => `“${summarizeRichText(stem, 30)}”`).join(', ');
   const notice = (
     <Column>
-      {preview.failed > 0 && (
+      {edits.length === 0 && <Banner tone="neutral" message="Nothing was changed, so it cost nothing." />}
+      {unedited.length > 0 && (
         <Banner
-          tone="neutral"
-          message={`The AI gave nothing usable for ${counted(preview.failed, 'question')}, at no cost.`}
+          tone="partial"
+          title={`${counted(unedited.length, 'question')} not edited, and refunded`}
+          message={`${failure} ${names}`.trim()}
         />
       )}
-      <AiNotice sample={preview.sample} />
+      <AiNotice sample={sample} />
     </Column>
   );
   return (
-    <Sheet fill title="Preview" subtitle={`“${preview.prompt}”`} onClose={onClose}>
+    <Sheet fill title={`Preview for ${bank.name}`} subtitle={`“${prompt}”`} onClose={onClose}>
       <ChangePreview
-        edits={preview.edits}
+        edits={edits}
         describe={(count) => ({ code: 'questionsAiEdited', count })}
         notice={notice}
+        declinedBefore={declined}
+        onDeclinedChange={remember}
         onAccepted={finish}
-        onDiscard={finish}
+        onDiscard={() => void discard()}
       />
     </Sheet>
   );
 }
 
-function RequestForm({ chosen: { selection, count }, onClose }: AiEditSheetProps) {
-  const workspaceId = useWorkspace().id;
+function RequestForm({ bank, chosen, onClose }: AiEditSheetProps & { bank: Bank }) {
   const draft = useDraft('ai-edit-request', promptSchema);
-  const prompt = draft.value ?? '';
-  const edit = usePaidAction((database) =>
-    previewAiEdit(database, workspaceId, selection, prompt).then(draft.discard),
+  const request = usePaidRequest('edit', bank.id);
+  const sent = request?.status === 'waiting' || request?.status === 'lost' ? request.details : undefined;
+  const prompt = sent?.prompt ?? draft.value ?? request?.details.prompt ?? '';
+  const count = sent?.chosen.length ?? chosen.count;
+  const action = usePaidAction((database) =>
+    startPaidWork(database, (ai, accountId) => ai.edit(accountId, bank.id, chosen.selection, prompt)).then(
+      draft.discard,
+    ),
   );
+  const edit = withRequest(action, request, () => draft.set(prompt));
   const tooMany = count > LIMITS.editedQuestions;
   const ready = !edit.unavailable && !tooMany && count > 0 && prompt.trim() !== '';
 
   return (
     <Sheet
       title="AI edit"
-      subtitle={counted(count, 'question')}
+      subtitle={`${counted(count, 'question')} in ${bank.name}`}
       onClose={onClose}
       footer={
         <Button
@@ -97,14 +135,17 @@ function RequestForm({ chosen: { selection, count }, onClose }: AiEditSheetProps
       <TextField
         label="What should change?"
         placeholder="Make the explanations shorter"
-        hint="Nothing changes until you accept the preview."
+        hint="Nothing changes until you accept the preview. A question that stays as it is costs nothing."
         multiline
         maxLength={LIMITS.editPrompt}
         editable={draft.loaded && !edit.busy}
         value={prompt}
         onChangeText={draft.set}
       />
-      <PaidStatus action={edit} />
+      <PaidStatus
+        action={edit}
+        doing="The AI is editing. You can close this, and come back for the preview."
+      />
     </Sheet>
   );
 }

@@ -13,6 +13,7 @@ import { openStore } from '../../../stores/store-sheet';
 import { askForName, askToConfirm } from '../../../stores/dialogs';
 import { describeError } from '../../../stores/toasts';
 import { LedgerList } from './ledger-list';
+import { PasswordSheet } from './password-sheet';
 
 export const useAccountLabel = () =>
   useAccount(({ account }) => (account ? counted(account.balance, 'credit') : 'Signed out'));
@@ -56,6 +57,7 @@ function AccountDetails({ account }: { account: Account }) {
   const ledger = useAccount((state) => state.ledger);
   const { online } = useConnectivity();
   const [failure, setFailure] = useState<string | null>(null);
+  const [changingPassword, setChangingPassword] = useState(false);
   const { run } = useAction();
   const refresh = useCallback(
     () =>
@@ -88,6 +90,12 @@ function AccountDetails({ account }: { account: Account }) {
         <ListRow icon="store" title="Store" disabled={!online} onPress={() => openStore()} />
       </RowGroup>
       <RowGroup>
+        <ListRow
+          icon="key"
+          title="Change password"
+          disabled={!online}
+          onPress={() => setChangingPassword(true)}
+        />
         <ListRow icon="signOut" title="Sign out" chevron={false} onPress={() => void run(confirmSignOut)} />
         {proRenewsAt && (
           <ListRow
@@ -107,6 +115,7 @@ function AccountDetails({ account }: { account: Account }) {
         />
       </RowGroup>
       {ledger ? <LedgerList ledger={ledger} /> : !problem && <Loading />}
+      {changingPassword && <PasswordSheet onClose={() => setChangingPassword(false)} />}
     </ScrollBody>
   );
 }
