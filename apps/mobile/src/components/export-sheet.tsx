@@ -1,28 +1,46 @@
-// Saves or shares questions as a CSV or Markdown file.
+// Shares questions, prints them, or saves them for another app.
 import { counted, type QuestionSelection } from '@aqb/domain';
-import type { ExportFormat } from '@aqb/formats';
-import { readForExport, selectedIds } from '@aqb/storage';
+import type { KeyPlace } from '@aqb/formats';
+import { selectedIds } from '@aqb/storage';
 import { useState } from 'react';
 
-import { shareFile } from '../device/documents';
 import { useLiveQuery } from '../hooks/use-live-query';
 import { useSlowTask } from '../hooks/use-slow-task';
-import { getDatabase } from '../stores/database';
 import { describeError } from '../stores/toasts';
-import { Banner } from './kit/banner';
-import { Button } from './kit/button';
-import { ProgressBar } from './kit/progress-bar';
-import { ListRow, RowGroup } from './kit/row-group';
-import { Sheet } from './kit/sheet';
-import { FailedPart } from './kit/states';
+import { exportQuestionFile, type FileFormat } from '../workflows/exporting';
+import { MOST_PRINTED, printQuestions } from './export/printing';
+import {
+  Banner,
+  Button,
+  Column,
+  FailedPart,
+  GroupHeading,
+  ListRow,
+  ProgressBar,
+  RowGroup,
+  SegmentedControl,
+  Sheet,
+} from './kit';
 
-const FORMATS = [
-  { format: 'csv', title: 'CSV', subtitle: 'For a spreadsheet', icon: 'table', mimeType: 'text/csv' },
-  { format: 'md', title: 'Markdown', subtitle: 'For a text editor', icon: 'file', mimeType: 'text/markdown' },
+type Way = FileFormat | 'print';
+
+const WAYS = {
+  share: { title: 'Share', subtitle: 'With pictures, without your answers or notes', icon: 'share' },
+  print: { title: 'Print or PDF', subtitle: 'A paper with room to write', icon: 'print' },
+  csv: { title: 'CSV', subtitle: 'For a spreadsheet, without pictures', icon: 'table' },
+  md: { title: 'Markdown', subtitle: 'For a text editor, without pictures', icon: 'file' },
+  moodle: { title: 'Moodle XML', subtitle: 'For Moodle, with pictures', icon: 'fileCode' },
+  gift: { title: 'GIFT', subtitle: 'Moodle’s text format, with one blank at most', icon: 'text' },
+} as const;
+
+const KEY_PLACES = [
+  { value: 'end', label: 'At the end' },
+  { value: 'after', label: 'After each' },
+  { value: 'none', label: 'Left out' },
 ] as const;
 
 interface ExportSheetProps {
-  /** What the questions are, such as the bank's name. The file is named after it. */
+  /** What the questions are, such as the bank's name. The file or paper is named after it. */
   name: string;
   selection: QuestionSelection;
   onClose: () => void;
@@ -34,49 +52,72 @@ export function ExportSheet({ name, selection, onClose }: ExportSheetProps) {
     error: loadError,
     reload,
   } = useLiveQuery((db) => selectedIds(db, selection), [selection]);
-  const [format, setFormat] = useState<ExportFormat>('csv');
+  const [way, setWay] = useState<Way>('share');
+  const [keyPlace, setKeyPlace] = useState<KeyPlace>('end');
   const [error, setError] = useState<unknown>();
-  const { run, progress } = useSlowTask();
+  const { run, cancel, progress } = useSlowTask();
+  const isTooLong = way === 'print' && (ids?.length ?? 0) > MOST_PRINTED;
+  const verb = way === 'share' ? 'Share' : way === 'print' ? 'Print' : 'Export';
 
-  const save = (wanted: number[]) =>
-    run(async () => {
-      const { exportQuestions } = await import('@aqb/formats');
-      const content = await exportQuestions(readForExport(getDatabase(), wanted), format);
-      const { mimeType } = FORMATS.find((one) => one.format === format) ?? FORMATS[0];
-      await shareFile({ name: `${name.slice(0, 60)}.${format}`, mimeType, content });
+  function start(wanted: number[]) {
+    setError(undefined);
+    const questions = {
+      name,
+      ids: wanted,
+      underBanks: 'filter' in selection && selection.filter.bankId === undefined,
+    };
+    run(async (checkpoint) => {
+      if (way === 'print') await printQuestions({ ...questions, keyPlace }, checkpoint);
+      else await exportQuestionFile({ ...questions, format: way }, checkpoint);
       onClose();
     }).catch(setError);
+  }
+
+  const rowOf = (one: Way) => (
+    <ListRow key={one} {...WAYS[one]} checked={one === way} onPress={() => setWay(one)} />
+  );
+
+  const footer = (
+    <Column gap="sm">
+      {!!error && <Banner tone="wrong" message={describeError(error)} />}
+      {progress === undefined ? (
+        <Button
+          icon={way === 'print' ? 'print' : 'share'}
+          label={ids ? `${verb} ${counted(ids.length, 'question')}` : verb}
+          disabled={!ids?.length || isTooLong}
+          onPress={() => ids && start(ids)}
+        />
+      ) : (
+        <>
+          <ProgressBar label="Preparing" value={progress} />
+          <Button variant="tinted" label="Cancel" onPress={cancel} />
+        </>
+      )}
+    </Column>
+  );
 
   return (
-    <Sheet
-      title="Export"
-      subtitle={name}
-      onClose={onClose}
-      footer={
-        <Button
-          icon="share"
-          label={ids ? `Export ${counted(ids.length, 'question')}` : 'Export'}
-          disabled={!ids?.length}
-          busy={progress !== undefined}
-          onPress={() => ids && void save(ids)}
-        />
-      }
-    >
-      <RowGroup footnote="Either file imports back with its tags and folders. Images travel only in the zip export, under Me → Storage.">
-        {FORMATS.map((one) => (
-          <ListRow
-            key={one.format}
-            title={one.title}
-            subtitle={one.subtitle}
-            icon={one.icon}
-            checked={one.format === format}
-            onPress={() => setFormat(one.format)}
-          />
-        ))}
-      </RowGroup>
-      {progress !== undefined && <ProgressBar label="Exporting" value={progress} />}
-      {!!error && progress === undefined && <Banner tone="wrong" message={describeError(error)} />}
+    <Sheet title="Share or print" subtitle={name} onClose={onClose} footer={footer}>
       <FailedPart title="The questions could not be loaded" error={loadError} onRetry={reload} />
+      <RowGroup>{(['share', 'print'] as const).map(rowOf)}</RowGroup>
+      {isTooLong && (
+        <Banner
+          tone="partial"
+          message={`A paper holds up to ${counted(MOST_PRINTED, 'question')}. Print a folder or a selection.`}
+        />
+      )}
+      {way === 'print' && !isTooLong && (
+        <Column>
+          <GroupHeading>Answers and explanations</GroupHeading>
+          <SegmentedControl
+            label="Answers and explanations"
+            options={KEY_PLACES}
+            value={keyPlace}
+            onChange={setKeyPlace}
+          />
+        </Column>
+      )}
+      <RowGroup heading="For other apps">{(['csv', 'md', 'moodle', 'gift'] as const).map(rowOf)}</RowGroup>
     </Sheet>
   );
 }

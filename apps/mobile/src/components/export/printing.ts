@@ -1,0 +1,33 @@
+// Prints questions or a note, typeset as they are on screen.
+import type { LooseQuestion, NoteText } from '@aqb/domain';
+import type { Checkpoint, KeyPlace, PrintTools } from '@aqb/formats';
+import { readForExport, type ExportOptions } from '@aqb/storage';
+
+import { printPage } from '../../device/printer';
+import { getDatabase } from '../../stores/database';
+import { storedPictures } from '../../workflows/exporting';
+
+/** Some 200 pages, which is what a print dialog can lay out. */
+export const MOST_PRINTED = 2_000;
+
+async function print(write: (formats: typeof import('@aqb/formats'), tools: PrintTools) => Promise<string>) {
+  const [formats, { typeset, FORMULA_STYLES }] = await Promise.all([
+    import('@aqb/formats'),
+    import('../rich-text/typeset-text'),
+  ]);
+  const { readPicture, reportMissing } = storedPictures();
+  await printPage(await write(formats, { formula: typeset, formulaStyles: FORMULA_STYLES, readPicture }));
+  reportMissing();
+}
+
+export async function printQuestions(
+  { name, ids, keyPlace, ...options }: { name: string; ids: number[]; keyPlace: KeyPlace } & ExportOptions,
+  checkpoint: Checkpoint,
+): Promise<void> {
+  const questions: LooseQuestion[] = [];
+  for await (const page of readForExport(getDatabase(), ids, options)) questions.push(...page);
+  await print(({ paperHtml }, tools) => paperHtml({ title: name, questions, keyPlace }, tools, checkpoint));
+}
+
+export const printNote = (note: NoteText): Promise<void> =>
+  print(({ noteHtml }, tools) => noteHtml(note, tools));
