@@ -5,6 +5,7 @@ import {
   type LooseQuestion,
   type QuestionContent,
   questionProblems,
+  tagProblemIn,
   tidyContent,
 } from '@aqb/domain';
 import {
@@ -108,9 +109,9 @@ export function DraftEditor({
 
   const save = useAfterImages((thenOpen: number | undefined) => {
     setTried(true);
-    const [problem] = problems;
-    if (problem) return showToast(`Not saved yet. ${problem.message}`);
     const tags = tagField.current?.finish() ?? question.tags;
+    const problem = problems[0]?.message ?? tagProblemIn(tags);
+    if (problem) return showToast(`Not saved yet. ${problem}`);
     // A draft that was only looked at still follows its file.
     const isUntouched = !correction.value && !draft.problem && tags.length === question.tags.length;
     change(async (tx) => {
