@@ -46,6 +46,9 @@ jest.mock('expo-file-system', () => {
   };
 });
 
+// Seeing Node's Buffer, the decoding library takes the global decoder for Node's too.
+globalThis.TextDecoder = require('node:util').TextDecoder;
+
 const mockSent = [];
 jest.mock('react-native-webview', () => ({
   WebView({ ref, ...props }) {
