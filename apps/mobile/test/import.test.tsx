@@ -111,7 +111,8 @@ test('a PDF goes to a hidden page, which is replaced when the system ends it', a
   await answer('openPdf', { failure: 'PasswordException: No password given' });
   expect(await screen.findByText(/protected by a password/)).toBeOnTheScreen();
 
-  await act(async () => (await findPage()).props.onError());
-  await press('button', 'Back');
-  await waitFor(() => expect(existsSync(`${deviceFolder}/cache/picked`)).toBe(false));
+  expect(existsSync(`${deviceFolder}/cache/picked`)).toBe(false);
+  const second = await findPage();
+  await act(async () => second.props.onError());
+  expect(second).not.toBeOnTheScreen();
 });

@@ -1,5 +1,5 @@
 // The workspace's imports: those waiting for review, and past ones that can be undone.
-import { describeLabel, type ImportStatus } from '@aqb/domain';
+import { describeLabel } from '@aqb/domain';
 import { listImports, type StoredImport } from '@aqb/storage';
 import { useState } from 'react';
 
@@ -14,24 +14,17 @@ import {
 } from '../../components/kit';
 import { useAppNavigation, useGoToTab } from '../../hooks/use-app-navigation';
 import { useLiveQuery } from '../../hooks/use-live-query';
-import { runAction } from '../../workflows/actions';
-import { canRetryImport, retryImport } from '../../workflows/ai-imports';
 import { useWorkspace } from '../../stores/workspaces';
+import { AiJobRow } from './ai-job-row';
 import { confirmDiscard, confirmUndo } from './job-actions';
 import { JobRow, type JobStatus } from './job-row';
 
 const SHOWN_AT_ONCE = 20;
 
-const STATUSES: Record<ImportStatus, JobStatus> = {
-  queued: { label: 'Queued', tone: 'neutral' },
-  uploading: { label: 'Uploading', tone: 'accent' },
-  processing: { label: 'Reading', tone: 'accent' },
-  ready: { label: 'To review', tone: 'partial' },
-  failed: { label: 'Failed', tone: 'wrong' },
-  applied: { label: 'Added', tone: 'right' },
-};
-const REMOVED: JobStatus = { label: 'Removed', tone: 'neutral' };
-const HELD: JobStatus = { label: 'Drafts held', tone: 'partial' };
+function statusOf({ status, appliedBefore }: StoredImport, canUndo: boolean): JobStatus {
+  if (status === 'ready') return { label: appliedBefore ? 'Drafts held' : 'To review', tone: 'partial' };
+  return canUndo ? { label: 'Added', tone: 'right' } : { label: 'Removed', tone: 'neutral' };
+}
 
 function StoredJobRow({ job }: { job: StoredImport }) {
   const navigation = useAppNavigation();
@@ -41,18 +34,16 @@ function StoredJobRow({ job }: { job: StoredImport }) {
   const applied = status === 'applied';
   const bank = bankName ?? 'a deleted bank';
   const done = describeLabel({ code: 'questionsImported', count: addedCount, updated: updatedCount });
-  const outcome = job.error ?? (appliedBefore ? `${done} in ${bank}` : `For ${bank}`);
+  const outcome = appliedBefore ? `${done} in ${bank}` : `For ${bank}`;
   const review = () => navigation.navigate('ImportReview', { importId: id });
   const openBank =
     targetBankId !== null && bankName ? () => goToTab('Library', { bankId: targetBankId }) : undefined;
   return (
     <JobRow
       fileName={job.fileName}
-      status={applied && !canUndo ? REMOVED : appliedBefore && !applied ? HELD : STATUSES[status]}
+      status={statusOf(job, canUndo)}
       detail={`${outcome} · ${dayLabel(job.createdAt)}, ${timeLabel(job.createdAt)}`}
-      progress={job.progress ?? undefined}
-      onPress={status === 'ready' ? review : applied ? openBank : undefined}
-      onRetry={status === 'failed' && canRetryImport(id) ? () => void runAction(retryImport) : undefined}
+      onPress={applied ? openBank : review}
       accessory={
         <ActionMenu
           label={`Actions for ${job.fileName}`}
@@ -89,9 +80,15 @@ export function ImportList({ added }: { added: boolean }) {
   return (
     <Column>
       <GroupHeading>{added ? 'Past imports' : 'Unfinished'}</GroupHeading>
-      {jobs.slice(0, shown).map((job) => (
-        <StoredJobRow key={job.id} job={job} />
-      ))}
+      {jobs
+        .slice(0, shown)
+        .map((job) =>
+          added || job.status === 'ready' ? (
+            <StoredJobRow key={job.id} job={job} />
+          ) : (
+            <AiJobRow key={job.id} job={job} />
+          ),
+        )}
       {jobs.length > shown && (
         <Button variant="plain" label="Show older imports" onPress={() => setShown(shown + SHOWN_AT_ONCE)} />
       )}

@@ -10,7 +10,7 @@ import type { Material } from '../../workflows/ai-imports';
 import { useIncomingFiles } from '../../stores/incoming-files';
 import { describeError, showError } from '../../stores/toasts';
 import { AiSetup } from './ai-setup';
-import { AiSources } from './ai-sources';
+import { AiOffer, AiSources } from './ai-sources';
 import { FileSetup } from './file-setup';
 import { ImportList } from './import-list';
 import { PasteSheet } from './paste-sheet';
@@ -24,7 +24,7 @@ export function ImportMaterial({ route, navigation }: ScreenProps<'Import'>) {
   const reading = useFileImport();
   const pasted = useDraft('import:pasted', pastedSchema);
   const [pasting, setPasting] = useState(false);
-  const [material, setMaterial] = useState<Material>();
+  const [forAi, setForAi] = useState<{ material: Material; triedFree: boolean }>();
   const { source, progress, failure } = reading;
   const busy = progress !== undefined;
 
@@ -32,7 +32,7 @@ export function ImportMaterial({ route, navigation }: ScreenProps<'Import'>) {
   const inView = useInView();
   const takeIncoming = useEffectEvent((files: NonNullable<typeof incoming>) => {
     useIncomingFiles.setState({ files: undefined });
-    setMaterial(undefined);
+    setForAi(undefined);
     void reading.open(files);
   });
   useEffect(() => void (incoming && inView && takeIncoming(incoming)), [incoming, inView]);
@@ -42,8 +42,27 @@ export function ImportMaterial({ route, navigation }: ScreenProps<'Import'>) {
     navigation.navigate('ImportReview', { importId });
   }
 
+  function offerToAi(material: Material, triedFree: boolean) {
+    reading.close();
+    setForAi({ material, triedFree });
+  }
+
   const place = bankId === undefined ? null : { bankId, folderId };
-  if (material) return <AiSetup material={material} place={place} onClose={() => setMaterial(undefined)} />;
+  if (forAi) {
+    const { material, triedFree } = forAi;
+    const readFree = () => {
+      setForAi(undefined);
+      void reading.openBytes(material.name, material.bytes);
+    };
+    return (
+      <AiSetup
+        material={material}
+        place={place}
+        onClose={() => setForAi(undefined)}
+        onReadFree={triedFree ? undefined : readFree}
+      />
+    );
+  }
   if (source) return <FileSetup reading={reading} source={source} place={place} onStaged={review} />;
   return (
     <Screen title="Import material">
@@ -51,6 +70,7 @@ export function ImportMaterial({ route, navigation }: ScreenProps<'Import'>) {
         {failure && (
           <Banner tone="wrong" title="Nothing was imported" message={describeError(failure.error)} />
         )}
+        {failure?.file && <AiOffer file={failure.file} onPicked={(material) => offerToAi(material, true)} />}
         {busy && (
           <RunningJob fileName={reading.name} doing="Opening" progress={progress} onCancel={reading.cancel} />
         )}
@@ -81,7 +101,7 @@ export function ImportMaterial({ route, navigation }: ScreenProps<'Import'>) {
             onPress={() => void saveTemplate().catch(showError)}
           />
         </RowGroup>
-        <AiSources onPicked={setMaterial} />
+        <AiSources onPicked={(material) => offerToAi(material, false)} />
         <ImportList added />
       </ScrollBody>
       {pasting && pasted.loaded && (

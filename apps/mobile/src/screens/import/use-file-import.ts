@@ -1,5 +1,6 @@
 // The steps of an import that is read on the device: open the files, then read them into drafts.
-import type { Checkpoint } from '@aqb/formats';
+import { LIMITS } from '@aqb/domain';
+import type { Checkpoint, NamedBytes } from '@aqb/formats';
 import { useEffect, useRef, useState } from 'react';
 
 import { shareFile } from '../../device/documents';
@@ -11,11 +12,14 @@ import { type FileImportOrder, nameOfFiles, startFileImport } from '../../workfl
 import { loadFormats } from '../../workflows/formats';
 import { discardSource, ImportSource, releaseFiles } from '../../workflows/import-sources';
 
-export { loadFormats };
-
 export async function saveTemplate(): Promise<void> {
   const content = (await loadFormats()).csvTemplate();
   await shareFile({ name: 'question-template.csv', mimeType: 'text/csv', content });
+}
+
+async function fitForUpload([file, ...others]: LocalFile[]): Promise<NamedBytes | undefined> {
+  if (!file?.size || file.size > LIMITS.fileBytes || others.length > 0) return undefined;
+  return { name: file.name, bytes: await file.read(0, file.size) };
 }
 
 export function useFileImport() {
@@ -23,9 +27,8 @@ export function useFileImport() {
   const { run, cancel, progress } = useSlowTask();
   const [name, setName] = useState('');
   const [source, setSource] = useState<ImportSource>();
-  /** `files` are those that could not be opened, which AI may yet read. */
-  const [failure, setFailure] = useState<{ error: unknown; files?: LocalFile[] }>();
-  useEffect(() => () => releaseFiles(failure?.files ?? []), [failure]);
+  /** `file` could not be opened here, and AI may yet read it. */
+  const [failure, setFailure] = useState<{ error: unknown; file?: NamedBytes }>();
 
   /** The source that is this screen's to close. */
   const owned = useRef<ImportSource>(undefined);
@@ -57,7 +60,8 @@ export function useFileImport() {
       if (progress !== undefined) showToast('Another file is being read. Try again when it is done.');
       if (!(await run((checkpoint) => openFiles(files, former, checkpoint)))) releaseFiles(files);
     } catch (error) {
-      setFailure({ error, files });
+      setFailure({ error, file: await fitForUpload(files).catch(() => undefined) });
+      releaseFiles(files);
     }
   }
 

@@ -4,7 +4,6 @@ import { acceptDrafts, listImportDrafts, setDraftKey } from '@aqb/storage';
 import type { DraftCounts, DraftGroup, ImportDraft, StoredImport } from '@aqb/storage';
 import { useCallback, useState } from 'react';
 
-import { AiNotice } from '../../../components/ai/ai-notice';
 import {
   ActionMenu,
   Banner,
@@ -20,6 +19,7 @@ import { useAppNavigation } from '../../../hooks/use-app-navigation';
 import { usePagedQuery } from '../../../hooks/use-live-query';
 import { space } from '../../../theme';
 import { runAction } from '../../../workflows/actions';
+import { AiReviewNotice } from '../ai-review-notice';
 import { confirmDiscard } from '../job-actions';
 import { AddBar } from './add-bar';
 import { DraftCard } from './draft-card';
@@ -145,7 +145,6 @@ export function DraftList({
         source={drafts}
         header={
           <Column style={{ paddingBottom: space.sm }}>
-            {job.source !== 'manual' && <AiNotice sample={job.sample === 1} />}
             {hint && <Banner tone="neutral" message={hint} />}
             {mostlyHeld && onCorrectLayout && !hint && (
               <Banner
@@ -154,6 +153,7 @@ export function DraftList({
               />
             )}
             {leftOut.length > 0 && <Banner tone="neutral" title="Left out" message={leftOut.join('\n')} />}
+            <AiReviewNotice job={job} />
           </Column>
         }
         keyOf={(draft) => draft.id}
