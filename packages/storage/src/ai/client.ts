@@ -23,7 +23,6 @@ import { AiImports } from './imports';
 import {
   addPaidRequest,
   failPaidRequest,
-  isInconclusive,
   listOpenRequests,
   markCancelled,
   noteReachable,
@@ -122,10 +121,15 @@ export class AiClient {
     return open.length > 0;
   }
 
-  private async askAbout(request: PaidRequest): Promise<void> {
-    const { id, status } = request;
+  private askAbout(request: PaidRequest): Promise<void> {
+    return this.notingReach(request, () =>
+      request.kind === 'import' ? this.imports.follow(request) : this.collect(request),
+    );
+  }
+
+  private async notingReach({ id, status }: Pick<PaidRequest, 'id' | 'status'>, ask: () => Promise<void>) {
     try {
-      await (request.kind === 'import' ? this.imports.follow(request) : this.collect(request));
+      await ask();
       if (status === 'lost') await this.database.write((tx) => noteReachable(tx, id, true));
     } catch (error) {
       if (!(error instanceof ApiError)) throw error;
@@ -134,12 +138,9 @@ export class AiClient {
   }
 
   private async collect({ id, status }: PaidRequest): Promise<void> {
-    let state = status === 'cancelled' ? undefined : await this.transport.readRequest(id);
-    if (state?.status === 'working') return;
-    // One that the server does not know may yet arrive, so it is cancelled before it is given up.
-    if (!state?.reply) state = await this.transport.cancelRequest(id);
-    if (state.reply) await this.keep(id, state.reply, true);
-    else await this.fail(id, NOT_THROUGH);
+    const state = status === 'cancelled' ? undefined : await this.transport.readRequest(id);
+    if (state?.reply) await this.keep(id, state.reply, true);
+    else if (state?.status !== 'working') await this.giveUp(id, NOT_THROUGH);
   }
 
   private async workOf(attemptId: number) {
@@ -155,27 +156,28 @@ export class AiClient {
     const isNew = await this.database.write((tx) =>
       addPaidRequest(tx, { id, accountId, subjectId, ...purchase }),
     );
-    const sent = isNew ? this.send(id, call) : Promise.resolve();
+    const sent = isNew
+      ? this.notingReach({ id, status: 'waiting' }, () => this.send(id, call))
+      : Promise.resolve();
     return { finished: sent.finally(() => this.sending.delete(id)) };
   }
 
   private async send(id: string, { shown = {}, send }: Call): Promise<void> {
     const { files } = this.database.host;
-    let reply: Reply | undefined;
     try {
       for (const image of mediaIdsIn(JSON.stringify(shown))) {
         const path = mediaPath(image);
         if (await files.exists(path))
           await this.transport.uploadFile(mediaFileName(image), await files.read(path));
       }
-      reply = await send(id);
+      await this.keep(id, await send(id), false);
     } catch (error) {
-      if (isInconclusive(error)) return this.database.write((tx) => noteReachable(tx, id, false));
-      if (!(error instanceof ApiError)) throw error;
+      // Without the server's own refusal, the request may have been paid for.
+      const refusal = error instanceof ApiError ? error.details : undefined;
+      if (!refusal || refusal.code === 'server_error') throw error;
       // The Store explains a low balance, in words that a purchase would outdate here.
-      await this.fail(id, error.details?.code === 'low_balance' ? null : error.message);
+      await this.giveUp(id, refusal.code === 'low_balance' ? null : refusal.message);
     }
-    if (reply) await this.keep(id, reply, false);
   }
 
   private async keep(id: string, reply: Reply, wasLost: boolean): Promise<void> {
@@ -184,7 +186,10 @@ export class AiClient {
     if (request && (wasLost || request.status === 'cancelled')) this.transport.onLateReply(request.kind);
   }
 
-  private async fail(id: string, error: string | null): Promise<void> {
+  /** A late or repeated copy of the request could still be charged, so the server is told to take no more of it. */
+  private async giveUp(id: string, error: string | null): Promise<void> {
+    const { reply } = await this.transport.cancelRequest(id);
+    if (reply) return this.keep(id, reply, true);
     await this.database.write((tx) => failPaidRequest(tx, id, error));
     this.transport.onBalanceChanged();
   }

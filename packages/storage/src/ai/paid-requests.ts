@@ -1,5 +1,5 @@
 // Requests that may cost credits. Each is stored before it is sent, and removed together with storing what it bought.
-import { type Answer, ApiError, type ImportRequest, type QuestionContent } from '@aqb/domain';
+import type { Answer, ImportRequest, QuestionContent } from '@aqb/domain';
 
 import type { Reader } from '../core/reader';
 import { type Sql, sql } from '../core/sql';
@@ -98,7 +98,3 @@ export async function failPaidRequest(tx: Transaction, id: string, error: string
     sql`UPDATE paidRequests SET status = 'failed', error = ${error} WHERE id = ${id} AND status <> 'failed'`,
   );
 }
-
-/** No answer came, or one that does not say whether the request was paid for. */
-export const isInconclusive = (error: unknown): boolean =>
-  error instanceof ApiError && ['server_error', undefined].includes(error.details?.code);

@@ -16,7 +16,7 @@ import type { JobControl, JobResult } from './types';
 
 const QUESTIONS_PER_REPLY = 8;
 /** Characters. A shorter part would cut most questions in two. */
-const SHORTEST_PART = 300;
+const SHORTEST_PART = 200;
 
 const keyOf = ({ pages, text }: Piece) =>
   createHash('sha256')
@@ -24,7 +24,7 @@ const keyOf = ({ pages, text }: Piece) =>
     .digest('hex');
 
 export class ChatJob {
-  /** The length of text that is sent at once. It shrinks when the model cannot cope, and stays so for the job. */
+  /** The length of text that is sent at once. It shrinks when the model cannot cope, and stays so while that helps. */
   private room = Infinity;
   private isBlind = false;
   private readonly options: CallOptions;
@@ -83,6 +83,7 @@ export class ChatJob {
         } catch (error) {
           if (!(error instanceof ModelFailure)) throw error;
           onFailure(error);
+          this.room = Infinity;
           unread.push(...piece.pages);
           if (error.kind === 'blind') this.isBlind = true;
           else failures += error.endsAllWork ? MOST_FAILURES_IN_A_ROW : 1;

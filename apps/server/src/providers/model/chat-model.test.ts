@@ -109,6 +109,12 @@ describe('a reply', () => {
     ['an empty balance', failsWith(402), 'outOfQuota', 1],
     ['an error inside a 200', failsWith(200, { code: 402, message: 'No funds' }), 'outOfQuota', 1],
     ['an overflow', failsWith(400, OVERFLOW), 'tooLong', 1],
+    [
+      'unparsable for llama.cpp',
+      failsWith(500, { message: 'Failed to parse input at pos 9: the context window' }),
+      'malformed',
+      2,
+    ],
     ['a 500', failsWith(500), 'unavailable', 3],
   ])('fails when %s', async (_, responder, kind, tries) => {
     endpoint.answerWith(responder);

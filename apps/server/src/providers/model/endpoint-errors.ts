@@ -34,6 +34,8 @@ export interface Exchange {
 }
 
 function kindOf({ status, namedAWait, hadImages }: Exchange, words: string): FailureKind {
+  // First, since its message goes on to quote the reply.
+  if (BAD_OUTPUT.test(words)) return 'malformed';
   if (namedAWait && [402, 429].includes(status)) return 'busy';
   if (status === 402 || OUT_OF_QUOTA.test(words)) return 'outOfQuota';
   if (status === 429) return 'busy';
@@ -42,7 +44,6 @@ function kindOf({ status, namedAWait, hadImages }: Exchange, words: string): Fai
   if (hadImages && NO_VISION.test(words)) return 'blind';
   if ([401, 403, 404, 405].includes(status)) return 'misconfigured';
   if ([408, 504, 524].includes(status)) return 'slow';
-  if (BAD_OUTPUT.test(words)) return 'malformed';
   return [400, 415, 422].includes(status) || NO_SCHEMA.test(words) ? 'rejected' : 'unavailable';
 }
 
