@@ -37,19 +37,20 @@ export const startPage: StartPage = (events) => {
 export function EngineView() {
   const { page } = useShownPage();
   if (!page) return null;
+  const { key, uri, webView, onMessage, onGone } = page;
   return (
     <View aria-hidden style={styles.hidden}>
       <WebView
-        key={page.key}
-        ref={page.webView}
-        source={{ uri: page.uri }}
+        key={key}
+        ref={webView}
+        source={{ uri }}
         originWhitelist={['file://*']}
         allowFileAccess
-        allowingReadAccessToURL={page.uri}
-        onMessage={({ nativeEvent }) => page.onMessage(nativeEvent.data)}
-        onError={page.onGone}
-        onContentProcessDidTerminate={page.onGone}
-        onRenderProcessGone={page.onGone}
+        allowingReadAccessToURL={uri}
+        onMessage={({ nativeEvent }) => onMessage(nativeEvent.data)}
+        onError={onGone}
+        onContentProcessDidTerminate={onGone}
+        onRenderProcessGone={onGone}
       />
     </View>
   );

@@ -1,13 +1,12 @@
 // Import material: choose a file or paste text, and see past imports.
-import { useEffect, useEffectEvent, useState } from 'react';
+import { useState } from 'react';
 import { z } from 'zod';
 
 import { Banner, ListRow, RowGroup, Screen, ScrollBody } from '../../components/kit';
 import { useDraft } from '../../hooks/use-draft';
-import { useInView } from '../../hooks/use-in-view';
+import { useIncomingFiles } from '../../hooks/use-incoming-files';
 import type { ScreenProps } from '../../routes';
 import type { Material } from '../../workflows/ai-imports';
-import { useIncomingFiles } from '../../stores/incoming-files';
 import { describeError, showError } from '../../stores/toasts';
 import { AiSetup } from './ai-setup';
 import { AiOffer, AiSources } from './ai-sources';
@@ -28,14 +27,10 @@ export function ImportMaterial({ route, navigation }: ScreenProps<'Import'>) {
   const { source, progress, failure } = reading;
   const busy = progress !== undefined;
 
-  const incoming = useIncomingFiles(({ files }) => files);
-  const inView = useInView();
-  const takeIncoming = useEffectEvent((files: NonNullable<typeof incoming>) => {
-    useIncomingFiles.setState({ files: undefined });
+  useIncomingFiles((files) => {
     setForAi(undefined);
     void reading.open(files);
   });
-  useEffect(() => void (incoming && inView && takeIncoming(incoming)), [incoming, inView]);
 
   function review(importId: number) {
     if (source?.picked.some(({ name }) => !name)) pasted.discard();

@@ -58,7 +58,7 @@ export function DraftSource({
   onCorrect,
   onCrop,
 }: DraftSourceProps) {
-  const text = useMemo(() => source && textAt(source, job, draft), [source, job, draft]) || draft.excerpt;
+  const text = useMemo(() => (source && textAt(source, job, draft)) || draft.excerpt, [source, job, draft]);
   const status = error ? describeError(error) : isKept && !source ? 'Opening the file…' : undefined;
   const file = source?.material.files[draft.file ?? 0];
   if (!text && !status && !onCrop) return null;
