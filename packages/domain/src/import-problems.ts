@@ -13,6 +13,16 @@ export type ImportProblem =
   | { code: 'ambiguousAnswer'; answer: string }
   | { code: 'differentAnswers'; answers: string[] }
   | { code: 'extraCells'; cells: number; expected: number }
+  | { code: 'bareLabel'; answer: string }
+  | { code: 'brokenOptions' }
+  | { code: 'sameOptions' }
+  | { code: 'numberedBlanks' }
+  | { code: 'answerInQuestion' }
+  | { code: 'secondQuestion' }
+  | { code: 'missingFigure' }
+  | { code: 'missingPassage' }
+  | { code: 'unusual' }
+  | { code: 'suspectFile' }
   | { code: 'lostFigure' }
   | { code: 'missingPicture'; name: string }
   | { code: 'lostEquation' }
@@ -52,6 +62,26 @@ export function describeProblem(problem: ImportProblem, question: QuestionConten
       return `The file gives different answers: ${problem.answers.map((answer) => shorten(answer, 60)).join(' and ')}.`;
     case 'extraCells':
       return `This row has ${problem.cells} cells where the others have ${problem.expected}, so its text may be in the wrong fields. A cell that holds the separator needs quotes.`;
+    case 'bareLabel':
+      return `The answer ${quoted(problem.answer)} looks like the letter of an option, but no options were found.`;
+    case 'brokenOptions':
+      return 'An option letter is missing, doubled or out of order, so the options may be cut wrongly.';
+    case 'sameOptions':
+      return 'The correct option reads the same as another one. A sign or some formatting may have been lost.';
+    case 'numberedBlanks':
+      return 'An accepted answer starts with its own number.';
+    case 'answerInQuestion':
+      return 'The question or one of its options still shows an answer.';
+    case 'secondQuestion':
+      return 'A second question seems to be inside this one.';
+    case 'missingFigure':
+      return 'This question points to a figure that it does not show.';
+    case 'missingPassage':
+      return 'This question points to a passage or case that it does not show.';
+    case 'unusual':
+      return 'The last option is unlike those of the other questions. Text that follows it may have been taken in.';
+    case 'suspectFile':
+      return 'Most of this file could not be read, so this question may be wrong too.';
     case 'lostFigure':
       return 'A figure of this question could not be taken from the file. Add it in the editor.';
     case 'missingPicture':

@@ -14,3 +14,14 @@ export function highlightOf(color = ''): string | undefined {
     /^(?:auto|none|white|transparent|)$/i.test(color);
   return isPaper ? undefined : color.toLowerCase();
 }
+
+const NAMED_COLORS = new Map(
+  Object.entries({ red: 'ff0000', green: '008000', blue: '0000ff', yellow: 'ffff00', orange: 'ffa500' }),
+);
+
+/** A colour of CSS as `rrggbb`. One that is not known stays as it is. */
+export function hexOf(color: string): string {
+  const channels = /^rgb\((\d+), *(\d+), *(\d+)/.exec(color)?.slice(1);
+  if (channels) return channels.map((channel) => Number(channel).toString(16).padStart(2, '0')).join('');
+  return NAMED_COLORS.get(color) ?? color.replace(/^#(.)(.)(.)$/, '$1$1$2$2$3$3').replace('#', '');
+}

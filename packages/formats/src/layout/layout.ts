@@ -14,9 +14,49 @@ export interface LineCorrection {
   alike: boolean;
 }
 
+/**
+ * What a label introduces. A `solution` is the answer where there is no other, and otherwise explains it. A `note`,
+ * such as the difficulty, goes into the explanation with its label. A `response` is what somebody once answered.
+ */
+export type Field =
+  | 'question'
+  | 'options'
+  | 'answer'
+  | 'solution'
+  | 'explanation'
+  | 'note'
+  | 'response'
+  | 'tags'
+  | 'folder'
+  | 'type';
+
+/** What the questions of a file, or of one of its sections, do so regularly that it must be meant. */
+export interface Habits {
+  /** What sets the right option apart, such as `bold` or `sign +`, from the most to the least used. */
+  keyMarks?: string[];
+  /** Where a stem carries its own answer. */
+  keyInStem?: 'brackets' | 'end';
+  /** Stems end in a bare true or false. */
+  truthInStem?: boolean;
+  /** Answers such as `T` and `F` mean true and false. */
+  answersAreTruths?: boolean;
+  /** The words to fill in are printed in the stem, and set apart. */
+  filledGaps?: boolean;
+  /** Bullets, numbers or bare lines under a stem are its options. */
+  plainOptions?: boolean;
+  /** The answer follows its question with no label. */
+  unlabelledAnswers?: boolean;
+  /** A paragraph with no label follows the options or the key. */
+  unlabelledExplanations?: boolean;
+}
+
 export interface Layout {
-  /** The role of the lines that begin in each way. */
-  roles: Record<string, LineRole>;
+  /** The ways in which questions are numbered, such as `câu #:`. */
+  numberings: string[];
+  /** By the label's words in lower case. */
+  labels: Record<string, Field>;
+  /** By section. A section runs from one heading to the next. */
+  habits: Habits[];
 }
 
 /** A line of the file and what it was taken for, for review to show. */

@@ -21,6 +21,7 @@ export const STARTS_WITH_LABEL = new RegExp(`^(?:${LABEL.source})`, 'u');
 const UNREADABLE = /[\0-\x08\x0e-\x1f\x7f-\x9f\u239b-\u23b3\ue000-\uf8ff\ufffd]/g;
 /** These hold only signs that span several lines. */
 const TALL_SIGNS = /cmex|mathex|txex|MT-?Extra/i;
+const ORNAMENTS = /wingdings|webdings/i;
 const ICONS = /awesome|icon|dingbat/i;
 
 export const wordsOf = ({ content }: Piece): string => (content.kind === 'text' ? content.text : '');
@@ -40,6 +41,9 @@ function contentOf({ text, font, bold, italic, color }: Span): Run {
   const named = text.replace(/[\uf020-\uf0ff]/g, (sign) =>
     fromSymbolFont(sign, symbolFontOf(font) ?? (ICONS.test(font) ? '' : 'symbol')),
   );
+  // One sign by itself in a font of ornaments is a bullet, whatever code the file gives it.
+  if (ORNAMENTS.test(font) && named.length === 1 && named < '\u2000')
+    return { kind: 'text', text: '•', color };
   const readable = named.replace(UNREADABLE, '');
   if (TALL_SIGNS.test(font) || (readable !== named && !ICONS.test(font)))
     return { kind: 'lost', what: 'equation' };

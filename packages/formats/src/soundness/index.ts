@@ -1,5 +1,10 @@
 // The one check that every question from every source passes. It knows nothing of layouts.
+import type { ImportProblem, LooseQuestion } from '@aqb/domain';
+
 import type { Checkpoint, FoundQuestion } from '../found';
+import { pacedBy } from '../layout/pace';
+import { commonest, countOf, shareOf } from '../layout/tally';
+import { bareLabelOf, misreadingIn, missingPartOf } from './signs';
 
 export interface SoundnessOptions {
   /** The file had pictures, whether or not they could be read. */
@@ -9,11 +14,94 @@ export interface SoundnessOptions {
   checkpoint?: Checkpoint;
 }
 
+/** A file with fewer questions has no norm. */
+const FEWEST_FOR_NORM = 12;
+const NEARLY_ALL = 0.95;
+const MOSTLY_HELD = 0.75;
+/** These are settled by picking an option, so a worse problem takes their place. */
+const KEY_PROBLEMS: ImportProblem['code'][] = [
+  'noAnswer',
+  'notAnOption',
+  'ambiguousAnswer',
+  'differentAnswers',
+];
+/** These say nothing of how well the rest of the file was read. */
+const LOSSES: ImportProblem['code'][] = [
+  'lostFigure',
+  'lostEquation',
+  'missingFigure',
+  'missingPicture',
+  'unsupportedType',
+];
+
+interface Norms {
+  /** Questions without options mostly answer with a letter, or the file is nearly all choice questions. */
+  lettersAreKeys: boolean;
+  optionCount?: number;
+  optionsAreOneLine: boolean;
+}
+
+function normsOf(questions: readonly LooseQuestion[]): Norms {
+  const choices = questions.filter(({ type }) => type === 'choice');
+  const others = questions.filter(({ type }) => type !== 'choice');
+  const labels = others.flatMap((question) => bareLabelOf(question) ?? []);
+  const counts = commonest(choices.map(({ options }) => options.length).filter((count) => count > 2));
+  const hasNorm = choices.length >= FEWEST_FOR_NORM;
+  return {
+    lettersAreKeys:
+      choices.length > others.length ||
+      (labels.length > 0.6 * others.length && labels.every((label) => !/[F-H]/.test(label))),
+    optionCount: hasNorm && counts.share >= NEARLY_ALL ? counts.value : undefined,
+    optionsAreOneLine:
+      hasNorm &&
+      shareOf(choices, ({ options }) => options.some(({ text }) => text.includes('\n'))) <= 1 - NEARLY_ALL,
+  };
+}
+
+function oddityOf(question: LooseQuestion, norms: Norms): ImportProblem | undefined {
+  const label = bareLabelOf(question);
+  if (label && norms.lettersAreKeys) return { code: 'bareLabel', answer: label };
+  const texts = question.options.map(({ text }) => text);
+  const longest = Math.max(0, ...texts.slice(0, -1).map(({ length }) => length));
+  const last = texts.at(-1) ?? '';
+  if (
+    norms.optionsAreOneLine &&
+    last.includes('\n') &&
+    !last.includes('![') &&
+    last.length > 3 * longest + 40
+  )
+    return { code: 'unusual' };
+  // One option short, and another holds what looks like its letter.
+  const lacksOne = norms.optionCount !== undefined && texts.length > 1 && texts.length < norms.optionCount;
+  const nextLetter = new RegExp(
+    `(?<![A-Za-z])${String.fromCharCode(65 + texts.length)}(?![A-Za-z])[\\s.．、)]*\\S`,
+  );
+  return lacksOne && (nextLetter.test(last) || (texts.length > 2 && last.length > 1.7 * longest + 5))
+    ? { code: 'brokenOptions' }
+    : undefined;
+}
+
 /** One file's questions in the same order, with a problem on each that may have been misread. */
 export async function checkSoundness(
   questions: FoundQuestion[],
-  options: SoundnessOptions = {},
+  { hasFigures = false, explicit = false, checkpoint }: SoundnessOptions = {},
 ): Promise<FoundQuestion[]> {
-  await options.checkpoint?.(1);
-  return questions;
+  const real = questions.filter(({ problem }) => problem?.code !== 'strayText');
+  const norms = normsOf(real.map(({ question }) => question));
+  const checked: FoundQuestion[] = [];
+  await pacedBy(checkpoint, 1)(questions, (found) => {
+    const { question, reference } = found;
+    const isOpen = !explicit && (!found.problem || KEY_PROBLEMS.includes(found.problem.code));
+    const problem =
+      isOpen &&
+      (misreadingIn(question, reference) ?? oddityOf(question, norms) ?? missingPartOf(question, hasFigures));
+    checked.push(problem ? { ...found, problem } : found);
+  });
+
+  const held = countOf(
+    checked,
+    ({ problem }) => problem && problem.code !== 'strayText' && !LOSSES.includes(problem.code),
+  );
+  if (explicit || real.length < FEWEST_FOR_NORM || held <= MOSTLY_HELD * real.length) return checked;
+  return checked.map((found) => (found.problem ? found : { ...found, problem: { code: 'suspectFile' } }));
 }

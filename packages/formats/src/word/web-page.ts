@@ -4,7 +4,7 @@ import { Parser } from 'htmlparser2';
 import { Refusal } from '@aqb/domain';
 
 import type { Block, Run, TextStyle } from '../blocks';
-import { highlightOf, textColorOf } from '../colors';
+import { hexOf, highlightOf, textColorOf } from '../colors';
 import { BlockWriter } from './block-writer';
 import { formatCounter } from './counters';
 
@@ -37,7 +37,6 @@ const LIST_FORMATS = new Map(
     'upper-alpha': 'upperLetter',
   }),
 );
-const NAMED_COLORS = new Map(Object.entries({ red: 'ff0000', green: '008000', blue: '0000ff' }));
 
 /** What an element passes on to those inside it. */
 interface Scope {
@@ -47,12 +46,6 @@ interface Scope {
   keepsLines?: boolean;
   list?: { format?: string; count: number; depth: number };
   cells?: Block[][];
-}
-
-function hexOf(color: string): string {
-  const channels = /^rgb\((\d+), *(\d+), *(\d+)/.exec(color)?.slice(1);
-  if (channels) return channels.map((channel) => Number(channel).toString(16).padStart(2, '0')).join('');
-  return NAMED_COLORS.get(color) ?? color.replace(/^#(.)(.)(.)$/, '$1$1$2$2$3$3').replace('#', '');
 }
 
 const declarationsOf = (css = ''): Map<string, string> =>

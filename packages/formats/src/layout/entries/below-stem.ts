@@ -1,0 +1,134 @@
+// What the lines under a stem may be, where they have no letters and no label: its options, or its answer.
+import { LIMITS } from '@aqb/domain';
+
+import { asks, endsInQuestion, hasGap, isWrapped, type Line, partOf } from '../lines/line';
+import { BOLD, COLOR, sharedLook } from '../lines/styled';
+import { isPictureOnly, type Option, optionOf, takeTrailing, textOf } from './entry';
+
+export interface PlainOptions {
+  stem: Line[];
+  options: Option[];
+  after: Line[];
+  /** They have no bullets or numbers either. */
+  areBare: boolean;
+}
+
+/** Lines with those that wrap from them. */
+function paragraphsOf(lines: readonly Line[]): Line[][] {
+  const paragraphs: Line[][] = [];
+  for (const line of lines) {
+    if (isWrapped(line) && !line.list && paragraphs.length > 0) paragraphs.at(-1)?.push(line);
+    else paragraphs.push([line]);
+  }
+  return paragraphs;
+}
+
+/** The last list under the stem, or else the lines after the last that asks. */
+export function plainOptionsIn(lines: readonly Line[]): PlainOptions | undefined {
+  const list = lines.reduce(
+    (last: Line['list'], line, at) =>
+      at > 0 &&
+      line.list &&
+      !(
+        last &&
+        asks(lines[lines.indexOf(last.items[0] as Line) - 1]?.text ?? '') &&
+        !line.list.isLikely &&
+        !asks(lines[at - 1]?.text ?? '')
+      )
+        ? line.list
+        : last,
+    undefined,
+  );
+  const from = list ? lines.indexOf(list.items[0] as Line) : -1;
+  if (from > 0) {
+    const options: Option[] = [];
+    for (const line of lines.slice(from)) {
+      if (line.list === list) options.push(optionOf(line));
+      else options.at(-1)?.lines.push(line);
+    }
+    return { stem: lines.slice(0, from), after: takeTrailing(options), options, areBare: false };
+  }
+  const paragraphs = paragraphsOf(lines);
+  const closesStem = (paragraph: Line[]) =>
+    asks(textOf(paragraph)) ||
+    /[:：]$/.test(textOf(paragraph)) ||
+    paragraph.some((line) => line.form ?? isPictureOnly(line));
+  const first =
+    paragraphs.reduce(
+      (last, paragraph, at) => (at < paragraphs.length - 2 && closesStem(paragraph) ? at : last),
+      0,
+    ) + 1;
+  const below = paragraphs.slice(first);
+  if (below.length < LIMITS.minOptions || below.length > LIMITS.maxOptions) return undefined;
+  const options = below.flatMap(([head, ...wrapped]) =>
+    head
+      ? {
+          label: '',
+          head: { ...head, opening: head.opening?.kind === 'bullet' ? head.opening : undefined },
+          lines: [head.opening?.kind === 'bullet' ? partOf(head, head.opening.end) : head, ...wrapped],
+        }
+      : [],
+  );
+  return { stem: paragraphs.slice(0, first).flat(), options, after: [], areBare: true };
+}
+
+export interface UnlabelledAnswer {
+  stem: Line[];
+  answer: Line[];
+  /** The stem plainly ends there, and what follows plainly asks nothing. */
+  isPlain: boolean;
+}
+
+/** `isDefinition` says that a colon may part a term from its answer. */
+export function unlabelledAnswerIn(
+  lines: readonly Line[],
+  start: Line | undefined,
+  isDefinition: boolean,
+): UnlabelledAnswer | undefined {
+  const paragraphs = paragraphsOf(lines);
+  const [first = []] = paragraphs;
+  const lookOf = (paragraph: Line[] = []) => (paragraph[0] ? sharedLook(paragraph[0]) & (BOLD | COLOR) : 0);
+  const isSetApart =
+    Boolean(start?.heading) || (paragraphs.length > 1 && lookOf(first) !== lookOf(paragraphs[1]));
+  const lastAsking = paragraphs
+    .slice(0, 4)
+    .reduce(
+      (last, paragraph, at) => (endsInQuestion(textOf(paragraph)) && !paragraph[0]?.list ? at : last),
+      0,
+    );
+  const count = (start?.heading && asks(textOf(first)) ? 0 : lastAsking) + 1;
+  let [stem, answer] = [paragraphs.slice(0, count).flat(), paragraphs.slice(count).flat()];
+
+  const cut = first.findIndex(({ text }) => (isDefinition ? /[?？:：]\s*\S/ : /\?\s+\S|？\s*\S/).test(text));
+  const inside = first[cut];
+  if (inside && (answer.length === 0 || !endsInQuestion(textOf(stem))) && count === 1) {
+    const at = inside.text.search(isDefinition ? /[?？:：]/ : /[?？]/);
+    const isColon = /[:：]/.test(inside.text.charAt(at));
+    [stem, answer] = [
+      [...first.slice(0, cut), partOf(inside, 0, isColon ? at : at + 1)],
+      [partOf(inside, at + 1), ...first.slice(cut + 1), ...answer],
+    ];
+  }
+  const [question, text] = [textOf(stem), textOf(answer)];
+  const opening = answer[0] ? answer[0].text.slice(answer[0].opening?.end ?? 0) : '';
+  const isTask =
+    !isSetApart &&
+    answer[0]?.opening?.kind !== 'bullet' &&
+    (asks(opening) ||
+      endsInQuestion(text) ||
+      answer.every((line) => line.form ?? isPictureOnly(line)) ||
+      /^[(（].*[)）]$/.test(text));
+  if (
+    !/[\p{L}\d\ufffc]/u.test(text) ||
+    isTask ||
+    (hasGap(question) && text.length > 80) ||
+    /^[\s_.…]+$/.test(text) ||
+    /_{3}/.test(text.slice(0, 200))
+  )
+    return undefined;
+  return {
+    stem,
+    answer,
+    isPlain: asks(question) || isSetApart || isDefinition || answer[0]?.opening?.kind === 'bullet',
+  };
+}

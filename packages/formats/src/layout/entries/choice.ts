@@ -1,0 +1,128 @@
+// Makes a choice question, from every sign of its key that the file gives. Signs that disagree hold it.
+import type { ImportProblem } from '@aqb/domain';
+
+import { choiceOf, disagreeing, NO_ANSWER, notAnOption, samePicks, unreadAnswer } from '../../answers';
+import type { Attempted } from '../../found';
+import type { Habits } from '../layout';
+import { sliced, type Styled } from '../lines/styled';
+import type { FieldWriter } from '../lines/writer';
+import { CONCLUSION } from '../words';
+import type { Option } from './entry';
+import { keyAtEnd, keyInBrackets } from './in-stem';
+import { type Marked, markedOf, setApartBy, STAR, TICK } from './marks';
+import { type Choice, pickedBy } from './picks';
+
+export interface ChoiceParts {
+  stem: Styled;
+  options: Option[];
+  answers: Styled[];
+  explanation: Styled;
+}
+
+const OWN_LETTER = /^\(?([A-Ha-h])[.):]\s+(?=\S)/;
+
+/** Tick boxes and bullets may have letters of their own. */
+function withoutOwnLetters(texts: Styled[]): Styled[] {
+  const letters = texts.map(({ text }) => OWN_LETTER.exec(text));
+  const areLettered = letters.every((match, at) => match?.[1]?.toLowerCase() === 'abcdefgh'.charAt(at));
+  return areLettered ? texts.map((text, at) => sliced(text, letters[at]?.[0].length ?? 0)) : texts;
+}
+
+/** The first mark that sets options apart decides. Another of a different sort that disagrees with it holds the question. */
+function markedReadings(marked: Marked[], keyMarks: readonly string[]): number[][] {
+  const readings = keyMarks.flatMap((mark) => {
+    const picks = setApartBy(mark, marked);
+    return picks ? { mark, picks } : [];
+  });
+  const [first] = readings;
+  const isRival = ({ mark, picks }: (typeof readings)[number]) =>
+    !mark.endsWith(' label') && !picks.some((pick) => first?.picks.includes(pick));
+  return readings.filter((reading) => reading === first || isRival(reading)).map(({ picks }) => picks);
+}
+
+function concluded(explanation: string, choices: Choice[]): number[][] {
+  const keys = [...explanation.matchAll(CONCLUSION)].flatMap(
+    ([, letters = '']) => pickedBy(letters, choices) ?? [],
+  );
+  const opening =
+    /^\(?[A-H]{1,8}\b(?![-'’])/.test(explanation) &&
+    !/^.{1,9}(?:项|选项|错|is (?:not|wrong|incorrect))/.test(explanation);
+  const leading =
+    keys.length === 0 && (opening || explanation.length < 200) ? pickedBy(explanation, choices) : undefined;
+  return (leading ? [leading] : keys).map(({ picks }) => picks);
+}
+
+export function choiceIn(
+  { stem, options, answers, explanation }: ChoiceParts,
+  habits: Habits,
+  writer: FieldWriter,
+): Attempted {
+  const marked = options.map((option) => markedOf(option, writer.join(option.lines)));
+  const keyMarks = habits.keyMarks ?? [];
+  const choicesOf = (texts: Styled[]) =>
+    texts.map(({ text }, at) => ({ label: options[at]?.label ?? '', text }));
+  const [first] = answers;
+  const stated = first && pickedBy(first.text, choicesOf(marked.map(({ whole }) => whole)))?.picks;
+  // Beside a stated answer, a star that does not agree with it is part of the option, as in `*ptr`.
+  const starred = setApartBy(STAR, marked);
+  const isStarKey =
+    starred &&
+    (stated
+      ? samePicks(stated, starred)
+      : !setApartBy(TICK, marked) && (keyMarks.includes(STAR) || keyMarks.every((mark) => mark === TICK)));
+  const signs = [TICK, 'cross', ...(isStarKey ? [STAR] : []), ...keyMarks.filter((mark) => mark !== STAR)];
+  const texts = withoutOwnLetters(
+    marked.map(({ written, whole, bare }) => (written.some((mark) => signs.includes(mark)) ? bare : whole)),
+  );
+  const choices = choicesOf(texts);
+
+  const said = options.flatMap(({ head }, at) => (head.said === 'answer' ? at : []));
+  const ticked = setApartBy(TICK, marked);
+  const readings = [ticked, isStarKey ? starred : undefined].filter((picks) => picks !== undefined);
+  const remarks: string[] = [];
+  let problem: ImportProblem | undefined;
+  for (const answer of answers) {
+    const picked = pickedBy(answer.text, choices);
+    if (picked) readings.push(picked.picks, ...(picked.rival ? [picked.rival] : []));
+    const isRemark =
+      !picked &&
+      answer.text.length > 40 &&
+      (ticked || answers.some((other) => pickedBy(other.text, choices)));
+    if (picked) remarks.push(writer.markdownOf(sliced(answer, answer.text.length - picked.rest.length)));
+    else if (isRemark) remarks.push(writer.markdownOf(answer));
+    else {
+      const [named, ...others] = concluded(answer.text, choices);
+      if (named) readings.push(named, ...others);
+      else problem = notAnOption(writer.toPlain(answer.text));
+      remarks.push(writer.toMarkdown(named ? writer.marked(answer) : unreadAnswer(writer.marked(answer))));
+    }
+  }
+
+  const bracketed = keyInBrackets(stem);
+  const inStem =
+    bracketed && (bracketed.isPlain || habits.keyInStem === 'brackets')
+      ? bracketed
+      : habits.keyInStem === 'end'
+        ? keyAtEnd(stem)
+        : undefined;
+  const stemPicks = inStem && pickedBy(inStem.answer, choices)?.picks;
+  if (stemPicks) readings.push(stemPicks);
+  if (readings.length === 0 && !problem) readings.push(...markedReadings(marked, keyMarks));
+  if (readings.length === 0 && !problem) readings.push(...concluded(explanation.text, choices));
+
+  const [picks = null] = said.length > 0 ? [said] : readings;
+  if (said.length > 0) problem = undefined;
+  else if (!picks) problem ??= NO_ANSWER;
+  else if (!readings.every((reading) => samePicks(reading, picks))) problem ??= disagreeing(readings);
+  // A look that marks the key would give it away.
+  const isMarkedByLook = keyMarks.some(
+    (mark) => /^(?:bold|italic|underline)$/.test(mark) && setApartBy(mark, marked),
+  );
+  const shown = texts.map((text) => writer.markdownOf(isMarkedByLook ? { ...text, looks: '' } : text));
+  const content = choiceOf(
+    writer.markdownOf(stemPicks && inStem ? inStem.stem : stem),
+    shown,
+    problem ? null : picks,
+  );
+  return { content: { ...content, explanation: remarks.filter(Boolean).join('\n\n') }, problem };
+}

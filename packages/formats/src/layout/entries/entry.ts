@@ -1,0 +1,203 @@
+// One question's lines, sorted into its parts, before it is known what type of question they make.
+import type { ImportProblem } from '@aqb/domain';
+
+import { kindNamed, type KindOfQuestion } from '../../answers';
+import {
+  asks,
+  endsSentence,
+  isAside,
+  isWrapped,
+  type ItemList,
+  type Line,
+  numberOf,
+  partOf,
+} from '../lines/line';
+import { withoutHeld } from '../lines/writer';
+import { labelOfItem, pickedBy } from './picks';
+
+export interface Option {
+  label: string;
+  /** The line that it starts on, with its letter or bullet. */
+  head: Line;
+  lines: Line[];
+}
+
+export interface Section {
+  index: number;
+  /** Its headings, outermost first, apart from those that only name a type of question. */
+  path: string[];
+  kind?: KindOfQuestion;
+}
+
+export interface Entry {
+  lines: Line[];
+  number?: number;
+  reference?: string;
+  section: Section;
+  kind?: KindOfQuestion;
+  /** What it shares with its neighbours, and figures that it cites. */
+  passage: Line[];
+  figures: Line[];
+  stem: Line[];
+  options: Option[];
+  answers: Line[][];
+  explanation: Line[];
+  /** The explanation may be the only answer. */
+  isSolved?: boolean;
+  /** Text after its last option that no label accounts for. */
+  after: Line[];
+  tags: string[];
+  folder: string;
+  problem?: ImportProblem;
+}
+
+/** A type such as `(多选题)` or `[True/False]` at the start of a stem. */
+const KIND_TAG = /^[(（[【]\s*([^()（）[\]【】]{2,24}?)\s*[)）\]】]\s*/;
+
+export const valueOf = (line: Line): Line => partOf(line, (line.field ? line.label : line.opening)?.end ?? 0);
+
+export const optionOf = (head: Line): Option => ({ label: labelOfItem(head), head, lines: [valueOf(head)] });
+
+export const textOf = (lines: readonly Line[]): string =>
+  lines
+    .map(({ text, glue }, at) => (at > 0 ? glue : '') + text)
+    .join('')
+    .trim();
+
+export const isPictureOnly = ({ text, form }: Line): boolean =>
+  !form && text !== '' && withoutHeld(text).trim() === '';
+
+/** How many of the last option's lines are its own. The others show what an option is like here. */
+function ownLineCount({ head, lines }: Option, others: readonly Option[]): number {
+  const othersHave = (test: (line: Line) => unknown) =>
+    others.some((other) => other.lines.slice(1).some(test));
+  const end = lines.findIndex((line, at) => {
+    const above = lines[at - 1];
+    if (!above || isWrapped(line) || line.said === 'text' || (at === 1 && !above.text)) return false;
+    if (line.form || isPictureOnly(line)) return !othersHave((other) => other.form ?? isPictureOnly(other));
+    if (isAside(line) && !head.margin.includes('>')) return true;
+    if (line.glue === '\n\n') return at >= Math.min(...others.map((other) => other.lines.length));
+    const goesOn =
+      /^\p{Ll}/u.test(line.text) ||
+      line.margin.length > head.margin.length ||
+      (above.text.length > 35 && !endsSentence(above.text));
+    return (
+      !goesOn && !(at < Math.max(...others.map((other) => other.lines.length)) && !endsSentence(above.text))
+    );
+  });
+  return end < 0 ? lines.length : end;
+}
+
+/** Moves what follows the last option out of it, and gives it back. */
+export function takeTrailing(options: readonly Option[], last = options.at(-1)): Line[] {
+  return (
+    last?.lines.splice(
+      ownLineCount(
+        last,
+        options.filter((option) => option !== last),
+      ),
+    ) ?? []
+  );
+}
+
+function withKindTag(entry: Entry): void {
+  const [first] = entry.stem;
+  const [tag, name = ''] = KIND_TAG.exec(first?.text ?? '') ?? [];
+  const kind = kindNamed(name);
+  if (!first || !tag || !kind) return;
+  entry.kind = kind;
+  entry.stem[0] = partOf(first, tag.length);
+}
+
+function sortLines(entry: Entry, list: ItemList | undefined): void {
+  const { lines } = entry;
+  const lastOption = lines.reduce((last, line, at) => (line.role === 'option' ? at : last), -1);
+  let target = entry.stem;
+  for (const [at, line] of lines.entries()) {
+    const { field } = line;
+    const value = valueOf(line);
+    // "Reason:" or "Solution:" above the options is part of what is asked.
+    const isInStem = at < lastOption && entry.options.length === 0 && entry.answers.length === 0;
+    if (line.list === list && list) {
+      entry.options.push(optionOf(line));
+      target = entry.options.at(-1)?.lines ?? target;
+    } else if (!field || (isInStem && (field === 'explanation' || field === 'solution'))) {
+      target.push(at === 0 && numberOf(line)?.doubtful !== undefined && !line.list ? value : line);
+    } else if (field === 'question' || field === 'options') (target = entry.stem).push(value);
+    else if (field === 'answer') {
+      line.role = line.role === 'text' ? 'answer' : line.role;
+      entry.answers.push((target = [value]));
+    } else if (field === 'explanation' || field === 'solution') {
+      line.role = line.role === 'text' ? 'explanation' : line.role;
+      entry.isSolved ||= field === 'solution';
+      (target = entry.explanation).push({ ...value, glue: '\n\n' });
+    } else if (field === 'response') {
+      line.role = 'ignored';
+      target = [];
+    } else if (field === 'note') {
+      entry.explanation.push({ ...line, glue: '\n' });
+      if (target !== entry.stem) target = entry.explanation;
+    } else {
+      if (field === 'tags') entry.tags.push(value.text);
+      else if (field === 'folder') entry.folder = value.text;
+      else entry.kind = kindNamed(value.text) ?? entry.kind;
+      if (target !== entry.stem) target = entry.after;
+    }
+  }
+}
+
+/** A flashcard whose front lists options has its back after a tab. */
+function takeCardBack({ options, answers }: Entry): void {
+  const lines = options.at(-1)?.lines ?? [];
+  const [last] = lines;
+  const tab = last && answers.length === 0 && lines.length === 1 ? last.text.indexOf('\t') : -1;
+  if (!last || tab < 1 || options.slice(0, -1).some((option) => textOf(option.lines).includes('\t'))) return;
+  const [front, back] = [partOf(last, 0, tab), partOf(last, tab)];
+  const choices = options.map(({ label, lines: own }) => ({
+    label,
+    text: own === lines ? front.text : textOf(own),
+  }));
+  if (!pickedBy(back.text, choices)) return;
+  lines[0] = front;
+  answers.push([back]);
+}
+
+export function entryOf(lines: Line[], section: Section): Entry {
+  const [start] = lines;
+  const number = start?.list ? undefined : numberOf(start);
+  const entry: Entry = {
+    lines,
+    number: number?.value,
+    reference: number?.written,
+    section,
+    kind: section.kind,
+    passage: [],
+    figures: [],
+    stem: [],
+    options: [],
+    answers: start && number?.answer ? [[{ ...partOf(start, 0), text: number.answer, looks: '' }]] : [],
+    explanation: [],
+    after: [],
+    tags: [],
+    folder: '',
+  };
+  const list = lines.find(({ role }) => role === 'option')?.list;
+  sortLines(entry, list);
+  // Such as the rule that a question is about: `T1A01 (C) [97.1]`.
+  if (number?.answer && /^\[[^\]]*\]$/.test(entry.stem[0]?.text ?? ''))
+    entry.explanation.unshift(...entry.stem.splice(0, 1));
+  entry.stem = entry.stem.filter(({ text }) => text);
+  withKindTag(entry);
+
+  const trailing = takeTrailing(entry.options);
+  const isAsked = trailing.length > 0 && entry.answers.length > 0 && asks(trailing.at(-1)?.text ?? '');
+  if (isAsked) entry.stem = entry.stem.concat(trailing);
+  else entry.after = trailing.concat(entry.after);
+  takeCardBack(entry);
+  if (list)
+    entry.options.sort((left, right) => list.items.indexOf(left.head) - list.items.indexOf(right.head));
+  const isCountedOn = list?.items.every(({ automatic }) => automatic) && entry.answers.length === 0;
+  const isLoneOption = !list && start?.opening?.kind === 'letter' && !start.opening.doubtful && !start.said;
+  if ((list?.isBroken && !isCountedOn) || isLoneOption) entry.problem = { code: 'brokenOptions' };
+  return entry;
+}

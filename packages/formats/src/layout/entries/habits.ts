@@ -1,0 +1,141 @@
+// Works out what the questions of a file, and of each long section, do so regularly that it must be meant.
+import type { Habits } from '../layout';
+import type { FieldWriter } from '../lines/writer';
+import type { Each } from '../pace';
+import { commonest, countOf, groupsOf, sampleOf, shareOf } from '../tally';
+import { plainOptionsIn, unlabelledAnswerIn } from './below-stem';
+import { type Entry, type Option, textOf } from './entry';
+import { filledGaps, keyAtEnd, keyInBrackets, truthInStem } from './in-stem';
+import { keyMarksOf, markedOf, setApartBy, TICK } from './marks';
+import { pickedBy } from './picks';
+
+/** Fewer questions than this show nothing that the file does not. */
+const SMALLEST_SECTION = 3;
+
+const statedAnswerOf = ({ answers }: Entry) => answers.map(textOf).find(Boolean);
+
+function habitsOf(all: readonly Entry[], writer: FieldWriter): Habits {
+  const entries = sampleOf(all);
+  const habits: Habits = {};
+  const markedIn = (options: Option[]) =>
+    options.map((option) => markedOf(option, writer.join(option.lines)));
+  const lettered = entries.filter(({ options }) => options.length > 1);
+  const others = entries.filter(({ options }) => options.length === 0);
+  const unanswered = (group: readonly Entry[]) =>
+    group.filter((entry) => !statedAnswerOf(entry) && !entry.isSolved);
+
+  const plain = others.map((entry) => ({ entry, below: plainOptionsIn(entry.stem) }));
+  const listed = plain.flatMap(({ entry, below }) => (below ? { entry, ...below } : []));
+  const sizes = commonest(listed.map(({ options }) => options.length));
+  const unansweredLists = listed
+    .filter(({ entry, options }) => !statedAnswerOf(entry) && options.length > 1)
+    .map(({ options }) => markedIn(options));
+  const plainMarks = keyMarksOf(unansweredLists);
+  const isPicked = ({ entry, options }: (typeof listed)[number]) => {
+    const answer = statedAnswerOf(entry);
+    if (answer)
+      return (
+        options.length > 1 &&
+        pickedBy(
+          answer,
+          options.map(({ label, lines }) => ({ label, text: textOf(lines) })),
+        )
+      );
+    const marked = markedIn(options);
+    return [TICK, ...plainMarks].some((mark) => setApartBy(mark, marked));
+  };
+  if (others.length > 0) {
+    const areShort =
+      shareOf(listed, ({ options }) => options.every(({ lines }) => textOf(lines).length < 200)) > 0.7;
+    const isEven = sizes.share >= 0.6 && (sizes.value ?? 0) > 1 && areShort;
+    const isKeyed = shareOf(listed, isPicked) > (isEven ? 0.4 : 0.75);
+    const hasFewSingles = shareOf(listed, ({ options }) => options.length === 1) < 0.2;
+    const isBareProse = shareOf(listed, ({ areBare }) => areBare) > 0.5 && (sizes.value ?? 0) < 3;
+    habits.plainOptions =
+      listed.length >= others.length / 2 &&
+      hasFewSingles &&
+      (isKeyed || (isEven && !isBareProse && unansweredLists.length > listed.length / 2));
+  }
+
+  const choices = [
+    ...unanswered(lettered).map(({ options }) => markedIn(options)),
+    ...(habits.plainOptions ? unansweredLists : []),
+  ];
+  if (choices.length > 0) habits.keyMarks = keyMarksOf(choices);
+
+  const stems = (
+    habits.plainOptions
+      ? [...lettered.map(({ stem }) => stem), ...listed.map(({ stem }) => stem)]
+      : lettered.map(({ stem }) => stem)
+  ).map((lines) => writer.join(lines));
+  const isRegular = (answers: (string | undefined)[]) => {
+    const given = answers.filter(Boolean);
+    return (
+      given.length >= 0.4 * Math.min(answers.length, Math.max(2, unanswered(lettered).length)) &&
+      (given.length < 5 || new Set(given).size > 1) &&
+      given.length > 0
+    );
+  };
+  if (stems.length > 1 && unanswered(lettered).length + unansweredLists.length > 0) {
+    if (isRegular(stems.map((stem) => keyAtEnd(stem)?.answer)) && stems.length > 2) habits.keyInStem = 'end';
+    else if (isRegular(stems.map((stem) => keyInBrackets(stem)?.answer))) habits.keyInStem = 'brackets';
+  }
+
+  const letters = others.map(statedAnswerOf).filter((answer) => answer?.length === 1);
+  habits.answersAreTruths =
+    letters.length > 1 && shareOf(letters, (answer) => answer === 'T' || answer === 'F') > 0.8;
+  const open = habits.plainOptions ? [] : unanswered(others);
+  if (open.length === 0)
+    return { ...habits, unlabelledExplanations: shareOf(lettered, ({ after }) => after.length > 0) > 0.3 };
+  const openStems = open.map(({ stem }) => writer.join(stem));
+  const truths = countOf(openStems, (stem) => truthInStem(stem, true));
+  habits.truthInStem = truths > 1 && truths >= 0.3 * open.length;
+  const gaps = countOf(openStems, (stem) => filledGaps(stem, false));
+  habits.filledGaps = gaps > 2 && gaps >= 0.6 * (open.length - truths);
+  const answers = open.map(({ stem, lines, kind }) => unlabelledAnswerIn(stem, lines[0], kind === 'open'));
+  const plainAnswers = countOf(answers, (answer) => answer?.isPlain);
+  const areBulleted = answers.every((below) => below?.answer[0]?.opening?.kind === 'bullet');
+  // Among choice questions, one with no options has more likely lost them.
+  const isOwnKind = open.length > lettered.length / 4 || open.every(({ kind }) => kind === 'open');
+  habits.unlabelledAnswers =
+    isOwnKind && plainAnswers >= (areBulleted ? 1 : 2) && plainAnswers >= 0.6 * (open.length - truths);
+  habits.unlabelledExplanations = shareOf(lettered, ({ after }) => after.length > 0) > 0.3;
+  return habits;
+}
+
+/** By section. A mark that the whole file uses holds in a section that has only a few of it. */
+export async function findHabits(
+  entries: readonly Entry[],
+  writer: FieldWriter,
+  each: Each,
+): Promise<Habits[]> {
+  const ofFile = habitsOf(entries, writer);
+  const sections = groupsOf(entries, ({ section }) => section.index);
+  const habits = Array.from({ length: (entries.at(-1)?.section.index ?? 0) + 1 }, () => ofFile);
+  if (sections.size < 2) return habits;
+  await each(entries, (entry) => {
+    const own = sections.get(entry.section.index) ?? [];
+    if (own[0] !== entry || own.length < (entry.section.kind ? 1 : SMALLEST_SECTION)) return;
+    const found = habitsOf(own, writer);
+    const merged: Habits = {
+      ...ofFile,
+      keyMarks: [...new Set([...(ofFile.keyMarks ?? []), ...(found.keyMarks ?? [])])],
+    };
+    for (const name of [
+      'truthInStem',
+      'answersAreTruths',
+      'filledGaps',
+      'unlabelledAnswers',
+      'unlabelledExplanations',
+    ] as const)
+      merged[name] ||= found[name];
+    merged.keyInStem ??= found.keyInStem;
+    merged.plainOptions =
+      entry.section.kind === 'open'
+        ? false
+        : ofFile.plainOptions ||
+          (found.plainOptions && (!ofFile.unlabelledAnswers || Boolean(found.keyMarks?.length)));
+    habits[entry.section.index] = merged;
+  });
+  return habits;
+}

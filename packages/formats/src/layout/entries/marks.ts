@@ -1,0 +1,97 @@
+// What sets one option apart from the others: a sign beside it, or its look.
+import { TICKED } from '../lines/openings';
+import { joined, namesOfLook, sliced, stretchesOf, type Styled, trimmed, weightOf } from '../lines/styled';
+import type { Option } from './entry';
+
+const SIGN_BEFORE = /^(?:(\*)(?![^*]*\*)|([✓✔✅☑❌✗✘]\ufe0f?|[√+=](?= )|\+(?=\p{L})))\s*(?=\S)/u;
+const SIGN_AFTER =
+  /(?<=\S)\s*(?:((?<= |[^*]{4})\*{1,3}|(?<!\+)\+|[✓✔✅☑❌✗✘√]|<-{1,3}|←|⬅)\ufe0f?(?: ?\(?correct\)?)?|[(（[【]([^()（）[\]【】]{1,20})[)）\]】]|[-–—] (correct(?: answer)?))[.;]?$/i;
+const SAYS_RIGHT =
+  /^(?:(?:correct|right)(?: answer)?|answer|ans|正确答案|正确|答案|correct[ao]|richtig|правильн\S+(?: ответ)?|верно|đúng|[✓✔✅☑√])$/i;
+const SAYS_WRONG = /^(?:[❌✗✘]|incorrect|wrong|错误|falsch)$/i;
+
+/** These mark the key even where only one question has them. */
+export const TICK = 'tick';
+export const STAR = 'sign *';
+
+export interface Marked {
+  marks: Set<string>;
+  /** The marks that are written in its text, which `bare` lacks. */
+  written: string[];
+  whole: Styled;
+  bare: Styled;
+}
+
+const nameOfSign = (sign: string) =>
+  SAYS_RIGHT.test(sign.replace('\ufe0f', '')) || sign === TICKED
+    ? TICK
+    : `sign ${sign.replace(/\*+/, '*').toLowerCase()}`;
+
+/** A colour on a few words is meant, where a few bold words are only stressed. */
+function looksOf(text: Styled): string[] {
+  const weights = new Map<string, number>();
+  for (const stretch of text.looks ? stretchesOf(text) : [])
+    for (const name of namesOfLook(stretch.look))
+      weights.set(name, (weights.get(name) ?? 0) + weightOf(stretch.text));
+  const total = weights.size > 0 ? weightOf(text.text.replace(/\ufffc../g, '')) : 0;
+  return [...weights].flatMap(([name, weight]) =>
+    weight > 0 && weight >= (name.includes(' ') ? 0.3 : 0.7) * total ? name : [],
+  );
+}
+
+export function markedOf({ head }: Option, whole: Styled): Marked {
+  const { opening } = head;
+  const [before = '', star, sign] = SIGN_BEFORE.exec(whole.text.slice(0, 300)) ?? [];
+  const [after = '', ...endings] = SIGN_AFTER.exec(whole.text.slice(-40)) ?? [];
+  const signs = [star ?? sign, endings.find(Boolean)].flatMap((each) => each ?? []);
+  const written = signs.map((each) =>
+    SAYS_WRONG.test(each.replace('\ufe0f', '')) ? 'cross' : nameOfSign(each),
+  );
+  const label = joined([sliced(head, 0, opening?.end ?? 0)]);
+  const ownSign =
+    opening && 'sign' in opening && opening.sign && !/^[-–—•☐~]$/.test(opening.sign)
+      ? [opening.kind === 'letter' && opening.sign === '*' ? TICK : nameOfSign(opening.sign)]
+      : [];
+  const marks = [
+    ...written,
+    ...ownSign,
+    ...(head.said === 'answer' || /^[❶-❿]/.test(head.text) ? [TICK] : []),
+    ...looksOf(whole),
+    ...looksOf(label).map((name) => `${name} label`),
+  ];
+  const bare = trimmed(
+    sliced(whole, before.length, Math.max(before.length, whole.text.length - after.length)),
+  );
+  return { marks: new Set(marks), written, whole, bare: bare.text ? bare : whole };
+}
+
+/** The options that have a mark, if some but not all do. */
+export function setApartBy(mark: string, options: readonly Marked[]): number[] | undefined {
+  const picks = options.flatMap(({ marks }, at) => (marks.has(mark) ? at : []));
+  return picks.length > 0 && (picks.length < options.length || mark === TICK) ? picks : undefined;
+}
+
+/** The marks that set few options apart in many of the questions that state no answer. */
+export function keyMarksOf(questions: readonly (readonly Marked[])[]): string[] {
+  const uses = new Map<string, { picks: number[]; options: number }[]>();
+  for (const options of questions) {
+    for (const mark of new Set(options.flatMap(({ marks }) => [...marks]))) {
+      const picks = setApartBy(mark, options);
+      if (picks) uses.set(mark, [...(uses.get(mark) ?? []), { picks, options: options.length }]);
+    }
+  }
+  const regular = [...uses].filter(([mark, own]) => {
+    const isColour = / text| highlight/.test(mark) && !mark.startsWith('grey');
+    const share = own.reduce((sum, { picks, options }) => sum + picks.length / options, 0) / own.length;
+    // A stem's look often runs on into the first letter after it.
+    const isSpill =
+      mark.endsWith(' label') && own.length > 2 && own.every(({ picks }) => picks.join() === '0');
+    const isFrequent =
+      own.length >= 0.4 * questions.length || (isColour && own.length >= Math.max(3, 0.1 * questions.length));
+    const isRemark = /^sign .{3}/.test(mark) && own.length < 3;
+    return (
+      isFrequent && share < 0.74 && !isSpill && !isRemark && mark !== 'cross' && !/^sign [❌✗✘]/.test(mark)
+    );
+  });
+  return regular.sort(([, left], [, right]) => right.length - left.length).map(([mark]) => mark);
+}

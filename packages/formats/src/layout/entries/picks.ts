@@ -1,0 +1,157 @@
+// Reads which options an answer names: by their own labels in any alphabet, by their text, or by both.
+import { foldAnswer, optionLetter } from '@aqb/domain';
+
+import { byText } from '../../answers';
+import { asLatin, CIRCLED, circledValue, LETTERS, narrowed } from '../lines/alphabets';
+import { type Line, restOf } from '../lines/line';
+
+export interface Choice {
+  /** Its letter, or its number in digits. Empty if it has neither. */
+  label: string;
+  text: string;
+}
+
+export interface Picked {
+  /** Positions from 0, in order. */
+  picks: number[];
+  /** What the answer goes on to say. */
+  rest: string;
+  /** Another way to read it. */
+  rival?: number[];
+}
+
+export function labelOfItem({ opening }: Line): string {
+  if (opening?.kind === 'number')
+    return /^[ivx]+$/i.test(opening.written) ? opening.written : String(opening.value);
+  return opening?.kind === 'letter' ? opening.written : '';
+}
+
+export const choicesOf = (items: readonly Line[]): Choice[] =>
+  items.map((item) => ({ label: labelOfItem(item), text: restOf(item) }));
+
+const INTRODUCTION =
+  /^(?:[\s"“'`([【:✅✓✔→=>*-]|\ufe0f|(?:options?|choices?|letter|letra|alternativa|opción|la|вариант)\b|选项?|故选)*/i;
+const TOKEN = new RegExp(
+  `[ivx]{2,4}\\b|[${LETTERS}]{1,8}(?![A-Za-zÀ-ӿḀ-ỿ\\d'’])|\\d{1,8}(?![.,]?\\d|[A-Za-z%])|[${CIRCLED}]`,
+  'y',
+);
+const SEPARATOR = /[)\]]?(?: ?([-–~至]) ?|(?:[ ,;、/&+和]|and |y |và |и |und |et ){1,4}|(?=[(①-⑩]))[([]?/y;
+const DELIMITER = /^[)\]】"”'`]*(?:项(?:正确)?)?\s*(?:[.:、,。;=]|[-–—]+>?)?\s*/;
+
+function positionOf(label: string, choices: readonly Choice[]): number {
+  const labels = choices.map((choice, at) => (choice.label || optionLetter(at)).toLowerCase());
+  const wanted = label.toLowerCase();
+  if (labels.includes(wanted)) return labels.indexOf(wanted);
+  // Among Cyrillic letters, a Latin B could be the second or the third.
+  const latin = labels.map(asLatin);
+  const isLatin = latin.every((each, at) => each === optionLetter(at).toLowerCase());
+  if (isLatin || asLatin(wanted) === 'a') return latin.indexOf(asLatin(wanted));
+  const position = wanted.charCodeAt(0) - 'a'.charCodeAt(0);
+  return /^[a-h]$/.test(wanted) && /^\d/.test(labels[0] ?? '') && position < labels.length ? position : -1;
+}
+
+const isRising = (picks: readonly number[]) =>
+  picks.every((pick, at) => at === 0 || pick > (picks[at - 1] ?? 0));
+
+/** Each way to read labels at the start of the text, the longest first, with where it ends. */
+function leadingLabels(text: string, choices: readonly Choice[]): { picks: number[]; end: number }[] {
+  const readings: { picks: number[]; end: number }[] = [];
+  let picks: number[] = [];
+  let isRange = false;
+  for (let at = INTRODUCTION.exec(text)?.[0].length ?? 0; readings.length < choices.length;) {
+    const [token] = Object.assign(TOKEN, { lastIndex: at }).exec(text) ?? [];
+    if (!token) break;
+    const labels = /^[ivx]{2}/.test(token)
+      ? [token]
+      : [...token].map((sign) => (sign >= '①' && sign < 'ア' ? String(circledValue(sign)) : sign));
+    const own = labels.map((label) => positionOf(label, choices));
+    // "bad" and "Dec" are words. Run together, small letters and digits come in order.
+    const isWord =
+      labels.length > 1 && !/^\p{Lu}+$/u.test(token) && (!isRising(own) || /\p{Lu}/u.test(token));
+    if (own.includes(-1) || isWord) break;
+    const [from = 0, to = 0] = [picks[0], own[0]];
+    at += token.length;
+    const spans =
+      isRange &&
+      picks.length === 1 &&
+      own.length === 1 &&
+      to > from &&
+      !/^ ?[-–]/.test(text.slice(at, at + 2));
+    picks = spans ? Array.from({ length: to - from + 1 }, (_, step) => from + step) : [...picks, ...own];
+    if (new Set(picks).size < picks.length) break;
+    readings.unshift({ picks, end: at });
+    const separator = Object.assign(SEPARATOR, { lastIndex: at }).exec(text);
+    if (!separator) break;
+    isRange = separator[1] !== undefined;
+    at += separator[0].length;
+  }
+  return readings;
+}
+
+const bare = (text: string) => foldAnswer(text.replace(/[`*]/g, '')).replace(/[.。;；]$/, '');
+
+/** What follows an option's own text, if the text starts with it. */
+function afterText(text: string, option: string): string | undefined {
+  const wanted = option.replace(/[.。;；]$/, '');
+  const from = /^[(（"“]/.test(text) && !/^[(（"“]/.test(wanted) ? 1 : 0;
+  const rest = text.slice(from + wanted.length);
+  if (!wanted || bare(text.slice(from, from + wanted.length)) !== bare(wanted) || /^[\p{L}\d]/u.test(rest))
+    return undefined;
+  return rest.replace(from ? /^[)）"”]/ : /^$/, '');
+}
+
+function byLabels(answer: string, choices: readonly Choice[]): Picked | undefined {
+  const head = narrowed(answer.slice(0, 100));
+  const texts = choices.map(({ text }) => text);
+  for (const { picks, end } of leadingLabels(head, choices)) {
+    const delimiter = DELIMITER.exec(head.slice(end))?.[0] ?? '';
+    const rest = answer.slice(end + delimiter.length).trim();
+    const sorted = [...picks].sort((left, right) => left - right);
+    if (!/[\p{L}\d\ufffc]/u.test(rest)) return { picks: sorted, rest: '' };
+    if (!isRising(picks)) continue;
+
+    const beyond = picks.length === 1 ? afterText(rest, texts[picks[0] ?? 0] ?? '') : undefined;
+    if (beyond !== undefined) {
+      // "A. Tin, C. Lead" names two.
+      const tail = beyond.replace(/^(?:[\s.,;。，；、]|and )+/, '');
+      const more = tail.length < 2000 ? byLabels(tail, choices) : undefined;
+      if (more && !more.rest && isRising([...picks, ...more.picks]))
+        return { picks: [...picks, ...more.picks], rest: '' };
+      return { picks, rest: /^\p{Ll}/u.test(tail) ? rest : tail.replace(/^[-–—:：]\s+/, '') };
+    }
+    const [firstLine = ''] = rest.split('\n', 1);
+    const named = byText(firstLine.replace(/[.。;；]$/, ''), texts);
+    if (named)
+      return named.join() === picks.join() ? { picks, rest: rest.slice(firstLine.length).trim() } : undefined;
+    const isOnOwnLine = delimiter.includes('\n');
+    const namesMore = !isOnOwnLine && /^(?:(?:and|or|或)\s*)?\(?[A-H](?:[).,;]|$)/.test(firstLine);
+    const isNumber = /\d/.test(head.charAt(end - 1));
+    // "A computer" and "2 metres" name no option.
+    const isWord =
+      /^ *$/.test(delimiter) &&
+      (isNumber ||
+        (/^\p{Ll}/u.test(rest) && !/^(?:because|is|are|since|as)\b/.test(rest)) ||
+        /[a-z]/.test(head.charAt(end - 1)));
+    const listsParts = /^\(?[a1]\)/i.test(head) && /[\s;；][(（]?[b2][)）]/i.test(rest);
+    return namesMore || isWord || listsParts ? undefined : { picks, rest };
+  }
+  return undefined;
+}
+
+/** Nothing, rather than a guess. */
+export function pickedBy(answer: string, choices: readonly Choice[]): Picked | undefined {
+  const texts = choices.map(({ text }) => text);
+  const [firstLine = ''] = answer.split('\n', 1);
+  const worded = (text: string) =>
+    text.length > 2000 ? null : (byText(text, texts) ?? byText(bare(text), texts.map(bare)));
+  const labelled = byLabels(answer, choices);
+  if (labelled && !labelled.rest) {
+    // "AB" may be two options, or the one that says AB.
+    const same = labelled.picks.length > 1 ? texts.indexOf(answer) : -1;
+    return same < 0 ? labelled : { ...labelled, rival: [same] };
+  }
+  const whole = worded(answer);
+  if (whole) return { picks: whole, rest: '' };
+  const opening = !labelled && firstLine !== answer && worded(firstLine.trim());
+  return opening ? { picks: opening, rest: answer.slice(firstLine.length).trim() } : labelled;
+}

@@ -1,0 +1,172 @@
+// Decides what type of question an entry is, and writes it out.
+import { type ImportProblem, LIMITS, shorten } from '@aqb/domain';
+
+import { NO_ANSWER } from '../../answers';
+import type { Box } from '../../blocks';
+import { type Attempted, found, type FoundQuestion } from '../../found';
+import { splitFolder, splitTags } from '../../name-lists';
+import { boundsOf } from '../../pdf/boxes';
+import type { Habits } from '../layout';
+import { isAside, type Line } from '../lines/line';
+import type { FieldWriter } from '../lines/writer';
+import { plainOptionsIn, unlabelledAnswerIn } from './below-stem';
+import { choiceIn } from './choice';
+import { type Entry, isPictureOnly, type Option, textOf, valueOf } from './entry';
+import { writtenIn } from './written';
+
+interface Reading {
+  attempted: Attempted;
+  after: Line[];
+  /** The explanation was used up as the answer. */
+  isSolution?: boolean;
+}
+
+const asLines = (options: readonly Option[]) =>
+  options.flatMap(({ head, lines }) => [head, ...lines.slice(1)]);
+
+/** A list of accepted answers keeps its bullets only if it has several. */
+function asAnswer(lines: Line[]): Line[] {
+  const bullets = lines.filter(({ opening }) => opening?.kind === 'bullet');
+  return bullets.length === 1 && bullets[0] === lines[0]
+    ? lines.map((line, at) => (at ? line : valueOf(line)))
+    : lines;
+}
+
+function read(entry: Entry, habits: Habits, writer: FieldWriter): Reading {
+  const { kind, options } = entry;
+  const answers = entry.answers.map((lines) => writer.join(lines)).filter(({ text }) => text);
+  const explanation = writer.join(entry.explanation);
+  const choice = (stem: Line[], own: Option[]) =>
+    choiceIn({ stem: writer.join(stem), options: own, answers, explanation }, habits, writer);
+  const written = (stem: Line[], given = answers) =>
+    writtenIn(
+      writer.join(stem),
+      given,
+      kind === 'choice' && given !== answers ? undefined : kind,
+      habits,
+      writer,
+    );
+
+  if (options.length > 0) {
+    // A picture that floats beside a question is often stored after its options.
+    const strays = options.some(({ lines }) => lines.some(writer.showsPicture))
+      ? []
+      : entry.after.filter((line) => isPictureOnly(line) && writer.showsPicture(line));
+    const attempted = choice([...entry.stem, ...strays], options);
+    const answer = answers[0]?.text ?? (entry.isSolved ? explanation.text : '');
+    const answersParts =
+      attempted.problem && (kind === 'open' ? answer.length > 20 : /^\(?a[).][^]*\s\(?b[).]/i.test(answer));
+    if (!answersParts) return { attempted, after: entry.after.filter((line) => !strays.includes(line)) };
+    return {
+      attempted: written(
+        [...entry.stem, ...asLines(options), ...entry.after],
+        answers.length > 0 ? answers : [explanation],
+      ),
+      after: [],
+      isSolution: answers.length === 0,
+    };
+  }
+
+  const plain = kind === 'blank' ? undefined : plainOptionsIn(entry.stem);
+  if (plain && plain.options.length > 1) {
+    const attempted = choice(plain.stem, plain.options);
+    const isLettered = /^[A-H]+$/i.test(answers[0]?.text ?? '');
+    const isPicked =
+      !attempted.problem &&
+      kind !== 'open' &&
+      (plain.areBare ? answers.length > 0 && !isLettered : answers.length > 0 || !habits.unlabelledAnswers);
+    if (
+      isPicked ||
+      (habits.plainOptions &&
+        (attempted.problem?.code !== 'notAnOption' || (answers[0]?.text.length ?? 0) < 20))
+    ) {
+      for (const { head } of plain.options) head.role = 'option';
+      return { attempted, after: [...plain.after, ...entry.after] };
+    }
+  }
+
+  const attempted = written(entry.stem);
+  if (attempted.problem !== NO_ANSWER) return { attempted, after: entry.after };
+  if (entry.isSolved && explanation.text)
+    return { attempted: written(entry.stem, [explanation]), after: entry.after, isSolution: true };
+  // A lone lettered line under a question, as word processors' question banks give a worked answer.
+  const [subItem, ...otherLetters] = entry.stem.filter(
+    ({ opening }, at) => at > 0 && opening?.kind === 'letter' && !opening.doubtful,
+  );
+  if (subItem && otherLetters.length === 0 && /^\(?a[.)]/.test(subItem.text)) {
+    const at = entry.stem.indexOf(subItem);
+    return {
+      attempted: written(entry.stem.slice(0, at), [
+        writer.join([valueOf(subItem), ...entry.stem.slice(at + 1)]),
+      ]),
+      after: entry.after,
+    };
+  }
+  const below = habits.unlabelledAnswers
+    ? unlabelledAnswerIn(entry.stem, entry.lines[0], kind === 'open')
+    : undefined;
+  if (!below) return { attempted, after: entry.after };
+  if (below.answer[0]?.role === 'text') below.answer[0].role = 'answer';
+  return { attempted: written(below.stem, [writer.join(asAnswer(below.answer))]), after: entry.after };
+}
+
+function lossIn(lines: readonly Line[], writer: FieldWriter): ImportProblem | undefined {
+  const kind = lines
+    .flatMap(({ text }) => writer.heldIn(text))
+    .find((held) => held.kind.startsWith('lost'))?.kind;
+  return kind === 'lostFigure' || kind === 'lostEquation' ? { code: kind } : undefined;
+}
+
+export function placeOf(lines: readonly Line[]): Pick<FoundQuestion, 'line' | 'lastLine' | 'page' | 'box'> {
+  const [first] = lines;
+  const last = lines.at(-1);
+  const boxes = lines.flatMap(({ page, box }): Box[] => (box && page === first?.page ? [box] : []));
+  const place = { line: first?.line ?? 1, lastLine: last?.lastLine ?? last?.line };
+  return boxes.length > 0 ? { ...place, page: first?.page, box: boundsOf(boxes) } : place;
+}
+
+/** `setAside` is given the text after the question that is no part of it. */
+export function questionOf(
+  entry: Entry,
+  habits: Habits,
+  writer: FieldWriter,
+  setAside: (lines: Line[]) => void,
+): FoundQuestion {
+  const { attempted, after, isSolution } = read(entry, habits, writer);
+  const { content } = attempted;
+  const [first] = after;
+  const isEnclosed = first && entry.lines.some((line) => line.field && line.line > first.line);
+  const explains = first && (isEnclosed || isAside(first) || habits.unlabelledExplanations);
+  if (!explains) setAside(after);
+  else if (first.role === 'text') first.role = 'explanation';
+
+  const markdownOf = (lines: readonly Line[]) => writer.markdownOf(writer.join(lines));
+  const paragraphs = (...texts: string[]) => texts.filter(Boolean).join('\n\n');
+  content.explanation = paragraphs(
+    content.explanation,
+    explains ? markdownOf(after) : '',
+    isSolution ? '' : markdownOf(entry.explanation),
+  );
+  if (content.stem || entry.passage.length > 0)
+    content.stem = paragraphs(markdownOf(entry.passage), content.stem, markdownOf(entry.figures));
+
+  const own = explains
+    ? entry.lines
+    : entry.lines.filter((line) => !first || line.line < first.line || !after.includes(line));
+  const loss = lossIn(
+    [...entry.passage, ...own, ...entry.figures, ...entry.answers.flat(), ...entry.explanation],
+    writer,
+  );
+  const problem = loss ?? entry.problem ?? attempted.problem;
+  const folder = entry.folder ? splitFolder(entry.folder) : entry.section.path.map(writer.toPlain);
+  const tags = entry.tags.flatMap((line) => splitTags(writer.toPlain(line)));
+  const reference = entry.reference && shorten(entry.reference, LIMITS.reference);
+  return {
+    ...found(0, { content, problem }, tags, folder),
+    ...placeOf(own),
+    ...(reference && { reference }),
+  };
+}
+
+export const hasNothing = ({ stem, options, answers, explanation }: Entry): boolean =>
+  options.length + explanation.length + answers.length === 0 && !textOf(stem);

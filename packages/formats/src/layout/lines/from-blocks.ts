@@ -1,0 +1,235 @@
+// Turns a document's blocks into lines. A block of code or a table of data becomes one line that is never looked into.
+import { raisedOrLowered } from '@aqb/domain';
+
+import type { Block, BlockDocument, Run, TextBlock } from '../../blocks';
+import type { Each } from '../pace';
+import { KEY_WORD } from '../words';
+import { asks, type Line } from './line';
+import { styledMarkdown } from './markdown';
+import { joined, lookOf, sliced, type Styled, styled, trimmed } from './styled';
+import { type Cell, TableReader } from './tables';
+import type { FieldWriter } from './writer';
+
+const INVISIBLE = /[\u00ad\u200b\u200e\u200f\u202a-\u202e\u2060\ufeff\ufffc\ue010-\ue019]/g;
+const ODD_SPACE = /[\f\v\u00a0\u2000-\u200a\u2028\u2029\u202f]/g;
+const FENCE = /^[\s>]*(`{3,}(?!.*`)|~{3,}(?=\w*$))/;
+const RULE = /^(?:([-*=_—–~#+])(?: ?\1){2,400}|~~|<\/details>|<hr ?\/?>)$/;
+const WRAPPER = /<\/?(?:p|div|blockquote|center|br|a)(?:\s[^<>]*)?\/?>|<!--[^<>]*-->/gi;
+const FOLD = /<details[^<>]*>|<summary[^<>]*>(.{0,2000}?)(?:<\/summary>|$)|<\/summary>|<\/details>/i;
+const TABLE_RULE = /^(?=.*\|)[\s|:]*-[\s|:-]*$/;
+const ORDINAL = /^(?:st|nd|rd|th|er|ère|ème|[oaºª®™])$/;
+const LOST = '[…]';
+
+const cleaned = (text: string) =>
+  /[^\t -~]/.test(text) ? text.replace(INVISIBLE, '').replace(ODD_SPACE, ' ') : text;
+
+const sourceOf = (block: Block | undefined): string =>
+  block?.kind === 'text' ? block.runs.map((run) => (run.kind === 'text' ? run.text : '')).join('') : '';
+
+class LineReader {
+  readonly lines: Line[] = [];
+  private readonly tables: TableReader;
+  /** The blocks before this one were taken with an earlier one. */
+  private next = 0;
+  private hasMoreFences = true;
+
+  constructor(
+    private readonly blocks: readonly Block[],
+    private readonly writer: FieldWriter,
+    private readonly isKey: boolean,
+  ) {
+    this.tables = new TableReader(writer);
+  }
+
+  take(block: Block, at: number): void {
+    if (at < this.next) return;
+    if (block.kind === 'table')
+      this.addTable(
+        block.rows.map((row) => row.map(this.cellOf)),
+        block,
+        at + 1,
+      );
+    else if (!this.takeCode(block, at) && !this.takePipeTable(block, at)) this.takeText(block);
+  }
+
+  private cellOf = (blocks: Block[]): Cell => {
+    const inner = new LineReader(blocks, this.writer, false);
+    blocks.forEach((block, at) => inner.take(block, at));
+    return inner.lines;
+  };
+
+  private addTable(rows: Cell[][], block: Block, next: number): void {
+    const underKeyHeading =
+      this.isKey || this.lines.slice(-2).some(({ text }) => text.length < 60 && KEY_WORD.test(text));
+    const below = this.blocks[next];
+    const followedBy = below?.kind === 'text' ? `${below.label ?? ''} ${sourceOf(below)}`.trim() : '';
+    const place = this.lineOf(styled(''), block);
+    for (const line of this.tables.linesOf(rows, place, { underKeyHeading, followedBy }))
+      this.lines.push(line);
+  }
+
+  private takeCode(block: TextBlock, at: number): boolean {
+    const [opening = '', fence] = FENCE.exec(sourceOf(block)) ?? [];
+    if (!fence || !this.hasMoreFences) return false;
+    let end = at + 1;
+    while (end < this.blocks.length && !sourceOf(this.blocks[end]).includes(fence.slice(0, 3))) end++;
+    const last = this.blocks[end];
+    if (!last) return (this.hasMoreFences = false);
+    const margin = opening.slice(0, -fence.length);
+    const markdown = this.blocks
+      .slice(at, end + 1)
+      .map((each, index) => {
+        const source = sourceOf(each);
+        const breaks = index > 0 ? each.line - (this.blocks[at + index - 1]?.line ?? 0) : 0;
+        return (
+          '\n'.repeat(breaks) + (source.startsWith(margin) ? source.slice(margin.length) : source.trimStart())
+        );
+      })
+      .join('')
+      .replace(/(?<=[^\s`~])(?=(?:```|~~~)[`~]{0,9} {0,9}$)/, '\n');
+    const line = this.lineOf(styled(this.writer.hold({ kind: 'block', markdown })), block);
+    this.lines.push({ ...line, margin: margin.replace(/>/g, ''), form: 'verbatim', lastLine: last.line });
+    this.next = end + 1;
+    return true;
+  }
+
+  private takePipeTable(block: TextBlock, at: number): boolean {
+    const isRow = (index: number) =>
+      sourceOf(this.blocks[index]).includes('|') && this.blocks[index]?.line === block.line + index - at;
+    if (!this.writer.isMarkdown || !isRow(at) || !isRow(at + 1)) return false;
+    if (!TABLE_RULE.test(sourceOf(this.blocks[at + 1]).slice(0, 400))) return false;
+    for (this.next = at + 2; isRow(this.next);) this.next++;
+    const rows = [block, ...this.blocks.slice(at + 2, this.next)].map((row) =>
+      sourceOf(row)
+        .trim()
+        .replace(/^\||(?<!\\)\|$/g, '')
+        .split(/(?<!\\)\|/)
+        .map((cell) =>
+          this.cellOf(
+            cell.trim() ? [{ kind: 'text', line: row.line, runs: [{ kind: 'text', text: cell }] }] : [],
+          ),
+        ),
+    );
+    this.addTable(rows, block, this.next);
+    return true;
+  }
+
+  private takeText(block: TextBlock): void {
+    if (this.writer.isMarkdown) return this.takeMarkdown(cleaned(sourceOf(block)), block);
+    const runs = block.runs.map((run) => this.styledRun(run));
+    const whole = joined(block.label ? [styled(`${block.label} `), ...runs] : runs);
+    const margin = whole.text.slice(0, whole.text.length - whole.text.trimStart().length);
+    this.add(whole, block, { margin, heading: block.heading, automatic: Boolean(block.label) });
+  }
+
+  /** What is folded away under a summary is the solution. A summary that asks is the question. */
+  private takeMarkdown(source: string, block: TextBlock): void {
+    let rest = source;
+    for (let fold = FOLD.exec(rest); fold && !rest.includes('`<'); fold = FOLD.exec(rest)) {
+      this.takeMarkdownLine(rest.slice(0, fold.index), block);
+      const summary = trimmed(styledMarkdown(fold[1] ?? '', this.writer));
+      const isQuestion =
+        summary.text.length > 30
+          ? !/\banswer\W*$/i.test(summary.text)
+          : asks(summary.text) && !KEY_WORD.test(summary.text) && !/^show/i.test(summary.text);
+      if (isQuestion) this.add(summary, block, { role: 'question' });
+      if (fold[1] !== undefined)
+        this.lines.push({
+          ...this.lineOf(styled(''), block),
+          field: 'solution',
+          label: { name: '', end: 0 },
+        });
+      if (/^<\/d/i.test(fold[0])) this.add(styled('---'), block, {});
+      rest = rest.slice(fold.index + fold[0].length);
+    }
+    this.takeMarkdownLine(rest, block);
+  }
+
+  private takeMarkdownLine(source: string, block: TextBlock): void {
+    if (
+      !source
+        .replace(WRAPPER, '')
+        .replace(/<\/?b>/g, '')
+        .replace(/^[\s>]+/, '')
+    )
+      return;
+    const [start = '', margin = '', hashes] =
+      /^(\s*(?:>(?![=\d]) ?){0,9}\s{0,9})(#{1,6}(?!#| of |include|define|Q\b) ?)?/.exec(source) ?? [];
+    const whole = RULE.test(source.trim())
+      ? styled(source)
+      : styledMarkdown(source.slice(start.length), this.writer);
+    const isHardBreak = /[^\\]\\$/.test(whole.text.slice(-2));
+    let from = 0;
+    for (const part of (isHardBreak ? whole.text.slice(0, -1) : whole.text).split('\n')) {
+      this.add(sliced(whole, from, from + part.length), block, {
+        margin,
+        heading: from === 0 ? hashes?.trim().length : undefined,
+      });
+      from += part.length + 1;
+    }
+  }
+
+  private styledRun(run: Run): Styled {
+    const { writer } = this;
+    switch (run.kind) {
+      case 'text': {
+        const text = cleaned(run.text);
+        const term = text.trim();
+        const isScript = run.script && term && !(run.script === 'raised' && ORDINAL.test(term));
+        const shown = isScript
+          ? text.replace(term, () => raisedOrLowered(run.script === 'raised' ? '^' : '_', term))
+          : text;
+        return styled(shown, lookOf(run));
+      }
+      case 'formula':
+        return styled(
+          writer.hold({ kind: 'formula', markdown: run.display ? `\\[${run.tex}\\]` : `\\(${run.tex}\\)` }),
+        );
+      case 'image':
+        return styled(writer.hold({ kind: 'picture', markdown: `![${run.alt ?? ''}](media:${run.name})` }));
+      case 'lost':
+        return styled(
+          writer.hold({ kind: run.what === 'figure' ? 'lostFigure' : 'lostEquation', markdown: LOST }),
+        );
+    }
+  }
+
+  private add(whole: Styled, block: TextBlock, facts: Partial<Line>): void {
+    const line = Object.assign(this.lineOf(trimmed(whole), block), facts);
+    // Underscores are a gap to fill in, where they are not Markdown's rule.
+    if (RULE.test(line.text) && (this.writer.isMarkdown || !line.text.startsWith('_'))) line.form = 'rule';
+    if (line.text) this.lines.push(line);
+  }
+
+  private lineOf({ text, looks }: Styled, block: Block): Line {
+    const { line, page, box } = block;
+    const above = this.lines.at(-1);
+    const own = block.kind === 'text' ? block : undefined;
+    const isApart = own?.gapBefore && above?.line !== line;
+    const glue = isApart || (above?.form === 'verbatim' && above.glue === '\n\n') ? '\n\n' : '\n';
+    return {
+      text,
+      looks,
+      line,
+      page,
+      box,
+      glue,
+      margin: '',
+      depth: own?.depth,
+      fontSize: own?.fontSize,
+      role: 'text',
+    };
+  }
+}
+
+/** `isKey` says that the whole document is a key. */
+export async function linesOf(
+  { blocks }: BlockDocument,
+  writer: FieldWriter,
+  isKey: boolean,
+  each: Each,
+): Promise<Line[]> {
+  const reader = new LineReader(blocks, writer, isKey);
+  await each(blocks, (block, at) => reader.take(block, at));
+  return reader.lines;
+}

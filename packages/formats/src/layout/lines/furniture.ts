@@ -1,0 +1,97 @@
+// Finds what belongs to the page and to no question: running heads and feet, and page numbers.
+import type { Each } from '../pace';
+import { addTo, commonest, countOf, groupsOf } from '../tally';
+import { fieldNamed, PAGE_NUMBER } from '../words';
+import { type Line, numberOf } from './line';
+
+/** The share of a page's height, at the top and at the bottom, where furniture stands. */
+const MARGIN = 0.15;
+const LONGEST = 200;
+const ADDRESS = /www\.|https?:\/\/|©/i;
+
+/** It would be missed, however often it comes at the edge of a page. */
+function isStructure(line: Line): boolean {
+  const { opening, label } = line;
+  if (label && fieldNamed(label.name)) return true;
+  return (
+    opening !== undefined &&
+    opening.kind !== 'bullet' &&
+    !opening.doubtful &&
+    line.text.length > opening.end + (numberOf(line)?.name ? -1 : 0)
+  );
+}
+
+/** The text, and the text with a number that keeps step with the page. */
+function signaturesOf({ text, page = 0 }: Line): string[] {
+  const compact = text.replace(/\s+/g, '');
+  const numbers = [...compact.matchAll(/\d+/g)].slice(0, 6);
+  const masked = compact.replace(/\d+/g, '#');
+  return [compact, ...numbers.map(([digits], at) => `${masked} ${at} ${Number(digits) - page}`)];
+}
+
+async function findOnPages(lines: readonly Line[], each: Each): Promise<void> {
+  const alike = new Map<string, Line[]>();
+  await each(lines, (line) => {
+    if (!line.box || line.text.length > LONGEST || isStructure(line)) return;
+    for (const signature of signaturesOf(line)) addTo(alike, signature, line);
+  });
+  const pages = lines.at(-1)?.page ?? 1;
+  await each([...alike.values()], (group) => {
+    if (group.length < 2) return;
+    const topOf = (line: Line) => line.box?.top ?? 0.5;
+    const usualTop = (commonest(group.map((line) => Math.round(100 * topOf(line)))).value ?? 0) / 100;
+    const level = group.filter((line) => Math.abs(topOf(line) - usualTop) < 0.015);
+    const count = new Set(level.map(({ page }) => page)).size;
+    const isInMargin = usualTop < MARGIN || usualTop > 1 - MARGIN;
+    const isRegular = isInMargin
+      ? count >= Math.min(3, Math.max(2, pages / 2)) &&
+        (level.length > 0.6 * group.length || count > pages / 2)
+      : count > Math.max(2, pages / 2) && ADDRESS.test(group[0]?.text ?? '');
+    if (isRegular) for (const line of level) line.role = 'ignored';
+  });
+}
+
+/** In text that was copied from pages: numbers that stand alone and count up, beside questions that have their own. */
+function findPageNumbers(lines: readonly Line[]): void {
+  const bare = lines.flatMap((line, at) =>
+    /^\d{1,4}$/.test(line.text) ? { at, value: Number(line.text) } : [],
+  );
+  const chains = new Map<number, number[]>();
+  for (const { at, value } of bare) {
+    const chain = chains.get(value - 1) ?? [];
+    if (at - (chain.at(-1) ?? -Infinity) < 3) continue;
+    chains.delete(value - 1);
+    chain.push(at);
+    if (chain.length >= (chains.get(value)?.length ?? 0)) chains.set(value, chain);
+  }
+  const longest = [...chains.values()].reduce(
+    (best, chain) => (chain.length > best.length ? chain : best),
+    [],
+  );
+  const numbered = countOf(lines, (line) => numberOf(line)?.doubtful === false);
+  if (longest.length < 3 || longest.length < bare.length / 3 || numbered < longest.length) return;
+
+  const beside = longest.flatMap((at) => lines.slice(Math.max(0, at - 2), at + 3));
+  const titles = [...groupsOf(beside, ({ text }) => text).values()].filter(
+    (group) => group.length > 0.6 * longest.length,
+  );
+  const furniture = [
+    ...longest.flatMap((at) => lines[at] ?? []),
+    ...titles.flat().filter((line) => !isStructure(line)),
+  ];
+  for (const line of furniture) line.role = 'ignored';
+}
+
+export async function findFurniture(lines: readonly Line[], isPrinted: boolean, each: Each): Promise<void> {
+  const footers = new Map<string, Line[]>();
+  await each(lines, (line) => {
+    if (line.text.length > 100) return;
+    if (PAGE_NUMBER.test(line.text)) line.role = 'ignored';
+    // Such as "3 of 19 Biology", where only the first number changes.
+    const footer = /^(?:page )?\d+ (of \d+.*)/i.exec(line.text)?.[1];
+    if (footer) addTo(footers, footer, line);
+  });
+  for (const group of footers.values()) if (group.length > 2) for (const line of group) line.role = 'ignored';
+  if (isPrinted) await findOnPages(lines, each);
+  else findPageNumbers(lines);
+}

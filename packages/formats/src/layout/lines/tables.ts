@@ -1,0 +1,176 @@
+// Tells a table of data, which stays a table, from one that only lays out questions, options or a key.
+import { optionLetter } from '@aqb/domain';
+
+import { tableOf } from '../../tables/columns';
+import type { ColumnRole } from '../../tables/table';
+import type { Field } from '../layout';
+import { countOf, sampleOf, shareOf } from '../tally';
+import { fieldNamed } from '../words';
+import { positionsOf } from './alphabets';
+import { endsInQuestion, hasGap, type Line } from './line';
+import { openingOf } from './openings';
+import { joined, styled } from './styled';
+import type { FieldWriter } from './writer';
+
+export type Cell = Line[];
+
+interface Surroundings {
+  underKeyHeading: boolean;
+  /** The text of the line below the table. */
+  followedBy: string;
+}
+
+const NUMBER = /^\D{0,9}\d{1,5}[.):、]?$/;
+const LETTER = /^\(?\p{L}[.):、]?$/u;
+const KEY = /^\(?(?:[A-HА-Е](?:[,; ]{0,2}[A-HА-Е]){0,7}|[a-hа-е]|[①-⑤√×✓✗对错TFX*])[.)]?$/;
+const NUMBER_AND_KEY = /^\d{1,4}\W{0,3}[A-H]{1,8}$/i;
+const FIELDS: Partial<Record<ColumnRole, Field>> = {
+  answer: 'answer',
+  explanation: 'explanation',
+  tags: 'tags',
+  folder: 'folder',
+  type: 'type',
+};
+
+const textOf = (cell: Cell) => cell.map(({ text }) => text).join(' ');
+const filled = (row: Cell[]) => row.filter(({ length }) => length > 0);
+
+/** One line of `first` and the others, with a tab between them. */
+const tabbed = (first: Line, others: Line[]): Line => ({
+  ...first,
+  ...joined([first, ...others.flatMap((line) => [styled('\t'), line])]),
+  glue: '\n',
+});
+
+function rowAsLine(row: Cell[]): Line[] {
+  const [first, ...others] = row.flatMap((cell) =>
+    cell[0] ? { ...cell[0], ...joined(cell.flatMap((line, at) => (at ? [styled(' '), line] : line))) } : [],
+  );
+  return first ? [tabbed(first, others)] : [];
+}
+
+function isKeyGrid(texts: string[], underKeyHeading: boolean): boolean {
+  const keys = countOf(texts, (text) => KEY.test(text));
+  const numbers = countOf(texts, (text) => NUMBER.test(text));
+  const pairs = countOf(texts, (text) => NUMBER_AND_KEY.test(text));
+  const hasBoth = underKeyHeading || pairs > 3 || (keys > 3 && numbers > 3 && numbers < 2 * keys);
+  return hasBoth && keys + numbers + pairs >= 0.65 * texts.length;
+}
+
+const isLetter = (text: string, position: number) => {
+  const opening = openingOf(text);
+  const written =
+    opening?.kind === 'letter' && !opening.doubtful
+      ? opening.written
+      : LETTER.test(text) && text.replace(/\P{L}/gu, '');
+  return Boolean(written && positionsOf(written).includes(position));
+};
+
+function laysOutQuestions(rows: Cell[][], { underKeyHeading, followedBy }: Surroundings): boolean {
+  if (underKeyHeading || rows.length < 2 || rows.every((row) => filled(row).length < 2)) return true;
+  const asking = shareOf(rows, (row) =>
+    row.flat().some(({ text }) => text.length > 9 && (endsInQuestion(text) || hasGap(text))),
+  );
+  if (asking > 0.3 && rows.length > 4) return true;
+  if (isLetter(followedBy, 0)) return false;
+  // Bare letters count only at the start of a row: elsewhere they name columns.
+  const texts = rows.flatMap((row) =>
+    row.flatMap((cell, at) => cell.map(({ text }) => text).filter((text) => at < 2 || text.length > 1)),
+  );
+  const isAnswerRow = (row: Cell[]) =>
+    fieldNamed(
+      textOf(row[0] ?? [])
+        .toLowerCase()
+        .replace(/[:：]$/, ''),
+    ) === 'answer';
+  return (
+    [0, 1].every((position) => texts.some((text) => isLetter(text, position))) ||
+    rows.slice(1).some(isAnswerRow)
+  );
+}
+
+/** A cell that holds only a number, a letter or a label goes in front of the next. */
+function cellsAsLines(row: Cell[]): Line[] {
+  const cells = filled(row);
+  const texts = cells.map(textOf);
+  if (LETTER.test(texts[0] ?? '') && cells.length > 2 && !texts.slice(1).some((text) => LETTER.test(text)))
+    return rowAsLine(cells);
+  const lines: Line[] = [];
+  let waiting: Line | undefined;
+  for (const [at, [first, ...later]] of cells.entries()) {
+    const text = texts[at] ?? '';
+    if (!first) continue;
+    const opens =
+      LETTER.test(text) ||
+      (at === 0 && (NUMBER.test(text) || fieldNamed(text.toLowerCase().replace(/[:：]$/, ''))));
+    if (opens && !waiting && later.length === 0 && at < cells.length - 1) waiting = first;
+    else {
+      lines.push(waiting ? tabbed(waiting, [first]) : first);
+      for (const line of later) lines.push(line);
+      waiting = undefined;
+    }
+  }
+  return lines;
+}
+
+/** Writes a row out as it would be typed, so that its styles still show the key. */
+function questionAsLines(row: Cell[], roles: ColumnRole[]): Line[] {
+  const cellsOf = (role: string) => filled(row.filter((_, at) => roles[at] === role));
+  const opened = (opening: string, [first, ...later]: Cell, facts: Partial<Line> = {}): Line[] =>
+    first ? [{ ...first, ...joined([styled(opening), first]), ...facts }, ...later] : [];
+  const number = [...cellsOf('reference'), row[0] ?? []].map(textOf).find((text) => /^\d+\.?$/.test(text));
+  return [
+    ...opened(number ? `${parseInt(number)}. ` : '', cellsOf('stem').flat(), { role: 'question' }),
+    ...cellsOf('option').flatMap((cell, at) =>
+      opened(isLetter(textOf(cell), at) ? '' : `${optionLetter(at)}. `, cell),
+    ),
+    ...cellsOf('optionList').flat(),
+    ...roles.flatMap((role, at) =>
+      FIELDS[role] ? opened('', row[at] ?? [], { field: FIELDS[role], label: { name: '', end: 0 } }) : [],
+    ),
+  ];
+}
+
+export class TableReader {
+  /** Of the last table of questions, which may go on without its header on the next page. */
+  private roles: ColumnRole[] = [];
+
+  constructor(private readonly writer: FieldWriter) {}
+
+  /** `place` is an empty line at the table's own place. */
+  linesOf(rows: Cell[][], place: Line, surroundings: Surroundings): Line[] {
+    const sample = sampleOf(rows).slice();
+    const texts = sample.flatMap(filled).map(textOf);
+    if (texts.length === 0) return [];
+    if (isKeyGrid(texts, surroundings.underKeyHeading)) return rows.flatMap(rowAsLine);
+
+    const { header, roles } = tableOf(
+      rows.slice(0, 20).map((row, at) => ({ line: at + 1, cells: row.map(textOf) })),
+    );
+    const stems = rows.slice(header + 1, 20).map((row) => textOf(row[roles.indexOf('stem')] ?? []));
+    const listsQuestions =
+      header === 0 &&
+      shareOf(stems, (stem) => stem && !NUMBER.test(stem)) > 0.5 &&
+      (roles.includes('answer') || roles.includes('option'));
+    const goesOn = place.page !== undefined && rows[0]?.length === this.roles.length;
+    if (listsQuestions) this.roles = roles;
+    if (listsQuestions || goesOn)
+      return rows.slice(listsQuestions ? 1 : 0).flatMap((row) => questionAsLines(row, this.roles));
+    return laysOutQuestions(sample, surroundings) ? rows.flatMap(cellsAsLines) : [this.asData(rows, place)];
+  }
+
+  private asData(rows: Cell[][], place: Line): Line {
+    const { writer } = this;
+    const width = rows.reduce((widest, { length }) => Math.max(widest, length), 0);
+    const written = (cell: Cell = []) =>
+      writer.markdownOf(writer.join(cell)).replace(/\n+/g, ' ').replace(/\\?\|/g, '\\|');
+    const rowOf = (cells: string[]) => `| ${cells.join(' | ')} |`;
+    const [head = [], ...body] = rows.map((row) => row.map(written));
+    const columns = Array.from({ length: width }, (_, at) => head[at] ?? '');
+    const markdown = [columns, columns.map(() => '---'), ...body].map(rowOf).join('\n');
+    const lines = rows.flat(2);
+    const lost = lines.flatMap(({ text }) => writer.heldIn(text)).find(({ kind }) => kind.startsWith('lost'));
+    const text = writer.hold({ kind: lost?.kind ?? 'block', markdown });
+    return { ...place, text, glue: '\n\n', form: 'verbatim', lastLine: lines.at(-1)?.line };
+  }
+}

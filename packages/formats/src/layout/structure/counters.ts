@@ -1,0 +1,62 @@
+// Settles which doubtful numbers really count something, by whether others of their family count on from them.
+import { type Line, numberOf, type NumberOpening } from '../lines/line';
+import type { Each } from '../pace';
+import { addTo, shareOf } from '../tally';
+import { CHAPTER_WORD, FIGURE_NAME, fieldNamed } from '../words';
+
+interface Counted {
+  line: Line;
+  number: NumberOpening;
+  /** It repeats the number of the question above, as `A7` does under `Q7`. */
+  echoes: boolean;
+}
+
+const NEAR = 4;
+
+function isInSequence(members: readonly Counted[], at: number): boolean {
+  const value = members[at]?.number.value ?? 0;
+  const has = (from: number, to: number, wanted: number) =>
+    members.slice(Math.max(0, from), to).some(({ number }) => number.value === wanted);
+  return has(at - NEAR, at, value - 1) || has(at + 1, at + 1 + NEAR, value + 1);
+}
+
+/** An echo becomes a label. A name that counts nothing is left to be a label or plain words. */
+export async function settleCounters(lines: readonly Line[], each: Each): Promise<void> {
+  const families = new Map<string, Counted[]>();
+  let last: NumberOpening | undefined;
+  await each(lines, (line) => {
+    const number = numberOf(line);
+    if (!number || line.said) return;
+    const echoes = last?.value === number.value && last.family !== number.family;
+    if (number.doubtful) addTo(families, number.family, { line, number, echoes });
+    else line.label = undefined;
+    if (!number.doubtful && (number.name || !last?.name)) last = number;
+  });
+
+  await each([...families.values()], (members) => {
+    const [first] = members;
+    const name = first?.number.name ?? '';
+    if (CHAPTER_WORD.test(name) || !first) return;
+    const isAnswer = name === 'a' || fieldNamed(name) === 'answer';
+    const hasText = shareOf(members, ({ line, number }) => line.text.length > number.end) > 0.5;
+    const isEcho =
+      name &&
+      shareOf(members, ({ echoes }) => echoes) > 0.7 &&
+      (hasText || members.length > 3) &&
+      (members.length > 1 || isAnswer);
+    const inSequence = members.map((_, at) => isInSequence(members, at));
+    const counts =
+      shareOf(inSequence, Boolean) > (fieldNamed(name) ? 0.9 : 0.5) &&
+      first.line.text.search(FIGURE_NAME) !== 0 &&
+      (!fieldNamed(name) || hasText);
+    members.forEach(({ line, number }, at) => {
+      if (isEcho) {
+        line.label = { name: isAnswer ? 'answer' : name, end: number.end };
+        line.opening = undefined;
+      } else if (counts && (inSequence[at] || name || number.family === 'id')) {
+        number.doubtful = false;
+        line.label = undefined;
+      } else if (name) line.opening = undefined;
+    });
+  });
+}

@@ -1,0 +1,232 @@
+// Tells the headings that part a file into sections from those that are questions, and from ordinary short lines.
+import { kindNamed } from '../../answers';
+import {
+  asks,
+  endsInQuestion,
+  endsSentence,
+  isAside,
+  isLoose,
+  isWrapped,
+  type Line,
+  nearest,
+  numberOf,
+  restOf,
+} from '../lines/line';
+import { BOLD, sharedLook } from '../lines/styled';
+import { withoutHeld } from '../lines/writer';
+import type { Each } from '../pace';
+import { addTo, shareOf } from '../tally';
+import { CHAPTER_AFTER_NUMBER, CHAPTER_WORD } from '../words';
+import { startsOptions } from './lists';
+
+const LONGEST_TITLE = 90;
+const LETTERED_PART =
+  /^(\p{L}+) (?:[IVX]+|[A-H]|[A-Z]\d+)(?:$|\s?[:.\-–—]|\s+\p{Lu})|^(\p{L}{2})[一二三四五六七八九十]{1,3}(?:$|[\s:：、])/u;
+
+const isNumbered = (line: Line) => numberOf(line)?.doubtful === false && !line.list;
+const givesAnswer = ({ field }: Line) => field === 'answer' || field === 'solution';
+const isBody = (line: Line) => startsOptions(line) || givesAnswer(line);
+const isFormatHeading = (line: Line) => line.heading !== undefined && isLoose(line) && !line.said;
+
+/** A heading is a question when it asks, or when just one set of options or one answer is under it. */
+function headsQuestion(lines: readonly Line[], at: number, heading: Line): boolean {
+  const end = nearest(
+    lines,
+    at,
+    1,
+    (line) => isFormatHeading(line) && (line.heading ?? 0) <= (heading.heading ?? 0),
+  );
+  const under = lines.slice(at + 1, end < 0 ? at + 60 : end);
+  const first = under.findIndex(isBody);
+  if (first < 0)
+    return (
+      under.length > 0 &&
+      asks(heading.text) &&
+      !under.some((line) => line.heading && endsInQuestion(line.text))
+    );
+  if (
+    under
+      .slice(0, first)
+      .some((line) => isNumbered(line) || isFormatHeading(line) || line.field === 'question')
+  )
+    return false;
+  const isDirect = under.slice(0, first).every(({ form, list }) => form ?? list);
+  return (
+    isDirect ||
+    endsInQuestion(heading.text) ||
+    (under.filter(startsOptions).length < 2 &&
+      under.filter(givesAnswer).length < 2 &&
+      !under.slice(0, first).some(({ text }) => endsInQuestion(text)))
+  );
+}
+
+async function findQuestionHeadings(lines: readonly Line[], each: Each): Promise<void> {
+  const levels = new Map<number | undefined, { line: Line; heads: boolean; hasBody: boolean }[]>();
+  await each(lines, (line, at) => {
+    if (!isFormatHeading(line) || isNumbered(line)) return;
+    const below = lines[at + 1];
+    addTo(levels, line.heading, {
+      line,
+      heads: headsQuestion(lines, at, line),
+      hasBody: Boolean(below && !below.heading && !isNumbered(below)),
+    });
+  });
+  for (const headings of levels.values()) {
+    const share = shareOf(headings, ({ heads }) => heads);
+    for (const { line, heads, hasBody } of headings)
+      if (heads ? share > 0.3 || endsInQuestion(line.text) : share > 0.6 && headings.length > 4 && hasBody)
+        line.role = 'question';
+  }
+}
+
+/** Such as `Chapter 2`, `二、多选题` or `TRUE/FALSE`. */
+function namesSection(line: Line, below: Line | undefined): boolean {
+  const { text } = line;
+  if (text.length > 2 * LONGEST_TITLE || isWrapped(line) || endsInQuestion(text.replace(/[(（[].*$/, '')))
+    return false;
+  const number = numberOf(line);
+  if (number && CHAPTER_WORD.test(number.name))
+    return !/^\p{Ll}/u.test(restOf(line)) && !/.{40}\.$/.test(text);
+  const [, word, chineseWord] = LETTERED_PART.exec(text) ?? [];
+  if (CHAPTER_AFTER_NUMBER.test(text) || CHAPTER_WORD.test(word ?? chineseWord ?? ''))
+    return text.length < LONGEST_TITLE;
+  const title = (number && /[一I]/.test(number.family) ? restOf(line) : text)
+    .replace(/[(（:：].*/, '')
+    .trim();
+  const namesKind =
+    /^.{1,7}[题題]$|^名词解释/.test(title) ||
+    (title.length < 32 && !endsSentence(title) && kindNamed(title) !== undefined);
+  return (
+    namesKind &&
+    (number
+      ? /[一I]/.test(number.family)
+      : !line.opening && below !== undefined && (isNumbered(below) || text === text.toUpperCase()))
+  );
+}
+
+/** Before the questions are found: the headings that the format or their wording shows. */
+export async function findPlainHeadings(lines: readonly Line[], each: Each): Promise<void> {
+  await findQuestionHeadings(lines, each);
+  let questionLevel = Infinity;
+  let awaitsBody = false;
+  await each(lines, (line, at) => {
+    if (line.role === 'question' || isNumbered(line)) {
+      awaitsBody = true;
+      if (line.heading && (line.role === 'question' || asks(line.text) || numberOf(line)?.name))
+        questionLevel = line.heading;
+    } else if (isBody(line)) awaitsBody = false;
+    if (line.role === 'question' && (line.heading ?? 0) > questionLevel) line.role = 'text';
+    if (!isLoose(line) || line.said || line.form) return;
+    const isHeading =
+      (isFormatHeading(line) && !isNumbered(line) && (line.heading ?? 0) <= questionLevel) ||
+      namesSection(line, lines[at + 1]);
+    if (!isHeading) return;
+    const next =
+      lines[
+        nearest(
+          lines,
+          at,
+          1,
+          (other) =>
+            isBody(other) || isNumbered(other) || other.role !== 'text' || endsInQuestion(other.text),
+        )
+      ];
+    const isInsideQuestion = awaitsBody && !isNumbered(line) && next && isBody(next);
+    if (isInsideQuestion) return;
+    line.role = 'heading';
+    line.list = undefined;
+    awaitsBody = false;
+  });
+}
+
+/** `E1A Operating standards` above `E1A01`, or `2.3 Waves` above `2.3.1`. */
+function namesGroupOf({ text }: Line, start: Line): boolean {
+  const reference = numberOf(start)?.written ?? '';
+  return (
+    /\D/.test(reference) &&
+    text.split(/[\s:–]+/, 2).some((word) => word.length > 1 && /\d/.test(word) && reference.startsWith(word))
+  );
+}
+
+function looksLikeTitle(line: Line, start: Line, endsOptions: boolean, hasSibling: boolean): boolean {
+  const text = withoutHeld(line.text);
+  if (line.heading) return true;
+  if (
+    text.length < 2 ||
+    text.length > LONGEST_TITLE ||
+    /[.。?？!,，;；]$/.test(text) ||
+    line.opening?.kind === 'bullet'
+  )
+    return false;
+  const isLarger = (line.fontSize ?? 0) > (start.fontSize ?? Infinity) + 0.9;
+  const isBolder = (sharedLook(line) & ~sharedLook(start) & BOLD) !== 0;
+  const isCounted = line.opening !== undefined && !line.opening.doubtful && !line.list;
+  const standsApart =
+    line.glue === '\n\n' && /^[^\p{Ll}]/u.test(text) && text.split(' ').length < 9 && !/[=:：]/.test(text);
+  const restarts = numberOf(start)?.value === 1;
+  const signs = [
+    isLarger,
+    isLarger,
+    isBolder,
+    isCounted,
+    isCounted && hasSibling,
+    standsApart,
+    restarts,
+    endsOptions,
+    /^[^\p{Ll}]*\p{Lu}{4}[^\p{Ll}]*$/u.test(text),
+  ];
+  return signs.filter(Boolean).length >= 2;
+}
+
+/** After the questions are found: the short lines above one that are set apart as titles. */
+export async function findTitles(lines: readonly Line[], each: Each): Promise<void> {
+  const families = new Set<string | undefined>();
+  await each(lines, (start, at) => {
+    if (start.role !== 'question' && start.role !== 'passage') return;
+    const below = lines[at + 1];
+    const restartsBelow =
+      below &&
+      (below.role === 'heading' || (below.role === 'question' && (numberOf(below)?.value ?? 1) === 1));
+    if (
+      restartsBelow &&
+      start.role === 'question' &&
+      !start.said &&
+      (start.heading || sharedLook(start) & BOLD) &&
+      !asks(start.text) &&
+      start.text.length < LONGEST_TITLE
+    )
+      start.role = 'heading';
+
+    for (let end = at; end > at - 6;) {
+      let first = end - 1;
+      while (first > end - 5 && lines[first] && isWrapped(lines[first] as Line)) first--;
+      const [line, above] = [lines[first], lines[first - 1]];
+      if (
+        !line ||
+        !(isLoose(line) || line.role === 'heading' || line.form === 'rule') ||
+        line.said ||
+        isAside(line)
+      )
+        return;
+      // The line under a question or an empty label is its stem or its answer.
+      if (above?.role === 'question' || (above && (above.field || above.list) && !restOf(above))) return;
+      const endsOptions =
+        !above ||
+        above.form === 'rule' ||
+        above.role === 'heading' ||
+        Boolean(above.list?.isLikely) ||
+        (above.field === 'answer' && restOf(above).length < 9);
+      if (line.role === 'text' && !line.form) {
+        const family = line.opening?.kind === 'bullet' ? undefined : line.opening?.family;
+        if (
+          !namesGroupOf(line, start) &&
+          !(first === end - 1 && looksLikeTitle(line, start, endsOptions, families.has(family)))
+        )
+          return;
+        families.add(family);
+        for (const part of lines.slice(first, end)) part.role = 'heading';
+      }
+      end = first;
+    }
+  });
+}

@@ -1,0 +1,61 @@
+// Takes a document from blocks to entries. Each step looks at the whole file, and relies on those before it.
+import type { BlockDocument } from '../../blocks';
+import { gatherParts, type Part } from '../entries/gather';
+import type { Layout, LineCorrection } from '../layout';
+import { linesOf } from '../lines/from-blocks';
+import { findFurniture } from '../lines/furniture';
+import type { Line } from '../lines/line';
+import { readOpening, withRunInsCut } from '../lines/run-ins';
+import { findWrapping } from '../lines/wrapping';
+import type { FieldWriter } from '../lines/writer';
+import type { Each } from '../pace';
+import { applyCorrections } from './corrections';
+import { settleCounters } from './counters';
+import { findPlainHeadings, findTitles } from './headings';
+import { findKeyLines } from './key-lines';
+import { findFields } from './labels';
+import { findLists } from './lists';
+import { findNumberedStarts } from './numbering';
+import { findPassages } from './passages';
+import { findUnnumberedStarts } from './unnumbered';
+
+export interface Structure extends Omit<Layout, 'habits'> {
+  lines: Line[];
+  /** Page furniture, and what the learner said to leave out. */
+  ignored: Line[];
+  parts: Part[];
+}
+
+interface Options {
+  corrections?: readonly LineCorrection[];
+  /** The whole document is a key. */
+  isKey?: boolean;
+}
+
+export async function structureOf(
+  document: BlockDocument,
+  writer: FieldWriter,
+  each: Each,
+  { corrections = [], isKey = false }: Options,
+): Promise<Structure> {
+  const isPrinted = document.wrapped === true;
+  const all = await linesOf(document, writer, isKey, each);
+  await each(all, readOpening);
+  await findFurniture(all, isPrinted, each);
+  await applyCorrections(all, corrections, each);
+  const kept = all.filter(({ role }) => role !== 'ignored');
+  const ignored = all.filter(({ role }) => role === 'ignored');
+
+  await findWrapping(kept, isPrinted, each);
+  await findKeyLines(kept, isKey, each);
+  const lines = await withRunInsCut(kept, each);
+  await settleCounters(lines, each);
+  await findLists(lines, each);
+  const labels = await findFields(lines, each);
+  await findPlainHeadings(lines, each);
+  const numberings = await findNumberedStarts(lines, each);
+  await findPassages(lines, each);
+  await findUnnumberedStarts(lines, each);
+  await findTitles(lines, each);
+  return { lines, ignored, labels, numberings, parts: await gatherParts(lines, each) };
+}

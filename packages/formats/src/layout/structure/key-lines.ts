@@ -1,0 +1,143 @@
+// Finds the heading of a key, and the lines that give many answers at once: `1-B 2-A`, `1-5 BACDA` or a grid.
+import { kindNamed } from '../../answers';
+import { narrowed } from '../lines/alphabets';
+import { asks, type KeyItem, type Line, nearest, numberOf, restOf } from '../lines/line';
+import type { Each } from '../pace';
+import { fieldNamed, KEY_WORD, WITHDRAWN } from '../words';
+
+const LONGEST_LINE = 5_000;
+const SIGN = '[√×✓✗✔✘对错對錯TFVX①-⑤]';
+const LETTERS = '[A-HА-Е](?:[,、 ]{0,2}[A-HА-Е](?![a-z])){0,7}|[a-hа-еα-εア-オ](?:, ?[a-hа-е]){0,7}';
+const ANSWER = `[Tt]rue|[Ff]alse|TRUE|FALSE|正确|错误|${WITHDRAWN}|ANULADA|${LETTERS}|${SIGN}`;
+const NAME = '(?:(?:Q|q|Câu|第|问|問)\\.? ?)?';
+const BETWEEN = '[\\s,;.|、。]*';
+const PAIR = new RegExp(
+  `${NAME}(\\d{1,4})题?[\\s.):、=–—-]*[([]?(${ANSWER})[)\\]]?(?!\\p{L})${BETWEEN}`,
+  'uy',
+);
+const DIGIT_PAIR = new RegExp(`(\\d{1,4}) ?(?:[.):=–—-] ?\\(?|\\(|\\t)([1-8])\\)?(?![\\d-])${BETWEEN}`, 'y');
+const RANGE = new RegExp(
+  `\\(?(\\d{1,4}) ?[-–—~至]{1,3} ?(\\d{1,4})\\)?题?[\\s.:、]*((?:[A-Ha-h]|${SIGN})(?:[A-Ha-h\\s,、]|${SIGN})*)${BETWEEN}`,
+  'y',
+);
+const ONLY_ANSWER = new RegExp(`^[([]?(?:${ANSWER})[)\\]]?\\.?$`, 'u');
+
+export const isBareKey = (text: string): boolean => text.length < 30 && ONLY_ANSWER.test(narrowed(text));
+
+/** Letters that stand apart and out of order are the keys of several versions of a paper. */
+function isOneAnswer(answer: string): boolean {
+  const letters = answer.split(/ +/);
+  return answer.includes(',') || letters.every((letter, at) => at === 0 || letter > (letters[at - 1] ?? ''));
+}
+
+function rangeAt(match: RegExpExecArray): KeyItem[] | undefined {
+  const [, from = '', to = '', written = ''] = match;
+  const count = Number(to) - Number(from) + 1;
+  const groups = written.split(/[\s,、]+/).filter(Boolean);
+  const answers = [groups, [...groups.join('')]].find(({ length }) => length === count);
+  return answers?.map((answer, at) => ({ number: Number(from) + at, answer }));
+}
+
+/** Nothing, unless the whole text is numbers with their answers. */
+function keysIn(text: string, takesDigits: boolean): KeyItem[] | undefined {
+  const items: KeyItem[] = [];
+  for (let at = 0; at < text.length;) {
+    const matchOf = (pattern: RegExp) => Object.assign(pattern, { lastIndex: at }).exec(text);
+    const range = matchOf(RANGE);
+    const ranged = range && rangeAt(range);
+    const match = ranged ? range : (matchOf(PAIR) ?? (takesDigits ? matchOf(DIGIT_PAIR) : null));
+    if (!match || !(ranged || isOneAnswer(match[2] ?? ''))) return undefined;
+    items.push(...(ranged ?? [{ number: Number(match[1]), answer: match[2] ?? '' }]));
+    at += match[0].length;
+  }
+  return items;
+}
+
+/** A row of numbers above a row of answers. Each may start with a word. */
+function gridIn(upper: string, lower: string, takesDigits: boolean): KeyItem[] | undefined {
+  const cellsOf = (text: string) =>
+    text
+      .split(text.includes('\t') && !/\d \d|[A-H] [A-H] [A-H]/.test(text) ? '\t' : /\s+/)
+      .map((cell) => cell.trim());
+  const numbers = cellsOf(upper)
+    .flatMap((cell) => /^\D{0,9}(\d{1,4})\.?$/.exec(cell)?.[1] ?? [])
+    .map(Number);
+  if (numbers.length < (takesDigits ? 1 : 3) || numbers.length < cellsOf(upper).length - 2) return undefined;
+  if (!numbers.every((number, at) => at === 0 || number === (numbers[at - 1] ?? 0) + 1)) return undefined;
+  const cells = cellsOf(lower);
+  const fits = (cell: string) => ONLY_ANSWER.test(cell) || (takesDigits && /^[1-8]$/.test(cell));
+  const answers = cells.slice(Math.max(0, cells.findIndex(fits)));
+  if (answers.length !== numbers.length || !answers.every(fits) || (numbers.length < 2 && cells.length < 2))
+    return undefined;
+  return numbers.map((number, at) => ({ number, answer: answers[at] ?? '' }));
+}
+
+function mayHeadKey(line: Line): boolean {
+  const { text, opening, label } = line;
+  if (text.length > 70 || line.said || line.field || !KEY_WORD.test(text) || asks(text)) return false;
+  const number = numberOf(line);
+  if (opening && !(number && (number.doubtful || /[一I]/.test(number.family)))) return false;
+  const hasValue =
+    label && fieldNamed(label.name) === 'answer' && /^\(?\w{1,8}\b(?! \d)/.test(text.slice(label.end));
+  return !hasValue && !/[.。]$/.test(text) && !(kindNamed(text) && !/key|答案.?$/i.test(text));
+}
+
+/** `isKey` says that the whole document is a key. */
+export async function findKeyLines(lines: Line[], isKey: boolean, each: Each): Promise<void> {
+  const labelCounts = new Map<string, number>();
+  let numbered = 0;
+  await each(lines, ({ label, opening }) => {
+    if (label) labelCounts.set(label.name, (labelCounts.get(label.name) ?? 0) + 1);
+    if (opening?.kind === 'number' && !opening.doubtful) numbered++;
+  });
+
+  let isInKey = isKey;
+  /** The numbered lines and the sets of options since the last answer. */
+  let waiting = { family: '', numbers: 0, lists: 0 };
+  await each(lines, (line, at) => {
+    if (line.keys || line.form || line.role !== 'text' || line.text.length > LONGEST_LINE) return;
+    const { label } = line;
+    const number = numberOf(line);
+    const isAnswer = label && !number?.name && fieldNamed(label.name) === 'answer';
+    const manyWait = Math.max(waiting.numbers, waiting.lists) > 1;
+    const below = lines[at + 1];
+    if (/\d/.test(line.text) && line.opening?.kind !== 'letter' && !line.said) {
+      const hasPrefix = label && !/^\d/.test(line.text) && (isAnswer || (!number && !fieldNamed(label.name)));
+      const text = narrowed(line.text);
+      const grid =
+        below && below.text.length < LONGEST_LINE ? gridIn(text, narrowed(below.text), isInKey) : undefined;
+      const keys = grid ?? keysIn(hasPrefix ? text.slice(label.end) : text, isInKey) ?? [];
+      if (keys.length === 1 && isInKey && number) line.role = 'question';
+      else if (keys.length > (isInKey ? 0 : 1) && (isInKey || manyWait)) {
+        Object.assign(line, { keys, role: 'answer', opening: undefined, label: undefined });
+        if (grid && below)
+          Object.assign(below, { keys: [], role: 'answer', opening: undefined, label: undefined });
+        return;
+      }
+    }
+    if (isInKey && isBareKey(line.text) && (isBareKey(below?.text ?? '') || lines[at - 1]?.keys)) {
+      Object.assign(line, { keys: [{ answer: line.text }], role: 'answer', opening: undefined });
+      return;
+    }
+
+    if (mayHeadKey(line) && (isInKey || waiting.numbers + waiting.lists > 0)) {
+      const next = lines[nearest(lines, at, 1, (each) => each.opening || /\d/.test(each.text.slice(0, 12)))];
+      const isRegular = label && (labelCounts.get(label.name) ?? 0) > Math.max(1, numbered / 12);
+      const isLabel = isRegular || (!manyWait && !isInKey && /[:：】]$/.test(line.text));
+      const startsKey =
+        next && (next.opening?.kind !== 'letter' || isBareKey(next.text)) && next.opening?.kind !== 'bullet';
+      if (startsKey && !isLabel) {
+        Object.assign(line, { headsKey: true, role: 'heading', label: undefined });
+        isInKey = true;
+        return;
+      }
+    }
+    if (isAnswer) waiting = { family: '', numbers: 0, lists: 0 };
+    else if (number && !number.doubtful && number.family === (waiting.family ||= number.family))
+      waiting.numbers++;
+    else if (line.opening?.kind === 'letter' && /^[aAаА]$/.test(line.opening.written) && restOf(line)) {
+      waiting.lists++;
+      isInKey &&= isKey || line.opening.doubtful;
+    }
+  });
+}

@@ -1,0 +1,166 @@
+// Learns what each label introduces from what follows it all through the file.
+import { kindNamed } from '../../answers';
+import { choicesOf, pickedBy } from '../entries/picks';
+import type { Field } from '../layout';
+import {
+  asks,
+  isWrapped,
+  type ItemList,
+  type Label,
+  type Line,
+  nearest,
+  numberOf,
+  restOf,
+} from '../lines/line';
+import type { Each } from '../pace';
+import { addTo, sampleOf, shareOf } from '../tally';
+import { fieldNamed, MAYBE_ANSWER_LABEL, NEVER_ANSWER_LABEL } from '../words';
+import { isBareKey } from './key-lines';
+import { isPointer, startsList, startsOptions } from './lists';
+
+interface Use {
+  line: Line;
+  at: number;
+  label: Label;
+  value: string;
+  /** The list above it in the same question. */
+  list?: ItemList;
+  /** What came last before it. */
+  after?: 'number' | 'list' | 'label';
+}
+
+interface Totals {
+  questions: number;
+  lists: number;
+  /** The uses of labels that are known by name to give the answer. */
+  answers: number;
+  hasExplanations: boolean;
+}
+
+const isNumbered = (line: Line) => numberOf(line)?.doubtful === false && !line.list;
+
+/** A sign that points at a line is a label too, and so is nothing at all before a lone key. */
+function labelIn(line: Line, above: Line | undefined): Label | undefined {
+  const { opening, label } = line;
+  if (line.field || line.role !== 'text' || line.list?.isLikely || line.said || numberOf(line)?.name)
+    return undefined;
+  if (label && opening?.kind !== 'letter' && (fieldNamed(label.name) || !isPointer(line))) return label;
+  if (opening?.kind === 'bullet' && isPointer(line)) return { name: opening.sign, end: opening.end };
+  if (above?.list && !line.list && isBareKey(line.text)) return { name: '', end: 0 };
+  return undefined;
+}
+
+/** `A:` with no `B:`, under something that asks. */
+function isLoneAnswer(line: Line, lines: readonly Line[], at: number): boolean {
+  const { opening } = line;
+  if (opening?.kind !== 'letter' || line.list || opening.doubtful || !/^[aA]$/.test(opening.written))
+    return false;
+  const above = lines[nearest(lines, at, -1, (other) => other.opening ?? other.label ?? asks(other.text))];
+  if (above?.label && fieldNamed(above.label.name) === 'question') return true;
+  return (
+    above !== undefined &&
+    opening.family.includes(':') &&
+    (isNumbered(above) || (!above.opening && lines.slice(Math.max(0, at - 4), at).includes(above)))
+  );
+}
+
+function namesOption({ value, list, at }: Use, lines: readonly Line[]): boolean {
+  const options = list ?? lines[nearest(lines, at, 1, (line) => line.list ?? numberOf(line))]?.list;
+  return (
+    options !== undefined && value.length < 300 && pickedBy(value, choicesOf(options.items)) !== undefined
+  );
+}
+
+function learnedField(name: string, all: Use[], lines: readonly Line[], totals: Totals): Field | undefined {
+  const isHinted = MAYBE_ANSWER_LABEL.test(name);
+  if (all.length < (isHinted ? 1 : 2)) return undefined;
+  const uses = sampleOf(all);
+  const varies =
+    new Set(uses.map(({ value }) => value)).size > 1 ||
+    (uses.length < 4 && !/^\d/.test(uses[0]?.value ?? ''));
+  const hasRoom =
+    all.length + totals.answers <= 1.3 * Math.max(totals.lists, totals.questions) || totals.answers === 0;
+  const isFrequent = isHinted || all.length >= totals.lists / (name ? 5 : 2);
+  if (varies && hasRoom && isFrequent && shareOf(uses, (use) => namesOption(use, lines)) > 0.7)
+    return 'answer';
+
+  if (all.length < Math.max(2, totals.questions / 2, totals.lists / 2) || !name) return undefined;
+  const leadsToList = ({ at }: Use) => {
+    const next =
+      lines[
+        nearest(lines, at, 1, (line) => line.list ?? (line.label && !isWrapped(line)) ?? isNumbered(line))
+      ];
+    return next && startsList(next);
+  };
+  const follows = (what: Use['after']) => shareOf(uses, ({ after }) => after === what) > 0.6;
+  const isLong = shareOf(uses, ({ value }) => value.length > 15) > 0.5;
+  if (
+    !follows('number') &&
+    varies &&
+    (shareOf(uses, ({ value }) => asks(value)) > 0.6 || (isLong && shareOf(uses, leadsToList) > 0.7))
+  )
+    return 'question';
+  if (shareOf(uses, ({ list }) => list?.isLikely) > 0.6 || totals.answers > totals.questions / 2)
+    return follows('number')
+      ? undefined
+      : isLong && varies && !totals.hasExplanations
+        ? 'explanation'
+        : 'note';
+  return varies && totals.answers === 0 && !NEVER_ANSWER_LABEL.test(name) && shareOf(uses, leadsToList) < 0.5
+    ? 'solution'
+    : undefined;
+}
+
+/** A word such as "type" or "source" may as well be part of a stem, unless most questions have it. */
+function namedField(name: string, uses: Use[], totals: Totals): Field | undefined {
+  const field = fieldNamed(name);
+  const isRegular = uses.length >= totals.questions / 2;
+  if (field === 'type') return shareOf(uses, ({ value }) => kindNamed(value)) > 0.5 ? field : undefined;
+  if (field === 'folder') return isRegular ? field : undefined;
+  if (field === 'note')
+    return isRegular || shareOf(uses, ({ after }) => after !== 'number') > 0.8 ? field : undefined;
+  return field;
+}
+
+export async function findFields(lines: readonly Line[], each: Each): Promise<Record<string, Field>> {
+  const uses = new Map<string, Use[]>();
+  const totals: Totals = { questions: 0, lists: 0, answers: 0, hasExplanations: false };
+  let last: Pick<Use, 'list' | 'after'> = {};
+  let numbers = 0;
+  let listCount = 0;
+  await each(lines, (line, at) => {
+    if (isLoneAnswer(line, lines, at))
+      Object.assign(line, { label: { name: 'answer', end: line.opening?.end }, opening: undefined });
+    const label = labelIn(line, lines[at - 1]);
+    if (label) {
+      addTo(uses, label.name, { line, at, label, value: line.text.slice(label.end).trim(), ...last });
+      const field = fieldNamed(label.name);
+      if (field === 'answer') totals.answers++;
+      if (field === 'explanation') totals.hasExplanations = true;
+      if (field === 'question') numbers++;
+      last = field === 'question' ? { after: 'number' } : field ? { ...last, after: 'label' } : last;
+    } else if (isNumbered(line)) {
+      last = { after: 'number' };
+      if (restOf(line).length !== 1) numbers++;
+    } else if (line.list && (line.list.isLikely || !last.list?.isLikely))
+      last = { list: line.list, after: 'list' };
+    if (startsOptions(line)) totals.lists++;
+    if (startsList(line)) listCount++;
+  });
+  totals.questions = totals.lists || numbers || listCount;
+  totals.questions = Math.max(totals.questions, totals.answers);
+
+  const fields = new Map<string, Field>();
+  await each([...uses], ([name, own]) => {
+    const field = fieldNamed(name) ? namedField(name, own, totals) : learnedField(name, own, lines, totals);
+    if (!field) return;
+    fields.set(name, field);
+    // What comes after a learned answer explains it.
+    if (field === 'answer' && !fieldNamed(name)) totals.answers += own.length;
+    for (const { line, label } of own) {
+      if (line.list) line.list.items = line.list.items.filter((item) => item !== line);
+      Object.assign(line, { field, label, opening: undefined, list: undefined });
+    }
+  });
+  return Object.fromEntries(fields);
+}

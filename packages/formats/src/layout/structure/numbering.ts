@@ -1,0 +1,192 @@
+// Picks, of all numbered lines, those that start questions: the one chain through the file that counts up most
+// steadily and leaves each set of options and each answer with a question of its own.
+import { asks, isWrapped, type Line, numberOf, type NumberOpening, paragraphAt } from '../lines/line';
+import { BOLD, lookAt } from '../lines/styled';
+import type { Each } from '../pace';
+import { countOf } from '../tally';
+import { CHAPTER_WORD, QUESTION_WORD } from '../words';
+import { isBareKey } from './key-lines';
+import { startsList, startsOptions } from './lists';
+
+/** What speaks for a line, and what against a step from one line to the next. Only their proportions matter. */
+const GAIN = {
+  line: 0.25,
+  asks: 1.2,
+  isKey: 1.2,
+  headsList: 1.5,
+  isNamed: 2,
+  ownsOptions: 4,
+  isSettled: 100,
+};
+const COST = {
+  repeat: 1.2,
+  skip: 1.2,
+  restart: 2,
+  jump: 3,
+  otherName: 2.5,
+  otherFamily: 2,
+  otherStop: 1,
+  otherHeading: 2,
+  otherIndent: 0.7,
+  otherWeight: 0.3,
+  wrapped: 0.6,
+  subordinate: 1.3,
+  unlikely: 5,
+};
+const LONGEST_SKIP = 4;
+/** A heading between two lines excuses most of a step's cost. */
+const AFTER_HEADING = 0.2;
+/** How many lines back a step is tried from, besides the best so far and the last with the number before. */
+const WINDOW = 10;
+const LEADING_KEY = /^\(?[A-H]{1,8}(?:[).:、，,。]|\s[-–—]|\s?[【(（])/;
+
+interface Candidate {
+  line: Line;
+  number: NumberOpening;
+  gain: number;
+  /** How many sets of options and answers, and how many headings, come before it. */
+  anchors: number;
+  headings: number;
+  score: number;
+  from?: Candidate;
+}
+
+function countingCost(from: NumberOpening, to: NumberOpening): number {
+  const step = to.value - from.value;
+  if (step === 1) return 0;
+  if (step === 0) return COST.repeat;
+  if (step > 0 && step <= LONGEST_SKIP) return COST.skip;
+  return to.value === 1 ? COST.restart : COST.jump;
+}
+
+function changeCost({ line: above, number: from }: Candidate, { line, number: to }: Candidate): number {
+  const isStop =
+    from.family.length === to.family.length && from.family.startsWith('#') && to.family.startsWith('#');
+  const family =
+    from.family === to.family
+      ? 0
+      : from.name !== to.name
+        ? COST.otherName
+        : isStop
+          ? COST.otherStop
+          : COST.otherFamily;
+  const isIndented =
+    Math.abs(above.margin.length - line.margin.length) > 1 || (above.depth ?? 0) !== (line.depth ?? 0);
+  return (
+    family +
+    (above.heading === line.heading ? 0 : COST.otherHeading) +
+    (isIndented ? COST.otherIndent : 0) +
+    ((lookAt(above, from.end) ^ lookAt(line, to.end)) & BOLD ? COST.otherWeight : 0)
+  );
+}
+
+function stepCost(from: Candidate | undefined, to: Candidate): number {
+  const { line, number } = to;
+  const countsOn = from ? number.value === from.number.value + 1 : false;
+  // The last item of an inner list may really be the next question.
+  const isInner =
+    line.list && !(countsOn && line.list.items.at(-1) === line && from?.line.list !== line.list);
+  const own =
+    (isInner || (number.doubtful && !countsOn) ? COST.unlikely : 0) +
+    (line.list || number.doubtful ? 0.5 : 0);
+  if (!from) return own + (number.value === 1 ? 0 : COST.skip);
+  const step = countingCost(from.number, number) + changeCost(from, to);
+  return own + (to.headings > from.headings ? AFTER_HEADING * (number.value === 1 ? 0 : step) : step);
+}
+
+function gainOf(lines: readonly Line[], at: number, line: Line, number: NumberOpening): number {
+  if (line.role === 'question') return GAIN.isSettled;
+  const text = paragraphAt(lines, at);
+  const below = lines[at + 1];
+  return (
+    GAIN.line +
+    (asks(text) || number.answer ? GAIN.asks : isBareKey(text) || LEADING_KEY.test(text) ? GAIN.isKey : 0) +
+    (below && startsList(below) && !below.list?.isLikely && !line.list ? GAIN.headsList : 0) +
+    (QUESTION_WORD.test(number.name) ? GAIN.isNamed : 0) -
+    (isWrapped(line) ? COST.wrapped : 0)
+  );
+}
+
+async function candidatesOf(
+  lines: readonly Line[],
+  each: Each,
+): Promise<{ candidates: Candidate[]; anchors: number }> {
+  const candidates: Candidate[] = [];
+  let [anchors, headings] = [0, 0];
+  /** A question with no number is open, and what follows is its own. */
+  let isClaimed = false;
+  let isSettledOpen = false;
+  await each(lines, (line, at) => {
+    const number = numberOf(line);
+    const isFree = line.role === 'question' || (line.role === 'text' && !line.field && !line.said);
+    if (number && isFree && number.family !== '①' && !CHAPTER_WORD.test(number.name)) {
+      const gain = gainOf(lines, at, line, number) - (isSettledOpen && !number.name ? GAIN.asks : 0);
+      candidates.push({ line, number, gain, anchors, headings, score: 0 });
+    } else if (line.role === 'question' || (line.field === 'question' && !numberOf(lines[at - 1])))
+      isClaimed = isSettledOpen = true;
+    else if (line.role === 'heading' || line.keys) {
+      headings++;
+      isClaimed = isSettledOpen = false;
+    } else if (startsOptions(line) || line.field === 'answer' || line.field === 'solution') {
+      if (!isClaimed) anchors++;
+      isClaimed &&= line.field !== 'answer' && line.field !== 'solution' && !(line.list?.family === 'box');
+    }
+  });
+  // Brackets and small numerals number the parts of a question, where the file has plainer numbers too.
+  const isSubordinate = ({ number }: Candidate) => /^\(|^i$/.test(number.family);
+  if (countOf(candidates, (each) => !isSubordinate(each) && !each.number.doubtful) > 0)
+    for (const candidate of candidates.filter(isSubordinate)) candidate.gain -= COST.subordinate;
+  return { candidates, anchors };
+}
+
+/** In a file whose questions have no numbers, a stray number owns what follows only by chance. */
+function withoutChanceStarts(chain: Candidate[], anchors: number): Candidate[] {
+  if (anchors < 8 || chain.length * 6 > anchors) return chain;
+  const isRegular = (at: number) => {
+    const owned = (chain[at + 1]?.anchors ?? anchors) - (chain[at]?.anchors ?? Infinity);
+    return owned > 0 && owned <= 3;
+  };
+  return chain.filter(
+    ({ line }, at) =>
+      line.role === 'question' ||
+      (isRegular(at - 1) && (isRegular(at) || isRegular(at - 2))) ||
+      (isRegular(at) && isRegular(at + 1)),
+  );
+}
+
+/** Gives the families of the numbers that it chose. */
+export async function findNumberedStarts(lines: readonly Line[], each: Each): Promise<string[]> {
+  const { candidates, anchors } = await candidatesOf(lines, each);
+  const bestByValue = new Map<number, Candidate[]>();
+  let best: Candidate | undefined;
+  let last: Candidate | undefined;
+  const scoreAt = (from: Candidate, anchorsThen: number) =>
+    from.score + (anchorsThen > from.anchors ? GAIN.ownsOptions : 0);
+
+  await each(candidates, (candidate, at) => {
+    candidate.score = candidate.gain - stepCost(undefined, candidate);
+    const tryFrom = (from: Candidate | undefined) => {
+      const score = from
+        ? scoreAt(from, candidate.anchors) + candidate.gain - stepCost(from, candidate)
+        : -Infinity;
+      if (score >= candidate.score) Object.assign(candidate, { score, from });
+    };
+    tryFrom(best);
+    const { value } = candidate.number;
+    bestByValue.get(value - 1)?.forEach(tryFrom);
+    for (let back = Math.max(0, at - WINDOW); back < at; back++) tryFrom(candidates[back]);
+
+    bestByValue.set(value, [...(bestByValue.get(value) ?? []).slice(-WINDOW), candidate]);
+    if (!best || candidate.score >= scoreAt(best, candidate.anchors)) best = candidate;
+    if (scoreAt(candidate, anchors) > (last ? scoreAt(last, anchors) : 0)) last = candidate;
+  });
+
+  const chain: Candidate[] = [];
+  for (let link = last; link; link = link.from) chain.push(link);
+  const starts = withoutChanceStarts(chain.reverse(), anchors);
+  await each(starts, ({ line }) => {
+    if (line.list) line.list.items = line.list.items.filter((item) => item !== line);
+    Object.assign(line, { role: 'question', list: undefined });
+  });
+  return [...new Set(starts.map(({ number }) => number.family))];
+}

@@ -1,0 +1,130 @@
+// Finds the text that several questions share: a case, a passage to read, or one set of options.
+import { narrowed } from '../lines/alphabets';
+import {
+  endsSentence,
+  isLoose,
+  isWrapped,
+  type Line,
+  nearest,
+  numberOf,
+  paragraphAt,
+  restOf,
+} from '../lines/line';
+import type { Each } from '../pace';
+import { CITES_PASSAGE, NEXT_FEW, OPENS_PASSAGE, QUESTIONS_WORD, SMALL_NUMBERS } from '../words';
+
+const MOST_SHARING = 30;
+const SHORTEST_PASSAGE = 80;
+const RANGE = /(?<![\d.])(\d{1,4})((?:\D{1,12}?\d{1,4}){1,6})(?!\d)/g;
+const BETWEEN_NUMBERS = /^(?:[\s题題.]*(?:[-–—~至到和、,&]{1,2}|\p{L}{1,7})[\s第]*(?:\p{L}{1,8}\.? ?)?\d+)+/u;
+
+/** How many questions a line names, if the first of them is `first`. */
+function countNamedIn(written: string, first: number | undefined): number | undefined {
+  const text = narrowed(written.length > 400 ? `${written.slice(0, 200)} ${written.slice(-200)}` : written);
+  const few = NEXT_FEW.exec(text)?.[1]?.toLowerCase();
+  if (few) return Number(few) || SMALL_NUMBERS.indexOf(few);
+  if (!QUESTIONS_WORD.test(text) && !/^\W{0,3}[([]\d+\W{1,3}\d+[)\]]/.test(text)) return undefined;
+  for (const [, from, rest = ''] of text.matchAll(RANGE)) {
+    const last = Number(/\d+$/.exec(BETWEEN_NUMBERS.exec(rest)?.[0] ?? '')?.[0]);
+    if (Number(from) === first && last > first && last - first < MOST_SHARING) return last - first + 1;
+  }
+  return undefined;
+}
+
+/** The lines between a question and the one before that the earlier one has no claim to, with any spare options. */
+function linesAbove(lines: readonly Line[], at: number): Line[] {
+  let from = at;
+  while (from > 0 && lines[from - 1]?.role === 'text' && !lines[from - 1]?.field) from--;
+  const between = lines.slice(from, at);
+  if (lines[from - 1]?.role !== 'question') return between;
+  const own = between.find(({ list }) => list)?.list;
+  return own ? between.slice(between.indexOf(own.items.at(-1) as Line) + 1) : between.slice(1);
+}
+
+function passageAbove(
+  lines: readonly Line[],
+  at: number,
+  start: Line,
+): { from: number; count: number } | undefined {
+  const above = linesAbove(lines, at);
+  if (above.length === 0) return undefined;
+  const offset = at - above.length;
+  const before = lines[offset - 1];
+  const first = numberOf(start)?.value;
+  const isFree = !before?.field || (before.field === 'answer' && restOf(before).length < 9);
+  const prose = above.findIndex(
+    (line, index) =>
+      isLoose(line) &&
+      !line.form &&
+      !isWrapped(line) &&
+      !above.slice(index, index + 40).some(({ list }) => list?.isLikely) &&
+      (isFree || line.glue === '\n\n'),
+  );
+  const length = above.slice(Math.max(0, prose)).reduce((sum, { text }) => sum + text.length, 0);
+
+  const cue = above.findIndex(
+    (line) => isLoose(line) && !isWrapped(line) && OPENS_PASSAGE.test(line.text.slice(0, 120)),
+  );
+  for (const [index, line] of above.entries()) {
+    const count = line.list?.isLikely
+      ? undefined
+      : countNamedIn(`${line.text} ${above[index + 1]?.text ?? ''}`, first);
+    if (!count || (above[index + 1] && countNamedIn(above[index + 1]?.text ?? '', first))) continue;
+    let from = index;
+    while (from > 0 && isWrapped(above[from] as Line)) from--;
+    // A closing "Answer questions 4-6" follows its passage.
+    const closes = index >= above.length - 2 && prose >= 0 && isFree;
+    return { from: offset + Math.min(from, cue < 0 ? from : cue, closes ? prose : from), count };
+  }
+  if (cue >= 0) return { from: offset + cue, count: 0 };
+  if (
+    before?.role === 'heading' &&
+    prose >= 0 &&
+    (OPENS_PASSAGE.test(restOf(before)) || countNamedIn(before.text, first)) &&
+    length > SHORTEST_PASSAGE
+  )
+    return { from: offset, count: countNamedIn(before.text, first) ?? 0 };
+  // A number of another kind, with a case that the questions below it share.
+  const outer = above.findIndex(
+    (line) =>
+      numberOf(line)?.doubtful === false && !line.list && numberOf(line)?.family !== numberOf(start)?.family,
+  );
+  if (
+    first === 1 &&
+    outer >= 0 &&
+    numberOf(start)?.family.includes('(') &&
+    endsSentence(above.at(-1)?.text ?? '')
+  )
+    return { from: offset + outer, count: 0 };
+  return prose >= 0 && length > SHORTEST_PASSAGE / 2 && CITES_PASSAGE.test(paragraphAt(lines, at))
+    ? { from: offset + prose, count: 0 }
+    : undefined;
+}
+
+/** A numbered case with no options or answer, whose parts are the questions. */
+function headsParts(lines: readonly Line[], at: number, start: Line): number {
+  const next = nearest(lines, at, 1, (line) => !isLoose(line));
+  const [number, part] = [numberOf(start), numberOf(lines[next])];
+  const isOuter =
+    number && part?.value === 1 && lines[next]?.role === 'question' && part.family !== number.family;
+  return isOuter && !start.said && (next > at + 1 || endsSentence(start.text)) ? next : -1;
+}
+
+export async function findPassages(lines: readonly Line[], each: Each): Promise<void> {
+  function mark(from: number, to: number, count: number): void {
+    for (const line of lines.slice(from, to)) if (!line.said && line.form !== 'rule') line.role = 'passage';
+    const first = lines[from];
+    if (first) first.sharedBy = count;
+  }
+  await each(lines, (line, at) => {
+    if (line.said === 'passage' && lines[at - 1]?.role !== 'passage') {
+      const end = nearest(lines, at, 1, (other) => other.role !== 'text' && other.role !== 'passage');
+      mark(at, Math.max(at, end), countNamedIn(line.text, numberOf(lines[end])?.value) ?? 0);
+    }
+    if (line.role !== 'question') return;
+    const parts = headsParts(lines, at, line);
+    const passage = parts < 0 ? passageAbove(lines, at, line) : undefined;
+    if (parts >= 0) mark(at, parts, 0);
+    else if (passage) mark(passage.from, at, passage.count);
+  });
+}

@@ -1,0 +1,141 @@
+// Words in several languages. They break ties, and carry a file that is too short to repeat itself.
+import type { Field } from './layout';
+
+const whole = (...parts: string[]) => new RegExp(`^(?:${parts.join('|')})$`, 'i');
+const within = (...parts: string[]) => new RegExp(parts.join('|'), 'i');
+
+const ANSWER_NOUN = [
+  'answers?(?:\\(s\\))?|antwort(?:en)?|r[ée]ponses?|respuestas?|respostas?|rispost[ae]|ответы?|відповід[ьі]|đáp án|',
+  'jawaban|cevap|cevab[ıi]|yanıt|odpowiedź|odpově[ďd]|răspuns|antwoord|válasz|javob|απάντηση|gabarito|',
+  '答案|正解|正答|解答|答え|정답|คำตอบ|เฉลย|उत्तर|উত্তর|(?:ال)?[إا]جابة|(?:ال)?جواب|پاسخ|תשובה',
+].join('');
+const RIGHT = [
+  'correct|right|model|reference|sample|suggested|accepted|best|richtige|korrekte|bonnes?|правильны[йе]|верны[йе]|',
+  "правильна|doğru|kunci|poprawna|prawidłowa|správná|juiste?|helyes|to'g'ri|σωστή|正确|正確|参考|參考|标准|標準|试题|सही",
+].join('');
+const RIGHT_AFTER = 'corr?ec?t[ae]?s?|corretta|esatta|certa|đúng|benar|الصحيحة|صحیح|נכונה';
+
+export const ANSWER_LABEL = whole(
+  `(?:(?:the|la|die|a) )?(?:(?:${RIGHT}) ?)?(?:${ANSWER_NOUN})(?: (?:${RIGHT_AFTER}))?(?: ?(?:is|are|es|est|ist|é|là|是|为|為|は))?`,
+  `(?:the )?(?:${RIGHT}) (?:options?|choices?)(?: is| are)?|(?:alternativa|opción|opção) (?:${RIGHT_AFTER})`,
+  'ans|answer key|resp|答|답|正确选项|参考要点|答案要点|blanks|back',
+);
+/** These name the answer only where what follows names an option. */
+export const MAYBE_ANSWER_LABEL = whole('correct|key|right|richtig|correct[ao]|corret[ao]|kunci|chọn|đa|r');
+
+const EXPLANATION_LABEL = whole(
+  '(?:(?:overall|detailed|answer) )?(?:explanations?(?:/reference)?|rationales?|justification)|reason(?:ing)?|feedback|why',
+  'erklärung|erläuterung|begründung|explication|explicación|explicação|justificación|justificativa|comentários?',
+  'spiegazione|пояснение|объяснение|обоснование|пояснення|giải thích|pembahasan|penjelasan|açıklama|wyjaśnienie',
+  '(?:答案|试题|试卷|题目|参考)?(?:解析|详解|解释|分析)|詳解|解説|해설|풀이|الشرح',
+);
+const SOLUTION_LABEL = whole(
+  'solutions?|soln?|working|lösung|solución|solução|soluzione|corrigé|решение|lời giải|hướng dẫn giải|çözüm|解',
+);
+const FIELD_NAMES: [Field, RegExp][] = [
+  ['answer', ANSWER_LABEL],
+  ['explanation', EXPLANATION_LABEL],
+  ['solution', SOLUTION_LABEL],
+  [
+    'response',
+    whole('(?:your|my|selected|given) answers?|you answered|(?:我|你|您|学生|考生)的?答案|ваш ответ'),
+  ],
+  [
+    'options',
+    whole('options|choices|answer choices|opciones|alternativas|варианты(?: ответ(?:а|ов))?|选项|選択肢'),
+  ],
+  ['tags', whole('tags?|标签|知识点')],
+  ['folder', whole('folder|category|topic|文件夹|章节')],
+  ['type', whole('(?:question )?type|题型')],
+  [
+    'note',
+    whole(
+      'difficulty|diff?|level|points?|pts|marks?|score|ref(?:erences?)?|source|section|难度|难易程?度|分值|分数|得分',
+    ),
+  ],
+];
+
+export const QUESTION_WORD = whole(
+  '(?:new )?(?:question|problem|exercise|item)(?: (?:no|number|id))?|qn?|que|ques|q no|front|frage|aufgabe|pregunta',
+  'pergunta|quest[ãa]o|domanda|quesito|вопрос|задание|питання|завдання|câu(?: hỏi)?|soru|soal|pytanie|zadanie',
+  'otázka|vraag|kérdés|savol|ερώτηση|第|问题?|問題?|题目?|题干|试题|문제?|ข้อ|प्रश्न|(?:ال)?سؤال|س|שאלה',
+);
+
+export function fieldNamed(name: string): Field | undefined {
+  return (
+    FIELD_NAMES.find(([, words]) => words.test(name))?.[0] ??
+    (QUESTION_WORD.test(name) ? 'question' : undefined)
+  );
+}
+
+export const OPTION_WORD = /^(?:option|choice|opción|opção|вариант|选项) ?/i;
+
+export const CHAPTER_WORD = whole(
+  'chapter|part|section|unit|module|lesson|lecture|week|topic|domain|subelement|test|quiz|exam|kapitel|teil|abschnitt',
+  'chapitre|partie|cap[ií]tulo|parte|tema|unidad|unidade|bloque|módulo|capitolo|глава|раздел|часть|тема|розділ',
+  'вариант|варіант|chương|phần|bài|bölüm|ünite|bab|rozdział|项目|模块|单元|专题',
+);
+/** `第三章` and the like, where the word follows its number. */
+export const CHAPTER_AFTER_NUMBER =
+  /^(?:第 ?[\d一二三四五六七八九十]{1,4} ?(?:部分|单元|[章节節卷篇讲课編编])|제 ?\d+ ?(?:과목|장)|[绪导]论$)/;
+
+/** Somewhere in the heading of a key. */
+export const KEY_WORD = within(
+  `(?:^|[^a-z])(?:${ANSWER_NOUN}|keys?|solutions|lösungen|soluciones|solucionario|soluzioni|corrigé|odpowiedzi)(?![a-z])`,
+  'ключи?(?![а-я])|anahtar|klucz',
+);
+/** What is written in a key for a question that was withdrawn. */
+export const WITHDRAWN = 'anulad[ao]|nula|void|deleted|\\*';
+
+export const POINTS =
+  /[([（]\s*\d+(?:[.,]\d+)?\s*(?:marks?|points?|pts?|分|点|점|punt[oi]s?|pontos?|punkte?|балл\S*|điểm)\s*[)\]）]/i;
+
+/** How a question begins that has no question mark. */
+export const ASKING_WORD = within(
+  '^(?:what|which|why|how|when|where|who|name|list|define|explain|describe|discuss|compare|give|state|write|find|show|prove|calculate|determine|identify|justify|choose|select)\\b',
+  '^请?(?:简述|试述|论述|简要|简答|说明|解释|列举|比较|什么|为什么|如何|何谓|怎样|求|计算|证明)',
+);
+
+/** A word for questions, beside the numbers of those that share something. */
+export const QUESTIONS_WORD = within(
+  'questions?|items|q\\.? ?\\d|fragen|aufgaben|preguntas|questões|itens|domande|вопрос|задани|câu|sorular|soal|nomor|[题題問]',
+);
+/** `Use this case for the next two questions`. The first group is how many. */
+export const NEXT_FEW =
+  /\b(?:next|following) (two|three|four|five|six|seven|eight|nine|ten|\d{1,2}) (?:questions|items)\b/i;
+export const SMALL_NUMBERS = 'zero one two three four five six seven eight nine ten'.split(' ');
+
+export const OPENS_PASSAGE = within(
+  '^(?:read|study|use|consider) (?:the|this)\\b.{0,40}\\b(?:passage|text|case|scenario|extract|information|questions)',
+  '^(?:passage|case(?: study)?|scenario|texto?|caso(?: clínico| práctico)?|supuesto)(?: ?(?:\\d+|[ivx]+))?(?:[:.]|$)',
+  '^(?:leia|lea) (?:o|el) |^đọc (?:đoạn|văn bản)|^прочитайте текст|^bacalah|^다음 글을 읽고',
+  '^[(（【[]?(?:案例|材料|病例|背景资料)[\\d一二三四五六七八九十]{0,2}(?:[)）】\\]:：]|$)|^阅读(?:下|以下|材料|短文)|共用(?:题干|备选答案|选项)',
+);
+/** In a stem that cannot be answered without some text that stands apart from it. */
+export const CITES_PASSAGE = within(
+  '\\b(?:according to|in|of|from|on) the (?:above )?(?:passage|extract|excerpt)\\b|\\bthe (?:passage|case|scenario|text) above\\b',
+  '\\bthe above (?:passage|case|scenario)\\b|^(?:in |for )?this (?:patient|case)\\b|\\bin paragraph \\d',
+  '(?:según el|de acordo com o|segundo o) texto\\b|根据(?:上述|以上)(?:材料|资料|案例)|上述(?:材料|案例)|^该(?:患者|病人|患儿)|윗글',
+);
+
+/** Its group is the figure's own number. */
+export const FIGURE_NAME =
+  /(?:\b(?:fig(?:ures?|ura|\.)?|abb(?:ildung|\.)|diagram|hình|şekil|gambar)|рис(?:ун(?:ок|ке)|\.)|[图圖図]|그림) ?([A-Z]{0,2}\d{0,2}[-‑–]?\d{1,3}(?:[-.]\d{1,3})?)(?![\d])/gi;
+/** In a stem that cannot be answered without a figure. */
+export const CITES_FIGURE = within(
+  '\\b(?:figure|diagram|picture|image|graph|exhibit|photograph) (?:below|above|shown|shows)\\b',
+  '\\b(?:in|to|see) the (?:following |given |above )?(?:figure|exhibit)\\b(?! of)|\\bfollowing (?:figure|diagram|picture)\\b',
+  '\\bfigura (?:abaixo|acima|a seguir|siguiente|adjunta)|на рисунке|hình (?:vẽ|bên|dưới)|如[下右左上]?[图圖]|[下右左][图圖](?![书書])|그림과 같',
+);
+
+/** The end of an explanation that gives the key. Its group is the letters. */
+export const CONCLUSION =
+  /(?:(?:故|因此|所以|综上)[,，]?(?:本题)?(?:应该?)?(?:正确)?(?:答案|选项)?[应]?(?:选择?|[为是])|本题(?:正确)?(?:答案|选项)?应?(?:选择?|[为是])|(?:正确)?答案(?:应该?)?[为是选]|\b[Tt]he (?:correct |right |best )?(?:answer|option|choice) is(?: option)?|Chọn(?: đáp án)?)\s*[:：]?\s*\(?([A-H](?:[、,]? ?[A-H]){0,7})(?![A-Za-z]| [a-z])/g;
+
+export const PAGE_NUMBER =
+  /^(?:(?:page|seite|página|pagina|trang|стр\.?|страница) ?\d+(?: ?(?:of|von|de|di|из|\/) ?\d+)?|[-–—] ?\d+ ?[-–—]|第 ?\d+ ?[页頁].{0,12})$/i;
+
+export const NEVER_ANSWER_LABEL = whole(
+  'hints?|notes?|n b|tips?|examples?|e g|input|output|given|required|task|instructions?|directions|author|date|name',
+  'hinweis|nota|pista|dica|примечание|подсказка|提示|要求|注意?|说明|例如?|示例|已知|输入|输出',
+);

@@ -1,0 +1,100 @@
+// Signs in one question, taken by itself, that it was cut out of its file wrongly.
+import { type ImportProblem, type LooseQuestion, optionLetter } from '@aqb/domain';
+
+import { CITES_FIGURE, CITES_PASSAGE, FIGURE_NAME, fieldNamed } from '../layout/words';
+
+const CODE = /```[^]*?(?:```|$)|`[^`\n]*`/g;
+const BARE_LABELS = /^\(?(?:[A-H](?:[,、 ]{0,2}[A-H]){0,7}|[a-hа-е])[.)]?$/;
+const FIRST_NUMBER = /^(?:[(（]1[)）]|①|1[)）、]|1\. |第[一1]空)\s*\S/;
+const LABELLED_KEY =
+  /(?:^|[\n(（【[]|[\s。？?]\s*)(\p{L}[\p{L} ]{0,20}?)\s?[:：】\]]\s*[(（]?(?:[A-H]{1,8}|[a-h]|true|false|正确|错误|[对错√×])(?=[)）.。]?[ \t]*(?:\n|$))/giu;
+const NUMBERED_LINE = /\n\s*(?:\p{L}{1,10} ?)?(\d{1,4})\\?\s?[.．、:)]\s*\D/gu;
+/** A stem that is longer may well hold its passage. */
+const LONGEST_WITHOUT_PASSAGE = 220;
+
+const prose = (markdown: string) => (markdown.includes('`') ? markdown.replace(CODE, ' ') : markdown);
+
+function hasLetter(text: string, position: number): boolean {
+  const letter = optionLetter(position);
+  const pattern = `(?:^|\\n)\\s*\\(?[${letter}${letter.toLowerCase()}]\\\\?[.．、)）:]|[\\s\\u3400-\\u9fff；。][(（]?${letter}(?:[．、)）]|\\.(?![A-Za-z]\\.))`;
+  return new RegExp(pattern).test(text);
+}
+
+const listsOptions = (text: string, count: number) =>
+  /[Bb]\\?[.．、)）:]/.test(text) &&
+  Array.from({ length: count }).every((_, position) => hasLetter(text, position));
+
+function statesKey(text: string): boolean {
+  if (!/[:：】\]]/.test(text)) return false;
+  return [...text.slice(-2_000).matchAll(LABELLED_KEY)].some(([, words = '']) => {
+    const name = words.toLowerCase().trim();
+    return [name, name.split(' ').at(-1) ?? '', name.slice(-2)].some(
+      (each) => each.length > 1 && fieldNamed(each) === 'answer',
+    );
+  });
+}
+
+/** The answer of a question that has no options, if it is only an option's label. */
+export function bareLabelOf({ type, referenceAnswer, blanks }: LooseQuestion): string | undefined {
+  const answer = type === 'open' ? referenceAnswer : blanks.length === 1 ? blanks[0]?.accepted[0] : undefined;
+  const letters =
+    answer && answer.length < 20 && BARE_LABELS.test(answer) ? answer.replace(/\P{L}/gu, '') : '';
+  // `DNA` and `CEO` are words. The letters of a key come in order.
+  return letters && [...letters].every((letter, at) => at === 0 || letter > letters.charAt(at - 1))
+    ? answer
+    : undefined;
+}
+
+function holdsNextQuestion(text: string, reference: string | undefined): boolean {
+  if (!text.includes('\n') || !reference) return false;
+  const numbers = [...text.matchAll(NUMBERED_LINE)].map(([, number]) => Number(number));
+  return numbers.includes(Number(reference) + 1) && !numbers.includes(1) && !/^1\\?[.)]/.test(text);
+}
+
+export function misreadingIn(
+  question: LooseQuestion,
+  reference: string | undefined,
+): ImportProblem | undefined {
+  const stem = prose(question.stem);
+  const options = question.options.map(({ text }) => prose(text));
+  const label = bareLabelOf(question);
+  if (question.type !== 'choice') {
+    const answer = prose(question.referenceAnswer);
+    if (label && (listsOptions(stem, 2) || stem.split('\n').length > 2))
+      return { code: 'bareLabel', answer: label };
+    if (/^[(（]?[A-H][.．、)）]\s*\S/.test(answer) && listsOptions(stem, 3))
+      return { code: 'bareLabel', answer };
+    if (/^\(?[Aa]\\?[.．、)）]/.test(answer) && listsOptions(answer, 4) && answer.length < 200)
+      return { code: 'noOptions' };
+  }
+  if (question.blanks.some(({ accepted }) => FIRST_NUMBER.test(accepted[0] ?? '')))
+    return { code: 'numberedBlanks' };
+  if (statesKey(stem) || options.some(statesKey)) return { code: 'answerInQuestion' };
+  const texts = question.options.map(({ text }) => text);
+  const isKeyDoubled = question.options.some(
+    ({ key, text }) => question.correctKeys.includes(key) && texts.indexOf(text) !== texts.lastIndexOf(text),
+  );
+  if (isKeyDoubled) return { code: 'sameOptions' };
+  const last = options.length - 1;
+  const swallowed = (text: string, at: number) =>
+    at === last && /\s\s|\t|\n|[\u3400-\u9fff]/.test(text) && hasLetter(text, at + 1) && !hasLetter(text, at);
+  if (options.some(swallowed)) return { code: 'brokenOptions' };
+  if (options.some((text) => listsOptions(text, 3) || holdsNextQuestion(text, reference)))
+    return { code: 'secondQuestion' };
+  if (options.length > 0 && /[?？]/.test(stem) && listsOptions(stem, 3) && holdsNextQuestion(stem, reference))
+    return { code: 'secondQuestion' };
+  return undefined;
+}
+
+export function missingPartOf(
+  { stem, options }: LooseQuestion,
+  fileHasFigures: boolean,
+): ImportProblem | undefined {
+  const showsSomething = [stem, ...options.map(({ text }) => text)].some((text) => /!\[|```|\n\|/.test(text));
+  if (showsSomething) return undefined;
+  if (fileHasFigures && (CITES_FIGURE.test(stem) || stem.search(FIGURE_NAME) >= 0))
+    return { code: 'missingFigure' };
+  const isShort =
+    stem.length * (/[\u3400-\u9fff]/.test(stem) ? 3 : 1) < LONGEST_WITHOUT_PASSAGE && !stem.includes('\n');
+  return isShort && CITES_PASSAGE.test(stem) ? { code: 'missingPassage' } : undefined;
+}
