@@ -1,7 +1,7 @@
 // Kills a real process at random moments, and compares what it leaves with a run that was never interrupted.
 import { spawn } from 'node:child_process';
 import { once } from 'node:events';
-import { rmSync } from 'node:fs';
+import { cpSync, rmSync } from 'node:fs';
 import { createInterface } from 'node:readline';
 import { fileURLToPath } from 'node:url';
 
@@ -13,9 +13,16 @@ import { ACTIVITIES, type Activity, live, STEPS } from './script';
 
 const VICTIM = fileURLToPath(new URL('victim.ts', import.meta.url));
 
+/** The app's folder as the first release left it, so that the first step is the real migration. */
+function releasedFolder(): string {
+  const folder = scratchFolder();
+  cpSync(new URL('../fixtures/format-1', import.meta.url), folder, { recursive: true });
+  return folder;
+}
+
 /** `digests[n]` is the one right state before step n. */
 async function rehearse() {
-  const folder = scratchFolder();
+  const folder = releasedFolder();
   const digests = [(await inspect(nodeHost(folder))).digest];
   const durations: number[] = [];
   let began = 0;
@@ -51,7 +58,7 @@ export async function runCrashRounds(kills: number, seed: number): Promise<Recor
   const dice = fc.sample(fc.noBias(fc.nat(999)), { seed, numRuns: 20 * kills + 100 });
   const roll = () => (dice.pop() ?? 0) / 1000;
 
-  let folder = scratchFolder();
+  let folder = releasedFolder();
   let next = 0;
   for (let done = 0; done < kills;) {
     // Aim at a coming step of the activity that has been hit least.
@@ -82,7 +89,7 @@ export async function runCrashRounds(kills: number, seed: number): Promise<Recor
     const leastHit = Math.min(...Object.values(tally));
     if (!STEPS.slice(next).some(({ activity }) => tally[activity] <= leastHit)) {
       rmSync(folder, { recursive: true });
-      [folder, next] = [scratchFolder(), 0];
+      [folder, next] = [releasedFolder(), 0];
     }
   }
   return tally;

@@ -149,9 +149,8 @@ const restoreLastBackup: Step = {
 };
 
 export const STEPS: Step[] = [
-  // Opening the database, which comes before every step, is what creates the tables.
-  { activity: 'migration', run: async () => undefined },
-  change('edit', storage.ensureWorkspace),
+  // Opening the database, which comes before every step, is what migrates it.
+  { activity: 'migration', leavesBackup: 'migration', run: async () => undefined },
   ...[...importSteps(0), ...editSteps(0), ...bulkSteps(0), keepExport],
   ...[...importSteps(1), ...editSteps(1), backUp, ...bulkSteps(1)],
   { activity: 'backup', run: storage.reclaimSpace },

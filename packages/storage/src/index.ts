@@ -1,4 +1,5 @@
 // Everything on the device. Queries take a Reader and commands a Transaction; a Database hands out both.
+export * from './ai';
 export { exportArchive, type Exported, writeExportFile } from './archive/export';
 export { type Archive, openArchive } from './archive/open';
 export * from './archive/reminder';

@@ -1,7 +1,14 @@
 // A small library with every kind of record and media in it, for tests and for the format fixtures.
 import { deflateSync } from 'node:zlib';
 
-import { contentOf, type PaperElement, RECORD_KINDS, type Stroke } from '@aqb/domain';
+import {
+  contentOf,
+  type ExamPreset,
+  type PaperElement,
+  RECORD_KINDS,
+  stampsOf,
+  type Stroke,
+} from '@aqb/domain';
 import CRC32 from 'crc-32';
 
 import * as storage from '../src';
@@ -27,6 +34,13 @@ export function pngOf(shade: number, side = 48): Uint8Array {
 
 const STROKE: Stroke = { tool: 'pen', color: 'blue', width: 3, points: [10, 10, 40, 32.5, 90, 12] };
 const FRAME = { order: 1, x: 40, y: 80, width: 300, height: 120 };
+
+export const examPreset = (source: ExamPreset['source']): ExamPreset => ({
+  name: 'Final',
+  source,
+  draw: { by: 'total', count: 1 },
+  rules: { points: { choice: 1.5, blank: 1, open: 1 }, minutes: 60, passMark: 60, shuffleOptions: true },
+});
 
 export async function fillWithSample(database: storage.Database, workspaceId: number) {
   const diagram = await storage.storeMedia(database, pngOf(90), 'png');
@@ -103,6 +117,9 @@ export async function fillWithSample(database: storage.Database, workspaceId: nu
     const edits = elements.map((after) => ({ uuid: tx.host.newUuid(), before: null, after }));
     await storage.editPaper(tx, await storage.createNote(tx, workspaceId, 'paper'), edits);
 
+    await storage.savePlan(tx, workspaceId, { bankIds: [bankId], examDay: null, dailyAmount: 20 });
+    await storage.saveExamPreset(tx, examPreset({ workspaceId, bankId }));
+
     await storage.deleteQuestions(tx, { ids: [trashed] });
     await storage.deleteQuestions(tx, { ids: [purged] });
     await storage.purgeRecords(tx, 'questions', [purged]);
@@ -122,10 +139,8 @@ export const allRecords = (database: storage.Database) =>
     return Object.fromEntries(kinds);
   });
 
+const STAMPS = new Set(RECORD_KINDS.flatMap(stampsOf));
+
 /** A restore is a new change, so it raises stamps. Everything else must be equal. */
 export const withoutStamps = (records: unknown): unknown =>
-  JSON.parse(
-    JSON.stringify(records, (key, value: unknown) =>
-      ['updatedAt', 'deletionAt', 'placedAt', 'favoriteAt'].includes(key) ? undefined : value,
-    ),
-  );
+  JSON.parse(JSON.stringify(records, (key, value: unknown) => (STAMPS.has(key) ? undefined : value)));

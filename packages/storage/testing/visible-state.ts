@@ -1,6 +1,12 @@
 // What a learner can see on a device, without local ids, so that two devices can be compared.
+import { declarationOf, ownerOf, RECORD_KINDS, type RecordKind } from '@aqb/domain';
+
 import type { Database } from '../src';
-import { raw } from '../src/core/sql';
+import { idsWhere } from '../src/core/ids';
+import { ownedBy } from '../src/core/scope';
+import { raw, type Sql, sql } from '../src/core/sql';
+import { readRecords } from '../src/records/read';
+import { withoutStamps } from './sample';
 
 const LIVE_BANKS = `(SELECT banks.id FROM banks JOIN workspaces ON workspaces.id = workspaceId WHERE NOT banks.deleted AND NOT workspaces.deleted)`;
 const IN_LIVE_WORKSPACE = `workspaceId IN (SELECT id FROM workspaces WHERE NOT deleted)`;
@@ -28,10 +34,27 @@ const QUERIES = {
     FROM notes AS it WHERE NOT deleted AND ${IN_LIVE_WORKSPACE}`,
 };
 
+/** Neither deleted, nor inside something that is and that takes it along. */
+function isVisible(kind: RecordKind): Sql {
+  const owner = ownerOf(kind);
+  if (!owner) return sql`NOT deleted`;
+  return declarationOf(kind).outlivesOwner
+    ? sql`NOT deleted AND ${ownedBy(kind, 'workspaces', sql`NOT deleted`) ?? true}`
+    : sql`NOT deleted AND ${raw(owner.field)} IN (SELECT id FROM ${raw(owner.target)} WHERE ${isVisible(owner.target)})`;
+}
+
+/** Summaries that a test can read, with derived values, and under `records` every declared field of every kind. */
 export const visibleState = (database: Database) =>
   database.read(async (db) => {
     const state: Record<string, unknown[]> = {};
     for (const [name, query] of Object.entries(QUERIES))
       state[name] = await db.all(raw(`${query} ORDER BY uuid`));
-    return state;
+    const records: Record<string, unknown> = {};
+    for (const kind of RECORD_KINDS) {
+      const visible = await readRecords(db, kind, await idsWhere(db, kind, isVisible(kind)));
+      // Two devices may make the same link, each at its own time.
+      const undated = [...visible.values()].map(({ createdAt, ...record }) => record);
+      records[kind] = withoutStamps(undated.sort((a, b) => a.id.localeCompare(b.id)));
+    }
+    return { ...state, records };
   });

@@ -5,7 +5,7 @@ import { useEffect, type ReactNode } from 'react';
 import { Button, Empty, Failed, Loading, ProgressBar } from '../components/kit';
 import { useUpkeep } from '../hooks/use-upkeep';
 import { resumeAccount } from '../workflows/account';
-import { followAiImports } from '../workflows/ai-imports';
+import { followPaidRequests } from '../workflows/ai';
 import { useDatabase } from '../stores/database';
 import { openDatabaseAgain, recoverDatabase, startWithEmptyDatabase } from '../workflows/open-database';
 import { askToConfirm } from '../stores/dialogs';
@@ -17,7 +17,7 @@ export function StartUp({ children }: { children: ReactNode }) {
   const { database, obstacle } = useDatabase();
   useEffect(() => void resumeAccount(), []);
   useEffect(() => database && keepInSync(database), [database]);
-  useEffect(() => database && followAiImports(database), [database]);
+  useEffect(() => database && followPaidRequests(database), [database]);
   useEffect(() => void (database && recoverRecordings(database)), [database]);
   useUpkeep(database);
 

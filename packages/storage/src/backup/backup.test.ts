@@ -72,6 +72,47 @@ describe('making backups', () => {
     expect(readdirSync(join(folder, 'backups'))).toHaveLength(18);
   });
 
+  it('never drops one that the learner made', async () => {
+    for (let count = 0; count < 4; count++) await storage.backUpNow(database);
+    expect(await backups()).toHaveLength(4);
+  });
+
+  it('keeps the last one that holds an erased clip, even through a jump of the clock', async () => {
+    const noteId = await write(storage.createNote, workspaceId, 'paper');
+    const clip = {
+      type: 'voice',
+      order: 1,
+      x: 0,
+      y: 0,
+      width: 9,
+      height: 9,
+      mediaId: sample.media.voice,
+      durationSec: 5,
+    };
+    const uuid = host.newUuid();
+    const useAfter = async (days) => {
+      clock.offset += days * DAY;
+      await addQuestion('Another');
+      await storage.runUpkeep(database);
+    };
+    await useAfter(0);
+    await write(storage.editPaper, noteId, [{ uuid, before: null, after: clip }]);
+    await useAfter(1);
+    const [{ number }] = await backups();
+    await write(storage.editPaper, noteId, [{ uuid, before: clip, after: null }]);
+    const isKept = async () => (await backups()).some((backup) => backup.number === number);
+    for (const days of [1, 1, 1, 1, 1, 365, 7, 7]) await useAfter(days);
+    expect(await isKept()).toBe(true);
+    for (const days of [7, 7]) await useAfter(days);
+    expect(await isKept()).toBe(false);
+  });
+
+  it('lists one that release 1.1 made', async () => {
+    const { totals, ...label } = await storage.backUpNow(database);
+    writeFileSync(join(folder, 'backups/1.json'), JSON.stringify({ ...label, holdings: totals }));
+    expect(await backups()).toMatchObject([{ totals }]);
+  });
+
   it('lists none that was interrupted or came out wrong', async () => {
     const { copyMain } = host.databases;
     vi.spyOn(host.databases, 'copyMain').mockImplementationOnce(async (inTurn, path) => {

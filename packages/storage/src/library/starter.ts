@@ -17,7 +17,7 @@ const IS_EMPTY = joinSql(
 );
 
 export const UNTOUCHED_STARTERS = sql`(
-  SELECT id FROM workspaces AS it WHERE starter AND NOT deleted AND ${IS_EMPTY}
+  SELECT id FROM workspaces AS it WHERE starter AND NOT deleted AND updatedAt = createdAt AND ${IS_EMPTY}
     AND NOT EXISTS (SELECT 1 FROM workspaces WHERE mergedIntoId = it.id))`;
 
 const ANOTHER_IS_IN_USE = sql`EXISTS (SELECT 1 FROM workspaces WHERE NOT deleted AND id NOT IN ${UNTOUCHED_STARTERS})`;
@@ -38,8 +38,11 @@ export async function mergeStarters(tx: Transaction): Promise<void> {
   const [keptId, ...otherIds] = await tx.column<number>(sql`
     SELECT id FROM workspaces WHERE starter AND NOT deleted
     ORDER BY id IN (SELECT id FROM unsynced WHERE kind = 'workspaces'), createdAt, uuid`);
-  if (keptId !== undefined && otherIds.length > 0)
-    await tx.update('workspaces', sql`id IN ${listOf(otherIds)}`, { deleted: true, mergedIntoId: keptId });
+  if (keptId === undefined || otherIds.length === 0) return;
+  const others = sql`id IN ${listOf(otherIds)}`;
+  const unheardOf = await idsWhere(tx, 'workspaces', sql`${others} AND id IN ${UNTOUCHED_STARTERS}`);
+  await tx.update('workspaces', others, { deleted: true, mergedIntoId: keptId });
+  await tx.run(sql`DELETE FROM unsynced WHERE kind = 'workspaces' AND id IN ${listOf(unheardOf)}`);
 }
 
 export const followingMerges =

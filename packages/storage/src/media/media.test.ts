@@ -4,7 +4,7 @@ import { join } from 'node:path';
 import { mediaHash, mediaIdOf } from '@aqb/domain';
 import { beforeEach, expect, it } from 'vitest';
 
-import { choiceQuestion, fillWithSample, openDevice, pngOf, scratchFolder } from '../../testing';
+import { choiceQuestion, fillWithSample, openDevice, pngOf, scratchFolder, sql } from '../../testing';
 import * as storage from '..';
 import { DAY } from '../core/time';
 import { referencedMedia } from './references';
@@ -102,4 +102,28 @@ it('finds its media and backups after the app’s folder has moved', async () =>
     leftOut: 0,
     totals: { questions: 3 },
   });
+});
+
+it('writes a new file again after a power cut, and keeps its copy only until the file is safe', async () => {
+  const { files } = database.host;
+  const copies = () => database.read((db) => db.count(sql`SELECT count(*) FROM mediaCopies`));
+  await storage.verifyNewMedia(database);
+  await files.write(storage.mediaPath(image), new Uint8Array(pngOf(1).length));
+  clock.offset += DAY;
+  await storage.verifyNewMedia(database);
+  expect(await files.read(storage.mediaPath(image))).toEqual(pngOf(1));
+  expect(await copies()).toBe(1);
+  clock.offset += DAY;
+  await storage.runUpkeep(database);
+  expect(await copies()).toBe(0);
+});
+
+it('spares a file that an open page can still undo back, through Check data', async () => {
+  const unpin = storage.pinMedia(database, new Set([image]));
+  clock.offset += DAY;
+  await storage.checkData(database);
+  expect(await isStored()).toBe(true);
+  unpin();
+  await storage.checkData(database);
+  expect(await isStored()).toBe(false);
 });

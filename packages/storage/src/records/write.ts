@@ -73,6 +73,24 @@ async function upsert(tx: Transaction, kind: RecordKind, rows: Fields[]): Promis
 const isChangedIn = (field: string, { local, merged }: Change) =>
   local ? !sameValue(local[field], merged[field]) : merged[field] !== null && merged[field] !== false;
 
+/** Those that were deleted or have come back are noted apart, as coming back makes a record push all that it holds. */
+async function noteChanges(tx: Transaction, kind: RecordKind, changes: Change[], fromServer: boolean) {
+  const hasFlipped = ({ local, merged }: Change) => local !== undefined && local.deleted !== merged.deleted;
+  for (const flipped of [false, true]) {
+    const group = changes.filter((change) => hasFlipped(change) === flipped);
+    if (group.length === 0) continue;
+    const fields = fieldsOf(kind)
+      .map(({ name }) => name)
+      .filter((name) => (name === 'deleted' ? flipped : group.some((change) => isChangedIn(name, change))));
+    await tx.noteChanged(
+      kind,
+      group.map(({ localId }) => localId),
+      fields,
+      { fromServer },
+    );
+  }
+}
+
 async function repairAround(tx: Transaction, written: IdsByKind): Promise<void> {
   const { workspaces, banks, folders, tags, questions, questionTags, noteTags } = written;
   if (workspaces ?? banks ?? folders ?? tags) await repairStructure(tx);
@@ -129,12 +147,8 @@ export class RecordWriter {
 
     if (rows.length > 0) {
       await upsert(tx, kind, rows);
-      const writtenIds = batch.changes.map(({ localId }) => localId);
-      const fields = fieldsOf(kind).flatMap(({ name }) =>
-        batch.changes.some((change) => isChangedIn(name, change)) ? name : [],
-      );
-      await tx.noteChanged(kind, writtenIds, fields, { fromServer: mode === 'sync' });
-      (this.written[kind] ??= []).push(...writtenIds);
+      await noteChanges(tx, kind, batch.changes, mode === 'sync');
+      (this.written[kind] ??= []).push(...batch.changes.map(({ localId }) => localId));
     }
     // The server may have fallen behind on a question or note by purging it, so its parts go back too.
     const mark = kind === 'questions' || kind === 'notes' ? markDirtyWithContents : markDirty;

@@ -71,6 +71,26 @@ describe('restoring', () => {
     expect(await read(storage.readQuestion, sample.lens)).toMatchObject({ deleted: false, folderId: null });
   });
 
+  it('refills a folder that was deleted without its contents, apart from what has moved since', async () => {
+    const [optics, lenses] = await read(storage.listFolders, sample.bankId);
+    const inOptics = { bankId: sample.bankId, folderId: optics.id };
+    const [stays, moves] = await write(storage.addQuestions, inOptics, [
+      choiceQuestion('Stays'),
+      choiceQuestion('Moves'),
+    ]);
+    await write(storage.deleteFolder, optics.id, 'moveUp');
+    await write(storage.moveQuestions, { ids: [moves] }, { ...inOptics, folderId: lenses.id });
+    await restoreLatest();
+    expect(await read(storage.readQuestions, [stays, moves])).toMatchObject([
+      { folderId: optics.id },
+      { folderId: lenses.id },
+    ]);
+    expect(await read(storage.listFolders, sample.bankId)).toMatchObject([
+      { parentId: null },
+      { parentId: optics.id },
+    ]);
+  });
+
   it('gives an undone addition its tags back', async () => {
     const { value: ids, changeId } = await database.change('Added', (tx) =>
       storage.addQuestions(tx, { bankId: sample.bankId, folderId: null }, [
@@ -118,6 +138,24 @@ describe('purging', () => {
     const left = Object.values(await allRecords(database)).flat();
     expect(left.filter(({ purged }) => !purged)).toMatchObject([{ name: 'My studies', deleted: false }]);
     expect(await read((db) => db.all(sql`PRAGMA foreign_key_check`))).toEqual([]);
+  });
+
+  it('takes the drafts of a question, and no others', async () => {
+    const keys = [
+      `question:${sample.lens}`,
+      `answer:${sample.lens}`,
+      `question:${sample.lens}0`,
+      `tutor:${sample.lens}`,
+    ];
+    for (const key of keys) await write(storage.saveDraft, key, 'Private');
+    await write(storage.deleteQuestions, { ids: [sample.lens] });
+    await purgeLatest();
+    expect(await Promise.all(keys.map((key) => read(storage.readDraft, key)))).toEqual([
+      null,
+      null,
+      'Private',
+      'Private',
+    ]);
   });
 
   it('never touches a record that is not deleted', async () => {

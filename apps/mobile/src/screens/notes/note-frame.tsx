@@ -10,6 +10,7 @@ import {
 import { useState, type ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 
+import { noteExportActions } from '../../components/export/note-actions';
 import { ActionMenu, Banner, Column, Screen } from '../../components/kit';
 import { NOTE_KINDS } from '../../components/notes/note-row';
 import { WorkspaceChoice } from '../../components/places/workspace-choice';
@@ -77,6 +78,7 @@ export function NoteFrame({ note, state, onClose, action, footer, stopRecording,
         },
         !!openOther &&
           !!stored?.conflicted && { label: 'Open the original', icon: 'note', onPress: openOther },
+        ...(address.kind === 'rich' ? noteExportActions(() => note.state.getState().text) : []),
         { label: 'Move to workspace', icon: 'workspace', disabled: !stored, onPress: () => setSheet('move') },
         {
           label: 'Delete note',

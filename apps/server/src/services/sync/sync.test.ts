@@ -1,11 +1,13 @@
 import { API_PATHS, mediaFileName } from '@aqb/domain';
 import * as storage from '@aqb/storage';
 import { choiceQuestion, raw, sql, visibleState } from '@aqb/storage/testing';
-import { afterAll, beforeAll, beforeEach, expect, it } from 'vitest';
+import { eq } from 'drizzle-orm';
+import { afterAll, beforeAll, beforeEach, describe, expect, it, onTestFinished, vi } from 'vitest';
 
 import { startTestServer } from '../../../testing';
 import { openSyncDevice } from '../../../testing/sync-device';
 import { syncPages, syncPushes, syncRecords } from '../../db/schema/sync';
+import { uploads } from '../../db/schema/uploads';
 import { runUpkeep } from '../background';
 
 const [HOUR, DAY] = [3_600_000, 86_400_000];
@@ -78,6 +80,28 @@ const storeImage = (device) =>
   storage.storeMedia(device.database, new TextEncoder().encode(user.email), 'png');
 const onServer = async () => JSON.stringify((await user.get(API_PATHS.syncPull)).body);
 const stemsOf = ({ questions }) => questions.map(({ stem }) => stem).sort();
+
+function limitStorageTo(megabytes) {
+  const { settings } = server.backend;
+  const limit = settings.STORAGE_LIMIT_MB;
+  settings.STORAGE_LIMIT_MB = megabytes;
+  onTestFinished(() => void (settings.STORAGE_LIMIT_MB = limit));
+}
+
+/** Copies the account's records on the server, and returns the function that puts the copy back. */
+async function copyServer() {
+  const { db } = server.backend;
+  const tables = [syncRecords, syncPushes];
+  const copies = await Promise.all(
+    tables.map((table) => db.select().from(table).where(eq(table.userId, user.userId))),
+  );
+  return async () => {
+    for (const [index, table] of tables.entries()) {
+      await db.delete(table).where(eq(table.userId, user.userId));
+      await db.insert(table).values(copies[index]);
+    }
+  };
+}
 
 /** Syncs the devices in turn, twice, and returns what all of them then show. */
 async function settle(...devices) {
@@ -375,17 +399,11 @@ it('reports a refused record and syncs the rest', async () => {
 });
 
 it('refuses a push past the storage limit until something is deleted', async () => {
-  const { settings } = server.backend;
-  const limit = settings.STORAGE_LIMIT_MB;
-  settings.STORAGE_LIMIT_MB = 1;
-  try {
-    const ids = await add(one, ...Array.from({ length: 12 }, (_, n) => `${n}`.padEnd(99_000, 'x')));
-    await expect(one.sync()).rejects.toThrow('has used its 1 MB');
-    await write(one, (tx) => storage.deleteQuestions(tx, { ids: ids.slice(1) }));
-    expect((await settle(one, two)).questions).toHaveLength(2);
-  } finally {
-    settings.STORAGE_LIMIT_MB = limit;
-  }
+  limitStorageTo(1);
+  const ids = await add(one, ...Array.from({ length: 12 }, (_, n) => `${n}`.padEnd(99_000, 'x')));
+  await expect(one.sync()).rejects.toThrow('has used its 1 MB');
+  await write(one, (tx) => storage.deleteQuestions(tx, { ids: ids.slice(1) }));
+  expect((await settle(one, two)).questions).toHaveLength(2);
 });
 
 it('skips no record when devices push and pull at the same time', async () => {
@@ -435,4 +453,161 @@ it('lets the learner work between the slices of a large pull, and finishes one t
   expect(await two.database.read((db) => db.all(raw('PRAGMA foreign_key_check')))).toEqual([]);
   await add(two, 'Meanwhile');
   expect((await settle(two, one)).questions).toHaveLength(1_101);
+});
+
+describe('a server that is put back to an earlier copy', () => {
+  it.each(['the first editor', 'the second'])(
+    'keeps both edits of a note when %s syncs first',
+    async (first) => {
+      const putBack = await copyServer();
+      await writeNote(one, 'from one');
+      await one.sync();
+      await putBack();
+      await writeNote(two, 'from two');
+      const { notes } = await settle(...(first === 'the second' ? [two, one] : [one, two]));
+      expect(notes.map(({ markdown, conflicted }) => [markdown, conflicted]).sort()).toEqual([
+        ['from one', 1],
+        ['from two', 0],
+      ]);
+    },
+  );
+
+  it('makes no copy of a note that only one device has changed', async () => {
+    const paperId = await write(one, (tx) => storage.createNote(tx, one.workspaceId, 'paper'));
+    const after = { type: 'tape', order: 1, x: 0, y: 0, width: 100, height: 100, color: 'orange' };
+    await one.sync();
+    const putBack = await copyServer();
+    await writeNote(one, 'from one');
+    await write(one, (tx) =>
+      storage.editPaper(tx, paperId, [{ uuid: tx.host.newUuid(), before: null, after }]),
+    );
+    await one.sync();
+    await putBack();
+    expect((await settle(one, two)).notes).toMatchObject([{ conflicted: 0 }, { conflicted: 0 }]);
+  });
+});
+
+describe('a clock that was a year fast', () => {
+  it.each([
+    ['while it was fast', true, false],
+    ['once it was put right, first', false, true],
+    ['once it was put right, last', false, false],
+  ])('loses to a later edit when it synced %s', async (_, syncsWhileFast, syncsFirst) => {
+    one.clock.offset = 365 * DAY;
+    await edit(one, 'Q older');
+    await edit(one, 'Q older still');
+    if (syncsWhileFast) await one.sync();
+    one.clock.offset = 0;
+    two.clock.offset = 60_000;
+    await edit(two, 'Q later');
+    expect(stemsOf(await settle(...(syncsFirst ? [one, two] : [two, one])))).toEqual(['Q later']);
+  });
+
+  it('still has its edits reach a device that made none, also after one from a slightly fast clock', async () => {
+    two.clock.offset = HOUR;
+    await writeNote(two, 'from two');
+    await settle(two, one);
+    one.clock.offset = 365 * DAY;
+    await writeNote(one, 'from one');
+    one.clock.offset = 0;
+    expect((await settle(one, two)).notes).toMatchObject([{ markdown: 'from one' }]);
+  });
+});
+
+describe('starter workspaces', () => {
+  let three;
+  const workspacesOf = ({ database }) => database.read(storage.listWorkspaces);
+  beforeEach(async () => {
+    three = await openSyncDevice(user);
+    await write(three, async (tx) => {
+      const bankId = await storage.createBank(tx, three.workspaceId, 'Maths');
+      await storage.addQuestions(tx, { bankId, folderId: null }, [
+        { ...choiceQuestion('Sum'), tags: ['hard'] },
+      ]);
+      await storage.startRun(tx, {
+        title: 'Maths',
+        source: { workspaceId: three.workspaceId },
+        order: 'sequential',
+        count: null,
+      });
+    });
+  });
+
+  it('become one, with their tags and runs, and with a rename that was made meanwhile', async () => {
+    const ids = [await q(one)];
+    await write(one, (tx) => storage.retagQuestions(tx, { ids }, { add: ['hard'] }));
+    await write(one, (tx) => storage.renameWorkspace(tx, one.workspaceId, 'Finals'));
+    const { tags, records } = await settle(three, one, two);
+    for (const device of [one, two, three])
+      expect(await workspacesOf(device)).toMatchObject([{ name: 'Finals', bankCount: 2 }]);
+    expect(tags).toHaveLength(1);
+    expect(records.practiceRuns).toMatchObject([{ sourceFilter: { workspaceId: records.workspaces[0].id } }]);
+    expect(await three.database.read(storage.listTrash)).toEqual([]);
+  });
+
+  it('stay apart once one has been renamed', async () => {
+    await write(three, (tx) => storage.renameWorkspace(tx, three.workspaceId, 'School'));
+    await settle(three, one);
+    expect(await workspacesOf(one)).toMatchObject([{ name: 'My studies' }, { name: 'School' }]);
+  });
+});
+
+it('skips a file that does not fit, and never sends one that was deleted for good', async () => {
+  limitStorageTo(1);
+  const addImage = async (bytes) => {
+    const id = await storage.storeMedia(one.database, new Uint8Array(bytes).fill(bytes % 251), 'png');
+    return { name: mediaFileName(id), ids: await add(one, `![](${id})`) };
+  };
+  const uploaded = async () =>
+    (await server.backend.db.select().from(uploads).where(eq(uploads.userId, user.userId)))
+      .map(({ id }) => id)
+      .sort();
+  const [deleted, waiting] = [await addImage(2_000_000), await addImage(2_000_001)];
+  await one.sync();
+  await write(one, (tx) => storage.deleteQuestions(tx, { ids: deleted.ids }));
+  await emptyTrash(one);
+  const small = await addImage(1_000);
+  await one.sync();
+  expect(await uploaded()).toEqual([small.name]);
+  expect(await one.database.read(storage.readSyncStatus)).toMatchObject({ filesLeft: 1 });
+
+  server.backend.settings.STORAGE_LIMIT_MB = 10;
+  await one.sync();
+  expect(await uploaded()).toEqual([small.name, waiting.name].sort());
+  expect(await one.database.read(storage.readSyncStatus)).toMatchObject({ filesLeft: 0 });
+});
+
+it('shows all of a push that the server had committed but not finished, and counts its attempts', async () => {
+  const ids = await add(one, 'R', 'S');
+  await write(one, async (tx) => {
+    const questions = await storage.readQuestions(tx, ids);
+    const attempts = Array.from({ length: 2_100 }, (_, n) => {
+      const { id: questionId, versionId, bankId } = questions[n % 2];
+      return {
+        questionId,
+        versionId,
+        bankId,
+        day: '2027-01-01',
+        durationSec: 1,
+        answer: '{}',
+        verdict: 'right',
+        score: 100,
+        gradedBy: 'local',
+      };
+    });
+    await tx.insert('attempts', attempts);
+  });
+  const { db } = server.backend;
+  const transaction = db.transaction.bind(db);
+  const dies = vi.spyOn(db, 'transaction').mockImplementation(async (...inputs) => {
+    if ((await db.$count(syncRecords, eq(syncRecords.userId, user.userId))) > 1_000)
+      throw new Error('Killed');
+    return transaction(...inputs);
+  });
+  await one.sync().catch(() => undefined);
+  dies.mockRestore();
+  await two.sync();
+  const { questions } = await visibleState(two.database);
+  expect(questions.map(({ rightCount }) => rightCount).sort()).toEqual([0, 1_050, 1_050]);
+  await settle(one, two);
 });

@@ -1,0 +1,25 @@
+import { fsyncSync, rmSync } from 'node:fs';
+
+import { expect, it, vi } from 'vitest';
+
+import { freshEnvironment } from '../../testing';
+import { databaseFolder } from './embedded';
+import { openFlushing } from './flushing';
+
+vi.mock('node:fs', async (original) => {
+  const fs = await original();
+  return { ...fs, fsyncSync: vi.fn(fs.fsyncSync) };
+});
+
+it.skipIf(process.env.TEST_DATABASE_URL)('flushes the embedded database on each commit', async () => {
+  const { DATA_DIR } = await freshEnvironment();
+  const database = await openFlushing(databaseFolder(DATA_DIR));
+  await database.exec('create table paid (credits int)');
+  for (const statement of ['insert into paid values (1200)', 'update paid set credits = 1195']) {
+    fsyncSync.mockClear();
+    await database.exec(statement);
+    expect(fsyncSync).toHaveBeenCalled();
+  }
+  await database.close();
+  rmSync(DATA_DIR, { recursive: true });
+});
