@@ -30,6 +30,13 @@ export async function openBank(page: Page, name: string) {
 export const questionRows = (page: Page, text?: string | RegExp) =>
   page.getByTestId('question-row').filter({ hasText: text, visible: true });
 
+/** From a list of questions, through the reader. */
+export async function editQuestion(page: Page, text: string) {
+  await questionRows(page, text).click();
+  await button(page, 'Edit question').click();
+  await expect(heading(page, 'Edit question')).toBeVisible();
+}
+
 /** The first option is the right one. */
 type TypedQuestion = { stem: string } & (
   { options: [string, string] } | { accepted: string } | { reference: string }

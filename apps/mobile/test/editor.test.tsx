@@ -24,6 +24,7 @@ async function openEditor() {
   );
   await press('button', /^Maths/);
   await press('button', /Is 7 prime/);
+  await press('button', 'Edit question');
   await screen.findByDisplayValue('Is 7 prime?');
 }
 

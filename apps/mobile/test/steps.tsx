@@ -20,7 +20,8 @@ export const type = async (label: string, text: string) =>
   fireEvent.changeText(await screen.findByLabelText(label), text);
 
 export async function startApp() {
-  render(<App />);
+  // A phone rejects text outside a Text, which a browser lets pass.
+  render(<App />, { unstable_validateStringsRenderedWithinText: true });
   await find('heading', 'Library');
 }
 

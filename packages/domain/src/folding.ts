@@ -1,5 +1,6 @@
 // Ways to compare text that people typed: strictly for answers, loosely for search.
-const PLAIN_ASCII = /^[\x20-\x7e]*$/;
+/** Most fields have none of this, and need only lower case. */
+const MORE_THAN_CASE = /[^ -~]|^ | (?![^ ])/;
 const WIDE_OR_HALF_WIDTH = /[\uff00-\uffef]+/g;
 /** What text copied from a PDF has for plain letters: `ﬁ`, `µ` and `⼈`. */
 const LOOK_ALIKES = /[\ufb00-\ufb06\u00b5\u2f00-\u2fd5]+/g;
@@ -34,7 +35,7 @@ export function foldAnswer(text: string): string {
  * their search text.
  */
 export function foldForSearch(text: string): string {
-  if (PLAIN_ASCII.test(text)) return squeeze(text.toLowerCase());
+  if (!MORE_THAN_CASE.test(text)) return text.toLowerCase();
   const plain = foldForm(text.normalize('NFKD'))
     .replace(ACCENTS, '')
     .replace(/[\u2010-\u2015\u2212]/g, '-')

@@ -15,6 +15,11 @@ const ORIGINS = {
   camera: { ask: Picker.requestCameraPermissionsAsync, open: Picker.launchCameraAsync },
 };
 
+export interface ImageFile {
+  uri: string;
+  mimeType?: string;
+}
+
 export interface ScaledImage {
   uri: string;
   extension: 'png' | 'jpg';
@@ -23,7 +28,7 @@ export interface ScaledImage {
 }
 
 /** Encoding it anew also applies its rotation and leaves out where it was taken. */
-async function scaleDown({ uri, mimeType = '' }: Picker.ImagePickerAsset): Promise<ScaledImage> {
+async function encode({ uri, mimeType = '' }: ImageFile): Promise<ScaledImage> {
   const context = ImageManipulator.manipulate(uri);
   const original = await context.renderAsync();
   const { width, height } = original;
@@ -38,12 +43,14 @@ async function scaleDown({ uri, mimeType = '' }: Picker.ImagePickerAsset): Promi
   return { ...saved, extension: drawn ? 'png' : 'jpg' };
 }
 
+export const scaleDown = (file: ImageFile): Promise<ScaledImage> =>
+  encode(file).catch(() => {
+    throw new Refusal('That picture could not be read. Try a JPEG or PNG file.');
+  });
+
 export async function pickImage(origin: ImageOrigin): Promise<ScaledImage | 'cancelled' | 'denied'> {
   const { ask, open } = ORIGINS[origin];
   if (!(await ask()).granted) return 'denied';
   const [asset] = (await open({ mediaTypes: ['images'] })).assets ?? [];
-  if (!asset) return 'cancelled';
-  return scaleDown(asset).catch(() => {
-    throw new Refusal('That picture could not be read. Try a JPEG or PNG file.');
-  });
+  return asset ? scaleDown(asset) : 'cancelled';
 }

@@ -1,6 +1,6 @@
 // Reads from the database, and reads again whenever a table that the query looked at changes.
 import type { Reader } from '@aqb/storage';
-import { useCallback, useEffect, useLayoutEffect, useRef, useState } from 'react';
+import { useCallback, useEffect, useLayoutEffect, useMemo, useRef, useState } from 'react';
 
 import { useDatabase } from '../stores/database';
 import { QueryWatcher, type Load } from './query-watcher';
@@ -86,15 +86,20 @@ export function usePagedQuery<Item>(query: PageQuery<Item>, inputs: readonly unk
     return { items, hasMore: items.length >= limit };
   }, inputs);
 
-  const loadNextPage = useCallback<Load<Pages<Item>>>(
-    async (db, loaded = { items: [], hasMore: true }) => {
-      if (!loaded.hasMore) return loaded;
-      const next = await latestQuery.current(db, { after: loaded.items.at(-1), limit: PAGE_SIZE });
-      return { items: [...loaded.items, ...next], hasMore: next.length >= PAGE_SIZE };
-    },
+  /** Loads a page more, or all the rows that it takes to be a page past the one at `index`. */
+  const loading = useCallback(
+    (index: number): Load<Pages<Item>> =>
+      async (db, loaded = { items: [], hasMore: true }) => {
+        const limit = PAGE_SIZE + (index && index - loaded.items.length);
+        if (!loaded.hasMore || limit < PAGE_SIZE) return loaded;
+        const next = await latestQuery.current(db, { after: loaded.items.at(-1), limit });
+        return { items: [...loaded.items, ...next], hasMore: next.length >= limit };
+      },
     [latestQuery],
   );
+  const loadNextPage = useMemo(() => loading(0), [loading]);
   const loadMore = useCallback(() => run(loadNextPage), [run, loadNextPage]);
+  const loadUpTo = (index: number) => run(loading(index));
 
-  return { ...state, items: data?.items, hasMore: data?.hasMore ?? false, loadMore };
+  return { ...state, items: data?.items, hasMore: data?.hasMore ?? false, loadMore, loadUpTo };
 }

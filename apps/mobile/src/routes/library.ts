@@ -5,7 +5,8 @@ import type { QuestionListing } from '@aqb/domain';
 export const ALL_BANKS = 0;
 
 export type LibraryTabs = {
-  Library: { bankId?: number } | undefined;
+  /** `readId` is the question of that bank that is open to read. */
+  Library: { bankId?: number; readId?: number } | undefined;
   /** `openId` is an attempt under History, and a question otherwise. */
   Review: { segment?: 'wrong' | 'favorites' | 'history'; openId?: number } | undefined;
 };

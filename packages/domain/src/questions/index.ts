@@ -1,4 +1,5 @@
 // What a question says, and the rules for writing and comparing questions.
+export * from './checking';
 export * from './content';
 export * from './diff';
 export * from './edit-draft';
@@ -6,6 +7,7 @@ export * from './editing';
 export * from './joining';
 export * from './regrading';
 export * from './validation';
+export * from './figures';
 export * from './filter';
 export * from './duplicates';
 export * from './excerpt';

@@ -11,7 +11,7 @@ import { trigramsOf } from './trigrams';
 const NEXT_FIELD = '\n';
 const END_OF_IDENTITY = '\t';
 
-const fold = (markdown: string) => markdown && foldForSearch(toPlainText(markdown));
+const fold = (markdown: string) => foldForSearch(toPlainText(markdown));
 
 /** Duplicates have this part of their search text in common, and their images: the stem and the sorted options. */
 export const IDENTITY_TEXT = raw('substr(questionSearch.text, 1, instr(questionSearch.text, char(9)))');
@@ -26,30 +26,38 @@ const orderOf = (reference: string) =>
 /** Every column of questionSearch that comes from the question. */
 export const SEARCH_COLUMNS = ['trigrams0', 'trigrams1', 'trigrams2', 'referenceOrder', 'images', 'text'];
 
+function searchTextOf(
+  { stem, options, blanks, referenceAnswer, explanation }: QuestionContent,
+  reference: string,
+) {
+  let text = fold(stem);
+  for (const option of options.map((each) => fold(each.text)).sort()) text += NEXT_FIELD + option;
+  text += END_OF_IDENTITY;
+  for (const { accepted } of blanks) text += accepted.map(foldForSearch).join(NEXT_FIELD) + NEXT_FIELD;
+  if (referenceAnswer) text += fold(referenceAnswer) + NEXT_FIELD;
+  if (explanation) text += fold(explanation) + NEXT_FIELD;
+  return reference ? text + foldForSearch(reference) : text;
+}
+
+const hasImage = (markdown: string) => markdown.includes('](');
+
+function imagesOf({ stem, options }: QuestionContent): string | null {
+  if (!hasImage(stem) && !options.some(({ text }) => hasImage(text))) return null;
+  return (
+    mediaIdsIn(stem + options.map(({ text }) => text).join())
+      .sort()
+      .join() || null
+  );
+}
+
 export function searchRowOf(
   questionId: number,
   liveBankId: number | null,
   content: QuestionContent | null,
   reference: string,
 ) {
-  let text = '';
-  let images: string | null = null;
-  if (content) {
-    const options = content.options.map((option) => option.text);
-    const answers = content.blanks.flatMap(({ accepted }) => accepted.map(foldForSearch));
-    const rest = [
-      ...answers,
-      fold(content.referenceAnswer),
-      fold(content.explanation),
-      foldForSearch(reference),
-    ];
-    text = [fold(content.stem), ...options.map(fold).sort()].join(NEXT_FIELD);
-    text += END_OF_IDENTITY + rest.filter(Boolean).join(NEXT_FIELD);
-    images =
-      mediaIdsIn(content.stem + options.join())
-        .sort()
-        .join() || null;
-  }
+  const text = content ? searchTextOf(content, reference) : '';
+  const images = content && imagesOf(content);
   const { trigrams0, trigrams1, trigrams2 } = trigramsOf(text);
   const referenceOrder = reference ? orderOf(reference) : null;
   return { questionId, liveBankId, trigrams0, trigrams1, trigrams2, referenceOrder, images, text };

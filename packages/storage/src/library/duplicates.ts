@@ -1,5 +1,5 @@
 // Finds questions that ask the same thing, and merges them.
-import { duplicateKeyOf, fingerprintOf, type QuestionFilter, Refusal } from '@aqb/domain';
+import { duplicateKeyOf, type Finding, fingerprintOf, type QuestionFilter, Refusal } from '@aqb/domain';
 
 import { encodeContent } from '../codecs/content';
 import type { Reader } from '../core/reader';
@@ -12,15 +12,8 @@ import { readContents } from './rewrites';
 import { filterCondition, selectedIds } from './selection';
 import { linkTag } from './tags';
 
-export interface DuplicateGroup {
-  /** Oldest first. */
-  ids: number[];
-  /** They differ in nothing but the order of their options, so merging them loses no text. */
-  identical: boolean;
-}
-
-/** Groups with the same stem and images, and the same options in any order or else the same answer. */
-export async function findDuplicates(db: Reader, filter: QuestionFilter): Promise<DuplicateGroup[]> {
+/** Groups with the same stem and images, and the same options in any order or else the same answer. Oldest first. */
+export async function findDuplicates(db: Reader, filter: QuestionFilter): Promise<Finding[]> {
   // Search text ignores case and accents, so it only finds the few that are worth reading.
   const candidates = await db.json<number[][]>(sql`
     SELECT json_group_array(json(ids) ORDER BY oldest) FROM (
@@ -39,7 +32,7 @@ export async function findDuplicates(db: Reader, filter: QuestionFilter): Promis
   }
   return [...groups.values()]
     .filter(({ ids }) => ids.length > 1)
-    .map(({ ids, fingerprints }) => ({ ids, identical: fingerprints.size === 1 }));
+    .map(({ ids, fingerprints }) => ({ kind: 'duplicates', ids, identical: fingerprints.size === 1 }));
 }
 
 /** What a copy says that the kept question does not becomes one of its versions, to be read or restored. */

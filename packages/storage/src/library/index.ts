@@ -2,6 +2,7 @@
 export * from './bank-changes';
 export * from './banks';
 export * from './bulk';
+export * from './checking';
 export { copyQuestions } from './copies';
 export * from './duplicates';
 export * from './folder-changes';

@@ -407,8 +407,8 @@ describe('bulk work', () => {
       image('2'),
     ]);
     expect(await read(storage.findDuplicates, { workspaceId })).toEqual([
-      { ids: [a, b], identical: true },
-      { ids: [c, d], identical: false },
+      { kind: 'duplicates', ids: [a, b], identical: true },
+      { kind: 'duplicates', ids: [c, d], identical: false },
     ]);
   });
 

@@ -82,12 +82,19 @@ function checked(content: QuestionContent): QuestionContent {
 export type NewQuestion = QuestionContent &
   Partial<Pick<LooseQuestion, 'tags' | 'folder' | 'reference' | 'paused'>>;
 
+interface AddOptions {
+  source?: QuestionSource;
+  importId?: number | null;
+  /** The contents as they are stored, where the caller has them already. */
+  encoded?: readonly string[];
+}
+
 /** Adds questions at the end of a bank, making the tags that they name and their folders below `place`. */
 export async function addQuestions(
   tx: Transaction,
   place: Place,
   questions: readonly NewQuestion[],
-  { source = 'manual', importId = null }: { source?: QuestionSource; importId?: number | null } = {},
+  { source = 'manual', importId = null, encoded }: AddOptions = {},
 ): Promise<number[]> {
   const workspaceId = await checkPlace(tx, place);
   const folderIds = await ensureFolderPaths(
@@ -106,7 +113,7 @@ export async function addQuestions(
     const contents = batch.map(checked);
     const versions = contents.map((content, index) => ({
       questionId: firstId + index,
-      content: encodeContent(content),
+      content: encoded?.[added.length + index] ?? encodeContent(content),
     }));
     const rows = batch.map(({ type, reference = '', paused = false }, index) => ({
       versionId: firstVersionId + index,

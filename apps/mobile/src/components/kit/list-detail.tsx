@@ -1,5 +1,5 @@
 // A list with its detail: side by side when wide, one at a time when narrow.
-import { createContext, useMemo, useState, type ReactNode } from 'react';
+import { createContext, useContext, useMemo, useState, type ReactNode } from 'react';
 import { View } from 'react-native';
 
 import type { DetailRoute } from '../../hooks/use-app-navigation';
@@ -26,6 +26,8 @@ interface ListDetailProps<Id> {
   renderDetail: (id: Id) => ReactNode;
   /** Fills the right pane while nothing is open. Without it, the list takes the whole width. */
   placeholder?: ReactNode;
+  /** The detail takes the whole width, as it has two panes of its own. */
+  detailAlone?: boolean;
 }
 
 export function ListDetail<Id extends string | number>({
@@ -33,10 +35,12 @@ export function ListDetail<Id extends string | number>({
   list,
   renderDetail,
   placeholder,
+  detailAlone,
 }: ListDetailProps<Id>) {
   const styles = useStyles();
   const isOpen = openId !== undefined;
-  const split = useIsWide() && (isOpen || !!placeholder);
+  const split = useIsWide() && (isOpen ? !detailAlone : !!placeholder);
+  const outerPane = useContext(PaneContext);
   const coversList = isOpen && !split;
   const covering = useMemo<Pane>(() => ({ side: 'whole', backToList: close }), [close]);
 
@@ -50,7 +54,7 @@ export function ListDetail<Id extends string | number>({
     <View style={styles.panes}>
       {!coversList && (
         <View style={split ? styles.list : styles.rest}>
-          <PaneContext value={split ? LEFT_PANE : null}>{list}</PaneContext>
+          <PaneContext value={split ? LEFT_PANE : outerPane}>{list}</PaneContext>
         </View>
       )}
       {(isOpen || split) && (

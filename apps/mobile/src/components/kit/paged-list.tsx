@@ -1,9 +1,11 @@
 // A recycling list that asks for more rows near its end, with its loading, empty and error states.
-import { FlashList, type FlashListRef } from '@shopify/flash-list';
-import { useEffect, useRef, type ReactElement } from 'react';
+import { FlashList } from '@shopify/flash-list';
+import type { ReactElement } from 'react';
 import { Platform, StyleSheet, View } from 'react-native';
 
+import { useInView } from '../../hooks/use-in-view';
 import { space } from '../../theme';
+import { useListPlace, type WantedRow } from './list-place';
 import { Failed, Loading } from './states';
 
 interface PagedListProps<Item> {
@@ -11,7 +13,9 @@ interface PagedListProps<Item> {
   source: {
     items: readonly Item[] | undefined;
     error?: unknown;
+    hasMore?: boolean;
     loadMore?: () => void;
+    loadUpTo?: (index: number) => void;
     reload?: () => void;
     inputsKey?: string;
   };
@@ -22,6 +26,10 @@ interface PagedListProps<Item> {
   header?: ReactElement;
   /** The room under each row; 0 for timeline rows, which space themselves. */
   gap?: number;
+  /** A list keeps its place under another screen. With a name, it does so until the app is closed. */
+  keepAs?: string;
+  /** Each new value brings that row into view. */
+  reveal?: WantedRow;
 }
 
 // Rows that arrive at the top should be seen, not scrolled past.
@@ -36,14 +44,23 @@ export function PagedList<Item>({
   empty,
   header,
   gap = space.sm,
+  keepAs,
+  reveal,
 }: PagedListProps<Item>) {
-  const { items, error, loadMore, reload, inputsKey } = source;
-  const list = useRef<FlashListRef<Item>>(null);
-  // Another search or filter starts from its first row.
-  useEffect(() => list.current?.scrollToOffset({ offset: 0, animated: false }), [inputsKey]);
+  const { items, error, loadMore, reload } = source;
+  const inView = useInView();
+  // A browser gives a covered screen no size, and the list would lay all its rows out at a height of 0.
+  const sizeless = Platform.OS === 'web' && !inView;
+  const { waitsForRows, listProps } = useListPlace(source, {
+    keyOf,
+    mayDraw: !sizeless && !error,
+    keepAs,
+    reveal,
+  });
 
   if (error) return <Failed error={error} onRetry={reload} />;
-  if (!items) return <Loading />;
+  if (sizeless) return null;
+  if (!items || waitsForRows) return <Loading />;
   if (items.length === 0) {
     return (
       <>
@@ -54,7 +71,7 @@ export function PagedList<Item>({
   }
   return (
     <FlashList
-      ref={list}
+      {...listProps}
       data={items}
       keyExtractor={(item) => String(keyOf(item))}
       renderItem={({ item, index }) => <View style={{ paddingBottom: gap }}>{renderItem(item, index)}</View>}

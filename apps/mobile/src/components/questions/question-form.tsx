@@ -1,5 +1,5 @@
 // The fields of a question's content. Put a `MarkdownToolbar` in the footer of whatever holds it.
-import { makeBlank, QUESTION_TYPE_NAMES, questionTypeSchema, withStem, withType } from '@aqb/domain';
+import { makeBlank, QUESTION_TYPE_NAMES, type QuestionContent, questionTypeSchema, withStem, withType } from '@aqb/domain';
 import { useRef } from 'react';
 
 import { Button } from '../kit/button';
@@ -10,12 +10,20 @@ import { Text } from '../kit/text';
 import { BlanksFields } from './blanks-fields';
 import { newOptionKey, problemAt, type QuestionFormProps } from './form-parts';
 import { OptionsFields } from './options-fields';
+import { useQuestionPaste } from './use-question-paste';
 
 const TYPES = questionTypeSchema.options.map((value) => ({ value, label: QUESTION_TYPE_NAMES[value] }));
 
-export function QuestionForm({ autoFocus, ...form }: QuestionFormProps & { autoFocus?: boolean }) {
+interface WholeFormProps extends QuestionFormProps {
+  autoFocus?: boolean;
+  /** Takes a whole question that was pasted, with its own number, in place of `onChange`. */
+  onPasted?: (content: QuestionContent, reference: string) => void;
+}
+
+export function QuestionForm({ autoFocus, onPasted, ...form }: WholeFormProps) {
   const { value, onChange, problems, previews } = form;
   const stemField = useRef<MarkdownFieldHandle>(null);
+  const readIfWhole = useQuestionPaste(value, onPasted ?? ((content) => onChange(content)));
 
   function blankOutSelection() {
     if (!stemField.current) return;
@@ -39,7 +47,8 @@ export function QuestionForm({ autoFocus, ...form }: QuestionFormProps & { autoF
           autoFocus={autoFocus}
           label="Question"
           value={value.stem}
-          onChange={(stem) => onChange(withStem(value, stem))}
+          placeholder="Write it, or paste a whole question with its options"
+ onChange={(stem) => { onChange(withStem(value, stem)); void readIfWhole(stem); }}
           error={problemAt(problems, 'stem')}
           preview={previews}
         />

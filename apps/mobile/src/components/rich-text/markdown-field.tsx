@@ -1,8 +1,10 @@
-// A text field for Markdown. The toolbar edits it, and a live preview appears below once it has markup.
-import { type EditedText, hasMarkup, type TextSelection } from '@aqb/domain';
+// A text field for Markdown, with its pictures in place. The toolbar edits it, and markup is previewed below.
+import { type EditedText, hasMarkup, insertImage, joinParts, selectionInField, splitAtPictures, type TextSelection } from '@aqb/domain';
 import {
+  Fragment,
   useDeferredValue,
   useEffect,
+  useEffectEvent,
   useImperativeHandle,
   useLayoutEffect,
   useRef,
@@ -10,13 +12,17 @@ import {
   type ReactNode,
   type Ref,
 } from 'react';
-import { Platform, type TextInput, type TextStyle } from 'react-native';
+import { Platform, type TextInput, type TextStyle, View } from 'react-native';
 
-import { radius, themedStyles } from '../../theme';
+import { listenForImages } from '../../device/pasted-images';
+import { useImageAttachment } from '../../hooks/use-image-attachment';
+import { radius, space, themedStyles, TOUCH_TARGET } from '../../theme';
+import { Button } from '../kit/button';
 import { Column } from '../kit/layout';
 import { Text } from '../kit/text';
 import { TextField } from '../kit/text-field';
 import { type MarkdownFieldHandle, releaseToolbar, useActiveField } from './active-field';
+import { FieldPicture } from './field-picture';
 import { convertField, expandImageNames, shortenImageNames } from './image-names';
 import { RichText } from './rich-text';
 
@@ -41,42 +47,44 @@ interface MarkdownFieldProps {
   ref?: Ref<MarkdownFieldHandle>;
 }
 
-export function MarkdownField({
-  value,
-  onChange,
-  minHeight,
-  primary,
-  preview = true,
-  ref,
-  ...field
-}: MarkdownFieldProps) {
-  const shown = shortenImageNames(value);
-  const input = useRef<TextInput>(null);
-  const selection = useRef<TextSelection>({ start: shown.length, end: shown.length });
-  const latest = useRef({ shown, onChange });
-  useLayoutEffect(() => void (latest.current = { shown, onChange }));
+/** The selection in one of the field's texts. */
+type Caret = TextSelection & { index: number };
+
+export function MarkdownField({ value, onChange, minHeight, primary, preview = true, ref, ...field }: MarkdownFieldProps) {
+  const [asText, setAsText] = useState(false);
+  const partsOf = (text: string) => (asText ? { texts: [text], pictures: [], starts: [0] } : splitAtPictures(text));
+  const parts = partsOf(value);
+  const { texts, pictures } = parts;
+  const inputs = useRef<(TextInput | null)[]>([]);
+  const caret = useRef<Caret>({ index: texts.length - 1, start: Infinity, end: Infinity });
+  const latest = useRef({ parts, partsOf, onChange });
+  useLayoutEffect(() => void (latest.current = { parts, partsOf, onChange }));
   // The selection is the platform's, apart from the moment after an edit. Holding it would break composing.
-  const [edited, setEdited] = useState<EditedText>();
+  const [edited, setEdited] = useState<Caret & EditedText>();
+  // The text after a new picture has no input until it is drawn.
+  useEffect(() => void (edited && inputs.current[edited.index]?.focus()), [edited]);
 
   const [handle] = useState<MarkdownFieldHandle>(() => ({
-    isShown: () => input.current !== null,
+    isShown: () => !!inputs.current[0],
     read() {
+      const index = Math.min(caret.current.index, latest.current.parts.pictures.length);
       // A browser does not report the caret's move after a paste, but its field can be asked.
-      const asked = input.current as Partial<HTMLTextAreaElement> | null;
-      const ends = [
-        asked?.selectionStart ?? selection.current.start,
-        asked?.selectionEnd ?? selection.current.end,
-      ];
-      const typed = { text: latest.current.shown, start: Math.min(...ends), end: Math.max(...ends) };
-      return convertField(typed, expandImageNames);
+      const asked = inputs.current[index] as Partial<HTMLTextAreaElement> | null;
+      const ends = [asked?.selectionStart ?? caret.current.start, asked?.selectionEnd ?? caret.current.end];
+      const text = shortenImageNames(latest.current.parts.texts[index] ?? '');
+      const typed = { text, start: Math.min(...ends), end: Math.max(...ends) };
+      return selectionInField(latest.current.parts, index, convertField(typed, expandImageNames));
     },
     write(result, { reported } = { reported: false }) {
-      if (!input.current) return;
+      if (!inputs.current[0]) return;
       if (!reported) latest.current.onChange(result.text);
-      input.current.focus();
-      const typed = convertField(result, shortenImageNames);
-      selection.current = typed;
-      setEdited(typed);
+      const { texts: written, starts } = latest.current.partsOf(result.text);
+      const index = starts.filter((start) => start <= result.start).length - 1;
+      const [text = '', offset = 0] = [written[index], starts[index]];
+      const typed = convertField({ text, start: result.start - offset, end: result.end - offset }, shortenImageNames);
+      inputs.current[index]?.focus();
+      caret.current = { ...typed, index };
+      setEdited({ ...typed, index });
     },
   }));
   useImperativeHandle(ref, () => handle, [handle]);
@@ -85,35 +93,62 @@ export function MarkdownField({
     return () => void (useActiveField.getState().field === handle && releaseToolbar());
   }, [primary, handle]);
 
+  const frame = useRef<View>(null);
+  const { attachFiles } = useImageAttachment((id) => handle.write(insertImage(id)(handle.read())));
+  const onImages = useEffectEvent(attachFiles);
+  useEffect(() => (frame.current ? listenForImages(frame.current, (images) => onImages(images)) : undefined), []);
+
+  const replacing = <Item,>(items: readonly Item[], index: number, item: Item) => items.map((other, at) => (at === index ? item : other));
+  const lowest = pictures.length > 0 ? TOUCH_TARGET : minHeight;
   return (
-    <Column gap="xs">
-      <TextField
-        {...field}
-        ref={input}
-        multiline
-        scrollEnabled={false}
-        value={shown}
-        selection={edited?.text === shown ? edited : undefined}
-        onChangeText={(text) => {
-          setEdited(undefined);
-          onChange(expandImageNames(text));
-        }}
-        onSelectionChange={({ nativeEvent }) => {
-          selection.current = nativeEvent.selection;
-          setEdited(undefined);
-        }}
-        onFocus={() => useActiveField.setState({ field: handle })}
-        style={[GROWING, minHeight !== undefined && { minHeight }]}
-      />
+    <View ref={frame} style={{ gap: space.xs }}>
+      {texts.map(shortenImageNames).map((shown, index) => {
+        const picture = pictures[index];
+        const continued = { label: `${field.label}, after picture ${index}`, hideLabel: true, placeholder: 'Text after the picture' };
+        return (
+          <Fragment key={index}>
+            <TextField
+              {...(index === 0 ? field : continued)}
+              ref={(input) => void (inputs.current[index] = input)}
+              multiline
+              scrollEnabled={false}
+              value={shown}
+              selection={edited?.index === index && edited.text === shown ? edited : undefined}
+              onChangeText={(text) => {
+                setEdited(undefined);
+                onChange(joinParts(replacing(texts, index, expandImageNames(text)), pictures));
+              }}
+              onSelectionChange={({ nativeEvent }) => {
+                caret.current = { ...nativeEvent.selection, index };
+                setEdited(undefined);
+              }}
+              onFocus={() => {
+                if (caret.current.index !== index) caret.current = { index, start: Infinity, end: Infinity };
+                useActiveField.setState({ field: handle });
+              }}
+              style={[GROWING, lowest !== undefined && { minHeight: lowest }]}
+            />
+            {picture && (
+              <FieldPicture
+                picture={picture}
+                number={index + 1}
+                onChange={(changed) => onChange(joinParts(texts, replacing(pictures, index, changed)))}
+                onShowAsText={() => setAsText(true)}
+              />
+            )}
+          </Fragment>
+        );
+      })}
+      {asText && <Button variant="plain" icon="image" label="Show the pictures" onPress={() => setAsText(false)} />}
       {preview && <FieldPreview label={field.label} markdown={value} />}
-    </Column>
+    </View>
   );
 }
 
 function FieldPreview({ label, markdown }: { label: string; markdown: string }) {
   const styles = useStyles();
   const shown = useDeferredValue(markdown);
-  if (!hasMarkup(shown)) return null;
+  if (!splitAtPictures(shown).texts.some(hasMarkup)) return null;
   return (
     <Column gap="xs" role="group" aria-label={`Preview of ${label.toLowerCase()}`} style={styles.preview}>
       <Text variant="caption" color="secondary" aria-hidden>

@@ -8,18 +8,18 @@ interface TagChipsProps {
   tags: readonly (Tag & { count?: number })[] | undefined;
   /** Given, each chip is a checkbox. */
   chosenIds?: readonly number[];
+  /** These read "Not …". */
+  excludedIds?: readonly number[];
   onPress: (tag: Tag) => void;
 }
 
 /** Put it in a `ChipRow` or a wrapping `Row`. */
-export function TagChips({ tags, chosenIds, onPress }: TagChipsProps) {
-  return tags?.map((tag) => (
-    <Chip
-      key={tag.id}
-      label={tag.count === undefined ? tag.name : `${tag.name} (${tag.count.toLocaleString()})`}
-      color={tag.color}
-      selected={chosenIds?.includes(tag.id)}
-      onPress={() => onPress(tag)}
-    />
-  ));
+export function TagChips({ tags, chosenIds, excludedIds, onPress }: TagChipsProps) {
+  return tags?.map((tag) => {
+    const label = tag.count === undefined ? tag.name : `${tag.name} (${tag.count.toLocaleString()})`;
+    const look = excludedIds?.includes(tag.id)
+      ? ({ label: `Not ${label}`, icon: 'minus', selected: true } as const)
+      : { label, color: tag.color, selected: chosenIds?.includes(tag.id) };
+    return <Chip key={tag.id} {...look} onPress={() => onPress(tag)} />;
+  });
 }

@@ -6,7 +6,12 @@ import { ReviewTab } from '../../screens/review/review-tab';
 import type { Destinations, TabDestinations } from './destination';
 
 export const LIBRARY_TABS: TabDestinations<keyof LibraryTabs> = {
-  Library: { component: LibraryTab, path: 'library', icon: 'library', parse: { bankId: Number } },
+  Library: {
+    component: LibraryTab,
+    path: 'library',
+    icon: 'library',
+    parse: { bankId: Number, readId: Number },
+  },
   Review: { component: ReviewTab, path: 'review', parse: { openId: Number }, icon: 'review' },
 };
 

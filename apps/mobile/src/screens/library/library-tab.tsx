@@ -1,4 +1,4 @@
-// The Library tab: the workspace's banks, and the questions of the one that is open.
+// The Library tab: the workspace's banks, the questions of the one that is open, and the one that is being read.
 import { Empty, ListDetail } from '../../components/kit';
 import { useDetailRoute } from '../../hooks/use-app-navigation';
 import { useWorkspace } from '../../stores/workspaces';
@@ -16,12 +16,14 @@ const CHOOSE_A_BANK = (
 
 export function LibraryTab() {
   const route = useDetailRoute<number>('bankId');
+  const reading = useDetailRoute<number>('readId', 'bankId');
   const { bankCount } = useWorkspace();
   return (
     <ListDetail
       route={route}
       list={<BankList route={route} />}
-      renderDetail={(bankId) => <BankDetail bankId={bankId} route={route} />}
+      renderDetail={(bankId) => <BankDetail bankId={bankId} route={route} reading={reading} />}
+      detailAlone={reading.openId !== undefined}
       placeholder={bankCount > 0 && CHOOSE_A_BANK}
     />
   );

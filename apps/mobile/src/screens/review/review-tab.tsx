@@ -7,7 +7,6 @@ import { useWorkspace } from '../../stores/workspaces';
 import { space } from '../../theme';
 import { AttemptDetail } from './attempt-detail';
 import { HistoryList } from './history-list';
-import { QuestionDetail } from './question-detail';
 import { ReviewedQuestions } from './reviewed-questions';
 
 const SEGMENTS = [
@@ -34,28 +33,30 @@ export function ReviewTab({ navigation, route }: ScreenProps<'Review'>) {
     </Column>
   );
   const shared = { workspaceId, detail, switcher };
+  const placeholder = (
+    <Empty
+      icon="review"
+      tone="neutral"
+      title="Nothing open"
+      message={`Choose ${inHistory ? 'an attempt' : 'a question'} from the list.`}
+    />
+  );
 
+  if (!inHistory)
+    return (
+      <ReviewedQuestions
+        key={`${workspaceId}${segment}`}
+        set={segment}
+        placeholder={placeholder}
+        {...shared}
+      />
+    );
   return (
     <ListDetail
       route={detail}
-      list={
-        inHistory ? (
-          <HistoryList key={workspaceId} {...shared} />
-        ) : (
-          <ReviewedQuestions key={`${workspaceId}${segment}`} set={segment} {...shared} />
-        )
-      }
-      renderDetail={(id) =>
-        inHistory ? <AttemptDetail attemptId={id} /> : <QuestionDetail questionId={id} />
-      }
-      placeholder={
-        <Empty
-          icon="review"
-          tone="neutral"
-          title="Nothing open"
-          message={`Choose ${inHistory ? 'an attempt' : 'a question'} from the list.`}
-        />
-      }
+      list={<HistoryList key={workspaceId} {...shared} />}
+      renderDetail={(id) => <AttemptDetail attemptId={id} />}
+      placeholder={placeholder}
     />
   );
 }

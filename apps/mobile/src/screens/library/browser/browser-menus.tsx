@@ -6,13 +6,15 @@ import { ActionMenu } from '../../../components/kit';
 import { askForFolder } from '../../../components/places/ask-for-folder';
 import { useAppNavigation } from '../../../hooks/use-app-navigation';
 import { bankActions } from '../banks/bank-actions';
-import { DuplicateList } from '../bulk/duplicate-list';
 import { useTextActions } from '../bulk/use-text-actions';
+import { BankCheck, DuplicateList } from '../checking/bank-check';
 import { RecentChanges } from '../recent-changes';
 import { TagManager } from '../tags/tag-manager';
 import type { OpenSheet } from '../use-sheet';
 
 interface BrowserMenusProps {
+  /** What the questions are, such as their folder or bank. */
+  name: string;
   bank: Bank | undefined;
   filter: QuestionFilter;
   /** Of the folder that the list is in. */
@@ -23,6 +25,7 @@ interface BrowserMenusProps {
 }
 
 export function BrowserMenus({
+  name,
   bank,
   filter,
   folderName,
@@ -32,15 +35,11 @@ export function BrowserMenus({
 }: BrowserMenusProps) {
   const navigation = useAppNavigation();
   const { workspaceId, bankId, folderId } = filter;
-  const textActions = useTextActions(
-    { selection: { filter }, count: total },
-    folderName ?? bank?.name,
-    openSheet,
-  );
+  const textActions = useTextActions({ selection: { filter }, count: total }, name, openSheet);
   return (
     <>
       <ActionMenu
-        label="Bank options"
+        label={bank ? 'Bank options' : 'List options'}
         actions={[
           ...textActions.map((action) => ({ ...action, disabled: action.disabled || total === 0 })),
           {
@@ -48,6 +47,12 @@ export function BrowserMenus({
             icon: 'copy',
             disabled: total === 0,
             onPress: () => openSheet((close) => <DuplicateList filter={filter} onClose={close} />),
+          },
+          {
+            label: bank ? 'Check bank' : 'Check questions',
+            icon: 'checkup',
+            disabled: total === 0,
+            onPress: () => openSheet((close) => <BankCheck filter={filter} onClose={close} />),
           },
           {
             label: 'Manage tags',

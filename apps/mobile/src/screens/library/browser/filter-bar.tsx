@@ -1,18 +1,18 @@
 // Above a list of questions: the search field with filters and sorting, and chips for tags and active filters.
 import type { QuestionSort } from '@aqb/domain';
-import { listTagsInUse, type Tag } from '@aqb/storage';
+import { type BankSummary, listTagsInUse, type Tag } from '@aqb/storage';
 import { useEffect } from 'react';
 import { StyleSheet } from 'react-native';
 
-import { Chip, ChipRow, Column, IconButton, Row, SearchField } from '../../../components/kit';
+import { Chip, ChipRow, ChoiceChip, Column, IconButton, Row, SearchField } from '../../../components/kit';
 import { TagChips } from '../../../components/tags/tag-chips';
 import { useLiveQuery } from '../../../hooks/use-live-query';
-import { type Scope, setNarrowing, useLibraryView, useNarrowing } from '../../../stores/library';
+import { type Scope, setNarrowing, setSort, useNarrowing, useSort } from '../../../stores/library';
 import { space } from '../../../theme';
 import { SortMenu } from '../sort-menu';
 import { useSheet } from '../use-sheet';
 import { FilterSheet } from './filter-sheet';
-import { filterChoices, hasFilters, switchTag } from './narrowing';
+import { activeChoices, cycleTag, hasFilters, withoutTag } from './narrowing';
 
 const SORT_NAMES: Record<QuestionSort, string> = {
   position: 'Bank order',
@@ -26,7 +26,7 @@ const MOST_TAG_CHIPS = 20;
 
 export function SearchBar({ scope }: { scope: Scope }) {
   const narrowing = useNarrowing(scope);
-  const sort = useLibraryView((view) => view.questionSort);
+  const sort = useSort(scope);
   const [sheet, openSheet] = useSheet();
   return (
     <Row gap="none" style={styles.tools}>
@@ -35,7 +35,7 @@ export function SearchBar({ scope }: { scope: Scope }) {
           label="Search questions"
           value={narrowing.search ?? ''}
           onChangeText={(typed) => setNarrowing(scope, { ...narrowing, search: typed })}
-          autoFocus={scope.bankId === undefined}
+          autoFocus={scope.bankId === undefined && !scope.set}
         />
       </Column>
       <IconButton
@@ -48,37 +48,50 @@ export function SearchBar({ scope }: { scope: Scope }) {
         label="Sort questions"
         names={SORT_NAMES}
         value={sort}
-        onChange={(questionSort) => useLibraryView.setState({ questionSort })}
+        onChange={(chosen) => setSort(scope, chosen)}
       />
       {sheet}
     </Row>
   );
 }
 
-export function FilterChips({ scope, tags }: { scope: Scope; tags: readonly Tag[] | undefined }) {
+interface FilterChipsProps {
+  scope: Scope;
+  tags: readonly Tag[] | undefined;
+  /** Given for a list that spans banks. */
+  banks: readonly BankSummary[] | undefined;
+}
+
+export function FilterChips({ scope, tags, banks }: FilterChipsProps) {
   const narrowing = useNarrowing(scope);
   const { data: inUse = [] } = useLiveQuery((db) => listTagsInUse(db, scope), [scope]);
-  const { tagIds = [], excludedTagIds = [] } = narrowing;
+  const { tagIds = [], excludedTagIds = [], bankId } = narrowing;
+  const chosenIds = [...tagIds, ...excludedTagIds];
 
-  // A tag that was deleted or merged has no chip left with which to switch it off.
+  // A tag or bank that was deleted or merged has no chip left with which to switch it off.
+  const goneTagId = chosenIds.find((id) => tags?.every((tag) => tag.id !== id));
+  const bankIsGone = bankId !== undefined && banks?.every(({ id }) => id !== bankId);
   useEffect(() => {
-    const isGone = (id: number) => tags?.every((tag) => tag.id !== id);
-    for (const list of ['tagIds', 'excludedTagIds'] as const) {
-      const goneId = narrowing[list]?.find(isGone);
-      if (goneId !== undefined) return setNarrowing(scope, switchTag(narrowing, list, goneId));
-    }
-  }, [tags, narrowing, scope]);
+    if (goneTagId !== undefined) setNarrowing(scope, withoutTag(narrowing, goneTagId));
+    else if (bankIsGone) setNarrowing(scope, { ...narrowing, bankId: undefined });
+  }, [goneTagId, bankIsGone, narrowing, scope]);
 
-  const active = Object.values(filterChoices(narrowing))
-    .flat()
-    .filter(({ on }) => on);
-  const offeredIds = new Set([...inUse.slice(0, MOST_TAG_CHIPS).map(({ id }) => id), ...tagIds]);
-  const excluded = tags?.filter(({ id }) => excludedTagIds.includes(id)) ?? [];
-  const offered = tags?.filter(({ id }) => offeredIds.has(id) && !excludedTagIds.includes(id)) ?? [];
+  const active = activeChoices(narrowing);
+  const offeredIds = new Set([...inUse.slice(0, MOST_TAG_CHIPS).map(({ id }) => id), ...chosenIds]);
+  const offered = tags?.filter(({ id }) => offeredIds.has(id)) ?? [];
+  const bankChoices = banks?.map(({ id, name }) => ({ value: id, label: name })) ?? [];
 
-  if (active.length + excluded.length + offered.length === 0) return null;
+  if (active.length + offered.length === 0 && bankChoices.length < 2) return null;
   return (
     <ChipRow>
+      {bankChoices.length > 1 && (
+        <ChoiceChip
+          title="Bank"
+          choices={[{ value: undefined, label: 'All banks' }, ...bankChoices]}
+          value={bankId}
+          onChange={(chosen) => setNarrowing(scope, { ...narrowing, bankId: chosen })}
+        />
+      )}
       {active.map(({ label, switched }) => (
         <Chip
           key={label}
@@ -88,19 +101,11 @@ export function FilterChips({ scope, tags }: { scope: Scope; tags: readonly Tag[
           onPress={() => setNarrowing(scope, switched)}
         />
       ))}
-      {excluded.map(({ id, name }) => (
-        <Chip
-          key={id}
-          label={`Not ${name}`}
-          selected
-          trailingIcon="close"
-          onPress={() => setNarrowing(scope, switchTag(narrowing, 'excludedTagIds', id))}
-        />
-      ))}
       <TagChips
         tags={offered}
         chosenIds={tagIds}
-        onPress={({ id }) => setNarrowing(scope, switchTag(narrowing, 'tagIds', id))}
+        excludedIds={excludedTagIds}
+        onPress={({ id }) => setNarrowing(scope, cycleTag(narrowing, id))}
       />
     </ChipRow>
   );

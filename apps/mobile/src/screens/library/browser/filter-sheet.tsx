@@ -6,7 +6,7 @@ import { Button, ButtonRow, Chip, FailedPart, SegmentedControl, Sheet } from '..
 import { useLiveQuery } from '../../../hooks/use-live-query';
 import { type Scope, setNarrowing } from '../../../stores/library';
 import { ChipGroup, TagChoices } from '../tags/tag-choices';
-import { filterChoices, hasFilters, switchTag } from './narrowing';
+import { cycleTag, filterChoices, hasFilters } from './narrowing';
 import { useFilter } from './use-filter';
 
 const TAG_MATCHES = [
@@ -19,6 +19,13 @@ export function FilterSheet({ scope, onClose }: { scope: Scope; onClose: () => v
   const { data: total } = useLiveQuery((db) => countQuestions(db, filter), [filter]);
   const { data: tags = [], error, reload } = useLiveQuery((db) => listTagsInUse(db, scope), [scope]);
   const { search, tagIds = [], excludedTagIds = [], tagMatch = 'any' } = narrowing;
+
+  const choices = filterChoices(narrowing, scope.set);
+  const chips = (heading: keyof typeof choices) =>
+    choices[heading].map(({ label, on, switched }) => (
+      <Chip key={label} label={label} selected={on} onPress={() => setNarrowing(scope, switched)} />
+    ));
+  const group = (heading: keyof typeof choices) => <ChipGroup label={heading}>{chips(heading)}</ChipGroup>;
 
   const footer = (
     <ButtonRow>
@@ -37,14 +44,20 @@ export function FilterSheet({ scope, onClose }: { scope: Scope; onClose: () => v
   );
   return (
     <Sheet title="Filters" onClose={onClose} footer={footer}>
+      {group('Status')}
+      {group('Type')}
       <FailedPart title="Tags could not be loaded" error={error} onRetry={reload} />
       <TagChoices
-        label="With tags"
+        label="Tags"
+        hint="Tap for with, again for without"
         tags={tags}
         chosenIds={tagIds}
-        onPress={({ id }) => setNarrowing(scope, switchTag(narrowing, 'tagIds', id))}
-      />
-      {tags.length > 1 && (
+        excludedIds={excludedTagIds}
+        onPress={({ id }) => setNarrowing(scope, cycleTag(narrowing, id))}
+      >
+        {chips('Tags')}
+      </TagChoices>
+      {tagIds.length > 1 && (
         <SegmentedControl
           label="Tag match"
           options={TAG_MATCHES}
@@ -52,19 +65,8 @@ export function FilterSheet({ scope, onClose }: { scope: Scope; onClose: () => v
           onChange={(match) => setNarrowing(scope, { ...narrowing, tagMatch: match })}
         />
       )}
-      <TagChoices
-        label="Without tags"
-        tags={tags}
-        chosenIds={excludedTagIds}
-        onPress={({ id }) => setNarrowing(scope, switchTag(narrowing, 'excludedTagIds', id))}
-      />
-      {Object.entries(filterChoices(narrowing)).map(([heading, choices]) => (
-        <ChipGroup key={heading} label={heading}>
-          {choices.map(({ label, on, switched }) => (
-            <Chip key={label} label={label} selected={on} onPress={() => setNarrowing(scope, switched)} />
-          ))}
-        </ChipGroup>
-      ))}
+      {group('Last result')}
+      {group('Source')}
     </Sheet>
   );
 }

@@ -1,7 +1,7 @@
 // The choices that narrow a list of questions, by name, and how each is switched on and off.
 import { QUESTION_TYPE_NAMES, toggled } from '@aqb/domain';
 
-import type { Narrowing } from '../../../stores/library';
+import type { Narrowing, QuestionSet } from '../../../stores/library';
 
 export interface FilterChoice {
   label: string;
@@ -10,31 +10,39 @@ export interface FilterChoice {
   switched: Narrowing;
 }
 
-type ListKey = 'types' | 'lastResults' | 'sources';
+type ListKey = 'statuses' | 'types' | 'lastResults' | 'sources';
 
-export function filterChoices(narrowing: Narrowing): Record<string, FilterChoice[]> {
-  const oneOf = <Key extends ListKey>(key: Key, names: Record<NonNullable<Narrowing[Key]>[number], string>) =>
-    Object.entries<string>(names).map(([value, label]) => {
+/** By heading. A set's list leaves out what holds for all of its questions. */
+export function filterChoices(narrowing: Narrowing, set?: QuestionSet) {
+  const oneOf = <Key extends ListKey>(
+    key: Key,
+    names: Partial<Record<NonNullable<Narrowing[Key]>[number], string>>,
+  ) =>
+    Object.entries(names as Record<string, string>).map(([value, label]): FilterChoice => {
       const values: string[] = narrowing[key] ?? [];
       return { label, on: values.includes(value), switched: { ...narrowing, [key]: toggled(values, value) } };
     });
-  const flag = (key: 'favorite' | 'inWrongSet' | 'untagged', label: string, also: Narrowing = {}) => ({
+  const flag = (
+    key: 'favorite' | 'paused' | 'untagged',
+    label: string,
+    also: Narrowing = {},
+  ): FilterChoice => ({
     label,
     on: !!narrowing[key],
     switched: { ...narrowing, ...also, [key]: narrowing[key] ? undefined : true },
   });
   return {
-    Only: [
-      flag('favorite', 'Favorites'),
-      flag('inWrongSet', 'Wrong set'),
-      flag('untagged', 'Untagged', { tagIds: [] }),
+    Status: [
+      ...(set === 'wrong' ? [] : oneOf('statuses', { unseen: 'Unseen', wrong: 'Wrong', known: 'Known' })),
+      ...(set === 'favorites' ? [] : [flag('favorite', 'Favorites')]),
+      flag('paused', 'Paused'),
     ],
     Type: oneOf('types', QUESTION_TYPE_NAMES),
+    Tags: [flag('untagged', 'Untagged', { tagIds: [] })],
     'Last result': oneOf('lastResults', {
-      right: 'Right',
-      partial: 'Partial',
-      wrong: 'Wrong',
-      none: 'Never practised',
+      right: 'Last right',
+      partial: 'Last partial',
+      wrong: 'Last wrong',
     }),
     Source: oneOf('sources', {
       manual: 'Written by hand',
@@ -44,20 +52,27 @@ export function filterChoices(narrowing: Narrowing): Record<string, FilterChoice
   };
 }
 
-/** A tag is wanted, excluded or neither, and never both. */
-export function switchTag(narrowing: Narrowing, list: 'tagIds' | 'excludedTagIds', id: number): Narrowing {
-  const other = list === 'tagIds' ? 'excludedTagIds' : 'tagIds';
-  return {
-    ...narrowing,
-    untagged: undefined,
-    [list]: toggled(narrowing[list], id),
-    [other]: narrowing[other]?.filter((each) => each !== id),
-  };
+export const withoutTag = (narrowing: Narrowing, id: number): Narrowing => ({
+  ...narrowing,
+  tagIds: narrowing.tagIds?.filter((each) => each !== id),
+  excludedTagIds: narrowing.excludedTagIds?.filter((each) => each !== id),
+});
+
+/** A tap takes a tag from off to with, to without, and off again. */
+export function cycleTag(narrowing: Narrowing, id: number): Narrowing {
+  const { tagIds = [], excludedTagIds = [] } = narrowing;
+  const off = { ...withoutTag(narrowing, id), untagged: undefined };
+  if (tagIds.includes(id)) return { ...off, excludedTagIds: [...excludedTagIds, id] };
+  return excludedTagIds.includes(id) ? off : { ...off, tagIds: [...tagIds, id] };
 }
+
+export const activeChoices = (narrowing: Narrowing): FilterChoice[] =>
+  Object.values(filterChoices(narrowing))
+    .flat()
+    .filter(({ on }) => on);
 
 export const hasFilters = (narrowing: Narrowing): boolean =>
   !!narrowing.tagIds?.length ||
   !!narrowing.excludedTagIds?.length ||
-  Object.values(filterChoices(narrowing))
-    .flat()
-    .some(({ on }) => on);
+  narrowing.bankId !== undefined ||
+  activeChoices(narrowing).length > 0;

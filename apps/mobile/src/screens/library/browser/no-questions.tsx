@@ -5,7 +5,26 @@ import { openFolder, type Scope, setNarrowing } from '../../../stores/library';
 import { hasFilters } from './narrowing';
 import { useFilter } from './use-filter';
 
-export function NoQuestions({ scope, onOpenAllBanks }: { scope: Scope; onOpenAllBanks: () => void }) {
+const EMPTY_SETS = {
+  wrong: (
+    <Empty
+      icon="right"
+      tone="right"
+      title="No wrong questions"
+      message="A question that you miss waits here until you get it right twice in a row."
+    />
+  ),
+  favorites: (
+    <Empty
+      icon="star"
+      tone="partial"
+      title="No favorites"
+      message="Tap the star on a question to keep it here."
+    />
+  ),
+};
+
+export function NoQuestions({ scope, onOpenAllBanks }: { scope: Scope; onOpenAllBanks?: () => void }) {
   const navigation = useAppNavigation();
   const { filter, narrowing } = useFilter(scope);
   const { workspaceId, bankId, folderId, search } = filter;
@@ -13,7 +32,7 @@ export function NoQuestions({ scope, onOpenAllBanks }: { scope: Scope; onOpenAll
   if (search?.trim() || hasFilters(narrowing)) {
     const searchAllBanks = () => {
       setNarrowing({ workspaceId }, narrowing);
-      onOpenAllBanks();
+      onOpenAllBanks?.();
     };
     return (
       <Empty
@@ -30,12 +49,11 @@ export function NoQuestions({ scope, onOpenAllBanks }: { scope: Scope; onOpenAll
             onPress={() => openFolder(bankId, undefined)}
           />
         )}
-        {bankId !== undefined && (
-          <Button variant="plain" label="Look in all banks" onPress={searchAllBanks} />
-        )}
+        {onOpenAllBanks && <Button variant="plain" label="Look in all banks" onPress={searchAllBanks} />}
       </Empty>
     );
   }
+  if (scope.set) return EMPTY_SETS[scope.set];
   return (
     <Empty
       icon={folderId === undefined ? 'book' : 'folder'}

@@ -1,17 +1,17 @@
-// Browses, searches and selects the questions of a bank, or of all banks when none is given.
+// Browses, searches and selects the questions of a bank, of all banks, or of one of Review's sets.
 import { counted, type QuestionListing } from '@aqb/domain';
-import { type Bank, reorderQuestions, type Spot } from '@aqb/storage';
-import { useMemo, useState } from 'react';
+import { type Bank, listQuestionIds, reorderQuestions, type Spot } from '@aqb/storage';
+import { useMemo, useState, type ReactNode } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { Button, ButtonRow, Column, IconButton, Row, Screen, TextScale } from '../../../components/kit';
+import { KeepDataBanner } from '../../../components/keep-data-banner';
+import { WorkspaceSwitcher } from '../../../components/workspace-switcher';
 import { useAction } from '../../../hooks/use-action';
 import { useAppNavigation, type DetailRoute } from '../../../hooks/use-app-navigation';
 import { useTags } from '../../../hooks/use-tags';
-import { ALL_BANKS } from '../../../routes';
 import { offerUndo } from '../../../workflows/actions';
-import { openFolder, useLibraryView } from '../../../stores/library';
-import { useWorkspace } from '../../../stores/workspaces';
+import { openFolder, type Scope, useSort } from '../../../stores/library';
 import { space } from '../../../theme';
 import { BulkBar } from '../bulk/bulk-bar';
 import { ReorderBar } from '../bulk/reorder-bar';
@@ -22,7 +22,7 @@ import { BrowserMenus } from './browser-menus';
 import { FilterChips, SearchBar } from './filter-bar';
 import { NoQuestions } from './no-questions';
 import { QuestionList } from './question-list';
-import { useFilter } from './use-filter';
+import { SETS, useFilter } from './use-filter';
 import { usePlaces } from './use-places';
 import { type QuestionRow, useQuestionPages } from './use-question-pages';
 import { type Chosen, useSelection } from './use-selection';
@@ -30,26 +30,35 @@ import { type Chosen, useSelection } from './use-selection';
 /** From this window width the folder tree stays beside the questions. */
 const ROOM_FOR_TREE = 1100;
 
-export function QuestionBrowser({ bank, route }: { bank?: Bank; route: DetailRoute<number> }) {
+interface QuestionBrowserProps {
+  scope: Scope;
+  /** The scope's own, if it has one. */
+  bank?: Bank;
+  reading: DetailRoute<number>;
+  /** Between the header and the search field. */
+  above?: ReactNode;
+  onOpenAllBanks?: () => void;
+}
+
+export function QuestionBrowser({ scope, bank, reading, above, onOpenAllBanks }: QuestionBrowserProps) {
   const navigation = useAppNavigation();
-  const { id: workspaceId } = useWorkspace();
-  const bankId = bank?.id;
-  const scope = useMemo(() => ({ workspaceId, bankId }), [workspaceId, bankId]);
   const { filter } = useFilter(scope);
   const { folderId } = filter;
 
   // Questions that wait for their new spot, which only the bank's own order can show.
   const [placing, setPlacing] = useState<Chosen>();
-  const sort = useLibraryView((view) => (placing ? 'position' : view.questionSort));
+  const chosenSort = useSort(scope);
+  const sort = placing ? 'position' : chosenSort;
   const listing = useMemo<QuestionListing>(() => ({ filter, sort }), [filter, sort]);
   const pages = useQuestionPages(listing);
   const tags = useTags();
-  const { tree, folders, folderName, placeOf } = usePlaces(scope, folderId);
+  const { tree, banks, folders, folderName, placeOf } = usePlaces(scope, folderId);
   const selecting = useSelection(listing, pages.total, pages.items);
   const [sheet, openSheet] = useSheet();
   const { run, busy } = useAction();
   const { width, fontScale } = useWindowDimensions();
-  const treeFits = width >= ROOM_FOR_TREE * Math.max(1, fontScale / 1.3);
+  const isReading = reading.openId !== undefined;
+  const treeFits = !isReading && width >= ROOM_FOR_TREE * Math.max(1, fontScale / 1.3);
 
   const inMode = selecting.active || placing !== undefined;
   const leaveMode = () => {
@@ -70,18 +79,23 @@ export function QuestionBrowser({ bank, route }: { bank?: Bank; route: DetailRou
       );
       leaveMode();
     });
-  const press = ({ id, bankId: ownBankId }: QuestionRow) =>
-    placing
-      ? place(placing, { before: id })
-      : navigation.navigate('QuestionEditor', { bankId: ownBankId, questionId: id, listing });
+  const press = ({ id }: QuestionRow) => (placing ? place(placing, { before: id }) : reading.open(id));
+  const readFrom = (lastReadId: number | undefined) =>
+    run(async (database) => {
+      const ids = await database.read((db) => listQuestionIds(db, listing));
+      const id = ids.find((each) => each === lastReadId) ?? ids[0];
+      if (id !== undefined) reading.open(id);
+    });
   const newQuestion = () =>
     bank && navigation.navigate('QuestionEditor', { bankId: bank.id, folderId, listing });
 
+  const name = scope.set ? SETS[scope.set].name : (folderName ?? bank?.name ?? 'Questions');
   const footer = placing ? (
     <ReorderBar busy={busy} onPlace={(spot) => place(placing, spot)} />
   ) : selecting.active ? (
     <BulkBar
       chosen={selecting.chosen}
+      name={name}
       bank={bank}
       folderId={folderId}
       openSheet={openSheet}
@@ -95,8 +109,12 @@ export function QuestionBrowser({ bank, route }: { bank?: Bank; route: DetailRou
         grow
         icon="play"
         label="Practise"
-        disabled={pages.total === 0}
-        onPress={() => navigation.navigate('PracticeSetup', { source: filter })}
+        disabled={pages.total === 0 && !scope.set}
+        onPress={() =>
+          navigation.navigate('PracticeSetup', {
+            source: pages.total === 0 ? { workspaceId: scope.workspaceId } : filter,
+          })
+        }
       />
     </ButtonRow>
   );
@@ -110,18 +128,18 @@ export function QuestionBrowser({ bank, route }: { bank?: Bank; route: DetailRou
           onShowTree={() => openSheet((close) => <FolderSheet bank={bank} onClose={close} />)}
         />
       )}
-      <FilterChips scope={scope} tags={tags} />
+      <FilterChips scope={scope} tags={tags} banks={banks} />
     </>
   );
-  const name = bank?.name ?? 'All banks';
+  const title = scope.set ? 'Review' : (bank?.name ?? 'All banks');
   const modeTitle = placing
     ? `Place ${counted(placing.count, 'question')}`
     : `${selecting.chosen.count.toLocaleString()} selected`;
 
   return (
     <Screen
-      title={inMode ? modeTitle : name}
-      onBack={inMode ? leaveMode : undefined}
+      title={inMode ? modeTitle : title}
+      onBack={inMode ? leaveMode : isReading ? reading.close : undefined}
       leading={
         inMode ? (
           <IconButton
@@ -129,11 +147,14 @@ export function QuestionBrowser({ bank, route }: { bank?: Bank; route: DetailRou
             label={placing ? 'Stop reordering' : 'Stop selecting'}
             onPress={leaveMode}
           />
-        ) : undefined
+        ) : (
+          scope.set && <WorkspaceSwitcher />
+        )
       }
       actions={
         !inMode && (
           <BrowserMenus
+            name={name}
             bank={bank}
             filter={filter}
             folderName={folderName}
@@ -145,6 +166,8 @@ export function QuestionBrowser({ bank, route }: { bank?: Bank; route: DetailRou
       }
       footer={footer}
     >
+      {bank && <KeepDataBanner />}
+      {above && <View style={styles.above}>{above}</View>}
       <Row grow gap="none" align="stretch">
         {bank && treeFits && folders.length > 0 && (
           <View role="group" aria-label="Folders" style={styles.tree}>
@@ -156,13 +179,16 @@ export function QuestionBrowser({ bank, route }: { bank?: Bank; route: DetailRou
             <SearchBar scope={scope} />
           </TextScale>
           <QuestionList
+            scope={scope}
             pages={pages}
             filters={filters}
             tags={tags}
             selecting={placing ? undefined : selecting}
             placeOf={placeOf}
+            openId={reading.openId}
             onPress={press}
-            empty={<NoQuestions scope={scope} onOpenAllBanks={() => route.open(ALL_BANKS)} />}
+            onRead={readFrom}
+            empty={<NoQuestions scope={scope} onOpenAllBanks={onOpenAllBanks} />}
           />
         </Column>
       </Row>
@@ -171,5 +197,8 @@ export function QuestionBrowser({ bank, route }: { bank?: Bank; route: DetailRou
   );
 }
 
-// The tree's own margins are taken back, so that it lines up with the search field.
-const styles = StyleSheet.create({ tree: { width: 340, marginTop: -space.sm, marginRight: -space.md } });
+const styles = StyleSheet.create({
+  above: { paddingBottom: space.sm },
+  // The tree's own margins are taken back, so that it lines up with the search field.
+  tree: { width: 340, marginTop: -space.sm, marginRight: -space.md },
+});

@@ -4,13 +4,15 @@ import type { Tag } from '@aqb/storage';
 import type { ReactElement } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
-import { Button, Chip, PagedList, Row, Text, TextScale } from '../../../components/kit';
+import { Button, Chip, IconButton, PagedList, Row, Text, TextScale } from '../../../components/kit';
 import { QuestionCard } from '../../../components/questions/question-card';
+import { type Scope, scopeKey, showAnswers, useAnswersShown, useLastRead } from '../../../stores/library';
 import { space, TOUCH_TARGET } from '../../../theme';
 import type { QuestionPages, QuestionRow } from './use-question-pages';
 import type { Selecting } from './use-selection';
 
 interface QuestionListProps {
+  scope: Scope;
   pages: QuestionPages;
   /** Rows of chips, from edge to edge. */
   filters: ReactElement;
@@ -18,7 +20,11 @@ interface QuestionListProps {
   /** Left out while rows cannot be selected. */
   selecting?: Selecting;
   placeOf: (question: QuestionRow) => string | undefined;
+  /** The question that is being read beside the list. */
+  openId: number | undefined;
   onPress: (question: QuestionRow) => void;
+  /** Starts reading, from this question if it is still listed. */
+  onRead: (lastReadId: number | undefined) => void;
   empty: ReactElement;
 }
 
@@ -46,16 +52,21 @@ function SelectControls({ selecting, total }: { selecting: Selecting; total: num
 }
 
 export function QuestionList({
+  scope,
   pages,
   filters,
   tags,
   selecting,
   placeOf,
+  openId,
   onPress,
+  onRead,
   empty,
 }: QuestionListProps) {
   const { height, fontScale } = useWindowDimensions();
   const pinned = height >= ROOM_TO_PIN * fontScale;
+  const answersShown = useAnswersShown(scope);
+  const lastRead = useLastRead(scope);
   const controls = (
     <TextScale within="pinned">
       {filters}
@@ -64,6 +75,22 @@ export function QuestionList({
           <Text variant="secondary" aria-live="polite" style={styles.count}>
             {selecting?.ranging ? 'Tap the other end of the range' : counted(pages.total, 'question')}
           </Text>
+          {selecting && !selecting.active && (
+            <>
+              <IconButton
+                icon={answersShown ? 'eye' : 'eyeOff'}
+                label={answersShown ? 'Hide answers' : 'Show answers'}
+                onPress={() => showAnswers(scope, !answersShown)}
+              />
+              {openId === undefined && (
+                <Button
+                  variant="plain"
+                  label={lastRead ? 'Read on' : 'Read'}
+                  onPress={() => onRead(lastRead?.key)}
+                />
+              )}
+            </>
+          )}
           {selecting && <SelectControls selecting={selecting} total={pages.total} />}
         </Row>
       )}
@@ -76,6 +103,8 @@ export function QuestionList({
         header={pinned ? undefined : <View style={styles.scrolling}>{controls}</View>}
         source={pages}
         keyOf={({ id }) => id}
+        keepAs={`questions ${scopeKey(scope)}`}
+        reveal={lastRead}
         empty={empty}
         renderItem={(question) => (
           <QuestionCard
@@ -83,6 +112,8 @@ export function QuestionList({
             tags={tags}
             terms={question.terms}
             placeName={placeOf(question)}
+            hidesAnswer={!answersShown}
+            open={question.id === openId}
             checked={selecting?.active ? selecting.has(question.id) : undefined}
             onPress={() => (selecting?.active ? selecting.toggle(question.id) : onPress(question))}
             onLongPress={selecting && (() => selecting.extendTo(question.id))}

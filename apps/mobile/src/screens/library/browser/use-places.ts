@@ -11,7 +11,7 @@ export function usePlaces({ workspaceId, bankId }: Scope, folderId: number | und
     [bankId],
   );
   const { data: banks } = useLiveQuery(
-    async (db) => (bankId === undefined ? listBanks(db, workspaceId) : undefined),
+    async (db) => (bankId === undefined ? listBanks(db, workspaceId, 'name') : undefined),
     [workspaceId, bankId],
   );
   const folders = tree.data?.folders;
@@ -27,8 +27,8 @@ export function usePlaces({ workspaceId, bankId }: Scope, folderId: number | und
 
   /** Nothing for a question that sits right where the list is. */
   const placeOf = (question: Place) => {
-    if (bankId === undefined) return names.get(question.bankId);
+    if (bankId === undefined) return names.size > 1 ? names.get(question.bankId) : undefined;
     return question.folderId === folderId ? undefined : names.get(question.folderId);
   };
-  return { tree, folders: folders ?? [], folderName: names.get(folderId), placeOf };
+  return { tree, banks, folders: folders ?? [], folderName: names.get(folderId), placeOf };
 }

@@ -6,6 +6,7 @@ import {
   deleteQuestions,
   favoriteQuestions,
   moveQuestions,
+  pauseQuestions,
   type Transaction,
 } from '@aqb/storage';
 import { StyleSheet } from 'react-native';
@@ -35,6 +36,8 @@ import { useTextActions } from './use-text-actions';
 
 interface BulkBarProps {
   chosen: Chosen;
+  /** What the list holds, such as its bank or folder. */
+  name: string;
   bank: Bank | undefined;
   folderId: number | undefined;
   openSheet: OpenSheet;
@@ -44,13 +47,18 @@ interface BulkBarProps {
 
 const questions = (count: number) => counted(count, 'question');
 
-export function BulkBar({ chosen, bank, folderId, openSheet, onReorder, onDone }: BulkBarProps) {
+export function BulkBar({ chosen, name, bank, folderId, openSheet, onReorder, onDone }: BulkBarProps) {
   const { run, busy } = useAction();
   const { selection, count } = chosen;
   const here = bank ? { bankId: bank.id, folderId: folderId ?? null } : null;
 
   const change = (
-    code: 'questionsFavorited' | 'questionsUnfavorited' | 'questionsDeleted',
+    code:
+      | 'questionsFavorited'
+      | 'questionsUnfavorited'
+      | 'questionsPaused'
+      | 'questionsResumed'
+      | 'questionsDeleted',
     work: (tx: Transaction) => Promise<number>,
   ) =>
     run(async (database) => {
@@ -61,6 +69,8 @@ export function BulkBar({ chosen, bank, folderId, openSheet, onReorder, onDone }
     change(favorite ? 'questionsFavorited' : 'questionsUnfavorited', (tx) =>
       favoriteQuestions(tx, selection, favorite),
     );
+  const pause = (paused: boolean) =>
+    change(paused ? 'questionsPaused' : 'questionsResumed', (tx) => pauseQuestions(tx, selection, paused));
   const move = () =>
     openSheet((close) => (
       <PlaceChange
@@ -90,8 +100,10 @@ export function BulkBar({ chosen, bank, folderId, openSheet, onReorder, onDone }
       />
     ));
 
-  const textActions = useTextActions(chosen, bank?.name, openSheet);
+  const textActions = useTextActions(chosen, name, openSheet);
   const others: MenuAction[] = [
+    { label: 'Pause in practice', icon: 'pause', onPress: () => pause(true) },
+    { label: 'Resume in practice', icon: 'play', onPress: () => pause(false) },
     { label: 'Copy to a bank or folder', icon: 'copy', onPress: copy },
     { label: 'Reorder', icon: 'sort', disabled: !bank, onPress: onReorder },
     { label: 'Remove from favorites', icon: 'star', onPress: () => star(false) },

@@ -6,8 +6,8 @@ import type { OpenSheet } from '../use-sheet';
 import { AiEditSheet } from './ai-edit-sheet';
 import { ReplaceSheet } from './replace-sheet';
 
-/** `name` is their bank's or folder's. */
-export function useTextActions(chosen: Chosen, name = 'Questions', openSheet: OpenSheet): MenuAction[] {
+/** `name` says what they are, such as their bank or folder. */
+export function useTextActions(chosen: Chosen, name: string, openSheet: OpenSheet): MenuAction[] {
   return [
     {
       label: 'Find and replace',
@@ -20,7 +20,7 @@ export function useTextActions(chosen: Chosen, name = 'Questions', openSheet: Op
       onPress: () => openSheet((close) => <AiEditSheet chosen={chosen} onClose={close} />),
     },
     {
-      label: 'Export',
+      label: 'Share or print',
       icon: 'share',
       onPress: () =>
         openSheet((close) => <ExportSheet name={name} selection={chosen.selection} onClose={close} />),

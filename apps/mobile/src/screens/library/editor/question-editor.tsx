@@ -149,6 +149,7 @@ export function QuestionEditor({
             <QuestionForm
               value={edit.content}
               onChange={(content) => change({ content })}
+              onPasted={(content, reference) => change({ content, reference: edit.reference || reference })}
               problems={editing.problems}
               previews={!beside}
               autoFocus={!question}

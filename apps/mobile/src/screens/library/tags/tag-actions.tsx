@@ -1,50 +1,38 @@
-// What can be done to a tag.
-import { TAG_COLORS, tagNameSchema } from '@aqb/domain';
-import { deleteTag, mergeTag, namesakeOf, recolorTag, renameTag, type Tag } from '@aqb/storage';
+// What can be done to a tag, in the whole workspace or in one bank.
+import { TAG_COLORS, tagKey, tagNameSchema } from '@aqb/domain';
+import {
+  deleteTag,
+  mergeTag,
+  namesakeOf,
+  recolorTag,
+  renameTag,
+  retagQuestions,
+  type Tag,
+  type TagUsage,
+} from '@aqb/storage';
 
 import { Chip, type MenuAction, Sheet, Text } from '../../../components/kit';
 import { useTags } from '../../../hooks/use-tags';
-import { offerUndo, runChange } from '../../../workflows/actions';
-import { getDatabase } from '../../../stores/database';
 import { askForName, askToConfirm } from '../../../stores/dialogs';
+import type { Scope } from '../../../stores/library';
+import { runAction, runChange } from '../../../workflows/actions';
 import type { OpenSheet } from '../use-sheet';
 import { ChipGroup, TagChoices } from './tag-choices';
+import { chooseReach } from './tag-reach';
 
-const merge = (tag: Tag, into: Tag) =>
-  runChange({ code: 'tagMerged', name: tag.name, to: into.name }, (tx) => mergeTag(tx, tag.id, into.id));
-
-/** A name that another tag has already is an offer to merge the two. */
-async function rename(tag: Tag) {
-  let namesake: Tag | undefined;
-  await askForName({
-    title: 'Rename tag',
-    confirmLabel: 'Rename',
-    initial: tag.name,
-    schema: tagNameSchema,
-    save: async (name) => {
-      namesake = await getDatabase().read((db) => namesakeOf(db, tag.id, name));
-      if (!namesake)
-        offerUndo(
-          await getDatabase().change({ code: 'tagRenamed', name: tag.name, to: name }, (tx) =>
-            renameTag(tx, tag.id, name),
-          ),
-        );
-    },
-  });
-  if (!namesake) return;
-  const confirmed = await askToConfirm({
-    title: 'Merge the two tags?',
-    message: `“${namesake.name}” exists already. Questions and notes tagged “${tag.name}” will have it instead.`,
-    confirmLabel: 'Merge',
-  });
-  if (confirmed) await merge(tag, namesake);
-}
-
-function MergeChoice({ tag, onClose }: { tag: Tag; onClose: () => void }) {
+function MergeChoice({
+  tag,
+  onChoose,
+  onClose,
+}: {
+  tag: Tag;
+  onChoose: (into: Tag) => void;
+  onClose: () => void;
+}) {
   const others = useTags()?.filter(({ id }) => id !== tag.id);
   const choose = (into: Tag) => {
     onClose();
-    void merge(tag, into);
+    onChoose(into);
   };
   return (
     <Sheet title={`Merge “${tag.name}” into`} onClose={onClose}>
@@ -58,10 +46,50 @@ function MergeChoice({ tag, onClose }: { tag: Tag; onClose: () => void }) {
   );
 }
 
-export function tagActions(tag: Tag, openSheet: OpenSheet): MenuAction[] {
+export function tagActions(tag: TagUsage, scope: Scope, openSheet: OpenSheet): MenuAction[] {
+  const { id, name } = tag;
+  /** In the bank alone, the tag stays as it is and its questions there lose it, or get another. */
+  const change = (verb: string, to: string | undefined, everywhere: () => void) =>
+    chooseReach(tag, scope, openSheet, {
+      verb,
+      everywhere,
+      inBank: () =>
+        runChange(
+          (count: number) => ({ code: to ? 'questionsRetagged' : 'questionsUntagged', count }),
+          (tx) =>
+            retagQuestions(tx, { filter: { ...scope, tagIds: [id] } }, { add: to ? [to] : [], remove: [id] }),
+        ),
+    });
+  const merge = (into: Tag) =>
+    change('Merge', into.name, () =>
+      runChange({ code: 'tagMerged', name, to: into.name }, (tx) => mergeTag(tx, id, into.id)),
+    );
+
+  /** A name that another tag has already is an offer to merge the two. */
+  async function rename() {
+    const to = await askForName({
+      title: 'Rename tag',
+      confirmLabel: 'Rename',
+      initial: name,
+      schema: tagNameSchema,
+    });
+    if (to === null || to === name) return;
+    const everywhere = () => runChange({ code: 'tagRenamed', name, to }, (tx) => renameTag(tx, id, to));
+    // Another spelling is the same tag, so one bank cannot have its own.
+    if (tagKey(to) === tagKey(name)) return everywhere();
+    const namesake = await runAction((database) => database.read((db) => namesakeOf(db, id, to)));
+    if (!namesake) return change('Rename', to, everywhere);
+    const confirmed = await askToConfirm({
+      title: 'Merge the two tags?',
+      message: `“${namesake.name}” exists already. What is tagged “${name}” will have it instead.`,
+      confirmLabel: 'Merge',
+    });
+    if (confirmed) await merge(namesake);
+  }
+
   const recolor = () =>
     openSheet((close) => (
-      <Sheet title={`Colour of “${tag.name}”`} onClose={close}>
+      <Sheet title={`Colour of “${name}”`} subtitle="In every bank and note" onClose={close}>
         <ChipGroup label="Colour">
           {TAG_COLORS.map((color) => (
             <Chip
@@ -71,9 +99,7 @@ export function tagActions(tag: Tag, openSheet: OpenSheet): MenuAction[] {
               selected={color === tag.color}
               onPress={() => {
                 close();
-                void runChange({ code: 'tagRecolored', name: tag.name, to: color }, (tx) =>
-                  recolorTag(tx, tag.id, color),
-                );
+                void runChange({ code: 'tagRecolored', name, to: color }, (tx) => recolorTag(tx, id, color));
               }}
             />
           ))}
@@ -81,18 +107,19 @@ export function tagActions(tag: Tag, openSheet: OpenSheet): MenuAction[] {
       </Sheet>
     ));
   return [
-    { label: 'Rename', icon: 'edit', onPress: () => rename(tag) },
+    { label: 'Rename', icon: 'edit', onPress: rename },
     { label: 'Change colour', icon: 'palette', onPress: recolor },
     {
       label: 'Merge into another tag',
       icon: 'merge',
-      onPress: () => openSheet((close) => <MergeChoice tag={tag} onClose={close} />),
+      onPress: () => openSheet((close) => <MergeChoice tag={tag} onChoose={merge} onClose={close} />),
     },
     {
       label: 'Delete tag',
       icon: 'trash',
       destructive: true,
-      onPress: () => runChange({ code: 'tagDeleted', name: tag.name }, (tx) => deleteTag(tx, tag.id)),
+      onPress: () =>
+        change('Delete', undefined, () => runChange({ code: 'tagDeleted', name }, (tx) => deleteTag(tx, id))),
     },
   ];
 }

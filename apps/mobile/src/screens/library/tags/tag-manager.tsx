@@ -58,7 +58,7 @@ export function TagManager({ scope, onClose }: TagManagerProps) {
           <ActionMenu
             label={`Options for tag ${tag.name}`}
             color="secondary"
-            actions={tagActions(tag, openSheet)}
+            actions={tagActions(tag, scope, openSheet)}
           />
         </Row>
       }

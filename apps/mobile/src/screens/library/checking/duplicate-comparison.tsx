@@ -1,4 +1,4 @@
-// Compares the copies of one question, and merges them into the one that the learner keeps.
+// Compares the copies of one question. The learner edits one, or merges them into the one that they keep.
 import { alignOptions, counted, type Label, toggled } from '@aqb/domain';
 import { describePlace, mergeQuestions, type Question, readQuestions } from '@aqb/storage';
 import { useState } from 'react';
@@ -10,6 +10,7 @@ import {
   Checkbox,
   Column,
   Divider,
+  IconButton,
   PagedList,
   Row,
   Sheet,
@@ -18,6 +19,7 @@ import {
 import { QuestionDiff, QuestionView } from '../../../components/questions';
 import { TagBadges } from '../../../components/tags/tag-badges';
 import { useAction } from '../../../hooks/use-action';
+import { useAppNavigation } from '../../../hooks/use-app-navigation';
 import { useLiveQuery } from '../../../hooks/use-live-query';
 import { useTags } from '../../../hooks/use-tags';
 import { offerUndo } from '../../../workflows/actions';
@@ -35,6 +37,7 @@ function Whereabouts({ question }: { question: Question }) {
 
 export function DuplicateComparison({ ids, onClose }: { ids: readonly number[]; onClose: () => void }) {
   const { run, busy } = useAction();
+  const navigation = useAppNavigation();
   const tags = useTags();
   const copies = useLiveQuery((db) => readQuestions(db, ids), [ids]);
   const [keptId, setKeptId] = useState(ids[0] ?? 0);
@@ -49,12 +52,14 @@ export function DuplicateComparison({ ids, onClose }: { ids: readonly number[]; 
     });
 
   const renderCopy = (question: Question, index: number) => {
-    const { id, content, tagIds } = question;
+    const { id, bankId, content, tagIds, reference } = question;
     const aligned = kept && content && alignOptions(content, kept);
     return (
       <Card>
-        <Row justify="space-between" wrap>
-          <Text variant="title">{`Copy ${index + 1}`}</Text>
+        <Row wrap>
+          <Text variant="title" style={{ flexGrow: 1, flexShrink: 1 }}>
+            {[`Copy ${index + 1}`, reference].filter(Boolean).join(' · ')}
+          </Text>
           {id === keptId ? (
             <Badge label="Stays" tone="accent" icon="check" />
           ) : (
@@ -65,6 +70,11 @@ export function DuplicateComparison({ ids, onClose }: { ids: readonly number[]; 
               onPress={() => setKeptId(id)}
             />
           )}
+          <IconButton
+            icon="edit"
+            label={`Edit copy ${index + 1}`}
+            onPress={() => navigation.navigate('QuestionEditor', { bankId, questionId: id })}
+          />
         </Row>
         <Whereabouts question={question} />
         {tagIds.length > 0 && (
@@ -76,7 +86,8 @@ export function DuplicateComparison({ ids, onClose }: { ids: readonly number[]; 
         {id === keptId && content && <QuestionView content={content} />}
         {id !== keptId && (
           <Column>
-            {aligned && <QuestionDiff before={kept} after={aligned} />}
+            <Text variant="secondary">What a merge replaces is struck out.</Text>
+            {aligned && <QuestionDiff before={aligned} after={kept} />}
             {ids.length > 2 && (
               <Checkbox
                 label="Merge this copy"
@@ -93,7 +104,8 @@ export function DuplicateComparison({ ids, onClose }: { ids: readonly number[]; 
   const footer = (
     <>
       <Text variant="secondary" centered>
-        The one that stays gains the attempts, tags and notes of the others.
+        The one that stays gains the attempts, tags and notes of the others. Their wording is kept among its
+        versions.
       </Text>
       <Button icon="merge" label="Merge" disabled={merging.length === 0} busy={busy} onPress={merge} />
     </>
