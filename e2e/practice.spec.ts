@@ -14,6 +14,7 @@ import {
   openTab,
   radio,
   result,
+  shown,
   startPractice,
   test,
 } from './support';
@@ -25,7 +26,6 @@ Which planets have rings?,Saturn,Mars,Uranus,"A,C",All four giants have them.,gi
 Which planet is the hottest?,Mercury,Venus,Mars,B,Its thick air traps the heat.,rocky,Inner`;
 const ONE_CHOICE = 'question,a,b,answer\nWhich gas do leaves take in?,Carbon dioxide,Helium,A';
 
-const shown = (page: Page, text: string | RegExp) => page.getByText(text).filter({ visible: true });
 // By role, which leaves out the rows of a bank that is open in another tab.
 const listed = (page: Page) => page.getByRole('button').getByTestId('question-row');
 const answerField = (page: Page) => page.getByRole('textbox', { name: 'Your answer' });

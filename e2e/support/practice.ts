@@ -5,6 +5,8 @@ import { button, heading } from './steps';
 
 export const radio = (page: Page, name: string) => page.getByRole('radio', { name, exact: true });
 
+export const shown = (page: Page, text: string | RegExp) => page.getByText(text).filter({ visible: true });
+
 /** The verdict and score under an answered question. */
 export const result = (page: Page) => page.getByRole('alert', { name: 'Result' });
 

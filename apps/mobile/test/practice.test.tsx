@@ -84,12 +84,12 @@ test('photos are asked for only on a pick, and after a denial the answer can sti
   });
 });
 
-test('Self grade waits for a photo that is still being scaled', async () => {
+test('Show answer waits for a photo that is still being scaled', async () => {
   await practise([contentOf('open', { stem: 'Why is the sky blue?', referenceAnswer: 'Scattering.' })]);
   let finishScaling;
   jest.spyOn(Pictures, 'pickImage').mockReturnValueOnce(new Promise((resolve) => (finishScaling = resolve)));
   await press('button', 'Attach an image');
-  await press('button', 'Self grade');
+  await press('button', 'Show answer');
   await act(async () => finishScaling({ uri: 'file:///cache/a.jpg', extension: 'jpg', width: 4, height: 3 }));
   await find('button', 'Right');
   const { answer } = await getDatabase().read((db) => readAttempt(db, 1));

@@ -7,5 +7,4 @@ export const PRACTICE_LABELS = {
   answerAccepted: () => 'Added your answer to the key, and regraded',
   runEnded: () => 'Ended the run',
   examPresetDeleted: ({ name }: Named) => `Deleted the mock exam “${name}”`,
-  noteLineAdded: () => 'Added a line to a note',
 };

@@ -8,6 +8,7 @@ export * from './exam-score';
 export * from './grading';
 export * from './matching';
 export * from './option-order';
+export * from './past-marking';
 export * from './progress';
 export * from './run-title';
 export * from './source';

@@ -36,7 +36,7 @@ const WORDS: Record<TitleCode, string> = {
 export const describeRun = ({ titleCode, title }: RunTitle): string =>
   [WORDS[titleCode], title].filter(Boolean).join(' · ') || 'All banks';
 
-export const asksForUnseen = ({ lastResults }: PracticeSource): boolean => lastResults?.join() === 'none';
+export const asksForUnseen = ({ statuses }: PracticeSource): boolean => statuses?.join() === 'unseen';
 
 export function titleCodeOf(source: PracticeSource): TitleCode {
   if (source.inWrongSet) return 'wrong';

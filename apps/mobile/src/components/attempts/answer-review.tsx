@@ -1,9 +1,9 @@
-// An answer beside the key, followed by the explanation.
-import { inkDepth, isEmptyAnswer, markBlanks, type Answer, type QuestionContent } from '@aqb/domain';
+// An answer beside the key, and the explanation that follows it.
+import { inkDepth, isEmptyAnswer, markBlanks, type Answer, type MarkedBlank, type QuestionContent } from '@aqb/domain';
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 
-import { Banner } from '../kit/banner';
+import { Button } from '../kit/button';
 import { Card } from '../kit/card';
 import { Icon } from '../kit/icon';
 import { StoredImage } from '../images';
@@ -21,17 +21,11 @@ const INK_MARGIN = 30;
 interface MarkingProps {
   content: QuestionContent;
   answer: Answer;
+  /** Offers to add a missed blank's answer to the key. */
+  onAccept?: (miss: MarkedBlank) => void;
 }
 
-export function LabelledCard({
-  label,
-  beside,
-  children,
-}: {
-  label: string;
-  beside?: boolean;
-  children: ReactNode;
-}) {
+export function LabelledCard({ label, beside, children }: { label: string; beside?: boolean; children: ReactNode }) {
   return (
     <Card style={beside && styles.beside}>
       <Text role="heading" variant="label" color="secondary">
@@ -42,17 +36,18 @@ export function LabelledCard({
   );
 }
 
-function MarkedBlanks({ content, answer }: MarkingProps) {
-  return markBlanks(content, answer).map(({ given, right: matches, blankIndex }, index) => {
+function MarkedBlanks({ content, answer, onAccept }: MarkingProps) {
+  return markBlanks(content, answer).map((mark, index) => {
+    const { given, right, blankIndex, acceptable } = mark;
     const blank = content.blanks[blankIndex];
-    const tone = matches ? 'right' : 'wrong';
+    const tone = right ? 'right' : 'wrong';
     return (
       <LabelledCard key={index} label={blankLabel(index, content.blanks.length)}>
         <Beside
           aside={
             <Row>
               <Text variant="caption" color={tone}>
-                {matches ? 'Correct' : 'Incorrect'}
+                {right ? 'Correct' : 'Incorrect'}
               </Text>
               <Icon name={tone} color={tone} />
             </Row>
@@ -63,29 +58,48 @@ function MarkedBlanks({ content, answer }: MarkingProps) {
           </Text>
         </Beside>
         {blank && <BlankKey blank={blank} />}
+        {onAccept && acceptable && (
+          <Button label="Accept my answer" variant="tinted" onPress={() => onAccept(mark)} />
+        )}
       </LabelledCard>
     );
   });
 }
 
-function WorkedAnswer({ content, answer }: MarkingProps) {
+/** An open-ended answer as it was handed in. */
+export function WrittenAnswer({ answer, beside }: { answer: Answer; beside?: boolean }) {
   const { typedAnswer, inkStrokes = [], imageIds } = answer;
   return (
-    <Row wrap gap="md" align="stretch">
-      <LabelledCard label="Your answer" beside>
-        {isEmptyAnswer(answer) && <Text color="secondary">Nothing written</Text>}
-        {!!typedAnswer?.trim() && <Text selectable>{typedAnswer}</Text>}
-        {inkStrokes.length > 0 && (
-          <InkCanvas
-            label="Your handwriting"
-            strokes={inkStrokes}
-            height={inkDepth(inkStrokes) + INK_MARGIN}
-          />
+    <LabelledCard label="Your answer" beside={beside}>
+      {!!typedAnswer?.trim() && <Text selectable>{typedAnswer}</Text>}
+      {inkStrokes.length > 0 && (
+        <InkCanvas label="Your handwriting" strokes={inkStrokes} height={inkDepth(inkStrokes) + INK_MARGIN} />
+      )}
+      {imageIds?.map((id, index) => (
+        <StoredImage key={id} id={id} label={`Your image ${index + 1}`} maxHeight={160} />
+      ))}
+    </LabelledCard>
+  );
+}
+
+export function MarkedAnswer(props: MarkingProps) {
+  const { content, answer } = props;
+  if (content.type === 'blank') return <MarkedBlanks {...props} />;
+  if (content.type === 'choice') {
+    return (
+      <Column gap="md">
+        <OptionList content={content} selectedKeys={answer.selectedKeys} />
+        {isEmptyAnswer(answer) && (
+          <Text variant="secondary" centered>
+            No option was chosen.
+          </Text>
         )}
-        {imageIds?.map((id, index) => (
-          <StoredImage key={id} id={id} label={`Your image ${index + 1}`} maxHeight={160} />
-        ))}
-      </LabelledCard>
+      </Column>
+    );
+  }
+  return (
+    <Row wrap gap="md" align="stretch">
+      {!isEmptyAnswer(answer) && <WrittenAnswer answer={answer} beside />}
       <LabelledCard label="Reference answer" beside>
         <RichText markdown={content.referenceAnswer} />
       </LabelledCard>
@@ -93,32 +107,12 @@ function WorkedAnswer({ content, answer }: MarkingProps) {
   );
 }
 
-/** `answer` is null when the stored one cannot be read. */
-export function AnswerReview({
-  content,
-  answer: stored,
-}: {
-  content: QuestionContent;
-  answer: Answer | null;
-}) {
-  const answer = stored ?? {};
+export function Explanation({ content }: { content: QuestionContent }) {
+  if (content.explanation === '') return null;
   return (
-    <Column gap="md">
-      {!stored && <Banner tone="wrong" message="The answer that you gave cannot be read." />}
-      {content.type === 'choice' && <OptionList content={content} selectedKeys={answer.selectedKeys} />}
-      {content.type === 'choice' && stored && isEmptyAnswer(stored) && (
-        <Text variant="secondary" centered>
-          No option was chosen.
-        </Text>
-      )}
-      {content.type === 'blank' && <MarkedBlanks content={content} answer={answer} />}
-      {content.type === 'open' && <WorkedAnswer content={content} answer={answer} />}
-      {content.explanation !== '' && (
-        <LabelledCard label="Explanation">
-          <RichText markdown={content.explanation} />
-        </LabelledCard>
-      )}
-    </Column>
+    <LabelledCard label="Explanation">
+      <RichText markdown={content.explanation} />
+    </LabelledCard>
   );
 }
 

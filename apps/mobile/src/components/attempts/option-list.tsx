@@ -15,14 +15,25 @@ interface OptionListProps {
   selectedKeys?: readonly string[];
   /** Left out, the options are marked. */
   onPick?: (key: string) => void;
+  struckKeys?: readonly string[];
+  /** A long press. */
+  onStrike?: (key: string) => void;
 }
 
-function markOf(picked: boolean, correct: boolean) {
+/** `missed` says that several were wanted and some were chosen. */
+function markOf(picked: boolean, correct: boolean, missed: boolean) {
+  if (correct && !picked && missed) return { tone: 'partial', words: 'Correct answer · missed' } as const;
   if (correct) return { tone: 'right', words: picked ? 'Your answer · correct' : 'Correct answer' } as const;
   return picked ? ({ tone: 'wrong', words: 'Your answer · incorrect' } as const) : undefined;
 }
 
-export function OptionList({ content, selectedKeys = [], onPick }: OptionListProps) {
+export function OptionList({
+  content,
+  selectedKeys = [],
+  onPick,
+  struckKeys = [],
+  onStrike,
+}: OptionListProps) {
   const styles = useStyles();
   const colors = usePalette();
   const side = 30 + 14 * (useTextScale().scale - 1);
@@ -40,7 +51,10 @@ export function OptionList({ content, selectedKeys = [], onPick }: OptionListPro
       {content.options.map(({ key, text }, index) => {
         const letter = optionLetter(index);
         const picked = selectedKeys.includes(key);
-        const mark = onPick ? undefined : markOf(picked, content.correctKeys.includes(key));
+        const mark = onPick
+          ? undefined
+          : markOf(picked, content.correctKeys.includes(key), several && selectedKeys.length > 0);
+        const struck = struckKeys.includes(key);
         const chosen = picked && !mark;
         const row = (
           <>
@@ -65,7 +79,8 @@ export function OptionList({ content, selectedKeys = [], onPick }: OptionListPro
                 </Text>
               )}
             </Column>
-            {mark && <Icon name={mark.tone} color={mark.tone} />}
+            {mark && <Icon name={mark.tone === 'partial' ? 'alert' : mark.tone} color={mark.tone} />}
+            {struck && <View style={styles.strike} />}
           </>
         );
         return onPick ? (
@@ -73,9 +88,10 @@ export function OptionList({ content, selectedKeys = [], onPick }: OptionListPro
             key={key}
             role={several ? 'checkbox' : 'radio'}
             aria-checked={picked}
-            aria-label={`${letter}. ${summarizeRichText(text, Infinity)}`}
+            aria-label={`${letter}. ${summarizeRichText(text, Infinity)}${struck ? ', struck out' : ''}`}
             onPress={() => onPick(key)}
-            style={surface(picked ? 'accent' : undefined, picked)}
+            onLongPress={onStrike && (() => onStrike(key))}
+            style={[surface(picked ? 'accent' : undefined, picked), struck && styles.struck]}
           >
             {row}
           </Tappable>
@@ -107,6 +123,15 @@ const useStyles = themedStyles((colors) => ({
     justifyContent: 'center',
     borderRadius: radius.pill,
     backgroundColor: colors.fill,
+  },
+  struck: { backgroundColor: colors.page, borderColor: colors.fill },
+  strike: {
+    position: 'absolute',
+    left: 8,
+    right: 8,
+    top: '50%',
+    height: 1.5,
+    backgroundColor: colors.secondary,
   },
   square: { borderRadius: radius.small },
   chosen: { backgroundColor: colors.accentSolid },

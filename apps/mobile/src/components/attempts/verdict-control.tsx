@@ -1,4 +1,4 @@
-// An attempt's verdict, which the learner can always set, with the AI's feedback if it has any.
+// An attempt's verdict, which the learner can always set, and the AI's feedback.
 import type { Verdict } from '@aqb/domain';
 import { judgeAttempt, type Attempt } from '@aqb/storage';
 
@@ -19,32 +19,29 @@ const OPTIONS = JUDGEMENTS.map((value) => ({ value, label: VERDICT_LOOKS[value].
 export const judge = (attemptId: number, verdict: Judgement) =>
   runAction((database) => database.write((tx) => judgeAttempt(tx, attemptId, verdict)));
 
-const overrule = (attemptId: number, verdict: Judgement) =>
+export const overrule = (attemptId: number, verdict: Judgement) =>
   runChange({ code: 'verdictChanged', verdict }, (tx) => judgeAttempt(tx, attemptId, verdict));
 
-export function VerdictControl({ attempt }: { attempt: Attempt }) {
-  const { id, verdict, aiFeedback, aiSample } = attempt;
+export function AiFeedback({ attempt: { aiFeedback, aiSample } }: { attempt: Attempt }) {
+  if (aiFeedback === null) return null;
   return (
-    <Column gap="md">
-      {aiFeedback !== null && (
-        <LabelledCard label="AI feedback">
-          {aiSample && (
-            <Banner tone="partial" message="This is a sample, not a real grade. Set the verdict yourself." />
-          )}
-          <RichText markdown={aiFeedback} />
-        </LabelledCard>
-      )}
-      <Column>
-        <GroupHeading>{verdict === 'ungraded' ? 'Self grade' : 'Change the verdict'}</GroupHeading>
-        <SegmentedControl<Verdict>
-          label="Verdict"
-          options={OPTIONS}
-          value={verdict}
-          onChange={(chosen) =>
-            chosen !== 'ungraded' && void (verdict === 'ungraded' ? judge : overrule)(id, chosen)
-          }
-        />
-      </Column>
+    <LabelledCard label="AI feedback">
+      {aiSample && <Banner tone="partial" message="This is a sample, not a real grade. Set the verdict yourself." />}
+      <RichText markdown={aiFeedback} />
+    </LabelledCard>
+  );
+}
+
+export function VerdictControl({ attempt: { id, verdict } }: { attempt: Attempt }) {
+  return (
+    <Column>
+      <GroupHeading>{verdict === 'ungraded' ? 'Self grade' : 'Change the verdict'}</GroupHeading>
+      <SegmentedControl<Verdict>
+        label="Verdict"
+        options={OPTIONS}
+        value={verdict}
+        onChange={(chosen) => chosen !== 'ungraded' && void (verdict === 'ungraded' ? judge : overrule)(id, chosen)}
+      />
     </Column>
   );
 }

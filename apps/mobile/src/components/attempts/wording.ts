@@ -1,5 +1,5 @@
 // Words for grades and times.
-import type { Grade } from '@aqb/domain';
+import { answeredIn, counted, type ExamOutcome, type Grade, type Points, type Tally } from '@aqb/domain';
 import type { Attempt } from '@aqb/storage';
 import { parseISO } from 'date-fns/parseISO';
 
@@ -26,3 +26,17 @@ export const answeredLabel = ({ day, createdAt }: Pick<Attempt, 'day' | 'created
 
 export const blankLabel = (index: number, count: number): string =>
   count > 1 ? `Blank ${index + 1}` : 'Your answer';
+
+export const rightLabel = (tally: Tally): string =>
+  `${tally.right.toLocaleString()} of ${answeredIn(tally).toLocaleString()} right`;
+
+const rounded = (points: number) => Math.round(points * 100) / 100;
+
+export const pointsLabel = ({ earned, possible }: Points): string =>
+  `${rounded(earned).toLocaleString('en')} of ${counted(rounded(possible), 'point')}`;
+
+export const OUTCOME_LOOKS = {
+  passed: { label: 'Passed', tone: 'right', icon: 'right' },
+  failed: { label: 'Failed', tone: 'wrong', icon: 'wrong' },
+  undecided: { label: 'To be graded', tone: 'neutral', icon: 'ungraded' },
+} as const satisfies Record<ExamOutcome, object>;

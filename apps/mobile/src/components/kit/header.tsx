@@ -2,22 +2,26 @@
 import { useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { space } from '../../theme';
+import { space, TOUCH_TARGET } from '../../theme';
+import { Icon } from './icon';
+import { Tappable } from './tappable';
 import { Text } from './text';
 import { TextScale } from './text-scale';
 
 interface HeaderProps {
   title: string;
   subtitle?: string;
+  onTitlePress?: () => void;
   leading?: ReactNode;
   actions?: ReactNode;
 }
 
-export function Header({ title, subtitle, leading, actions }: HeaderProps) {
+export function Header({ title, subtitle, onTitlePress, leading, actions }: HeaderProps) {
   const [leadingWidth, setLeadingWidth] = useState(0);
   const [actionsWidth, setActionsWidth] = useState(0);
   // Pads the narrower side to centre the title, with whatever room the title leaves.
   const balance = (width: number) => width > 0 && <View style={{ maxWidth: width, flexGrow: 1000 }} />;
+  const Titles = onTitlePress ? Tappable : View;
 
   return (
     <TextScale within="bar">
@@ -26,16 +30,17 @@ export function Header({ title, subtitle, leading, actions }: HeaderProps) {
           {leading}
         </View>
         {balance(actionsWidth - leadingWidth)}
-        <View style={styles.titles}>
+        <Titles style={styles.titles} {...(onTitlePress && { onPress: onTitlePress })}>
+<View style={styles.titleLine}>
           <Text role="heading" variant="title" centered numberOfLines={2} style={styles.title}>
-            {title}
-          </Text>
+{title}</Text>
+{onTitlePress && <Icon name="chevronDown" size={16} color="secondary" />}</View>
           {!!subtitle && (
             <Text variant="caption" color="secondary" centered numberOfLines={2}>
               {subtitle}
             </Text>
           )}
-        </View>
+        </Titles>
         {balance(leadingWidth - actionsWidth)}
         <View style={styles.side} onLayout={(event) => setActionsWidth(event.nativeEvent.layout.width)}>
           {actions}
@@ -48,6 +53,7 @@ export function Header({ title, subtitle, leading, actions }: HeaderProps) {
 const styles = StyleSheet.create({
   header: { minHeight: 52, flexDirection: 'row', alignItems: 'center', paddingHorizontal: space.sm },
   side: { flexDirection: 'row', alignItems: 'center' },
-  titles: { flexGrow: 1, flexShrink: 1, padding: space.xs },
-  title: { fontSize: 17 },
+  titles: { flexGrow: 1, flexShrink: 1, minHeight: TOUCH_TARGET, justifyContent: 'center', padding: space.xs },
+ titleLine: { flexDirection: 'row', alignItems: 'center', justifyContent: 'center', gap: space.xs },
+  title: { flexShrink: 1, fontSize: 17 },
 });

@@ -16,6 +16,7 @@ import { create } from 'zustand';
 import { onDismissRequest, releaseFocus } from '../../device/dismiss';
 import { clearToast } from '../../stores/toasts';
 import { usePalette } from '../../theme';
+import { SecondTapShield } from './double-tap-guard';
 
 /** Oldest first; setting a key again keeps its place. */
 const useLayers = create<{ layers: ReadonlyMap<string, ReactNode> }>(() => ({ layers: new Map() }));
@@ -46,6 +47,7 @@ export function LayerHost({ children }: { children: ReactNode }) {
           <Suspense>{content}</Suspense>
         </View>
       ))}
+<SecondTapShield />
     </>
   );
 }

@@ -31,6 +31,8 @@ const FooterHeightContext = createContext(0);
 export interface ScreenFrameProps {
   title: string;
   subtitle?: string;
+  /** Makes the title a button. */
+  onTitlePress?: () => void;
   /** Takes the place of the back button. */
   leading?: ReactNode;
   /** Replaces what the back button does, and Android's Back. */
@@ -41,7 +43,7 @@ export interface ScreenFrameProps {
   children: ReactNode;
 }
 
-export function Screen({ title, subtitle, leading, onBack, actions, footer, children }: ScreenFrameProps) {
+export function Screen({ title, subtitle, onTitlePress, leading, onBack, actions, footer, children }: ScreenFrameProps) {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   const navigation = useContext(NavigationContext);
@@ -69,6 +71,7 @@ export function Screen({ title, subtitle, leading, onBack, actions, footer, chil
       <Header
         title={title}
         subtitle={subtitle}
+ onTitlePress={onTitlePress}
         leading={leading ?? (back && <IconButton icon="back" label="Back" onPress={back} />)}
         actions={actions}
       />

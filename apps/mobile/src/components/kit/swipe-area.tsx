@@ -1,5 +1,5 @@
 // Content that a sideways swipe leaves for the next or the previous one. Give it buttons too: not everyone can swipe.
-import { useRef, useState, type ReactNode } from 'react';
+import { createContext, useContext, useEffect, useRef, useState, type ReactNode } from 'react';
 import { Animated, Platform, StyleSheet, View, type GestureResponderEvent } from 'react-native';
 
 /** In points. A table that scrolls sideways has taken the touch before it gets this far. */
@@ -15,20 +15,43 @@ interface SwipeAreaProps {
   children: ReactNode;
 }
 
-/** A browser reports a drag that selects a field's text like any other. */
-const isInField = ({ target }: GestureResponderEvent) => Platform.OS === 'web' && 'selectionStart' in target;
+const isMouse = ({ nativeEvent }: GestureResponderEvent) =>
+  'type' in nativeEvent && nativeEvent.type === 'mousedown';
+
+/** In a browser, a drag selects text when it starts in a field, or with a mouse on words. */
+function selectsText(event: GestureResponderEvent): boolean {
+  if (Platform.OS !== 'web') return false;
+  const target = event.target as unknown as HTMLElement;
+  const hasWords = Array.from(target.childNodes).some(({ nodeType }) => nodeType === Node.TEXT_NODE);
+  return 'selectionStart' in target || (isMouse(event) && hasWords);
+}
+
+const HeldContext = createContext<(held: boolean) => void>(() => undefined);
+
+/** For content that takes drags of its own, such as a drawing: nothing swipes while it is on show. */
+export function useNoSwiping(): void {
+  const setHeld = useContext(HeldContext);
+  useEffect(() => {
+    setHeld(true);
+    return () => setHeld(false);
+  }, [setHeld]);
+}
 
 /** It uses the responder system, since gesture-handler is loaded only with the ink renderer. */
 export function SwipeArea({ onNext, onPrevious, children }: SwipeAreaProps) {
   const [shift] = useState(() => new Animated.Value(0));
-  const start = useRef<{ x: number; y: number }>(undefined);
+  const [held, setHeld] = useState(false);
+  const start = useRef<{ x: number; y: number; mouse: boolean }>(undefined);
   const across = ({ nativeEvent }: GestureResponderEvent) => nativeEvent.pageX - (start.current?.x ?? 0);
   const moveFor = (distance: number) => (distance < 0 ? onNext : onPrevious);
   const settle = () => Animated.spring(shift, { toValue: 0, useNativeDriver: Platform.OS !== 'web' }).start();
 
   function noteStart(event: GestureResponderEvent) {
     const { pageX: x, pageY: y, touches } = event.nativeEvent;
-    start.current = x < EDGE || touches.length > 1 || isInField(event) ? undefined : { x, y };
+    start.current =
+      held || x < EDGE || touches.length > 1 || selectsText(event)
+        ? undefined
+        : { x, y, mouse: isMouse(event) };
     return false;
   }
   function isSwipe(event: GestureResponderEvent) {
@@ -51,10 +74,12 @@ export function SwipeArea({ onNext, onPrevious, children }: SwipeAreaProps) {
       onMoveShouldSetResponder={isSwipe}
       onResponderMove={(event) => shift.setValue(across(event) / 3)}
       onResponderRelease={release}
+      // A browser asks for the drag back as soon as a mouse has passed over some text.
+      onResponderTerminationRequest={() => !start.current?.mouse}
       onResponderTerminate={settle}
     >
       <Animated.View style={[styles.content, { transform: [{ translateX: shift }] }]}>
-        {children}
+        <HeldContext value={setHeld}>{children}</HeldContext>
       </Animated.View>
     </View>
   );

@@ -1,69 +1,96 @@
-// A question's notes, with the ways to start one and to link one. They open over the current screen.
-import type { NoteKind } from '@aqb/domain';
-import { linkNote, listNotes, type NoteSummary } from '@aqb/storage';
-import { useState } from 'react';
+// A question's notes, with a field that adds a line to them.
+import { addNoteLine, listQuestionNotes, type QuestionNote } from '@aqb/storage';
+import { z } from 'zod';
 
 import { useAction } from '../../hooks/use-action';
 import { useAppNavigation } from '../../hooks/use-app-navigation';
+import { useDraft } from '../../hooks/use-draft';
 import { useLiveQuery } from '../../hooks/use-live-query';
 import { useTags } from '../../hooks/use-tags';
 import { noteKey } from '../../routes/note-key';
-import { startLinkedNote } from '../../stores/notes/open-note';
-import { runChange } from '../../workflows/actions';
 import { useWorkspace } from '../../stores/workspaces';
+import { IconButton } from '../kit/button';
+import { Card } from '../kit/card';
 import { Chip } from '../kit/chip';
 import { Column, Row } from '../kit/layout';
 import { GroupHeading } from '../kit/row-group';
-import { Empty, FailedPart } from '../kit/states';
+import { FailedPart } from '../kit/states';
+import { Text } from '../kit/text';
+import { TextField } from '../kit/text-field';
+import { RichText } from '../rich-text';
 import { NoteRow } from './note-row';
-import { SearchSheet } from './search-sheet';
+import { useNoteActions } from './use-note-actions';
 
-export function QuestionNotes({ questionId }: { questionId: number }) {
-  const workspaceId = useWorkspace().id;
+const lineSchema = z.string();
+/** A longer note shows as its row. */
+const LONGEST_SHOWN = 2_000;
+
+function NoteCard({ note }: { note: QuestionNote }) {
   const navigation = useAppNavigation();
   const tags = useTags();
-  const { run } = useAction();
-  const [linking, setLinking] = useState(false);
-  const notes = useLiveQuery((db) => listNotes(db, { workspaceId, questionId }), [workspaceId, questionId]);
+  const open = () => navigation.push('Note', { note: noteKey(note) });
+  const { title, markdown } = note;
+  if (!markdown || markdown.length > LONGEST_SHOWN) return <NoteRow note={note} tags={tags} onPress={open} />;
+  return (
+    <Card onPress={open}>
+      {title.trim() !== '' && <Text variant="strong">{title}</Text>}
+      <RichText markdown={markdown} passive />
+    </Card>
+  );
+}
 
-  const start = (kind: NoteKind) =>
-    run(async (database) => {
-      const note = await startLinkedNote(database, questionId, kind);
-      if (note) navigation.push('Note', { note: noteKey(note) });
+function LineField({ workspaceId, questionId }: { workspaceId: number; questionId: number }) {
+  const draft = useDraft(`note-line:${questionId}`, lineSchema);
+  const action = useAction();
+  const line = draft.value ?? '';
+  const add = () =>
+    action.run(async (database) => {
+      if (line.trim() === '') return;
+      await database.write((tx) => addNoteLine(tx, workspaceId, questionId, line));
+      draft.discard();
     });
-  const link = ({ id }: NoteSummary) => {
-    setLinking(false);
-    void runChange({ code: 'noteLinked' }, (tx) => linkNote(tx, id, questionId));
-  };
+  return (
+    <TextField
+      label="Add a line to your notes"
+      hideLabel
+      placeholder="Add a line to your notes"
+      enterKeyHint="done"
+      value={line}
+      onChangeText={draft.set}
+      onSubmitEditing={add}
+      trailing={line.trim() !== '' && <IconButton icon="add" label="Add the line" onPress={add} />}
+    />
+  );
+}
 
+export function NoteList({ questionId }: { questionId: number }) {
+  const workspaceId = useWorkspace().id;
+  const notes = useLiveQuery((db) => listQuestionNotes(db, workspaceId, questionId), [workspaceId, questionId]);
+  const shown = notes.loading ? [] : (notes.data ?? []);
   return (
     <Column role="group" aria-label="Notes on this question">
-      <GroupHeading>Notes</GroupHeading>
+      {shown.length > 0 && <GroupHeading>Notes</GroupHeading>}
       <FailedPart title="The notes could not be loaded" error={notes.error} onRetry={notes.reload} />
-      {!notes.loading &&
-        notes.data?.map((note) => (
-          <NoteRow
-            key={note.id}
-            note={note}
-            tags={tags}
-            onPress={() => navigation.push('Note', { note: noteKey(note) })}
-          />
-        ))}
+      {shown.map((note) => (
+        <NoteCard key={note.id} note={note} />
+      ))}
+      <LineField workspaceId={workspaceId} questionId={questionId} />
+    </Column>
+  );
+}
+
+/** With the ways to start and link a note, for a screen that has no row of its own for them. */
+export function QuestionNotes({ questionId }: { questionId: number }) {
+  const { actions, sheet } = useNoteActions(questionId);
+  return (
+    <Column gap="xs">
+      <NoteList questionId={questionId} />
       <Row wrap style={{ rowGap: 0 }}>
-        <Chip icon="add" color="blue" label="New note" onPress={() => start('rich')} />
-        <Chip icon="pen" color="blue" label="Paper note" onPress={() => start('paper')} />
-        <Chip icon="link" color="blue" label="Link a note" onPress={() => setLinking(true)} />
+        {actions.map(({ label, icon, onPress }) => (
+          <Chip key={label} icon={icon} label={label} onPress={onPress} />
+        ))}
       </Row>
-      {linking && (
-        <SearchSheet<NoteSummary>
-          title="Link a note"
-          searchLabel="Search notes"
-          query={(db, search, page) => listNotes(db, { workspaceId, search }, page)}
-          renderItem={(note) => <NoteRow note={note} tags={tags} onPress={() => link(note)} />}
-          empty={<Empty icon="note" title="No notes yet" message="Close this and choose “New note”." />}
-          onClose={() => setLinking(false)}
-        />
-      )}
+      {sheet}
     </Column>
   );
 }

@@ -3,7 +3,7 @@ import { inkDepth, type Brush, type Stroke } from '@aqb/domain';
 import { useMemo, useState } from 'react';
 import { View } from 'react-native';
 
-import { Divider, IconButton, Row } from '../../components/kit';
+import { Divider, IconButton, Row, useNoSwiping } from '../../components/kit';
 import { InkCanvas } from '../../components/ink';
 import { radius, space, themedStyles } from '../../theme';
 
@@ -18,6 +18,7 @@ interface HandwritingPadProps {
 
 export function HandwritingPad({ strokes, onChange }: HandwritingPadProps) {
   const styles = useStyles();
+  useNoSwiping();
   const [erasing, setErasing] = useState(false);
   const [earlier, setEarlier] = useState<Stroke[][]>([]);
   const depth = useMemo(() => inkDepth(strokes), [strokes]);

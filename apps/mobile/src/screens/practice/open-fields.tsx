@@ -9,15 +9,15 @@ import { GROWING } from '../../components/rich-text';
 import { useImageAttachment } from '../../hooks/use-image-attachment';
 import { useShortcuts } from '../../hooks/use-shortcuts';
 import { space } from '../../theme';
-import type { FieldsProps } from './answer-fields';
 import { HandwritingPad } from './handwriting-pad';
+import type { DraftAnswer } from './use-answering';
 
 const IMAGE_SOURCES = [
   { from: 'camera', title: 'Take a photo', icon: 'camera' },
   { from: 'library', title: 'Attach an image', icon: 'image' },
 ] as const;
 
-export function OpenFields({ answering: { loaded, answer, change } }: FieldsProps) {
+export function OpenFields({ draft: { loaded, answer, change } }: { draft: DraftAnswer }) {
   const { typedAnswer = '', inkStrokes = [], imageIds = [] } = answer;
   const input = useRef<TextInput>(null);
   // The pad opens on request, so a typed answer never loads the ink renderer.

@@ -1,102 +1,159 @@
-// One question of a run, through its stages: answering, comparing for a self grade, and the result.
-import { isEmptyAnswer, takesSeveralOptions, type QuestionContent } from '@aqb/domain';
-import type { Question } from '@aqb/storage';
-import { useState } from 'react';
+// One question of a practice run, through its stages: answering, comparing for a self grade, and the result.
+import { isEmptyAnswer, takesSeveralOptions } from '@aqb/domain';
+import { pauseQuestions, type Question } from '@aqb/storage';
+import { useEffect, useEffectEvent, useState } from 'react';
+import { StyleSheet } from 'react-native';
 
-import { AiWarning, Column, DoubleTapGuard, ScrollBody, Text } from '../../components/kit';
-import { AttemptAiActions } from '../../components/ai/attempt-ai-actions';
-import { AnswerReview, toggleFavorite, VerdictControl } from '../../components/attempts';
-import { QuestionNotes } from '../../components/notes/question-notes';
-import { RichText } from '../../components/rich-text';
+import { Button, Column, Row, ScrollBody, Text, type MenuAction } from '../../components/kit';
+import { useAiGrade } from '../../components/ai/ai-grade';
+import {
+  AiFeedback,
+  AttemptMarks,
+  Explanation,
+  markingOf,
+  toggleFavorite,
+  WrittenAnswer,
+} from '../../components/attempts';
+import { NoteList } from '../../components/notes/question-notes';
 import { useAppNavigation } from '../../hooks/use-app-navigation';
+import { useIsWide } from '../../hooks/use-is-wide';
 import { useShortcuts } from '../../hooks/use-shortcuts';
-import { space } from '../../theme';
-import { BlankFields, ChoiceFields } from './answer-fields';
-import { OpenFields } from './open-fields';
-import { RunFrame } from './run-frame';
+import { useRunPreferences } from '../../stores/run-preferences';
+import { READING_WIDTH, space } from '../../theme';
+import { runChange } from '../../workflows/actions';
+import { AnswerFields } from './answer-fields';
+import { HelpRow } from './help-row';
+import { PracticeFrame } from './practice-frame';
+import { asAskedIn, QuestionStem } from './question-stem';
+import { move } from './run-frame';
 import { AnswerBar, ResultBar, SelfGradeBar } from './step-bars';
 import { useAnswering, type StepProps } from './use-answering';
 
-const FIELDS = { choice: ChoiceFields, blank: BlankFields, open: OpenFields };
+/** Long enough to see that it was right, and for the second half of a double tap to land on nothing. */
+const QUICK_PAUSE_MS = 400;
 
-function instructionFor(content: QuestionContent): string {
-  if (content.type === 'open') return 'Open-ended';
-  if (content.type === 'blank') return content.blanks.length > 1 ? 'Fill in the blanks' : 'Fill in the blank';
-  return takesSeveralOptions(content) ? 'Choose all that apply' : 'Choose one';
+function WrongSetStatus({ question: { inWrongSet, lastResult } }: { question: Question }) {
+  if (!inWrongSet || lastResult !== 'right') return null;
+  return (
+    <Text variant="secondary" centered>
+      One more right answer takes it out of the Wrong set.
+    </Text>
+  );
 }
 
-function wrongSetStatus({ inWrongSet, lastResult }: Question): string | null {
-  if (!inWrongSet) return null;
-  return lastResult === 'right'
-    ? 'One more right answer takes it out of the Wrong set.'
-    : 'It stays in the Wrong set until you get it right twice in a row.';
+function useStepActions({ id, bankId, paused }: Question): MenuAction[] {
+  const navigation = useAppNavigation();
+  const pause = () =>
+    void runChange({ code: paused ? 'questionsResumed' : 'questionsPaused', count: 1 }, (tx) =>
+      pauseQuestions(tx, { ids: [id] }, !paused),
+    );
+  return [
+    {
+      label: 'Edit question',
+      icon: 'edit',
+      onPress: () => navigation.navigate('QuestionEditor', { bankId, questionId: id }),
+    },
+    { label: paused ? 'Resume question' : 'Pause question', icon: paused ? 'play' : 'pause', onPress: pause },
+  ];
 }
 
 export function QuestionStep(step: StepProps) {
   const { run, question, attempt } = step;
-  const navigation = useAppNavigation();
+  const wide = useIsWide();
+  const actions = useStepActions(question);
   const answering = useAnswering(step);
-  const [comparing, setComparing] = useState(false);
+  const grade = useAiGrade(answering.saveUngraded, attempt?.id);
+  const quick = useRunPreferences((preferences) => preferences.quick);
+  const [submitted, setSubmitted] = useState<'usually' | 'quickly'>();
   useShortcuts({ s: () => toggleFavorite(question) });
 
   // An answer that cannot be read is never offered for editing, so it is never saved over.
   const result = attempt && (attempt.verdict !== 'ungraded' || !attempt.answer) ? attempt : null;
-  const handedIn = result ?? (comparing ? attempt : null);
-  const content = handedIn?.content ?? step.content;
-  const wrongSetLine = result && wrongSetStatus(question);
-  const Fields = FIELDS[content.type];
+  const handedIn = result ?? (submitted && step.content.type === 'open' ? attempt : null);
+  const marking = handedIn && markingOf(handedIn);
+  const content = asAskedIn(run, marking?.content ?? step.content);
 
-  const submit = async () => {
-    const attemptId = await answering.submit();
-    setComparing(attemptId !== undefined && content.type === 'open');
-  };
-
-  const edit = () =>
-    navigation.navigate('QuestionEditor', { bankId: question.bankId, questionId: question.id });
+  const submit = () => void answering.submit().then((id) => id && setSubmitted('usually'));
+  const pickQuickly = (key: string) =>
+    void answering
+      .submit({ selectedKeys: [key] })
+      .then((id) => id && setSubmitted(content.correctKeys.includes(key) ? 'quickly' : 'usually'));
+  const next = useEffectEvent(() => move(run, 'next'));
+  useEffect(() => {
+    if (submitted !== 'quickly') return;
+    const timer = setTimeout(() => next(), QUICK_PAUSE_MS);
+    return () => clearTimeout(timer);
+  }, [submitted]);
 
   function footer() {
-    if (result) return <ResultBar run={run} question={question} attempt={result} />;
-    if (handedIn) return <SelfGradeBar attempt={handedIn} />;
-    return <AnswerBar {...step} answering={answering} onSubmit={submit} />;
+    if (result) return <ResultBar run={run} question={question} attempt={result} grade={grade} />;
+    if (handedIn) return <SelfGradeBar attempt={handedIn} grade={grade} />;
+    return <AnswerBar {...step} answering={answering} grade={grade} onSubmit={submit} />;
   }
 
+  function answerArea() {
+    if (handedIn) return marking && <AttemptMarks attempt={handedIn} marking={marking} content={content} />;
+    // What the AI is grading cannot change under it.
+    if (grade.busy) return <WrittenAnswer answer={answering.answer} />;
+    const onPick = quick && !takesSeveralOptions(content) ? pickQuickly : undefined;
+    return (
+      <Column>
+        <AnswerFields content={content} draft={answering} onSubmit={submit} onPick={onPick} />
+        {content.type !== 'open' && (
+          <Button
+            label="I don’t know"
+            variant="plain"
+            disabled={!answering.loaded || !isEmptyAnswer(answering.answer)}
+            onPress={submit}
+            style={styles.centred}
+          />
+        )}
+      </Column>
+    );
+  }
+
+  const beside = wide && !!handedIn;
   return (
-    <RunFrame
+    <PracticeFrame
       run={run}
       stage={result ? 'result' : handedIn ? 'comparing' : 'answering'}
       footer={footer()}
-      actions={[{ label: 'Edit question', icon: 'edit', onPress: edit }]}
+      actions={actions}
     >
-      <ScrollBody>
-        <Column style={{ padding: space.xs }}>
-          <Text variant="label" color="secondary">
-            {instructionFor(content)}
-          </Text>
-          <RichText markdown={content.stem} size="large" />
-        </Column>
-        {handedIn ? (
-          <AnswerReview content={content} answer={handedIn.answer} />
-        ) : (
-          <Fields content={content} answering={answering} onSubmit={submit} />
-        )}
-        {result && (
-          <DoubleTapGuard>
-            <VerdictControl attempt={result} />
-            {wrongSetLine && (
-              <Text variant="secondary" style={{ paddingHorizontal: space.md }}>
-                {wrongSetLine}
-              </Text>
+      <ScrollBody fullWidth={beside}>
+        <Row gap={beside ? 'lg' : 'md'} align="stretch" style={beside ? styles.panes : styles.stack}>
+          <Column gap="md" grow={beside}>
+            <QuestionStem content={content} aside={question.reference} />
+            {answerArea()}
+            {result && <WrongSetStatus question={question} />}
+          </Column>
+          <Column gap="md" grow={beside} style={beside ? styles.aside : styles.below}>
+            {handedIn && (
+              <>
+                <AiFeedback attempt={handedIn} />
+                <Explanation content={content} />
+                <NoteList questionId={question.id} />
+              </>
             )}
-          </DoubleTapGuard>
-        )}
-        <AttemptAiActions
-          attemptId={attempt?.id}
-          saveAnswer={handedIn ? undefined : answering.saveUngraded}
-          grading={handedIn && !result ? { hasAnswer: !isEmptyAnswer(answering.answer) } : undefined}
-        />
-        {handedIn && <AiWarning />}
-        <QuestionNotes questionId={question.id} />
+            <Column style={!beside && styles.foot}>
+              <HelpRow
+                questionId={question.id}
+                attempt={attempt}
+                saveAnswer={handedIn ? undefined : answering.saveUngraded}
+              />
+            </Column>
+          </Column>
+        </Row>
       </ScrollBody>
-    </RunFrame>
+    </PracticeFrame>
   );
 }
+
+const styles = StyleSheet.create({
+  centred: { alignSelf: 'center' },
+  stack: { flexDirection: 'column', flexGrow: 1 },
+  below: { flexGrow: 1 },
+  foot: { marginTop: 'auto', marginBottom: -space.md },
+  panes: { width: '100%', maxWidth: 1.6 * READING_WIDTH, alignSelf: 'center' },
+  aside: { paddingTop: space.xs },
+});

@@ -5,14 +5,15 @@ import { useEffect } from 'react';
 import { AccessibilityInfo, Platform, StyleSheet } from 'react-native';
 
 import { Button, Column, Icon, Row, Tappable, Text, TextScale, VERDICT_LOOKS } from '../../components/kit';
-import { AiGradeButton, useAiGrade } from '../../components/ai/ai-grade';
+import { AiGradeButton } from '../../components/ai/ai-grade';
 import { PaidStatus } from '../../components/ai/paid-status';
 import { FavoriteButton, judge, JUDGEMENTS, scoreLabel } from '../../components/attempts';
 import { hasKeyboard } from '../../device/shortcuts';
 import { useIsWide } from '../../hooks/use-is-wide';
+import type { PaidAction } from '../../hooks/use-paid-action';
 import { useShortcuts } from '../../hooks/use-shortcuts';
 import { radius, space, usePalette } from '../../theme';
-import { move } from './run-frame';
+import { isAtEnd, move } from './run-frame';
 import type { Answering, StepProps } from './use-answering';
 
 function KeyHints({ children }: { children: string }) {
@@ -25,24 +26,25 @@ function KeyHints({ children }: { children: string }) {
 }
 
 function answerKeys({ type, options }: QuestionContent): string {
-  if (type === 'open') return 'T type  ·  Ctrl+Enter self grade';
+  if (type === 'open') return 'T type  ·  Ctrl+Enter show the answer';
   return type === 'blank' ? 'Enter submit' : `A–${optionLetter(options.length - 1)} choose  ·  Enter submit`;
 }
 
 interface AnswerBarProps extends StepProps {
   answering: Answering;
+  grade: PaidAction;
   onSubmit: () => void;
 }
 
-export function AnswerBar({ run, question, content, answering, onSubmit }: AnswerBarProps) {
+export function AnswerBar({ run, question, content, answering, grade, onSubmit }: AnswerBarProps) {
   const open = content.type === 'open';
-  const grade = useAiGrade(answering.saveUngraded);
-  // An open-ended question may be answered in the head and then checked.
-  const ready = answering.loaded && !grade.busy && (open || !isEmptyAnswer(answering.answer));
+  const written = !isEmptyAnswer(answering.answer);
+  // With nothing written, an open-ended question is a flashcard.
+  const ready = answering.loaded && (open || written);
   useShortcuts({ Enter: ready ? onSubmit : undefined });
   return (
     <TextScale within="bar">
-      {!!grade.failure && !grade.unavailable && <PaidStatus action={grade} />}
+      <PaidStatus action={grade} quiet />
       <Row wrap>
         <FavoriteButton question={question} />
         <Button
@@ -51,11 +53,9 @@ export function AnswerBar({ run, question, content, answering, onSubmit }: Answe
           onPress={() => move(run, 'next')}
           style={!open && styles.side}
         />
-        {open && (
-          <AiGradeButton grade={grade} hasAnswer={!isEmptyAnswer(answering.answer)} style={styles.wide} />
-        )}
+        {open && <AiGradeButton grade={grade} hasAnswer={written} style={styles.wide} />}
         <Button
-          label={open ? 'Self grade' : 'Submit'}
+          label={open ? (written ? 'Self grade' : 'Show answer') : 'Submit'}
           disabled={!ready}
           onPress={onSubmit}
           style={styles.wide}
@@ -66,16 +66,21 @@ export function AnswerBar({ run, question, content, answering, onSubmit }: Answe
   );
 }
 
-export function SelfGradeBar({ attempt }: { attempt: Attempt }) {
+export function SelfGradeBar({ attempt, grade }: { attempt: Attempt; grade: PaidAction }) {
+  const written = !isEmptyAnswer(attempt.answer ?? {});
   const { tones } = usePalette();
   useShortcuts(
     Object.fromEntries(JUDGEMENTS.map((verdict, index) => [index + 1, () => judge(attempt.id, verdict)])),
   );
   return (
     <TextScale within="bar">
-      <Text variant="label" color="secondary" centered>
-        How close is yours to the reference answer?
-      </Text>
+      <PaidStatus action={grade} quiet />
+      <Row wrap justify="center">
+        <Text variant="label" color="secondary" centered style={styles.prompt}>
+          {written ? 'How close is yours to the reference answer?' : 'How well did you know it?'}
+        </Text>
+        {written && <AiGradeButton grade={grade} hasAnswer />}
+      </Row>
       <Row>
         {JUDGEMENTS.map((verdict) => {
           const { label, icon, tone } = VERDICT_LOOKS[verdict];
@@ -98,12 +103,19 @@ export function SelfGradeBar({ attempt }: { attempt: Attempt }) {
   );
 }
 
-export function ResultBar({ run, question, attempt }: { run: Run; question: Question; attempt: Attempt }) {
+interface ResultBarProps {
+  run: Run;
+  question: Question;
+  attempt: Attempt;
+  grade: PaidAction;
+}
+
+export function ResultBar({ run, question, attempt, grade }: ResultBarProps) {
   const { label, icon, tone } = VERDICT_LOOKS[attempt.verdict];
   const sample = attempt.gradedBy === 'ai' && attempt.aiSample;
-  const score = `${sample ? 'Sample' : 'Score'} ${scoreLabel(attempt.score)}`;
+  const score = `${sample ? 'Sample' : attempt.regrade && attempt.gradedBy === 'local' ? 'Regraded' : 'Score'} ${scoreLabel(attempt.score)}`;
   const next = () => move(run, 'next');
-  const last = run.index === run.length - 1;
+  const last = isAtEnd(run);
   useShortcuts({ Enter: next });
   // Phones do not read out an alert for having appeared.
   useEffect(() => {
@@ -112,6 +124,7 @@ export function ResultBar({ run, question, attempt }: { run: Run; question: Ques
 
   return (
     <TextScale within="bar">
+      <PaidStatus action={grade} quiet />
       <Row>
         <FavoriteButton question={question} />
         <Row role="alert" aria-label="Result" style={styles.side}>
@@ -134,6 +147,7 @@ export function ResultBar({ run, question, attempt }: { run: Run; question: Ques
 
 const styles = StyleSheet.create({
   side: { minWidth: 104 },
+  prompt: { flex: 1 },
   wide: { flexGrow: 1 },
   judgement: {
     flex: 1,

@@ -1,5 +1,13 @@
 // The answer to the question on show, from its first keystroke to the stored attempt.
-import { answerSchema, fitAnswer, type Answer, type QuestionContent } from '@aqb/domain';
+import {
+  answerDraftSchema,
+  answerInDraft,
+  keysStillMeant,
+  toggled,
+  type Answer,
+  type AnswerDraft,
+  type QuestionContent,
+} from '@aqb/domain';
 import {
   discardDraft,
   saveUngradedAnswer,
@@ -8,14 +16,11 @@ import {
   type Question,
   type Run,
 } from '@aqb/storage';
-import { z } from 'zod';
 
 import { useAction } from '../../hooks/use-action';
 import { useAfterImages } from '../../hooks/use-after-images';
 import { useDraft } from '../../hooks/use-draft';
 import { useStopwatch } from './use-stopwatch';
-
-const draftSchema = z.object({ answer: answerSchema, seconds: z.number() });
 
 export interface StepProps {
   run: Run;
@@ -24,35 +29,82 @@ export interface StepProps {
   attempt: Attempt | null;
 }
 
-export interface Answering {
+export interface DraftAnswer {
   /** False for the moment in which a half-written answer is looked up. */
   loaded: boolean;
   answer: Answer;
   change: (parts: Answer) => void;
+  struckKeys: string[];
+  /** Strikes an option out, or brings it back. */
+  strike: (key: string) => void;
+  flagged: boolean;
+  toggleFlag: () => void;
+  secondsSoFar: () => number;
+}
+
+/** `stored` stands in until something is changed. */
+export function useDraftAnswer(key: string, content: QuestionContent, stored?: AnswerDraft): DraftAnswer {
+  const { loaded, value: draft = stored, set } = useDraft(key, answerDraftSchema);
+  const lap = useStopwatch();
+  const answer = answerInDraft(content, draft);
+  const struckKeys = keysStillMeant(content, draft, draft?.struckKeys);
+  const flagged = draft?.flagged ?? false;
+  const secondsSoFar = () => Math.max(draft?.seconds ?? 0, stored?.seconds ?? 0) + lap();
+
+  // What another type of question would use stays in the draft, in case the type is changed back.
+  const keep = (parts: Answer, marks?: Partial<AnswerDraft>) =>
+    set({
+      answer: { ...draft?.answer, ...answer, ...parts },
+      options: content.options,
+      seconds: secondsSoFar(),
+      struckKeys,
+      flagged,
+      ...marks,
+    });
+
+  return {
+    loaded,
+    answer,
+    struckKeys,
+    flagged,
+    secondsSoFar,
+    change: (parts) => keep(parts),
+    strike: (struck) =>
+      keep(
+        { selectedKeys: answer.selectedKeys?.filter((picked) => picked !== struck) },
+        { struckKeys: toggled(struckKeys, struck) },
+      ),
+    // Before the draft is in, this would save an empty answer over it.
+    toggleFlag: () => loaded && keep({}, { flagged: !flagged }),
+  };
+}
+
+export interface Answering extends DraftAnswer {
   /** These resolve to the attempt's id, or to undefined after a failure, which is shown and keeps the input. */
-  submit: () => Promise<number | undefined>;
+  submit: (answer?: Answer) => Promise<number | undefined>;
   saveUngraded: () => Promise<number | undefined>;
 }
 
 export function useAnswering({ run, question, content, attempt }: StepProps): Answering {
   // Kept by question and not by run, so what was written before a skip is there whenever it is next asked.
   const key = `answer:${question.id}`;
-  const draft = useDraft(key, draftSchema);
-  const lap = useStopwatch();
+  const stored = attempt?.answer && {
+    answer: attempt.answer,
+    options: attempt.content?.options,
+    seconds: attempt.durationSec,
+  };
+  const draft = useDraftAnswer(key, content, stored ?? undefined);
   const action = useAction();
 
-  const written = draft.value?.answer ?? attempt?.answer ?? {};
-  const answer = fitAnswer(content, written);
-  const secondsSoFar = () => Math.max(draft.value?.seconds ?? 0, attempt?.durationSec ?? 0) + lap();
-
-  const storeWith = (command: typeof submitAnswer) => () =>
+  const store = (command: typeof submitAnswer, answer = draft.answer) =>
     action.run((database) => {
+      const { versionId } = question;
       const submission = {
         runId: run.id,
         place: run.index,
-        versionId: question.versionId,
+        versionId,
         answer,
-        durationSec: secondsSoFar(),
+        durationSec: draft.secondsSoFar(),
       };
       return database.write(async (tx) => {
         await discardDraft(tx, key);
@@ -61,10 +113,8 @@ export function useAnswering({ run, question, content, attempt }: StepProps): An
     });
 
   return {
-    loaded: draft.loaded,
-    answer,
-    change: (parts) => draft.set({ answer: { ...written, ...parts }, seconds: secondsSoFar() }),
-    submit: useAfterImages(storeWith(submitAnswer)),
-    saveUngraded: useAfterImages(storeWith(saveUngradedAnswer)),
+    ...draft,
+    submit: useAfterImages((answer?: Answer) => store(submitAnswer, answer)),
+    saveUngraded: useAfterImages(() => store(saveUngradedAnswer)),
   };
 }

@@ -6,6 +6,7 @@ import {
   AiWarning,
   Badge,
   Banner,
+  ButtonRow,
   Column,
   Empty,
   Failed,
@@ -18,12 +19,11 @@ import {
   VERDICT_LOOKS,
   VerdictBadge,
 } from '../../components/kit';
-import { AttemptAiActions } from '../../components/ai/attempt-ai-actions';
+import { AiGradeButton, useAiGrade } from '../../components/ai/ai-grade';
+import { PaidStatus } from '../../components/ai/paid-status';
+import { TutorButton } from '../../components/ai/tutor-button';
 import {
-  answeredLabel,
-  AnswerReview,
-  durationLabel,
-  GRADER_LABELS,
+AiFeedback, answeredLabel, AttemptMarks, durationLabel, Explanation, GRADER_LABELS, markingOf,
   scoreLabel,
   VerdictControl,
 } from '../../components/attempts';
@@ -57,41 +57,43 @@ function Facts({ attempt }: { attempt: Attempt }) {
   );
 }
 
+function AiActions({ attempt: { id, verdict, content, answer } }: { attempt: Attempt }) {
+  const grade = useAiGrade(async () => id, id);
+  if (!content || !answer) return null;
+  return (
+    <Column>
+      <ButtonRow>
+        <TutorButton attemptId={id} grow />
+        {content.type === 'open' && verdict === 'ungraded' && <AiGradeButton grade={grade} hasAnswer={!isEmptyAnswer(answer)} grow />}
+      </ButtonRow>
+      <PaidStatus action={grade} />
+    </Column>
+  );
+}
+
 function AttemptBody({ attempt }: { attempt: Attempt }) {
-  const { verdict, content, answer, questionDeleted, outdated } = attempt;
+  const { verdict, questionDeleted } = attempt;
+  const marking = markingOf(attempt);
   return (
     <ScrollBody>
       <Row wrap>
         <VerdictBadge verdict={verdict} large />
         {questionDeleted && <Badge icon="trash" label="question deleted" />}
       </Row>
-      {outdated && !questionDeleted && (
-        <Banner
-          icon="history"
-          message="The question has been edited since. This is the version that you answered."
-        />
-      )}
-      {content ? (
+      {marking ? (
         <>
           <Column style={{ paddingHorizontal: space.xs }}>
-            <RichText markdown={content.stem} size="large" />
+            <RichText markdown={marking.content.stem} size="large" />
           </Column>
-          <AnswerReview content={content} answer={answer} />
+          <AttemptMarks attempt={attempt} marking={marking} />
+          <Explanation content={marking.content} />
         </>
       ) : (
         <Banner tone="neutral" message="The text of this question is no longer available." />
       )}
+      <AiFeedback attempt={attempt} />
       <VerdictControl attempt={attempt} />
-      {content && answer && (
-        <AttemptAiActions
-          attemptId={attempt.id}
-          grading={
-            content.type === 'open' && verdict === 'ungraded'
-              ? { hasAnswer: !isEmptyAnswer(answer) }
-              : undefined
-          }
-        />
-      )}
+      <AiActions attempt={attempt} />
       <AiWarning />
       <Facts attempt={attempt} />
     </ScrollBody>
@@ -103,7 +105,7 @@ export function AttemptDetail({ attemptId }: { attemptId: number }) {
   function body() {
     if (error) return <Failed error={error} onRetry={reload} />;
     if (attempt === undefined) return <Loading />;
-    return attempt ? <AttemptBody attempt={attempt} /> : ATTEMPT_GONE;
+    return attempt ? <AttemptBody key={attempt.id} attempt={attempt} /> : ATTEMPT_GONE;
   }
   return (
     <Screen title="Attempt" subtitle={attempt?.bankName}>

@@ -6,10 +6,12 @@ import { parseISO } from 'date-fns/parseISO';
 
 import { dayLabel, type Choice } from '../../components/kit';
 
-/** `first/last`, `first` alone for ever since, or empty for any date. */
+/** `first/last`, `week` or `month` for the latest days, or empty for any date. */
 export type DateRange = string;
 
-export function daysOf(range: DateRange): { from?: string; to?: string } {
+/** The latest days have no end, so that they keep attempts from before the clock went back. */
+export function daysOf(range: DateRange, today: string): { from?: string; to?: string } {
+  if (range === 'week' || range === 'month') return { from: firstDayOf(range, today) };
   const [from, to] = range ? range.split('/') : [];
   return { from, to };
 }
@@ -28,8 +30,8 @@ export function dateChoices(today: string, days: readonly string[]): Choice<Date
   });
   return [
     { value: '', label: 'Any date' },
-    { value: firstDayOf('week', today), label: 'Last 7 days' },
-    { value: firstDayOf('month', today), label: 'Last 30 days' },
+    { value: 'week', label: 'Last 7 days' },
+    { value: 'month', label: 'Last 30 days' },
     ...calendar,
   ];
 }

@@ -1,5 +1,5 @@
 // Practice setup: which questions, in what order, and how many.
-import { counted, type PracticeSource } from '@aqb/domain';
+import { counted, titleCodeOf, type PracticeSource } from '@aqb/domain';
 import { measureSource, startRun, type RunPlan } from '@aqb/storage';
 import { useState } from 'react';
 
@@ -16,6 +16,7 @@ import {
   Screen,
   ScrollBody,
   SegmentedControl,
+  SwitchRow,
   Text,
 } from '../../../components/kit';
 import { UnfinishedRuns } from '../../../components/attempts';
@@ -54,8 +55,10 @@ export function PracticeSetupScreen({ navigation, route }: ScreenProps<'Practice
   const given = route.params?.source;
   const source: PracticeSource = given?.workspaceId === workspaceId ? given : { workspaceId };
   const preferences = useRunPreferences();
-  const [typedCount, setTypedCount] = useState(String(preferences.count ?? ''));
-  const [fromStart, setFromStart] = useState(false);
+  // The preferences arrive a moment after a reload, so they are not copied into the state.
+  const [typedCount = String(preferences.count ?? ''), setTypedCount] = useState<string>();
+  // Wrong, Favorites and the like gain and lose questions anywhere, so the last run's end says little about them.
+  const [fromStart = titleCodeOf(source) !== 'questions', setFromStart] = useState<boolean>();
   const action = useAction();
   const choices = useLiveQuery((db) => readSourceChoices(db, source), [workspaceId, source.bankId]);
   const size = useLiveQuery((db) => measureSource(db, source), [source]);
@@ -71,12 +74,18 @@ export function PracticeSetupScreen({ navigation, route }: ScreenProps<'Practice
   const count = countFrom(typedCount);
   const ready = available > 0 && count !== undefined && !size.loading;
 
+  const { shuffleOptions, quick } = preferences;
+  function typeCount(typed: string) {
+    setTypedCount(typed);
+    const valid = countFrom(typed);
+    if (valid !== undefined) useRunPreferences.setState({ count: valid });
+  }
+
   const open = (runId: number) => navigation.replace('Practice', { runId });
   const start = () =>
     action.run(async (database) => {
       if (!ready || !choices.data) return;
-      const plan = { title: titleOf(source, choices.data), source, order, count };
-      useRunPreferences.setState({ count });
+      const plan = { title: titleOf(source, choices.data), source, order, count, shuffleOptions };
       open(await database.write((tx) => startRun(tx, plan)));
     });
   useShortcuts({ Enter: start });
@@ -92,6 +101,7 @@ export function PracticeSetupScreen({ navigation, route }: ScreenProps<'Practice
   return (
     <Screen
       title={TITLE}
+ actions={<Button label="Mock exams" variant="plain" onPress={() => navigation.navigate('MockExams', { source })} />}
       footer={
         <DoubleTapGuard>
           <Text variant="secondary" centered aria-live="polite">
@@ -134,7 +144,11 @@ export function PracticeSetupScreen({ navigation, route }: ScreenProps<'Practice
             </RowGroup>
           )}
         </Column>
-        <CountField value={typedCount} onChange={setTypedCount} onSubmit={start} />
+        <CountField value={typedCount} onChange={typeCount} onSubmit={start} />
+        <RowGroup heading="Answering">
+          <SwitchRow title="Quick" subtitle="A tap on a single-choice option submits it, and a right answer moves on." value={quick} onChange={(on) => useRunPreferences.setState({ quick: on })} />
+          <SwitchRow title="Shuffle options" value={shuffleOptions} onChange={(on) => useRunPreferences.setState({ shuffleOptions: on })} />
+        </RowGroup>
       </ScrollBody>
     </Screen>
   );

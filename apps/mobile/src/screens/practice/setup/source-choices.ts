@@ -1,5 +1,5 @@
 // The banks, folders and tags that a run can be drawn from, and the words for a choice among them.
-import { practiceSourceSchema, type PracticeSource } from '@aqb/domain';
+import { asksForUnseen, practiceSourceSchema, type PracticeSource } from '@aqb/domain';
 import { listBanks, listFoldersInTreeOrder, listTagsInUse, type Reader } from '@aqb/storage';
 
 /** A link may have been cut short or edited, and setup then opens with nothing chosen. */
@@ -38,7 +38,8 @@ export function titleOf(source: PracticeSource, { banks, folders, tags }: Source
 export function inheritedConditions(source: PracticeSource): { label: string; without: PracticeSource }[] {
   const labels: [keyof PracticeSource, string | false | undefined][] = [
     ['search', !!source.search?.trim() && `Matching “${source.search}”`],
-    ['types', !!source.types?.length && 'Some types only'],
+    ['statuses', !!source.statuses?.length && (!asksForUnseen(source) || source.inWrongSet || source.favorite) && 'By status'],
+    ['paused', source.paused && 'Paused, so not practised'],
     ['sources', !!source.sources?.length && 'Some origins only'],
     ['lastResults', !!source.lastResults?.length && 'By last result'],
     ['excludedTagIds', !!source.excludedTagIds?.length && 'Without some tags'],

@@ -1,5 +1,11 @@
-// Chooses the questions of a run: all, wrong or favourite ones, narrowed by bank, folder and tags.
-import { toggled, type PracticeSource } from '@aqb/domain';
+// Chooses the questions of a run: all, unseen, wrong or favourite ones, narrowed by bank, folder, type and tags.
+import {
+  asksForUnseen,
+  questionTypeSchema,
+  toggled,
+  QUESTION_TYPE_NAMES,
+  type PracticeSource,
+} from '@aqb/domain';
 import { useState } from 'react';
 
 import {
@@ -16,9 +22,22 @@ import { inheritedConditions, type SourceChoices } from './source-choices';
 
 const SETS = [
   { value: 'all', label: 'All' },
+  { value: 'unseen', label: 'Unseen' },
   { value: 'wrong', label: 'Wrong' },
   { value: 'favorites', label: 'Favorites' },
 ] as const;
+const ALL_TYPES = questionTypeSchema.options;
+/** A value is its types in alphabetical order. */
+const TYPE_CHOICES = [
+  { value: '', label: 'Any type' },
+  ...ALL_TYPES.map((type) => ({ value: type, label: QUESTION_TYPE_NAMES[type] })),
+  ...ALL_TYPES.map((left) => ({
+    value: ALL_TYPES.filter((type) => type !== left)
+      .sort()
+      .join(),
+    label: `All but ${QUESTION_TYPE_NAMES[left].toLowerCase()}`,
+  })),
+];
 const TAG_MATCHES = [
   { value: 'any', label: 'Any of these tags' },
   { value: 'all', label: 'All of these tags' },
@@ -34,7 +53,7 @@ interface SourceFieldsProps {
 
 export function SourceFields({ source, choices: { banks, folders, tags }, onChange }: SourceFieldsProps) {
   const [tagsOnShow, setTagsOnShow] = useState(TAGS_AT_FIRST);
-  const { tagIds = [], tagMatch = 'any' } = source;
+  const { tagIds = [], types = [], tagMatch = 'any' } = source;
   const change = (parts: Partial<PracticeSource>) => onChange({ ...source, ...parts });
   const shownTags = tags.filter(({ id }, index) => index < tagsOnShow || tagIds.includes(id));
   const inherited = inheritedConditions(source);
@@ -45,8 +64,22 @@ export function SourceFields({ source, choices: { banks, folders, tags }, onChan
       <SegmentedControl
         label="Questions"
         options={SETS}
-        value={source.inWrongSet ? 'wrong' : source.favorite ? 'favorites' : 'all'}
-        onChange={(set) => change({ inWrongSet: set === 'wrong', favorite: set === 'favorites' })}
+        value={
+          source.inWrongSet
+            ? 'wrong'
+            : source.favorite
+              ? 'favorites'
+              : asksForUnseen(source)
+                ? 'unseen'
+                : 'all'
+        }
+        onChange={(set) =>
+          change({
+            inWrongSet: set === 'wrong',
+            favorite: set === 'favorites',
+            statuses: set === 'unseen' ? ['unseen'] : undefined,
+          })
+        }
       />
       <RowGroup>
         <ChoiceRow
@@ -77,6 +110,13 @@ export function SourceFields({ source, choices: { banks, folders, tags }, onChan
             onChange={(folderId) => change({ folderId })}
           />
         )}
+        <ChoiceRow
+          title="Type"
+          icon="list"
+          value={types.length < ALL_TYPES.length ? [...types].sort().join() : ''}
+          choices={TYPE_CHOICES}
+          onChange={(chosen) => change({ types: ALL_TYPES.filter((type) => chosen.includes(type)) })}
+        />
       </RowGroup>
       {tags.length + inherited.length > 0 && (
         <Row wrap role="group" aria-label="Tags and filters" style={{ rowGap: 0 }}>
