@@ -79,6 +79,10 @@ export function PlanScreen({ route }: ScreenProps<'Plan'>) {
   }
 
   const { plan, day } = found;
+  const source = {
+    workspaceId: plan.workspaceId,
+    bankId: plan.bankIds.length === 1 ? plan.bankIds[0] : undefined,
+  };
   const edit = () => setEditing(true);
   const remove = async () => {
     if (await runChange({ code: 'planDeleted' }, (tx) => deletePlan(tx, plan.id))) navigation.goBack();
@@ -99,6 +103,13 @@ export function PlanScreen({ route }: ScreenProps<'Plan'>) {
       <ScrollBody>
         <TodayCard plan={plan} day={day} />
         <PlanReadiness plan={plan} inputs={[day, adapting]} />
+        <RowGroup>
+          <ListRow
+            icon="exam"
+            title="Sit a mock exam"
+            onPress={() => navigation.navigate('MockExams', { source })}
+          />
+        </RowGroup>
         <RowGroup heading="Plan">
           <ListRow
             icon="calendar"

@@ -58,6 +58,7 @@ export function BankList({ route }: { route: DetailRoute<number> }) {
       <ActionMenu
         label="Library options"
         actions={[
+          { label: 'Mock exams', icon: 'exam', onPress: () => navigation.navigate('MockExams') },
           {
             label: 'Manage tags',
             icon: 'tag',
@@ -105,6 +106,7 @@ export function BankList({ route }: { route: DetailRoute<number> }) {
       <PagedList
         source={{ ...banks, items: banks.data }}
         keyOf={({ id }) => id}
+        keepAs={`banks of ${workspaceId}`}
         header={
           filledBankIds.length > 0 ? (
             <Column style={styles.today}>
