@@ -4,6 +4,7 @@ import {
   countBlankMarks,
   foldAnswer,
   letteredOptions,
+  LIMITS,
   optionLetter,
   type ImportProblem,
 } from '@aqb/domain';
@@ -14,10 +15,16 @@ import { acceptedAnswers, splitAnswers } from './name-lists';
 export type KindOfQuestion = 'choice' | 'trueFalse' | 'blank' | 'open';
 
 const KINDS: [KindOfQuestion, RegExp][] = [
-  ['trueFalse', /true\W{0,4}(or\W)?false|^t\/?f$|判断|判斷|是非/i],
-  ['blank', /fill|blank|cloze|^completion$|^fib$|填空/i],
-  ['choice', /choice|^(mcq?|single|multiple)$|单选|多选|选择|單選|多選|選擇/i],
-  ['open', /^open|essay|short.?answer|worked|简答|问答|论述|计算题|解答题|簡答/i],
+  [
+    'trueFalse',
+    /true[\W_]{0,4}(or[\W_]?)?false|^([tv]\/?f|bool(ean)?|judge|judgment)$|(verdadero|vrai|wahr).{1,6}(fals|faux)|判断|判斷|是非/i,
+  ],
+  ['blank', /\bfill(?!ing|er)|blank|cloze|^completion$|^fib$|填空/i],
+  ['choice', /choice|^(mcq?|single|multiple)$|单选|多选|选择|单项|多项|單選|多選|選擇/i],
+  [
+    'open',
+    /^open(?![a-z])|^open-?ended|essay|short.?answer|\bworked|简答|问答|论述|计算题|解答题|名词解释|簡答/i,
+  ],
 ];
 
 /** The kind that a type cell, a sheet's name or a section heading announces. */
@@ -64,7 +71,9 @@ export function byLetters(answer: string, options: readonly string[]): Picks {
 export function byNumbers(answer: string, options: readonly string[], first: 0 | 1): Picks {
   if (answer.length === 1 && answer >= '0' && answer <= '9') return within([Number(answer) - first], options);
   if (!/[\d０-９①-⑨]/.test(answer)) return null;
-  const parts = keyParts(answer);
+  // Run together, as in `134`, numbers come in order.
+  const isRun = /^\d{2,8}$/.test(answer) && [...answer].sort().join('') === answer;
+  const parts = isRun ? [...answer] : keyParts(answer);
   if (!parts.every((part) => /^\d(\.0+)?$/.test(part))) return null;
   return within(
     parts.map((part) => Number(part) - first),
@@ -75,9 +84,9 @@ export function byNumbers(answer: string, options: readonly string[], first: 0 |
 function onlyMatch(answer: string, options: readonly string[]): number | undefined {
   const same = options.indexOf(answer);
   if (same >= 0) return options.lastIndexOf(answer) === same ? same : undefined;
-  const folded = options.map(foldAnswer);
-  const alike = folded.indexOf(foldAnswer(answer));
-  return alike >= 0 && folded.lastIndexOf(foldAnswer(answer)) === alike ? alike : undefined;
+  const [wanted, ...folded] = [answer, ...options].map((text) => foldAnswer(text).replace(/[.。]$/, ''));
+  const alike = wanted ? folded.indexOf(wanted) : -1;
+  return alike >= 0 && folded.lastIndexOf(wanted ?? '') === alike ? alike : undefined;
 }
 
 const LETTER_THEN_TEXT = /^[(（]?([A-Za-z])(?:[.)）:：、．，,。]|\s[-–—]|\s?(?=[(（]))\s*(\S[^]*)$/;
@@ -90,6 +99,7 @@ export function letterThenText(answer: string): { position: number; rest: string
 
 /** The text of one option, or of several; also `B. Jupiter`, when letter and text agree. */
 export function byText(answer: string, options: readonly string[]): Picks {
+  if (answer.length > LIMITS.fieldLength) return null;
   const whole = onlyMatch(answer, options);
   if (whole !== undefined) return within([whole], options);
   const truth = truthOf(answer, true);
@@ -101,12 +111,19 @@ export function byText(answer: string, options: readonly string[]): Picks {
   if (lettered && onlyMatch(lettered.rest.replace(/^[(（](.*)[)）]$/, '$1'), options) === lettered.position) {
     return [lettered.position];
   }
-  const parts = splitAnswers(answer, /[;；|\n,，、]/);
-  if (parts.length < 2 || parts.length > options.length) return null;
-  return within(
-    parts.map((part) => onlyMatch(part, options) ?? -1),
-    options,
-  );
+  // An option may hold one of the separators itself.
+  for (const separator of [/\n/, /[;；|\n]/, /[;；|\n,，、]/]) {
+    const parts = separator.test(answer) ? splitAnswers(answer, separator) : [];
+    const isList = parts.length > 1 && parts.length <= options.length;
+    const picks =
+      isList &&
+      within(
+        parts.map((part) => onlyMatch(part, options) ?? -1),
+        options,
+      );
+    if (picks) return picks;
+  }
+  return null;
 }
 
 export const samePicks = (left: Picks, right: Picks): boolean =>
@@ -129,21 +146,25 @@ const FALSE = /^(false|错误|錯誤|错|錯|✗|✘)$/;
 /** As a spreadsheet writes them in other languages. In lower case they are a vocabulary card's answer. */
 const SHEET_TRUE = /^(WAHR|VRAI|VERDADERO|VERDADEIRO|VERO|WAAR|ИСТИНА)$/;
 const SHEET_FALSE = /^(FALSCH|FAUX|FALSO|ONWAAR|ЛОЖЬ)$/;
+const ALSO_TRUE =
+  /^([tyvo○◯〇]|yes|correct[ao]?|right|ja|wahr|richtig|oui|vrai|s[íi]m?|verdade(i?ro)?|vero|certo|да|верно|đúng|benar|是)$/;
+const ALSO_FALSE =
+  /^([fnx×✕]|no|incorrect[ao]?|wrong|nein|falsch|non|faux|n[ãa]o|falso|errado|нет|неверно|sai|salah|否)$/;
 
 /** `F` may be fluorine, so the short forms count only where true or false is expected. */
 export function truthOf(answer: string, expected: boolean): boolean | undefined {
   if (answer.length > 10) return undefined;
   const word = answer.toLowerCase().replace(/[.。]$/, '');
-  if (SHEET_TRUE.test(answer) || TRUE.test(word) || (expected && /^(t|y|yes|是)$/.test(word))) return true;
-  if (SHEET_FALSE.test(answer) || FALSE.test(word) || (expected && /^(f|n|no|否|x|×)$/.test(word)))
-    return false;
+  if (SHEET_TRUE.test(answer) || TRUE.test(word) || (expected && ALSO_TRUE.test(word))) return true;
+  if (SHEET_FALSE.test(answer) || FALSE.test(word) || (expected && ALSO_FALSE.test(word))) return false;
   return undefined;
 }
 
 const BETWEEN_BLANKS = [/[;；]/, /\n/, /[,，]/, /、/, /[|｜]/];
 
 function blanksFor(answer: string, gaps: number) {
-  if (gaps === 1) return [acceptedAnswers(answer)];
+  if (gaps === 1)
+    return [{ accepted: answer.split(/\n+/).flatMap((line) => acceptedAnswers(line).accepted) }];
   const readings = BETWEEN_BLANKS.map((separator) => splitAnswers(answer, separator));
   if (/^[\u3400-\u9fff\s]+$/.test(answer)) readings.push(answer.split(/\s+/));
   const parts = gaps === 0 ? readings[0] : readings.find(({ length }) => length === gaps);

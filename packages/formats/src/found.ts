@@ -48,6 +48,12 @@ export interface FoundQuestion {
 /** Called between slices of work with the share done. It may wait, to let the screen draw, or throw, to cancel. */
 export type Checkpoint = (done: number) => void | Promise<void>;
 
+/** A share of a checkpoint's range, for one of several steps. */
+export const stepOf =
+  (checkpoint: Checkpoint | undefined, step: number, steps: number): Checkpoint =>
+  (done) =>
+    checkpoint?.((step + done) / steps);
+
 export const ROWS_PER_SLICE = 500;
 
 /** The question's content, and a reason to hold it back that validation alone would not find. */
@@ -59,7 +65,7 @@ export interface Attempted {
 export function found(line: number, attempted: Attempted, tags: string[], folder: string[]): FoundQuestion {
   const question = {
     ...attempted.content,
-    tags: tags.map((tag) => shorten(tag, LIMITS.tagName)),
+    tags,
     folder: folder.map((name) => shorten(name, LIMITS.folderName)),
   };
   if (!question.stem) return { line, question, problem: { code: 'noStem' } };

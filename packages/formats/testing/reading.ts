@@ -2,11 +2,25 @@
 import { strToU8, zipSync } from 'fflate';
 import { describeProblem } from '@aqb/domain';
 
-import { openQuestionFile, readQuestionFile, type FoundQuestion } from '../src';
+import { openMaterial, readMaterial, savePictures, sourceOfBytes, type FoundQuestion } from '../src';
+
+type Files = Record<string, string | Uint8Array>;
+
+export const sourcesOf = (files: Files) =>
+  Object.entries(files).map(([name, content]) =>
+    sourceOfBytes(name, typeof content === 'string' ? strToU8(content) : content),
+  );
+
+/** A picture's address is its size in bytes, as in `![](12.png)`. */
+export async function readAll(files: Files) {
+  const material = await openMaterial(sourcesOf(files));
+  return savePictures(material, await readMaterial(material), async (pictures) =>
+    pictures.map(({ bytes, extension }) => `${bytes.length}.${extension}`),
+  );
+}
 
 export async function read(name: string, content: string | Uint8Array): Promise<FoundQuestion[]> {
-  const bytes = typeof content === 'string' ? strToU8(content) : content;
-  return readQuestionFile(await openQuestionFile({ name, bytes }));
+  return (await readMaterial(await openMaterial(sourcesOf({ [name]: content })))).questions;
 }
 
 /** `stem [one / *two]`, `stem {accepted|also; second blank}`, `stem = reference`, or `line 3: problem`. */
@@ -24,8 +38,15 @@ export function brief({ line, question, problem }: FoundQuestion): string {
 export const briefly = async (name: string, content: string | Uint8Array) =>
   (await read(name, content)).map(brief);
 
-export const zipOf = (parts: Record<string, string>) =>
-  zipSync(Object.fromEntries(Object.entries(parts).map(([name, xml]) => [name, strToU8(xml)])));
+export const zipOf = (files: Files) =>
+  zipSync(
+    Object.fromEntries(
+      Object.entries(files).map(([name, content]) => [
+        name,
+        typeof content === 'string' ? strToU8(content) : content,
+      ]),
+    ),
+  );
 
 /** A number may come with the index of its style in `formats`. */
 type Cell = string | number | null | [value: number, style: number];

@@ -2,7 +2,7 @@
 import { Refusal } from '@aqb/domain';
 
 import type { Zip } from '../containers';
-import type { Checkpoint } from '../found';
+import { stepOf, type Checkpoint } from '../found';
 import type { HostServices } from '../host';
 import type { ByteSource, DecodedFile } from '../reader';
 import { readerFor } from '../readers';
@@ -56,12 +56,6 @@ function entrySource(zip: Zip, name: string): ByteSource {
     read: async (offset, length) => (await (bytes ??= zip.read(name))).subarray(offset, offset + length),
   };
 }
-
-/** A share of a checkpoint's range, for one of several steps. */
-export const stepOf =
-  (checkpoint: Checkpoint | undefined, step: number, steps: number): Checkpoint =>
-  (done) =>
-    checkpoint?.((step + done) / steps);
 
 /** Refuses, with the cause, when none of the files can be read. */
 export async function openMaterial(

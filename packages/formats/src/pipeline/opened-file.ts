@@ -26,7 +26,9 @@ function countLines(text: string): number {
 
 async function textOf(source: ByteSource): Promise<string> {
   refuseIfTooLarge(source.size);
-  const text = withoutOuterFence(withUnixLineEnds(await decodeText(await source.read(0, source.size))));
+  const decoded = await decodeText(await source.read(0, source.size));
+  // Files that were joined keep the byte-order mark of each.
+  const text = withoutOuterFence(withUnixLineEnds(decoded).replaceAll('\ufeff', ''));
   if (!/\S/.test(text)) throw new Refusal('There is no text to import.');
   if (text.includes('\0'))
     throw new Refusal('This is not a text file: it holds NUL characters. Save it as CSV (UTF-8) or XLSX.');

@@ -1,7 +1,8 @@
 // Takes the pictures that questions show out of their files, and points the questions at the saved copies.
-import { isMediaId, markdownFieldsOf, type MediaExtension } from '@aqb/domain';
+import { isMediaId, markdownFieldsOf, questionProblems, type MediaExtension } from '@aqb/domain';
 
 import { type Checkpoint, type FoundQuestion, ROWS_PER_SLICE } from '../found';
+import { addedUp } from './left-out';
 import type { Material } from './material';
 import { pictureExtensionOf, type ReadBytes } from './picture-files';
 import type { MaterialReading } from './read-material';
@@ -64,13 +65,15 @@ const showsPictures = ({ question }: FoundQuestion) =>
 
 /**
  * Saves a few at a time, so that a large deck is never in memory. A question that needs a picture which is
- * missing is held. One that is missing from an explanation is only counted as left out.
+ * missing is held. One that is missing from an explanation is only counted as left out. A caller that
+ * reads the same material again passes the same `addresses`, and no picture is saved twice.
  */
 export async function savePictures(
   material: Material,
   reading: MaterialReading,
   save: SavePictures,
   checkpoint?: Checkpoint,
+  addresses = new Map<string, string | undefined>(),
 ): Promise<MaterialReading> {
   const wanted = new Map<string, { name: string; read: ReadBytes }>();
   for (const [at, found] of reading.questions.entries()) {
@@ -85,11 +88,10 @@ export async function savePictures(
   }
   if (wanted.size === 0) return reading;
 
-  const addresses = new Map<string, string | undefined>();
   let batch: (FoundPicture & { key: string })[] = [];
   for (const [at, [key, { name, read }]] of [...wanted].entries()) {
     await checkpoint?.(at / wanted.size);
-    const bytes = await read();
+    const bytes = addresses.has(key) ? undefined : await read();
     const extension = bytes && pictureExtensionOf(bytes);
     if (bytes && extension) batch.push({ key, name, bytes, extension });
     const isFull =
@@ -120,9 +122,11 @@ export async function savePictures(
     };
     const name = missing[before];
     const question = { ...found.question, ...needed, explanation: point(explanation) };
-    return name === undefined || found.problem
-      ? { ...found, question }
-      : { ...found, question, problem: { code: 'missingPicture', name } };
+    // A picture that was written into its field may have been all that made the field too long.
+    const isMended = found.problem?.code === 'invalid' && questionProblems(question).length === 0;
+    const { problem, ...rest } = { ...found, question };
+    if (problem && !isMended) return { ...rest, problem };
+    return name === undefined ? rest : { ...rest, problem: { code: 'missingPicture', name } };
   }
 
   const questions: FoundQuestion[] = [];
@@ -131,9 +135,6 @@ export async function savePictures(
     questions.push(showsPictures(found) ? withAddresses(found) : found);
   }
   const names = [...new Set(missing)];
-  const leftOut =
-    names.length > 0
-      ? [...reading.leftOut, { code: 'picture' as const, count: names.length, names }]
-      : reading.leftOut;
+  const leftOut = addedUp([...reading.leftOut, { code: 'picture', count: names.length, names }]);
   return { ...reading, questions, leftOut };
 }

@@ -1,14 +1,16 @@
 // Finds the questions in opened files, following the learner's corrections, and checks that they are sound.
 import { LIMITS, shorten } from '@aqb/domain';
 
-import type { Checkpoint, FoundQuestion } from '../found';
+import { stepOf, type Checkpoint, type FoundQuestion } from '../found';
 import { type LineCorrection, readBlocks, type SourceLine } from '../layout';
-import type { FileContent, LeftOut } from '../reader';
+import type { LeftOut } from '../reader';
 import { checkSoundness } from '../soundness';
-import { readTable } from '../tables/read-table';
 import type { Table } from '../tables/table';
-import { keyDocumentOf, withKeyColumn } from './key-files';
-import { type Material, stepOf } from './material';
+import { keyDocumentOf } from './key-files';
+import { addedUp } from './left-out';
+import type { Material } from './material';
+import { readTables } from './read-tables';
+import { withShortTags } from './tag-names';
 
 export type TableCorrection = Pick<Table, 'roles' | 'header' | 'answerStyle'>;
 
@@ -60,19 +62,6 @@ function foldersOf(names: string[]): string[][] {
   );
 }
 
-async function readTables(tables: Table[], key: FileContent | undefined, checkpoint: Checkpoint) {
-  const read: FoundQuestion[][] = [];
-  for (const [at, table] of tables.entries()) {
-    // Without numbers of their own, the rows of a second sheet would take the first sheet's answers.
-    const keyed =
-      key && (at === 0 || (table.roles as string[]).includes('reference'))
-        ? withKeyColumn(table, key)
-        : table;
-    read.push(await readTable(keyed, stepOf(checkpoint, at, tables.length)));
-  }
-  return read.flat();
-}
-
 export async function readMaterial(
   material: Material,
   { corrections = {}, checkpoint }: { corrections?: Corrections; checkpoint?: Checkpoint } = {},
@@ -89,8 +78,13 @@ export async function readMaterial(
     const reading: Checkpoint = (done) => progress(0.8 * done);
     const key = material.files[keyFileOf(material, corrections, file)]?.content;
     const tables = tablesOf(material, corrections, file);
-    let found = content.kind === 'questions' ? content.questions : await readTables(tables, key, reading);
-    if (content.kind === 'blocks') {
+    let found = content.kind === 'questions' ? content.questions : [];
+    if (content.kind === 'rows') {
+      const hasPicture = (picture: string) => !!material.pictures.find(picture, name);
+      const sheets = await readTables(tables, { key, hasPicture, checkpoint: reading });
+      found = sheets.questions;
+      leftOut.push(...sheets.leftOut);
+    } else if (content.kind === 'blocks') {
       const options = {
         corrections: corrections[file]?.lines,
         key: key && keyDocumentOf(key),
@@ -125,5 +119,5 @@ export async function readMaterial(
       question: { ...found.question, folder: [...above, ...found.question.folder] },
     }));
   });
-  return { questions, lines, leftOut };
+  return { questions: withShortTags(questions), lines, leftOut: addedUp(leftOut) };
 }

@@ -1,6 +1,11 @@
-// Settles from the whole table how a column names the correct options.
-import { byLetters, byNumbers, byText, samePicks, type Picks } from '../answers';
-import type { AnswerStyle } from './table';
+// Settles from the whole column how its cells name the correct options.
+import { optionLetter } from '@aqb/domain';
+
+import { byLetters, byNumbers, byText, letterThenText, samePicks, type Picks } from '../answers';
+import { ALPHABETS, CYRILLIC, LATIN } from './labels';
+import { bareName } from './layout/names';
+import { literalItems } from './option-lists';
+import { shareOf, type AnswerStyle } from './table';
 
 export const READ_AS: Record<AnswerStyle, (answer: string, options: string[]) => Picks> = {
   letters: byLetters,
@@ -13,10 +18,93 @@ const STYLES = Object.keys(READ_AS) as AnswerStyle[];
 /** A few typing slips do not outweigh the rest of the file; a real share of contrary rows does. */
 const CLEAR_MAJORITY = 4;
 
-/** The style that reads the most rows. Several come back when the rows cannot tell them apart and it matters. */
-export function likelyStyles(rows: { answer: string; options: string[] }[]): AnswerStyle[] {
+export interface AnsweredRow {
+  answer: string;
+  options: string[];
+}
+
+export interface AnswerColumn {
+  /** Writes a cell in one of the styles, where the file has a way of its own. */
+  tidy(answer: string, options: string[]): string;
+  /** Several, when the rows cannot tell them apart and it matters. */
+  styles: AnswerStyle[];
+  /** What the likeliest style makes of each row. */
+  picks: Picks[];
+}
+
+const PARTING = /[\s,;，；、/&.)(]/g;
+const LOOK_ALIKES = 'авс';
+
+/** The alphabet that the column's keys are written in, if it is not Latin. */
+function alphabetOf(answers: string[]): string | undefined {
+  const keys = answers.map((answer) => [...answer.toLowerCase().replace(PARTING, '').slice(0, 9)]);
+  const fit = (alphabet: string) => shareOf(keys, (key) => key.every((letter) => alphabet.includes(letter)));
+  // Typed on a Russian keyboard, A, B and C look like Cyrillic letters, of which "В" is the third.
+  const letters = keys.flat();
+  if (letters.includes('с') && !letters.includes('б') && fit(LOOK_ALIKES + LATIN) > 0.8) return LOOK_ALIKES;
+  const [best] = ALPHABETS.filter((alphabet) => fit(alphabet) > 0.7).sort((a, b) => fit(b) - fit(a));
+  return best === LATIN || (best === CYRILLIC && !letters.some((letter) => 'бгд'.includes(letter)))
+    ? undefined
+    : best;
+}
+
+const LABEL_THEN_KEY = /^(\D{2,30}?)[\s:：_-]*([A-H]{1,8}|[a-h]|\d)$/;
+
+function tidier(rows: AnsweredRow[], optionNames: string[]): AnswerColumn['tidy'] {
+  const answers = rows.filter(({ answer, options }) => !options.includes(answer)).map(({ answer }) => answer);
+  const holdsForMost = (test: (answer: string) => unknown) => answers.filter(test).length > 0.7 * rows.length;
+  // A header of bare digits is no surer than the numbers themselves.
+  const names = optionNames.map(bareName).map((name) => (/^\d*$/.test(name) ? '' : name));
+  const isNamed = new Set(names).size === names.length;
+  const alphabet = alphabetOf(answers);
+  const opening = answers.map((answer) => LABEL_THEN_KEY.exec(answer)?.[1]).find(Boolean);
+  const hasOpening = holdsForMost((answer) => opening && LABEL_THEN_KEY.exec(answer)?.[1] === opening);
+  const hasLetterFirst = rows.length > 2 && holdsForMost(letterThenText);
+  const flagsIn = (answer: string) => answer.replace(/[\s,;|[\]]/g, '');
+  const isFlags = holdsForMost((answer) => /^[01]{3,}$/.test(flagsIn(answer)));
+
+  return (written, options) => {
+    if ((written.length === 1 && written < '\x7f') || options.includes(written)) return written;
+    if (isFlags)
+      return (
+        [...flagsIn(written)].map((flag, at) => (flag === '1' ? optionLetter(at) : '')).join('') || written
+      );
+    const answer = literalItems(written)?.join('\n') ?? written;
+    const named = isNamed
+      ? answer.split(/[,;\n]/, 9).map((part) => names.indexOf(bareName(part) || ' '))
+      : [-1];
+    if (!named.includes(-1)) return named.map(optionLetter).join('');
+    if (alphabet) {
+      const places = [...answer.toLowerCase().replace(PARTING, '').slice(0, 9)].map((letter) =>
+        alphabet.indexOf(letter),
+      );
+      if (!places.includes(-1)) return places.map(optionLetter).join('');
+    }
+    if (hasOpening) return LABEL_THEN_KEY.exec(answer)?.[2] ?? answer;
+    const lettered = hasLetterFirst && !byText(answer, options) ? letterThenText(answer) : undefined;
+    const isOneLetter = lettered && !/(?:^|[\s,;，；、])[A-H](?:[.)．、,，]|$)/.test(lettered.rest);
+    return isOneLetter && !byText(lettered.rest, options) ? optionLetter(lettered.position) : answer;
+  };
+}
+
+/** What the header says of numbers, for a column too short to show it. */
+function styleNamed(answerName: string, optionNames: string[]): AnswerStyle | undefined {
+  if (/index|idx/i.test(answerName)) return 'fromZero';
+  const [first, second] = optionNames.map((name) => /\d+/.exec(name)?.[0]);
+  if (first === second) return undefined;
+  return first === '1' ? 'fromOne' : first === '0' ? 'fromZero' : undefined;
+}
+
+/** `rows` are those that have both an answer and options. */
+export function answerColumnOf(
+  rows: AnsweredRow[],
+  answerName = '',
+  optionNames: string[] = [],
+): AnswerColumn {
+  const tidy = tidier(rows, optionNames);
+  const answers = rows.map(({ answer, options }) => tidy(answer, options));
   const readings = STYLES.map((style) => {
-    const picks = rows.map(({ answer, options }) => READ_AS[style](answer, options));
+    const picks = rows.map(({ options }, at) => READ_AS[style](answers[at] ?? '', options));
     return { style, picks, count: picks.filter(Boolean).length };
   });
   const best = readings.reduce((leader, reading) => (reading.count > leader.count ? reading : leader));
@@ -27,5 +115,10 @@ export function likelyStyles(rows: { answer: string; options: string[] }[]): Ans
       picks.some((pick, row) => pick && best.picks[row] && !samePicks(pick, best.picks[row])) &&
       readOnlyBy(picks, best.picks) * CLEAR_MAJORITY >= readOnlyBy(best.picks, picks),
   );
-  return [best, ...rivals].map(({ style }) => style);
+  const likely = [best, ...rivals];
+  const named = likely.find(
+    ({ style, count }) => count === best.count && style === styleNamed(answerName, optionNames),
+  );
+  const isSettled = named && !likely.some(({ style }) => style === 'text');
+  return { tidy, picks: best.picks, styles: isSettled ? [named.style] : likely.map(({ style }) => style) };
 }

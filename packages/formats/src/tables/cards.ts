@@ -24,9 +24,9 @@ function cut(written: string, separator: RegExp): string[] {
 }
 
 /** Undefined when the text is not cards: a term and its definition to a line, or a question with its answer below. */
-export async function readCards(text: string, checkpoint?: Checkpoint): Promise<Row[] | undefined> {
+export function cardReaderFor(text: string): ((checkpoint?: Checkpoint) => Promise<Row[]>) | undefined {
   // Quizlet can part cards with semicolons.
-  const between = text.trim().includes('\n') ? '\n' : ';';
+  const between = text.slice(0, SAMPLE_LENGTH).trim().includes('\n') ? '\n' : ';';
   const sample = text
     .slice(0, SAMPLE_LENGTH)
     .split(between)
@@ -41,7 +41,15 @@ export async function readCards(text: string, checkpoint?: Checkpoint): Promise<
   );
   const alternates = (written: string, at: number) => ASKS.test(written) !== ASKS.test(sample[at + 1] ?? '?');
   if (!separator && !(sample.length > FEWEST_CARDS && holdsForMost(sample, alternates))) return undefined;
+  return (checkpoint) => readCards(text, between, separator, checkpoint);
+}
 
+async function readCards(
+  text: string,
+  between: string,
+  separator: RegExp | undefined,
+  checkpoint?: Checkpoint,
+) {
   const rows: Row[] = [];
   const pieces = text.split(between);
   for (const [index, written] of pieces.entries()) {

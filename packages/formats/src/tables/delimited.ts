@@ -4,11 +4,10 @@ import Papa from 'papaparse';
 import { Refusal } from '@aqb/domain';
 
 import type { Checkpoint } from '../found';
-import { headerIndex } from './columns';
-import { usualWidth, type Row } from './table';
+import { namedHeaderIndex } from './layout/header';
+import { MAX_COLUMNS, usualWidth, type Row } from './table';
 
 const SLICE_LENGTH = 65_536;
-const MAX_COLUMNS = 1_000;
 const DELIMITERS = ['\t', ',', ';', '|', ', ', '; ', '，', ' - ', ' – '];
 const HAS_TEXT = /\S/;
 
@@ -52,7 +51,7 @@ export async function parseDelimited(
   while (at < text.length) {
     const end = endOfLine(text, at + sliceLength);
     const reached = parseSlice(text.slice(at, end), delimiter, line, rows);
-    at += reached.length;
+    at = reached.fault ? at + reached.length : end;
     line = reached.line;
     if (!reached.fault) sliceLength = Math.min(SLICE_LENGTH, sliceLength * 2);
     else if (reached.fault === 'MissingQuotes' && end < text.length) {
@@ -95,7 +94,7 @@ export function bestDelimiter(text: string): DelimiterFit {
       skipEmptyLines: 'greedy',
     });
     const rows = data.map((cells) => ({ line: 0, cells }));
-    const header = rows[headerIndex(rows)];
+    const header = rows[namedHeaderIndex(rows)];
     const width = header?.cells.length ?? usualWidth(rows);
     const even = width > 1 ? rows.filter(({ cells }) => cells.length === width).length : 0;
     // After ", " a quote opens a cell only if the space is taken as part of the separator.

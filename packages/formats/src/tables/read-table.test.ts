@@ -2,12 +2,13 @@
 import { toPlainText } from '@aqb/domain';
 import { describe, expect, it } from 'vitest';
 
-import { answerStyleChoices, csvTemplate, openPastedText, readQuestionFile, whatIsMissing } from '..';
-import { brief, briefly, read, workbookOf } from '../../testing/reading';
+import { answerStyleChoices, csvTemplate, openMaterial, readMaterial, tablesOf, whatIsMissing } from '..';
+import { brief, briefly, read, sourcesOf, workbookOf } from '../../testing/reading';
 
 const PLANET = 'Largest? [Mars / *Jupiter]';
 const held = (line, reason) => expect.stringMatching(new RegExp(`^line ${line}: .*${reason}`));
-const tableIn = async (text) => (await openPastedText(text)).tables[0];
+const pasted = (text) => openMaterial(sourcesOf({ 'Pasted text': text }));
+const tableIn = async (text) => tablesOf(await pasted(text), {}, 0)[0];
 
 describe('layouts', () => {
   it.each([
@@ -160,16 +161,19 @@ describe('what is held for review', () => {
   });
 
   it('asks whether numbers start at 0 when the file does not say', async () => {
-    const table = await tableIn('question,a,b,c,answer\nq,x,y,z,1\nq,x,y,z,2');
+    const material = await pasted('question,a,b,c,answer\nq,x,y,z,1\nq,x,y,z,2');
+    const [table] = tablesOf(material, {}, 0);
     const readAs = async (answerStyle) =>
-      (await readQuestionFile({ kind: 'tables', tables: [{ ...table, answerStyle }] })).map(brief);
+      (
+        await readMaterial(material, { corrections: { 0: { tables: { 0: { ...table, answerStyle } } } } })
+      ).questions.map(brief);
     expect(answerStyleChoices(table)).toEqual(['fromOne', 'fromZero']);
     expect(await readAs(undefined)).toEqual([held(2, 'count from 0'), held(3, 'count from 0')]);
     expect(await readAs('fromZero')).toEqual(['q [x / *y / z]', 'q [x / y / *z]']);
   });
 
   it('asks about columns that it does not know', async () => {
-    expect(whatIsMissing(await tableIn('Latin\tGender\tEnglish\nmensa\tf\ttable'))).toMatch(/answer/);
+    expect(whatIsMissing(await tableIn('Question\tPoints\tLevel\nWhy?\t1\thard'))).toMatch(/answer/);
   });
 });
 
@@ -235,26 +239,5 @@ describe('workbooks', () => {
       '两种元素 {氢; 氧}',
     ]);
     expect(found[0]).toMatchObject({ sheet: 'Choice', line: 4 });
-  });
-});
-
-describe("Anki's text export", () => {
-  it('turns HTML into Markdown and follows the column settings', async () => {
-    const found = await read(
-      'deck.txt',
-      [
-        '#separator:tab\n#html:true\n#deck column:1\n#tags column:4',
-        'Maths::Algebra\tA <b>square</b> of *x*?\t<div>[$] a_1*b_2<br> &lt; c [/$]</div><div>x&nbsp;&amp; y</div>\tone two',
-        'Geography\t{{c1::Oslo::city}} is in {{c2::Norway}}\tNorth\t',
-      ].join('\n'),
-    );
-    expect(found.map(brief)).toEqual([
-      'A **square** of \\*x\\*? = \\(a_1*b_2 < c\\)\nx & y',
-      '___ is in ___ {Oslo; Norway} // North',
-    ]);
-    expect(found[0]).toMatchObject({
-      line: 5,
-      question: { tags: ['one', 'two'], folder: ['Maths', 'Algebra'] },
-    });
   });
 });

@@ -1,27 +1,67 @@
 // The formats that hold rows.
-import { Refusal } from '@aqb/domain';
+import type { FormatReader, OpenedFile } from '../reader';
+import { delimitedReader } from './delimited-reader';
+import { ASSIGNMENT } from './json/parse';
+import { readJson } from './json/read-json';
+import { readOds } from './sheets/ods';
+import { readingWorkbook } from './sheets/workbook-content';
+import { readXls } from './sheets/xls';
+import { readXlsx } from './sheets/xlsx';
+import { readXmlSpreadsheet } from './sheets/xml-spreadsheet';
 
-import { openQuestionFile, openText } from '../question-file';
-import type { FormatReader } from '../reader';
+const startOf = ({ head }: OpenedFile) => String.fromCharCode(...head.subarray(0, 1_000));
 
 const xlsxReader: FormatReader = {
   format: 'xlsx',
   recognises: ({ zipNames }) => !!zipNames?.includes('xl/workbook.xml'),
-  async read(file, { checkpoint }) {
-    const opened = await openQuestionFile({ name: '', bytes: await file.read(0, file.size) }, checkpoint);
-    return { kind: 'rows', tables: opened.kind === 'tables' ? opened.tables : [] };
-  },
+  read: readingWorkbook(readXlsx),
 };
 
-const delimitedReader: FormatReader = {
-  format: 'csv',
-  recognises: async (file) =>
-    !file.zipNames && (await openText(await file.text(), file.extension)).kind === 'tables',
-  async read(file, { checkpoint }) {
-    const opened = await openText(await file.text(), file.extension, checkpoint);
-    if (opened.kind !== 'tables') throw new Refusal('This file holds no table.');
-    return { kind: 'rows', tables: opened.tables };
-  },
+const odsReader: FormatReader = {
+  format: 'ods',
+  recognises: (file) =>
+    !!file.zipNames?.includes('content.xml') &&
+    (file.extension === 'ods' || startOf(file).includes('opendocument.spreadsheet')),
+  read: readingWorkbook(readOds),
 };
 
-export const TABLE_READERS: FormatReader[] = [xlsxReader, delimitedReader];
+/** Old Word and PowerPoint files have the same container, and so does an XLSX file with a password. */
+const xlsReader: FormatReader = {
+  format: 'xls',
+  recognises: (file) =>
+    startOf(file).startsWith('\xd0\xcf\x11\xe0') && !/^(doc|ppt|wps)/.test(file.extension),
+  read: readingWorkbook(readXls),
+};
+
+const xmlSpreadsheetReader: FormatReader = {
+  format: 'xls',
+  recognises: (file) => !file.zipNames && /<Workbook\s[^>]*office:spreadsheet/.test(startOf(file)),
+  read: readingWorkbook(readXmlSpreadsheet),
+};
+
+const jsonReader: FormatReader = {
+  format: 'json',
+  async recognises(file) {
+    if (file.zipNames) return false;
+    const start = (await file.text()).slice(0, 2_000);
+    const opensAsJson = /^\s*(?:\[\s*)*\{\s*(?:"[^"\n]*"|\w+)\s*:|^\s*\[\s*\[\s*"/.test(start);
+    return (
+      opensAsJson ||
+      /^(nd)?jsonl?$/.test(file.extension) ||
+      (/^[jt]s$/.test(file.extension) && ASSIGNMENT.test(start))
+    );
+  },
+  read: async (file, { checkpoint }) => ({
+    kind: 'rows',
+    tables: [await readJson(await file.text(), checkpoint)],
+  }),
+};
+
+export const TABLE_READERS: FormatReader[] = [
+  xlsxReader,
+  odsReader,
+  xlsReader,
+  xmlSpreadsheetReader,
+  jsonReader,
+  delimitedReader,
+];

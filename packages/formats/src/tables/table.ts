@@ -1,20 +1,31 @@
 // A sheet of cells, and the reading of it that the learner can see and change.
 export interface Row {
   line: number;
+  /** It may stop short of the table's width. */
   cells: string[];
+  /** How each cell stands out, as words such as `bold` and `fill:ffff00`, where the format says. */
+  styles?: (string | undefined)[];
 }
 
 export type ColumnRole =
   | 'stem'
+  /** A case or text that goes with the question. */
+  | 'passage'
+  | 'picture'
   | 'answer'
+  /** With only one such column, each option has a row of its own. */
   | 'option'
   | 'optionList'
   | 'wrongOption'
+  /** The first such column goes with the first option, and so on. So does `optionReason`. */
+  | 'correctMark'
+  | 'optionReason'
   | 'blank'
   | 'explanation'
   | 'type'
   | 'tags'
   | 'folder'
+  | 'reference'
   | 'ignored';
 
 /** How an answer cell names the correct options. */
@@ -26,17 +37,20 @@ export interface Table {
   /** Every row that has text, titles and header included. */
   rows: Row[];
   /** `exported` is our own CSV: Markdown cells, and nothing left to infer. */
-  cells: 'plain' | 'html' | 'exported';
+  cells: 'plain' | 'markdown' | 'exported';
   /** The header's index in `rows`, or -1. */
   header: number;
   roles: ColumnRole[];
-  /** Anki parts tags with spaces. */
-  spacedTags?: boolean;
   /** The learner's word on answers that could be read in more than one way. */
   answerStyle?: AnswerStyle;
 }
 
+export const MAX_COLUMNS = 1_000;
+
 export const filledCells = ({ cells }: Row): string[] => cells.filter((cell) => cell.trim() !== '');
+
+export const shareOf = <Item>(items: readonly Item[], test: (item: Item, at: number) => unknown): number =>
+  items.length > 0 ? items.filter(test).length / items.length : 0;
 
 /** The number of cells that most rows have. */
 export function usualWidth(rows: Row[]): number {
@@ -44,4 +58,16 @@ export function usualWidth(rows: Row[]): number {
   for (const { cells } of rows) counts.set(cells.length, (counts.get(cells.length) ?? 0) + 1);
   const widths = [...counts].filter(([width]) => width > 1);
   return widths.sort((left, right) => right[1] - left[1] || left[0] - right[0])[0]?.[0] ?? 1;
+}
+
+const SAMPLE = { stretches: 8, rows: 40 };
+
+/** Stretches from all over a table, so that both its parts and what neighbouring rows share can be seen. */
+export function sampleOf(rows: Row[], header: number): Row[] {
+  const count = rows.length - header - 1;
+  const step = Math.max(SAMPLE.rows, Math.ceil(count / SAMPLE.stretches));
+  const names = rows[header]?.cells.join();
+  return Array.from({ length: SAMPLE.stretches }, (_, nth) => header + 1 + nth * step)
+    .flatMap((start) => rows.slice(start, start + SAMPLE.rows))
+    .filter(({ cells }) => cells.join() !== names);
 }

@@ -1,0 +1,82 @@
+// Turns a cell into Markdown. A cell is plain text, unless the table shows that it is written in HTML or holds code.
+import { escapePlainText, isSafeLink, toPlainText } from '@aqb/domain';
+
+import { htmlToMarkdown } from '../html/to-markdown';
+import type { LeftOut } from '../reader';
+import { shareOf, type Row, type Table } from './table';
+
+/** The picture files that came with a table. */
+export interface TablePictures {
+  has(name: string): boolean;
+  onLeftOut(code: LeftOut['code'], name?: string): void;
+}
+
+export const NO_PICTURES: TablePictures = { has: () => false, onLeftOut() {} };
+
+export interface CellMarkup {
+  toMarkdown(cell: string): string;
+  /** For an accepted answer. */
+  toPlain(cell: string): string;
+}
+
+const HTML =
+  /<\/(?:p|b|i|u|strong|em|su[bp]|span|div|code|pre|li|td|font)>|[^\s"'`]<br ?\/?>|<br ?\/?>\S\S|<img\s[^<>]*src|&(?:[a-zA-Z]{2,8}|#\d{2,5}|#x[\da-fA-F]{2,4});/;
+/** The questions may be about HTML. */
+const ABOUT_HTML = /\b(?:html5?|css|jsx|xml)\b(?![^<>]*>)|^<\/?\w+ ?\/?>$|\s<[a-z]+\d?>\s(?:tag|element)/i;
+const BLOCK_TAG = /<(?:p|div|br|li|pre|table)\b/;
+const FENCE = /```[^]*?```/;
+const CODE_SPAN = /`[^`\n]+`/;
+const PICTURE = /!\[[^\]\n]{0,300}\]\(([^()\n]+)\)|<img\s[^<>]{0,300}?src=["']?([^"'<>]+)[^<>]{0,300}>/;
+const PICTURE_FILE = /^[^\n]{1,200}\.(?:png|jpe?g|gif|webp|svg|bmp)$/i;
+const MAY_HOLD_MARKUP = /[`<&!.]/;
+/** Several times what a field may hold. A longer cell is held for its length, so it need not be converted. */
+const LONGEST_CELL = 2_000_000;
+
+export const pictureNamed = (name: string): string =>
+  `![](${name.startsWith('data:') ? name : name.replace(/[\s()%]/g, (mark) => `%${mark.charCodeAt(0).toString(16).padStart(2, '0')}`)})`;
+
+export const linkToPicture = (address: string): string =>
+  isSafeLink(address)
+    ? `[Picture](${address.replace(/[\s()]/g, (mark) => `%${mark.charCodeAt(0).toString(16)}`)})`
+    : '';
+
+export function cellMarkupOf(table: Table, sample: Row[], pictures: TablePictures): CellMarkup {
+  if (table.cells !== 'plain')
+    return { toMarkdown: String, toPlain: table.cells === 'markdown' ? toPlainText : String };
+  const rowsWith = (pattern: RegExp) =>
+    shareOf(sample, ({ cells }) => cells.some((cell) => pattern.test(cell.slice(0, 2_000))));
+  const isHtml = rowsWith(HTML) > Math.max(0.01, 2 * rowsWith(ABOUT_HTML));
+  const hasCodeSpans = rowsWith(CODE_SPAN) >= Math.max(0.05, 2 / sample.length);
+  const kept = new RegExp(
+    [FENCE, ...(hasCodeSpans ? [CODE_SPAN] : []), PICTURE].map(({ source }) => source).join('|'),
+    'g',
+  );
+
+  function fromText(cell: string): string {
+    let [markdown, done] = ['', 0];
+    for (const { 0: whole, 1: target, 2: source, index } of cell.matchAll(kept)) {
+      const name = target ?? source;
+      // A picture that did not come is still one, unless the cell is about the markup itself.
+      if (name && !name.startsWith('data:') && !pictures.has(name) && (source || /^https?:/.test(name)))
+        continue;
+      markdown += escapePlainText(cell.slice(done, index)) + (source ? pictureNamed(source) : whole);
+      done = index + whole.length;
+    }
+    return markdown + escapePlainText(cell.slice(done));
+  }
+
+  const fromHtml = (cell: string) =>
+    htmlToMarkdown(BLOCK_TAG.test(cell) ? cell : cell.replaceAll('\n', '<br>'), {
+      image: (source) => pictureNamed(source).slice('![]('.length, -1),
+      onLeftOut: pictures.onLeftOut,
+    });
+
+  function toMarkdown(cell: string): string {
+    if (!MAY_HOLD_MARKUP.test(cell)) return escapePlainText(cell);
+    if (cell.length > LONGEST_CELL) return cell;
+    if (isHtml && HTML.test(cell) && !cell.includes('```')) return fromHtml(cell);
+    if (PICTURE_FILE.test(cell) && pictures.has(cell)) return pictureNamed(cell);
+    return /`|!\[|<img/.test(cell) ? fromText(cell) : escapePlainText(cell);
+  }
+  return { toMarkdown, toPlain: (cell) => (isHtml && HTML.test(cell) ? toPlainText(fromHtml(cell)) : cell) };
+}

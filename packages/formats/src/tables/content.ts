@@ -1,0 +1,129 @@
+// Makes one question's content of its cells: a choice, a fill-in or an open question.
+import { contentOf, countBlankMarks, optionLetter } from '@aqb/domain';
+
+import {
+  byLetters,
+  choiceOf,
+  kindNamed,
+  NO_ANSWER,
+  notAnOption,
+  optionsInStem,
+  truthOf,
+  unreadAnswer,
+  withoutOptions,
+  type KindOfQuestion,
+} from '../answers';
+import type { Attempted } from '../found';
+import { acceptedAnswers, exact } from '../name-lists';
+import type { CellMarkup } from './cell-markup';
+import type { Entry, EntryCells } from './entries';
+import { keyReader } from './keys';
+import { withoutStar } from './marks';
+import { literalItems } from './option-lists';
+import type { Table } from './table';
+
+/** One `F` may be fluorine and one `1` a sum, but a column of nothing but two such opposites is not. */
+function isTrueOrFalse(answers: string[]): boolean {
+  const truths = [...new Set(answers.map((answer) => answer.toLowerCase()))].map((answer) =>
+    /^[01]$/.test(answer) && answers.length > 5 ? answer === '1' : truthOf(answer, true),
+  );
+  return truths.length === 2 && truths.includes(true) && truths.includes(false) && (answers.length > 5 || /^(TF|FT)$/.test([...new Set(answers)].join('')));
+}
+
+/** Where no options are listed, true comes first. */
+const TRUE_FIRST: Record<string, string> = { 1: 'true', 0: 'false', A: 'true', B: 'false' };
+
+export function contentReader(table: Table, cells: EntryCells, sample: Entry[], markup: CellMarkup) {
+  const { toMarkdown, toPlain } = markup;
+  const readKey = keyReader(table, cells, sample);
+  const exported = table.cells === 'exported';
+  const unlisted = sample.filter((entry) => !cells.options(entry).some(Boolean));
+  const unlistedAnswers = unlisted.map((entry) => cells.text(entry, 'answer')).filter(Boolean);
+  const usualKind =
+    kindNamed(table.sheet ?? '') ?? (isTrueOrFalse(unlistedAnswers) ? 'trueFalse' : undefined);
+  const countsFromZero = !unlistedAnswers.includes('2');
+  const kinds = new Map<string, KindOfQuestion | undefined>();
+  const kindOf = (type: string) => (kinds.has(type) ? kinds : kinds.set(type, kindNamed(type))).get(type);
+
+  function choice(entry: Entry, stem: string, answers: string[], written: string[]): Attempted {
+    const { picks, starred } = readKey(entry, answers, written);
+    const options = written
+      .filter(Boolean)
+      .map((option) => toMarkdown(starred ? withoutStar(option) : option));
+    const placeOf = (column: number) => written.slice(0, column).filter(Boolean).length;
+    const reasons = cells
+      .beside(entry, 'optionReason')
+      .flatMap((reason, at) =>
+        reason && written[at] ? `${optionLetter(placeOf(at))}: ${toMarkdown(reason)}` : [],
+      );
+    const isRead = Array.isArray(picks);
+    const content = choiceOf(toMarkdown(stem), options, isRead ? picks.map(placeOf) : null);
+    if (!isRead) reasons.unshift(toMarkdown(unreadAnswer(answers.filter(Boolean).join(', '))));
+    content.explanation = reasons.filter(Boolean).join('\n\n');
+    return isRead ? { content } : { content, problem: picks };
+  }
+
+  /** Sorted, or the correct option would always come first. */
+  function choiceWithWrong(stem: string, right: string[], wrong: string[]): Attempted {
+    const all = [...new Set([...right, ...wrong])].sort();
+    if (all.length === 2 && truthOf(all[0] ?? '', true) === false) all.reverse();
+    const picks = all.flatMap((option, at) => (right.includes(option) ? [at] : []));
+    const content = choiceOf(toMarkdown(stem), all.map(toMarkdown), picks);
+    return picks.length > 0 ? { content } : { content, problem: NO_ANSWER };
+  }
+
+  /** One text to a gap, or one gap's alternatives. */
+  function fillIn(written: string, texts: string[]): Attempted {
+    const { content } = withoutOptions({ stem: written, answer: '…', kind: 'blank', toMarkdown });
+    const each = texts.map((text) => acceptedAnswers(toPlain(text)));
+    const isOneGap = countBlankMarks(content.stem) === 1;
+    return {
+      content: {
+        ...content,
+        blanks: isOneGap ? [{ accepted: each.flatMap(({ accepted }) => accepted) }] : each,
+      },
+    };
+  }
+
+  return (entry: Entry, stem: string, options: string[], sectionKind?: KindOfQuestion): Attempted => {
+    const answers = cells.answers(entry);
+    const kind = kindOf(cells.text(entry, 'type')) ?? sectionKind ?? usualKind;
+    const listed = options.filter(Boolean);
+    let answer = answers.length > 1 ? cells.text(entry, 'answer') : (answers[0] ?? '');
+    if (listed.length > 0) {
+      // Templates often put the answer of a fill-in or an open question in the option columns.
+      const areAnswers =
+        !exported &&
+        (kind === 'blank' ||
+          kind === 'open' ||
+          (listed.length === 1 && kind === undefined && answer !== '')) &&
+        (answer
+          ? byLetters(answer, options)?.length === listed.length
+          : !listed.some((each) => each !== withoutStar(each)));
+      if (!areAnswers) return choice(entry, stem, answers, options);
+      if (kind === 'blank' && listed.length > 1) return fillIn(stem, listed);
+      answer = listed.join('\n');
+    }
+    const wrong = cells.wrongOptions(entry);
+    if (wrong.length > 0) return choiceWithWrong(stem, cells.all(entry, 'answer').filter(Boolean), wrong);
+    const inline = exported ? undefined : optionsInStem(stem, answer);
+    if (inline && (!answer || byLetters(answer, inline.options)))
+      return choice(entry, inline.stem, answers, inline.options);
+    const blanks = cells.all(entry, 'blank').filter(Boolean);
+    if (blanks.length > 0) return fillIn(stem, blanks);
+    if (exported && kind === 'blank')
+      return { content: contentOf('blank', { stem, blanks: exact.readBlanks(answer) }) };
+    if (exported && kind === 'open') return { content: contentOf('open', { stem, referenceAnswer: answer }) };
+
+    if (kind === 'trueFalse' && (countsFromZero || /[AB]/.test(answer)) && Object.hasOwn(TRUE_FIRST, answer))
+      answer = TRUE_FIRST[answer] ?? answer;
+    if (/^\[\s*["']/.test(answer)) answer = literalItems(answer)?.join('\n') ?? answer;
+    const attempted = withoutOptions({ stem, answer, kind, toMarkdown, toPlain });
+    const lostItsOptions =
+      kind === undefined &&
+      attempted.content.type !== 'choice' &&
+      table.roles.includes('option') &&
+      /^[A-H]$/.test(answer);
+    return lostItsOptions ? { ...attempted, problem: notAnOption(answer) } : attempted;
+  };
+}

@@ -1,0 +1,53 @@
+// Tells a table or a set of cards in plain text from a typed list of questions, and reads it.
+import type { FormatReader, OpenedFile } from '../reader';
+import { isOwnExport } from '../lists/lines';
+import { cardReaderFor } from './cards';
+import { tableOf, tablesIn } from './columns';
+import { bestDelimiter, parseDelimited } from './delimited';
+import { asTypedList } from './typed-sheet';
+
+const HEAD_LENGTH = 8_000;
+const LIST_LINE = /^\s*(?:[(*]?[Bb][.)．、]|(?:answer|答案) ?[:：]|- \[[ x]\])/im;
+/** Word puts a tab after each number and letter of a list. */
+const TABBED_OPTION = /^[ \t]*\(?[Bb][.)]\t/m;
+
+function formOf(text: string, extension: string) {
+  const head = text.slice(0, HEAD_LENGTH);
+  if (isOwnExport(head) || /^\s*<(\?xml|!doctype|html)/i.test(head)) return undefined;
+  // Excel names the separator on a first line such as "sep=;".
+  const [declaration, declared] = /^"?sep=(.)"?\n/i.exec(head) ?? [];
+  if (declaration && declared) return { delimiter: declared, start: declaration.length };
+
+  const { delimiter, hasHeader, evenness } = bestDelimiter(text);
+  const isSheet = /^([ct]sv|xls)$/.test(extension);
+  const isList = LIST_LINE.test(head);
+  const hasLines = head.trim().includes('\n');
+  // Prose has commas too, so without a header only tabs and bars make a text file a table.
+  const isEven = isSheet
+    ? evenness > 0
+    : (evenness >= (/[\t|]/.test(delimiter) ? 0.7 : 1) && hasLines) || (delimiter === '\t' && evenness === 1);
+  // A dash is also a minus sign, and one line may hold many cards, so those get a second look.
+  const isPlainlyTable = hasHeader || (isEven && !/[-–]/.test(delimiter) && hasLines);
+  const readCards = isPlainlyTable ? undefined : cardReaderFor(text);
+  if (readCards) return { readCards };
+  const isTable =
+    (hasHeader && (isSheet || evenness > (isList ? 0.5 : 0.3))) ||
+    (isEven && (!isList || (evenness > 0.9 && !TABBED_OPTION.test(head))));
+  return isTable ? { delimiter, start: 0 } : undefined;
+}
+
+const forms = new WeakMap<OpenedFile, ReturnType<typeof formOf>>();
+
+export const delimitedReader: FormatReader = {
+  format: 'csv',
+  recognises: async (file) =>
+    !file.zipNames && !!forms.set(file, formOf(await file.text(), file.extension)).get(file),
+  async read(file, { checkpoint }) {
+    const text = await file.text();
+    const { readCards, delimiter = ',', start = 0 } = forms.get(file) ?? {};
+    if (readCards) return { kind: 'rows', tables: [tableOf(await readCards(checkpoint))] };
+    const rows = await parseDelimited(text.slice(start), delimiter, start > 0 ? 2 : 1, checkpoint);
+    const tables = await tablesIn(rows, {}, checkpoint);
+    return asTypedList(tables) ?? { kind: 'rows', tables };
+  },
+};

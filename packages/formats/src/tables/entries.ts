@@ -1,0 +1,117 @@
+// Gathers the cells of one question by their roles. A question has one row, or a row for each option.
+import { unguarded } from '../export/spreadsheet-guard';
+import { columnsWith } from './columns';
+import { withoutLabels } from './labels';
+import { bareName, seriesIn } from './layout/names';
+import { listSplitter } from './option-lists';
+import { shareOf, type ColumnRole, type Row, type Table } from './table';
+
+/** The rows of one question. */
+export type Entry = [Row, ...Row[]];
+
+const NONE: string[] = [];
+
+export class EntryCells {
+  private readonly columns: Partial<Record<ColumnRole, number[]>> = {};
+  private readonly isExported: boolean;
+  private readonly isRowPerOption: boolean;
+  /** "Answer 1" and "Answer 2" add up, where "Index" and "Letter" must agree. */
+  private readonly answersAddUp: boolean;
+  private readonly splitList: (cell: string) => string[];
+  private readonly splitWrong?: (cell: string) => string[];
+
+  constructor(
+    private readonly table: Table,
+    sample: Row[],
+  ) {
+    for (const role of new Set(table.roles)) this.columns[role] = columnsWith(table, role);
+    this.isExported = table.cells === 'exported';
+    this.isRowPerOption = this.columns.option?.length === 1 && !this.isExported;
+    const answerNames = this.namesOf('answer').map(bareName);
+    this.answersAddUp = seriesIn(answerNames)[0]?.columns.length === answerNames.length;
+    this.splitList = listSplitter(sample.map((row) => this.text([row], 'optionList')));
+    const wrong = sample.map((row) => this.text([row], 'wrongOption')).filter(Boolean);
+    const splitWrong = listSplitter(wrong);
+    if (shareOf(wrong, (cell) => splitWrong(cell).length > 1) > 0.5) this.splitWrong = splitWrong;
+  }
+
+  private cell({ cells }: Row, column: number): string {
+    const cell = column < 0 ? '' : (cells[column] ?? '');
+    return cell && (this.isExported ? unguarded(cell) : cell).trim();
+  }
+
+  namesOf(role: ColumnRole): string[] {
+    const names = this.table.rows[this.table.header]?.cells;
+    return this.columns[role]?.map((column) => names?.[column] ?? '') ?? NONE;
+  }
+
+  /** Whether a row gives one more option of the question above it. */
+  continues([first]: Entry, row: Row): boolean {
+    if (!this.isRowPerOption) return false;
+    const isSame = (role: ColumnRole) => ['', this.text([first], role)].includes(this.text([row], role));
+    return isSame('stem') && isSame('picture');
+  }
+
+  entriesOf(rows: Row[]): Entry[] {
+    const entries: Entry[] = [];
+    for (const row of rows) {
+      const last = entries.at(-1);
+      if (last && this.continues(last, row)) last.push(row);
+      else entries.push([row]);
+    }
+    return entries;
+  }
+
+  /** One for each column of the role, empty ones too. */
+  all(entry: Entry, role: ColumnRole): string[] {
+    const columns = this.columns[role];
+    if (!columns) return NONE;
+    if (entry.length === 1) return columns.map((column) => this.cell(entry[0], column));
+    return columns.map((column) =>
+      [...new Set(entry.map((row) => this.cell(row, column)))].filter(Boolean).join('\n'),
+    );
+  }
+
+  text(entry: Entry, role: ColumnRole, between = '\n\n'): string {
+    const cells = this.all(entry, role);
+    return cells.length > 1 ? [...new Set(cells)].filter(Boolean).join(between) : (cells[0] ?? '');
+  }
+
+  private optionRows(entry: Entry): Row[] {
+    return entry.filter((row) => this.text([row], 'option'));
+  }
+
+  /** One for each option, of a role that goes with the options. */
+  beside(entry: Entry, role: ColumnRole): string[] {
+    return this.isRowPerOption
+      ? this.optionRows(entry).map((row) => this.text([row], role))
+      : this.all(entry, role);
+  }
+
+  /** Empty columns keep their place, since letters and numbers count columns. */
+  options(entry: Entry): string[] {
+    const list = this.text(entry, 'optionList', '\n');
+    if (list) return this.splitList(list);
+    const cells = this.beside(entry, 'option');
+    return this.isExported ? cells : withoutLabels(cells);
+  }
+
+  optionStyles(entry: Entry): (string | undefined)[] {
+    const rows = this.isRowPerOption ? this.optionRows(entry) : entry;
+    return rows.flatMap(
+      (row) =>
+        this.columns.option?.map((column) => (this.cell(row, column) ? row.styles?.[column] : undefined)) ??
+        [],
+    );
+  }
+
+  /** A single column of them may list several in each cell. */
+  wrongOptions(entry: Entry): string[] {
+    const cells = this.all(entry, 'wrongOption');
+    return (cells.length === 1 && this.splitWrong ? this.splitWrong(cells[0] ?? '') : cells).filter(Boolean);
+  }
+
+  answers(entry: Entry): string[] {
+    return this.answersAddUp ? [this.text(entry, 'answer', '\n')] : this.all(entry, 'answer');
+  }
+}

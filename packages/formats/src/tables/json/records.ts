@@ -1,0 +1,170 @@
+// Finds the objects that are questions in a JSON file, and what the chapters around them say.
+import { kindNamed, truthOf } from '../../answers';
+import { ROWS_PER_SLICE, type Checkpoint } from '../../found';
+import { bareName, roleNamed, seriesIn, type NamedRole } from '../layout/names';
+import { lengthOf, shapeOf } from '../layout/profile';
+import { isObject, type Json, type JsonObject } from './parse';
+
+export interface Surroundings {
+  folder: string[];
+  /** A type, a shared case or a picture, under the names that a header would give them. */
+  fields: JsonObject;
+}
+
+export interface QuestionRecord extends Surroundings {
+  record: JsonObject;
+}
+
+/** A longer list is not one question's options. */
+const MOST_OPTIONS = 12;
+const LOOKED_AT = 6;
+const LONGEST_TITLE = 200;
+const PARTS_OF_A_QUESTION: (NamedRole | undefined)[] = [
+  'option',
+  'answer',
+  'wrongOption',
+  'blank',
+  'tags',
+  'picture',
+];
+
+const isText = (value: Json | undefined): value is string =>
+  typeof value === 'string' && shapeOf(value.slice(0, 50)) === 'text';
+const isAsking = (value: Json) => typeof value === 'string' && /[?？]\s*$|___/.test(value.slice(-200));
+const isFlag = (value: Json) =>
+  typeof value === 'boolean' || (typeof value === 'string' && truthOf(value, false) !== undefined);
+
+class RecordFinder {
+  private readonly roles = new Map<string, NamedRole | undefined>();
+
+  private roleOf(key: string): NamedRole | undefined {
+    if (!this.roles.has(key)) this.roles.set(key, roleNamed(bareName(key)));
+    return this.roles.get(key);
+  }
+
+  private textNamed(object: JsonObject, ...roles: NamedRole[]): string | undefined {
+    const isNamed = (key: string) => roles.some((role) => role === this.roleOf(key));
+    return Object.entries(object).find(
+      (entry): entry is [string, string] => isNamed(entry[0]) && isText(entry[1]),
+    )?.[1];
+  }
+
+  /** As against an option, which is a text with perhaps a label, a flag and a reason. */
+  private isQuestion(object: JsonObject, parent: JsonObject): boolean {
+    const entries = Object.entries(object).slice(0, 50);
+    const values = entries.map(([, value]) => value);
+    const hasList = entries.some(
+      ([key, value]) => Array.isArray(value) && value.length > 1 && this.roleOf(key) !== 'tags',
+    );
+    if (this.textNamed(object, 'stem') || (hasList && values.some(isText))) return true;
+    if (this.textNamed(parent, 'stem') || Object.values(parent).some(isAsking)) return false;
+    return (
+      values.some(isAsking) ||
+      entries.some(([key, value]) => isObject(value) && this.roleOf(key) === 'stem') ||
+      (!values.some(isFlag) &&
+        (values.filter(isText).length > 3 ||
+          !!(this.textNamed(object, 'title') && this.textNamed(object, 'answer')))) ||
+      seriesIn(entries.map(([key]) => bareName(key))).some(
+        ({ columns }) => columns.length < entries.length - 1,
+      )
+    );
+  }
+
+  private holdsQuestions(value: Json, parent: JsonObject): boolean {
+    if (typeof value !== 'object' || value === null) return false;
+    if (isObject(value) && this.isQuestion(value, parent)) return true;
+    const inner = Object.values(value).filter((item) => typeof item === 'object' && item !== null);
+    if (inner.length > MOST_OPTIONS && isObject(inner[0])) return true;
+    return inner
+      .slice(0, LOOKED_AT)
+      .some((item) => this.holdsQuestions(item, isObject(value) ? value : parent));
+  }
+
+  private partsOf(object: JsonObject): [string, Json][] {
+    const entries = Object.entries(object);
+    const isAnswered = entries.some(
+      ([key, value]) => this.roleOf(key) === 'answer' && typeof value !== 'object',
+    );
+    const isAsked = isAnswered || !!this.textNamed(object, 'stem');
+    const parts = entries.filter(
+      ([key, value]) =>
+        typeof value === 'object' &&
+        !(isAsked && (isObject(value) || PARTS_OF_A_QUESTION.includes(this.roleOf(key)))) &&
+        this.holdsQuestions(value, object),
+    );
+    // `{ "question": { … }, "options": [ … ] }` is one question.
+    const [only] = parts;
+    const hasOwnList = entries.some(
+      ([key]) => key !== only?.[0] && ['option', 'answer'].includes(this.roleOf(key) ?? ''),
+    );
+    return parts.length === 1 && isObject(only?.[1]) && hasOwnList ? [] : parts;
+  }
+
+  private within(chapter: JsonObject, { folder, fields }: Surroundings): Surroundings {
+    const texts = Object.entries(chapter).filter((entry): entry is [string, string] => isText(entry[1]));
+    const isShort = (text: string) => lengthOf(text.slice(0, 300)) <= LONGEST_TITLE;
+    const titles = texts.filter(([key, text]) => isShort(text) && !/desc|instruc/i.test(key));
+    const title = (['folder', 'title', undefined] as const).flatMap((role) =>
+      titles.filter(([key]) => this.roleOf(key) === role),
+    )[0]?.[1];
+    const type =
+      this.textNamed(chapter, 'type') ?? (title && title.length < 20 && kindNamed(title) ? title : undefined);
+    const passage =
+      this.textNamed(chapter, 'passage', 'stem') ??
+      texts.find(([key, text]) => !isShort(text) && !/desc|instruc/i.test(key))?.[1];
+    const picture = passage && Object.entries(chapter).find(([key]) => this.roleOf(key) === 'picture')?.[1];
+    return {
+      folder: title && title !== type ? [...folder, title] : folder,
+      fields: { ...fields, ...(type && { type }), ...(passage && { passage }), ...(picture && { picture }) },
+    };
+  }
+
+  /** `{ "questions": [ … ], "answers": [ … ] }` has a list for each column. */
+  private transposed(object: JsonObject): JsonObject[] | undefined {
+    const listOf = (value: Json) =>
+      Array.isArray(value) ? value : isObject(value) && '0' in value ? Object.values(value) : [];
+    const lists = Object.entries(object).map(([key, value]) => ({ key, list: listOf(value) }));
+    const stems = lists.find(({ key, list }) => this.roleOf(key) === 'stem' && isText(list[0]))?.list;
+    const columns = lists.filter(({ list }) => list.length === stems?.length);
+    if (!stems || stems.length < 2 || columns.length < 2) return undefined;
+    return stems.map((_, row) =>
+      Object.fromEntries(columns.map(({ key, list }) => [key, list[row] ?? null])),
+    );
+  }
+
+  *find(node: Json, around: Surroundings, key?: string): Generator<QuestionRecord> {
+    if (Array.isArray(node)) for (const item of node) yield* this.find(item, around);
+    if (!isObject(node)) return;
+    const rows = this.transposed(node);
+    if (rows) return yield* rows.map((record) => ({ ...this.within(node, around), record }));
+    const parts = this.partsOf(node);
+    if (parts.length === 0) {
+      const named = key === undefined ? {} : { [isAsking(key) ? 'question' : 'id']: key };
+      return yield { ...around, record: { ...named, ...node } };
+    }
+    const inside = this.within(node, around);
+    for (const [name, part] of parts) {
+      // Among several, a part's key is its name.
+      const isNamed = parts.length > 1 && !(isObject(part) && this.partsOf(part).length === 0);
+      const fields = isNamed && kindNamed(name) ? { ...inside.fields, type: name } : inside.fields;
+      const isFolder = isNamed && fields === inside.fields && this.roleOf(name) !== 'stem';
+      yield* this.find(
+        part,
+        { folder: isFolder ? [...inside.folder, name] : inside.folder, fields },
+        parts.length > 1 ? name : undefined,
+      );
+    }
+  }
+}
+
+export async function findRecords(root: Json, checkpoint?: Checkpoint): Promise<QuestionRecord[]> {
+  const records: QuestionRecord[] = [];
+  for (const record of new RecordFinder().find(root, { folder: [], fields: {} })) {
+    if (records.push(record) % ROWS_PER_SLICE === 0) await checkpoint?.(0);
+  }
+  // The title of the whole file is no folder.
+  const first = records[0]?.folder ?? [];
+  const differsAt = first.findIndex((name, depth) => records.some(({ folder }) => folder[depth] !== name));
+  const shared = differsAt < 0 ? first.length : differsAt;
+  return shared > 0 ? records.map((each) => ({ ...each, folder: each.folder.slice(shared) })) : records;
+}

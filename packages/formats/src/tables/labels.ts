@@ -1,0 +1,76 @@
+// The labels that count options, in a header, before an option's text or in an answer.
+
+export const LATIN = 'abcdefghij';
+export const CYRILLIC = 'абвгдежз';
+export const DIGITS = '123456789';
+export const ALPHABETS = [
+  LATIN,
+  CYRILLIC,
+  'αβγδεζηθ',
+  'アイウエオカキク',
+  'イロハニホヘト',
+  'あいうえおかきく',
+  '가나다라마바',
+  'ㄱㄴㄷㄹㅁㅂ',
+  '甲乙丙丁戊己',
+  '一二三四五六七八',
+  'أبجده',
+  'אבגדהו',
+  'กขคงจ',
+  'कखगघङ',
+  'কখগঘঙ',
+];
+
+const LABEL = /[(（]?(?:([\p{L}\d])(?:[)）:：、．]|\.(?![A-Za-z]\.)| [-–] )|([①-⑨]))\s*/u;
+const OPENING_LABEL = new RegExp(`^${LABEL.source}`, 'u');
+const LATER_LABEL = new RegExp(`(?<=[\\s;；|\\u3400-\\u9fff])${LABEL.source}`, 'gu');
+
+const plainLabel = (label = '') => (/[①-⑨Ａ-ｚ０-９]/.test(label) ? label.normalize('NFKC') : label);
+
+/** `B. Jupiter` as `b` and `Jupiter`. The number 1.5 and the ratio 1:2 have no label. */
+export function labelled(text: string): { label: string; rest: string } | undefined {
+  const match = OPENING_LABEL.exec(text);
+  if (!match || /^\d[.:．]\d/.test(text)) return undefined;
+  return { label: plainLabel(match[1] ?? match[2]).toLowerCase(), rest: text.slice(match[0].length) };
+}
+
+const alphabetFrom = (first = '') => [...ALPHABETS, DIGITS].find((alphabet) => alphabet[0] === first);
+
+/** Takes the labels off options, if they count up as the options stand. An empty cell keeps its place. */
+export function withoutLabels(options: string[]): string[] {
+  const alphabet = alphabetFrom(labelled(options[0] ?? '')?.label);
+  if (!alphabet) return options;
+  const parts = options.map(labelled);
+  const counted = parts.filter((part, at) => part?.label === alphabet[at]).length;
+  // One label may be missing or mistyped.
+  const needed = Math.min(3, options.filter(Boolean).length);
+  return counted < Math.max(2, needed)
+    ? options
+    : parts.map((part, at) => (part && part.label === alphabet[at] ? part.rest : (options[at] ?? '')));
+}
+
+/** Cuts `A. one  B. two`, or `1) one 2) two`. Undefined unless the text opens with a first label and has a second. */
+export function splitAtLabels(text: string): string[] | undefined {
+  const opening = labelled(text);
+  const alphabet = alphabetFrom(opening?.label);
+  if (!opening || !alphabet) return undefined;
+  const isCapital = /^\W?\p{Lu}/u.test(text);
+  const parts: string[] = [];
+  let start = 0;
+  for (const match of opening.rest.matchAll(LATER_LABEL)) {
+    const expected = alphabet[parts.length + 1];
+    const end = match.index + match[0].length;
+    const isDecimal = /^\d[.:]\d/.test(opening.rest.slice(match.index, end + 1));
+    if (isDecimal || plainLabel(match[1] ?? match[2]) !== (isCapital ? expected?.toUpperCase() : expected))
+      continue;
+    parts.push(opening.rest.slice(start, match.index));
+    start = end;
+  }
+  if (parts.length === 0) return undefined;
+  return [...parts, opening.rest.slice(start)].map((part) =>
+    part
+      .trim()
+      .replace(/[;；|]$/, '')
+      .trim(),
+  );
+}

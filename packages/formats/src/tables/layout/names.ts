@@ -1,0 +1,156 @@
+// What a header's words suggest, and which of its names count up as a series. The cells have the last word.
+import { ALPHABETS } from '../labels';
+import type { ColumnRole } from '../table';
+
+/** `title` may be the question or something about it, and `solution` the answer or its explanation. */
+export type NamedRole = ColumnRole | 'title' | 'solution';
+
+const words = (list: string) => new RegExp(list.trim().replace(/\s+/g, '|'));
+
+/** Spelled as `bareName` leaves them. The first that a name holds counts: "question type" is a type. */
+const NAMES: [NamedRole, RegExp][] = [
+  [
+    'ignored',
+    words(`^(points?|scores?|marks?|weight|grade|level|year|date|author|status|source|lang(uage)?|version|rating)$
+      difficul dificul schwierig сложност ^time(limit|in|r|stamp|$) seconds duration ^(created|updated) count$ punkte
+      puntos puntaje балл ^(nivel|niveau|mucdo|dokho)$ (category|chapter|topic|subject|quiz|user|exam|test)id$
+      难度 難度 難易度 分值 分数 得分 选项数 난이도 배점`),
+  ],
+  [
+    'picture',
+    words(`image img picture ^fig(ure|ura)?s?$ photo ^bild immagine ^foto hinhanh gambar resim изображ картин
+      图片 圖片 配图 画像 이미지`),
+  ],
+  ['type', words(`type$ ^kind$ ^tipo ^typ$ fragetyp ^тип ^loai 题型 題型 类型 類型 유형`)],
+  [
+    'explanation',
+    words(`explanation explain ^exp$ rational feedback ^reason justifica comment ^notes?$ ^extra$ ^hints?$ analysis
+      erklarung erlauterung begrundung explica spiegazione comentario retroaliment giaithich pembahasan penjelasan
+      aciklama wyjasnienie uitleg пояснен объяснен комментар 解説 해설 解析 详解 詳解 解释 备注 備註`),
+  ],
+  [
+    'wrongOption',
+    words(`wrong incorrec incorret distract falsch falseanswer errad sbagliat fausse mauvaise неправильн неверн
+      错误(答案|选项) 干扰项 誤答 오답`),
+  ],
+  [
+    'answer',
+    words(`correct ^right corret richtig bonne certa esatta gabarito dapandung jawabanbenar kunci dogru poprawn
+      spravn juist правильн верны 正确 正確 正解 正答 정답`),
+  ],
+  [
+    'folder',
+    words(`folder categor kategor topic chapter section subject ^(deck|unit|domain|module|lesson|path|area|theme)$
+      ^(sub)?(tema|thema)$ kapitel chapitre capitulo materia disciplina assunto ^chuong chude ^тема раздел категори
+      文件夹 目录 章节 章節 ^章$ 分类 分類 类别 科目 分野 単元 단원 과목`),
+  ],
+  [
+    'option',
+    words(`option ^opts?$ ^op$ choice alternativ opcion opcao opcoes opzion choix proposition auswahl luachon phuongan
+      pilihan opsi secenek вариант варіант 選択肢 보기 선택지 选项 選項 ^项目?$ 备选`),
+  ],
+  ['blank', words(`^(blanks?|gaps?|填?空|第空)(答案)?$`)],
+  [
+    'answer',
+    words(`answer ^(ans|keys?|back|definition|meaning|translation|response|output|completion)$ antwo ruckseite reponse
+      respuesta resposta risposta dapan jawab cevap odpowied ответ відповід 答案 解答 答え ^(背面|释义|答|답)$`),
+  ],
+  ['solution', words(`^(solution|sol|losung|solucion|solucao|soluzione)$`)],
+  [
+    'reference',
+    words(`^(q|question|item|frage|pregunta|s|sl|sr|serial)?(id|no|nr|num|number|numero|nummer)$ ^(n|ref|code|stt)$
+      ^(index|uid|uuid|guid|pk|номер|번호|番号)$ 序号 序號 编号 編號 题号 題號`),
+  ],
+  [
+    'passage',
+    words(`passage ^(case|context|scenario|vignette|article|stimulus|paragraph|story|casetext|casestudy|caso|fall)$
+      snippet textobase 材料 案例 共用题干 지문`),
+  ],
+  ['tags', words(`^(tags?|keywords?|labels|etiquetas?|теги)$ 标签 標籤 知识点 考点`)],
+  [
+    'stem',
+    words(`question ^(q|ques|qtext|stem|prompt|front|problem|soal|soru|vraag|cau)$ frage vorderseite enonce pregunta
+      enunciado pergunta questao domanda quesito cauhoi pertanyaan pytanie otazka вопрос питання запитання سؤال
+      問題 問題文 문제 질문 题干 题目 问题 试题 題目 題幹 ^正面$`),
+  ],
+  [
+    'title',
+    words(`^(text|title|content|body|statement|term|word|item|name|description|input|instruction|titulo|texto)$
+      ^(标题|内容|单词|noidung)$`),
+  ],
+];
+
+const SPELLED = ['one|first', 'two|second', 'three|third', 'four|fourth', 'five|fifth'].map(
+  (spellings) => new RegExp(`(?<![a-z])(?:${spellings})(?![a-z])`),
+);
+
+/** Drops case, accents, spacing, punctuation and remarks such as "(required)" or "- max 120 characters". */
+export function bareName(cell: string): string {
+  const name = cell
+    .slice(0, 200)
+    .replace(/([a-z])(?=[A-Z])/g, '$1 ')
+    .normalize('NFKD')
+    .toLowerCase()
+    .replace(/[\u0300-\u036f]/g, '')
+    .replace(/(?<=\S)\s*[([【](?![a-j\d][)\]】]).*|\s-\s.{3,}|\n.{3,}/gs, '')
+    .normalize('NFC');
+  return SPELLED.reduce((text, spelling, at) => text.replace(spelling, `${at + 1}`), name)
+    .replaceAll('đ', 'd')
+    .replace(/[^\p{L}\p{M}\d]/gu, '');
+}
+
+const LONGEST_NAME = 40;
+
+export function roleNamed(name: string): NamedRole | undefined {
+  const word = name.replace(/\d+/g, '');
+  return word.length > LONGEST_NAME ? undefined : NAMES.find(([, pattern]) => pattern.test(word))?.[0];
+}
+
+/** Columns whose names are the same, or differ only in a label that counts: "Option A", "Option B". */
+export interface Series {
+  /** The name without its label. */
+  family: string;
+  /** In the order of their labels. A letter that has no column is -1, so that "C" never lands on option D. */
+  columns: number[];
+}
+
+const LABEL = new RegExp(`\\d{1,2}|[${ALPHABETS.join('')}]`, 'g');
+
+function inOrder(members: { column: number; label: string }[]): number[] | undefined {
+  const labels = members.map(({ label }) => label);
+  if (labels.length < 2 || new Set(labels).size < labels.length) return undefined;
+  if (labels.every((label) => /\d/.test(label))) {
+    const sorted = [...members].sort((left, right) => Number(left.label) - Number(right.label));
+    return Number(sorted[0]?.label) <= 2 ? sorted.map(({ column }) => column) : undefined;
+  }
+  const alphabet = ALPHABETS.find(
+    ([first = '', second = '']) => labels.includes(first) && labels.includes(second),
+  );
+  const places = [...(alphabet ?? '')].map((letter) => members[labels.indexOf(letter)]?.column ?? -1);
+  // After two missing letters, one such as "I" for "id" is not of the series.
+  const end = [...places, -1, -1].findIndex((column, at, all) => column < 0 && (all[at + 1] ?? -1) < 0);
+  return alphabet ? places.slice(0, end) : undefined;
+}
+
+/** `names` are bare. */
+export function seriesIn(names: readonly string[]): Series[] {
+  const groups = new Map<string, { column: number; label: string }[]>();
+  const join = (family: string, column: number, label: string) =>
+    groups.get(family)?.push({ column, label }) ?? groups.set(family, [{ column, label }]);
+  for (const [column, name] of names.entries()) {
+    if (!name || name.length > LONGEST_NAME) continue;
+    join(name, column, '');
+    for (const { 0: label, index } of name.matchAll(LABEL))
+      join(`${name.slice(0, index)} ${name.slice(index + label.length)}`, column, label);
+  }
+  const taken = new Set<number>();
+  const series: Series[] = [];
+  for (const [family, members] of [...groups].sort((left, right) => right[1].length - left[1].length)) {
+    const free = members.filter(({ column }) => !taken.has(column));
+    const columns = family.includes(' ') ? inOrder(free) : free.map(({ column }) => column);
+    if (!columns || columns.length < 2) continue;
+    for (const column of columns) taken.add(column);
+    series.push({ family: family.replace(' ', ''), columns });
+  }
+  return series.sort((left, right) => (left.columns[0] ?? 0) - (right.columns[0] ?? 0));
+}

@@ -1,0 +1,200 @@
+// Finds the columns that hold options, and those that say which options are correct.
+import { answerColumnOf } from '../answer-style';
+import { withoutLabels } from '../labels';
+import { correctMarksAmong, isStarred, keyLookOf } from '../marks';
+import { listSplitter, markedList } from '../option-lists';
+import { shareOf, type Row } from '../table';
+import { assign, fillOf, isGrouping, isLongText, unassigned, withRole, type Column } from './profile';
+
+/** Each sampled row's options. */
+type Options = string[][];
+
+export const optionsIn = (columns: Column[]): Options =>
+  columns[0]?.cells.map((_, row) => withoutLabels(columns.map(({ cells }) => cells[row] ?? ''))) ?? [];
+
+/** How well a column's cells name one or more of their row's options. */
+export function fitAsKey(column: Column, options: Options, optionNames: string[] = []) {
+  const rows = column.cells
+    .map((answer, row) => ({ answer, options: options[row] ?? [] }))
+    .filter((row) => row.answer && row.options.filter(Boolean).length > 1);
+  const { picks } = answerColumnOf(rows, column.header, optionNames);
+  const places = new Set(picks.flatMap((each) => each ?? []));
+  return { column, rows: rows.length, share: shareOf(picks, Boolean), places };
+}
+
+/** The columns that no name explains and that pick options. Of several, those that reach the most options. */
+export function keysAmong(columns: Column[], options: Options, optionNames?: string[]): Column[] {
+  const asked = options.filter((row) => row.filter(Boolean).length > 1).length;
+  // Question numbers, chapters and points would pick options too, but they count up, come in runs or stay the same.
+  const isOtherNumber = ({ shape, counts, repeats, filled }: Column) =>
+    shape === 'number' && ((counts && filled[0] === '1' && columns[0]?.counts) || repeats > 0.75);
+  const fits = unassigned(columns)
+    .filter((column) => !isOtherNumber(column))
+    .map((column) => fitAsKey(column, options, optionNames))
+    .filter(({ rows, share }) => share >= 0.7 && rows >= asked / 2)
+    .map((fit) => ({ ...fit, rank: fit.places.size + (fit.column.shape === 'number' ? 0 : 0.5) }));
+  const best = Math.max(...fits.map(({ rank }) => rank));
+  return fits.filter(({ rank }) => rank === best).map(({ column }) => column);
+}
+
+export const marksItsOwnKey = (options: Column[], sample: Row[]): boolean =>
+  shareOf(optionsIn(options), (row) => row.some(isStarred)) > 0.5 ||
+  !!keyLookOf(sample.map(({ styles }) => options.map(({ index }) => styles?.[index])));
+
+export function areAlike(one: Column, other: Column): boolean {
+  // The allowance keeps a few short options from looking unlike by chance.
+  const allowance = 4 + 30 / Math.sqrt(Math.min(one.filled.length, other.filled.length) || 1);
+  const ratio = (one.length + allowance) / (other.length + allowance);
+  const isLabel = (column: Column, beside: Column) =>
+    isGrouping(column) && column.variety < beside.variety / 2.5 && fillOf(column) > 0.5;
+  return ratio > 0.6 && ratio < 1 / 0.6 && !isLabel(one, other) && !isLabel(other, one);
+}
+
+/** A column that repeats one of its row's other cells, as an answer given as text does. */
+function echoAmong(columns: Column[]): Column | undefined {
+  const shares = columns.map((column) =>
+    shareOf(
+      column.cells,
+      (cell, row) => cell && columns.some((other) => other !== column && other.cells[row] === cell),
+    ),
+  );
+  const best = Math.max(0.7, ...shares);
+  return columns[shares.lastIndexOf(best)];
+}
+
+/** The longest stretch of neighbouring columns whose cells are alike. */
+function alikeRun(columns: Column[]): Column[] {
+  const free = unassigned(columns).filter(({ counts, index }) => !(counts && index === 0));
+  const echo = withRole(columns, 'answer').length > 0 ? undefined : echoAmong(free);
+  const isKey = ({ shape, filled }: Column) =>
+    shape === 'key' || (shape === 'number' && filled.every(({ length }) => length === 1));
+  const wordy = free.filter((column) => column !== echo && column.shape !== 'link' && !isKey(column));
+  const runs: Column[][] = [];
+  for (const column of wordy) {
+    const run = runs.at(-1);
+    const last = run?.at(-1);
+    // A last option that few questions have is too rare to judge.
+    const fits = run && last?.index === column.index - 1 && run[0] && areAlike(run[0], column);
+    if (run && fits) run.push(column);
+    else runs.push([column]);
+  }
+  return runs.reduce((longest, run) => (run.length > longest.length ? run : longest), []);
+}
+
+/** How far a column's cells are from the others of their row, in length. */
+function oddness(column: Column, run: Column[]): number {
+  const gaps = column.cells.flatMap((cell, row) => {
+    const lengths = run.map(({ cells }) => cells[row]?.length ?? 0).sort((left, right) => left - right);
+    return cell ? Math.abs(Math.log(cell.length / (lengths[lengths.length >> 1] || 1))) : [];
+  });
+  return gaps.reduce((sum, gap) => sum + gap, 0) / (gaps.length || 1);
+}
+
+/** Where many keys never reach the last column, one column at an end of the run is not an option. */
+function trimmed(run: Column[], key: Column): Column[] {
+  const { places, rows } = fitAsKey(key, optionsIn(run));
+  const [first, last] = [run[0], run.at(-1)];
+  if (!first || !last || rows < 30 || places.size < 3 || places.has(run.length - 1) || fillOf(last) < 0.5)
+    return run;
+  const isFirstOdd = key.shape === 'text' ? !places.has(0) : oddness(first, run) > 1.2 * oddness(last, run);
+  return trimmed(isFirstOdd ? run.slice(1) : run.slice(0, -1), key);
+}
+
+/** Flags without a series in the header: each beside its option, or in a block as wide as the options. */
+function findFlagged(columns: Column[]): boolean {
+  const flags = unassigned(columns).filter(({ length, cells }) => length <= 12 && new Set(cells).size <= 3);
+  const correct = flags.length > 1 ? correctMarksAmong(flags.flatMap(({ cells }) => cells)) : undefined;
+  const hasKey = (_: string, row: number) =>
+    flags.some(({ cells }) => correct?.has(cells[row]?.toLowerCase() ?? ''));
+  if (!correct || shareOf(flags[0]?.cells ?? [], hasKey) < 0.8) return false;
+  assign(flags, 'correctMark');
+  const beside = [-1, 1].map((side) => flags.flatMap(({ index }) => columns[index + side] ?? []));
+  const options = [...beside, alikeRun(columns)].find(
+    (each) => each.length === flags.length && each.every(({ role }) => !role),
+  );
+  assign(options ?? flags, options && 'option');
+  return !!options;
+}
+
+function findList(columns: Column[]): boolean {
+  const list = unassigned(columns).find((column) => {
+    if (column.shape !== 'text' || fillOf(column) < 0.3) return false;
+    const options = column.cells.map(listSplitter(column.cells));
+    const others = columns.filter((other) => other !== column);
+    const isPicked = () =>
+      withRole(columns, 'answer').some((key) => fitAsKey(key, options).share >= 0.7) ||
+      keysAmong(others, options).some(
+        ({ shape }) => shape !== 'number' || shareOf(column.filled, markedList) > 0.5,
+      );
+    return shareOf(options, ({ length }) => length > 1) >= 0.7 * fillOf(column) && isPicked();
+  });
+  assign([list], 'optionList');
+  return !!list;
+}
+
+/** For a table whose header has no series of options. The stem is known by now. */
+export function findOptions(columns: Column[], sample: Row[]): void {
+  if (findFlagged(columns)) return;
+  const run = alikeRun(columns);
+  const [stem] = withRole(columns, 'stem');
+  const [first] = run;
+  if (run.length < 2 || !first || !stem) return void findList(columns);
+  assign(run, 'option');
+  const answers = withRole(columns, 'answer');
+  const key =
+    answers.find((each) => fitAsKey(each, optionsIn(run)).share >= 0.5) ??
+    keysAmong(columns, optionsIn(run))[0];
+  assign(run, undefined);
+  if (key) return assign(trimmed(run, key), 'option');
+  if (marksItsOwnKey(run, sample)) return assign(run, 'option');
+  if (findList(columns)) return;
+  // Without a key they are options only under a real question. Beside a term they are more about the term.
+  const isQuestion = stem.asks >= 0.3 || (isLongText(stem) && stem.length > 1.5 * first.length);
+  if (isQuestion && (run.length > 2 || answers.length === 0)) assign(run, 'option');
+}
+
+/** The rows at which a new question starts, where its options go down the rows. */
+const startsOf = ({ cells }: Column) =>
+  cells.flatMap((cell, row) => (cell && cell !== cells[row - 1] ? [row] : []));
+
+/** A question that stays the same, or is left empty, over a few rows, beside a column that changes in each. */
+export function findRowPerOption(columns: Column[]): boolean {
+  const spansRows = (column: Column) => {
+    const rowsEach = column.cells.length / startsOf(column).length;
+    return rowsEach >= 1.9 && rowsEach <= 9;
+  };
+  const named = withRole(columns, 'stem');
+  const [stem] = (named.length > 0 ? named : unassigned(columns).filter(({ shape }) => shape === 'text'))
+    .filter(spansRows)
+    .sort((left, right) => right.asks - left.asks || right.length - left.length);
+  if (!stem) return false;
+  const starts = startsOf(stem);
+  const groupsOf = ({ cells }: Column) => starts.map((start, nth) => cells.slice(start, starts[nth + 1]));
+  const open = columns.filter((column) => column !== stem && (!column.role || column.role === 'answer'));
+  const mark = open.find((column) => {
+    const correct = correctMarksAmong(column.cells);
+    const splits = (group: string[]) =>
+      new Set(group.map((cell) => correct?.has(cell.toLowerCase()))).size > 1;
+    return shareOf(groupsOf(column), splits) >= 0.7;
+  });
+  const [option] = open
+    .filter((column) => column !== mark && !column.counts && (column.shape !== 'key' || !isGrouping(column)))
+    .filter((column) => shareOf(groupsOf(column), (group) => new Set(group.filter(Boolean)).size > 1) >= 0.7)
+    .sort((left, right) => rankAsOption(right) - rankAsOption(left));
+  if (!option || shareOf(option.filled, markedList) >= 0.5) return false;
+  const groups = groupsOf(option);
+  const options = stem.cells.map((_, row) =>
+    withoutLabels(groups[starts.indexOf(row)]?.filter(Boolean) ?? []),
+  );
+  const keyed = open.filter((column) => column !== option && spansRows(column));
+  const key = keyed.find((column) => !column.counts && fitAsKey(column, options).share >= 0.7);
+  if (!mark && !key && option.named !== 'option' && !option.filled.some(isStarred)) return false;
+  assign([stem], 'stem');
+  assign([option], 'option');
+  assign([mark ?? key], mark ? 'correctMark' : 'answer');
+  for (const reason of withRole(columns, 'explanation')) if (!spansRows(reason)) reason.role = 'optionReason';
+  return true;
+}
+
+const rankAsOption = ({ named, shape }: Column) =>
+  Number(named === 'option' || named === 'answer') + 2 * Number(shape === 'text');

@@ -1,0 +1,232 @@
+// Works out what each column is. A name is believed where the cells bear it out, and the cells explain the rest.
+import { kindNamed, letterThenText } from '../../answers';
+import { correctMarksAmong } from '../marks';
+import { listSplitter } from '../option-lists';
+import { shareOf, type ColumnRole, type Row } from '../table';
+import { bareName, roleNamed, seriesIn } from './names';
+import {
+  areAlike,
+  findOptions,
+  findRowPerOption,
+  fitAsKey,
+  keysAmong,
+  marksItsOwnKey,
+  optionsIn,
+} from './options';
+import {
+  assign,
+  fillOf,
+  isGrouping,
+  isLongText,
+  profileOf,
+  unassigned,
+  withRole,
+  type Column,
+} from './profile';
+
+const has = (columns: Column[], ...roles: ColumnRole[]) =>
+  columns.some(({ role }) => role && roles.includes(role));
+
+/** Gives the options in the order of their labels, if the header has them. */
+function assignSeries(columns: Column[]): Column[] {
+  const all = seriesIn(columns.map(({ header }) => bareName(header))).map(({ family, columns: places }) => {
+    const members = places.flatMap((place) => columns[place] ?? []);
+    const cells = members.flatMap((member) => member.cells);
+    return { members, cells, named: family ? roleNamed(family) : 'option' };
+  });
+  const isLabels = ({ members }: (typeof all)[number]) =>
+    members.every(({ filled, length }) => length <= 2 && new Set(filled).size <= 1);
+  // "Column 1" to "Column 6" leave no room for a question.
+  const leavesStem = ({ members }: (typeof all)[number]) =>
+    columns.some(
+      (column) => !members.includes(column) && (column.named === 'stem' || column.shape === 'text'),
+    );
+  const ranks = ['option', 'answer', undefined, 'title'];
+  const [options] = all
+    .filter((series) => ranks.includes(series.named) && leavesStem(series))
+    .map((series) => {
+      const isFlags = all.length > 1 && (isLabels(series) || correctMarksAmong(series.cells));
+      return { series, rank: ranks.indexOf(series.named) + (isFlags ? ranks.length : 0) };
+    })
+    .sort((left, right) => left.rank - right.rank)
+    .map(({ series }) => series);
+
+  for (const series of all) {
+    const { members, cells, named } = series;
+    const isPaired = members.length === options?.members.length;
+    if (series === options) assign(members, 'option');
+    else if (isPaired && named !== 'explanation' && correctMarksAmong(cells) && !has(columns, 'correctMark'))
+      assign(members, 'correctMark');
+    else if (
+      isPaired &&
+      members.every(({ shape }) => shape === 'picture' || shape === 'empty') &&
+      cells.some(Boolean)
+    )
+      assign(members, 'picture');
+    else if (isPaired && (named === 'explanation' || (!named && !isLabels(series))))
+      assign(members, 'optionReason');
+    else if (options && (named === 'option' || named === 'reference' || isLabels(series)))
+      assign(members, 'ignored');
+    else for (const member of members) member.named = named;
+  }
+  return options?.members ?? [];
+}
+
+function assignNamed(columns: Column[]): void {
+  for (const column of columns.filter(({ role }) => !role)) {
+    const { named, shape, length } = column;
+    if (named === 'stem') {
+      // "Question" often heads the numbers, with the text in the next column.
+      const isNumbering =
+        column.counts ||
+        (shape === 'code' && columns.length > 2) ||
+        (shape === 'number' && columns.length > 3);
+      column.role = isNumbering ? undefined : 'stem';
+    } else if (named === 'reference') {
+      if (/code/i.test(column.header) && shape === 'text' && length > 15) column.role = 'passage';
+      else if (length <= 40 && !isGrouping(column)) column.role = 'reference';
+    } else if (named === 'picture') {
+      if (shape !== 'number' && !isGrouping(column) && !isLongText(column)) column.role = 'picture';
+      else if (shape === 'picture' || shape === 'link') column.role = 'picture';
+    } else if (named === 'passage') {
+      if (shape === 'text' || shape === 'empty') column.role = 'passage';
+    } else if (named !== 'option' && named !== 'title' && named !== 'solution') column.role = named;
+  }
+  assign(withRole(columns, 'reference').slice(1), 'ignored');
+}
+
+function findStem(columns: Column[]): void {
+  const free = unassigned(columns).filter(({ named }) => named !== 'option' && named !== 'solution');
+  const texts = free.filter((column) => column.shape === 'text' && fillOf(column) >= 0.5);
+  const varied = texts.some((column) => !isGrouping(column))
+    ? texts.filter((column) => !isGrouping(column))
+    : texts;
+  const [asking] = varied.filter(({ asks }) => asks >= 0.3).sort((left, right) => right.asks - left.asks);
+  // A card's front comes first, however short. Among options, a question is one of the longest cells.
+  const isCards =
+    !has(columns, 'option') && unassigned(columns).length <= 4 && !free.some(({ shape }) => shape === 'key');
+  const longest = Math.max(...varied.map(({ length }) => length));
+  const isLongEnough = ({ length }: Column) => isCards || length >= 0.4 * longest;
+  const front = free.length <= 2 ? free[0] : undefined;
+  const passage = withRole(columns, 'passage')[0];
+  const titled = varied.filter(isLongEnough).find(({ named }) => named === 'title');
+  const stem = asking ?? titled ?? (isCards ? front : undefined) ?? varied.find(isLongEnough) ?? passage;
+  assign([stem ?? free.find(({ counts }) => !counts)], 'stem');
+}
+
+/** Keeps the named answer columns that pick options, and looks for one if none does. */
+function findKey(columns: Column[], optionColumns: Column[], sample: Row[]): void {
+  const [list] = withRole(columns, 'optionList');
+  const options = list ? list.cells.map(listSplitter(list.cells)) : optionsIn(optionColumns);
+  const names = optionColumns.map(({ header }) => header);
+  const named = withRole(columns, 'answer').map((column) => fitAsKey(column, options, names));
+  const misfits = named.filter(({ rows, share }) => rows > 0 && share < 0.2).map(({ column }) => column);
+  const isKeyed = named.some(({ share }) => share >= 0.2) || has(columns, 'correctMark');
+  const found = isKeyed ? [] : keysAmong(columns, options, names);
+  assign(found, 'answer');
+  if (isKeyed || found.length > 0) return assign(misfits, undefined);
+
+  const [first] = optionColumns;
+  const [answer] = misfits;
+  if (!first || marksItsOwnKey(optionColumns, sample)) return;
+  // An answer that is never among the options, and is just like them, is the one that they lack.
+  const isOneMore =
+    answer &&
+    named.every(({ share }) => share < 0.05) &&
+    answer.shape !== 'key' &&
+    answer.length > 2 &&
+    areAlike(answer, first) &&
+    optionColumns.length <= 4 &&
+    bareName(first.header).length !== 1 &&
+    shareOf(answer.filled, letterThenText) < 0.2;
+  if (isOneMore) assign(optionColumns, 'wrongOption');
+  // "Answers" of which most questions have only one are all right answers.
+  const hasOne = shareOf(options, (row) => row.filter(Boolean).length === 1) > 0.25;
+  if (named.length === 0 && first.named === 'answer' && hasOne && !has(columns, 'type'))
+    assign(optionColumns, 'answer');
+}
+
+/** The back of a card: the next column that differs from row to row. */
+function findBack(columns: Column[]): void {
+  const [stem] = withRole(columns, 'stem');
+  const free = unassigned(columns).filter(
+    (column) => fillOf(column) >= 0.5 && !(column.counts && column.index === 0),
+  );
+  const later = free.filter(({ index }) => index > (stem?.index ?? 0));
+  const isFlags = ({ cells, shape }: Column) => shape !== 'key' && !!correctMarksAmong(cells)?.size;
+  const back =
+    free.find(({ named, header }) => named === 'solution' || bareName(header) === 'a') ??
+    (free.length === 1 && columns.length <= 3 ? free[0] : undefined) ??
+    later.find(
+      (column) =>
+        (column.shape === 'text' && !isGrouping(column)) ||
+        ((stem?.asks ?? 0) >= 0.3 && column.repeats < 0.75) ||
+        isFlags(column),
+    );
+  assign([back], 'answer');
+}
+
+function findTheRest(columns: Column[]): void {
+  const stemAt = withRole(columns, 'stem')[0]?.index ?? 0;
+  const rules: [ColumnRole, (column: Column) => boolean][] = [
+    ['picture', ({ shape }) => shape === 'picture'],
+    [
+      'type',
+      (column) => column.length < 25 && column.variety <= 0.6 && shareOf(column.filled, kindNamed) >= 0.7,
+    ],
+    [
+      'reference',
+      (column) =>
+        column.counts ||
+        (column.shape === 'code' && column.variety > 0.9 && fillOf(column) > 0.9 && column.index < stemAt),
+    ],
+    [
+      'passage',
+      (column) =>
+        isLongText(column) && column.length > 100 && (column.repeats > 0.3 || column.index < stemAt),
+    ],
+    [
+      'folder',
+      (column) =>
+        column.shape === 'text' &&
+        column.length < 100 &&
+        new Set(column.filled).size > 1 &&
+        ((isGrouping(column) && column.repeats >= 0.6) ||
+          shareOf(column.filled, (cell) => /::| [/>] /.test(cell)) >= 0.8),
+    ],
+    [
+      'explanation',
+      (column) =>
+        column.named === 'solution' ||
+        (isLongText(column) && !isGrouping(column) && fillOf(column) >= 0.3 && column.index > stemAt),
+    ],
+  ];
+  for (const [role, fits] of rules) {
+    if (!has(columns, role)) assign([unassigned(columns).find(fits)], role);
+  }
+}
+
+export function findRoles(sample: Row[], names: string[], width: number): ColumnRole[] {
+  const columns = Array.from({ length: width }, (_, index) => profileOf(sample, index, names[index]));
+  const series = assignSeries(columns);
+  assignNamed(columns);
+  const isRowPerOption = series.length === 0 && findRowPerOption(columns);
+  if (!has(columns, 'stem')) findStem(columns);
+  if (!has(columns, 'option', 'blank')) {
+    const named = unassigned(columns).filter((column) => column.named === 'option');
+    const [list] = named;
+    // A heading that is merged over its columns names only the first.
+    const isList =
+      list &&
+      named.length === 1 &&
+      shareOf(list.filled.map(listSplitter(list.cells)), ({ length }) => length > 1) >= 0.5;
+    if (isList) list.role = 'optionList';
+    else if (named.length > 1) assign(named, 'option');
+    else if (!has(columns, 'wrongOption')) findOptions(columns, sample);
+  }
+  const options = series.length > 0 ? series : withRole(columns, 'option');
+  if (!isRowPerOption && has(columns, 'option', 'optionList')) findKey(columns, options, sample);
+  if (!has(columns, 'answer', 'option', 'optionList', 'blank')) findBack(columns);
+  findTheRest(columns);
+  return columns.map(({ role }) => role ?? 'ignored');
+}

@@ -1,0 +1,62 @@
+// Correct options that are marked where they stand: by a flag beside them, a star, or the look of their cell.
+import { truthOf } from '../answers';
+import { shareOf } from './table';
+
+const TICK = /^[x*+✓✔√✅☑]$/i;
+
+/** Which of the values in flag columns mean "correct". Undefined if they are not flags. */
+export function correctMarksAmong(cells: readonly string[]): Set<string> | undefined {
+  const counts = new Map<string, number>();
+  for (const cell of cells)
+    if (cell) counts.set(cell.toLowerCase(), (counts.get(cell.toLowerCase()) ?? 0) + 1);
+  const values = [...counts.keys()];
+  if (values.length === 0 || values.length > 8 || values.some(({ length }) => length > 12)) return undefined;
+  // Some tools give each option a share of the score.
+  const scores = values.map((value) => Number(value.replace(/%$/, '').replace(',', '.')));
+  if (!scores.some(Number.isNaN)) {
+    const hasWrong = scores.some((score) => score <= 0) || (values.length === 1 && cells.includes(''));
+    const isIndex = scores.includes(1) && scores.includes(2);
+    return hasWrong && !isIndex ? new Set(values.filter((_, at) => (scores[at] ?? 0) > 0)) : undefined;
+  }
+  const truths = values.map((value) => truthOf(value, true));
+  if (truths.includes(true))
+    return truths.includes(undefined) && values.length > 2
+      ? undefined
+      : new Set(values.filter((_, at) => truths[at]));
+  if (values.length > 2) return undefined;
+  const ticks = values.filter((value) => TICK.test(value));
+  if (ticks.length > 0) return new Set(ticks);
+  if (truths.includes(false)) return new Set(values.filter((_, at) => truths[at] === undefined));
+  // In words that we do not know, the correct options are the few.
+  const [rare = '', common] = values.sort(
+    (left, right) => (counts.get(left) ?? 0) - (counts.get(right) ?? 0),
+  );
+  const others = common === undefined ? cells.length - (counts.get(rare) ?? 0) : (counts.get(common) ?? 0);
+  return others >= 1.5 * (counts.get(rare) ?? 0) ? new Set([rare]) : undefined;
+}
+
+const STAR =
+  /^(?:\*(?=[^*]+$)|[✓✔✅√]|\[x\])\s*|(?:(?<=^[^*]{2,300})\*|[✓✔✅]|[(（](?:correct|正确答案)[)）])$/i;
+
+export const isStarred = (option: string): boolean => STAR.test(option);
+export const withoutStar = (option: string): string => option.replace(STAR, '').trim();
+
+/** The styles of one question's options. */
+type Styles = (string | undefined)[];
+
+export const picksByStyle = (styles: Styles, look: string): number[] =>
+  styles.flatMap((style, at) => (style?.split(' ').includes(look) ? [at] : []));
+
+/** The look, such as `bold`, that singles out some options of most questions. */
+export function keyLookOf(questions: Styles[]): string | undefined {
+  const looks = new Set(questions.flatMap((styles) => styles.flatMap((style) => style?.split(' ') ?? [])));
+  const fits = [...looks].slice(0, 50).flatMap((look) => {
+    const picks = questions.map((styles) => picksByStyle(styles, look));
+    const share = shareOf(picks, ({ length }, at) => length > 0 && length < (questions[at]?.length ?? 0));
+    // A look that is always in the same column is that column's.
+    const varies = new Set(picks.map(String).filter(Boolean)).size > 1;
+    const cells = picks.flat().length / questions.flat().length;
+    return share > 0.5 && varies && cells <= 0.6 ? [{ look, rank: share - cells }] : [];
+  });
+  return fits.sort((left, right) => right.rank - left.rank)[0]?.look;
+}

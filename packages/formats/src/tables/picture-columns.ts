@@ -1,0 +1,60 @@
+// Puts the pictures that a table names in columns of their own into its questions.
+import { linkToPicture, pictureNamed, type CellMarkup, type TablePictures } from './cell-markup';
+import type { Entry, EntryCells } from './entries';
+
+const OF_THE_ANSWER = /expl|answer|solution|back|解析|答案/i;
+const NO_PICTURE = /^(?:null|none|n\/?a|no|false|0|-+|无)$/i;
+const POINTS_AT_PICTURE =
+  /\b(?:this|these|shown|below|above|fig|image|pictur|photo|diagram|bild|abbild|dies|est[ae]\b|cette?\b|quest[ao]\b|imag|immag|hình|gambar)|рисун|изображ|этот|[图圖図]|这个|この|그림/i;
+
+const lettersOf = (text: string) => text.toLowerCase().replace(/[^\p{L}\d]/gu, '');
+
+export interface EntryPictures {
+  stem: string[];
+  explanation: string[];
+  /** One for each option column, or none. */
+  options: string[];
+}
+
+export function pictureReader(
+  cells: EntryCells,
+  sample: Entry[],
+  markup: CellMarkup,
+  pictures: TablePictures,
+) {
+  const names = cells.namesOf('picture');
+  const optionCount = cells.namesOf('option').length;
+  // The options' own pictures are the last of the columns, after the question's.
+  const firstOfOptions =
+    optionCount > 1 && names.length >= optionCount ? names.length - optionCount : names.length;
+  const stems = sample.map((entry) => cells.text(entry, 'stem'));
+
+  /** A picture that is missing holds its question, unless the question is whole without it or cites it by name. */
+  function isNeeded(name: string, stem: string): boolean {
+    const cited = lettersOf(name.replace(/^.*[\\/]|\.\w+$/g, ''));
+    if (cited.length > 1 && /\d/.test(cited) && /\D/.test(cited) && lettersOf(stem).includes(cited))
+      return false;
+    return !stem || POINTS_AT_PICTURE.test(stem) || stems.indexOf(stem) !== stems.lastIndexOf(stem);
+  }
+
+  function shown(cell: string, stem: string): string {
+    if (!cell || NO_PICTURE.test(cell)) return '';
+    if (/!\[|<img/.test(cell)) return markup.toMarkdown(cell);
+    if (/^https?:/.test(cell)) {
+      pictures.onLeftOut('remotePicture');
+      return linkToPicture(cell);
+    }
+    if (cell.startsWith('data:') || pictures.has(cell) || isNeeded(cell, stem)) return pictureNamed(cell);
+    pictures.onLeftOut('picture', cell);
+    return '';
+  }
+
+  return (entry: Entry, stem: string): EntryPictures => {
+    const found: EntryPictures = { stem: [], explanation: [], options: [] };
+    for (const [nth, cell] of cells.all(entry, 'picture').entries()) {
+      if (nth >= firstOfOptions) found.options.push(cell && !NO_PICTURE.test(cell) ? pictureNamed(cell) : '');
+      else found[OF_THE_ANSWER.test(names[nth] ?? '') ? 'explanation' : 'stem'].push(shown(cell, stem));
+    }
+    return found;
+  };
+}

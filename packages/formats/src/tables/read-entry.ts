@@ -1,0 +1,120 @@
+// Reads one question of a table, with its case, pictures, explanation, tags, folder and number.
+import { LIMITS, shorten, type LooseQuestion } from '@aqb/domain';
+
+import type { KindOfQuestion } from '../answers';
+import { withMatching } from '../export/matching';
+import { unguarded } from '../export/spreadsheet-guard';
+import { found, type FoundQuestion } from '../found';
+import { exact, splitFolder, splitTags } from '../name-lists';
+import { cellMarkupOf, type TablePictures } from './cell-markup';
+import { contentReader } from './content';
+import type { Entry, EntryCells } from './entries';
+import { literalItems } from './option-lists';
+import { pictureReader } from './picture-columns';
+import { shareOf, type Row, type Table } from './table';
+
+/** What the rows above say about the questions under them. */
+export interface Section {
+  heading?: string;
+  kind?: KindOfQuestion;
+  passage?: string;
+}
+
+const OWN_NUMBER = /^(?:\p{L}{1,10}\.? ?)?(\d{1,5}) ?(?:[、．)）]|[.:](?!\d))\s*(?=\S)/u;
+const UNFIT_TO_SHOW = /^[\da-f-]{20,}$|^[\w-]{20,}$/i;
+
+const paragraphs = (parts: string[]) => parts.filter(Boolean).join('\n\n');
+
+/** Many rows have the same cell. */
+function remembered(read: (cell: string) => string[]): (cell: string) => string[] {
+  const known = new Map<string, string[]>([['', []]]);
+  return (cell) => known.get(cell) ?? known.set(cell, read(cell)).get(cell) ?? [];
+}
+
+export function entryReader(table: Table, cells: EntryCells, sampleRows: Row[], pictures: TablePictures) {
+  const sample = cells.entriesOf(sampleRows);
+  const markup = cellMarkupOf(table, sampleRows, pictures);
+  const { toMarkdown, toPlain } = markup;
+  const readContent = contentReader(table, cells, sample, markup);
+  const readPictures = table.roles.includes('picture') && pictureReader(cells, sample, markup, pictures);
+  const exported = table.cells === 'exported';
+  const tagsIn = remembered(
+    exported ? exact.readTags : (cell) => literalItems(cell) ?? splitTags(toPlain(cell)),
+  );
+  const numbers = sample.map((entry) => Number(OWN_NUMBER.exec(cells.text(entry, 'stem'))?.[1]));
+  const stemsAreNumbered =
+    !exported && shareOf(numbers.slice(1), (number, at) => number - 1 === numbers[at]) >= 0.7;
+  const isCode = cells.namesOf('passage').map((name) => /code|snippet/i.test(name));
+
+  // "TCP/IP" is one name, unless most of the folders have such a slash.
+  const folderNames = [...new Set(sample.flatMap((entry) => cells.all(entry, 'folder')))].filter(Boolean);
+  const slashesArePaths = shareOf(folderNames, (name) => /\S[/\\]\S/.test(name)) >= 0.4;
+  const splitPath = (path: string) =>
+    slashesArePaths ? splitFolder(path) : path.split(/::| [/\\] |>/).flatMap((name) => name.trim() || []);
+  const folderIn = remembered(exported ? exact.readFolder : (cell) => splitPath(toPlain(cell)));
+  // A chapter that is written only beside its first question holds until the next.
+  const folders = sample.map((entry) => cells.text(entry, 'folder', ' / '));
+  const written = folders.filter(Boolean);
+  const foldersCarryOn =
+    !exported &&
+    !!folders[0] &&
+    written.length <= folders.length / 3 &&
+    new Set(written).size === written.length;
+  let folderAbove = '';
+
+  const [pausedAt = -1, matchingAt = -1] = ['Paused', 'Matching'].map((name) =>
+    table.rows[table.header]?.cells.indexOf(name),
+  );
+  function withExportedSettings(question: LooseQuestion, { cells: written }: Row): LooseQuestion {
+    const matching = unguarded(written[matchingAt] ?? '');
+    const matched = matching ? withMatching(question, matching) : question;
+    return written[pausedAt]?.trim() ? { ...matched, paused: true } : matched;
+  }
+
+  return (entry: Entry, section: Section): FoundQuestion => {
+    const [row] = entry;
+    let stem = cells.text(entry, 'stem');
+    const ownNumber = stemsAreNumbered ? OWN_NUMBER.exec(stem) : null;
+    if (ownNumber) stem = stem.slice(ownNumber[0].length);
+    const shown = readPictures ? readPictures(entry, stem) : undefined;
+    let options = cells.options(entry);
+    if (shown?.options.some(Boolean))
+      options = options.map((text, at) => `${text} ${shown.options[at] ?? ''}`.trim());
+    const attempted = readContent(entry, stem, options, section.kind);
+    const { content } = attempted;
+
+    const passages = cells.all(entry, 'passage');
+    if (shown || section.passage || passages.length > 0) {
+      const above = [section.passage ?? '', ...passages.filter((_, nth) => !isCode[nth])].map(toMarkdown);
+      const code = passages.filter((cell, nth) => cell && isCode[nth]);
+      const below = code.map((cell) => (cell.includes('```') ? cell : `\`\`\`\n${cell}\n\`\`\``));
+      const own = paragraphs([content.stem, ...below, ...(shown?.stem ?? [])]);
+      content.stem = own && paragraphs([...above, own]);
+    }
+
+    const width = table.roles.length;
+    const extra = row.cells.length > width ? row.cells.slice(width).filter((cell) => cell.trim()) : [];
+    if (extra.length > 0)
+      attempted.problem = { code: 'extraCells', cells: row.cells.length, expected: width };
+    const explanation = cells.text(entry, 'explanation');
+    if (explanation || shown || extra.length > 0) {
+      const notes = [toMarkdown(explanation), ...(shown?.explanation ?? []), content.explanation];
+      content.explanation = paragraphs([...notes, ...extra.map(toMarkdown)]);
+    }
+
+    const folder = cells.text(entry, 'folder', ' / ') || (foldersCarryOn ? folderAbove : '');
+    folderAbove = folder;
+    const path = section.heading && !folder ? [section.heading] : folderIn(folder);
+    const result = found(row.line, attempted, tagsIn(cells.text(entry, 'tags', ',')), path);
+    const reference = cells.text(entry, 'reference', ' ') || ownNumber?.[1];
+    if (reference && !exported && UNFIT_TO_SHOW.test(reference)) result.externalId = reference;
+    else if (reference)
+      result.question.reference = shorten(
+        exported ? reference : reference.replace(/[.、]$/, ''),
+        LIMITS.reference,
+      );
+    if (exported) result.question = withExportedSettings(result.question, row);
+    if (entry.length > 1) result.lastLine = entry.at(-1)?.line;
+    return result;
+  };
+}

@@ -1,0 +1,31 @@
+// A paper that was pasted into a sheet, a line to a row, is a document and not a table.
+import type { FileContent } from '../reader';
+import { blocksOfText } from '../text-files/text-reader';
+import { ALPHABETS, labelled } from './labels';
+import { filledCells, sampleOf, shareOf, type Row, type Table } from './table';
+
+const LABEL_ALONE = /^[(（]?(\p{L}|\d{1,4})[.)）]?$/u;
+
+/** A label in a cell of its own gets the full stop that it would have in a document. */
+function lineOf(row: Row): string {
+  const [first = '', ...rest] = filledCells(row).map((cell) => cell.trim());
+  return [rest.length > 0 ? first.replace(LABEL_ALONE, '$1.') : first, ...rest].join(' ');
+}
+
+function isTyped({ rows, header, roles }: Table): boolean {
+  const sample = sampleOf(rows, header);
+  const labels = sample.map((row) => labelled(lineOf(row))?.label);
+  const opensOptions = (label: string | undefined, at: number) =>
+    ALPHABETS.some(([first, second]) => label === first && labels[at + 1] === second);
+  if (header >= 0 && roles.includes('stem') && roles.includes('option')) return false;
+  return (
+    shareOf(labels, opensOptions) >= 0.08 ||
+    (header < 0 && shareOf(sample, (row) => filledCells(row).length === 1) > 0.9)
+  );
+}
+
+export function asTypedList(tables: Table[]): FileContent | undefined {
+  if (!tables.every(isTyped)) return undefined;
+  const text = tables.flatMap(({ rows }) => rows.map(lineOf)).join('\n');
+  return { kind: 'blocks', ...blocksOfText(text, text.includes('![](media:') ? 'md' : 'txt') };
+}
