@@ -1,7 +1,6 @@
 // What reading a file produces: each question with its place in the file, and what is wrong with it.
 import {
   contentOf,
-  describeProblem,
   shorten,
   LIMITS,
   questionProblems,
@@ -77,9 +76,3 @@ export function found(line: number, attempted: Attempted, tags: string[], folder
 
 export const strayText = (line: number, markdown: string): FoundQuestion =>
   found(line, { content: contentOf('open', { stem: markdown }), problem: { code: 'strayText' } }, [], []);
-
-/** For callers that keep a problem as a sentence. */
-export const withWordedProblem = ({ problem, ...rest }: FoundQuestion) => ({
-  ...rest,
-  problem: problem && describeProblem(problem, rest.question),
-});

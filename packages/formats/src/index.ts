@@ -1,10 +1,8 @@
 // Question files in and out. The app loads only this entry point, so that its bundler makes one lazy chunk.
 export * from './export';
 export { csvTemplate } from './export/csv';
-export { withWordedProblem, type Checkpoint, type FoundQuestion, type PastReview } from './found';
-export { readTypedList } from './lists/read-list';
+export type { Checkpoint, FoundQuestion, PastReview } from './found';
 export { countPages, fileTypeOf } from './pages';
-export { openQuestionFile, readQuestionFile } from './question-file';
 export { columnsWith, whatIsMissing } from './tables/columns';
 export { answerStyleChoices } from './tables/keys';
 export type { AnswerStyle, ColumnRole, Table } from './tables/table';
@@ -17,4 +15,4 @@ export * from './pipeline';
 export * from './reader';
 export { readerFor } from './readers';
 export { checkSoundness } from './soundness';
-export { blocksOfText } from './text-files/text-reader';
+export { blocksOfText, readTypedList } from './text-files/text-reader';

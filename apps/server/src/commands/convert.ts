@@ -5,9 +5,9 @@ import { join } from 'node:path';
 import { pipeline } from 'node:stream/promises';
 import { parseArgs } from 'node:util';
 
-import { describeProblem, Refusal } from '@aqb/domain';
+import { describeProblem, mediaFileName, mediaIdOf, Refusal, type MediaId } from '@aqb/domain';
 import {
-  exportQuestions,
+  exportPieces,
   openMaterial,
   readMaterial,
   savePictures,
@@ -20,7 +20,7 @@ import {
 
 import { nodeHost } from '../providers/documents/host';
 
-const FORMATS = ['json', 'csv', 'md'] as const;
+const FORMATS = ['json', 'csv', 'md', 'moodle', 'gift'] as const;
 const USAGE = `Usage: ai-question-bank convert FILE... [--to ${FORMATS.join('|')}] [--answers FILE] [--media DIR]`;
 const OPTIONS = {
   to: { type: 'string', default: 'json' },
@@ -71,14 +71,16 @@ function refuseUnknownColumns({ files }: Material): void {
   }
 }
 
-/** A picture is named after its content, since its name in the file is not safe as a path. */
-async function savePicture({ bytes, extension }: FoundPicture, folder?: string): Promise<string> {
-  const name = `${createHash('sha256').update(bytes).digest('hex')}.${extension}`;
-  if (folder) await writeFile(join(folder, name), bytes);
-  return `media:${name}`;
-}
+/** Moodle's formats carry their pictures, so those are kept in `kept`. */
+async function read({ paths, answers, media, to }: ReturnType<typeof parse>, kept: Map<MediaId, Uint8Array>) {
+  // A picture is named after its content, since its name in the file is not safe as a path.
+  async function save({ bytes, extension }: FoundPicture): Promise<MediaId> {
+    const id = mediaIdOf(createHash('sha256').update(bytes).digest('hex'), extension);
+    if (media) await writeFile(join(media, mediaFileName(id)), bytes);
+    if (to === 'moodle' || to === 'gift') kept.set(id, bytes);
+    return id;
+  }
 
-async function read({ paths, answers, media }: ReturnType<typeof parse>) {
   const opened: FileHandle[] = [];
   let material: Material | undefined;
   try {
@@ -88,8 +90,10 @@ async function read({ paths, answers, media }: ReturnType<typeof parse>) {
     material = await openMaterial(sources, { host: nodeHost, answers: key });
     refuseUnknownColumns(material);
     if (media) await mkdir(media, { recursive: true });
-    const save = (pictures: FoundPicture[]) => Promise.all(pictures.map((each) => savePicture(each, media)));
-    return await savePictures(material, await readMaterial(material), save);
+    const reading = await savePictures(material, await readMaterial(material), (pictures) =>
+      Promise.all(pictures.map(save)),
+    );
+    return { ...reading, names: material.files.slice(0, key && -1).map(({ name }) => name) };
   } finally {
     await material?.close();
     for (const handle of opened) await handle.close();
@@ -114,15 +118,30 @@ function* asJson(lists: Record<string, object[]>): Generator<string> {
 export async function convert(args: string[]): Promise<void> {
   const request = parse(args);
   const { to } = request;
-  const { questions: found } = await read(request);
+  const pictures = new Map<MediaId, Uint8Array>();
+  const { questions: found, leftOut, names } = await read(request, pictures);
   const questions = found.flatMap(({ question, problem }) => (problem ? [] : [question]));
-  const problems = found.flatMap(({ line, sheet, problem, question }) =>
+  const problems = found.flatMap(({ line, file = 0, sheet, problem, question }) =>
     problem
-      ? [{ line, message: (sheet ? `Sheet ${sheet}: ` : '') + describeProblem(problem, question) }]
+      ? [
+          {
+            line,
+            message:
+              (names.length > 1 ? `${names[file]}: ` : '') +
+              (sheet ? `Sheet ${sheet}: ` : '') +
+              describeProblem(problem, question),
+          },
+        ]
       : [],
   );
   if (to !== 'json') for (const { line, message } of problems) console.error(`Line ${line}: ${message}`);
-  const output = to === 'json' ? asJson({ questions, problems }) : [await exportQuestions([questions], to)];
+  if (to !== 'json')
+    for (const { code, count, names: which } of leftOut)
+      console.error(`Left out (${code}): ${which?.join(', ') ?? count}`);
+  const output =
+    to === 'json'
+      ? asJson({ questions, problems, ...(leftOut.length > 0 && { leftOut }) })
+      : exportPieces([questions], to, async (id) => pictures.get(id));
   await pipeline(output, process.stdout).catch((error: NodeJS.ErrnoException) => {
     // A reader such as `head` may leave early.
     if (error.code !== 'EPIPE') throw error;

@@ -1,15 +1,13 @@
 // Works out once what every reader asks of a file: its first bytes, its entries and its text.
 import { Refusal } from '@aqb/domain';
 
-import { openZip, type Zip } from '../containers';
+import { openZip, PACKAGE_LIMITS, type Zip } from '../containers';
 import type { ByteSource, OpenedFile } from '../reader';
 import { decodeText, extensionOf, refuseIfTooLarge, withUnixLineEnds } from '../text';
 
 const HEAD_BYTES = 8_192;
 const MAX_LINES = 2_000_000;
 const MAX_PACKAGE_GB = 2;
-/** The widest that any reader allows. Each applies its own limits too. */
-const PACKAGE_LIMITS = { entries: 200_000, unpackedMb: 8_192 };
 
 /** A chat assistant puts a whole file in a code block. The lines keep their numbers. */
 function withoutOuterFence(text: string): string {

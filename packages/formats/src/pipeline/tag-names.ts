@@ -17,7 +17,8 @@ function cutToDifference(name: string, alike: string[]): string {
 
 export function withShortTags(questions: FoundQuestion[]): FoundQuestion[] {
   const long = new Set<string>();
-  for (const { question } of questions) for (const tag of question.tags) if (tag.length > LIMITS.tagName) long.add(tag);
+  for (const { question } of questions)
+    for (const tag of question.tags) if (tag.length > LIMITS.tagName) long.add(tag);
   if (long.size === 0) return questions;
   const byShortName = new Map<string, string[]>();
   for (const tag of long) {
@@ -27,7 +28,10 @@ export function withShortTags(questions: FoundQuestion[]): FoundQuestion[] {
   const shortNames = new Map<string, string>();
   for (const [short, alike] of byShortName)
     for (const [at, tag] of alike.entries())
-      shortNames.set(tag, alike.length > 1 ? cutToDifference(tag, alike.slice(Math.max(0, at - 20), at + 20)) : short);
+      shortNames.set(
+        tag,
+        alike.length > 1 ? cutToDifference(tag, alike.slice(Math.max(0, at - 20), at + 20)) : short,
+      );
   return questions.map((found) => ({
     ...found,
     question: { ...found.question, tags: found.question.tags.map((tag) => shortNames.get(tag) ?? tag) },

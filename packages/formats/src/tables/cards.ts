@@ -1,6 +1,7 @@
 // Flashcards as Quizlet exports them or as people jot them down: no header, no quoting and no labels.
 import { ROWS_PER_SLICE, type Checkpoint } from '../found';
-import { isProse, withoutBullet } from '../lists/lines';
+import { labelOf, openingOf } from '../layout/lines/openings';
+import { fieldNamed } from '../layout/words';
 import type { Row } from './table';
 
 /** Only the first one on a line counts, so a definition may hold more. */
@@ -14,6 +15,16 @@ const AFTER_TERM = [
 const ASKS = /[?？]\s*$/;
 const SAMPLE_LENGTH = 8_000;
 const FEWEST_CARDS = 3;
+
+const withoutBullet = (line: string) => line.replace(/^\s*[-*•▪●◦·]\s+/, '');
+
+/** It has no number, letter or label of a typed list. */
+function isProse(line: string): boolean {
+  const opening = openingOf(line.trim());
+  const isListed =
+    opening && (opening.kind === 'bullet' || !opening.doubtful) && !/^\s*\d+ [-–] \d/.test(line);
+  return !isListed && !fieldNamed(labelOf(line.trim())?.name ?? '');
+}
 
 const holdsForMost = <Item>(items: Item[], test: (item: Item, at: number) => boolean) =>
   items.length >= FEWEST_CARDS && items.filter(test).length >= items.length * 0.9;
@@ -34,10 +45,10 @@ export function cardReaderFor(text: string): ((checkpoint?: Checkpoint) => Promi
     .filter((written) => written.trim());
   if (!holdsForMost(sample, isProse)) return undefined;
   const termsOf = (pattern: RegExp) => new Set(sample.map((written) => cut(written, pattern)[0]));
-  // A word that opens every other line is a label.
+  // A word that opens many lines is a label.
   const separator = AFTER_TERM.find(
     (pattern) =>
-      holdsForMost(sample, (written) => pattern.test(written)) && termsOf(pattern).size > sample.length / 2,
+      holdsForMost(sample, (written) => pattern.test(written)) && termsOf(pattern).size > 0.8 * sample.length,
   );
   const alternates = (written: string, at: number) => ASKS.test(written) !== ASKS.test(sample[at + 1] ?? '?');
   if (!separator && !(sample.length > FEWEST_CARDS && holdsForMost(sample, alternates))) return undefined;

@@ -27,7 +27,12 @@ function isTrueOrFalse(answers: string[]): boolean {
   const truths = [...new Set(answers.map((answer) => answer.toLowerCase()))].map((answer) =>
     /^[01]$/.test(answer) && answers.length > 5 ? answer === '1' : truthOf(answer, true),
   );
-  return truths.length === 2 && truths.includes(true) && truths.includes(false) && (answers.length > 5 || /^(TF|FT)$/.test([...new Set(answers)].join('')));
+  return (
+    truths.length === 2 &&
+    truths.includes(true) &&
+    truths.includes(false) &&
+    (answers.length > 5 || /^(TF|FT)$/.test([...new Set(answers)].join('')))
+  );
 }
 
 /** Where no options are listed, true comes first. */

@@ -1,9 +1,9 @@
 // Tells a table or a set of cards in plain text from a typed list of questions, and reads it.
 import type { FormatReader, OpenedFile } from '../reader';
-import { isOwnExport } from '../lists/lines';
 import { cardReaderFor } from './cards';
 import { tableOf, tablesIn } from './columns';
 import { bestDelimiter, parseDelimited } from './delimited';
+import { shareOf } from './table';
 import { asTypedList } from './typed-sheet';
 
 const HEAD_LENGTH = 8_000;
@@ -11,9 +11,11 @@ const LIST_LINE = /^\s*(?:[(*]?[Bb][.)．、]|(?:answer|答案) ?[:：]|- \[[ x]
 /** Word puts a tab after each number and letter of a list. */
 const TABBED_OPTION = /^[ \t]*\(?[Bb][.)]\t/m;
 
+const SENTENCE = /^[^?？"]*(?:[,;] |，)[^?？"]{0,300}[.。!]$/;
+
 function formOf(text: string, extension: string) {
   const head = text.slice(0, HEAD_LENGTH);
-  if (isOwnExport(head) || /^\s*<(\?xml|!doctype|html)/i.test(head)) return undefined;
+  if (/^\s*<(\?xml|!doctype|html)/i.test(head)) return undefined;
   // Excel names the separator on a first line such as "sep=;".
   const [declaration, declared] = /^"?sep=(.)"?\n/i.exec(head) ?? [];
   if (declaration && declared) return { delimiter: declared, start: declaration.length };
@@ -23,9 +25,13 @@ function formOf(text: string, extension: string) {
   const isList = LIST_LINE.test(head);
   const hasLines = head.trim().includes('\n');
   // Prose has commas too, so without a header only tabs and bars make a text file a table.
+  const isSentences =
+    /^[,;，]/.test(delimiter) &&
+    shareOf(head.split('\n').filter(Boolean), (line) => SENTENCE.test(line)) > 0.7;
   const isEven = isSheet
     ? evenness > 0
-    : (evenness >= (/[\t|]/.test(delimiter) ? 0.7 : 1) && hasLines) || (delimiter === '\t' && evenness === 1);
+    : (evenness >= (/[\t|]/.test(delimiter) ? 0.7 : 1) && hasLines && !isSentences) ||
+      (delimiter === '\t' && evenness === 1);
   // A dash is also a minus sign, and one line may hold many cards, so those get a second look.
   const isPlainlyTable = hasHeader || (isEven && !/[-–]/.test(delimiter) && hasLines);
   const readCards = isPlainlyTable ? undefined : cardReaderFor(text);

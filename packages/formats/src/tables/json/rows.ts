@@ -62,8 +62,13 @@ function withLetters(record: JsonObject, isAnswer: (key: string) => boolean): Js
     options.every((option, at) =>
       [optionLetter(at), `${at}`, `${at + 1}`].includes(textOf(option[field] ?? '').toUpperCase()),
     );
-  const labels = fields.filter((field) => isLabel(field) && !/^(text|content)$/.test(field));
-  if (labels.length === 0 || labels.length === fields.length) return record;
+  const labels = fields.filter((field) => isLabel(field) && !/text|content/i.test(field));
+  const isText = (field: string) =>
+    !labels.includes(field) &&
+    roleOf(field) !== 'explanation' &&
+    !/^(true|false|)$/i.test(textOf(options[0]?.[field] ?? ''));
+  if (labels.length === 0 || !(fields.some(isText) || fields.some((field) => /text|content/i.test(field))))
+    return record;
   const letterOf = (answer: Json): Json => {
     if (Array.isArray(answer)) return answer.map(letterOf);
     const places = labels.map((field) =>

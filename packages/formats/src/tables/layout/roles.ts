@@ -32,7 +32,7 @@ function assignSeries(columns: Column[]): Column[] {
   const all = seriesIn(columns.map(({ header }) => bareName(header))).map(({ family, columns: places }) => {
     const members = places.flatMap((place) => columns[place] ?? []);
     const cells = members.flatMap((member) => member.cells);
-    return { members, cells, named: family ? roleNamed(family) : 'option' };
+    return { family, members, cells, named: family ? roleNamed(family) : 'option' };
   });
   const isLabels = ({ members }: (typeof all)[number]) =>
     members.every(({ filled, length }) => length <= 2 && new Set(filled).size <= 1);
@@ -69,7 +69,21 @@ function assignSeries(columns: Column[]): Column[] {
       assign(members, 'ignored');
     else for (const member of members) member.named = named;
   }
-  return options?.members ?? [];
+  const members = options?.members ?? [];
+  // A mistyped or missing name, as in "A, B, C, D option", must not cost a question its last option.
+  for (
+    let next = columns[(members.at(-1)?.index ?? NaN) + 1];
+    next && members[0];
+    next = columns[next.index + 1]
+  ) {
+    const isNamedAlike =
+      next.named === 'option'
+        ? !/correct|num|count/i.test(next.header)
+        : !next.named && (!next.header.trim() || bareName(next.header).includes(options?.family || ' '));
+    if (next.role || !isNamedAlike || next.shape === 'key' || !areAlike(members[0], next)) break;
+    members.push(Object.assign(next, { role: 'option' }));
+  }
+  return members;
 }
 
 function assignNamed(columns: Column[]): void {
@@ -78,9 +92,14 @@ function assignNamed(columns: Column[]): void {
     if (named === 'stem') {
       // "Question" often heads the numbers, with the text in the next column.
       const isNumbering =
-        column.counts ||
-        (shape === 'code' && columns.length > 2) ||
-        (shape === 'number' && columns.length > 3);
+        (column.counts || shape === 'code' || shape === 'number') &&
+        columns.some(
+          (other) =>
+            !other.role &&
+            (!other.named || other.named === 'title' || other.named === 'stem') &&
+            other.shape === 'text' &&
+            other.length > 15,
+        );
       column.role = isNumbering ? undefined : 'stem';
     } else if (named === 'reference') {
       if (/code/i.test(column.header) && shape === 'text' && length > 15) column.role = 'passage';
