@@ -4,11 +4,24 @@ import { getDocumentAsync } from 'expo-document-picker';
 import { blobAt } from './files.web';
 import type { LocalFile } from './local-files';
 
-export const fileOfBlob = (name: string, blob: Blob): LocalFile => ({
-  name,
-  size: blob.size,
-  read: async (offset, length) => new Uint8Array(await blob.slice(offset, offset + length).arrayBuffer()),
-});
+/** Each read of a blob takes about a millisecond, however short, and a zip's entries are small and side by side. */
+const READ_AHEAD_BYTES = 256 * 1024;
+
+export function fileOfBlob(name: string, blob: Blob): LocalFile {
+  const bytesAt = async (offset: number, length: number) =>
+    new Uint8Array(await blob.slice(offset, offset + length).arrayBuffer());
+  let ahead = { start: 0, bytes: new Uint8Array() };
+  return {
+    name,
+    size: blob.size,
+    async read(offset, length) {
+      if (length >= Math.min(READ_AHEAD_BYTES, blob.size)) return bytesAt(offset, length);
+      if (offset < ahead.start || offset + length > ahead.start + ahead.bytes.length)
+        ahead = { start: offset, bytes: await bytesAt(offset, READ_AHEAD_BYTES) };
+      return ahead.bytes.slice(offset - ahead.start, offset - ahead.start + length);
+    },
+  };
+}
 
 export async function pickFiles(): Promise<LocalFile[]> {
   const { assets } = await getDocumentAsync({ multiple: true, base64: false });
