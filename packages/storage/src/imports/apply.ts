@@ -47,7 +47,7 @@ async function addDrafts(
     tx,
     place,
     drafts.map(({ question }) => question),
-    { source: job.source, importId: job.id },
+    { source: job.source, importId: job.id, encoded: drafts.map(({ encoded }) => encoded) },
   );
   const idsAt = (index: number) => ({ questionId: firstId + index, versionId: firstVersionId + index });
   await tx.insertRows(

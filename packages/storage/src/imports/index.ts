@@ -1,6 +1,7 @@
 // Imports: from a file's drafts, through review, to questions in a bank.
 export * from './ai-jobs';
 export * from './apply';
+export * from './draft-edits';
 export type { DraftOrigin, DraftRelation, ImportDraft } from './draft-rows';
 export {
   bankOfEarlierImport,
@@ -17,15 +18,9 @@ export {
   acceptDrafts,
   countImportDrafts,
   countUnsavedCorrections,
-  discardImportDraft,
-  draftBefore,
   draftIdAt,
-  joinDraftToPrevious,
   listImportDrafts,
   readImportDraft,
-  reviseDraft,
-  setDraftKey,
-  splitDraft,
 } from './review';
 export type { DraftCounts, DraftGroup } from './review';
 export { type NewImportDraft, restageDrafts, retargetImport, stageDrafts } from './staging';

@@ -1,21 +1,9 @@
-// The drafts of an import while they are reviewed: listing, ticking, correcting, splitting and joining them.
-import {
-  joinedQuestions,
-  type LooseQuestion,
-  looseQuestionSchema,
-  questionProblems,
-  Refusal,
-  tidyContent,
-} from '@aqb/domain';
-
-import { discardDraft, readDraft } from '../core/drafts';
+// The drafts of an import while they are reviewed: listing, counting and ticking them.
 import type { Reader } from '../core/reader';
 import { joinSql, raw, sql } from '../core/sql';
 import type { Transaction } from '../core/transaction';
-import { compareDraft } from './comparison';
-import { type DraftOrigin, draftsOfFiles, type ImportDraft, rowOfDraft, selectDrafts } from './draft-rows';
-import { correctionKey, finishImport, importInReview, readImport } from './jobs';
-import { noteDismissed, replaceDrafts } from './staging';
+import { type DraftOrigin, type ImportDraft, selectDrafts } from './draft-rows';
+import { correctionKey } from './jobs';
 
 /** A draft that waits to be fixed. One that the bank has already needs no fixing. */
 export const HELD = `problem IS NOT NULL AND relation IS NOT 'duplicate'`;
@@ -37,7 +25,7 @@ export const TICKED = {
   toRemove: `accepted AND ${GROUPS.gone}`,
 };
 
-const inGroup = (importId: number, group: DraftGroup) =>
+export const inGroup = (importId: number, group: DraftGroup) =>
   sql`importId = ${importId} AND ${raw(GROUPS[group])}`;
 
 export const listImportDrafts = (
@@ -103,115 +91,4 @@ export async function acceptDrafts(
     UPDATE draftQuestions SET accepted = ${accepted}
     WHERE importId = ${importId} AND problem IS NULL AND accepted <> ${accepted}
       AND ${typeof which === 'number' ? sql`id = ${which}` : raw(`${GROUPS[which]} AND (accepted OR relation IS NOT 'conflict')`)}`);
-}
-
-async function existingDraft(db: Reader, importId: number, id: number): Promise<ImportDraft> {
-  const draft = await readImportDraft(db, importId, id);
-  if (!draft || draft.relation === 'gone') throw new Refusal('That draft is gone.');
-  return draft;
-}
-
-/** With the learner's correction, if one was typed but not saved. */
-const latestTextOf = async (db: Reader, importId: number, draft: ImportDraft): Promise<LooseQuestion> =>
-  looseQuestionSchema.safeParse(await readDraft(db, correctionKey(importId, draft.id))).data ??
-  draft.question;
-
-async function deleteRow(tx: Transaction, importId: number, id: number): Promise<void> {
-  await tx.run(sql`DELETE FROM draftQuestions WHERE id = ${id} AND importId = ${importId}`);
-  await discardDraft(tx, correctionKey(importId, id));
-}
-
-async function saveRow(tx: Transaction, importId: number, draft: ImportDraft): Promise<void> {
-  await deleteRow(tx, importId, draft.id);
-  await tx.insertRows('draftQuestions', [rowOfDraft(importId, draft)]);
-}
-
-/** Review ends with the last draft that "Add" left behind. */
-export async function discardImportDraft(tx: Transaction, importId: number, id: number): Promise<void> {
-  const draft = await readImportDraft(tx, importId, id);
-  if (!draft) return;
-  await noteDismissed(tx, importId, draft);
-  await deleteRow(tx, importId, id);
-  const isEmpty = !(await tx.first(sql`SELECT 1 FROM draftQuestions WHERE importId = ${importId} LIMIT 1`));
-  if (isEmpty && (await readImport(tx, importId))?.appliedBefore) await finishImport(tx, importId);
-}
-
-/** Saves the learner's correction, which clears the draft's problem and accepts it. */
-export async function reviseDraft(
-  tx: Transaction,
-  importId: number,
-  draftId: number,
-  revised: LooseQuestion,
-): Promise<void> {
-  const job = await importInReview(tx, importId);
-  const draft = await existingDraft(tx, importId, draftId);
-  const { tags, folder, reference, paused } = revised;
-  const question = { ...tidyContent(revised), tags, folder, reference, paused };
-  const [problem] = questionProblems(question);
-  if (problem) throw new Refusal(problem.message);
-  const sameStem = sql`importId = ${importId} AND id <> ${draftId} AND ${raw(GROUPS.new)} AND instr(content, ${JSON.stringify(question.stem)})`;
-  const accepted = draft.accepted || (!!draft.problem && (draft.relation ?? 'changed') === 'changed');
-  const edited = { ...draft, question, accepted, edited: true, problem: null };
-  await saveRow(tx, importId, await compareDraft(tx, job, edited, await selectDrafts(tx, sameStem, 1_000)));
-}
-
-/** Marks the one correct option of a draft that came without a key. */
-export async function setDraftKey(
-  tx: Transaction,
-  importId: number,
-  draftId: number,
-  key: string,
-): Promise<void> {
-  const question = await latestTextOf(tx, importId, await existingDraft(tx, importId, draftId));
-  await reviseDraft(tx, importId, draftId, { ...question, correctKeys: [key] });
-}
-
-/** Makes one draft of this and the one before it. Resolves to that draft's id. */
-export async function joinDraftToPrevious(
-  tx: Transaction,
-  importId: number,
-  draftId: number,
-  shown: LooseQuestion,
-): Promise<number> {
-  const { line, lastLine = line } = await existingDraft(tx, importId, draftId);
-  const previous = await draftBefore(tx, importId, draftId);
-  if (!previous) throw new Refusal('There is no draft before this one.');
-  const first = await latestTextOf(tx, importId, previous);
-  const question = { ...first, ...joinedQuestions(first, shown) };
-  await discardImportDraft(tx, importId, draftId);
-  await saveRow(tx, importId, {
-    ...previous,
-    question,
-    lastLine,
-    edited: true,
-    accepted: false,
-    problem: { code: 'invalid' },
-  });
-  return previous.id;
-}
-
-/** Makes two held copies of a draft, for the learner to cut each down. Resolves to the first one's id. */
-export async function splitDraft(
-  tx: Transaction,
-  importId: number,
-  draftId: number,
-  shown: LooseQuestion,
-): Promise<number> {
-  const job = await importInReview(tx, importId);
-  const whole = await existingDraft(tx, importId, draftId);
-  const first: ImportDraft = {
-    ...whole,
-    id: 0,
-    question: shown,
-    edited: true,
-    accepted: false,
-    problem: { code: 'split' },
-  };
-  const second = { ...first, externalId: undefined, history: undefined };
-  await discardDraft(tx, correctionKey(importId, draftId));
-  const drafts = (await draftsOfFiles(tx, importId)).flatMap((draft) =>
-    draft.id === draftId ? [first, second] : draft,
-  );
-  await replaceDrafts(tx, job, drafts);
-  return first.id;
 }

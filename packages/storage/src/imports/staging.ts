@@ -99,12 +99,18 @@ const placeOf = ({ file = 0, sheet = '' }: DraftOrigin, line = 0) => `${file}/${
 const identityOf = (draft: DraftOrigin & { question: LooseQuestion }) =>
   `${placeOf(draft, draft.line)}/${draft.lastLine}/${draft.question.stem.slice(0, 200)}`;
 
-/** Keeps a draft from coming back when its file is read again. */
-export async function noteDismissed(tx: Transaction, importId: number, draft: ImportDraft): Promise<void> {
-  await tx.run(
-    sql`UPDATE importJobs SET dismissed = json_insert(dismissed, '$[#]', ${identityOf(draft)}) WHERE id = ${importId}`,
-  );
+/** Keeps drafts from coming back when their file is read again. */
+export async function noteDismissed(
+  tx: Transaction,
+  importId: number,
+  drafts: readonly ImportDraft[],
+): Promise<void> {
+  const dismissed = JSON.stringify((await readDismissed(tx, importId)).concat(drafts.map(identityOf)));
+  await tx.run(sql`UPDATE importJobs SET dismissed = ${dismissed} WHERE id = ${importId}`);
 }
+
+const readDismissed = (tx: Transaction, importId: number) =>
+  tx.json<string[]>(sql`SELECT dismissed FROM importJobs WHERE id = ${importId}`);
 
 /** Labels drafts by where they start. Several may start on one line, as the gaps of a cloze do. */
 function byStart(drafts: readonly ImportDraft[]): Map<string, ImportDraft> {
@@ -138,9 +144,7 @@ export async function restageDrafts(
     for (let { line = 0 } = draft; line <= (draft.lastLine ?? draft.line ?? 0); line++)
       linesLeft.add(placeOf(draft, line));
 
-  const dismissed = new Set(
-    await tx.json<string[]>(sql`SELECT dismissed FROM importJobs WHERE id = ${importId}`),
-  );
+  const dismissed = new Set(await readDismissed(tx, importId));
   const isWanted = (each: NewImportDraft) =>
     (!job.appliedBefore || linesLeft.has(placeOf(each, each.line))) && !dismissed.has(identityOf(each));
   const fresh = byStart(found.filter(isWanted).map(draftOf));

@@ -2,7 +2,7 @@
 import { counted } from '@aqb/domain';
 import type { Corrections, MaterialFile } from '@aqb/formats';
 import { bankOfEarlierImport, type Place } from '@aqb/storage';
-import { useState } from 'react';
+import { useMemo, useState } from 'react';
 
 import { Banner, Button, RowGroup, Screen, ScrollBody, SwitchRow } from '../../components/kit';
 import { useLiveQuery } from '../../hooks/use-live-query';
@@ -16,10 +16,7 @@ import { SheetColumns, useSheets } from './sheet-columns';
 import { bankNameFor, TargetPicker, useTargetChoice } from './target-picker';
 import type { FileImport } from './use-file-import';
 
-const countPastAnswers = ({ content }: MaterialFile) =>
-  content.kind === 'questions'
-    ? content.questions.reduce((sum, { history }) => sum + (history?.length ?? 0), 0)
-    : 0;
+const readyMade = ({ content }: MaterialFile) => (content.kind === 'questions' ? content.questions : []);
 
 /** A key or pictures that come beside a paper do not name the import. */
 function namingFiles({ picked, material }: ImportSource): readonly { name: string }[] {
@@ -61,7 +58,8 @@ export function FileSetup({ reading, source, place, onStaged }: FileSetupProps) 
     ({ table, styleChoices }) => styleChoices.length > 0 && !table.answerStyle,
   );
   const rowCount = sheets.reduce((sum, { table }) => sum + table.rows.length - table.header - 1, 0);
-  const pastAnswers = source.material.files.reduce((sum, file) => sum + countPastAnswers(file), 0);
+  const questions = useMemo(() => source.material.files.flatMap(readyMade), [source]);
+  const pastAnswers = questions.reduce((sum, { history }) => sum + (history?.length ?? 0), 0);
 
   async function review() {
     const target = choice.confirm();
@@ -78,7 +76,13 @@ export function FileSetup({ reading, source, place, onStaged }: FileSetupProps) 
   return (
     <Screen
       title={fileName}
-      subtitle={sheets.length > 0 ? counted(rowCount, 'row') : undefined}
+      subtitle={
+        sheets.length > 0
+          ? counted(rowCount, 'row')
+          : source.hasLayout
+            ? undefined
+            : counted(questions.length, 'question')
+      }
       onBack={progress === undefined ? reading.close : reading.cancel}
       footer={
         progress === undefined ? (

@@ -20,6 +20,7 @@ import {
   Divider,
   DoubleTapGuard,
   Icon,
+  IconButton,
   ListRow,
   Row,
   Text,
@@ -55,6 +56,7 @@ interface DraftCardProps {
   open: boolean;
   onOpen: (id: number) => void;
   onAccept: (id: number, accepted: boolean) => void;
+  onDiscard: (id: number) => void;
   onSetKey: (id: number, key: string) => void;
 }
 
@@ -63,6 +65,7 @@ export const DraftCard = memo(function DraftCard({
   open,
   onOpen,
   onAccept,
+  onDiscard,
   onSetKey,
 }: DraftCardProps) {
   const styles = useStyles();
@@ -80,7 +83,16 @@ export const DraftCard = memo(function DraftCard({
         open={open}
         onPress={() => onOpen(id)}
         accessory={
-          !problem && (
+          problem ? (
+            problem.code === 'strayText' && (
+              <IconButton
+                icon="trash"
+                color="secondary"
+                label={`Discard ${stem}`}
+                onPress={() => onDiscard(id)}
+              />
+            )
+          ) : (
             <Checkbox
               hideLabel
               label={`${tickVerb(relation)} ${stem}`}

@@ -1,6 +1,13 @@
 // The drafts of one import, in groups, with what its files held that is left out.
+import { counted } from '@aqb/domain';
 import type { LeftOut } from '@aqb/formats';
-import { acceptDrafts, listImportDrafts, setDraftKey } from '@aqb/storage';
+import {
+  acceptDrafts,
+  discardHeldDrafts,
+  discardImportDraft,
+  listImportDrafts,
+  setDraftKey,
+} from '@aqb/storage';
 import type { DraftCounts, DraftGroup, ImportDraft, StoredImport } from '@aqb/storage';
 import { useCallback, useState } from 'react';
 
@@ -17,6 +24,7 @@ import {
 } from '../../../components/kit';
 import { useAppNavigation } from '../../../hooks/use-app-navigation';
 import { usePagedQuery } from '../../../hooks/use-live-query';
+import { askToConfirm } from '../../../stores/dialogs';
 import { space } from '../../../theme';
 import { runAction } from '../../../workflows/actions';
 import { AiReviewNotice } from '../ai-review-notice';
@@ -24,25 +32,7 @@ import { confirmDiscard } from '../job-actions';
 import { AddBar } from './add-bar';
 import { DraftCard } from './draft-card';
 import { TargetSheet } from './target-sheet';
-import { describeLeftOut } from './wording';
-
-export const GROUPS: Record<DraftGroup, { label: string; whenEmpty: string; hint?: string }> = {
-  all: { label: 'All', whenEmpty: 'No questions were found' },
-  problems: { label: 'Problems', whenEmpty: 'No problems left' },
-  new: { label: 'New', whenEmpty: 'Nothing new' },
-  changed: {
-    label: 'Changed',
-    whenEmpty: 'Nothing changed',
-    hint: 'An update keeps the question’s attempts, notes and tags. Where you wrote or edited it yourself, it waits for your tick.',
-  },
-  gone: {
-    label: 'Gone',
-    whenEmpty: 'Nothing is gone',
-    hint: 'This edition no longer has these. They stay in your bank unless you tick them, which moves them to Trash.',
-  },
-  duplicates: { label: 'Duplicates', whenEmpty: 'No duplicates' },
-};
-const EDITION_GROUPS: DraftGroup[] = ['new', 'changed', 'gone'];
+import { describeLeftOut, EDITION_GROUPS, GROUPS } from './wording';
 
 interface DraftListProps {
   job: StoredImport;
@@ -83,6 +73,18 @@ export function DraftList({
     [id],
   );
 
+  const discard = useCallback(
+    (draftId: number) =>
+      void runAction((database) => database.write((tx) => discardImportDraft(tx, id, draftId))),
+    [id],
+  );
+
+  async function discardHeld() {
+    const title = `Discard ${counted(counts?.problems ?? 0, 'held draft')}?`;
+    if (await askToConfirm({ title, confirmLabel: 'Discard', destructive: true }))
+      await runAction((database) => database.write((tx) => discardHeldDrafts(tx, id)));
+  }
+
   const isEdition = !!counts && counts.changed + counts.gone > 0;
   const groups = (Object.keys(GROUPS) as DraftGroup[]).filter(
     (each) => each === group || isEdition || !EDITION_GROUPS.includes(each),
@@ -90,7 +92,8 @@ export function DraftList({
   const { label, whenEmpty, hint } = GROUPS[group];
   const scope = group === 'all' ? 'all' : `all ${label.toLowerCase()}`;
   const leftOut = group === 'all' ? describeLeftOut(JSON.parse(job.leftOut) as LeftOut[]) : [];
-  const mostlyHeld = !!counts && !job.appliedBefore && counts.problems > counts.all / 3;
+  const mayBeMisread =
+    !!counts?.problems && (group === 'problems' || (group === 'all' && counts.problems > counts.all / 3));
 
   return (
     <Screen
@@ -110,6 +113,13 @@ export function DraftList({
               icon: 'minus',
               onPress: () => accept(group, false),
             },
+            group === 'problems' &&
+              !!counts?.problems &&
+              !job.appliedBefore && {
+                label: 'Discard all problems',
+                icon: 'minus',
+                onPress: () => void discardHeld(),
+              },
             !!onCorrectLayout && {
               label: 'Correct the reading',
               icon: 'listNumbered',
@@ -145,8 +155,16 @@ export function DraftList({
         source={drafts}
         header={
           <Column style={{ paddingBottom: space.sm }}>
+            {isEdition && group === 'all' && (
+              <Banner
+                icon="compare"
+                title="Compared with your bank"
+                message={EDITION_GROUPS.map((each) => `${counts[each].toLocaleString()} ${each}`).join(', ')}
+                action={{ label: 'See', onPress: () => onGroup(counts.changed > 0 ? 'changed' : 'gone') }}
+              />
+            )}
             {hint && <Banner tone="neutral" message={hint} />}
-            {mostlyHeld && onCorrectLayout && !hint && (
+            {mayBeMisread && onCorrectLayout && (
               <Banner
                 message="Was the file misread? Say what one line or column is, and all of it is read again."
                 action={{ label: 'Correct', onPress: onCorrectLayout }}
@@ -163,6 +181,7 @@ export function DraftList({
             open={draft.id === openId}
             onOpen={onOpen}
             onAccept={accept}
+            onDiscard={discard}
             onSetKey={setKey}
           />
         )}

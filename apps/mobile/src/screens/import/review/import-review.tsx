@@ -20,9 +20,10 @@ import { showError } from '../../../stores/toasts';
 import { readImportAgain } from '../../../workflows/file-imports';
 import { correctionsOf } from '../../../workflows/import-sources';
 import { DraftDetail } from './draft-detail';
-import { DraftList, GROUPS } from './draft-list';
+import { DraftList } from './draft-list';
 import { type LayoutRequest, LayoutSheet } from './layout-sheet';
 import { useImportSource } from './use-import-source';
+import { GROUPS } from './wording';
 
 export function ImportReview({ route, navigation }: ScreenProps<'ImportReview'>) {
   const { importId, group } = route.params;

@@ -1,15 +1,34 @@
 // How review words a draft's place and standing, and what an import leaves out.
 import { counted, shorten } from '@aqb/domain';
 import type { LeftOut } from '@aqb/formats';
-import type { DraftCounts, DraftOrigin, DraftRelation, StoredImport } from '@aqb/storage';
+import type { DraftCounts, DraftGroup, DraftOrigin, DraftRelation, StoredImport } from '@aqb/storage';
 
 import type { Tone } from '../../../theme';
 
-export function placeInFile({ sheet, line, page }: DraftOrigin): string | undefined {
+export function placeInFile({ sheet, line, page, externalId }: DraftOrigin): string | undefined {
   if (page !== undefined) return `Page ${page}`;
-  if (line === undefined) return undefined;
+  // The cards of a package have ids, and no lines that a learner could look up.
+  if (line === undefined || externalId) return undefined;
   return sheet ? `${sheet}, row ${line}` : `Line ${line}`;
 }
+
+export const GROUPS: Record<DraftGroup, { label: string; whenEmpty: string; hint?: string }> = {
+  all: { label: 'All', whenEmpty: 'No questions were found' },
+  problems: { label: 'Problems', whenEmpty: 'No problems left' },
+  new: { label: 'New', whenEmpty: 'Nothing new' },
+  changed: {
+    label: 'Changed',
+    whenEmpty: 'Nothing changed',
+    hint: 'An update keeps the question’s attempts, notes and tags. Where you wrote or edited it yourself, it waits for your tick.',
+  },
+  gone: {
+    label: 'Gone',
+    whenEmpty: 'Nothing is gone',
+    hint: 'This edition no longer has these. They stay in your bank unless you tick them, which moves them to Trash.',
+  },
+  duplicates: { label: 'Duplicates', whenEmpty: 'No duplicates' },
+};
+export const EDITION_GROUPS: DraftGroup[] = ['new', 'changed', 'gone'];
 
 export const RELATIONS: Record<DraftRelation, { label: string; tone: Tone }> = {
   duplicate: { label: 'Already in the bank', tone: 'neutral' },
