@@ -1,4 +1,5 @@
 // The opened files of an import. One import's stay open during its review, to be shown and read again.
+import { Refusal } from '@aqb/domain';
 import type { ByteSource, Checkpoint, Corrections, Material, MaterialReading, PdfFile } from '@aqb/formats';
 import { keptFilesOf, storeMediaBatch, type StoredImport } from '@aqb/storage';
 
@@ -74,7 +75,11 @@ export function keepSourceOpen(importId: number, opening: Promise<ImportSource>)
 }
 
 async function reopen(job: StoredImport, checkpoint: Checkpoint): Promise<ImportSource> {
-  const files = await Promise.all(keptFilesOf(job).map(({ name, path }) => storedFile(name, path)));
+  const kept = keptFilesOf(job);
+  // A backup holds the drafts, and not their files.
+  if (!(await Promise.all(kept.map(({ path }) => getDatabase().host.files.exists(path)))).includes(true))
+    throw new Refusal('The file is no longer on this device. Its drafts can still be edited and added.');
+  const files = await Promise.all(kept.map(({ name, path }) => storedFile(name, path)));
   const source = await ImportSource.open(files, checkpoint);
   const corrections = correctionsOf(job);
   source.lines = (await source.formats.readMaterial(source.material, { corrections, checkpoint })).lines;

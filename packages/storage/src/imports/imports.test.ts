@@ -285,10 +285,12 @@ it('does not bring back a joined or discarded draft on reading again, and ends w
   await write(storage.setDraftKey, id, keyless.id, 'B');
   await write(storage.restageDrafts, id, read);
   expect(await relations(device, id)).toEqual(['A case.\n\nWhy? new-', 'typed new+']);
+  await write(storage.restageDrafts, id, read, { replacing: [(await listed(device, id))[0].id] });
+  expect(await relations(device, id)).toEqual(['A case. new-', 'Why? new+', 'typed new+']);
 
   await apply(device, id);
-  expect(await exported(device)).toMatchObject([{ stem: 'typed', correctKeys: ['B'] }]);
-  await write(storage.discardImportDraft, id, (await listed(device, id))[0].id);
+  expect((await exported(device))[1]).toMatchObject({ stem: 'typed', correctKeys: ['B'] });
+  await write(storage.discardHeldDrafts, id);
   expect(await write(storage.readImport, id)).toMatchObject({ status: 'applied' });
 });
 

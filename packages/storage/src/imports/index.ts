@@ -1,5 +1,4 @@
 // Imports: from a file's drafts, through review, to questions in a bank.
-export * from './ai-jobs';
 export * from './apply';
 export * from './draft-edits';
 export type { DraftOrigin, DraftRelation, ImportDraft } from './draft-rows';

@@ -99,18 +99,23 @@ const placeOf = ({ file = 0, sheet = '' }: DraftOrigin, line = 0) => `${file}/${
 const identityOf = (draft: DraftOrigin & { question: LooseQuestion }) =>
   `${placeOf(draft, draft.line)}/${draft.lastLine}/${draft.question.stem.slice(0, 200)}`;
 
+const placesOf = ({ line = 0, lastLine = line, ...origin }: DraftOrigin) =>
+  Array.from({ length: lastLine - line + 1 }, (_, at) => placeOf(origin, line + at));
+
+const readDismissed = (tx: Transaction, importId: number) =>
+  tx.json<string[]>(sql`SELECT dismissed FROM importJobs WHERE id = ${importId}`);
+
+const saveDismissed = (tx: Transaction, importId: number, identities: string[]) =>
+  tx.run(sql`UPDATE importJobs SET dismissed = ${JSON.stringify(identities)} WHERE id = ${importId}`);
+
 /** Keeps drafts from coming back when their file is read again. */
 export async function noteDismissed(
   tx: Transaction,
   importId: number,
   drafts: readonly ImportDraft[],
 ): Promise<void> {
-  const dismissed = JSON.stringify((await readDismissed(tx, importId)).concat(drafts.map(identityOf)));
-  await tx.run(sql`UPDATE importJobs SET dismissed = ${dismissed} WHERE id = ${importId}`);
+  await saveDismissed(tx, importId, (await readDismissed(tx, importId)).concat(drafts.map(identityOf)));
 }
-
-const readDismissed = (tx: Transaction, importId: number) =>
-  tx.json<string[]>(sql`SELECT dismissed FROM importJobs WHERE id = ${importId}`);
 
 /** Labels drafts by where they start. Several may start on one line, as the gaps of a cloze do. */
 function byStart(drafts: readonly ImportDraft[]): Map<string, ImportDraft> {
@@ -139,14 +144,19 @@ export async function restageDrafts(
   const typed = await halfCorrected(tx, importId);
   const former = byStart(await draftsOfFiles(tx, importId));
   const isKept = ({ id, edited }: ImportDraft) => (edited || typed.has(id)) && !replacing.includes(id);
-  const linesLeft = new Set<string>();
-  for (const draft of job.appliedBefore ? former.values() : [])
-    for (let { line = 0 } = draft; line <= (draft.lastLine ?? draft.line ?? 0); line++)
-      linesLeft.add(placeOf(draft, line));
+  const linesLeft = new Set(job.appliedBefore ? [...former.values()].flatMap(placesOf) : []);
+  // What was joined to a draft returns when that draft is read afresh.
+  const freed = [...former.values()].filter(({ id }) => replacing.includes(id)).flatMap(placesOf);
+  const dismissed = new Set(
+    (await readDismissed(tx, importId)).filter(
+      (identity) => !freed.some((place) => identity.startsWith(`${place}/`)),
+    ),
+  );
+  await saveDismissed(tx, importId, [...dismissed]);
 
-  const dismissed = new Set(await readDismissed(tx, importId));
   const isWanted = (each: NewImportDraft) =>
-    (!job.appliedBefore || linesLeft.has(placeOf(each, each.line))) && !dismissed.has(identityOf(each));
+    (!job.appliedBefore || placesOf(each).some((place) => linesLeft.has(place))) &&
+    !dismissed.has(identityOf(each));
   const fresh = byStart(found.filter(isWanted).map(draftOf));
   // An edited draft at whose place nothing starts any more follows the draft that it followed before.
   const following = new Map<string, ImportDraft[]>();

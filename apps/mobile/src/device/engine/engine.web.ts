@@ -1,15 +1,23 @@
 // Reads PDFs and draws pictures in the app's own page, with code that is loaded on first use.
+import { Refusal } from '@aqb/domain';
 import type { HostServices } from '@aqb/formats';
 import { Asset } from 'expo-asset';
 
 import engineZip from '../../../assets/generated/pdf-engine.zip';
 
-async function loadZip(): Promise<Uint8Array> {
-  const response = await fetch(Asset.fromModule(engineZip).uri);
-  return new Uint8Array(await response.arrayBuffer());
+/** Any other failure would be blamed on the learner's file. */
+function notLoaded(cause: unknown): never {
+  throw new Refusal('The part of the app that reads this file did not load. Go online and reload the page.', {
+    cause,
+  });
 }
 
-const loadEngine = async () => (await import('./browser-engine')).browserEngine(loadZip);
+async function loadZip(): Promise<Uint8Array> {
+  const response = await fetch(Asset.fromModule(engineZip).uri).catch(notLoaded);
+  return response.ok ? new Uint8Array(await response.arrayBuffer()) : notLoaded(response.status);
+}
+
+const loadEngine = async () => (await import('./browser-engine').catch(notLoaded)).browserEngine(loadZip);
 
 export const deviceEngine: Required<HostServices> = {
   openPdf: async (bytes) => (await loadEngine()).openPdf(bytes),

@@ -41,29 +41,33 @@ export function useFileImport() {
     setFailure(undefined);
   }
 
-  async function openFiles(files: LocalFile[], former: ImportSource | undefined, checkpoint: Checkpoint) {
-    const all = [...(former?.picked ?? []), ...files];
-    if (!former) close();
-    setName(nameOfFiles(all));
-    own(await ImportSource.open(all, checkpoint));
-    await former?.material.close();
-    return true;
-  }
-
-  /** With `former`, the files join those that are open. */
-  async function open(arriving: Promise<LocalFile[]>, former?: ImportSource) {
+  /** `arriving` may be a copy that is still being made. With `former`, the files join those that are open. */
+  async function open(arriving: Promise<LocalFile[]> | LocalFile[], former?: ImportSource) {
     let files: LocalFile[] = [];
+    const work = async (checkpoint: Checkpoint) => {
+      if (!former) close();
+      setName('Your file');
+      const all = [...(former?.picked ?? []), ...(files = await arriving)];
+      setName(nameOfFiles(all));
+      own(await ImportSource.open(all, checkpoint));
+      await former?.material.close();
+      return true;
+    };
+    setFailure(undefined);
+    if (progress !== undefined) showToast('Another file is being read. Try again when it is done.');
     try {
-      files = await arriving;
-      if (files.length === 0) return;
-      setFailure(undefined);
-      if (progress !== undefined) showToast('Another file is being read. Try again when it is done.');
-      if (!(await run((checkpoint) => openFiles(files, former, checkpoint)))) releaseFiles(files);
+      if (!(await run(work))) releaseFiles(await arriving);
     } catch (error) {
       setFailure({ error, file: await fitForUpload(files).catch(() => undefined) });
       releaseFiles(files);
     }
   }
+
+  const pick = (former?: ImportSource) =>
+    pickFiles().then(
+      (files) => (files.length > 0 ? open(files, former) : undefined),
+      (error: unknown) => setFailure({ error }),
+    );
 
   /** Resolves to the new import's id. */
   function readIntoDrafts(order: Omit<FileImportOrder, 'workspaceId'>) {
@@ -81,8 +85,8 @@ export function useFileImport() {
     progress,
     failure,
     open,
-    chooseFiles: () => open(pickFiles()),
-    addFiles: () => open(pickFiles(), source),
+    chooseFiles: () => pick(),
+    addFiles: () => pick(source),
     openBytes: (fileName: string, bytes: Uint8Array) =>
       open(loadFormats().then(({ sourceOfBytes }) => [sourceOfBytes(fileName, bytes)])),
     readIntoDrafts,
