@@ -79,7 +79,7 @@ export function describeProblem(problem: ImportProblem, question: QuestionConten
     case 'missingPassage':
       return 'This question points to a passage or case that it does not show.';
     case 'unusual':
-      return 'The last option is unlike those of the other questions. Text that follows it may have been taken in.';
+      return 'This is unlike the other questions in the file. It may have taken in text that lies around it.';
     case 'suspectFile':
       return 'Most of this file could not be read, so this question may be wrong too.';
     case 'lostFigure':

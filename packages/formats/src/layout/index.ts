@@ -40,12 +40,9 @@ export interface BlockReading {
 
 /** The headings that every question lies under are the file's title, and make no folder. */
 function dropSharedHeadings(entries: readonly Entry[]): void {
+  const whole = entries.filter(({ options, answers }) => options.length + answers.length > 0);
   const sections = [
-    ...new Set(
-      entries
-        .filter(({ options, answers, stem }) => options.length + answers.length > 0 || stem.length > 1)
-        .map(({ section }) => section),
-    ),
+    ...new Set((whole.length > entries.length / 2 ? whole : entries).map(({ section }) => section)),
   ];
   const shared = new Set(
     sections[0]?.path.filter((title) => sections.every(({ path }) => path.includes(title))),

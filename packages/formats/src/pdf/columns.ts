@@ -9,6 +9,8 @@ const MOST_GUTTERS_TRIED = 24;
 const MOST_SPLITS = 3;
 /** A share of the text's width. */
 const NARROWEST_COLUMN = 0.22;
+const GOES_ON = /^(?:[(（]?[B-Hb-h][.)）．、]|[)）])/;
+const STARTS_AFRESH = /^(?:[(（]?[Aa][.)）．、]|\D{0,12}\d+[.)．、:]\s*\D)/;
 const NUMBERED = /^\D{0,12}\d+[.)．、:]\s*\D.{5}/;
 
 /** A stretch of the page from one phrase that crosses the gutter to the next. With one part, it has no columns. */
@@ -25,6 +27,14 @@ function confidence(phrases: Phrase[], gutter: number): number {
   const fewest = Math.min(...sides.map((side) => side.length));
   // Marks or answers in a margin belong to the lines beside them.
   if (fewest < 2 || !sides.every((side) => side.some((phrase) => widthOf(phrase) > 5 * phrase.size)))
+    return 0;
+
+  // What only goes on with the lines on the left is no column, in whatever order it was painted.
+  const [, right = []] = sides;
+  if (
+    shareThat(right, ({ text }) => GOES_ON.test(text)) > 0.5 &&
+    !right.some(({ text }) => STARTS_AFRESH.test(text))
+  )
     return 0;
 
   const crossings = text.filter((phrase, at) => isLeft(phrase) !== isLeft(text[at - 1] ?? phrase)).length;

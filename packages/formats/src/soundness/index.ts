@@ -1,5 +1,5 @@
 // The one check that every question from every source passes. It knows nothing of layouts.
-import type { ImportProblem, LooseQuestion } from '@aqb/domain';
+import type { ImportProblem } from '@aqb/domain';
 
 import type { Checkpoint, FoundQuestion } from '../found';
 import { pacedBy } from '../layout/pace';
@@ -39,9 +39,11 @@ interface Norms {
   lettersAreKeys: boolean;
   optionCount?: number;
   optionsAreOneLine: boolean;
+  areNumberedChoices: boolean;
 }
 
-function normsOf(questions: readonly LooseQuestion[]): Norms {
+function normsOf(all: readonly FoundQuestion[]): Norms {
+  const questions = all.map(({ question }) => question);
   const choices = questions.filter(({ type }) => type === 'choice');
   const others = questions.filter(({ type }) => type !== 'choice');
   const labels = others.flatMap((question) => bareLabelOf(question) ?? []);
@@ -50,15 +52,21 @@ function normsOf(questions: readonly LooseQuestion[]): Norms {
   return {
     lettersAreKeys:
       choices.length > others.length ||
-      (labels.length > 0.6 * others.length && labels.every((label) => !/[F-H]/.test(label))),
+      (labels.length > 0.6 * others.length &&
+        labels.every((label) => !/[F-H]/.test(label)) &&
+        (new Set(labels).size > 1 || /[A-E]/.test(labels[0] ?? ''))),
     optionCount: hasNorm && counts.share >= NEARLY_ALL ? counts.value : undefined,
+    areNumberedChoices:
+      hasNorm &&
+      shareOf(all, ({ question, reference }) => reference && question.type === 'choice') >= NEARLY_ALL,
     optionsAreOneLine:
       hasNorm &&
       shareOf(choices, ({ options }) => options.some(({ text }) => text.includes('\n'))) <= 1 - NEARLY_ALL,
   };
 }
 
-function oddityOf(question: LooseQuestion, norms: Norms): ImportProblem | undefined {
+function oddityOf({ question, reference }: FoundQuestion, norms: Norms): ImportProblem | undefined {
+  if (norms.areNumberedChoices && !reference && question.type !== 'choice') return { code: 'unusual' };
   const label = bareLabelOf(question);
   if (label && norms.lettersAreKeys) return { code: 'bareLabel', answer: label };
   const texts = question.options.map(({ text }) => text);
@@ -87,14 +95,14 @@ export async function checkSoundness(
   { hasFigures = false, explicit = false, checkpoint }: SoundnessOptions = {},
 ): Promise<FoundQuestion[]> {
   const real = questions.filter(({ problem }) => problem?.code !== 'strayText');
-  const norms = normsOf(real.map(({ question }) => question));
+  const norms = normsOf(real);
   const checked: FoundQuestion[] = [];
   await pacedBy(checkpoint, 1)(questions, (found) => {
     const { question, reference } = found;
     const isOpen = !explicit && (!found.problem || KEY_PROBLEMS.includes(found.problem.code));
     const problem =
       isOpen &&
-      (misreadingIn(question, reference) ?? oddityOf(question, norms) ?? missingPartOf(question, hasFigures));
+      (misreadingIn(question, reference) ?? oddityOf(found, norms) ?? missingPartOf(question, hasFigures));
     checked.push(problem ? { ...found, problem } : found);
   });
 

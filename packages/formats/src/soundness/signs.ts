@@ -9,6 +9,7 @@ const FIRST_NUMBER = /^(?:[(（]1[)）]|①|1[)）、]|1\. |第[一1]空)\s*\S/;
 const LABELLED_KEY =
   /(?:^|[\n(（【[]|[\s。？?]\s*)(\p{L}[\p{L} ]{0,20}?)\s?[:：】\]]\s*[(（]?(?:[A-H]{1,8}|[a-h]|true|false|正确|错误|[对错√×])(?=[)）.。]?[ \t]*(?:\n|$))/giu;
 const NUMBERED_LINE = /\n\s*(?:\p{L}{1,10} ?)?(\d{1,4})\\?\s?[.．、:)]\s*\D/gu;
+const ASKED_WITH_OPTIONS = /[?？_)）][.。*]{0,3}\n{1,2}\(?A[.．、)）]/g;
 /** A stem that is longer may well hold its passage. */
 const LONGEST_WITHOUT_PASSAGE = 220;
 
@@ -80,6 +81,8 @@ export function misreadingIn(
     at === last && /\s\s|\t|\n|[\u3400-\u9fff]/.test(text) && hasLetter(text, at + 1) && !hasLetter(text, at);
   if (options.some(swallowed)) return { code: 'brokenOptions' };
   if (options.some((text) => listsOptions(text, 3) || holdsNextQuestion(text, reference)))
+    return { code: 'secondQuestion' };
+  if ((prose(question.explanation).match(ASKED_WITH_OPTIONS)?.length ?? 0) > 1)
     return { code: 'secondQuestion' };
   if (options.length > 0 && /[?？]/.test(stem) && listsOptions(stem, 3) && holdsNextQuestion(stem, reference))
     return { code: 'secondQuestion' };

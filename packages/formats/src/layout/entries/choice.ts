@@ -19,12 +19,15 @@ export interface ChoiceParts {
   explanation: Styled;
 }
 
-const OWN_LETTER = /^\(?([A-Ha-h])[.):]\s+(?=\S)/;
+const OWN_LETTER = /^\(?([A-Ha-h]|[ivx]{1,4})[.):]\s+(?=\S)/;
+const NUMERALS = ['i', 'ii', 'iii', 'iv', 'v', 'vi', 'vii', 'viii'];
 
 /** Tick boxes and bullets may have letters of their own. */
 function withoutOwnLetters(texts: Styled[]): Styled[] {
   const letters = texts.map(({ text }) => OWN_LETTER.exec(text));
-  const areLettered = letters.every((match, at) => match?.[1]?.toLowerCase() === 'abcdefgh'.charAt(at));
+  const areLettered = letters.every((match, at) =>
+    ['abcdefgh'.charAt(at), NUMERALS[at]].includes(match?.[1]?.toLowerCase() ?? '?'),
+  );
   return areLettered ? texts.map((text, at) => sliced(text, letters[at]?.[0].length ?? 0)) : texts;
 }
 
@@ -98,12 +101,12 @@ export function choiceIn(
     }
   }
 
-  const bracketed = keyInBrackets(stem);
+  const [bracketed, closing] = [keyInBrackets(stem), keyAtEnd(stem)];
   const inStem =
     bracketed && (bracketed.isPlain || habits.keyInStem === 'brackets')
       ? bracketed
-      : habits.keyInStem === 'end'
-        ? keyAtEnd(stem)
+      : habits.keyInStem === 'end' || (habits.keyInStem && closing?.isPlain)
+        ? closing
         : undefined;
   const stemPicks = inStem && pickedBy(inStem.answer, choices)?.picks;
   if (stemPicks) readings.push(stemPicks);
@@ -116,7 +119,7 @@ export function choiceIn(
   else if (!readings.every((reading) => samePicks(reading, picks))) problem ??= disagreeing(readings);
   // A look that marks the key would give it away.
   const isMarkedByLook = keyMarks.some(
-    (mark) => /^(?:bold|italic|underline)$/.test(mark) && setApartBy(mark, marked),
+    (mark) => /(?:bold|italic|underline|strike)$/.test(mark) && setApartBy(mark, marked),
   );
   const shown = texts.map((text) => writer.markdownOf(isMarkedByLook ? { ...text, looks: '' } : text));
   const content = choiceOf(

@@ -6,7 +6,7 @@ import { commonest, countOf, groupsOf, sampleOf, shareOf } from '../tally';
 import { plainOptionsIn, unlabelledAnswerIn } from './below-stem';
 import { type Entry, type Option, textOf } from './entry';
 import { filledGaps, keyAtEnd, keyInBrackets, truthInStem } from './in-stem';
-import { keyMarksOf, markedOf, setApartBy, TICK } from './marks';
+import { keyMarksOf, markedOf, NOT, setApartBy, TICK } from './marks';
 import { pickedBy } from './picks';
 
 /** Fewer questions than this show nothing that the file does not. */
@@ -117,9 +117,13 @@ export async function findHabits(
     const own = sections.get(entry.section.index) ?? [];
     if (own[0] !== entry || own.length < (entry.section.kind ? 1 : SMALLEST_SECTION)) return;
     const found = habitsOf(own, writer);
+    // A section of questions with several right options cannot show that a mark means "wrong".
+    const ownMarks = (found.keyMarks ?? []).filter(
+      (mark) => !mark.startsWith(NOT) && !ofFile.keyMarks?.includes(NOT + mark),
+    );
     const merged: Habits = {
       ...ofFile,
-      keyMarks: [...new Set([...(ofFile.keyMarks ?? []), ...(found.keyMarks ?? [])])],
+      keyMarks: [...new Set([...(ofFile.keyMarks ?? []), ...ownMarks])],
     };
     for (const name of [
       'truthInStem',

@@ -28,10 +28,11 @@ const TAIL = 40;
 export interface InStem {
   answer: string;
   stem: Styled;
+  /** Nobody would write it so for another reason. */
+  isPlain?: boolean;
 }
 
-/** `isPlain` says that nobody would write it so for another reason. */
-export function keyInBrackets(stem: Styled): (InStem & { isPlain: boolean }) | undefined {
+export function keyInBrackets(stem: Styled): InStem | undefined {
   const text = narrowed(stem.text);
   const matches = [...text.matchAll(IN_BRACKETS)];
   const [first] = matches;
@@ -45,7 +46,11 @@ export function keyInBrackets(stem: Styled): (InStem & { isPlain: boolean }) | u
     const gap = underlined ? '____' : stem.text.charAt(index) === '（' ? '（ ）' : '( )';
     return spliced(done, index, index + written.length, gap);
   }, stem);
-  return { answer: matches.map((match) => match[1] ?? match[2]).join(','), stem: emptied, isPlain };
+  return {
+    answer: [...new Set(matches.map((match) => match[1] ?? match[2]))].join(','),
+    stem: emptied,
+    isPlain,
+  };
 }
 
 /** A letter after the last word, or one that is underlined or coloured anywhere. */
@@ -54,12 +59,13 @@ export function keyAtEnd(stem: Styled): InStem | undefined {
   const shown = stretchesOf(stem, UNDERLINE | COLOR | HIGHLIGHT).filter(
     ({ look, text }) => look & ~shared && text.trim(),
   );
-  const [only] = shown;
-  if (only && shown.length === 1 && /^[A-H]{1,8}$/.test(only.text.trim()))
-    return {
-      answer: only.text.trim(),
-      stem: spliced(stem, only.from, only.from + only.text.length, ' ____ '),
-    };
+  if (shown.length > 0 && shown.length < 5 && shown.every(({ text }) => /^[A-H]{1,8}$/.test(text.trim()))) {
+    const emptied = shown.reduceRight(
+      (done, { from, text }) => spliced(done, from, from + text.length, ' ____ '),
+      stem,
+    );
+    return { answer: shown.map(({ text }) => text.trim()).join(), stem: trimmed(emptied), isPlain: true };
+  }
   const [written, answer] = AT_END.exec(narrowed(stem.text.slice(-TAIL))) ?? [];
   return written && answer
     ? { answer, stem: trimmed(spliced(stem, stem.text.length - written.length, Infinity)) }
@@ -121,7 +127,10 @@ export function filledGaps(stem: Styled, isFillIn: boolean): FilledGaps | undefi
       length: text.length,
       accepted: [text.replace(/^[\s_(（]+|[\s_)）]{1,99}$/g, '')],
     }));
-    const filled = withGaps(stem, gaps);
+    const hidesLine = shown.some(
+      ({ text }) => text.includes('\n') || stem.text.split('\n').some((line) => line.trim() === text.trim()),
+    );
+    const filled = hidesLine ? undefined : withGaps(stem, gaps);
     if (filled)
       return {
         ...filled,
@@ -135,7 +144,7 @@ export function filledGaps(stem: Styled, isFillIn: boolean): FilledGaps | undefi
   const gaps = matches.map(({ index, 0: written, 1: underlined, 2: bracketed }) => ({
     from: index,
     length: written.length,
-    accepted: [(underlined ?? bracketed ?? '').trim()],
+    accepted: [(underlined ?? bracketed ?? '').trim().replace(/。$/, '')],
   }));
   return gaps.every(({ accepted: [words = ''] }) => words && !/[，。]|^\d+ ?分$/.test(words))
     ? withGaps(stem, gaps)

@@ -105,7 +105,12 @@ function pairsOf(questions: readonly Entry[], keys: readonly KeyEntry[]): Pairs 
     return open.length === keys.length ? keys.map((key, at) => [open[at] as Entry, key]) : [];
   }
   const byNumber = new Map<number | undefined, Entry | undefined>();
-  for (const entry of questions) byNumber.set(entry.number, byNumber.has(entry.number) ? undefined : entry);
+  for (const [at, entry] of questions.entries()) {
+    // A number that is typed twice stands for the one that its neighbours leave out.
+    const [before = NaN, after = NaN] = [questions[at - 1]?.number, questions[at + 1]?.number];
+    const number = after - before === 2 ? before + 1 : entry.number;
+    byNumber.set(number, byNumber.has(number) ? undefined : entry);
+  }
   return keys.flatMap((key): Pairs => {
     const entry = byNumber.get(key.number);
     return entry ? [[entry, key]] : [];
@@ -232,7 +237,7 @@ export async function separateKeys(parts: readonly Part[], paperText: () => stri
     const isWorked =
       isUnderHeading &&
       entry.options.length === 0 &&
-      keys.length < waiting.length &&
+      (keys.length < waiting.length || entry.number === (keys.at(-1)?.number ?? NaN) + 1) &&
       !asks(stem.split('\n', 1)[0] ?? '');
     return givesKey || isWorked ? keyEntryOf(entry, title) : undefined;
   }

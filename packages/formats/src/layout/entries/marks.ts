@@ -1,11 +1,12 @@
 // What sets one option apart from the others: a sign beside it, or its look.
 import { TICKED } from '../lines/openings';
 import { joined, namesOfLook, sliced, stretchesOf, type Styled, trimmed, weightOf } from '../lines/styled';
+import { addTo, shareOf } from '../tally';
 import type { Option } from './entry';
 
 const SIGN_BEFORE = /^(?:(\*)(?![^*]*\*)|([✓✔✅☑❌✗✘]\ufe0f?|[√+=](?= )|\+(?=\p{L})))\s*(?=\S)/u;
 const SIGN_AFTER =
-  /(?<=\S)\s*(?:((?<= |[^*]{4})\*{1,3}|(?<!\+)\+|[✓✔✅☑❌✗✘√]|<-{1,3}|←|⬅)\ufe0f?(?: ?\(?correct\)?)?|[(（[【]([^()（）[\]【】]{1,20})[)）\]】]|[-–—] (correct(?: answer)?))[.;]?$/i;
+  /(?<=\S)\s*(?:((?<= |[^*]{4})\*{1,3}|(?<!\+)\+|[✓✔✅☑❌✗✘√]|(?<= )[@#]|<-{1,3}|←|⬅)\ufe0f?(?: ?\(?correct\)?)?|[(（[【]([^()（）[\]【】]{1,20})[)）\]】]|[-–—] (correct(?: answer)?))[.;]?$/i;
 const SAYS_RIGHT =
   /^(?:(?:correct|right)(?: answer)?|answer|ans|正确答案|正确|答案|correct[ao]|richtig|правильн\S+(?: ответ)?|верно|đúng|[✓✔✅☑√])$/i;
 const SAYS_WRONG = /^(?:[❌✗✘]|incorrect|wrong|错误|falsch)$/i;
@@ -13,6 +14,8 @@ const SAYS_WRONG = /^(?:[❌✗✘]|incorrect|wrong|错误|falsch)$/i;
 /** These mark the key even where only one question has them. */
 export const TICK = 'tick';
 export const STAR = 'sign *';
+/** Before a mark that the wrong options have. */
+export const NOT = 'not ';
 
 export interface Marked {
   marks: Set<string>;
@@ -67,17 +70,32 @@ export function markedOf({ head }: Option, whole: Styled): Marked {
 
 /** The options that have a mark, if some but not all do. */
 export function setApartBy(mark: string, options: readonly Marked[]): number[] | undefined {
-  const picks = options.flatMap(({ marks }, at) => (marks.has(mark) ? at : []));
+  const isLacked = mark.startsWith(NOT);
+  const name = isLacked ? mark.slice(NOT.length) : mark;
+  const picks = options.flatMap(({ marks }, at) => (marks.has(name) === isLacked ? [] : at));
   return picks.length > 0 && (picks.length < options.length || mark === TICK) ? picks : undefined;
+}
+
+interface Use {
+  picks: number[];
+  options: number;
+}
+
+/** Some authors colour or strike out every option but the right one. */
+function marksWrong(mark: string, uses: readonly Use[]): boolean {
+  const telling = uses.filter(({ options }) => options > 2);
+  const leavesOne =
+    telling.length > 4 && shareOf(telling, ({ picks, options }) => picks.length === options - 1) > 0.75;
+  return mark === 'cross' || mark === 'strike' || (leavesOne && mark !== TICK && !mark.startsWith('sign'));
 }
 
 /** The marks that set few options apart in many of the questions that state no answer. */
 export function keyMarksOf(questions: readonly (readonly Marked[])[]): string[] {
-  const uses = new Map<string, { picks: number[]; options: number }[]>();
+  const uses = new Map<string, Use[]>();
   for (const options of questions) {
     for (const mark of new Set(options.flatMap(({ marks }) => [...marks]))) {
       const picks = setApartBy(mark, options);
-      if (picks) uses.set(mark, [...(uses.get(mark) ?? []), { picks, options: options.length }]);
+      if (picks) addTo(uses, mark, { picks, options: options.length });
     }
   }
   const regular = [...uses].filter(([mark, own]) => {
@@ -90,8 +108,13 @@ export function keyMarksOf(questions: readonly (readonly Marked[])[]): string[] 
       own.length >= 0.4 * questions.length || (isColour && own.length >= Math.max(3, 0.1 * questions.length));
     const isRemark = /^sign .{3}/.test(mark) && own.length < 3;
     return (
-      isFrequent && share < 0.74 && !isSpill && !isRemark && mark !== 'cross' && !/^sign [❌✗✘]/.test(mark)
+      isFrequent &&
+      (share < 0.74 || marksWrong(mark, own)) &&
+      !isSpill &&
+      !isRemark &&
+      !/^sign [❌✗✘]/.test(mark)
     );
   });
-  return regular.sort(([, left], [, right]) => right.length - left.length).map(([mark]) => mark);
+  regular.sort(([, left], [, right]) => right.length - left.length);
+  return regular.map(([mark, own]) => (marksWrong(mark, own) ? NOT + mark : mark));
 }

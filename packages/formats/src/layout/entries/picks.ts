@@ -35,8 +35,8 @@ const TOKEN = new RegExp(
   `[ivx]{2,4}\\b|[${LETTERS}]{1,8}(?![A-Za-zÀ-ӿḀ-ỿ\\d'’])|\\d{1,8}(?![.,]?\\d|[A-Za-z%])|[${CIRCLED}]`,
   'y',
 );
-const SEPARATOR = /[)\]]?(?: ?([-–~至]) ?|(?:[ ,;、/&+和]|and |y |và |и |und |et ){1,4}|(?=[(①-⑩]))[([]?/y;
-const DELIMITER = /^[)\]】"”'`]*(?:项(?:正确)?)?\s*(?:[.:、,。;=]|[-–—]+>?)?\s*/;
+const SEPARATOR = /[)\]]?(?: ?([-–~至]) ?|(?:[ ,;、/&+|和]|and |y |và |и |und |et ){1,4}|(?=[(①-⑩]))[([]?/y;
+const DELIMITER = /^(?: ?[)\]】"”'`])*(?:项(?:正确)?)?\s*(?:[.:、,。;=]|[-–—]+>?)?\s*/;
 
 function positionOf(label: string, choices: readonly Choice[]): number {
   const labels = choices.map((choice, at) => (choice.label || optionLetter(at)).toLowerCase());
@@ -124,11 +124,14 @@ function byLabels(answer: string, choices: readonly Choice[]): Picked | undefine
     if (named)
       return named.join() === picks.join() ? { picks, rest: rest.slice(firstLine.length).trim() } : undefined;
     const isOnOwnLine = delimiter.includes('\n');
-    const namesMore = !isOnOwnLine && /^(?:(?:and|or|或)\s*)?\(?[A-H](?:[).,;]|$)/.test(firstLine);
+    const namesMore =
+      !isOnOwnLine &&
+      /^[^\p{L}\d]{0,3}(?:(?:and|or|或)\s*)?\(?[A-H]{1,8}(?:[^\s\p{L}\d'’-]|$)/u.test(firstLine);
     const isNumber = /\d/.test(head.charAt(end - 1));
     // "A computer" and "2 metres" name no option.
     const isWord =
       /^ *$/.test(delimiter) &&
+      !/^[(（]/.test(rest) &&
       (isNumber ||
         (/^\p{Ll}/u.test(rest) && !/^(?:because|is|are|since|as)\b/.test(rest)) ||
         /[a-z]/.test(head.charAt(end - 1)));

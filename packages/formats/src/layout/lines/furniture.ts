@@ -7,6 +7,8 @@ import { type Line, numberOf } from './line';
 /** The share of a page's height, at the top and at the bottom, where furniture stands. */
 const MARGIN = 0.15;
 const LONGEST = 200;
+/** A line of a table of contents, or "Back to top". */
+const LINK_WITHIN_PAGE = /^\[.*\]\(#[^()\s]*\)$/;
 const ADDRESS = /www\.|https?:\/\/|©/i;
 
 /** It would be missed, however often it comes at the edge of a page. */
@@ -85,6 +87,8 @@ function findPageNumbers(lines: readonly Line[]): void {
 export async function findFurniture(lines: readonly Line[], isPrinted: boolean, each: Each): Promise<void> {
   const footers = new Map<string, Line[]>();
   await each(lines, (line) => {
+    if (line.text.endsWith(')') && LINK_WITHIN_PAGE.test(line.text.slice(line.opening?.end)))
+      line.role = 'ignored';
     if (line.text.length > 100) return;
     if (PAGE_NUMBER.test(line.text)) line.role = 'ignored';
     // Such as "3 of 19 Biology", where only the first number changes.

@@ -30,6 +30,8 @@ export interface LetterOpening {
   /** It has no punctuation. */
   doubtful: boolean;
   sign?: string;
+  /** The bullet before it, which is all that opens the line unless its letters make a whole list. */
+  bullet?: BulletOpening;
 }
 
 export interface BulletOpening {

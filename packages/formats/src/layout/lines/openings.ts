@@ -96,13 +96,11 @@ function numberAt(head: string, from: number): NumberOpening | undefined {
   const isLabel = words.includes(':') && !QUESTION_WORD.test(name);
   const runsOn =
     (!stop && (name ? /[A-Za-z\d%]/ : /[a-z\d%]/).test(after)) || (name !== '' && /[,/。]/.test(stop));
-  if (isDecimal || isLabel || runsOn || (bracket && !stop)) return undefined;
+  if (isDecimal || isLabel || runsOn || ((bracket || name === '第') && !stop)) return undefined;
   const parts = written.split(/[.-]/);
   const closing = name || bracket ? '' : stop.includes(')') ? ')' : '.';
   const family = `${name && `${name} `}${bracket}${parts.map(() => '#').join('.')}${closing}`;
-  const doubtful = name
-    ? !QUESTION_WORD.test(name) || (name === '第' && !stop)
-    : !stop || /[,/]/.test(stop) || parts.length > 1;
+  const doubtful = name ? !QUESTION_WORD.test(name) : !stop || /[,/]/.test(stop) || parts.length > 1;
   return numbered(opening.length, { value: Number(parts.at(-1)), written, name, family, doubtful });
 }
 
@@ -123,7 +121,7 @@ export function openingOf(text: string): Opening | undefined {
     // `I.` is a numeral, and `A1:` a number with a name.
     return number &&
       (!letter || letter.doubtful || ANSWER_FIRST.test(head) || /^[iI]$/.test(letter.written)) &&
-      !(letter && /^\S \d/.test(head) && number.doubtful)
+      !(letter && /^\S\s+\d/.test(head) && number.doubtful)
       ? number
       : letter;
   }
@@ -131,17 +129,18 @@ export function openingOf(text: string): Opening | undefined {
   // A star that touches its letter marks it, where one with a space is Markdown's bullet.
   const mark = tick ?? (PLAIN_BULLET.test(sign) && bullet !== '*' ? undefined : sign);
   const letter = letterAt(head, bullet.length + second.length, mark);
-  if (letter && !letter.doubtful) return letter;
+  const own: Opening = { kind: 'bullet', end: bullet.length, sign };
+  if (letter && !letter.doubtful) return { ...letter, bullet: own };
   const number = numberAt(head, bullet.length);
-  return number && !number.doubtful ? number : { kind: 'bullet', end: bullet.length, sign };
+  return number && !number.doubtful ? number : own;
 }
 
 const DECORATION = /^(?:[-*>•+#(]|[^\s\p{L}\d[【<\ufffc]{1,3})\s*(?=[\p{L}[【])/u;
 const BRACKETED_LABEL = /^[[【<〖]\s?([^\]】>〗:]{1,24}):?[\]】>〗](?!\()\s?:?\s*/;
-const STOPPED_LABEL = /^([^:=\t?!。,.]{1,40}?)\s*(?::[-:]?|=>?|\t)\s*/;
+const STOPPED_LABEL = /^([^:=\t?!。,.]{1,40}?)\s*(?::(?: ?[-–](?= \p{L})|[-:])?|=>?|\t)\s*/u;
 const DASHED_LABEL = /^(\p{L}[\p{L}\p{M} ]{0,24}?)(?:[.)](?!\p{Ll})|\s?[-–—→]>?(?!\p{Ll})|$)\s*/u;
 const BEFORE_KEY =
-  /^(\p{L}[\p{L}\p{M} ]{0,24}?)(?: |(?<=[^\x00-\u052f]))(?=\(?(?:[A-HА-Е](?:,? ?[A-H]){0,7}|[a-h1-9①-⑤])(?:[).。](?!\d)|$)|\([a-hA-H1-9]\))/u;
+  /^(\p{L}[\p{L}\p{M} ]{0,24}?)(?: |(?<=[^\x00-\u052f]))(?=\(?(?:[A-HА-Е](?:,? ?[A-H]){0,7}|[a-h1-9①-⑤])(?:[).。](?![\dA-Za-z])|$)|\([a-hA-H1-9]\))/u;
 
 export function labelOf(text: string): Label | undefined {
   const head = headOf(text);
@@ -149,7 +148,7 @@ export function labelOf(text: string): Label | undefined {
   const rest = head.slice(from);
   const labelBy = (pattern: RegExp): Label | undefined => {
     const [opening, words = ''] = pattern.exec(rest) ?? [];
-    return opening ? { name: nameOf(words), end: from + opening.length } : undefined;
+    return opening && /\p{L}/u.test(words) ? { name: nameOf(words), end: from + opening.length } : undefined;
   };
   const stopped = labelBy(BRACKETED_LABEL) ?? labelBy(STOPPED_LABEL);
   if (stopped && fieldNamed(stopped.name)) return stopped;

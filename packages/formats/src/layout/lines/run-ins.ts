@@ -1,5 +1,6 @@
 // Cuts a line where several things share it: options side by side, or an answer at the end of a question.
 import type { Each } from '../pace';
+import { sampleOf, shareOf } from '../tally';
 import { fieldNamed } from '../words';
 import { CIRCLED, circledValue, LETTERS, narrowed, positionsOf } from './alphabets';
 import { type Line, partOf } from './line';
@@ -8,7 +9,7 @@ import { LITERAL, lookAt } from './styled';
 
 const MOST_CUTS = 200;
 const LETTER_MARK = new RegExp(
-  `(?<=^|[^\\w(\\[À-ӿḀ-ỿ.'’/-]|[.。])[*✓✔√]?(?:[(\\[]([${LETTERS}])[)\\]]|([${LETTERS}]) ?(?:[)、:]|\\.(?![A-Za-z]\\.))|([A-H])(?=[ \\u3400-\\u9fff]))|(?<=[a-z\\d%])([B-H])[.、]|\\(([A-H])\\)`,
+  `(?<=^|[^\\w(\\[À-ӿḀ-ỿ.'’/-]|[.。])[*@✓✔√]?(?:[(\\[]([${LETTERS}])[)\\]]|([${LETTERS}]) ?(?:[)、:]|\\.(?![A-Za-z]\\.))|([A-H])(?=[ \\u3400-\\u9fff]))|(?<=[a-z\\d%])([B-H])[.、]|\\(([A-H])\\)`,
   'g',
 );
 const NUMBER_MARK = new RegExp(
@@ -71,7 +72,17 @@ function countingOn(marks: Mark[], position: number, isCapital: boolean, takesFa
 const positionOpening = (line: Line | undefined): number | undefined =>
   line?.opening?.kind === 'letter' ? positionsOf(line.opening.written)[0] : undefined;
 
-function optionCuts(line: Line, text: string, below: Line | undefined, aboveWasCut: boolean): number[] {
+interface Above {
+  wasCut: boolean;
+  /** The position of the last option of the question before. */
+  reach: number;
+  /** That of the last option so far, and how many lines back it is. */
+  position: number;
+  distance: number;
+}
+
+function optionCuts(line: Line, text: string, below: Line | undefined, above: Above): number[] {
+  const aboveWasCut = above.wasCut;
   const marks = letterMarksIn(line, text);
   if (marks.length === 0) return [];
   const [position, positionBelow] = [positionOpening(line), positionOpening(below)];
@@ -99,10 +110,11 @@ function optionCuts(line: Line, text: string, below: Line | undefined, aboveWasC
     const chain =
       loose.length > strict.length && isWhole(loose) && (position === 0 || aboveWasCut) ? loose : strict;
     if (opening.doubtful && !isWhole(chain))
-      return optionCuts({ ...line, opening: undefined }, text, below, aboveWasCut);
+      return optionCuts({ ...line, opening: undefined }, text, below, above);
     // "D. Robert E. Lee" is one option.
     const isSure =
       position === 0 ||
+      position < above.reach ||
       aboveWasCut ||
       chain.length > 1 ||
       chain[0]?.isApart ||
@@ -115,6 +127,14 @@ function optionCuts(line: Line, text: string, below: Line | undefined, aboveWasC
   const [only] = marks;
   if (only?.isApart && !only.isFaint && !only.positions.includes(0) && !opening)
     return [only, ...countingOn(marks, only.positions[0] ?? 0, only.isCapital, false)].map(({ at }) => at);
+  if (
+    !opening &&
+    above.distance < 3 &&
+    marks.some(({ at }) => text.charAt(at + 1) === ')' || positionBelow === above.position + 2)
+  ) {
+    const chain = countingOn(marks, above.position, marks[0]?.isCapital ?? true, false);
+    if (chain.length > 0 && positionBelow !== above.position + 1) return chain.map(({ at }) => at);
+  }
   const chains = marks
     .filter(({ positions, isFaint }) => positions.includes(0) && !isFaint)
     .slice(-4)
@@ -189,11 +209,21 @@ function labelCuts(line: Line, text: string): number[] {
   return cuts;
 }
 
-export function readOpening(line: Line): Line {
+function readOpening(line: Line): Line {
   if (line.form || line.field) return line;
   line.opening = openingOf(line.text);
   line.label = labelOf(line.text);
   return line;
+}
+
+export async function readOpenings(lines: readonly Line[], each: Each): Promise<void> {
+  // Word's second bullet is the letter o, which also starts lines of Spanish and Portuguese.
+  const isLetterBullet = ({ text }: Line) => /^o\s/.test(text);
+  const hasLetterBullets = shareOf(sampleOf(lines), isLetterBullet) > 0.1;
+  await each(lines, (line) => {
+    if (hasLetterBullets && isLetterBullet(line)) line.opening = { kind: 'bullet', end: 1, sign: '•' };
+    else readOpening(line);
+  });
 }
 
 function cutAt(line: Line, cuts: number[]): Line[] {
@@ -213,17 +243,33 @@ function cutAt(line: Line, cuts: number[]): Line[] {
 
 export async function withRunInsCut(lines: readonly Line[], each: Each): Promise<Line[]> {
   const cut: Line[] = [];
-  let aboveWasCut = false;
+  const above: Above = { wasCut: false, reach: 0, position: 0, distance: Infinity };
   await each(lines, (line, at) => {
     if (line.form || line.field || line.keys || line.headsKey || line.said === 'text')
       return void cut.push(line);
     const [head = line, ...labelled] = cutAt(line, labelCuts(line, narrowed(line.text)));
     const field = head.label && fieldNamed(head.label.name);
     const text = narrowed(head.text);
-    const mayList = !field || field === 'question' || field === 'options';
-    const options = mayList ? optionCuts(head, text, lines[at + 1], aboveWasCut) : [];
-    cut.push(...cutAt(head, options.length > 0 || !mayList ? options : numberCuts(head, text)), ...labelled);
-    aboveWasCut = options.length > 0;
+    const isItem =
+      (head.opening?.kind === 'bullet' || (head.opening?.kind === 'letter' && head.opening.bullet)) &&
+      lines[at + 1]?.opening?.kind === 'bullet';
+    const mayList = !isItem && (!field || field === 'question' || field === 'options');
+    const options = mayList
+      ? optionCuts(
+          head,
+          text,
+          lines.slice(at + 1, at + 4).find((next) => next.opening ?? next.label),
+          above,
+        )
+      : [];
+    const parts = cutAt(head, options.length > 0 || !mayList ? options : numberCuts(head, text));
+    cut.push(...parts, ...labelled);
+    above.wasCut = options.length > 0;
+    above.distance += field || head.opening?.kind === 'number' ? Infinity : 1;
+    for (const position of parts.map(positionOpening)) {
+      if (position === 0 && above.position > 0) above.reach = above.position;
+      if (position === 0 || position === above.position + 1) Object.assign(above, { position, distance: 0 });
+    }
   });
   return cut;
 }

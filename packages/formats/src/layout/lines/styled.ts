@@ -46,6 +46,7 @@ export function namesOfLook(look: number): string[] {
     look & BOLD ? 'bold' : '',
     look & ITALIC ? 'italic' : '',
     look & UNDERLINE ? 'underline' : '',
+    look & STRIKE ? 'strike' : '',
     color > 1 ? `${HUES[color]} text` : '',
     highlight ? `${HUES[highlight]} highlight` : '',
   ].filter(Boolean);

@@ -148,10 +148,12 @@ export class TableReader {
       rows.slice(0, 20).map((row, at) => ({ line: at + 1, cells: row.map(textOf) })),
     );
     const stems = rows.slice(header + 1, 20).map((row) => textOf(row[roles.indexOf('stem')] ?? []));
+    const counts = (column: number) =>
+      rows.length > 3 && rows.slice(1, 20).every((row, at) => parseInt(textOf(row[column] ?? [])) === at + 1);
     const listsQuestions =
       header === 0 &&
       shareOf(stems, (stem) => stem && !NUMBER.test(stem)) > 0.5 &&
-      (roles.includes('answer') || roles.includes('option'));
+      ((roles.includes('answer') && !counts(roles.indexOf('answer'))) || roles.includes('option'));
     const goesOn = place.page !== undefined && rows[0]?.length === this.roles.length;
     if (listsQuestions) this.roles = roles;
     if (listsQuestions || goesOn)

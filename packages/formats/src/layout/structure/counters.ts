@@ -20,11 +20,20 @@ function isInSequence(members: readonly Counted[], at: number): boolean {
   return has(at - NEAR, at, value - 1) || has(at + 1, at + 1 + NEAR, value + 1);
 }
 
+/** `12.100 people` is question 12 when it follows 11, and a decimal anywhere else. */
+function readAsNext(line: Line, last: NumberOpening): void {
+  if (last.family !== '#.' || numberOf(line)?.doubtful === false) return;
+  const [opening, written = ''] = /^-?(\d{1,6})[.．](?=.{12})/.exec(line.text) ?? [];
+  if (opening && Number(written) === last.value + 1)
+    line.opening = { ...last, end: opening.length, value: last.value + 1, written, answer: undefined };
+}
+
 /** An echo becomes a label. A name that counts nothing is left to be a label or plain words. */
 export async function settleCounters(lines: readonly Line[], each: Each): Promise<void> {
   const families = new Map<string, Counted[]>();
   let last: NumberOpening | undefined;
   await each(lines, (line) => {
+    if (last && !line.said && !line.keys) readAsNext(line, last);
     const number = numberOf(line);
     if (!number || line.said) return;
     const echoes = last?.value === number.value && last.family !== number.family;

@@ -210,6 +210,7 @@ export async function findTitles(lines: readonly Line[], each: Each): Promise<vo
         return;
       // The line under a question or an empty label is its stem or its answer.
       if (above?.role === 'question' || (above && (above.field || above.list) && !restOf(above))) return;
+      if (above?.role === 'text' && /[:：]$/.test(above.text) && !line.heading) return;
       const endsOptions =
         !above ||
         above.form === 'rule' ||

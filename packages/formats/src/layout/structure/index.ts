@@ -5,7 +5,7 @@ import type { Layout, LineCorrection } from '../layout';
 import { linesOf } from '../lines/from-blocks';
 import { findFurniture } from '../lines/furniture';
 import type { Line } from '../lines/line';
-import { readOpening, withRunInsCut } from '../lines/run-ins';
+import { readOpenings, withRunInsCut } from '../lines/run-ins';
 import { findWrapping } from '../lines/wrapping';
 import type { FieldWriter } from '../lines/writer';
 import type { Each } from '../pace';
@@ -40,7 +40,7 @@ export async function structureOf(
 ): Promise<Structure> {
   const isPrinted = document.wrapped === true;
   const all = await linesOf(document, writer, isKey, each);
-  await each(all, readOpening);
+  await readOpenings(all, each);
   await findFurniture(all, isPrinted, each);
   await applyCorrections(all, corrections, each);
   const kept = all.filter(({ role }) => role !== 'ignored');

@@ -67,7 +67,12 @@ function gridIn(upper: string, lower: string, takesDigits: boolean): KeyItem[] |
   const cells = cellsOf(lower);
   const fits = (cell: string) => ONLY_ANSWER.test(cell) || (takesDigits && /^[1-8]$/.test(cell));
   const answers = cells.slice(Math.max(0, cells.findIndex(fits)));
-  if (answers.length !== numbers.length || !answers.every(fits) || (numbers.length < 2 && cells.length < 2))
+  if (
+    answers.length !== numbers.length ||
+    (!fits(cells[0] ?? '') && /\d/.test(cells[0] ?? '')) ||
+    !answers.every(fits) ||
+    (numbers.length < 2 && cells.length < 2)
+  )
     return undefined;
   return numbers.map((number, at) => ({ number, answer: answers[at] ?? '' }));
 }

@@ -74,7 +74,7 @@ function namesOption({ value, list, at }: Use, lines: readonly Line[]): boolean 
 function learnedField(name: string, all: Use[], lines: readonly Line[], totals: Totals): Field | undefined {
   const isHinted = MAYBE_ANSWER_LABEL.test(name);
   if (all.length < (isHinted ? 1 : 2)) return undefined;
-  const uses = sampleOf(all);
+  const uses = sampleOf(all.some(({ value }) => value) ? all.filter(({ value }) => value) : all);
   const varies =
     new Set(uses.map(({ value }) => value)).size > 1 ||
     (uses.length < 4 && !/^\d/.test(uses[0]?.value ?? ''));
@@ -112,9 +112,15 @@ function learnedField(name: string, all: Use[], lines: readonly Line[], totals: 
 }
 
 /** A word such as "type" or "source" may as well be part of a stem, unless most questions have it. */
-function namedField(name: string, uses: Use[], totals: Totals): Field | undefined {
+function namedField(name: string, uses: Use[], lines: readonly Line[], totals: Totals): Field | undefined {
   const field = fieldNamed(name);
   const isRegular = uses.length >= totals.questions / 2;
+  if (
+    field === 'solution' &&
+    totals.answers === 0 &&
+    shareOf(sampleOf(uses), (use) => namesOption(use, lines)) > 0.7
+  )
+    return 'answer';
   if (field === 'type') return shareOf(uses, ({ value }) => kindNamed(value)) > 0.5 ? field : undefined;
   if (field === 'folder') return isRegular ? field : undefined;
   if (field === 'note')
@@ -152,7 +158,9 @@ export async function findFields(lines: readonly Line[], each: Each): Promise<Re
 
   const fields = new Map<string, Field>();
   await each([...uses], ([name, own]) => {
-    const field = fieldNamed(name) ? namedField(name, own, totals) : learnedField(name, own, lines, totals);
+    const field = fieldNamed(name)
+      ? namedField(name, own, lines, totals)
+      : learnedField(name, own, lines, totals);
     if (!field) return;
     fields.set(name, field);
     // What comes after a learned answer explains it.

@@ -1,4 +1,5 @@
 // Finds the lists that may be options: letters that start again in each question, tick boxes, bullets and numbers.
+import { kindNamed } from '../../answers';
 import { positionsOf } from '../lines/alphabets';
 import { asks, endsInQuestion, isWrapped, type ItemList, type LetterOpening, type Line } from '../lines/line';
 import { numberOf, paragraphAt, restOf } from '../lines/line';
@@ -43,7 +44,11 @@ function finishLettered(list: OpenList, lines: readonly Line[]): void {
     const sorted = [...items].sort((left, right) => positionOf(left) - positionOf(right));
     if (sorted.every((item, at) => positionOf(item) === at))
       Object.assign(list, { items: sorted, isBroken: false });
-    else if (positionOf(items[0] as Line) > 0 && items.length < 3) return;
+    else if (
+      (positionOf(items[0] as Line) > 0 && items.length < 3) ||
+      items.every((item) => letterOf(item)?.bullet)
+    )
+      return;
   }
   keep(list);
 }
@@ -136,6 +141,7 @@ const isBox = ({ opening }: Line) =>
 async function findBulleted(lines: readonly Line[], each: Each): Promise<void> {
   let list: ItemList | undefined;
   await each(lines, (line) => {
+    if (!line.list) line.opening = letterOf(line)?.bullet ?? line.opening;
     const first = list?.items[0];
     const isDeeper =
       first && (line.margin.length > first.margin.length + 1 || (line.depth ?? 0) > (first.depth ?? 0));
@@ -179,6 +185,7 @@ async function findNumbered(lines: readonly Line[], each: Each): Promise<void> {
         !isKey &&
         above &&
         above.role !== 'heading' &&
+        !(above.text.length < 30 && kindNamed(above.text)) &&
         !above.heading &&
         !items[0]?.heading);
     if (items.length > 1 && items.length <= LONGEST_INNER_LIST && isInner)

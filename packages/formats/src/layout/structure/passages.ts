@@ -110,6 +110,14 @@ function headsParts(lines: readonly Line[], at: number, start: Line): number {
   return isOuter && !start.said && (next > at + 1 || endsSentence(start.text)) ? next : -1;
 }
 
+/** A line such as `Block 5 (questions 41-60)` names its questions, and gives them nothing. */
+const isTitle = ([first, second]: Line[]) =>
+  first &&
+  !second &&
+  first.text.length < SHORTEST_PASSAGE &&
+  /\d\W?$/.test(first.text) &&
+  !endsSentence(first.text);
+
 export async function findPassages(lines: readonly Line[], each: Each): Promise<void> {
   function mark(from: number, to: number, count: number): void {
     for (const line of lines.slice(from, to)) if (!line.said && line.form !== 'rule') line.role = 'passage';
@@ -125,6 +133,8 @@ export async function findPassages(lines: readonly Line[], each: Each): Promise<
     const parts = headsParts(lines, at, line);
     const passage = parts < 0 ? passageAbove(lines, at, line) : undefined;
     if (parts >= 0) mark(at, parts, 0);
+    else if (passage && isTitle(lines.slice(passage.from, at)))
+      Object.assign(lines[at - 1] ?? {}, { role: 'heading' });
     else if (passage) mark(passage.from, at, passage.count);
   });
 }

@@ -4,6 +4,7 @@ import {
   asks,
   endsInQuestion,
   endsSentence,
+  hasGap,
   isAside,
   isLoose,
   isWrapped,
@@ -165,11 +166,20 @@ export async function findUnnumberedStarts(lines: readonly Line[], each: Each): 
     }
     const hasStem = prose.some((other) => !isWrapped(other) && !isAside(other));
     if (open?.answer || (open?.field && open.options)) {
+      const isAskedAgain =
+        open.options?.family === list.family &&
+        prose.slice(-3).some(({ text }) => endsInQuestion(text) || hasGap(text));
+      const repeatsLabel =
+        open.field === 'explanation' &&
+        open.options?.family === list.family &&
+        lines[nearest(lines, at, 1, (other) => other.field ?? other.role !== 'text')]?.field === open.field;
       const startsAnother =
         hasStem &&
-        (hasOwnKey
-          ? open.answer || open.options?.items.some(isTicked)
-          : !open.isMarked && open.field === 'answer' && open.options);
+        (isAskedAgain ||
+          repeatsLabel ||
+          (hasOwnKey
+            ? open.answer || open.options?.items.some(isTicked)
+            : !open.isMarked && open.field === 'answer' && open.options));
       if (!startsAnother && (hasStem || open.isMarked || open.field !== 'answer')) return;
     } else if (
       open?.options &&
@@ -201,7 +211,7 @@ export async function findUnnumberedStarts(lines: readonly Line[], each: Each): 
         (!open || (isRepeat && (!open.isMarked || prose.some(({ text }) => endsInQuestion(text)))))
       )
         open = startAbove(line);
-      if (open && (line.field === 'answer' || !open.options)) open.answer = line;
+      if (open && (line.field === 'answer' || !open.answer)) open.answer = line;
     } else if (line.form === 'rule' && (open?.options ?? open?.answer) && !lines[at + 1]?.field)
       open = undefined;
 
