@@ -22,6 +22,8 @@ describe('GIFT', () => {
     ['The Sun is cold.{F#It is hot.}', 'The Sun is cold. [True / *False] // It is hot.'],
     ['Oslo is in {=Norway =%100%*Norge* =%50%Europe}, up north.', 'Oslo is in ___, up north. {Norway|Norge}'],
     ['Oslo is {~south =north} of Rome.', 'Oslo is ___ of Rome. [south / *north]'],
+    ['A {1:SA:=cat} and {1:MC:~=a dog~an owl}.', 'A ___ and ___ (a dog / an owl). {cat; a dog}'],
+    ['Два? {=да#Верно! ~нет#Это неверно, их два}', 'Два? [*да / нет] // “нет”: Это неверно, их два'],
     ['Why?{####Because.}', 'Why? = Because.'],
     ['Match {=a -> 1 =b -> 2}', held('matching')],
   ])('reads %s', async (text, expected) =>

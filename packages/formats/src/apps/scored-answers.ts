@@ -1,5 +1,12 @@
 // Moodle, GIFT and QTI all give a question a list of answers, each with a score. These are its three types here.
-import { contentOf, countBlankMarks, toPlainText, type Blank, type QuestionContent } from '@aqb/domain';
+import {
+  contentOf,
+  countBlankMarks,
+  Refusal,
+  toPlainText,
+  type Blank,
+  type QuestionContent,
+} from '@aqb/domain';
 
 import { choiceOf, NO_ANSWER } from '../answers';
 import type { Attempted } from '../found';
@@ -16,7 +23,17 @@ export interface ScoredAnswer {
 }
 
 const BARE_VERDICT =
-  /^\W*(?:(?:in)?corre[ct]t?[aeo]?|wrong|right|yes|no|true|false|good|well done|try again|richtig|falsch|(?:не)?верно|(?:не)?правильно|正确|错误)\W*$/iu;
+  /^[^\p{L}\d]*(?:(?:in)?corre[ct]t?[aeo]?|wrong|right|yes|no|true|false|good|well done|try again|richtig|falsch|(?:не)?верно|(?:не)?правильно|正确|错误)[^\p{L}\d]*$/iu;
+
+const MOST_PARTS = 1_000;
+
+/** Each of a question's parts is compared with the others. */
+export function fewEnough<Part>(parts: Part[]): Part[] {
+  if (parts.length <= MOST_PARTS) return parts;
+  throw new Refusal(
+    `A question in this file has over ${MOST_PARTS.toLocaleString('en')} answers, rules or pictures.`,
+  );
+}
 
 /** Feedback that says more than the verdict, which the app gives anyway. */
 export const informative = (feedback = ''): string => (BARE_VERDICT.test(feedback) ? '' : feedback);

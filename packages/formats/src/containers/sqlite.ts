@@ -14,6 +14,8 @@ const PAGE = { indexInterior: 2, tableInterior: 5, indexLeaf: 10, tableLeaf: 13 
 /** By serial type. Those from 12 on are text and blobs. */
 const VALUE_BYTES = [0, 1, 2, 3, 4, 6, 8, 8, 0, 0, 0, 0];
 const DEEPEST_TREE = 20;
+/** Pages are kept in pieces large enough that freeing one gives its memory back to the system. */
+const SLAB_BYTES = 2 ** 20;
 
 const broken = () => damagedFile('its database cannot be read');
 
@@ -54,11 +56,11 @@ class Cursor {
     return Number(eighth < 128 ? wide : BigInt.asIntN(64, (wide << 8n) | BigInt(this.unsigned(1))));
   }
 
-  value(type: number): SqlValue {
+  value(type: number, isRaw: boolean): SqlValue {
     const width = VALUE_BYTES[type];
     if (width === undefined) {
       const bytes = this.bytes(Math.floor((type - 12) / 2));
-      return type % 2 ? strFromU8(bytes) : bytes;
+      return type % 2 && !isRaw ? strFromU8(bytes) : bytes;
     }
     if (type === 7) return new DataView(this.bytes(8).slice().buffer).getFloat64(0);
     if (width > 0) return this.signed(width);
@@ -66,12 +68,12 @@ class Cursor {
   }
 }
 
-function valuesOf(record: Uint8Array): SqlValue[] {
+function valuesOf(record: Uint8Array, rawColumn: number): SqlValue[] {
   const types = new Cursor(record);
   const headerEnd = types.varint();
   const body = new Cursor(record, headerEnd);
   const values: SqlValue[] = [];
-  while (types.at < headerEnd) values.push(body.value(types.varint()));
+  while (types.at < headerEnd) values.push(body.value(types.varint(), values.length === rawColumn));
   return values;
 }
 
@@ -84,35 +86,40 @@ export class SqliteFile {
     const [first = new Uint8Array()] = pages;
     this.usableBytes = first.length - new Cursor(first, 20).unsigned(1);
     if (new Cursor(first, 56).unsigned(4) > UTF_8) throw broken();
-    for (const [kind, name, , root] of this.tree(1, 0))
+    for (const [kind, name, , root] of this.tree(1, -1))
       if (kind === 'table') this.roots.set(name, Number(root));
   }
 
   static async read(chunks: AsyncIterable<Uint8Array>): Promise<SqliteFile> {
-    const pages: Uint8Array[] = [];
-    let pageBytes = 0;
-    let rest = new Uint8Array();
+    const slabs: Uint8Array[] = [];
+    let size = 0;
     for await (const chunk of chunks) {
-      rest = joinBytes([rest, chunk]);
-      if (!pageBytes && rest.length >= FILE_HEADER_BYTES) {
-        const stated = new Cursor(rest, MAGIC.length).unsigned(2);
-        pageBytes = stated === 1 ? 65_536 : stated;
-        if (strFromU8(rest.subarray(0, MAGIC.length), true) !== MAGIC || pageBytes < 512) throw broken();
+      for (let at = 0; at < chunk.length;) {
+        const filled = size % SLAB_BYTES;
+        if (filled === 0) slabs.push(new Uint8Array(SLAB_BYTES));
+        const piece = chunk.subarray(at, (at += SLAB_BYTES - filled));
+        slabs.at(-1)?.set(piece, filled);
+        size += piece.length;
       }
-      for (; pageBytes && rest.length >= pageBytes; rest = rest.subarray(pageBytes))
-        pages.push(rest.slice(0, pageBytes));
     }
-    return new SqliteFile(pages);
+    const header = new Cursor(slabs[0] ?? new Uint8Array());
+    if (strFromU8(header.bytes(MAGIC.length), true) !== MAGIC) throw broken();
+    const stated = header.unsigned(2);
+    const pageBytes = stated === 1 ? 65_536 : stated;
+    if (pageBytes < 512 || SLAB_BYTES % pageBytes !== 0) throw broken();
+    const pageAt = (at: number) =>
+      slabs[Math.floor(at / SLAB_BYTES)]?.subarray(at % SLAB_BYTES).subarray(0, pageBytes);
+    return new SqliteFile(Array.from({ length: size / pageBytes }, (_, index) => pageAt(index * pageBytes)));
   }
 
   has(table: string): boolean {
     return this.roots.has(table);
   }
 
-  /** Each row's values in the order of its columns. None for a table that the file lacks. */
-  rows(table: string): Iterable<SqlValue[]> {
+  /** Each row's values in the order of its columns. The text of `rawColumn` stays UTF-8, which is smaller. */
+  rows(table: string, rawColumn = -1): Iterable<SqlValue[]> {
     const root = this.roots.get(table);
-    return root ? this.tree(root, 0) : [];
+    return root ? this.tree(root, rawColumn) : [];
   }
 
   private take(number: number): Uint8Array {
@@ -123,7 +130,7 @@ export class SqliteFile {
   }
 
   /** A table without row ids is stored as an index, whose inner pages hold rows too. */
-  private *tree(number: number, depth: number): Generator<SqlValue[]> {
+  private *tree(number: number, rawColumn: number, depth = 0): Generator<SqlValue[]> {
     const page = this.take(number);
     const header = new Cursor(page, number === 1 ? FILE_HEADER_BYTES : 0);
     const kind = header.unsigned(1);
@@ -138,18 +145,18 @@ export class SqliteFile {
     for (let index = 0; index < cells; index++) {
       const start = header.unsigned(2);
       const cell = new Cursor(page, start);
-      if (isInterior) yield* this.tree(cell.unsigned(4), depth + 1);
+      if (isInterior) yield* this.tree(cell.unsigned(4), rawColumn, depth + 1);
       if (kind === PAGE.tableInterior) continue;
       const size = cell.varint();
       const rowId = kind === PAGE.tableLeaf ? cell.varint() : null;
-      const values = valuesOf(this.payload(cell, size, rowId !== null));
+      const values = valuesOf(this.payload(cell, size, rowId !== null), rawColumn);
       // Cells that overlap would make a small file huge.
       if ((room -= cell.at - start) < 0) throw broken();
       // An INTEGER PRIMARY KEY is stored as the row id alone.
       values[0] ??= rowId;
       yield values;
     }
-    if (isInterior) yield* this.tree(lastChild, depth + 1);
+    if (isInterior) yield* this.tree(lastChild, rawColumn, depth + 1);
   }
 
   private payload(cell: Cursor, size: number, inTable: boolean): Uint8Array {

@@ -95,10 +95,13 @@ export class MarkedText {
         : escapePlainText(`${withoutUnsafeEmphasis(plain)}\n*`)
             .slice(0, -'\n\\*'.length)
             .replace(EMPHASIS, markOf);
-    return escaped.replaceAll('\u00a0', ' ').replace(HELD, (_, before: string, at: string) => {
-      const piece = this.pieces[Number(at)] ?? '';
-      // After "!" a link would be a picture, which is loaded.
-      return before === '\\' || (before && piece.startsWith('[')) ? `${before} ${piece}` : before + piece;
-    });
+    return escaped
+      .replaceAll('\u00a0', ' ')
+      .replace(/(?<! ) +$/gm, '')
+      .replace(HELD, (_, before: string, at: string) => {
+        const piece = this.pieces[Number(at)] ?? '';
+        // After "!" a link would be a picture, which is loaded.
+        return before === '\\' || (before && piece.startsWith('[')) ? `${before} ${piece}` : before + piece;
+      });
   }
 }

@@ -18,6 +18,7 @@ export interface HtmlOptions {
 /** A tag, an entity, a formula or spacing that HTML would collapse. */
 const NEEDS_CONVERTING = /[<&[\\]|[^\S ]| {2}/;
 const WEB_ADDRESS = /^(?:https?:)?\/\//i;
+export const HIDING_STYLE = /display\s*:\s*none|visibility\s*:\s*hidden/i;
 const UNSHOWN = /^(?:head|style|title|template|noscript|rp|button)$/;
 /** Canvas, Moodle and Wikipedia show a formula as a picture that carries its source. */
 const FORMULA_PICTURE = /equation_image|texrender|mwe-math|\blatex\b/;
@@ -43,7 +44,7 @@ export const isHidden = ({ name, attributes }: XmlElement): boolean =>
   UNSHOWN.test(name) ||
   attributes.hidden !== undefined ||
   attributes.class === 'katex-html' ||
-  /display\s*:\s*none/i.test(attributes.style ?? '');
+  HIDING_STYLE.test(attributes.style ?? '');
 
 function emphasisOf({ name, attributes: { style } }: XmlElement): Emphasis | undefined {
   if (!style || EMPHASIS_OF.has(name)) return EMPHASIS_OF.get(name);

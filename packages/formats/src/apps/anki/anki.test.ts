@@ -7,6 +7,7 @@ import { describe, expect, it } from 'vitest';
 import { ankiPackage, BASIC, CLOZE, zstdFrame } from '../../../testing/anki-package';
 import { idOf, importFile, pictureOf } from '../../../testing/questions';
 import { brief } from '../../../testing/reading';
+import { zstdBlocks } from '../../containers/zstd';
 
 const HEART = pictureOf('heart');
 const read = (notes, media, host) => importFile('deck.apkg', ankiPackage(notes, media), host);
@@ -50,6 +51,11 @@ describe('a package', () => {
     expect(leftOut).toEqual([{ code: 'sound', count: 1, names: ['beat.mp3'] }]);
   });
 
+  it('unpacks what the zstd program itself packs, with its checksum', () => {
+    const packed = Buffer.from('28b52ffd04584d00001861626301008e6e08101c69be', 'hex');
+    expect(Buffer.concat([...zstdBlocks(packed)]).toString()).toBe('abc'.repeat(12));
+  });
+
   it('needs no list of media, and holds a card whose picture is missing', async () => {
     const notes = [{ values: ['a', 'b'] }, { values: ['<img src="../gone.png">', 'c'] }];
     const { questions } = await importFile('deck.colpkg', ankiPackage(notes, null, 'anki21'));
@@ -73,10 +79,14 @@ describe('a package', () => {
         const start = Buffer.from(zstdFrame(bytes));
         start[6] &= ~1;
         return {
-          'collection.anki21b': Buffer.concat([start, Buffer.alloc(2 ** 17, Uint8Array.of(2, 0, 0x10, 0))]),
+          'collection.anki21b': Buffer.concat([
+            start,
+            Buffer.alloc(2 ** 17, Uint8Array.of(2, 0, 0x10, 0)),
+            Uint8Array.of(1, 0, 0),
+          ]),
         };
       },
-      /over 250 MB/,
+      /over 200 MB/,
     ],
   ])('refuses %s', async (_, entries, message) => {
     const database = unzipSync(ankiPackage([{ values: ['a', 'b'] }], {}, 'anki21'))['collection.anki21'];
@@ -114,14 +124,16 @@ describe('templates', () => {
 
   it('lose no field to a script, a hint or a style, and give none away', async () => {
     const front =
-      '<script>show(`{{Front}}`)</script><div class="secret">{{Back}}</div>{{hint:Clue}}<a href="#">More</a>';
+      '<script>show(`{{Front}}`)</script><div class="secret">{{Back}}</div><p style="visibility: hidden">{{Back}}</p>{{hint:Clue}}<b onclick="go()">More</b>';
     const type = typeOf(
       ['Id', 'Front', 'Back', 'Clue', 'Source'],
       front,
       '<script>show(`{{Back}}`)</script>',
       { css: '.secret { display: none }' },
     );
-    const { questions, leftOut } = await read([{ type, values: ['17', 'Capital?', 'Oslo', 'O…', 'Atlas'] }]);
+    const { questions, leftOut } = await read([
+      { type, values: ['hkvyu0kmdjm0iz948t5m', 'Capital?', 'Oslo', 'O…', 'Atlas'] },
+    ]);
     expect(questions.map(brief)).toEqual(['Capital? = Oslo // **Clue**\nO…\n\n**Source**\nAtlas']);
     expect(leftOut).toEqual([{ code: 'script', count: 1, names: ['Type 1'] }]);
   });
@@ -179,6 +191,7 @@ describe('multiple choice', () => {
       'Verdadero',
       'Io es una luna. ¿Verdadero o falso? [*Verdadero / Falso]',
     ],
+    ['Largest?<br>a). Mars<br>b). Jupiter', 'Correct answer:<br>Jupiter', 'Largest? [Mars / *Jupiter]'],
     ['Name:<br>a) a moon<br>b) a star', 'a) Io<br>b) Vega', 'Name:\na) a moon\nb) a star = a) Io\nb) Vega'],
     ['Order:<br>A. x<br>B. y<br>C. z', 'C, A', 'Order:\nA. x\nB. y\nC. z = C, A'],
     ['What is 1 == 1?', 'True', 'What is 1 == 1? = True'],
@@ -258,7 +271,7 @@ describe('image occlusion', () => {
       '{{Image}}{{Question Mask}}',
       '{{Image}}{{Answer Mask}}',
     );
-    const media = { 'h.png': HEART, 'x-ao-1-Q.svg': strToU8('<svg/>'), 'x-ao-1-A.svg': strToU8('<svg/>') };
+    const media = { 'h.png': HEART, 'asked.svg': strToU8('<svg/>'), 'x-ao-1-A.svg': strToU8('<svg/>') };
     const values = ['', ...Object.keys(media).map((name) => `<img src="${name}" />`)];
     const { questions, saved } = await read([{ type: addOn, values }], media, host);
     expect(drawnIn(questions[0].question.stem, saved).layers).toBe(2);
@@ -300,6 +313,13 @@ describe('a text export', () => {
       'anki:g2:0',
       'anki:g2:1',
     ]);
+  });
+
+  it('takes the last cells of an older one as tags, where they recur', async () => {
+    const questions = await readText(
+      [1, 2, 3, 4].map((number) => `Is {{c1::${number}}}\tSo\tmaths::easy\n`).join(''),
+    );
+    expect(questions[3].question).toMatchObject({ explanation: 'So', tags: ['maths', 'easy'] });
   });
 
   it('reads an older one by its HTML, with 20,000 line breaks in a field', async () => {

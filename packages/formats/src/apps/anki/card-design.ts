@@ -1,6 +1,6 @@
 // What is worked out once for all the cards of a note type.
 import { choiceFieldsOf, type ChoiceFields } from './choice-fields';
-import type { NoteType } from './collection';
+import type { Note, NoteType } from './collection';
 import { hiddenSelectors, sideOf, type Side } from './template';
 
 export interface CardDesign {
@@ -9,9 +9,11 @@ export interface CardDesign {
   /** Fields that its sides do not show, and that no other card of the note brings along. */
   unshown: number[];
   choice?: ChoiceFields;
+  /** Of the HTML that every card repeats. */
+  length: number;
 }
 
-export function designsOf({ fields, templates, css }: NoteType, notes: string[][]): CardDesign[] {
+export function designsOf({ fields, templates, css }: NoteType, notes: Note[]): CardDesign[] {
   const hidden = hiddenSelectors(css);
   const choice = choiceFieldsOf(fields, notes);
   const everyTemplate = templates.map(({ front, back }) => front + back).join();
@@ -24,6 +26,10 @@ export function designsOf({ fields, templates, css }: NoteType, notes: string[][
       return (isNamed || isUnused[at]) && !front.shown.has(name) && !back.shown.has(name) ? at : [];
     });
     const asksToChoose = choice?.options.some((at) => front.named.has(fields[at] ?? '') || isUnused[at]);
-    return { front, back, unshown, choice: asksToChoose ? choice : undefined };
+    const length = [...front.steps, ...back.steps].reduce(
+      (sum, step) => sum + (step.kind === 'html' ? step.html.length : 1),
+      0,
+    );
+    return { front, back, unshown, length, choice: asksToChoose ? choice : undefined };
   });
 }

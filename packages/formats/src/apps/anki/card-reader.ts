@@ -4,6 +4,7 @@ import { contentOf, LIMITS, type QuestionContent } from '@aqb/domain';
 import { choiceOf, NO_ANSWER } from '../../answers';
 import type { Attempted } from '../../found';
 import { escapeHtml, plainTextOf, type FileAssets } from '../assets';
+import { GAP_MARK } from '../gaps';
 import { joinParagraphs } from '../labelled';
 import type { CardDesign } from './card-design';
 import { choiceInFields } from './choice-fields';
@@ -16,7 +17,7 @@ import {
   revealed,
   type Deletion,
 } from './cloze';
-import type { Note } from './collection';
+import type { NoteType } from './collection';
 import { withLatexAsHtml } from './latex';
 import { occlusionOf } from './occlusion';
 import { fill, type Side } from './template';
@@ -28,7 +29,7 @@ const LONGEST_SIDE = 50 * LIMITS.fieldLength;
 const LONGEST_TYPED_ANSWER = 200;
 const EMPTY = /^(?:\s|&nbsp;|<\/?(?:br|div)\s*\/?>)*$/i;
 /** A sort number or an id, which says nothing to a learner. */
-const BOOKKEEPING = /^(?:[\d\s.-]*|[\da-f-]{16,}(?:-\w+)*)$/i;
+const BOOKKEEPING = /^(?:[\d\s.-]*|(?=(?:\D*\d){4})[\w-]{16,80})$/;
 /** Japanese with its reading: `漢字[かんじ]`. */
 const READING = / ?([^ >[\]]{1,40})\[([^[\]]{1,80})\]/g;
 
@@ -58,7 +59,7 @@ export class CardReader {
   private repeatsFront = false;
 
   constructor(
-    private readonly note: Note,
+    private readonly note: { type: NoteType; values: string[] },
     private readonly design: CardDesign,
     /** Its cloze number. */
     private readonly number: number,
@@ -150,9 +151,11 @@ export class CardReader {
 
   /** The fields that are left, each under its name. */
   private rest(places: Iterable<number> = this.design.unshown): string {
-    const taken = new Set([...this.used].map((at) => this.values[at]));
+    // Decks keep the same words again in other colours.
+    const wordsIn = (at: number) => this.values[at]?.replace(/<(?!img)[^<>]*>/g, '');
+    const isTaken = (at: number) => [...this.used].some((other) => wordsIn(other) === wordsIn(at));
     const left = this.unused(places).filter(
-      (at) => !taken.has(this.values[at]) && !CLOZE_OPENING.test(this.values[at] ?? ''),
+      (at) => !isTaken(at) && !CLOZE_OPENING.test(this.values[at] ?? ''),
     );
     return joinParagraphs(
       left.map((at) => {
@@ -197,7 +200,7 @@ export class CardReader {
   }
 
   private occluded(): Attempted | undefined {
-    const occlusion = occlusionOf(this.values, this.number, this.assets);
+    const occlusion = occlusionOf(this.note.type.fields, this.values, this.number, this.assets);
     if (!occlusion) return undefined;
     for (const at of occlusion.fields) this.used.add(at);
     const above = this.fieldsOn(this.design.front);
@@ -210,10 +213,12 @@ export class CardReader {
   private chosen(): Attempted | undefined {
     const fields = this.design.choice;
     const choice = fields && choiceInFields(fields, this.values);
-    if (!choice || this.note.type.isCloze) return undefined;
+    if (!choice) return undefined;
     for (const at of [...fields.options, fields.key]) this.used.add(at);
+    // Some such note types mark the place of the answer with a deletion.
+    const asked = (at: number) => this.asked(at).replace(GAP_MARK, '___') || this.shown(at);
     const stem = this.markdown(
-      this.fieldsOn(this.design.front) || this.shown(this.unused(this.values.keys())[0] ?? -1),
+      this.fieldsOn(this.design.front, asked) || asked(this.unused(this.values.keys())[0] ?? -1),
     );
     const options = choice.options.map((html) => this.markdown(html));
     const explanation = joinParagraphs([
@@ -224,8 +229,8 @@ export class CardReader {
   }
 
   /** The fields that a side shows and the question has not taken, without the template around them. */
-  private fieldsOn({ shown }: Side): string {
+  private fieldsOn({ shown }: Side, htmlOf = (at: number) => this.shown(at)): string {
     const places = this.unused([...shown].map((name) => this.note.type.fields.indexOf(name)));
-    return places.map((at) => `<div>${this.shown(at)}</div>`).join('');
+    return places.map((at) => `<div>${htmlOf(at)}</div>`).join('');
   }
 }

@@ -3,6 +3,7 @@ import { LIMITS } from '@aqb/domain';
 
 import { byLetters, byNumbers, byText, type Picks } from '../../answers';
 import { plainTextOf } from '../assets';
+import type { Note } from './collection';
 
 export interface ChoiceFields {
   /** One field for each option, or one for them all. */
@@ -20,7 +21,7 @@ const ONE_OPTION = new RegExp(`^(?:${OPTION_WORD}|${ANSWER_WORD}|opt|q)?[ _-]?\\
 const ALL_OPTIONS = new RegExp(`^(?:\\w+ )?(?:${OPTION_WORD})(?: ?\\(.*\\))?$`, 'i');
 const WRONG_OPTION = /wrong|incorre[ct]|distract|falsch|错误选项|干扰/i;
 const KEY = new RegExp(
-  `^(?:${ANSWER_WORD}|key|solution|l[öo]sung)(?: ?\\(.*\\))?$|^(?:corre[ct]|right|richtig|正确)`,
+  `^(?:${ANSWER_WORD}|key|solution|l[öo]sung)[ _]?(?:letter|key|index|number|\\(.*\\))?$|^(?:corre[ct]|right|richtig|正确)`,
   'i',
 );
 const BETWEEN_OPTIONS = /\|\||<br\s*\/?>|<\/?(?:div|p|li|[ou]l)\b[^<>]*>|\n/i;
@@ -28,14 +29,14 @@ const OPTION_LABEL = /^\s*[(（]?([A-J])\s?[.)）、．:：]\s*/i;
 /** A 1 or a 0 for each option. */
 const MASK = /^[01](?:[ ,]+[01])+$/;
 
-/** `notes` are the values of all notes of the type, which show whether its keys count from 0. */
-export function choiceFieldsOf(names: string[], notes: string[][]): ChoiceFields | undefined {
+/** The notes of the type show whether its keys count from 0. */
+export function choiceFieldsOf(names: string[], notes: Note[]): ChoiceFields | undefined {
   const matching = (pattern: RegExp) => names.flatMap((name, at) => (pattern.test(name.trim()) ? at : []));
   const [wrong, single] = [matching(WRONG_OPTION), matching(ONE_OPTION)];
   const options = wrong.length > 0 ? wrong : single.length > 1 ? single : matching(ALL_OPTIONS).slice(0, 1);
   const key = matching(KEY).find((at) => !options.includes(at));
   if (key === undefined || options.length === 0) return undefined;
-  const firstNumber = notes.some((values) => values[key]?.trim() === '0') ? 0 : 1;
+  const firstNumber = notes.some((note) => note.values()[key]?.trim() === '0') ? 0 : 1;
   return { options, key, keyIsOption: wrong.length > 0, firstNumber };
 }
 

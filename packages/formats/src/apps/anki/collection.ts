@@ -1,5 +1,6 @@
 // The note types, decks, notes, cards and reviews in an Anki database, of the older schema (11) or the newer (15 on).
 import { Refusal } from '@aqb/domain';
+import { strFromU8 } from 'fflate';
 import { z } from 'zod';
 
 import { damagedFile } from '../../containers';
@@ -32,7 +33,10 @@ export interface Note {
   line?: number;
   guid: string;
   type: NoteType;
-  values: string[];
+  /** Its fields as HTML. A package's are decoded only when asked for, so that a large deck is not in memory twice. */
+  values(): string[];
+  /** Of all its fields. */
+  length: number;
   tags: string;
   cards: Card[];
 }
@@ -40,6 +44,7 @@ export interface Note {
 export const MOST_CARDS = 200_000;
 const MOST_REVIEWS = 2_000_000;
 const SEPARATOR = '\x1f';
+const FIELDS_COLUMN = 6;
 const DEFAULT_DECK = 1;
 const NEW_CARD = 0;
 const SUSPENDED = -1;
@@ -127,6 +132,16 @@ const UNKNOWN_TYPE: NoteType = {
   templates: [{ front: '{{Front}}', back: '{{Back}}' }],
 };
 
+/** One at a time, since a part that is cut from a string keeps all of that string in memory. */
+function decodedFields(bytes: Uint8Array): string[] {
+  const values: string[] = [];
+  for (let start = 0, end = 0; end >= 0; start = end + 1) {
+    end = bytes.indexOf(SEPARATOR.charCodeAt(0), start);
+    values.push(strFromU8(bytes.subarray(start, end < 0 ? undefined : end)));
+  }
+  return values;
+}
+
 /** In the order of study, where every card is new, and otherwise in the order that they were made. */
 export async function readNotes(database: SqliteFile, checkpoint: Checkpoint): Promise<Note[]> {
   const { types, decks } = database.has('notetypes') ? newerSetup(database) : olderSetup(database);
@@ -134,13 +149,15 @@ export async function readNotes(database: SqliteFile, checkpoint: Checkpoint): P
   let rowsRead = 0;
 
   const notes = new Map<number, Note>();
-  for (const [id, guid, typeId, , , tags, values] of database.rows('notes')) {
+  for (const [id, guid, typeId, , , tags, stored] of database.rows('notes', FIELDS_COLUMN)) {
+    const fields = stored instanceof Uint8Array ? stored : new Uint8Array();
     if (++rowsRead % ROWS_PER_SLICE === 0) await checkpoint(0);
     refuseOver(MOST_CARDS, notes.size, 'cards');
     notes.set(Number(id), {
       guid: String(guid),
       type: types.get(Number(typeId)) ?? UNKNOWN_TYPE,
-      values: String(values).split(SEPARATOR),
+      values: () => decodedFields(fields),
+      length: fields.length,
       tags: String(tags ?? ''),
       cards: [],
     });
@@ -172,7 +189,7 @@ export async function readNotes(database: SqliteFile, checkpoint: Checkpoint): P
     (card.history ??= []).push({
       at: Number(at),
       verdict: button === AGAIN ? 'wrong' : 'right',
-      durationSec: Math.max(0, Math.round(Number(milliseconds) / 1000) || 0),
+      durationSec: Math.round(Math.max(0, Number(milliseconds)) / 1000) | 0,
     });
   }
 

@@ -7,6 +7,7 @@ import { clozePartsOf, deletionsIn, revealed } from './cloze';
 
 const SHAPE_PREFIX = 'image-occlusion:';
 /** The add-on keeps each card's masks as SVG files: for the question, for the answer, and the original. */
+const MASK_FIELD = /^(?:(?:question|answer) mask|original(?: mask)?)$/i;
 const MASK_FILE = /-(?:ao|oa|aa)-(?:\d+-)?([QAO])\.svg["'>\s]/;
 const COLORS = { asked: '#FF6B61', other: '#FFD866', answered: 'rgba(255, 107, 97, 0.25)', text: '#000000' };
 /** Anki stores an angle in ten-thousandths of a turn. */
@@ -60,11 +61,22 @@ function overlaysOf(html: string, number: number, askedColor: string): Overlay[]
   );
 }
 
-export const hasShapes = (html: string): boolean => html.includes(SHAPE_PREFIX);
+const hasShapes = (html: string): boolean => html.includes(SHAPE_PREFIX);
 
-export function occlusionOf(values: string[], number: number, assets: FileAssets): Occlusion | undefined {
+/** Q, A or O, by the name of the file or of its field. */
+function maskKind(html: string, field = ''): string | undefined {
+  if (!html.includes('.svg')) return undefined;
+  return MASK_FILE.exec(html)?.[1] ?? (MASK_FIELD.test(field) ? field.charAt(0).toUpperCase() : undefined);
+}
+
+export function occlusionOf(
+  names: string[],
+  values: string[],
+  number: number,
+  assets: FileAssets,
+): Occlusion | undefined {
   const shapesAt = values.findIndex(hasShapes);
-  const masks = values.map((html) => (html.includes('.svg') ? MASK_FILE.exec(html)?.[1] : undefined));
+  const masks = values.map((html, at) => maskKind(html, names[at]));
   if (shapesAt < 0 && !masks.includes('Q')) return undefined;
 
   const pictureIn = (at: number) =>

@@ -15,7 +15,7 @@ import { messageOf, textIn } from './protobuf';
 
 /** Newest first. Beside a newer one, the oldest holds only a card that says to update Anki. */
 const DATABASES = ['collection.anki21b', 'collection.anki21', 'collection.anki2'];
-const LARGEST_DATABASE_MB = 250;
+const LARGEST_DATABASE_MB = 200;
 const LARGEST_MEDIA_MB = 50;
 
 function refuseIfOver(megabytes: number, bytes: number, what: string): void {
@@ -31,11 +31,15 @@ async function* databaseChunks(zip: Zip, name: string, checkpoint: Checkpoint): 
     );
   check(zip.sizeOf(name));
   if (name !== DATABASES[0]) return yield* zip.chunks(name, checkpoint);
+  const packed = new Uint8Array(zip.sizeOf(name));
+  let filled = 0;
+  for await (const chunk of zip.chunks(name, () => checkpoint(0)))
+    packed.set(chunk, (filled += chunk.length) - chunk.length);
   let size = 0;
-  for (const block of zstdBlocks(await zip.read(name))) {
+  for (const block of zstdBlocks(packed)) {
     check((size += block.length));
     // The frame does not say how large it is. Cards pack to about a sixth.
-    await checkpoint(Math.min(1, size / (6 * zip.sizeOf(name))));
+    await checkpoint(Math.min(1, size / (6 * packed.length)));
     yield block;
   }
 }

@@ -1,7 +1,7 @@
 // One side of a card template: what of it shows without its scripts, and that part filled in from a note.
 import { textOf, type XmlElement } from '../../containers';
 import { parseHtml, VOID } from '../../html/parse';
-import { isHidden } from '../../html/to-markdown';
+import { HIDING_STYLE, isHidden } from '../../html/to-markdown';
 import { escapeHtml } from '../assets';
 
 type Step =
@@ -33,8 +33,7 @@ export function hiddenSelectors(css: string): Set<string> {
   for (const [, text = '', brace] of css.replace(/\/\*[^]*?(?:\*\/|$)/g, '').matchAll(/([^{}]*)([{}]|$)/g)) {
     if (brace === '{' && depth++ === 0) selectors = text;
     if (brace !== '}' || depth === 0 || --depth > 0) continue;
-    if (/display\s*:\s*none|visibility\s*:\s*hidden/.test(text))
-      for (const selector of selectors.split(',')) hidden.add(selector.trim());
+    if (HIDING_STYLE.test(text)) for (const selector of selectors.split(',')) hidden.add(selector.trim());
   }
   return hidden;
 }
@@ -47,7 +46,7 @@ function visibleHtml(node: XmlElement | string, hidden: Set<string>): string {
     `#${attributes.id}`,
     ...(attributes.class?.split(/\s+/).map((each) => `.${each}`) ?? []),
   ];
-  const isFixedLink = name === 'a' && !textOf(node).includes('{{');
+  const isFixedLink = (name === 'a' || 'onclick' in attributes) && !textOf(node).includes('{{');
   const isWebLogo = name === 'img' && /^https?:[^{]*$/.test(attributes.src ?? '');
   if (
     isHidden(node) ||

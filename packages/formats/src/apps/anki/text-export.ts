@@ -1,6 +1,7 @@
 // Anki's "Notes in Plain Text": `#name:value` lines, then one note to a row. It names note types but lacks their templates.
 import type { FormatReader } from '../../reader';
 import { bestDelimiter, parseDelimited } from '../../tables/delimited';
+import type { Row } from '../../tables/table';
 import { FileAssets, htmlOfText, withLineBreaks } from '../assets';
 import { textStartOf } from '../text-start';
 import { questionsOfNotes } from './cards';
@@ -44,6 +45,12 @@ function separatorOf(stated: string | undefined, body: string): string {
   return isProse ? '\t' : delimiter;
 }
 
+/** An older Anki ends each row with its tags, which recur from note to note as no field does. */
+function endsInTags(rows: Row[]): boolean {
+  const lastCells = rows.map(({ cells }) => (cells.length > 2 ? (cells.at(-1) ?? '') : '<')).filter(Boolean);
+  return !lastCells.some((cell) => cell.includes('<')) && new Set(lastCells).size < lastCells.length / 3;
+}
+
 /** The templates of Anki's stock note types. Fields after the first two reach the explanation. */
 function stockType(name: string, fields: string[], first: number, isCloze: boolean): NoteType {
   const [front, back, condition] = [0, 1, 2].map((step) => fields[first + step] ?? '');
@@ -75,6 +82,7 @@ export const ankiTextReader: FormatReader = {
     );
     refuseOver(MOST_CARDS, rows.length, 'cards');
 
+    const trailingTags = settings.size === 0 && endsInTags(rows) ? rows.map(({ cells }) => cells.pop()) : [];
     const hasTitles = COLUMN_TITLE.test(rows[0]?.cells[0]?.trim() ?? '') && rows.length > 1;
     const titles = (hasTitles ? rows.shift()?.cells : settings.get('columns')?.split(separator)) ?? [];
     const [guidAt, typeAt, deckAt, tagsAt] = ['guid', 'notetype', 'deck', 'tags'].map(
@@ -95,7 +103,7 @@ export const ankiTextReader: FormatReader = {
       rows.every(({ cells }) => /^\d+$/.test(cells[columns[0] ?? 0] ?? '') && cells[columns[2] ?? 0]);
 
     const types = new Map<string, NoteType>();
-    const notes = rows.map(({ line, cells }): Note => {
+    const notes = rows.map(({ line, cells }, row): Note => {
       const values = columns.map((at) => htmlOf(cells[at] ?? ''));
       const clozeAt = values.findIndex((html) => CLOZE_OPENING.test(html));
       const numbers = clozeNumbersIn(values[clozeAt] ?? '');
@@ -113,8 +121,9 @@ export const ankiTextReader: FormatReader = {
         line,
         guid: cells[guidAt] ?? '',
         type,
-        values,
-        tags: `${settings.get('tags') ?? ''} ${cells[tagsAt] ?? ''}`,
+        values: () => values,
+        length: values.join().length,
+        tags: `${settings.get('tags') ?? ''} ${cells[tagsAt] ?? trailingTags[row + Number(hasTitles)] ?? ''}`,
         cards,
       };
     });

@@ -3,10 +3,10 @@ import { foldAnswer, LIMITS, toPlainText, type QuestionContent } from '@aqb/doma
 
 import { byLetters, choiceOf, letterThenText, optionsInStem, truthOf, type Picks } from '../../answers';
 
-const LETTER = /^[ \t]*(?:\\?[-*•] )?(\*\*)?[(（]?([A-Ha-h])\\?[.)）、．:：]\1?[ \t]*/;
+const LETTER = /^[ \t]*(?:\\?[-*•] )?(\*\*)?[(（]?([A-Ha-h])\\?[.)）、．:：]\.?\1?[ \t]*/;
 const BOX = /^[ \t]*(?:\\?[-*•] )?(?:\[[ xX]?\]|[☐□○◯☑☒✅✓✔])[ \t]*/;
 const BULLET = /^[ \t]*(?:\\?[-*•]|\d\\?[.)]) +/;
-const TICKED = /\[[xX]\]|[☑☒✅✓✔]|^[^*]{0,6}\*\*.*\*\*\W*$/;
+const TICKED = /\[[xX]\]|[☑☒✅✓✔]|^[^*]{0,6}\*\*.*\*\*[\s.。]*$/;
 const CAPTION = /^[\p{L} ]{2,24}[:：]\s*/u;
 const ANSWER_CAPTION =
   /answer|correct|key|solution|antwort|lösung|resp[ou]|réponse|gabarito|答案|正解|ответ|정답|đáp án/i;
@@ -107,7 +107,10 @@ function trueOrFalse(front: string, back: string): QuestionContent | undefined {
 /** Both sides are Markdown. */
 export function typedChoice(front: string, back: string): QuestionContent | undefined {
   const frontLines = front.split('\n');
-  const backLines = back.split('\n');
+  // "Correct answer:" may have a line of its own.
+  const backLines = back
+    .split('\n')
+    .filter((line, at) => at > 0 || withoutCaption(line) !== '' || line.includes('!['));
   const lists =
     frontLines.length > LIMITS.minOptions
       ? [LETTER, BOX, BULLET].map((label) => optionsAtEnd(frontLines, label))

@@ -7,6 +7,7 @@ import { GAP_MARK, gapMark } from '../gaps';
 import {
   choiceQuestion,
   feedbackOn,
+  fewEnough,
   fillInQuestion,
   lackingType,
   numberBlank,
@@ -36,7 +37,7 @@ export interface Embedded {
 export function splitEmbedded(html: string): { marked: string; parts: Embedded[] } {
   const parts: Embedded[] = [];
   const marked = html.replace(EMBEDDED, (_, kind: string, list: string) => {
-    const answers = list.split(/(?<!\\)~/).map((written) => {
+    const answers = fewEnough(list.split(/(?<!\\)~/)).map((written) => {
       const [, isRight, percent, text = '', feedback = ''] = ALTERNATIVE.exec(written) ?? [];
       const [answer = '', remark] = [text, feedback].map((each) => each.replace(/\\([}#~/"])/g, '$1').trim());
       return { text: answer, feedback: remark, score: isRight ? 100 : numberIn(percent) || 0 };

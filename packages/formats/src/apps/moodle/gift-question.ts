@@ -7,6 +7,7 @@ import type { FileAssets } from '../assets';
 import { GAP_MARK, gapMark } from '../gaps';
 import * as scored from '../scored-answers';
 import { markdownIn, withoutWildcards } from './conventions';
+import { embeddedQuestion, splitEmbedded } from './embedded-answers';
 
 const SPECIAL = '\\:#={}~n';
 const FIRST_STAND_IN = 0xe040;
@@ -14,7 +15,7 @@ const FIRST_STAND_IN = 0xe040;
 const ESCAPE = /\\([\\:#={}~]|n(?!(?:eq?|abla|u|ot|otin|eg)\b))/g;
 const FORMAT = /^\s*\[(html|moodle|plain|markdown)\]/;
 const TRUTH = /^(?:(T|TRUE)|F|FALSE)\s*(?:#|$)/i;
-export const ANSWERS_OPENING = /\{\s*(?:[=~#]|(?:T|F|TRUE|FALSE)\s*[}#])/i;
+export const ANSWERS_OPENING = /\{\s*(?:[=~#]|\d*:[A-Z]{2}|(?:T|F|TRUE|FALSE)\s*[}#])/i;
 
 /** Escaped characters are out of the way while the text is cut up. */
 export const masked = (text: string): string =>
@@ -46,8 +47,8 @@ function answerSpans(text: string): [start: number, end: number][] {
 /** Where each answer has its own line, an `=` further along is part of the answer. */
 function answersIn(list: string): scored.ScoredAnswer[] {
   const isByLine = /^[ \t]*[=~][^]*\n[ \t]*[=~]/.test(list) && /^[ \t]*(?:=|~ *%)/m.test(list);
-  return list
-    .split(isByLine ? /(?=^[ \t]*=|(?<!\S)~)/m : /(?=~|(?<!~)=)/)
+  return scored
+    .fewEnough(list.split(isByLine ? /(?=^[ \t]*=|(?<!\S)~)/m : /(?=~|(?<!~)=)/))
     .filter((written) => written.trim())
     .map((written) => {
       const [, mark, percent, text = '', feedback = ''] =
@@ -82,6 +83,10 @@ export function giftQuestion(source: string, assets: FileAssets): Attempted {
     list.startsWith('#')
       ? scored.numberBlank(answersIn(list.slice(1)).map(numberAnswer))
       : scored.textBlank(answersIn(list).map(typed));
+
+  // Not GIFT, but teachers mix Moodle's cloze answers in.
+  const embedded = splitEmbedded(source);
+  if (embedded.parts.length > 0) return embeddedQuestion(embedded.marked, embedded.parts, markdownOf);
 
   const spans = answerSpans(source);
   if (spans.length === 0) {

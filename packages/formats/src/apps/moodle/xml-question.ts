@@ -59,7 +59,7 @@ export class XmlQuestion {
     private readonly assets: FileAssets,
   ) {
     this.stemField = childOf(element, 'questiontext');
-    this.files = descendantsOf(element, 'file');
+    this.files = scored.fewEnough(descendantsOf(element, 'file'));
   }
 
   setting(name: string): string {
@@ -136,7 +136,7 @@ export class XmlQuestion {
   }
 
   private answers(textIn = (answer: XmlElement) => this.markdown(answer)): scored.ScoredAnswer[] {
-    return childrenOf(this.element, 'answer').map((answer) => ({
+    return scored.fewEnough(childrenOf(this.element, 'answer')).map((answer) => ({
       text: textIn(answer),
       score: scored.numberIn(answer.attributes.fraction ?? rawText(childOf(answer, 'fraction'))) || 0,
       feedback: this.markdown(childOf(answer, 'feedback')),

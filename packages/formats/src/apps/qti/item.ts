@@ -63,11 +63,12 @@ export class QtiItem {
     private readonly item: XmlElement,
     private readonly markdownOf: (html: string) => string,
   ) {
-    this.rules = rulesOf(item);
+    this.rules = scored.fewEnough(rulesOf(item));
     this.feedback = new Map(
       childrenOf(item, 'itemfeedback').map((each) => [each.attributes.ident ?? '', each]),
     );
     this.gather(childOf(item, 'presentation'));
+    scored.fewEnough(this.responses);
   }
 
   get html(): string {
@@ -113,7 +114,7 @@ export class QtiItem {
 
   private options(response: XmlElement, textIn = this.markdownOf): scored.ScoredAnswer[] {
     const rules = this.rulesFor(response);
-    return descendantsOf(response, 'response_label').map((label) => {
+    return scored.fewEnough(descendantsOf(response, 'response_label')).map((label) => {
       const { ident } = label.attributes;
       const own = rules.filter(({ wanted }) => wanted.some(({ value }) => value === ident));
       const remarks = own.filter(({ wanted }) => wanted.length === 1).flatMap(({ feedback }) => feedback);
