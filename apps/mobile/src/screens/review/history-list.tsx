@@ -1,6 +1,14 @@
 // Review → History: every attempt, or every run, along a timeline, narrowed by verdict, bank and date.
 import { verdictSchema, type HistoryFilter, type Verdict } from '@aqb/domain';
-import { countHistory, countRuns, listHistory, listHistoryDays, listRuns, type AttemptEntry, type RunEntry } from '@aqb/storage';
+import {
+  countHistory,
+  countRuns,
+  listHistory,
+  listHistoryDays,
+  listRuns,
+  type AttemptEntry,
+  type RunEntry,
+} from '@aqb/storage';
 import { parseISO } from 'date-fns/parseISO';
 import { useMemo, useState } from 'react';
 
@@ -26,17 +34,25 @@ function emptyList(nouns: 'attempts' | 'runs', narrowed: boolean) {
   return narrowed ? (
     <Empty icon="filter" tone="neutral" title={`No ${nouns} match`} message="Loosen the filters above." />
   ) : (
-    <Empty icon="history" title={`No ${nouns} yet`} message="Practise a bank, and each answer is kept here." />
+    <Empty
+      icon="history"
+      title={`No ${nouns} yet`}
+      message="Practise a bank, and each answer is kept here."
+    />
   );
 }
 
 function Attempts({ filter, narrowed, detail }: TimelineProps & { detail: DetailRoute<number> }) {
-  const attempts = usePagedQuery<AttemptEntry>((db, { after, limit }) => listHistory(db, filter, after, limit), [filter]);
+  const attempts = usePagedQuery<AttemptEntry>(
+    (db, { after, limit }) => listHistory(db, filter, after, limit),
+    [filter],
+  );
   // Its rows say "Today", so they are drawn again when that is another day.
   const today = useToday();
   return (
     <PagedList
       source={attempts}
+      keepAs={`attempts:${JSON.stringify(filter)}`}
       gap={0}
       keyOf={({ id }) => id}
       empty={emptyList('attempts', narrowed)}
@@ -44,8 +60,16 @@ function Attempts({ filter, narrowed, detail }: TimelineProps & { detail: Detail
         // Days are the stored dates, which stay as they were when the learner changes time zone.
         const previousDay = attempts.items?.[index - 1]?.day;
         return (
-          <TimelineRow key={today} time={parseISO(attempt.day)} previousTime={previousDay ? parseISO(previousDay) : undefined}>
-            <AttemptCard attempt={attempt} open={attempt.id === detail.openId} onPress={() => detail.open(attempt.id)} />
+          <TimelineRow
+            key={today}
+            time={parseISO(attempt.day)}
+            previousTime={previousDay ? parseISO(previousDay) : undefined}
+          >
+            <AttemptCard
+              attempt={attempt}
+              open={attempt.id === detail.openId}
+              onPress={() => detail.open(attempt.id)}
+            />
           </TimelineRow>
         );
       }}
@@ -55,11 +79,15 @@ function Attempts({ filter, narrowed, detail }: TimelineProps & { detail: Detail
 
 function Runs({ filter, narrowed }: TimelineProps) {
   const navigation = useAppNavigation();
-  const runs = usePagedQuery<RunEntry>((db, { after, limit }) => listRuns(db, filter, after, limit), [filter]);
+  const runs = usePagedQuery<RunEntry>(
+    (db, { after, limit }) => listRuns(db, filter, after, limit),
+    [filter],
+  );
   const today = useToday();
   return (
     <PagedList
       source={runs}
+      keepAs={`runs:${JSON.stringify(filter)}`}
       gap={0}
       keyOf={({ id }) => id}
       empty={emptyList('runs', narrowed)}
@@ -84,12 +112,17 @@ export function HistoryList({ workspaceId, detail, switcher }: SegmentProps) {
   const total = useLiveQuery((db) => (showsRuns ? countRuns : countHistory)(db, filter), [filter, showsRuns]);
   const days = useLiveQuery((db) => listHistoryDays(db, { workspaceId }), [workspaceId]).data;
   const calendar = useMemo(() => days && dateChoices(today, days), [today, days]);
-  const timeline = { filter, narrowed: answered.verdict !== undefined || bankId !== undefined || dates !== '' };
+  const timeline = {
+    filter,
+    narrowed: answered.verdict !== undefined || bankId !== undefined || dates !== '',
+  };
 
   const filters = (
     <>
       <Chip label="Runs" icon="list" selected={showsRuns} onPress={() => setShowsRuns(!showsRuns)} />
-      {!showsRuns && <ChoiceChip title="Verdict" choices={VERDICT_CHOICES} value={verdict} onChange={setVerdict} />}
+      {!showsRuns && (
+        <ChoiceChip title="Verdict" choices={VERDICT_CHOICES} value={verdict} onChange={setVerdict} />
+      )}
       {bankChip}
       {calendar && <ChoiceChip title="Date" choices={calendar} value={dates} onChange={setDates} />}
     </>

@@ -1,4 +1,4 @@
-// The frame that Review's three lists share: the segments above, and Practise below.
+// What Review's lists are given, and History's frame: the segments and filters above, and Practise below.
 import { counted, type PracticeSource } from '@aqb/domain';
 import { listBanks } from '@aqb/storage';
 import { useState, type ReactNode } from 'react';
@@ -25,7 +25,6 @@ export function useBankFilter(workspaceId: number) {
     ...banks.map(({ id, name }) => ({ value: id, label: name })),
   ];
   return {
-    banks,
     bankId,
     chip: <ChoiceChip title="Bank" choices={choices} value={bankId} onChange={setChosenId} />,
   };
@@ -35,7 +34,6 @@ interface SegmentFrameProps extends Pick<SegmentProps, 'switcher'> {
   /** How many rows the list has, once that is known, and what they are. */
   total: number | undefined;
   noun: string;
-  actions?: ReactNode;
   /** Chips that narrow the list. */
   filters: ReactNode;
   /** What Practise starts from. An empty list leads to all of the workspace's questions. */
@@ -43,22 +41,13 @@ interface SegmentFrameProps extends Pick<SegmentProps, 'switcher'> {
   children: ReactNode;
 }
 
-export function SegmentFrame({
-  switcher,
-  total,
-  noun,
-  actions,
-  filters,
-  source,
-  children,
-}: SegmentFrameProps) {
+export function SegmentFrame({ switcher, total, noun, filters, source, children }: SegmentFrameProps) {
   const navigation = useAppNavigation();
   return (
     <TabScreen
       title="Review"
       // A blank keeps the title in its place until the count is in.
       subtitle={total === undefined ? ' ' : counted(total, noun)}
-      actions={actions}
       footer={
         <Button
           label="Practise"
@@ -72,7 +61,7 @@ export function SegmentFrame({
       }
     >
       {switcher}
-      {filters && <ChipRow>{filters}</ChipRow>}
+      <ChipRow>{filters}</ChipRow>
       {children}
     </TabScreen>
   );

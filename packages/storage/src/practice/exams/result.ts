@@ -3,6 +3,7 @@ import {
   type ExamTerms,
   type FolderScore,
   type Points,
+  type QuestionContent,
   type QuestionType,
   scoresByFolder,
 } from '@aqb/domain';
@@ -16,8 +17,8 @@ import { CAN_BE_ASKED, PLACES } from '../runs';
 export interface ExamQuestion extends Points {
   place: number;
   questionId: number;
-  /** Null when it cannot be read. */
-  stem: string | null;
+  /** As it was answered, or as it is now. Null when it cannot be read. */
+  content: QuestionContent | null;
   /** Null for a question that was never reached. */
   attempt: AttemptEntry | null;
 }
@@ -70,7 +71,7 @@ export async function readExamResult(db: Reader, runId: number, terms: ExamTerms
         place,
         questionId,
         attempt,
-        stem: (attempt ? attempt.content : decodeContent(content))?.stem ?? null,
+        content: attempt ? attempt.content : decodeContent(content),
         path: [{ id: bankId, name: bankName }, ...pathOf(folderId)],
         possible,
         earned: (possible * (attempt?.score ?? 0)) / 100,

@@ -1,6 +1,15 @@
 // The result of a mock exam: pass or fail, the score in each folder, and every question.
-import { counted, examOutcome, percentOf, summarizeRichText, sumPoints, type ExamTerms, type FolderScore } from '@aqb/domain';
+import {
+  counted,
+  examOutcome,
+  percentOf,
+  summarizeRichText,
+  sumPoints,
+  type ExamTerms,
+  type FolderScore,
+} from '@aqb/domain';
 import { readExamResult, type ExamQuestion, type ExamResult, type Run } from '@aqb/storage';
+import { useState } from 'react';
 
 import {
   Badge,
@@ -12,13 +21,21 @@ import {
   GroupHeading,
   PagedList,
   ProgressBar,
+  Sheet,
   Text,
   VerdictBadge,
 } from '../../../components/kit';
-import { durationLabel, OUTCOME_LOOKS, pointsLabel } from '../../../components/attempts';
+import {
+  durationLabel,
+  Explanation,
+  MarkedAnswer,
+  OUTCOME_LOOKS,
+  pointsLabel,
+} from '../../../components/attempts';
 import { useAppNavigation } from '../../../hooks/use-app-navigation';
 import { useLiveQuery } from '../../../hooks/use-live-query';
 import { space } from '../../../theme';
+import { QuestionStem } from '../question-stem';
 import { SummaryFrame } from '../summary-frame';
 
 const NO_QUESTIONS = <Empty icon="exam" tone="neutral" title="Its questions have been deleted" />;
@@ -46,12 +63,21 @@ function FolderScores({ folders, passMark }: { folders: FolderScore[]; passMark:
   );
 }
 
-function Overview({ terms, result: { questions, folders }, onOpen }: { terms: ExamTerms; result: ExamResult; onOpen: (question: ExamQuestion) => void }) {
+function Overview({
+  terms,
+  result: { questions, folders },
+  onOpen,
+}: {
+  terms: ExamTerms;
+  result: ExamResult;
+  onOpen: (question: ExamQuestion) => void;
+}) {
   const { passMark, possible = 0, seconds, minutes } = terms;
   const points = { ...sumPoints(questions), possible };
   const ungraded = questions.filter(({ attempt }) => attempt?.verdict === 'ungraded');
   const [firstUngraded] = ungraded;
-  const time = seconds === (minutes ?? 0) * 60 ? 'Time ran out' : seconds !== undefined && durationLabel(seconds);
+  const time =
+    seconds === (minutes ?? 0) * 60 ? 'Time ran out' : seconds !== undefined && durationLabel(seconds);
   return (
     <Column gap="md" style={{ paddingBottom: space.sm }}>
       <Card style={{ alignItems: 'center', paddingVertical: space.lg }}>
@@ -74,11 +100,13 @@ function Overview({ terms, result: { questions, folders }, onOpen }: { terms: Ex
   );
 }
 
-function QuestionCard({ question, onPress }: { question: ExamQuestion; onPress?: () => void }) {
-  const { place, stem, attempt } = question;
+function QuestionCard({ question, onPress }: { question: ExamQuestion; onPress: () => void }) {
+  const { place, content, attempt } = question;
   return (
     <Card onPress={onPress}>
-      <Text numberOfLines={2}>{`${place + 1}. ${stem === null ? 'Text not available' : summarizeRichText(stem)}`}</Text>
+      <Text
+        numberOfLines={2}
+      >{`${place + 1}. ${content ? summarizeRichText(content.stem) : 'Text not available'}`}</Text>
       <Beside aside={<Text variant="secondary">{pointsLabel(question)}</Text>}>
         {attempt ? <VerdictBadge verdict={attempt.verdict} /> : <Badge label="Not reached" />}
       </Beside>
@@ -89,7 +117,11 @@ function QuestionCard({ question, onPress }: { question: ExamQuestion; onPress?:
 export function ExamResultScreen({ run, terms }: { run: Run; terms: ExamTerms }) {
   const navigation = useAppNavigation();
   const { data: result, error, reload } = useLiveQuery((db) => readExamResult(db, run.id, terms), [run.id]);
-  const open = ({ attempt }: ExamQuestion) => attempt && navigation.navigate('Attempt', { attemptId: attempt.id });
+  const [unreached, setUnreached] = useState<ExamQuestion>();
+  const open = (question: ExamQuestion) =>
+    question.attempt
+      ? navigation.navigate('Attempt', { attemptId: question.attempt.id })
+      : setUnreached(question);
   return (
     <SummaryFrame title="Result" run={run}>
       <PagedList
@@ -97,8 +129,15 @@ export function ExamResultScreen({ run, terms }: { run: Run; terms: ExamTerms })
         keyOf={({ place }) => place}
         header={result && <Overview terms={terms} result={result} onOpen={open} />}
         empty={NO_QUESTIONS}
-        renderItem={(question) => <QuestionCard question={question} onPress={question.attempt ? () => open(question) : undefined} />}
+        renderItem={(question) => <QuestionCard question={question} onPress={() => open(question)} />}
       />
+      {unreached?.content && (
+        <Sheet title={`Question ${unreached.place + 1}`} onClose={() => setUnreached(undefined)}>
+          <QuestionStem content={unreached.content} />
+          <MarkedAnswer content={unreached.content} answer={{}} />
+          <Explanation content={unreached.content} />
+        </Sheet>
+      )}
     </SummaryFrame>
   );
 }

@@ -87,7 +87,7 @@ function PresetEditor({ title, presetId, saved }: { title: string; presetId?: nu
         <>
           {triedToSave && !preset ? (
             <Text variant="secondary" color="wrong" centered>
-              {errors.name ?? 'Mend the fields that are marked.'}
+              {errors.name ?? 'Correct the marked fields.'}
             </Text>
           ) : (
             draw && <DrawSize source={source} draw={draw} />
