@@ -12,12 +12,12 @@ import {
   openBank,
   openTab,
   questionRows,
+  shown,
   startPractice,
   takeScreenshots,
   test,
 } from './support';
 
-const shown = (page: Page, text: string | RegExp) => page.getByText(text).filter({ visible: true });
 const field = (page: Page, name: string) => page.getByRole('textbox', { name, exact: true });
 
 async function swipeLeft(page: Page) {

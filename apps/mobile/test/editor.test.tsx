@@ -2,15 +2,18 @@
 import {
   addQuestions,
   createBank,
+  createFolder,
   createLinkedNote,
   deleteQuestions,
   listBanks,
+  readQuestion,
   rewriteQuestions,
 } from '@aqb/storage';
 import { choiceQuestion, sql } from '@aqb/storage/testing';
 import { act, screen } from '@testing-library/react-native';
 
 import { getDatabase } from '../src/stores/database';
+import { openFolder } from '../src/stores/library';
 import { find, press, startApp, type } from './steps';
 
 const write = (work) => act(() => getDatabase().write(work));
@@ -37,7 +40,7 @@ test('typed text outlives a change and a delete from elsewhere, and can be saved
   await screen.findByText(/Saving adds it as a new question/);
 
   await press('button', 'Save');
-  await find('button', /Is 11 prime/);
+  await screen.findByText('Added a question');
   expect(await getDatabase().read((db) => listBanks(db, 1))).toMatchObject([{ questionCount: 1 }]);
 });
 
@@ -57,4 +60,27 @@ test('history lists the notes that link to the question', async () => {
   await press('button', 'History');
   await press('radio', 'Notes');
   expect(await screen.findByText('Small primes')).toBeOnTheScreen();
+});
+
+test('a question is filed where it is written, whatever was begun in another folder', async () => {
+  await startApp();
+  await write(async (tx) => {
+    const top = { bankId: await createBank(tx, 1, 'Physics'), folderId: null };
+    for (const name of ['Optics', 'Waves']) await createFolder(tx, top, name);
+  });
+  await press('button', /^Physics/);
+  await press('button', /^Optics/);
+  await press('button', 'New question');
+  await type('Question', 'x');
+  await type('Question', '');
+  await press('button', 'Back');
+
+  await act(async () => openFolder(1, 2));
+  await press('button', 'New question');
+  await press('radio', 'Open-ended');
+  await type('Question', 'What is a node?');
+  await type('Reference answer', 'A still point.');
+  await press('button', 'Save');
+  await find('button', /What is a node/);
+  expect(await getDatabase().read((db) => readQuestion(db, 1))).toMatchObject({ folderId: 2 });
 });

@@ -6,7 +6,7 @@ import { describe, expect, it, vi } from 'vitest';
 import { maskAtoms } from './atoms';
 import { lexMasked } from './parse';
 import { toPlainText } from './plain-text';
-import { SECTION_LENGTH, sectionsOf } from './sections';
+import { joinParts, SECTION_LENGTH, sectionsOf, selectionInField, splitAtPictures } from './sections';
 
 describe('the sections of a long note', () => {
   it('add up to the note, and never cut code or a formula', () => {
@@ -65,4 +65,20 @@ it('shows a table as text when padding its short rows would dwarf it', () => {
     'paragraph',
     'paragraph',
   ]);
+});
+
+it('whatever is typed around pictures comes back as it was typed, also through the toolbar', () => {
+  const picture = { id: `media:${'a'.repeat(64)}.png`, description: 'A lens' } as const;
+  const typed = fc.string({ unit: fc.constantFrom('\n', 'x', ' ') });
+  fc.assert(
+    fc.property(fc.array(typed, { minLength: 1, maxLength: 4 }), fc.nat(), (texts, pick) => {
+      const parts = { texts, pictures: texts.slice(1).map(() => picture) };
+      expect(splitAtPictures(joinParts(texts, parts.pictures))).toMatchObject(parts);
+      const index = pick % texts.length;
+      const whole = selectionInField(parts, index, { text: texts[index], start: 0, end: 0 });
+      expect(splitAtPictures(whole.text)).toMatchObject(parts);
+      expect(splitAtPictures(whole.text).starts[index]).toBe(whole.start);
+    }),
+    { seed: 5 },
+  );
 });

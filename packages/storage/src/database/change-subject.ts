@@ -41,7 +41,9 @@ export async function subjectOf(db: Reader, steps: readonly Step[]): Promise<Cha
     SELECT name FROM banks
     WHERE id IN (SELECT bankId FROM ${questions} UNION SELECT bankId FROM folders WHERE id IN ${idsOf('folders')})
     ORDER BY name COLLATE NOCASE`);
-  if (questionIds.size !== 1) return { banks };
+  // A question that only went along with its folder or bank is not what the change was about.
+  if (questionIds.size !== 1 || steps.some(({ kind }) => kind === 'folders' || kind === 'banks'))
+    return { banks };
   const content = decodeContent(
     await db.value<string>(
       sql`SELECT content FROM questionVersions WHERE id = (SELECT versionId FROM ${questions})`,
