@@ -1,5 +1,5 @@
 // Word by word, how one version of a question differs from another.
-import { diffArrays } from 'diff';
+import { diffArrays } from 'diff/lib/diff/array.js';
 
 import { type Blank, optionLetter, type QuestionContent, type QuestionType } from './content';
 

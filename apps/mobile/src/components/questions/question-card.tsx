@@ -63,8 +63,8 @@ export function QuestionCard({
   );
   const facts = [
     content && QUESTION_TYPE_NAMES[content.type],
-    placeName,
     wrongCount > 0 && `Missed ${wrongCount}×`,
+    placeName,
   ];
 
   return (

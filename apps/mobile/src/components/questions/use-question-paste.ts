@@ -9,6 +9,9 @@ import { newOptionKey } from './form-parts';
 /** More than one line, or options within a line. Anything else is not worth loading the readers for. */
 const MAY_BE_WHOLE = /\S\s*\n\s*\S|[\s(（][Bb][.)．、）]/;
 
+/** Without a key, `1. 2. 3.` may be steps and `(a) (b)` parts, which belong in the stem. */
+const LETTERED_OPTIONS = /[\s(（][Bc][.)．、）]/;
+
 function isEmpty(content: QuestionContent): boolean {
   const { stem, options, blanks, referenceAnswer, explanation } = tidyContent(content);
   const parts = [
@@ -24,8 +27,8 @@ function isEmpty(content: QuestionContent): boolean {
 async function readWhole(text: string) {
   const { readTypedList } = await loadFormats();
   const [found, more] = await readTypedList(text, { markdown: true });
-  // Options without a key are still worth filling in. A stem alone stays as it was pasted.
-  if (!found || more || (found.problem && found.question.options.length < 2)) return undefined;
+  const hasOptions = (found?.question.options.length ?? 0) > 1 && LETTERED_OPTIONS.test(text);
+  if (!found || more || (found.problem && !hasOptions)) return undefined;
   const { question, reference = '' } = found;
   const keys = new Map(question.options.map(({ key }) => [key, newOptionKey()]));
   const content = contentOf(question.type, {

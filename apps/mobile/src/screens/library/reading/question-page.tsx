@@ -24,7 +24,7 @@ export function QuestionPage({ question, content, withAnswer }: QuestionPageProp
   return (
     <ScrollBody>
       <Card>
-        <Text variant="secondary">
+        <Text variant="secondary" numberOfLines={1}>
           {reference !== '' && <Text variant="label">{`${reference} · `}</Text>}
           {place}
         </Text>

@@ -1,7 +1,7 @@
 // A question to read, with its answer shown or hidden, its notes and its attempts. It records no attempt.
 import type { QuestionListing } from '@aqb/domain';
 import { deleteQuestions, describePlace, pauseQuestions, readQuestion } from '@aqb/storage';
-import { useEffect, useState } from 'react';
+import { useEffect, useEffectEvent, useState } from 'react';
 
 import { FavoriteButton } from '../../../components/attempts';
 import {
@@ -65,8 +65,8 @@ export function QuestionReader({ questionId, scope, listing, steps, route }: Que
 
   // A deleted question gives way to its neighbour.
   const gone = question === null && steps !== undefined && inView;
-  const giveWay = toNext ?? toPrevious ?? route.close;
-  useEffect(() => void (gone && giveWay()), [gone, giveWay]);
+  const giveWay = useEffectEvent(() => (toNext ?? toPrevious ?? route.close)());
+  useEffect(() => void (gone && giveWay()), [gone]);
 
   const chosen = { ids: [questionId] };
   const actions = question && (
