@@ -6,16 +6,14 @@
  */
 export function bestMatching<Thing>(wishes: readonly (readonly Thing[])[]): Map<Thing, number> {
   const holders = new Map<Thing, number>();
-  function serve(asker: number, tried: Set<Thing>): boolean {
+  // Askers who share one list are alike, so a search looks at each list once.
+  function serve(asker: number, searched: Set<readonly Thing[]>): boolean {
     const suitable = wishes[asker] ?? [];
+    if (searched.has(suitable)) return false;
+    searched.add(suitable);
     const given =
       suitable.find((thing) => !holders.has(thing)) ??
-      suitable.find((thing) => {
-        const holder = holders.get(thing) as number;
-        // One who wishes for the same things has nowhere else to go.
-        if (tried.has(thing) || wishes[holder] === suitable) return false;
-        return serve(holder, tried.add(thing));
-      });
+      suitable.find((thing) => serve(holders.get(thing) as number, searched));
     if (given !== undefined) holders.set(given, asker);
     return given !== undefined;
   }

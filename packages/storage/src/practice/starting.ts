@@ -14,7 +14,8 @@ export const SEQUENCE = 'questions.bankId, questions.position, questions.id';
 export const sourceCondition = ({ answered, ...filter }: PracticeSource): Sql =>
   allOf(
     filterCondition(filter),
-    raw('questions.paused = 0'),
+    // Asked this way, a whole bank is counted from indexes alone.
+    raw('questions.id NOT IN (SELECT id FROM questions WHERE paused = 1)'),
     answered &&
       sql`questions.id IN (
         SELECT coalesce(asked.mergedIntoId, asked.id) FROM questions AS asked WHERE asked.id IN (

@@ -9,6 +9,7 @@ export const PRACTICE_CHANGES: Migration = [
   ALTER TABLE practiceRuns ADD COLUMN optionSeed INTEGER;
   -- The ExamTerms of a mock exam, and null for practice.
   ALTER TABLE practiceRuns ADD COLUMN exam TEXT;
+  CREATE INDEX questionsOutOfPractice ON questions (id) WHERE paused = 1;
   CREATE INDEX runsByStart ON practiceRuns (workspaceId, createdAt);
 
   -- Its place in its run's order. Null in format 1.
