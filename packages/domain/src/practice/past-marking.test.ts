@@ -10,7 +10,11 @@ const WRONG = { verdict: 'wrong', score: 0, gradedBy: 'local', regrade: null, co
 
 it('shows the version that was answered until a regrade is accepted, and the new key afterwards', () => {
   const attempt = { ...WRONG, answer: pick('B'), current: keyed('B') };
-  expect(markingToShow(attempt)).toMatchObject({ content: keyed('A'), key: 'answered', onOffer: { score: 100 } });
+  expect(markingToShow(attempt)).toMatchObject({
+    content: keyed('A'),
+    key: 'answered',
+    onOffer: { score: 100 },
+  });
   const regrade = { content: keyed('B'), answer: pick('B') };
   expect(markingToShow({ ...attempt, verdict: 'right', score: 100, regrade })).toMatchObject({
     ...regrade,
@@ -33,4 +37,10 @@ it('offers a regrade for an answer that earlier rules failed, unless the learner
   const attempt = { ...WRONG, content, current: content, answer: { blankAnswers: ['2x+1'] } };
   expect(markingToShow(attempt).onOffer).toMatchObject({ verdict: 'right' });
   expect(markingToShow({ ...attempt, gradedBy: 'self' }).onOffer).toBeNull();
+});
+
+it('knows a regrade of format 1 by its score', () => {
+  const current = { ...keyed('B'), stem: 'What is 7×8?' };
+  const attempt = { ...WRONG, verdict: 'right', score: 100, answer: pick('B'), current };
+  expect(markingToShow(attempt)).toMatchObject({ content: current, key: 'regraded' });
 });

@@ -35,14 +35,17 @@ export function markingToShow(attempt: PastAttempt): ShownMarking {
   const grade = today && gradedBy === 'local' && verdict !== 'ungraded' && gradeLocally(current, answerNow);
   const onOffer = grade && grade.score !== score ? grade : null;
 
-  // A new key under another stem may answer another question.
-  const showsToday = today && !onOffer && hasKeyChanged(graded.content, current) && graded.content.stem === current.stem;
+  const hasNewKey = today && !onOffer && hasKeyChanged(graded.content, current);
+  // Format 1 kept no record of a regrade, but the score tells.
+  const regradedEarlier = hasNewKey && grade && gradeLocally(graded.content, graded.answer).score !== score;
+  // Otherwise, a new key under another stem may answer another question.
+  const showsToday = hasNewKey && (regradedEarlier || graded.content.stem === current.stem);
   const { content, answer } = showsToday ? today : graded;
   const isLost = (key: string) => answer.selectedKeys?.includes(`removed ${key}`);
   return {
     content,
     answer,
-    key: regrade ? 'regraded' : showsToday ? 'today' : 'answered',
+    key: regrade || regradedEarlier ? 'regraded' : showsToday ? 'today' : 'answered',
     onOffer,
     isCurrent: current !== null && !hasKeyChanged(content, current),
     lostPicks: attempt.content.options.filter(({ key }) => isLost(key)).map(({ text }) => text),
