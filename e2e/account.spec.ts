@@ -40,13 +40,22 @@ test('@check-12 a sandbox purchase raises the balance and joins the ledger', asy
   await expect(page.getByText(/^Renews on/)).toBeVisible();
   await expectAccessible(page, 'account');
 
+  await button(page, 'Stop Premium').click();
+  await button(page, 'Stop renewing').click();
+  await expect(page.getByText('Ends with this period')).toBeVisible();
+  await button(page, 'Store').click();
+  await button(page, 'Resume Premium').click();
+  await button(page, 'Confirm').click();
+  await expect(page.getByText('Premium will renew again')).toBeVisible();
+  await expect(store).toContainText('You have 5,700 credits');
+
   await context.route(/\/(account|credits\/ledger)$/, (route) => route.abort());
   await page.reload();
   await expect(page.getByText('Shown as it last stood')).toBeVisible();
   await expect(page.getByText('+1,200')).toBeVisible();
 });
 
-test('feedback waits for a sign-in, a wrong server changes nothing, and an account can be deleted', async ({
+test('feedback waits for a sign-in, a server is named as people type it, and an account changes its password and is deleted', async ({
   page,
 }) => {
   onPhoneOnly();
@@ -62,6 +71,21 @@ test('feedback waits for a sign-in, a wrong server changes nothing, and an accou
   await button(page, 'Check and save').click();
   await expect(page.getByText('Enter an address such as')).toBeVisible();
   await expectAccessible(page, 'server');
+  await page.getByRole('textbox', { name: 'Address' }).fill(new URL(page.url()).host);
+  await button(page, 'Check and save').click();
+  await expect(page.getByText('Server saved')).toBeVisible();
+
+  await openMePage(page, 'Account');
+  await button(page, 'Change password').click();
+  await page.getByLabel('Current password').fill('a wrong guess');
+  for (const name of ['New password', 'New password again'])
+    await page.getByLabel(name, { exact: true }).fill('a new password');
+  await button(page, 'Save').click();
+  await expect(page.getByText('That is not your current password.')).toBeVisible();
+  await expectAccessible(page, 'password');
+  await page.getByLabel('Current password').fill('correct horse battery');
+  await button(page, 'Save').click();
+  await expect(page.getByText(/^Password changed/)).toBeVisible();
 
   await openMePage(page, 'Feedback');
   await button(page, 'Send').click();

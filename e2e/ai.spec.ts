@@ -1,6 +1,6 @@
 import type { Page } from '@playwright/test';
 
-import { pdfOf } from '../apps/server/testing/documents';
+import { halfBlackImage, IMAGE_RUN, numberedDocx, pdfOf } from '../apps/server/testing/documents';
 import {
   button,
   chooseFromMenu,
@@ -12,6 +12,7 @@ import {
   openTab,
   questionRows,
   signUp,
+  takeScreenshots,
   test,
 } from './support';
 
@@ -56,7 +57,7 @@ test('@check-5 a two-page PDF becomes drafts for 20 credits, across a restart', 
   await button(page, 'Start import').click();
   await expect(page.getByText(/The upload failed/)).toBeVisible();
   const started = page.waitForResponse('**/ai/import');
-  await button(page, 'Try again').click();
+  await button(page, 'Try again').dblclick();
   await started;
   await page.reload();
 
@@ -69,6 +70,62 @@ test('@check-5 a two-page PDF becomes drafts for 20 credits, across a restart', 
   await expect(heading(page, 'Sums')).toBeVisible();
   await expect(questionRows(page)).toHaveCount(3);
   await expectBalance(page, 480);
+});
+
+test('@phone-only AI reads what the free reading left, keeps figures, and refunds a job that is discarded', async ({
+  page,
+  context,
+}) => {
+  await page.goto('/');
+  await signUp(page, 100);
+  await page.goto('/import');
+  const unanswered = '3. What is 3 + 3?\nA. 6\nB. 7';
+  const mixed = await pdfOf([[typedQuestion(1), typedQuestion(2), unanswered].join('\n'), halfBlackImage()]);
+  await chooseDocument(page, 'Mixed.pdf', mixed);
+  await page.getByRole('textbox', { name: 'Pages' }).fill('2-');
+  await expect(page.getByText('Estimate: 10 credits')).toBeVisible();
+  await page.getByRole('button', { name: /^Read it free first/ }).click();
+  await button(page, 'Review questions').click();
+  await expect(button(page, 'Read 1 held draft with AI')).toBeVisible();
+  await expectAccessible(page, 'ai-offers');
+
+  await page.route('**/ai/import/*', (route) => route.abort());
+  await button(page, 'Read 1 scanned page with AI').click();
+  await expect(page.getByRole('textbox', { name: 'Pages' })).toHaveValue('2');
+  await takeScreenshots(page, 'ai-part');
+  const debited = page.waitForResponse(
+    async (reply) => reply.url().endsWith('/account') && (await reply.json()).balance === 90,
+  );
+  await button(page, 'Start import').click();
+  await debited;
+  await context.setOffline(true);
+  await expect(page.getByText(/^You are offline\. · /).last()).toBeVisible();
+  await expect(page.getByText('Waiting', { exact: true }).last()).toBeVisible();
+  await takeScreenshots(page, 'ai-waiting');
+  await chooseFromMenu(page, 'Actions for Mixed.pdf', 'Discard');
+  await button(page, 'Discard').click();
+  await expect(page.getByText('Stopping').last()).toBeVisible();
+  await context.setOffline(false);
+  await page.unrouteAll();
+
+  await button(page, 'Read 1 held draft with AI').click();
+  await expect(page.getByText('Estimate: 10 credits, of your 100')).toBeVisible();
+  await button(page, 'Start import').click();
+  await page.getByRole('button', { name: /Mixed \(held\).*To review/ }).click();
+  await expect(page.getByText('Sample output')).toBeVisible();
+
+  await page.goto('/import');
+  const run = (text: string) => `<w:r><w:t>${text}</w:t></w:r>`;
+  const lines: [number, string][] = [
+    [0, run('How much is black?') + IMAGE_RUN],
+    [1, run('Half')],
+    [1, run('All')],
+  ];
+  await chooseDocument(page, 'Shapes.docx', numberedDocx(lines, halfBlackImage()));
+  const figure = page.waitForResponse(/\/media\/\w+\.png$/);
+  await button(page, 'Start import').click();
+  expect(await (await figure).body()).toEqual(halfBlackImage());
+  await expect(page.getByRole('button', { name: /Shapes.docx.*To review/ })).toBeVisible();
 });
 
 test('@check-6 AI edit changes nothing until its preview is accepted', async ({ page }) => {
@@ -91,15 +148,29 @@ test('@check-6 AI edit changes nothing until its preview is accepted', async ({ 
   await expect(page.getByText('Sample output')).toBeVisible();
   await expectAccessible(page, 'ai-edit-preview');
 
+  await page.getByRole('dialog').getByRole('checkbox').first().click();
+  await expect(button(page, 'Accept 4')).toBeVisible();
+
   await page.reload();
   await chooseFromMenu(page, 'Bank options', 'AI edit');
+  await expect(page.getByRole('dialog', { name: 'Preview for Five' })).toContainText('4 of 5 chosen');
   await button(page, 'Discard').click();
+  await page.getByRole('alertdialog').getByRole('button', { name: 'Discard' }).click();
   await search.fill('sample');
   await expect(questionRows(page)).toHaveCount(0);
 
   await search.fill('');
   await expect(questionRows(page)).toHaveCount(5);
   await chooseFromMenu(page, 'Bank options', 'AI edit');
+  await page.route('**/ai/edit', () => {}, { times: 1 });
+  await page.getByRole('textbox', { name: 'What should change?' }).fill('never answered');
+  await button(page, 'Preview for 15 credits').click();
+  await page.getByRole('dialog').getByRole('button', { name: 'Close' }).click();
+  await chooseFromMenu(page, 'Bank options', 'AI edit');
+  await expect(button(page, 'Preview for 15 credits')).toBeDisabled();
+  await takeScreenshots(page, 'ai-edit-waiting');
+  await button(page, 'Cancel').click();
+  await expect(page.getByRole('textbox', { name: 'What should change?' })).toHaveValue('never answered');
   await requestEdit();
   await page.getByRole('dialog').getByRole('checkbox').first().click();
   await button(page, 'Accept 4').click();
@@ -132,23 +203,38 @@ test('@check-8 a low balance opens the Store, and AI grade and the tutor work on
   await answerOpenQuestion(page);
   await button(page, /^AI grade/).click();
   const store = page.getByRole('dialog', { name: 'Store' });
-  await expect(store).toContainText('You have 2 credits');
+  await expect(store).toContainText('This needs 5 credits');
   await expect(page.getByRole('alert', { name: 'Result' })).toBeHidden();
 
   await button(page, 'Buy Credit pack').click();
   await button(page, 'Confirm').click();
   await expect(store).toContainText('You have 1,202 credits');
+  await expect(store).not.toContainText('This needs');
   await store.getByRole('button', { name: 'Close' }).click();
+
+  const answer = page.getByRole('textbox', { name: 'Your answer' });
+  await page.route('**/ai/grade', () => {}, { times: 1 });
+  await button(page, /^AI grade/).click();
+  await expect(answer).not.toBeEditable();
+  await takeScreenshots(page, 'ai-grading');
+  await button(page, 'Cancel').click();
+  await expect(answer).toBeEditable();
 
   // The server grades it, but its answer is lost on the way.
   await page.route('**/ai/grade', (route) => route.fetch().then(() => route.abort()), { times: 1 });
   await button(page, /^AI grade/).click();
-  await button(page, 'Try again').click();
   await expect(page.getByRole('alert', { name: 'Result' })).toContainText('PartialSample 70');
   await expectAccessible(page, 'ai-grade');
 
   await button(page, 'Tutor').click();
   await page.getByRole('textbox', { name: 'Message' }).fill('Why not violet?');
+  await page.route('**/ai/tutor', () => {}, { times: 1 });
+  await button(page, 'Send').click();
+  await page.getByRole('dialog').getByRole('button', { name: 'Close' }).click();
+  await button(page, 'Tutor').click();
+  await expect(page.getByRole('log')).toContainText('Why not violet?');
+  await takeScreenshots(page, 'tutor-waiting');
+  await button(page, 'Cancel').click();
   await button(page, 'Send').click();
   await expect(page.getByRole('log')).toContainText('Sample, not a real AI');
   await expectAccessible(page, 'tutor');

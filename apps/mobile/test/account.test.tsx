@@ -8,6 +8,7 @@ import { getStateFromPath } from '@react-navigation/native';
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { act, screen, waitFor } from '@testing-library/react-native';
 import { File } from 'expo-file-system';
+import { addNetworkStateListener } from 'expo-network';
 import { getItemAsync, setItemAsync } from 'expo-secure-store';
 import { openAuthSessionAsync } from 'expo-web-browser';
 
@@ -15,8 +16,9 @@ import { setSession } from '../src/api/client';
 import { downloadMedia, uploadFile } from '../src/api/media';
 import { linking } from '../src/navigation/linking';
 import { resumeAccount } from '../src/workflows/account';
-import { useAccount } from '../src/stores/account';
+import { useAccount, useConnectivity } from '../src/stores/account';
 import { getDatabase } from '../src/stores/database';
+import { watchServerReach } from '../src/workflows/connectivity';
 import { turnSyncOn } from '../src/workflows/sync';
 import { find, press, startApp, type } from './steps';
 
@@ -113,4 +115,17 @@ test('a file goes up as a form part on disk, which is then removed, and comes do
   expect(requests[0].headers['content-type']).toBeUndefined();
 
   expect([...(await downloadMedia(id))]).toEqual([...bytes]);
+});
+
+test('with no network, a server on this machine still counts as within reach, and any other does not', async () => {
+  const requests = serve({ 'GET /health': () => ({ status: 'ok' }) });
+  useAccount.setState({ account, chosenServer: SERVER });
+  watchServerReach();
+  await act(async () => {});
+  await act(async () => addNetworkStateListener.mock.lastCall[0]({ isConnected: false }));
+  expect([useConnectivity.getState().online, requests]).toEqual([false, []]);
+
+  await act(async () => useAccount.setState({ chosenServer: 'http://localhost:4742' }));
+  await waitFor(() => expect(useConnectivity.getState().online).toBe(true));
+  expect(requests[0].url).toBe('http://localhost:4742/health');
 });

@@ -13,6 +13,3 @@ export async function materialOf(file: Omit<Material, 'pages'>): Promise<Materia
   const { countPages } = await loadFormats();
   return { ...file, pages: await countPages(file) };
 }
-
-export const canRetryImport = (_id: number): boolean => false;
-export const retryImport = async (): Promise<void> => {};

@@ -18,6 +18,7 @@ import {
   send,
   startTestServer,
   submitSignIn,
+  TEST_PASSWORD,
 } from '../../testing';
 import { openSyncDevice } from '../../testing/sync-device';
 import { databaseFolder } from '../db/embedded';
@@ -33,6 +34,32 @@ afterAll(() => server.close());
 
 const buy = (user, productId, requestId = randomUUID()) =>
   user.post(API_PATHS.purchases, { requestId, productId });
+
+it('changes a password, which ends every other session', async () => {
+  const user = await server.signUp();
+  const signInWith = (password) => submitSignIn(server.url, { email: user.email, password });
+  const tokenFor = async ({ grant }) =>
+    (await send('POST', server.url + API_PATHS.session, undefined, grant)).body.token;
+  const otherToken = await tokenFor(await signInWith(TEST_PASSWORD));
+  const halfSignedIn = await signInWith(TEST_PASSWORD);
+  const statusOfOther = async () => (await send('GET', server.url + API_PATHS.account, otherToken)).status;
+  const change = async (currentPassword, newPassword) =>
+    (await user.post(API_PATHS.password, { currentPassword, newPassword })).status;
+
+  expect([
+    await change('a guess', 'a new password'),
+    await change(TEST_PASSWORD, 'short'),
+    await statusOfOther(),
+  ]).toEqual([403, 400, 200]);
+  expect(await change(TEST_PASSWORD, 'a new password')).toBe(204);
+  expect([
+    (await user.get(API_PATHS.account)).status,
+    await statusOfOther(),
+    await tokenFor(halfSignedIn),
+  ]).toEqual([200, 401, undefined]);
+  expect((await signInWith(TEST_PASSWORD)).location).toBeNull();
+  expect((await signInWith('a new password')).location).toContain('code=');
+});
 
 it('answers 401 on every account route before it reads a body', async () => {
   const { paths } = (await send('GET', `${server.url}/docs/json`)).body;

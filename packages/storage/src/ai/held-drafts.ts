@@ -1,5 +1,5 @@
 // The drafts that a free reading held, as a small file for the AI, so that nothing else is sent or paid for.
-import { type ImportProblem, markdownFieldsOf, mediaIdsIn, optionLetter } from '@aqb/domain';
+import { type ImportProblem, optionLetter } from '@aqb/domain';
 
 import type { Reader } from '../core/reader';
 import type { ImportDraft } from '../imports/draft-rows';
@@ -18,21 +18,28 @@ const BEYOND_AI: ImportProblem['code'][] = [
   'outdated',
 ];
 
-function markdownOf({ question, excerpt }: ImportDraft): string {
-  const { stem, options, correctKeys, blanks, referenceAnswer, explanation } = question;
+/** A draft's own fields keep its figures and formulas, where an excerpt is plain text and may be cut short. */
+function markdownOf({ question, problem, excerpt }: ImportDraft): string {
+  if (excerpt && (problem?.code === 'extraCells' || problem?.code === 'noStem')) return excerpt;
+  const { reference, stem, options, correctKeys, blanks, referenceAnswer, explanation } = question;
   const lettered = options.map((option, at) => ({ ...option, letter: optionLetter(at) }));
-  const answer = [
-    ...lettered.filter(({ key }) => correctKeys.includes(key)).map(({ letter }) => letter),
-    ...blanks.map(({ accepted }) => accepted.join(' / ')),
-    referenceAnswer,
-  ].filter(Boolean);
-  const lines = excerpt
-    ? [excerpt, ...mediaIdsIn(markdownFieldsOf(question).join('\n')).map((id) => `![](${id})`)]
-    : [stem, ...lettered.map(({ letter, text }) => `${letter}. ${text}`)];
-  // The key may have come from another part of the file.
-  if (answer.length > 0) lines.push(`Answer: ${answer.join('; ')}`);
-  if (explanation && !excerpt) lines.push(`Explanation: ${explanation}`);
-  return lines.join('\n');
+  const answer =
+    [
+      ...lettered.filter(({ key }) => correctKeys.includes(key)).map(({ letter }) => letter),
+      ...blanks.map(({ accepted }) => accepted.join(' / ')),
+      referenceAnswer,
+    ]
+      .filter(Boolean)
+      .join('; ') ||
+    (problem && 'answer' in problem && problem.answer);
+  return [
+    reference ? `${reference}. ${stem}` : stem,
+    ...lettered.map(({ letter, text }) => `${letter}. ${text}`),
+    answer && `Answer: ${answer}`,
+    explanation && `Explanation: ${explanation}`,
+  ]
+    .filter(Boolean)
+    .join('\n');
 }
 
 export async function heldDraftsAsMarkdown(

@@ -4,7 +4,7 @@ import { ApiError, type ImportJob, mediaExtension, mediaIdsIn, Refusal } from '@
 import type { Transaction } from '../core/transaction';
 import type { Database } from '../database/database';
 import { createImport, discardImport, type NewImport, readImport } from '../imports/jobs';
-import { keepImportFiles, type KeptFile } from '../imports/kept-files';
+import { keepImportFiles, keptFilesOf } from '../imports/kept-files';
 import { mediaPath, storeMedia } from '../media/files';
 import {
   type AiImportOrder,
@@ -70,7 +70,7 @@ export class AiImports {
       const job = await readImport(tx, id);
       if (job?.status !== 'failed') return undefined;
       const { order } = await readAiImport(tx, id);
-      const [kept] = JSON.parse(job.files) as KeptFile[];
+      const [kept] = keptFilesOf(job);
       if (!order || !kept || !(await tx.host.files.exists(kept.path)))
         throw new Refusal('The file is no longer here. Choose it again.');
       await beginUpload(tx, id, order);

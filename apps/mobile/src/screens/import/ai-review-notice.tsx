@@ -5,6 +5,7 @@ import {
   type Database,
   heldDraftsAsMarkdown,
   type KeptFile,
+  keptFilesOf,
   listChildImports,
   readAiImport,
   type StoredImport,
@@ -79,7 +80,7 @@ export function AiReviewNotice({ job }: { job: StoredImport }) {
   );
   if (!data) return null;
   const { order, unread, children, held } = data;
-  const files = JSON.parse(job.files) as KeptFile[];
+  const files = keptFilesOf(job);
   const file = files.length === 1 ? files[0] : undefined;
   const scanned = scannedPagesOf(job, file);
 
