@@ -149,13 +149,15 @@ test('@check-6 AI edit changes nothing until its preview is accepted', async ({ 
   await expectAccessible(page, 'ai-edit-preview');
 
   await page.getByRole('dialog').getByRole('checkbox').first().click();
-  await expect(button(page, 'Accept 4')).toBeVisible();
+  await button(page, 'Discard').click();
+  await expect(page.getByText('It cost 15 credits')).toBeVisible();
+  await button(page, 'Cancel').click();
 
   await page.reload();
   await chooseFromMenu(page, 'Bank options', 'AI edit');
   await expect(page.getByRole('dialog', { name: 'Preview for Five' })).toContainText('4 of 5 chosen');
   await button(page, 'Discard').click();
-  await page.getByRole('alertdialog').getByRole('button', { name: 'Discard' }).click();
+  await page.getByRole('dialog', { name: 'Discard this preview?' }).getByRole('button', { name: 'Discard' }).click();
   await search.fill('sample');
   await expect(questionRows(page)).toHaveCount(0);
 

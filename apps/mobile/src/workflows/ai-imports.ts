@@ -1,8 +1,6 @@
 // Material for an AI import. It is counted, or refused, before anything is sent.
 import { loadFormats } from './formats';
 
-export { followPaidRequests as followAiImports } from './ai';
-
 export interface Material {
   name: string;
   bytes: Uint8Array;
