@@ -79,8 +79,8 @@ test('@phone-only AI reads what the free reading left, keeps figures, and refund
   await page.goto('/');
   await signUp(page, 100);
   await page.goto('/import');
-  const unanswered = '3. What is 3 + 3?\nA. 6\nB. 7';
-  const mixed = await pdfOf([[typedQuestion(1), typedQuestion(2), unanswered].join('\n'), halfBlackImage()]);
+  const misread = '3. What is 3 + 3?\nA. 6\nB. 7\nAnswer: E';
+  const mixed = await pdfOf([[typedQuestion(1), typedQuestion(2), misread].join('\n'), halfBlackImage()]);
   await chooseDocument(page, 'Mixed.pdf', mixed);
   await page.getByRole('textbox', { name: 'Pages' }).fill('2-');
   await expect(page.getByText('Estimate: 10 credits')).toBeVisible();
@@ -99,7 +99,7 @@ test('@phone-only AI reads what the free reading left, keeps figures, and refund
   await button(page, 'Start import').click();
   await debited;
   await context.setOffline(true);
-  await expect(page.getByText(/^You are offline\. · /).last()).toBeVisible();
+  await expect(page.getByText('You are offline.', { exact: true }).last()).toBeVisible();
   await expect(page.getByText('Waiting', { exact: true }).last()).toBeVisible();
   await takeScreenshots(page, 'ai-waiting');
   await chooseFromMenu(page, 'Actions for Mixed.pdf', 'Discard');
@@ -157,7 +157,10 @@ test('@check-6 AI edit changes nothing until its preview is accepted', async ({ 
   await chooseFromMenu(page, 'Bank options', 'AI edit');
   await expect(page.getByRole('dialog', { name: 'Preview for Five' })).toContainText('4 of 5 chosen');
   await button(page, 'Discard').click();
-  await page.getByRole('dialog', { name: 'Discard this preview?' }).getByRole('button', { name: 'Discard' }).click();
+  await page
+    .getByRole('dialog', { name: 'Discard this preview?' })
+    .getByRole('button', { name: 'Discard' })
+    .click();
   await search.fill('sample');
   await expect(questionRows(page)).toHaveCount(0);
 

@@ -6,7 +6,14 @@ import { contentOf, letteredOptions } from '@aqb/domain';
 import { expect, it } from 'vitest';
 
 import { choiceQuestion, nodeHost, openDevice, scratchFolder, sql } from '../../testing';
-import { createImport, heldDraftsAsMarkdown, latestRequest, listEditPreviews, stageDrafts } from '..';
+import {
+  countHeldForAi,
+  createImport,
+  heldDraftsAsMarkdown,
+  latestRequest,
+  listEditPreviews,
+  stageDrafts,
+} from '..';
 
 it("keeps release 1.1's paid preview, now under its bank, and goes on following its import", async () => {
   const folder = scratchFolder();
@@ -55,7 +62,7 @@ it('hands the AI only the held drafts that it could mend, with their figures', a
       draft(`Which? ${figure}`, { code: 'notAnOption', answer: 'the second' }, '7'),
       draft('See the figure', { code: 'lostFigure' }),
     ]);
-    return heldDraftsAsMarkdown(tx, id);
+    return { count: await countHeldForAi(tx, id), markdown: await heldDraftsAsMarkdown(tx, id) };
   });
   expect(held).toEqual({ count: 1, markdown: `7. Which? ${figure}\nA. x\nB. y\nAnswer: the second` });
 });

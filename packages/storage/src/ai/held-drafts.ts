@@ -2,8 +2,9 @@
 import { type ImportProblem, optionLetter } from '@aqb/domain';
 
 import type { Reader } from '../core/reader';
-import type { ImportDraft } from '../imports/draft-rows';
-import { listImportDrafts } from '../imports/review';
+import { listOf, raw, sql } from '../core/sql';
+import { type ImportDraft, selectDrafts } from '../imports/draft-rows';
+import { HELD } from '../imports/review';
 
 /** More would not fit in the pages that one AI import takes. */
 const MOST_DRAFTS = 1_000;
@@ -42,13 +43,18 @@ function markdownOf({ question, problem, excerpt }: ImportDraft): string {
     .join('\n');
 }
 
-export async function heldDraftsAsMarkdown(
-  db: Reader,
-  importId: number,
-): Promise<{ count: number; markdown: string }> {
-  const held = await listImportDrafts(db, importId, 'problems', { limit: MOST_DRAFTS });
-  const readable = held.filter(({ problem }) => problem && !BEYOND_AI.includes(problem.code));
-  // A title or an instruction beside the questions is no reason to pay.
-  const isWorthIt = readable.length > 2 || readable.some(({ problem }) => problem?.code !== 'strayText');
-  return { count: isWorthIt ? readable.length : 0, markdown: readable.map(markdownOf).join('\n\n') };
+const readable = (importId: number) =>
+  sql`importId = ${importId} AND ${raw(HELD)} AND problem ->> 'code' NOT IN ${listOf(BEYOND_AI)}`;
+
+/** Zero when the AI could do nothing for them: it copies answers and invents none, and a title is no question. */
+export async function countHeldForAi(db: Reader, importId: number): Promise<number> {
+  const codes = await db.column<ImportProblem['code']>(
+    sql`SELECT problem ->> 'code' FROM draftQuestions WHERE ${readable(importId)} LIMIT ${MOST_DRAFTS}`,
+  );
+  // Stray text may be a key, or questions, in a layout that was not understood.
+  const mayHideSome = codes.length > 2 && codes.includes('strayText');
+  return mayHideSome || codes.some((code) => code !== 'strayText' && code !== 'noAnswer') ? codes.length : 0;
 }
+
+export const heldDraftsAsMarkdown = async (db: Reader, importId: number): Promise<string> =>
+  (await selectDrafts(db, readable(importId), MOST_DRAFTS)).map(markdownOf).join('\n\n');

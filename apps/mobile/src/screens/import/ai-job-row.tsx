@@ -1,5 +1,5 @@
 // An AI import that is under way or has failed, with Try again and Discard.
-import { type ImportStatus } from '@aqb/domain';
+import type { ImportStatus } from '@aqb/domain';
 import { type AiImportDetails, readAiImport, type StoredImport } from '@aqb/storage';
 
 import { ActionMenu, dayLabel, timeLabel } from '../../components/kit';
@@ -40,14 +40,14 @@ export function AiJobRow({ job }: { job: StoredImport }) {
   const { data } = useLiveQuery((db) => readAiImport(db, id), [id]);
   const obstacle = useObstacle(data?.request);
   const stopping = data?.request?.status === 'cancelled';
-  const outcome = job.error ?? obstacle ?? `For ${job.bankName ?? 'a deleted bank'}`;
+  const purpose = `For ${job.bankName ?? 'a deleted bank'} · ${dayLabel(createdAt)}, ${timeLabel(createdAt)}`;
   const retry = () =>
     void runAction((database) => startPaidWork(database, (ai, accountId) => ai.imports.retry(accountId, id)));
   return (
     <JobRow
       fileName={fileName}
       status={stopping ? STOPPING : obstacle ? WAITING : (STATUSES[status] ?? QUEUED)}
-      detail={`${outcome} · ${dayLabel(createdAt)}, ${timeLabel(createdAt)}`}
+      detail={job.error ?? obstacle ?? purpose}
       progress={stopping || obstacle ? undefined : (job.progress ?? undefined)}
       onRetry={status === 'failed' ? retry : undefined}
       accessory={

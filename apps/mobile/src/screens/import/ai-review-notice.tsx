@@ -2,6 +2,7 @@
 import { counted, formatPageRanges } from '@aqb/domain';
 import type { LeftOut } from '@aqb/formats';
 import {
+  countHeldForAi,
   type Database,
   heldDraftsAsMarkdown,
   type KeptFile,
@@ -14,7 +15,7 @@ import {
 import { useState } from 'react';
 
 import { AiNotice } from '../../components/ai/ai-notice';
-import { AiWarning, Banner, Button, Column, Sheet } from '../../components/kit';
+import { AiWarning, Banner, Column, ListRow, RowGroup, Sheet } from '../../components/kit';
 import { useAction } from '../../hooks/use-action';
 import { useAppNavigation } from '../../hooks/use-app-navigation';
 import { useLiveQuery } from '../../hooks/use-live-query';
@@ -74,7 +75,7 @@ export function AiReviewNotice({ job }: { job: StoredImport }) {
     async (db) => ({
       ...(await readAiImport(db, job.id)),
       children: await listChildImports(db, job.id),
-      held: isFree ? await heldDraftsAsMarkdown(db, job.id) : null,
+      held: isFree ? await countHeldForAi(db, job.id) : 0,
     }),
     [job.id, isFree],
   );
@@ -91,24 +92,19 @@ export function AiReviewNotice({ job }: { job: StoredImport }) {
     });
   const offerPages = ({ name, path }: KeptFile, pages: number[]) =>
     offer(async ({ host }) => ({ name, bytes: await host.files.read(path) }), pages);
-  const offerHeld = (markdown: string) =>
-    offer(async () => ({
+  const offerHeld = () =>
+    offer(async (database) => ({
       name: `${job.fileName.replace(/\.\w+$/, '')} (held).md`,
-      bytes: new TextEncoder().encode(markdown),
+      bytes: new TextEncoder().encode(await database.read((db) => heldDraftsAsMarkdown(db, job.id))),
     }));
-  const offerButton = (what: string, onPress: () => void) => (
-    <Button
-      variant="plain"
-      icon="sparkles"
-      label={`Read ${what} with AI`}
-      disabled={busy}
-      onPress={onPress}
-    />
+  const offerRow = (what: string, onPress: () => void) => (
+    <ListRow icon="sparkles" title={`Read ${what} with AI`} disabled={busy} onPress={onPress} />
   );
 
   // One at a time, so that the same part is not paid for twice.
   const canOffer = children.length === 0;
-  if (isFree && canOffer && !held?.count && scanned.length === 0) return null;
+  const hasParts = held > 0 || scanned.length > 0;
+  if (isFree && canOffer && !hasParts) return null;
   return (
     <Column style={isFree && { paddingBottom: space.sm }}>
       {unread && (
@@ -126,13 +122,14 @@ export function AiReviewNotice({ job }: { job: StoredImport }) {
       {children.map((child) => (
         <ChildRow key={child.id} job={child} />
       ))}
-      {canOffer &&
-        !!held?.count &&
-        offerButton(counted(held.count, 'held draft'), () => offerHeld(held.markdown))}
-      {canOffer &&
-        file &&
-        scanned.length > 0 &&
-        offerButton(counted(scanned.length, 'scanned page'), () => offerPages(file, scanned))}
+      {canOffer && hasParts && (
+        <RowGroup>
+          {held > 0 && offerRow(counted(held, 'held draft'), offerHeld)}
+          {file &&
+            scanned.length > 0 &&
+            offerRow(counted(scanned.length, 'scanned page'), () => offerPages(file, scanned))}
+        </RowGroup>
+      )}
       {!isFree && <AiNotice sample={job.sample === 1} />}
       {part && <PartSheet job={job} part={part} onClose={() => setPart(undefined)} />}
     </Column>
