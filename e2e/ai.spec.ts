@@ -220,10 +220,11 @@ test('@check-8 a low balance opens the Store, and AI grade and the tutor work on
   const answer = page.getByRole('textbox', { name: 'Your answer' });
   await page.route('**/ai/grade', () => {}, { times: 1 });
   await button(page, /^AI grade/).click();
-  await expect(answer).not.toBeEditable();
+  await expect(page.getByText('The AI is grading your answer…')).toBeVisible();
+  await expect(answer).toBeHidden();
   await takeScreenshots(page, 'ai-grading');
   await button(page, 'Cancel').click();
-  await expect(answer).toBeEditable();
+  await expect(answer).toHaveValue('Because of scattering');
 
   // The server grades it, but its answer is lost on the way.
   await page.route('**/ai/grade', (route) => route.fetch().then(() => route.abort()), { times: 1 });

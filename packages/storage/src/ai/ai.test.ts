@@ -7,7 +7,10 @@ import { expect, it } from 'vitest';
 
 import { choiceQuestion, nodeHost, openDevice, scratchFolder, sql } from '../../testing';
 import {
+  addQuestions,
   countHeldForAi,
+  createBank,
+  editedBank,
   createImport,
   heldDraftsAsMarkdown,
   latestRequest,
@@ -65,4 +68,17 @@ it('hands the AI only the held drafts that it could mend, with their figures', a
     return { count: await countHeldForAi(tx, id), markdown: await heldDraftsAsMarkdown(tx, id) };
   });
   expect(held).toEqual({ count: 1, markdown: `7. Which? ${figure}\nA. x\nB. y\nAnswer: the second` });
+});
+
+it('gives an edit the one bank that its questions are in', async () => {
+  const { database, workspaceId } = await openDevice();
+  await database.write(async (tx) => {
+    const ids = [];
+    for (const name of ['A', 'B']) {
+      const place = { bankId: await createBank(tx, workspaceId, name), folderId: null };
+      ids.push(...(await addQuestions(tx, place, [{ ...choiceQuestion(name), tags: [], folder: [] }])));
+    }
+    expect(await editedBank(tx, { ids: [ids[1]] })).toMatchObject({ name: 'B' });
+    expect(await editedBank(tx, { ids })).toBeNull();
+  });
 });

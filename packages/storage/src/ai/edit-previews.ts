@@ -45,9 +45,11 @@ export async function listEditPreviews(db: Reader, bankId: number): Promise<Edit
   return previews;
 }
 
-/** The bank that an edit of these questions belongs to. Null when there is none. */
+/** The bank that an edit of these questions belongs to. Null when they are in none, or in several. */
 export function editedBank(db: Reader, selection: QuestionSelection) {
   const shown = 'filter' in selection ? selection.filter.bankId : undefined;
-  const id = shown ?? sql`(SELECT min(bankId) FROM questions WHERE ${selectionCondition(selection)})`;
+  const id =
+    shown ??
+    sql`(SELECT min(bankId) FROM questions WHERE ${selectionCondition(selection)} HAVING min(bankId) = max(bankId))`;
   return db.first<{ id: number; name: string }>(sql`SELECT id, name FROM banks WHERE id = ${id}`);
 }

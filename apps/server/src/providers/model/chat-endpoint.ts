@@ -7,7 +7,7 @@ import { failureOf } from './endpoint-errors';
 import { type FailureKind, ModelFailure } from './failures';
 
 export type Message = OpenAI.ChatCompletionMessageParam;
-export type ChatRequest = Pick<OpenAI.ChatCompletionCreateParams, 'messages' | 'response_format'>;
+export type CompletionFields = Pick<OpenAI.ChatCompletionCreateParams, 'messages' | 'response_format'>;
 
 export interface EndpointSettings {
   url: string;
@@ -82,7 +82,7 @@ export class ChatEndpoint {
     });
   }
 
-  async complete(request: ChatRequest, { signal, patient }: CallOptions): Promise<string> {
+  async complete(request: CompletionFields, { signal, patient }: CallOptions): Promise<string> {
     const { model, key, timeoutSeconds, extraBody, takesImages = true } = this.settings;
     const hadImages = request.messages.flatMap(partsOf).some(({ type }) => type === 'image_url');
     if (hadImages && !takesImages) throw new ModelFailure('blind', 'MODEL_IMAGES is false');

@@ -40,7 +40,11 @@ export function AiEditSheet({ chosen, onClose }: AiEditSheetProps) {
       <Sheet title="AI edit" onClose={onClose}>
         {error ? <Failed error={error} onRetry={reload} /> : data === undefined && <Loading />}
         {data === null && (
-          <Empty icon="search" title="Nothing to edit" message="Choose some questions first." />
+          <Empty
+            icon="sparkles"
+            title="One bank at a time"
+            message="Select questions from a single bank, or open the bank."
+          />
         )}
       </Sheet>
     );
