@@ -265,6 +265,22 @@ it("keeps a Word paper's figure for as long as its job, and holds a question who
   expect(drafts).toMatchObject([{ accepted: false, cause: { code: 'lostFigure' } }]);
 });
 
+it('holds what the soundness check doubts, and takes the style that marked a key off its option', async () => {
+  const user = await server.signUp(10);
+  const marked = { stem: 'Which floats?', options: ['⁅Ice⁆', '**Iron**'], correctKeys: ['A'] };
+  endpoint.answerWith(
+    says({
+      questions: [marked, { ...OPEN_QUESTION, referenceAnswer: 'B' }, OPEN_QUESTION].map((question, at) => ({
+        number: at + 1,
+        question,
+      })),
+    }),
+  );
+  const { drafts } = await endedJob(user, (await started(user, 'paper.txt', 'A paper')).requestId);
+  expect(drafts.map(({ accepted }) => accepted)).toEqual([true, false, true]);
+  expect(drafts[0].payload.options.map(({ text }) => text)).toEqual(['Ice', 'Iron']);
+});
+
 it('generates from a scan, and charges only for the questions delivered', async () => {
   const user = await server.signUp(35);
   const other = { ...OPEN_QUESTION, stem: 'Why does oil float?' };

@@ -45,7 +45,7 @@ export async function listEditPreviews(db: Reader, bankId: number): Promise<Edit
   return previews;
 }
 
-/** The bank that an edit of these questions belongs to. Null when they are in none, or in several. */
+/** The bank that an edit of these questions belongs to. Undefined when they are in none, or in several. */
 export function editedBank(db: Reader, selection: QuestionSelection) {
   const shown = 'filter' in selection ? selection.filter.bankId : undefined;
   const id =

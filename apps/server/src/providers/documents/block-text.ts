@@ -1,7 +1,7 @@
 // Spells the shared readers' blocks out as text for a model.
 import type { Block, Run } from '@aqb/formats';
 
-import { figureMark, LOST_FIGURES } from './types';
+import { figureMark, HIGHLIGHT, LOST_FIGURES } from './types';
 
 const SCRIPTABLE = '0123456789+-−=()';
 const SCRIPTS = {
@@ -35,7 +35,7 @@ function textOfRun(run: Run): string {
 /** A key may be shown by nothing but its style. */
 function markOf(run: Run): string {
   if (run.kind !== 'text') return '';
-  return run.highlight || run.color || run.underline ? '==' : run.bold ? '**' : '';
+  return run.highlight || run.color || run.underline ? HIGHLIGHT.open : run.bold ? '**' : '';
 }
 
 function textOfRuns(runs: Run[]): string {
@@ -48,7 +48,9 @@ function textOfRuns(runs: Run[]): string {
   return stretches
     .map(({ mark, text }) => {
       const words = text.trim();
-      return mark && words ? text.replace(words, () => mark + words + mark) : text;
+      return mark && words
+        ? text.replace(words, () => mark + words + (mark === HIGHLIGHT.open ? HIGHLIGHT.close : mark))
+        : text;
     })
     .join('');
 }

@@ -95,7 +95,7 @@ describe('an office file', () => {
       halfBlackImage(),
     );
     const { pages, figures } = await readAll('docx', docx);
-    expect(pages[0].text).toMatch(/^1\. How much is black\?\s*!\[\]\(media:picture1\.png\)\nA\. ==Half==$/);
+    expect(pages[0].text).toMatch(/^1\. How much is black\?\s*!\[\]\(media:picture1\.png\)\nA\. ⁅Half⁆$/);
     expect(Buffer.from(figures.get('picture1.png'))).toEqual(halfBlackImage());
   });
 

@@ -30,7 +30,7 @@ interface Contents {
   figure?(name: string): Promise<Uint8Array | MediaId | undefined>;
 }
 
-const WITHOUT_SHARED_READER = ['pptx', 'odt', 'odp', 'ods'];
+const WITHOUT_SHARED_READER = ['pptx', 'odt', 'odp'];
 
 const numbered = (texts: string[]) => texts.map((text, index) => ({ number: index + 1, text }));
 

@@ -25,3 +25,6 @@ export const FIGURE_MARK = /!\[[^\]\n]*\]\(media:([^)\s]*)\)/g;
 
 /** Stand where a reader could not convert something. */
 export const LOST_FIGURES = { figure: 'lost-figure', equation: 'lost-equation' } as const;
+
+/** Around text that is highlighted, coloured or underlined. No document uses these itself, so they can be taken out again. */
+export const HIGHLIGHT = { open: '⁅', close: '⁆', either: /[⁅⁆]/g } as const;

@@ -2,7 +2,7 @@
 import { optionLetter, type QuestionContent, type TutorTurn } from '@aqb/domain';
 
 import { cutText } from '../documents/cut-text';
-import type { Picture } from '../documents/types';
+import { HIGHLIGHT, type Picture } from '../documents/types';
 import type { Message } from './chat-endpoint';
 import type { Piece } from './pieces';
 import type { AnsweredQuestion } from './types';
@@ -49,7 +49,7 @@ export const detectPrompt = (piece: Piece, next: Piece | undefined): Message[] =
 Copy every question that begins in PART, word for word and in its own language. Invent none, and skip the tail of
 one that began earlier. NEXT shows how the document goes on: use it only to finish the last question of PART.
 Take answers and explanations from the document alone. Where it gives none beside the question, leave them empty.
-**Bold** or ==marked== text may show the right option: use it, but do not copy those marks. Copy each picture, written
+**Bold** or ${HIGHLIGHT.open}highlighted${HIGHLIGHT.close} text may show the right option: use it, but do not copy those marks. Copy each picture, written
 ![](media:...), exactly and in its place. Repeat a passage, case or picture in the stem of every question that shares it.
 
 ${QUESTION_FORMAT}

@@ -16,7 +16,7 @@ import {
 import { checkSoundness, type FoundQuestion } from '@aqb/formats';
 
 import { ApiFailure } from '../../failure';
-import { FIGURE_MARK, LOST_FIGURES, type ReadDocument } from '../../providers/documents/types';
+import { FIGURE_MARK, HIGHLIGHT, LOST_FIGURES, type ReadDocument } from '../../providers/documents/types';
 import type { ModelQuestion } from '../../providers/model/types';
 import type { Backend } from '../backend';
 import { storeUpload } from '../uploads';
@@ -57,13 +57,13 @@ const lossOf = (name: string | undefined): ImportProblem | undefined =>
   name === undefined ? undefined : { code: name === LOST_FIGURES.equation ? 'lostEquation' : 'lostFigure' };
 
 /** The style that gave a key away in the file must not give it away in practice. */
-const unmarked = (option: string) => option.replace(/^(==|\*\*)((?:(?!\1).)+)\1$/, '$2');
+const unmarked = (option: string) => option.replace(/^\*\*([^*]+)\*\*$/, '$1');
 
 function withAddresses(question: QuestionContent, addresses: Map<string, string>): QuestionContent {
   const point = (markdown: string) =>
-    markdown.replace(FIGURE_MARK, (_, name: string) =>
-      addresses.has(name) ? `![](${addresses.get(name)})` : '',
-    );
+    markdown
+      .replace(HIGHLIGHT.either, '')
+      .replace(FIGURE_MARK, (_, name: string) => (addresses.has(name) ? `![](${addresses.get(name)})` : ''));
   return {
     ...question,
     stem: point(question.stem),

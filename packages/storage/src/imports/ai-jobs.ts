@@ -1,2 +1,0 @@
-// The device's side of paid AI work.
-export * from '../ai';
