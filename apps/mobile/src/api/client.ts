@@ -1,6 +1,6 @@
 // The one HTTP client. Every failure leaves it as an ApiError, worded for the learner.
 import { ApiError, apiErrorSchema } from '@aqb/domain';
-import axios, { type AxiosRequestConfig, isAxiosError } from 'axios';
+import type { AxiosRequestConfig } from 'axios';
 
 /** A token only ever goes to the server that it came with. */
 export interface Session {
@@ -15,15 +15,17 @@ export function setSession(session: Session | null, onEnded: () => void): void {
 }
 
 export const SLOW_CALL = { timeout: 10 * 60_000 };
-const client = axios.create({ timeout: 30_000 });
+const UNREACHABLE = 'The server cannot be reached. Check your connection.';
 
 /** A call that needs no account. */
 export async function callServer<Reply>(server: string, config: AxiosRequestConfig): Promise<Reply> {
+  // Loaded on first use, as a signed-out app never needs it.
+  const { default: axios } = await import('axios').catch(() => Promise.reject(new ApiError(UNREACHABLE)));
   try {
-    return (await client.request<Reply>({ ...config, baseURL: server })).data;
+    return (await axios.request<Reply>({ timeout: 30_000, ...config, baseURL: server })).data;
   } catch (error) {
-    if (!isAxiosError(error)) throw error;
-    if (!error.response) throw new ApiError('The server cannot be reached. Check your connection.');
+    if (!axios.isAxiosError(error)) throw error;
+    if (!error.response) throw new ApiError(UNREACHABLE);
     const details = apiErrorSchema.safeParse(error.response.data).data;
     throw new ApiError(
       details?.message ?? `The server answered with error ${error.response.status}. Try again later.`,
