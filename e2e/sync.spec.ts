@@ -2,6 +2,7 @@
 import type { Page } from '@playwright/test';
 
 import {
+  bankCard,
   button,
   createBank,
   expect,
@@ -11,6 +12,7 @@ import {
   openTab,
   restoreExport,
   SAMPLE_EXPORT,
+  showBanks,
   signIn,
   signUp,
   test,
@@ -47,8 +49,12 @@ test('@sync a bank with an image, an attempt and notes reach another device', as
   const email = await signUp(page);
   await syncOnce(page);
   await otherDevice.goto('/');
+  await createBank(otherDevice, 'Made here');
   await signIn(otherDevice, email);
   await syncOnce(otherDevice);
+  await openTab(otherDevice, 'Library');
+  await showBanks(otherDevice);
+  for (const name of ['Made here', 'Physics']) await expect(bankCard(otherDevice, name)).toBeVisible();
 
   await otherDevice.goto('/review?segment=history');
   await button(otherDevice, /Which lens/)
@@ -99,6 +105,7 @@ test('@sync it runs by itself, shows a failure, and keeps accounts apart', async
   await expect(syncSwitch(page)).not.toBeChecked();
   await syncSwitch(page).click();
   await expect(heading(page, 'Sync into this account?')).toBeVisible();
+  await expect(page.getByRole('dialog')).toContainText('that account’s data will be copied into this one');
   await button(page, 'Cancel').click();
 
   await syncOnce(otherDevice);

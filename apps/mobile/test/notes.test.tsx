@@ -1,5 +1,13 @@
 // Notes, on the code that only phones run.
-import { listNotes, readNote, readPaperPage, saveNoteText } from '@aqb/storage';
+import {
+  checkData,
+  listNotes,
+  mediaPath,
+  readNote,
+  readPaperPage,
+  saveNoteText,
+  storeMedia,
+} from '@aqb/storage';
 import { sql } from '@aqb/storage/testing';
 import { act, screen, waitFor } from '@testing-library/react-native';
 
@@ -69,4 +77,25 @@ test('strokes that are drawn faster than they are saved all arrive, after the pa
   await waitFor(async () =>
     expect((await getDatabase().read((db) => readPaperPage(db, 1))).elements.size).toBe(20),
   );
+});
+
+test('a clip that was deleted keeps its sound through Check data, for as long as Undo can bring it back', async () => {
+  await startApp();
+  const database = getDatabase();
+  const mediaId = await storeMedia(database, Uint8Array.of(1, 2, 3), 'aac');
+  const clip = { type: 'voice', order: 1, x: 0, y: 0, width: 9, height: 9, mediaId, durationSec: 6 };
+  const note = OpenNote.at(database, { uuid: 'clip', kind: 'paper', workspaceId: 1 });
+  const close = note.hold();
+  for (const [before, after] of [
+    [null, clip],
+    [clip, null],
+  ]) {
+    note.editPage([{ uuid: 'voice', before, after }]);
+    await note.save();
+  }
+  await run(sql`UPDATE media SET storedAt = 0`);
+  const survivesCheck = () => checkData(database).then(() => database.host.files.exists(mediaPath(mediaId)));
+  expect(await survivesCheck()).toBe(true);
+  close();
+  expect(await survivesCheck()).toBe(false);
 });

@@ -3,6 +3,8 @@ import { createHash, randomUUID } from 'node:crypto';
 import { mkdtempSync, rmSync } from 'node:fs';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
+import { promisify } from 'node:util';
+import { deflateRaw } from 'node:zlib';
 
 import { contentOf, letteredOptions, type QuestionContent } from '@aqb/domain';
 
@@ -31,6 +33,7 @@ export const nodeHost = (folder: string, clock: TestClock = { offset: 0, timeZon
   localDay: (time) => new Date(time).toLocaleDateString('sv', { timeZone: clock.timeZone }),
   newUuid: randomUUID,
   sha256: async (bytes) => createHash('sha256').update(bytes).digest('hex'),
+  deflate: promisify(deflateRaw),
   files: folderFiles(folder),
   databases: folderDatabases(folder),
 });

@@ -64,16 +64,26 @@ function ending(count: number, start: number, end: number): Uint8Array {
   ]);
 }
 
+const deflateHere = async (bytes: Uint8Array): Promise<Uint8Array> => deflateSync(bytes, { level: 3 });
+
 export class ZipWriter {
   private readonly entries: ZipEntry[] = [];
   private written = 0;
+  private lastCompressed: Promise<unknown> = Promise.resolve();
 
-  constructor(private readonly sink: { write(bytes: Uint8Array): Promise<void> }) {}
+  constructor(
+    private readonly sink: { write(bytes: Uint8Array): Promise<void> },
+    private readonly deflate = deflateHere,
+  ) {}
 
-  /** For text. */
+  /** For text. Several of these may be under way at once, and are written in order. */
   addCompressed(name: string, bytes: Uint8Array): Promise<void> {
     const entry = { name, method: DEFLATED, crc: CRC32.buf(bytes), size: bytes.length };
-    return this.add(entry, deflateSync(bytes, { level: 3 }));
+    const added = Promise.all([this.deflate(bytes), this.lastCompressed]).then(([packed]) =>
+      this.add(entry, packed),
+    );
+    this.lastCompressed = added;
+    return added;
   }
 
   /** For media, which is compressed already and may be large enough to need a `pause` or two. */

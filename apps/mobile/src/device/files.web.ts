@@ -1,5 +1,5 @@
 // Storage's file interface on the browser's origin-private file system.
-import type { FileStore, ListedFile } from '@aqb/storage';
+import type { FileStore, Host, ListedFile } from '@aqb/storage';
 
 import { folderAt, handleAt, locate } from './browser-files/handles';
 import { type Call, callerOf } from './browser-files/remote-calls';
@@ -26,6 +26,9 @@ export const blobAt = async (path: string): Promise<Blob> => (await handleAt(pat
 /** A blob is copied a piece at a time, and never passes through the page's memory. */
 export const writeWhole = (path: string, content: Blob | Uint8Array): Promise<void> =>
   writer()('writeWhole', path, content instanceof Blob ? content : trimmed(content));
+
+export const deflateAside: Host['deflate'] = (bytes) =>
+  writer()('deflate', trimmed(bytes) as Uint8Array<ArrayBuffer>);
 
 export const deviceFiles: FileStore = {
   flushes: true,

@@ -3,6 +3,7 @@ import type { Host } from '@aqb/storage';
 import { formatISO } from 'date-fns/formatISO';
 import { CryptoDigestAlgorithm, digest, randomUUID } from 'expo-crypto';
 
+import { deflateAside } from './compression';
 import { deviceDatabases } from './database';
 import { deviceFiles } from './files';
 
@@ -14,6 +15,7 @@ export const deviceHost: Host = {
     const hash = await digest(CryptoDigestAlgorithm.SHA256, bytes as Uint8Array<ArrayBuffer>);
     return Array.from(new Uint8Array(hash), (byte) => byte.toString(16).padStart(2, '0')).join('');
   },
+  deflate: deflateAside,
   files: deviceFiles,
   databases: deviceDatabases,
 };

@@ -27,6 +27,17 @@ function valueWhenMissing({ inferred, default: value, json }: Field, older: Port
   return json && typeof value === 'string' ? JSON.parse(value) : value;
 }
 
+const omittedOf = perKind((kind) =>
+  fieldsOf(kind).filter((field) => !field.inferred && (field.default === null || field.default === false)),
+);
+
+/** Leaves out of a record's JSON, in place, the nulls and falses that `checkRecord` puts back. */
+export function withoutDefaults(kind: RecordKind, record: PortableRecord): PortableRecord {
+  for (const { name, default: value } of omittedOf(kind))
+    if (record[name] === value) record[name] = undefined;
+  return record;
+}
+
 /** Most fields of a record equal those of the one before, and need no second check. */
 const checksOf = perKind((kind) => fieldsOf(kind).map((field) => ({ field, lastValid: NaN as unknown })));
 

@@ -22,6 +22,8 @@ export const EXPORT_FOLDER = 'exports';
 
 /** In characters. A page is compressed, and later parsed, without a pause. */
 const PAGE_LENGTH = 250_000;
+/** So many pages may wait to be compressed while the next are read. */
+const PAGES_AHEAD = 8;
 const RECORDS_SHARE = 0.4;
 
 export interface Exported {
@@ -47,19 +49,26 @@ function* pageTexts(records: readonly unknown[]): Generator<string> {
 async function writeRecords(db: Reader, zip: ZipWriter, scope: RecordScope, onProgress: OnProgress) {
   const pages: Manifest['pages'] = [];
   const media = new Set<MediaId>();
+  const adding: Promise<void>[] = [];
+  async function add(path: string, bytes: Uint8Array) {
+    const added = zip.addCompressed(path, bytes);
+    // A failure fails every later page too, and is heard there.
+    added.catch(() => undefined);
+    if (adding.push(added) > PAGES_AHEAD) await adding.shift();
+  }
   let unreadable = 0;
   for await (const { kind, records, outside, progress, invalid = [] } of pagesOf(db, scope)) {
     for (const text of pageTexts(records)) {
       const path = `records/${kind}/${String(pages.length + 1).padStart(5, '0')}.json`;
       pages.push({ path, kind, outside });
       mediaIdsIn(text).forEach((id) => media.add(id));
-      await zip.addCompressed(path, strToU8(text));
+      await add(path, strToU8(text));
       await onProgress(progress);
     }
     unreadable += invalid.length;
-    if (invalid.length > 0)
-      await zip.addCompressed(`unreadable/${kind}-${unreadable}.json`, jsonBytes(invalid));
+    if (invalid.length > 0) await add(`unreadable/${kind}-${unreadable}.json`, jsonBytes(invalid));
   }
+  await Promise.all(adding);
   return { pages, media, unreadable };
 }
 
@@ -148,7 +157,7 @@ export async function exportArchive(
   onProgress = ignoreProgress,
 ): Promise<Exported> {
   const { path, value } = await writeExportFile(database, (sink) =>
-    writeArchive(database, new ZipWriter(sink), scope, onProgress),
+    writeArchive(database, new ZipWriter(sink, database.host.deflate), scope, onProgress),
   );
   return { path, ...value };
 }

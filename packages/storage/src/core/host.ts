@@ -77,6 +77,8 @@ export interface Host {
   newUuid(): string;
   /** Lower-case hexadecimal. */
   sha256(bytes: Uint8Array): Promise<string>;
+  /** Raw DEFLATE, for a device that can do it on another thread. */
+  deflate?(bytes: Uint8Array): Promise<Uint8Array>;
   files: FileStore;
   databases: Databases;
 }

@@ -53,3 +53,23 @@ const BATCH_SIZE = 1_000;
 export function* inBatches<Item>(items: readonly Item[], size = BATCH_SIZE): Generator<Item[]> {
   for (let start = 0; start < items.length; start += size) yield items.slice(start, start + size);
 }
+
+/** What a phone, which has no JIT, parses as Markdown in about 50 ms. */
+const BATCH_LENGTH = 25_000;
+
+/** For work that takes as long as its texts are. A phone's screen waits from one statement to the next. */
+export function* inBatchesByLength<Item>(
+  items: readonly Item[],
+  lengthOf: (item: Item) => number,
+): Generator<Item[]> {
+  let [batch, length] = [[] as Item[], 0];
+  for (const item of items) {
+    if (batch.length > 0 && length + lengthOf(item) > BATCH_LENGTH) {
+      yield batch;
+      [batch, length] = [[], 0];
+    }
+    batch.push(item);
+    length += lengthOf(item);
+  }
+  if (batch.length > 0) yield batch;
+}

@@ -25,8 +25,7 @@ function columnOf(kind: RecordKind, { name, references, json, schema }: Field): 
   if (name === 'id') return isLink(kind) ? 'NULL' : 'uuid';
   if (references && !json) return `(SELECT uuid FROM ${references} WHERE id = it.${name})`;
   // SQLite writes a fraction into JSON with 15 digits, which is not all of it.
-  const isPlain = json || schema.type === 'string' || schema.type === 'boolean';
-  return isPlain ? name : `iif(typeof(${name}) = 'real', json(quote(${name})), ${name})`;
+  return !json && schema.safeParse(0.5).success ? `iif(${name} IS NULL, NULL, json(quote(${name})))` : name;
 }
 
 /** One JSON array for the whole batch, which crosses from SQLite several times faster than rows do. */

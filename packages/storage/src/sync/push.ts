@@ -7,12 +7,13 @@ import {
   Refusal,
   SYNC_LIMITS,
   type SyncEntry,
+  withoutDefaults,
 } from '@aqb/domain';
 
 import { markDirty } from '../core/dirty-flags';
 import type { Reader } from '../core/reader';
-import { inBatches, raw, sql } from '../core/sql';
-import type { Transaction } from '../core/transaction';
+import { inBatches, raw, type Sql, sql } from '../core/sql';
+import type { Fields, Transaction } from '../core/transaction';
 import type { Database } from '../database/database';
 import { UNTOUCHED_STARTERS } from '../library/starter';
 import { readRecords, recordsAtOnce } from '../records/read';
@@ -71,7 +72,7 @@ async function readPage(db: Reader, after: Mark | undefined): Promise<Page> {
       for (const [, id, revision] of batch) {
         if (length > SYNC_LIMITS.pageLength) return page;
         const record = records.get(id);
-        const recordLength = JSON.stringify(record ?? '').length;
+        const recordLength = JSON.stringify(record ? withoutDefaults(kind, record) : '').length;
         const refusal =
           recordLength > SYNC_LIMITS.recordLength ? refusalOf({ kind, code: 'tooLarge' }) : null;
         const updatedAt = record && kind === 'notes' ? record.updatedAt : null;
@@ -164,15 +165,25 @@ export async function holdChanges(
   }
 }
 
+/** Emptying a table and putting a few rows back is several times quicker than deleting nearly all of them. */
+async function keepOnly(tx: Transaction, table: string, where: Sql): Promise<void> {
+  const kept = await tx.all<Fields>(sql`SELECT * FROM ${raw(table)} AS it WHERE ${where}`);
+  await tx.run(sql`DELETE FROM ${raw(table)}`);
+  await tx.insertRows(table, kept);
+}
+
 async function noteCommitted(
   tx: Transaction,
   { cursor, missingMedia }: PushReply & { outcome: 'landed' },
 ): Promise<void> {
   await advanceNoteBases(tx);
-  await tx.run(
-    sql`DELETE FROM unsynced WHERE (kind, id, revision) IN (SELECT kind, id, revision FROM syncSent WHERE refusal IS NULL)`,
+  await keepOnly(
+    tx,
+    'unsynced',
+    sql`NOT EXISTS (SELECT 1 FROM syncSent AS sent
+      WHERE sent.kind = it.kind AND sent.id = it.id AND sent.revision = it.revision AND refusal IS NULL)`,
   );
-  await tx.run(sql`DELETE FROM syncSent WHERE refusal IS NULL`);
+  await keepOnly(tx, 'syncSent', sql`refusal IS NOT NULL`);
   await queueMedia(tx, 'up', missingMedia);
   await saveSyncState(tx, { cursor, pageIds: undefined, committing: undefined });
 }

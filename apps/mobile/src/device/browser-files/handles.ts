@@ -17,9 +17,15 @@ type FileHandle = FileSystemFileHandle & {
 };
 type FolderHandle = FileSystemDirectoryHandle & { values(): AsyncIterable<FileSystemHandle> };
 
+/** Finding one takes as long as writing a small file, and the app never removes a folder. */
+const knownFolders = new Map<string, FolderHandle>();
+
 export async function folderAt(names: string[], create = false): Promise<FolderHandle> {
+  const known = knownFolders.get(names.join('/'));
+  if (known) return known;
   let folder = await navigator.storage.getDirectory();
   for (const name of names) folder = await folder.getDirectoryHandle(name, { create });
+  knownFolders.set(names.join('/'), folder as FolderHandle);
   return folder as FolderHandle;
 }
 
@@ -37,7 +43,7 @@ export async function handleAt(path: string, create = false): Promise<FileHandle
 /** For a worker. */
 export async function openEmptied(handle: FileHandle): Promise<SyncFile> {
   const file = await handle.createSyncAccessHandle();
-  file.truncate(0);
+  if (file.getSize() > 0) file.truncate(0);
   return file;
 }
 

@@ -39,6 +39,11 @@ const writer = {
 
   append: (path: string, bytes: Uint8Array) => append(open.get(path) as SyncFile, bytes),
 
+  async deflate(bytes: Uint8Array<ArrayBuffer>) {
+    const packed = new Response(bytes).body?.pipeThrough(new CompressionStream('deflate-raw'));
+    return new Uint8Array(await new Response(packed).arrayBuffer());
+  },
+
   close(path: string) {
     const file = open.get(path);
     open.delete(path);

@@ -1,5 +1,12 @@
 // Checks one page of a push and holds it until the push is committed.
-import { checkRecord, type PortableRecord, type PushReply, RECORD_FORMAT, type SyncEntry } from '@aqb/domain';
+import {
+  checkRecord,
+  type PortableRecord,
+  type PushReply,
+  RECORD_FORMAT,
+  type SyncEntry,
+  withLinkId,
+} from '@aqb/domain';
 import { and, eq, isNull, lt, sum } from 'drizzle-orm';
 
 import { daysFromNow, type Db } from '../../db/database';
@@ -28,8 +35,8 @@ export async function holdPage(
     const checked = checkRecord(kind, record);
     if ('problem' in checked) return refused.push({ index, reason: checked.problem });
     // It is kept as it was sent, so that devices of an older format get back only what they know.
-    const { id } = checked.record;
-    rowsById.set(id, rowOf(kind, { ...(record as PortableRecord), id }));
+    const sent = withLinkId(kind, record as PortableRecord);
+    rowsById.set(sent.id, rowOf(kind, sent));
   });
   const rows = [...rowsById.values()];
 

@@ -77,7 +77,7 @@ export function StoragePage() {
         {mayBeCleared && (
           <Banner
             tone="neutral"
-            message="This browser has not promised to keep your data, and may clear it when space runs low or, in Safari, after a week without a visit."
+            message="This browser has not promised to keep your data."
             action={{ label: 'Keep it safe', onPress: () => setKeeping(true) }}
           />
         )}

@@ -10,7 +10,7 @@ import {
 } from '@aqb/storage';
 import { useState } from 'react';
 
-import { Banner, Button, ListRow, RowGroup, Sheet, Text } from '../../../components/kit';
+import { Banner, Button, DoubleTapGuard, ListRow, RowGroup, Sheet, Text } from '../../../components/kit';
 import { describeEntry, iconOf, titleOf } from './trash-wording';
 import type { RunJob } from './use-job';
 import { describeRestore } from './wording';
@@ -29,7 +29,7 @@ const MOST_LISTED = 50;
 /** Render `banner` at the top of the page, and `sheet`. */
 export function useRestore(run: RunJob) {
   const [preview, setPreview] = useState<Preview>();
-  const [done, setDone] = useState<{ title: string; outcome: Restored; canUndo: boolean }>();
+  const [done, setDone] = useState<{ mode: RestoreMode; outcome: Restored }>();
 
   const runAs = (title: string, action: RestoreAction, restore: Restore) =>
     run({
@@ -49,23 +49,18 @@ export function useRestore(run: RunJob) {
   async function start(mode: RestoreMode, extent: string, restore: Restore): Promise<void> {
     if (mode === 'replace' && !(await confirmsReplace(extent, restore))) return;
     const outcome = await runAs('Restoring', mode, restore);
-    if (outcome)
-      setDone({ title: mode === 'replace' ? 'Replaced' : 'Restored', outcome, canUndo: mode === 'replace' });
+    if (outcome) setDone({ mode, outcome });
   }
 
-  const backup = done?.canUndo && done.outcome.backup;
-  async function undo() {
-    if (!backup) return;
-    const outcome = await runAs('Undoing', 'replace', (database, ...rest) =>
-      restoreBackup(database, backup, ...rest),
-    );
-    if (outcome) setDone({ title: 'Undone', outcome, canUndo: false });
-  }
+  // The learner may have worked since, so taking it back has a preview too.
+  const backup = done?.mode === 'replace' && done.outcome.backup;
+  const undo = () =>
+    backup && start('replace', 'everything', (database, ...rest) => restoreBackup(database, backup, ...rest));
 
   const banner = done && (
     <Banner
       tone="right"
-      title={done.title}
+      title={done.mode === 'replace' ? 'Replaced' : 'Restored'}
       message={describeRestore(done.outcome)}
       action={backup ? { label: 'Undo', onPress: undo } : undefined}
     />
@@ -74,7 +69,11 @@ export function useRestore(run: RunJob) {
 }
 
 function PreviewSheet({ outcome: { removed, changed, broughtBack }, extent, answer }: Preview) {
-  const footer = <Button label={`Replace ${extent}`} destructive onPress={() => answer(true)} />;
+  const footer = (
+    <DoubleTapGuard>
+      <Button label={`Replace ${extent}`} destructive onPress={() => answer(true)} />
+    </DoubleTapGuard>
+  );
   const others = removed.length - MOST_LISTED;
   const effects = [
     { icon: 'history', title: 'Goes back to how it was', subtitle: describeCounts(changed) },

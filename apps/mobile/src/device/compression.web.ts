@@ -1,0 +1,2 @@
+// A browser compresses in the worker that writes its files.
+export { deflateAside } from './files.web';
