@@ -17,6 +17,7 @@ describe('fill-in grading', () => {
     ['vena\u00a0cava\u200b', 'vena  cava', 100],
     ['f(x)', '\u3000ｆ（ｘ）', 100],
     ['Barr\u00e9', 'Barre\u0301', 100],
+    ['جا\u0626زة', 'جا\u064a\u0654زة', 100],
     ['ガス', 'ｶﾞｽ', 100],
     ['\ufb01brin', 'fibrin', 100],
     ['\u22125 \u00b5m', '-5 \u03bcm', 100],

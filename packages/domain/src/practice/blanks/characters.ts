@@ -21,7 +21,8 @@ const KEYBOARD: Rewrites = [
 ];
 
 /** Removes only what the learner cannot see or choose, so even an exact blank allows for it. */
-export const asTyped = (text: string): string => rewrite(text, KEYBOARD).normalize('NFC').trim();
+export const asTyped = (text: string): string =>
+  rewrite(text.normalize('NFC'), KEYBOARD).normalize('NFC').trim();
 
 const RAISED = /[⁰¹²³⁴-⁹⁺⁻⁼⁽⁾ⁿⁱˣʸᵏᵐ]+/g;
 const LOWERED = /[₀-₉₊₋₌₍₎ₐ-ₜᵢⱼ]+/g;
@@ -73,14 +74,22 @@ export const GREEK_NAMES =
   `alpha beta gamma delta epsilon zeta eta theta iota kappa lambda mu nu xi omicron pi rho
   sigma sigma tau upsilon phi chi psi omega`.split(/\s+/);
 
+/** Greek letters that look like no Latin one. */
+const GREEK_SYMBOL = /[α-ξπ-ωΓΔΘΛΞΠΣΦΨΩ]/g;
+const GREEK_WORD = /[ά-ίό-ώ]|[α-ωΑ-Ω]{4}/;
+
+export const hasGreekSymbols = (text: string): boolean =>
+  text.search(GREEK_SYMBOL) >= 0 && !GREEK_WORD.test(text);
+
+function nameOf(letter: string): string {
+  const small = letter.toLowerCase();
+  const name = GREEK_NAMES[small.charCodeAt(0) - 'α'.charCodeAt(0)] ?? letter;
+  return ` ${small === letter ? name : name.charAt(0).toUpperCase() + name.slice(1)} `;
+}
+
 /** In a formula, π may be typed as "pi", and Δ as "Delta". */
 export const withSymbolsNamed = (text: string): string =>
-  text
-    .replace(/(?<![ά-ώ])[α-ωΑ-Ω](?![ά-ώ])/g, (letter) => {
-      const small = letter.toLowerCase();
-      const name = GREEK_NAMES[small.charCodeAt(0) - 'α'.charCodeAt(0)] ?? letter;
-      return ` ${small === letter ? name : name.charAt(0).toUpperCase() + name.slice(1)} `;
-    })
+  (hasGreekSymbols(text) ? text.replace(GREEK_SYMBOL, nameOf) : text)
     .replace(/\binf(?:inity|ty)?\b/gi, '∞')
     .replace(/(?<=^|[,([]) ?\+ ?∞/g, '∞');
 

@@ -1,5 +1,12 @@
 // Whether two texts are forms of the same answer: the same numbers, words and signs, however they were typed.
-import { asTyped, hasScripts, plainNotation, withoutCase, withSymbolsNamed } from './characters';
+import {
+  asTyped,
+  hasGreekSymbols,
+  hasScripts,
+  plainNotation,
+  withoutCase,
+  withSymbolsNamed,
+} from './characters';
 import { hasFormula, withoutLatex } from './latex';
 import {
   isNumber,
@@ -15,7 +22,7 @@ import {
 /** A longer answer is prose, and is compared as it stands. */
 const LONGEST_FORMULA = 500;
 
-const SIGN_OF_MATHS = /[\d=+*×·/^_<>≤≥√∞\\]|(?<![ά-ώΑ-Ω])[α-ωΑ-Ω](?![ά-ώΑ-Ω])/;
+const SIGN_OF_MATHS = /[\d=+*×·/^_<>≤≥√∞\\]/;
 /** One full stop, but not the last of `0.33...`, nor the argument of `git add .`. */
 const FULL_STOP = /(?<=[^\s.])[.。।۔]$/;
 const INITIALS = /(?<![\p{L}.])\p{L}(?:\.\p{L})+(?![\p{L}(])\.?/gu;
@@ -40,7 +47,7 @@ export function numberReadings(text: string): string[] {
 const CHARGE = /(?<=[\p{L}\d)\]])\^\(?(\d?[-+])(?:\)|(?![\w(]))/gu;
 const UNIT_POWER =
   /(?<=(?<!\p{L})(?:[cdkmn]?m|s|ft|in|yd|mi|mol|kg|min|sp)|\d[spdf])\^(?:\((-?\d+)\)|(-?\d))/giu;
-const WORD_BELOW = /(?<=\p{L})_(?:\((\p{L}+)\)|(\p{L})(?!\p{L}))/gu;
+const WORD_BELOW = /(?<=\p{L})_(?:\(([\p{L}\d ]+)\)|(\p{L})(?!\p{L}))/gu;
 
 const onTheLine = (text: string, gap: string) =>
   [CHARGE, UNIT_POWER].reduce(
@@ -106,7 +113,8 @@ const DOT_PRODUCT = /\p{L} *· *\p{L}/u;
 
 function sameNotation(key: string, given: string, exact: boolean): boolean {
   const both = `${key}\n${given}`;
-  const maths = SIGN_OF_MATHS.test(both) || hasScripts(both) || hasFormula(both);
+  const maths =
+    SIGN_OF_MATHS.test(both) || [hasScripts, hasFormula, hasGreekSymbols].some((has) => has(both));
   const [left = '', right = ''] = [key, given].map((text) => {
     const plain = maths ? withSymbolsNamed(plainText(text)) : plainText(text);
     if (exact) return plain;

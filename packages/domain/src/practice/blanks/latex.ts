@@ -1,5 +1,6 @@
 // LaTeX as it would be typed on one line. Unlike a reading for display, it keeps every bracket that carries meaning.
 import { FORMULA } from '../../rich-text/atoms';
+import { isName } from './terms';
 
 const pairs = (text: string) => new Map(text.split(/\s+/).map((pair) => pair.split(':') as [string, string]));
 
@@ -70,10 +71,10 @@ function toLine(tex: string): string {
 
 const FORMULAS = new RegExp(FORMULA.source, 'g');
 const COMMAND = /\\([a-zA-Z]+)/g;
-const OTHER_COMMANDS =
-  /^(?:sqrt|pi|alpha|beta|theta|lambda|mu|[oO]mega|[dD]elta|sin|cos|tan|ln|log|overline)$/;
 const isCommand = (name: string) =>
-  SYMBOLS.has(name) || [STYLE, FRACTION, OTHER_COMMANDS].some((pattern) => pattern.test(name));
+  SYMBOLS.has(name) ||
+  isName(name) ||
+  [STYLE, FRACTION, /^(?:sqrt|overline)$/].some((pattern) => pattern.test(name));
 
 /** `\n` and `C:\Users` have none. */
 const hasCommands = (text: string) =>

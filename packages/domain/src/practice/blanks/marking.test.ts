@@ -54,6 +54,9 @@ const SAME = table`
   $0.32$ $\mu C$ | 0.32 uC | 0.32µC
   $\mathrm{MgSO}_{4} $、$ \mathrm{NaCl}$ | MgSO4, NaCl
   \text{(B)} | B
+  \sec 58^\circ | sec(58°)
+  $y=\frac{1}{\mathrm{e}}x$ | y=x/e
+  $W_{f 2}$ | Wf2
   25 ℃ | 25°C
   10² | 10^2
   $3 \times 10^{8}\,\text{m/s}$ | 3 x 10^8 m/s | 3e8 m/s | 3×10⁸ m/s | 3E+8 m/s
@@ -91,6 +94,8 @@ const DIFFERENT = table`
   2*3 | 23
   1/(ab)^2 | 1/(a b^2)
   x y^-1 | x/y
+  Ο Ιωάννης Β | ΟΙωάννης Β
+  1990-х годов | 1990-хгодов
   5! | 5
   +2 | 2
   0.33... | 0.33

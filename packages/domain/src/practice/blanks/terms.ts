@@ -17,8 +17,10 @@ const matches = (pattern: RegExp) => (term: Term | undefined) =>
   typeof term === 'string' && pattern.test(term);
 export const isNumber = matches(/^\d*\.?\d+$/);
 export const isWord = matches(WORD);
+const isLatinWord = matches(/^[a-z]+$/i);
 const isFunction = matches(FUNCTION);
-const isName = (word: string): boolean => FUNCTION.test(word) || GREEK_NAMES.includes(word.toLowerCase());
+export const isName = (word: string): boolean =>
+  FUNCTION.test(word) || GREEK_NAMES.includes(word.toLowerCase());
 const isSign = matches(/^[-+]$/);
 /** What takes only the one term after it. */
 const bindsNext = matches(/^[\^_√∛/]$/);
@@ -56,7 +58,7 @@ function isNeedless(group: Term[], before: readonly Term[], after: Term | undefi
   if (previous === '√' || previous === '∛') return shape === 'o';
   if (previous === '/') return ONE_FACTOR.test(shape);
   const argument = isFunction(previous) || (isFunction(before.at(-3)) && bindsNext(before.at(-2)));
-  if (argument) return shape === 'o' || (shape === 'oo' && (after === undefined || isSign(after)));
+  if (argument) return /^o°?$/.test(shape) || (shape === 'oo' && (after === undefined || isSign(after)));
   if (shape.startsWith('-') && (isOperand(previous) || isSign(previous) || previous === '*')) return false;
   return PRODUCT.test(shape) && (after === '/' || shape.includes('/'));
 }
@@ -97,7 +99,7 @@ export function withFactorsJoined(terms: readonly Term[]): Term[] {
   const joined: Term[] = [];
   terms.forEach((term, index) => {
     const previous = terms[index - 1];
-    const words = [previous, term].filter(isWord) as string[];
+    const words = [previous, term].filter(isLatinWord) as string[];
     const areFactors = words.length === 2 && words.some((word) => word.length === 1 || isName(word));
     if (areFactors && (isFunction(previous) || !bindsNext(terms[index - 2])))
       joined.push(`${joined.pop()}${term}`);
@@ -117,7 +119,7 @@ export function withDivisorsLast(terms: readonly Term[]): Term[] {
   }
   return products.flatMap((product) => {
     const [top = '', bar, bottom = '', ...factors] = product;
-    const isScaled = isNumber(top) && bar === '/' && isNumber(bottom) && /^[of√]/.test(shapeOf(factors));
+    const isScaled = isNumber(top) && bar === '/' && isOperand(bottom) && /^[of√]/.test(shapeOf(factors));
     if (!isScaled || isNumber(factors[0]) || factors.includes('/')) return product;
     return [...(top === '1' ? [] : [top]), ...factors, '/', bottom];
   });
