@@ -2,12 +2,11 @@
 import { lazy } from 'react';
 
 import type { ImportRoutes } from '../../routes/import';
-import { ImportMaterial } from '../../screens/import/import-material';
 import type { Destinations } from './destination';
 
-const ImportReview = lazy(async () => ({
-  default: (await import('../../screens/import/review/import-review')).ImportReview,
-}));
+const loadScreens = () => import('../../screens/import');
+const ImportMaterial = lazy(async () => ({ default: (await loadScreens()).ImportMaterial }));
+const ImportReview = lazy(async () => ({ default: (await loadScreens()).ImportReview }));
 
 export const IMPORT_SCREENS: Destinations<keyof ImportRoutes> = {
   Import: { component: ImportMaterial, path: 'import', parse: { bankId: Number, folderId: Number } },

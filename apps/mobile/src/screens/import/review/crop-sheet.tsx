@@ -2,7 +2,6 @@
 import { type LooseQuestion, optionLetter } from '@aqb/domain';
 import type { Box, ByteSource, PdfFile } from '@aqb/formats';
 import { type DraftOrigin, storeMedia } from '@aqb/storage';
-import { toBase64 } from '@exodus/bytes/base64.js';
 import { useEffect, useEffectEvent, useState } from 'react';
 
 import {
@@ -16,6 +15,7 @@ import {
   Sheet,
   Text,
 } from '../../../components/kit';
+import { forgetPictureUri, pictureUri } from '../../../device/picture-uri';
 import { useAction } from '../../../hooks/use-action';
 import { openPdfOf } from '../../../workflows/import-sources';
 import { CropFrame, type PagePicture } from './crop-frame';
@@ -54,12 +54,13 @@ function usePagePicture(openFile: () => Promise<ByteSource>, page: number) {
     pdf
       ?.drawPage(page, { width: SHOWN_WIDTH, type: 'jpg' })
       .then(
-        ({ bytes, ...size }) =>
-          wanted && setDrawn({ ...size, page, uri: `data:image/jpeg;base64,${toBase64(bytes)}` }),
+        ({ bytes, ...size }) => wanted && setDrawn({ ...size, page, uri: pictureUri(bytes, 'image/jpeg') }),
       )
       .catch((failure: unknown) => wanted && setError(failure));
     return () => void (wanted = false);
   }, [pdf, page]);
+
+  useEffect(() => drawn && (() => forgetPictureUri(drawn.uri)), [drawn]);
 
   return { pdf, picture: drawn?.page === page ? drawn : undefined, error };
 }
