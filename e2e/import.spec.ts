@@ -204,13 +204,25 @@ test.describe('with its service worker', () => {
     await context.setOffline(true);
     await page.reload();
 
-    const paper = [...SHAPES, 'Answers', '1. B', '2. A'];
-    await chooseImportFile(page, 'Shapes.pdf', await pdfPaper(paper));
+    await chooseImportFile(page, 'Shapes.pdf', await pdfPaper(SHAPES));
     await expect(button(page, 'Review questions')).toBeVisible();
     await button(page, 'Back').click();
 
-    await chooseImportFile(page, 'week 3, part 2.docx', wordPaper(paper));
+    await chooseImportFile(page, 'week 3, part 2.docx', wordPaper(SHAPES));
     await button(page, 'Review questions').click();
+    async function addKey(key: string) {
+      const chooser = page.waitForEvent('filechooser');
+      await button(page, 'Add key').click();
+      await (await chooser).setFiles({ name: 'a.txt', mimeType: 'text/plain', buffer: Buffer.from(key) });
+    }
+    await addKey('Nothing to see');
+    await expect(page.getByText('That file has no answers to these questions.')).toBeVisible();
+    await addKey('1. B\n2. A');
+    await expect(button(page, 'Add 2')).toBeVisible();
+    await page.reload();
+    await row(page, /shown here/).click();
+    await expect(page.getByText(/^In week 3/)).toBeVisible();
+    await button(page, 'Back').click();
     await button(page, 'Add 2').click();
     await expect(heading(page, 'week 3, part 2')).toBeVisible();
     await startPractice(page);

@@ -1,26 +1,34 @@
 // The opened files of an import. One import's stay open during its review, to be shown and read again.
 import { Refusal } from '@aqb/domain';
 import type { ByteSource, Checkpoint, Corrections, Material, MaterialReading, PdfFile } from '@aqb/formats';
-import { keptFilesOf, storeMediaBatch, type StoredImport } from '@aqb/storage';
+import { type KeptFile, keptFilesOf, storeMediaBatch, type StoredImport } from '@aqb/storage';
 
 import { deviceEngine } from '../device/engine/engine';
 import { type LocalFile, storedFile } from '../device/local-files';
 import { getDatabase } from '../stores/database';
 import { type Formats, loadFormats } from './formats';
 
+export type ImportFile = LocalFile & Pick<KeptFile, 'isKey'>;
+
 export class ImportSource {
   /** What each document's lines were taken for, in the reading that review shows. */
   lines: MaterialReading['lines'] = {};
+  /** Reading again stores no picture twice. */
+  private readonly pictureAddresses = new Map<string, string>();
 
   private constructor(
     readonly formats: Formats,
-    readonly picked: readonly LocalFile[],
+    readonly picked: readonly ImportFile[],
     readonly material: Material,
   ) {}
 
-  static async open(picked: readonly LocalFile[], checkpoint: Checkpoint): Promise<ImportSource> {
+  static async open(picked: readonly ImportFile[], checkpoint: Checkpoint): Promise<ImportSource> {
     const formats = await loadFormats();
-    const material = await formats.openMaterial(picked, { host: deviceEngine, checkpoint });
+    const answers = picked.find(({ isKey }) => isKey);
+    const material = await formats.openMaterial(
+      picked.filter((file) => file !== answers),
+      { host: deviceEngine, checkpoint, answers },
+    );
     return new ImportSource(formats, picked, material);
   }
 
@@ -44,6 +52,7 @@ export class ImportSource {
       reading,
       (pictures) => storeMediaBatch(getDatabase(), pictures),
       (done) => checkpoint(share + (1 - share) * done),
+      this.pictureAddresses,
     );
   }
 }
@@ -74,13 +83,18 @@ export function keepSourceOpen(importId: number, opening: Promise<ImportSource>)
   return opening;
 }
 
-async function reopen(job: StoredImport, checkpoint: Checkpoint): Promise<ImportSource> {
+export async function filesOfImport(job: StoredImport): Promise<ImportFile[]> {
   const kept = keptFilesOf(job);
   // A backup holds the drafts, and not their files.
   if (!(await Promise.all(kept.map(({ path }) => getDatabase().host.files.exists(path)))).includes(true))
     throw new Refusal('The file is no longer on this device. Its drafts can still be edited and added.');
-  const files = await Promise.all(kept.map(({ name, path }) => storedFile(name, path)));
-  const source = await ImportSource.open(files, checkpoint);
+  return Promise.all(
+    kept.map(async ({ name, path, isKey }) => ({ ...(await storedFile(name, path)), isKey })),
+  );
+}
+
+async function reopen(job: StoredImport, checkpoint: Checkpoint): Promise<ImportSource> {
+  const source = await ImportSource.open(await filesOfImport(job), checkpoint);
   const corrections = correctionsOf(job);
   source.lines = (await source.formats.readMaterial(source.material, { corrections, checkpoint })).lines;
   return source;

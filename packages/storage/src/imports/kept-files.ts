@@ -14,9 +14,11 @@ const PIECE_BYTES = 4 * 2 ** 20;
 export interface KeptFile {
   name: string;
   path: string;
+  /** It was added in review, as the answers to the first file. */
+  isKey?: boolean;
 }
 
-type FileToKeep = { name: string } & (ByteSource | { bytes: Uint8Array });
+type FileToKeep = Omit<KeptFile, 'path'> & (ByteSource | { bytes: Uint8Array });
 
 /** Empty for a package, and once review has ended. */
 export const keptFilesOf = ({ files }: StoredImport) => JSON.parse(files) as KeptFile[];
@@ -29,7 +31,7 @@ export async function keepImportFiles(
   onProgress = ignoreProgress,
 ): Promise<void> {
   const kept: KeptFile[] = [];
-  for (const { name, ...content } of files) {
+  for (const { name, isKey, ...content } of files) {
     const file = 'bytes' in content ? sourceOfBytes(content.bytes) : content;
     const path = `${FOLDER}/${tx.host.newUuid()}`;
     const copy = await tx.host.files.create(path);
@@ -41,9 +43,12 @@ export async function keepImportFiles(
     } finally {
       await copy.close();
     }
-    kept.push({ name, path });
+    kept.push({ name, path, isKey });
   }
-  await tx.run(sql`UPDATE importJobs SET files = ${JSON.stringify(kept)} WHERE id = ${importId}`);
+  const earlier = await tx.json<KeptFile[] | null>(sql`SELECT files FROM importJobs WHERE id = ${importId}`);
+  await tx.run(
+    sql`UPDATE importJobs SET files = ${JSON.stringify([...(earlier ?? []), ...kept])} WHERE id = ${importId}`,
+  );
 }
 
 export interface FileReading {

@@ -61,11 +61,11 @@ export const draftIdAt = (
       WHERE coalesce(details ->> 'file', 0) = ${file} AND details ->> 'sheet' IS ${sheet ?? null} AND line <= ${line}), min(id))
     FROM draftQuestions WHERE ${inGroup(importId, 'all')}`);
 
-export type DraftCounts = Record<DraftGroup | keyof typeof TICKED, number>;
+export type DraftCounts = Record<DraftGroup | keyof typeof TICKED | 'unanswered', number>;
 
 export function countImportDrafts(db: Reader, importId: number): Promise<DraftCounts> {
-  const counts = Object.entries({ ...GROUPS, ...TICKED }).map(([name, where]) =>
-    raw(`'${name}', count(*) FILTER (WHERE ${where})`),
+  const counts = Object.entries({ ...GROUPS, ...TICKED, unanswered: `problem ->> 'code' = 'noAnswer'` }).map(
+    ([name, where]) => raw(`'${name}', count(*) FILTER (WHERE ${where})`),
   );
   return db.json(
     sql`SELECT json_object(${joinSql(counts)}) FROM draftQuestions WHERE importId = ${importId}`,

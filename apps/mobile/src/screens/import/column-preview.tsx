@@ -5,10 +5,7 @@ import { useState } from 'react';
 
 import { Banner, Column, ListRow, RowGroup, Sheet, SwitchRow } from '../../components/kit';
 
-const ROLES: Record<
-  ColumnRole | 'reference' | 'passage' | 'picture' | 'correctMark' | 'optionReason',
-  { name: string; hint?: string }
-> = {
+const ROLES: Record<ColumnRole, { name: string; hint?: string }> = {
   stem: { name: 'Question' },
   option: { name: 'Option' },
   optionList: { name: 'All options', hint: 'Together in one cell' },

@@ -73,7 +73,7 @@ export const DraftCard = memo(function DraftCard({
   const asksForKey = !open && lacksOnlyKey(draft);
   const stem = summarizeRichText(question.stem, asksForKey ? 600 : undefined) || 'No question text';
   const whereabouts = [
-    question.reference && `No. ${question.reference}`,
+    question.reference?.replace(/^\d+$/, 'No. $&'),
     question.folder.at(-1),
     placeInFile(draft),
   ];

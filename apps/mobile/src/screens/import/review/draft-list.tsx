@@ -1,6 +1,5 @@
 // The drafts of one import, in groups, with what its files held that is left out.
 import { counted } from '@aqb/domain';
-import type { LeftOut } from '@aqb/formats';
 import {
   acceptDrafts,
   discardHeldDrafts,
@@ -9,30 +8,19 @@ import {
   setDraftKey,
 } from '@aqb/storage';
 import type { DraftCounts, DraftGroup, ImportDraft, StoredImport } from '@aqb/storage';
-import { useCallback, useState } from 'react';
+import { type ReactNode, useCallback, useState } from 'react';
 
-import {
-  ActionMenu,
-  Banner,
-  Chip,
-  ChipRow,
-  Column,
-  Empty,
-  PagedList,
-  Screen,
-  TextScale,
-} from '../../../components/kit';
+import { ActionMenu, Chip, ChipRow, Empty, PagedList, Screen, TextScale } from '../../../components/kit';
 import { useAppNavigation } from '../../../hooks/use-app-navigation';
 import { usePagedQuery } from '../../../hooks/use-live-query';
 import { askToConfirm } from '../../../stores/dialogs';
-import { space } from '../../../theme';
 import { runAction } from '../../../workflows/actions';
-import { AiReviewNotice } from '../ai-review-notice';
 import { confirmDiscard } from '../job-actions';
 import { AddBar } from './add-bar';
 import { DraftCard } from './draft-card';
+import { ReviewNotices } from './review-notices';
 import { TargetSheet } from './target-sheet';
-import { describeLeftOut, EDITION_GROUPS, GROUPS } from './wording';
+import { EDITION_GROUPS, GROUPS } from './wording';
 
 interface DraftListProps {
   job: StoredImport;
@@ -45,6 +33,10 @@ interface DraftListProps {
   onRetargeted: () => void;
   /** Left out where the files have no layout to correct. */
   onCorrectLayout?: () => void;
+  /** Left out where no key in another file could help. */
+  onAddKey?: () => void;
+  /** Takes the place of "Add" while the files are read again. */
+  running: ReactNode;
 }
 
 export function DraftList({
@@ -56,6 +48,8 @@ export function DraftList({
   onOpen,
   onRetargeted,
   onCorrectLayout,
+  onAddKey,
+  running,
 }: DraftListProps) {
   const { id } = job;
   const navigation = useAppNavigation();
@@ -89,11 +83,8 @@ export function DraftList({
   const groups = (Object.keys(GROUPS) as DraftGroup[]).filter(
     (each) => each === group || isEdition || !EDITION_GROUPS.includes(each),
   );
-  const { label, whenEmpty, hint } = GROUPS[group];
+  const { label, whenEmpty } = GROUPS[group];
   const scope = group === 'all' ? 'all' : `all ${label.toLowerCase()}`;
-  const leftOut = group === 'all' ? describeLeftOut(JSON.parse(job.leftOut) as LeftOut[]) : [];
-  const mayBeMisread =
-    !!counts?.problems && (group === 'problems' || (group === 'all' && counts.problems > counts.all / 3));
 
   return (
     <Screen
@@ -120,6 +111,7 @@ export function DraftList({
                 icon: 'minus',
                 onPress: () => void discardHeld(),
               },
+            !!onAddKey && { label: 'Add the answer key', icon: 'key', onPress: onAddKey },
             !!onCorrectLayout && {
               label: 'Correct the reading',
               icon: 'listNumbered',
@@ -135,7 +127,9 @@ export function DraftList({
           ]}
         />
       }
-      footer={counts && <AddBar job={job} counts={counts} onChooseBank={() => setRetargeting(true)} />}
+      footer={
+        running || (counts && <AddBar job={job} counts={counts} onChooseBank={() => setRetargeting(true)} />)
+      }
     >
       <TextScale within="pinned">
         <ChipRow>
@@ -154,25 +148,16 @@ export function DraftList({
         key={group}
         source={drafts}
         header={
-          <Column style={{ paddingBottom: space.sm }}>
-            {isEdition && group === 'all' && (
-              <Banner
-                icon="compare"
-                title="Compared with your bank"
-                message={EDITION_GROUPS.map((each) => `${counts[each].toLocaleString()} ${each}`).join(', ')}
-                action={{ label: 'See', onPress: () => onGroup(counts.changed > 0 ? 'changed' : 'gone') }}
-              />
-            )}
-            {hint && <Banner tone="neutral" message={hint} />}
-            {mayBeMisread && onCorrectLayout && (
-              <Banner
-                message="Was the file misread? Say what one line or column is, and all of it is read again."
-                action={{ label: 'Correct', onPress: onCorrectLayout }}
-              />
-            )}
-            {leftOut.length > 0 && <Banner tone="neutral" title="Left out" message={leftOut.join('\n')} />}
-            <AiReviewNotice job={job} />
-          </Column>
+          counts && (
+            <ReviewNotices
+              job={job}
+              counts={counts}
+              group={group}
+              onGroup={onGroup}
+              onAddKey={onAddKey}
+              onCorrectLayout={onCorrectLayout}
+            />
+          )
         }
         keyOf={(draft) => draft.id}
         renderItem={(draft) => (

@@ -11,14 +11,16 @@ import {
 import { useState } from 'react';
 
 import { Button, Empty, Failed, ListDetail, Loading, Screen } from '../../../components/kit';
+import { pickFiles } from '../../../device/local-files';
 import { useDetailRoute, useGoToTab } from '../../../hooks/use-app-navigation';
 import { useLiveQuery } from '../../../hooks/use-live-query';
 import { useSlowTask } from '../../../hooks/use-slow-task';
 import type { ScreenProps } from '../../../routes';
 import { getDatabase } from '../../../stores/database';
 import { showError } from '../../../stores/toasts';
-import { readImportAgain } from '../../../workflows/file-imports';
-import { correctionsOf } from '../../../workflows/import-sources';
+import { addKeyToImport, canAddKey, readImportAgain } from '../../../workflows/file-imports';
+import { correctionsOf, releaseFiles } from '../../../workflows/import-sources';
+import { RunningJob } from '../running-job';
 import { DraftDetail } from './draft-detail';
 import { DraftList } from './draft-list';
 import { type LayoutRequest, LayoutSheet } from './layout-sheet';
@@ -80,6 +82,14 @@ function Review({ job, group, onGroup }: ReviewProps) {
       return true;
     }).catch(showError);
 
+  async function addKey() {
+    const [file, ...others] = await pickFiles();
+    releaseFiles(others);
+    if (!file) return;
+    if (detail.openId !== undefined) detail.close();
+    await run((checkpoint) => addKeyToImport(job, file, checkpoint));
+  }
+
   return (
     <>
       <ListDetail
@@ -92,6 +102,13 @@ function Review({ job, group, onGroup }: ReviewProps) {
             onGroup={onGroup}
             openId={detail.openId}
             onOpen={detail.open}
+            onAddKey={canAddKey(job) && counts?.unanswered ? () => void addKey().catch(showError) : undefined}
+            running={
+              progress !== undefined &&
+              !request && (
+                <RunningJob fileName={job.fileName} doing="Reading" progress={progress} onCancel={cancel} />
+              )
+            }
             onRetargeted={() => detail.openId !== undefined && detail.close()}
             onCorrectLayout={opened.isKept ? () => setRequest({}) : undefined}
           />

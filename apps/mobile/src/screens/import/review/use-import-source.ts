@@ -26,7 +26,7 @@ export function useImportSource(job: StoredImport, wanted: boolean) {
       (error: unknown) => setOpened({ error }),
     ),
   );
-  useEffect(() => void (isKept && wanted && open()), [isKept, wanted]);
+  useEffect(() => void (isKept && wanted && open()), [isKept, wanted, job.files]);
 
   return { isKept, ...opened };
 }
