@@ -73,11 +73,13 @@ test('a spreadsheet is mapped, reviewed, corrected over a reload, added and undo
 
   await test.step('the held draft is still there, and one tap gives it its key', async () => {
     await page.goto('/import');
+    const unfinished = row(page, /Planets.csv.*Drafts held/);
+    await expect(unfinished).toBeVisible();
     await expectAccessible(page, 'import-material');
-    await row(page, /Planets.csv.*Drafts held/).click();
+    await unfinished.click();
     await page.getByRole('radio', { name: 'B. Saturn' }).click();
     await button(page, 'Add 1').click();
-    await expect(page.getByText('Which planet has the most moons?')).toBeVisible();
+    await expect(page.getByText('Added 1 question')).toBeVisible();
   });
 
   await page.goto('/import');

@@ -10,6 +10,7 @@ import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { useMemo, useRef, type ComponentType, type ReactElement } from 'react';
 
 import { CrashBoundary } from '../components/kit';
+import { useExamClock } from '../hooks/use-exam-clock';
 import { useLeadToImport } from '../hooks/use-incoming-files';
 import { clearToast } from '../stores/toasts';
 import { useWorkspace } from '../stores/workspaces';
@@ -34,6 +35,7 @@ const stackScreen = ([name, { component }]: [string, { component: unknown }]) =>
 );
 
 function TabsScreen() {
+  useExamClock();
   useLeadToImport();
   // What a tab has open belongs to the workspace, so the tabs start afresh when that changes.
   const workspaceKey = String(useWorkspace().id);
