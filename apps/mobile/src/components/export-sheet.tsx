@@ -20,12 +20,13 @@ import {
   RowGroup,
   SegmentedControl,
   Sheet,
+  SwitchRow,
 } from './kit';
 
 type Way = FileFormat | 'print';
 
 const WAYS = {
-  share: { title: 'Share', subtitle: 'With pictures, without your answers or notes', icon: 'share' },
+  share: { title: 'Share', subtitle: 'With pictures, without your attempts or notes', icon: 'share' },
   print: { title: 'Print or PDF', subtitle: 'A paper with room to write', icon: 'print' },
   csv: { title: 'CSV', subtitle: 'For a spreadsheet, without pictures', icon: 'table' },
   md: { title: 'Markdown', subtitle: 'For a text editor, without pictures', icon: 'file' },
@@ -54,6 +55,7 @@ export function ExportSheet({ name, selection, onClose }: ExportSheetProps) {
   } = useLiveQuery((db) => selectedIds(db, selection), [selection]);
   const [way, setWay] = useState<Way>('share');
   const [keyPlace, setKeyPlace] = useState<KeyPlace>('end');
+  const [shuffle, setShuffle] = useState(false);
   const [error, setError] = useState<unknown>();
   const { run, cancel, progress } = useSlowTask();
   const isTooLong = way === 'print' && (ids?.length ?? 0) > MOST_PRINTED;
@@ -67,7 +69,7 @@ export function ExportSheet({ name, selection, onClose }: ExportSheetProps) {
       underBanks: 'filter' in selection && selection.filter.bankId === undefined,
     };
     run(async (checkpoint) => {
-      if (way === 'print') await printQuestions({ ...questions, keyPlace }, checkpoint);
+      if (way === 'print') await printQuestions({ ...questions, keyPlace, shuffle }, checkpoint);
       else await exportQuestionFile({ ...questions, format: way }, checkpoint);
       onClose();
     }).catch(setError);
@@ -107,15 +109,20 @@ export function ExportSheet({ name, selection, onClose }: ExportSheetProps) {
         />
       )}
       {way === 'print' && !isTooLong && (
-        <Column>
-          <GroupHeading>Answers and explanations</GroupHeading>
-          <SegmentedControl
-            label="Answers and explanations"
-            options={KEY_PLACES}
-            value={keyPlace}
-            onChange={setKeyPlace}
-          />
-        </Column>
+        <>
+          <Column>
+            <GroupHeading>Answers and explanations</GroupHeading>
+            <SegmentedControl
+              label="Answers and explanations"
+              options={KEY_PLACES}
+              value={keyPlace}
+              onChange={setKeyPlace}
+            />
+          </Column>
+          <RowGroup>
+            <SwitchRow title="Shuffle options" icon="shuffle" value={shuffle} onChange={setShuffle} />
+          </RowGroup>
+        </>
       )}
       <RowGroup heading="For other apps">{(['csv', 'md', 'moodle', 'gift'] as const).map(rowOf)}</RowGroup>
     </Sheet>

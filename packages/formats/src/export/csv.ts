@@ -21,16 +21,20 @@ function header(stem: string, letters: string[], more: string[] = []): string {
 function answerCell({ type, options, correctKeys, blanks, referenceAnswer }: LooseQuestion): string {
   if (type === 'open') return referenceAnswer;
   if (type === 'blank') return exact.writeBlanks(blanks);
-  return options.map(({ key }, index) => (correctKeys.includes(key) ? optionLetter(index) : '')).join('');
+  return options.reduce(
+    (letters, { key }, at) => (correctKeys.includes(key) ? letters + optionLetter(at) : letters),
+    '',
+  );
 }
 
 function rowOf(question: LooseQuestion): string {
   const { type, stem, options, explanation, tags, folder, reference = '', paused } = question;
-  let row = `${type},${csvCell(stem)}`;
-  for (let at = 0; at < LIMITS.maxOptions; at++) row += `,${csvCell(options[at]?.text ?? '')}`;
-  row += `,${csvCell(answerCell(question))},${csvCell(explanation)}`;
-  row += `,${csvCell(exact.writeTags(tags))},${csvCell(exact.writeFolder(folder))}`;
-  return `${row},${csvCell(reference)},${paused ? 'yes' : ''},${csvCell(writeMatching(question))}\r\n`;
+  let row = `${type},${csvCell(stem)},`;
+  for (const { text } of options.slice(0, LIMITS.maxOptions)) row += `${csvCell(text)},`;
+  row += ','.repeat(Math.max(0, LIMITS.maxOptions - options.length));
+  const filing = `${csvCell(exact.writeTags(tags))},${csvCell(exact.writeFolder(folder))},${csvCell(reference)}`;
+  const matching = type === 'blank' ? csvCell(writeMatching(question)) : '';
+  return `${row}${csvCell(answerCell(question))},${csvCell(explanation)},${filing},${paused ? 'yes' : ''},${matching}\r\n`;
 }
 
 export const csvOpening = (): string =>

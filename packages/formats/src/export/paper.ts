@@ -4,6 +4,7 @@ import {
   countBlankMarks,
   escapePlainText,
   optionLetter,
+  toPlainText,
   type Blank,
   type LooseQuestion,
 } from '@aqb/domain';
@@ -27,9 +28,7 @@ async function answerArea(page: PrintedPage, question: LooseQuestion, leavesRoom
     let rows = '';
     for (const [at, { text }] of options.entries())
       rows += `<div class="option"><span class="letter">${optionLetter(at)}</span>${await page.htmlOf(text)}</div>`;
-    const isShort = options.every(
-      ({ text }) => text.replace(/!\[[^[\]]*\]\([^()]*\)/g, '').length <= SHORT_OPTION,
-    );
+    const isShort = options.every(({ text }) => toPlainText(text).length <= SHORT_OPTION);
     const hasSeveral = correctKeys.length > 1;
     const hint = hasSeveral ? '<p class="quiet">Choose all that apply.</p>' : '';
     return `${hint}<div class="${isShort ? 'short' : ''} ${hasSeveral ? 'several' : ''}">${rows}</div>`;
@@ -37,10 +36,9 @@ async function answerArea(page: PrintedPage, question: LooseQuestion, leavesRoom
   if (!leavesRoom || (type === 'blank' && countBlankMarks(stem) > 0)) return '';
   if (type === 'blank')
     return blanks.map((_, at) => `<div class="line quiet">${blanks.length > 1 ? at + 1 : ''}</div>`).join('');
+  const words = toPlainText(referenceAnswer);
   const { fewest, most, charactersEach } = LINES_TO_WRITE;
-  const needed = referenceAnswer.includes('![')
-    ? most / 2
-    : referenceAnswer.length / charactersEach + referenceAnswer.split('\n').length;
+  const needed = words.length / charactersEach + words.split('\n').length;
   return '<div class="line"></div>'.repeat(Math.min(most, Math.max(fewest, Math.ceil(needed))));
 }
 

@@ -39,7 +39,7 @@ blockquote { padding-inline-start: 8pt; border-inline-start: 2pt solid #999; }
 table { border-collapse: collapse; }
 th, td { padding: 2pt 6pt; border: 0.5pt solid #777; }
 tr, img, .katex-display { break-inside: avoid; }
-img { display: block; max-width: 100%; max-height: 85mm; margin: 4pt 0; }
+img { display: block; max-width: 100%; max-height: 70mm; margin: 4pt 0; }
 .katex { font-size: 1.1em; }
 .katex-display { margin: 4pt 0; }
 .katex-display > .katex { white-space: normal; }

@@ -8,13 +8,15 @@ const INNER_FORMULA =
   /([;\t\r\n])(?='*(?:=[^;\t\r\n]*[;\t\r\n]|[=+\-@][^;\t\r\n]*?(?:\w\(|\|[^;\t\r\n|]*!)))/;
 const TO_GUARD = new RegExp(INNER_FORMULA.source, 'g');
 const TO_UNGUARD = new RegExp(`${INNER_FORMULA.source}'`, 'g');
-const NEEDS_CARE = /[",;\t\r\n]|^[ '=+\-@＝＋－＠\ufeff]| $/;
+const SEPARATOR = /[",;\t\r\n]/;
+const INNER_SEPARATOR = /[;\t\r\n]/;
 
 /** A cell as our CSV writes it: guarded, and quoted if it holds anything that a spreadsheet may split on. */
 export function csvCell(text: string): string {
-  if (!text || !NEEDS_CARE.test(text)) return text;
-  const cell = (FORMULA_START.test(text) ? "'" : '') + text.replace(TO_GUARD, "$1'");
-  return /[",;\t\r\n\ufeff]|^ | $/.test(cell) ? `"${cell.replaceAll('"', '""')}"` : cell;
+  if (!text) return text;
+  const cell = FORMULA_START.test(text) ? `'${text}` : text;
+  if (!SEPARATOR.test(text)) return cell;
+  return `"${(INNER_SEPARATOR.test(text) ? cell.replace(TO_GUARD, "$1'") : cell).replaceAll('"', '""')}"`;
 }
 
 export function unguarded(cell: string): string {

@@ -15,11 +15,12 @@ export interface ExportOptions {
 export type ExportedQuestion = LooseQuestion & { uuid?: string };
 
 type Details = [
+  id: number,
   bankId: number,
   folderId: number | null,
   reference: string,
   paused: number,
-  uuid: string | null,
+  uuid?: string,
 ];
 
 /** Each folder's names, outermost first. */
@@ -38,6 +39,29 @@ async function bankNames(db: Reader): Promise<Map<number, string>> {
   return new Map(rows.map(({ id, name }) => [id, name]));
 }
 
+const unreadable = () =>
+  new Refusal('One of these questions cannot be read. Leave it out, or restore a backup.');
+
+/** A page comes as one row, which costs far less to hand over than a thousand. Content is JSON, so it is one line. */
+async function readPage(db: Reader, ids: readonly number[], withUuids?: boolean) {
+  const wanted = sql`json_each(${JSON.stringify(ids)}) AS wanted`;
+  const [page] = await db.all<{ contents: string | null; details: string }>(sql`
+    SELECT group_concat(ifnull(content, ''), char(10)) AS contents, json_group_array(
+      json_array(questions.id, bankId, folderId, reference, paused ${raw(withUuids ? ', questions.uuid' : '')})
+    ) AS details
+    FROM ${wanted} CROSS JOIN questions ON questions.id = wanted.value
+    LEFT JOIN questionVersions ON questionVersions.id = versionId`);
+  const tagged = await db.all<{ questionId: number; names: string }>(sql`
+    SELECT questionId, json_group_array(name) AS names
+    FROM ${wanted} CROSS JOIN questionTags ON questionId = wanted.value JOIN tags ON tags.id = tagId
+    WHERE questionTags.deleted = 0 AND tags.deleted = 0 GROUP BY questionId`);
+  return {
+    contents: page?.contents?.split('\n') ?? [],
+    details: JSON.parse(page?.details ?? '[]') as Details[],
+    tags: new Map(tagged.map(({ questionId, names }) => [questionId, JSON.parse(names) as string[]])),
+  };
+}
+
 /** The questions in the order of `ids`, a page to each turn of the database's queue. */
 export async function* readForExport(
   database: Database,
@@ -47,26 +71,14 @@ export async function* readForExport(
   const paths = await database.read(folderPaths);
   const banks = underBanks ? await database.read(bankNames) : undefined;
   for (const batch of inBatches(ids)) {
-    const rows = await database.read((db) =>
-      db.all<{ content: string | null; details: string; tags: string }>(sql`
-        SELECT content, json_array(bankId, folderId, reference, paused, ${raw(withUuids ? 'questions.uuid' : 'NULL')}) AS details, (
-          SELECT json_group_array(name) FROM questionTags JOIN tags ON tags.id = tagId
-          WHERE questionId = questions.id AND questionTags.deleted = 0 AND tags.deleted = 0
-        ) AS tags
-        FROM json_each(${JSON.stringify(batch)}) AS wanted
-        CROSS JOIN questions ON questions.id = wanted.value
-        LEFT JOIN questionVersions ON questionVersions.id = versionId`),
-    );
-    yield rows.map(({ content: stored, details, tags }) => {
-      const content = decodeContent(stored);
-      if (!content)
-        throw new Refusal('One of these questions cannot be read. Leave it out, or restore a backup.');
-      const [bankId, folderId, reference, paused, uuid] = JSON.parse(details) as Details;
+    const { contents, details, tags } = await database.read((db) => readPage(db, batch, withUuids));
+    if (contents.length !== details.length) throw unreadable();
+    yield details.map(([id, bankId, folderId, reference, paused, uuid], at) => {
+      const question = decodeContent(contents[at] ?? null) as ExportedQuestion | null;
+      if (!question) throw unreadable();
       const path = paths.get(folderId) ?? [];
-      const question: ExportedQuestion = Object.assign(content, {
-        tags: JSON.parse(tags) as string[],
-        folder: banks ? [banks.get(bankId) ?? '', ...path] : path,
-      });
+      question.tags = tags.get(id) ?? [];
+      question.folder = banks ? [banks.get(bankId) ?? '', ...path] : path;
       if (reference) question.reference = reference;
       if (paused) question.paused = true;
       if (uuid) question.uuid = uuid;

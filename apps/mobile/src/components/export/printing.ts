@@ -1,5 +1,5 @@
 // Prints questions or a note, typeset as they are on screen.
-import type { LooseQuestion, NoteText } from '@aqb/domain';
+import { withShuffledOptions, type LooseQuestion, type NoteText } from '@aqb/domain';
 import type { Checkpoint, KeyPlace, PrintTools } from '@aqb/formats';
 import { readForExport, type ExportOptions } from '@aqb/storage';
 
@@ -20,12 +20,24 @@ async function print(write: (formats: typeof import('@aqb/formats'), tools: Prin
   reportMissing();
 }
 
+interface PaperRequest extends ExportOptions {
+  name: string;
+  ids: number[];
+  keyPlace: KeyPlace;
+  /** Many banks have the right option first. The same questions print in the same way again, so a key can follow. */
+  shuffle: boolean;
+}
+
 export async function printQuestions(
-  { name, ids, keyPlace, ...options }: { name: string; ids: number[]; keyPlace: KeyPlace } & ExportOptions,
+  { name, ids, keyPlace, shuffle, ...options }: PaperRequest,
   checkpoint: Checkpoint,
 ): Promise<void> {
   const questions: LooseQuestion[] = [];
-  for await (const page of readForExport(getDatabase(), ids, options)) questions.push(...page);
+  for await (const page of readForExport(getDatabase(), ids, options))
+    for (const question of page)
+      questions.push(
+        shuffle ? { ...question, ...withShuffledOptions(question, ids[questions.length] ?? 0) } : question,
+      );
   await print(({ paperHtml }, tools) => paperHtml({ title: name, questions, keyPlace }, tools, checkpoint));
 }
 
