@@ -25,8 +25,11 @@ export function trigramsOf(text: string) {
   return { trigrams0: column(0), trigrams1: column(2), trigrams2: column(4) };
 }
 
-/** Conditions on questionSearch that hold for every text with all of these terms, and for few others. */
+const countBits = (bits: number) => bits.toString(2).replaceAll('0', '').length;
+
+/** Conditions on questionSearch that hold for every text with all of these terms. The strictest comes first. */
 export const mayHold = (terms: readonly string[]): Sql[] =>
-  Object.entries(trigramsOf(terms.join(' '))).flatMap(([column, bits]) =>
-    bits === 0 ? [] : raw(`${column} & ${bits} = ${bits}`),
-  );
+  Object.entries(trigramsOf(terms.join(' ')))
+    .filter(([, bits]) => bits !== 0)
+    .sort(([, a], [, b]) => countBits(b) - countBits(a))
+    .map(([column, bits]) => raw(`${column} & ${bits} = ${bits}`));

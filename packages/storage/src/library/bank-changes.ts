@@ -60,7 +60,7 @@ export async function mergeBank(tx: Transaction, id: number, into: Place): Promi
   await deleteBank(tx, id);
 }
 
-/** The runs that were started from the bank, and unfinished ones that ask only its questions. */
+/** The runs that were started from the bank, those that ask only its questions, and its mock exams. */
 async function moveRunsOfBank(
   tx: Transaction,
   bankId: number,
@@ -69,7 +69,7 @@ async function moveRunsOfBank(
 ) {
   const runs = await tx.all<{ id: number; sourceFilter: string | null }>(sql`
     SELECT id, sourceFilter FROM practiceRuns
-    WHERE deleted = 0 AND workspaceId <> ${workspaceId} AND (sourceFilter ->> 'bankId' = ${bankId} OR endedAt IS NULL AND (
+    WHERE deleted = 0 AND workspaceId <> ${workspaceId} AND (sourceFilter ->> 'bankId' = ${bankId} OR (
       SELECT min(bankId = ${bankId}) FROM runOrders CROSS JOIN json_each(questionIds) AS place
       CROSS JOIN questions ON questions.id = place.value WHERE runId = practiceRuns.id))`);
   const swap = (ids?: number[]) => ids?.map((id) => swappedTags.get(id) ?? id);
@@ -89,6 +89,19 @@ async function moveRunsOfBank(
       id,
       workspaceId,
       sourceFilter: sourceFilter && movedSource(sourceFilter),
+    })),
+  );
+
+  const presets = await tx.all<{ id: number; settings: string }>(sql`
+    SELECT id, settings FROM examPresets WHERE json_valid(settings) AND settings ->> '$.source.bankId' = ${bankId}`);
+  const retagged = (key: string, value: unknown) =>
+    key === 'tagId' ? swap([value as number])?.[0] : /tagIds$/i.test(key) ? swap(value as number[]) : value;
+  await tx.updateEach(
+    'examPresets',
+    presets.map(({ id, settings }) => ({
+      id,
+      workspaceId,
+      settings: JSON.stringify(JSON.parse(settings, retagged)),
     })),
   );
 }
