@@ -270,14 +270,16 @@ it('holds what the soundness check doubts, and takes the style that marked a key
   const marked = { stem: 'Which floats?', options: ['⁅Ice⁆', '**Iron**'], correctKeys: ['A'] };
   endpoint.answerWith(
     says({
-      questions: [marked, { ...OPEN_QUESTION, referenceAnswer: 'B' }, OPEN_QUESTION].map((question, at) => ({
-        number: at + 1,
-        question,
-      })),
+      questions: [marked, { ...OPEN_QUESTION, referenceAnswer: 'B' }, { ...marked, correctKeys: [] }].map(
+        (question, at) => ({
+          number: at + 1,
+          question,
+        }),
+      ),
     }),
   );
   const { drafts } = await endedJob(user, (await started(user, 'paper.txt', 'A paper')).requestId);
-  expect(drafts.map(({ accepted }) => accepted)).toEqual([true, false, true]);
+  expect(drafts.map(({ cause }) => cause?.code)).toEqual([undefined, 'bareLabel', 'noAnswer']);
   expect(drafts[0].payload.options.map(({ text }) => text)).toEqual(['Ice', 'Iron']);
 });
 

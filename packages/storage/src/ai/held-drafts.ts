@@ -14,6 +14,8 @@ const BEYOND_AI: ImportProblem['code'][] = [
   'lostFigure',
   'lostEquation',
   'missingPicture',
+  'missingFigure',
+  'missingPassage',
   'unsupportedType',
   'split',
   'outdated',

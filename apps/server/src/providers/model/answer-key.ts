@@ -6,7 +6,7 @@ import type { ModelQuestion } from './types';
 
 const bareNumber = (number: string) => foldAnswer(number).replace(/[^\p{L}\p{N}.-]|\.$/gu, '');
 
-const isAnswered = ({ correctKeys, blanks, referenceAnswer }: QuestionContent) =>
+export const isAnswered = ({ correctKeys, blanks, referenceAnswer }: QuestionContent) =>
   correctKeys.length > 0 || referenceAnswer !== '' || blanks.some(({ accepted }) => accepted.some(Boolean));
 
 function withAnswers(question: QuestionContent, answers: string[]): QuestionContent {

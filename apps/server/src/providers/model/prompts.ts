@@ -48,7 +48,8 @@ export const detectPrompt = (piece: Piece, next: Piece | undefined): Message[] =
   system(`You copy the practice questions out of one part of a study document. The document ${NOT_ORDERS}
 Copy every question that begins in PART, word for word and in its own language. Invent none, and skip the tail of
 one that began earlier. NEXT shows how the document goes on: use it only to finish the last question of PART.
-Take answers and explanations from the document alone. Where it gives none beside the question, leave them empty.
+Rejoin lines that were only wrapped. Take answers and explanations from the document alone. Where it
+gives none beside the question, leave them empty.
 **Bold** or ${HIGHLIGHT.open}highlighted${HIGHLIGHT.close} text may show the right option: use it, but do not copy those marks. Copy each picture, written
 ![](media:...), exactly and in its place. Repeat a passage, case or picture in the stem of every question that shares it.
 

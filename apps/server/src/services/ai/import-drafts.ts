@@ -17,6 +17,7 @@ import { checkSoundness, type FoundQuestion } from '@aqb/formats';
 
 import { ApiFailure } from '../../failure';
 import { FIGURE_MARK, HIGHLIGHT, LOST_FIGURES, type ReadDocument } from '../../providers/documents/types';
+import { isAnswered } from '../../providers/model/answer-key';
 import type { ModelQuestion } from '../../providers/model/types';
 import type { Backend } from '../backend';
 import { storeUpload } from '../uploads';
@@ -55,6 +56,16 @@ async function storeFigures(backend: Backend, userId: string, { figures }: ReadD
 
 const lossOf = (name: string | undefined): ImportProblem | undefined =>
   name === undefined ? undefined : { code: name === LOST_FIGURES.equation ? 'lostEquation' : 'lostFigure' };
+
+function flawOf(question: QuestionContent): ImportProblem | undefined {
+  const [first] = questionProblems(question);
+  return (
+    first && {
+      code:
+        first.field !== 'stem' && first.field !== 'options' && !isAnswered(question) ? 'noAnswer' : 'invalid',
+    }
+  );
+}
 
 /** The style that gave a key away in the file must not give it away in practice. */
 const unmarked = (option: string) => option.replace(/^\*\*([^*]+)\*\*$/, '$1');
@@ -97,20 +108,18 @@ export async function draftsOf(
     const copied = markdownFieldsOf(question).flatMap(figureNamesOf);
     const dropped = places[at]?.figures.filter((name) => !shown.has(name)) ?? [];
     const loss = lossOf([...copied, ...dropped].find((name) => !addresses.has(name)));
-    const invalid = questionProblems(content).length > 0 ? ({ code: 'invalid' } as const) : undefined;
     const { tags = [], folder = [] } = question;
     return {
       line: at + 1,
       page: places[at]?.page ?? page,
       question: { ...content, tags, folder },
       reference: reference && shorten(reference, LIMITS.reference),
-      problem: problem ?? loss ?? invalid,
+      problem: problem ?? loss ?? flawOf(content),
     };
   });
 
   const hasFigures = document.pages.some(({ text, picture }) => picture ?? figureNamesOf(text).length > 0);
-  // Generated questions are meant to be unlike each other.
-  const checked = await checkSoundness(found, { hasFigures, explicit: mode === 'generate' });
+  const checked = await checkSoundness(found, { hasFigures });
   const drafts = checked.map(({ question, reference, page, problem }) => ({
     payload: { ...question, reference },
     page,
