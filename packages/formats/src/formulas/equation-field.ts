@@ -1,5 +1,5 @@
 // Turns Word's EQ field, such as `EQ \f(1,\r(2))`, into LaTeX. Many Chinese papers write their formulas so.
-import { accented, fenced, grid, largeOperator, scripts, texOfText } from './tex';
+import { accented, fenced, grid, largeOperator, root, scripts, texOfText } from './tex';
 
 /** These stand around raised and lowered text in a field's code, whose styles are otherwise lost. */
 export const SCRIPT_MARKS = { raised: '\u0001', lowered: '\u0002', end: '\u0003' } as const;
@@ -21,7 +21,7 @@ function commandTex(letter: string, options: string, parts: string[]): string {
       if (parts.length !== 2) throw new Unreadable();
       return `\\frac{${first}}{${second}}`;
     case 'r':
-      return parts.length > 1 ? `\\sqrt${first.trim() && `[${first}]`}{${second}}` : `\\sqrt{${first}}`;
+      return parts.length > 1 ? root(first.trim(), second) : root('', first);
     case 'b': {
       const both = sign('bc') ?? ((sign('lc') ?? sign('rc')) ? '' : '(');
       return fenced((sign('lc') ?? both).trim(), all, (sign('rc') ?? CLOSING[both] ?? both).trim());

@@ -1,6 +1,16 @@
 // Turns an equation of Word's own editor (Office Math, ECMA-376 part 1, 22.1) into LaTeX.
 import { childOf, childrenOf, textOf, type XmlElement } from '../containers';
-import { accented, fenced, grid, largeOperator, scripts, texOfName, texOfText, texOfWords } from './tex';
+import {
+  accented,
+  fenced,
+  grid,
+  largeOperator,
+  root,
+  scripts,
+  texOfName,
+  texOfText,
+  texOfWords,
+} from './tex';
 
 const ONE_SYMBOL = /^(?:[\p{L}\d.]+|\\[a-zA-Z]+ ?|.*[)\]])$/u;
 
@@ -42,10 +52,8 @@ export function officeMathToTex(element: XmlElement | undefined, inAlignedRows =
       return base() + scripts(part('sub'), part('sup'));
     case 'sPre':
       return `{}${scripts(part('sub'), part('sup'))}${part('e')}`;
-    case 'rad': {
-      const degree = part('deg');
-      return `\\sqrt${degree && `[${degree}]`}{${part('e')}}`;
-    }
+    case 'rad':
+      return root(part('deg'), part('e'));
     case 'nary':
       return `${largeOperator(setting('chr') ?? '∫')}${scripts(part('sub'), part('sup'))} ${part('e')}`;
     case 'd':

@@ -39,7 +39,9 @@ export const texOfText = (text: string): string =>
     .replace(/[\u2061-\u2064\u200b]/g, '')
     .replace(/[（）＋－／-９＜-＞Ａ-Ｚａ-ｚ]/g, (wide) => wide.normalize('NFKC'))
     .replace(/[^a-zA-Z\d]/g, (sign) => SPELLED.get(sign) ?? ('{}#$%&_'.includes(sign) ? `\\${sign}` : sign))
-    .replace(PROSE, '\\text{$&}');
+    .replace(PROSE, '\\text{$&}')
+    // A prime is raised, and may follow something else that is.
+    .replace(/^'/, "{}'");
 
 /** Upright text, with its spaces. */
 export const texOfWords = (text: string): string =>
@@ -55,6 +57,10 @@ export function texOfName(name: string): string {
 
 export const scripts = (lower: string, upper: string): string =>
   (lower && `_{${lower}}`) + (upper && `^{${upper}}`);
+
+/** A degree is braced, since a bracket inside it would end it. */
+export const root = (degree: string, inside: string): string =>
+  `\\sqrt${degree && `[${/^\w+$/.test(degree) ? degree : `{${degree}}`}]`}{${inside}}`;
 
 /** Brackets grow only around something tall, so that `f(x)` stays as a learner would type it. */
 export function fenced(open: string, inside: string, close: string): string {

@@ -5,8 +5,9 @@ import { dropBoilerplate } from './entries/boilerplate';
 import { type Entry, textOf } from './entries/entry';
 import { attachFigures } from './entries/figures';
 import { findHabits } from './entries/habits';
-import { applyKey, keyOfParts, separateKeys } from './entries/keys';
-import { hasNothing, placeOf, questionOf } from './entries/question';
+import { keyOfParts, separateKeys } from './entries/keys';
+import { applyKey } from './entries/pairing';
+import { placeOf, questionOf } from './entries/question';
 import type { Layout, LineCorrection, SourceLine } from './layout';
 import { asks, type Line } from './lines/line';
 import { FieldWriter } from './lines/writer';
@@ -20,6 +21,7 @@ export type { Layout, LineCorrection, LineRole, SourceLine } from './layout';
 
 /** About how many times the lines or the entries are gone through. */
 const WALKS = 34;
+const LINES_PER_ENTRY = 6;
 const STRAY_LINES_PER_DRAFT = 40;
 /** How much of a paper is searched for the name of its version. */
 const TITLE_LINES = 200;
@@ -70,11 +72,10 @@ export async function readBlocks(
   });
   const paperText = () => textOf([...lines.slice(0, TITLE_LINES), ...ignored.slice(0, TITLE_LINES)]);
 
-  const separated = await separateKeys(parts, paperText, each);
-  const entries = separated.entries.filter((entry) => !hasNothing(entry));
+  const { entries, ...separated } = await separateKeys(parts, paperText, each);
   if (key) {
     const keyParts = (await structureOf(key, writer, each, { isKey: true })).parts;
-    applyKey(entries, keyOfParts(keyParts), paperText);
+    await applyKey(entries, keyOfParts(keyParts), paperText, each);
   }
   await dropBoilerplate(entries, each);
   dropSharedHeadings(entries);
@@ -86,15 +87,18 @@ export async function readBlocks(
   const habits = await findHabits(entries, writer, each);
   const questions: FoundQuestion[] = [];
   const stray = separated.stray.map((group) => group.filter((line) => !moved.has(line)));
-  await each(entries, (entry) =>
-    questions.push(
-      questionOf(
-        entry,
-        habits[entry.section.index] ?? {},
-        writer,
-        (after) => after.length > 0 && stray.push(after),
+  await each(
+    entries,
+    (entry) =>
+      questions.push(
+        questionOf(
+          entry,
+          habits[entry.section.index] ?? {},
+          writer,
+          (after) => after.length > 0 && stray.push(after),
+        ),
       ),
-    ),
+    LINES_PER_ENTRY,
   );
   await each(stray, (group) => strayDrafts(group, writer).forEach((draft) => questions.push(draft)));
   return {

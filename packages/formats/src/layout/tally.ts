@@ -29,12 +29,12 @@ export function commonest<Value>(values: readonly Value[]): { value?: Value; sha
 }
 
 const SAMPLE_SIZE = 400;
+const GOLDEN_RATIO = 1.618;
 
 /** Items from all along a list: enough to show a habit, however long the file is. */
 export function sampleOf<Item>(items: readonly Item[]): readonly Item[] {
   if (items.length <= SAMPLE_SIZE) return items;
-  return Array.from(
-    { length: SAMPLE_SIZE },
-    (_, at) => items[Math.floor((at * items.length) / SAMPLE_SIZE)] as Item,
-  );
+  // Uneven steps, so that a file which repeats itself every few lines is not met at the same line each time.
+  const placeOf = (at: number) => Math.floor(((at + ((at * GOLDEN_RATIO) % 1)) * items.length) / SAMPLE_SIZE);
+  return Array.from({ length: SAMPLE_SIZE }, (_, at) => items[placeOf(at)] as Item);
 }

@@ -220,6 +220,76 @@ describe('text files', () => {
       '1. Who said:\na. one\nb. two\nA. Ann\nB. Bo\nAnswers\n1. B',
       ['Who said:\na. one\nb. two [Ann / *Bo]'],
     ],
+    [
+      'a range of letters, and letters between bars',
+      '1. Metals?\nA. Tin\nB. Iron\nC. Lead\nAnswer: A-C\n2. Soft?\nA. Tin\nB. Iron\nC. Lead\n[答案]A|C',
+      ['Metals? [*Tin / *Iron / *Lead]', 'Soft? [*Tin / Iron / *Lead]'],
+    ],
+    [
+      'numbered blanks',
+      '1. ___ and ___.\nAnswer: (1) tin (2) lead\n2. ___ and ___.\n正确答案：\n第1空:\n锡\n第2空:\n铅',
+      ['___ and ___. {tin; lead}', '___ and ___. {锡; 铅}'],
+    ],
+    [
+      'a key at the end of the explanation',
+      '1. 最大？\nA. 火星\nB. 木星\n【解析】A项错误。故本题选B。',
+      ['最大？ [火星 / *木星] // A项错误。故本题选B。'],
+    ],
+    [
+      'a solution that is only a letter',
+      '1.- Largest?\na) Mars\nb) Jupiter\nSolución: b (gas)\n2.- Red?\na) Mars\nb) Venus\nSolución: a',
+      [`${PLANET} // (gas)`, RED],
+    ],
+    [
+      'bare page numbers and a running title',
+      '1. Salt is ___.\nAnswer: NaCl\nPaper two\n17\n2. Water is ___.\nPaper two\n18\nAnswer: H2O\n3. Lime is ___.\nAnswer: CaO\nPaper two\n19',
+      ['Salt is ___. {NaCl}', 'Water is ___. {H2O}', 'Lime is ___. {CaO}'],
+    ],
+    [
+      'the lines that a site prints with each question',
+      'Question 1\nCorrect\nFlag question\nLargest?\nSelect one:\na. Mars\nb. Jupiter\nThe correct answer is: Jupiter\nQuestion 2\nIncorrect\nFlag question\nRed?\nSelect one:\na. Mars\nb. Venus\nThe correct answer is: Mars',
+      [PLANET, RED],
+    ],
+    [
+      'shared options',
+      '（1~2题共用备选答案）\nA. 肝\nB. 肾\n1. 生成尿液\n答案：B\n2. 分泌胆汁\n答案：A',
+      ['生成尿液 [肝 / *肾]', '分泌胆汁 [*肝 / 肾]'],
+    ],
+    [
+      'a case for the next two questions',
+      'He fell. Use this for the next two questions.\n1. Why?\nAnswer: Ice\n2. Where?\nAnswer: Home\n3. Who?\nAnswer: Bo',
+      [expect.stringMatching(/^He fell.*\n\nWhy/), expect.stringMatching(/^He fell.*\n\nWhere/), 'Who? = Bo'],
+    ],
+    [
+      'bare true and false',
+      '1. Ice floats. T\n2. Ice sinks. F',
+      ['Ice floats. [*True / False]', 'Ice sinks. [True / *False]'],
+    ],
+    [
+      'plus and minus, before words that look like letters',
+      '? Artery\n+ a. radialis\n- v. cava\n? Muscle\n- a. ulnaris\n+ m. biceps',
+      ['Artery [*a. radialis / v. cava]', 'Muscle [a. ulnaris / *m. biceps]'],
+    ],
+    [
+      'each tick above its option',
+      '1. Largest?\n○\nMars\n✓\nJupiter\n2. Red?\n✓\nMars\n○\nVenus',
+      [PLANET, RED],
+    ],
+    [
+      'answers with no label',
+      '1. What is ice?\nFrozen water.\n2. Why is it cold?\nIt takes in heat.',
+      ['What is ice? = Frozen water.', 'Why is it cold? = It takes in heat.'],
+    ],
+    [
+      'a stem that starts with a number, and a number typed twice',
+      '1. Red?\nA. Mars\nB. Venus\n2.100 Earths fit in\nA. Mars\nB. Jupiter\n4. Red?\nA. Mars\nB. Venus\n4. Largest?\nA. Mars\nB. Jupiter\n1-A 2-B 3-A 4-B',
+      [RED, '100 Earths fit in [Mars / *Jupiter]', RED, PLANET],
+    ],
+    [
+      'a question with no number after an explanation',
+      '1. Red?\nA. Mars ✓\nB. Venus\nReason: Rust.\nLargest?\nA. Mars\nB. Jupiter ✓\nReason: Gas.',
+      [`${RED} // Rust.`, `${PLANET} // Gas.`],
+    ],
   ])('reads %s', async (_, text, expected) => expect(await briefly('list.txt', text)).toEqual(expected));
 
   it.each([
@@ -251,6 +321,12 @@ describe('text files', () => {
     ],
     ['letters that are also an option', '1. Type?\nA. O\nB. A\nC. AB\nAnswer: AB', [held(1, 'AB and C')]],
     ['a stem that asks for an answer', '1. Explain your Answer: be brief', [held(1, 'No answer')]],
+    ['prose', 'When a cell divides, each half gets a copy.\nThen both grow.', [stray(1)]],
+    [
+      'tasks that go on below their first line',
+      '1. What is ice?\nGive two examples.\n2. Why is it cold?\nExplain briefly.',
+      [held(1, 'No answer'), held(3, 'No answer')],
+    ],
   ])('holds %s', async (_, text, expected) => expect(await briefly('list.txt', text)).toEqual(expected));
 });
 
@@ -290,6 +366,26 @@ describe('Markdown files', () => {
       'steps in a worked answer',
       '1. Solve.\nAnswer:\n1. add\n2. halve\n2. Why?\nAnswer: So.',
       ['Solve. = 1. add\n2. halve', 'Why? = So.'],
+    ],
+    [
+      'a bold bullet',
+      '1. Largest?\n   - Mars\n   - **Jupiter**\n2. Red?\n   - **Mars**\n   - Venus',
+      [PLANET, RED],
+    ],
+    [
+      'questions that fold their answers away',
+      '<details>\n<summary>Why?</summary><br><b>\n\nTwice:\n\n1. Compare it\n2. Keep it\n</b></details>',
+      ['Why? = Twice:\n\n1. Compare it\n2. Keep it'],
+    ],
+    [
+      'a table of contents and links back to it',
+      '1. [Why?](#why)\n2. [How?](#how)\n\n1. ### Why?\n   So.\n\n   **[Back to top](#top)**\n2. ### How?\n   Thus.',
+      ['Why? = So.', 'How? = Thus.'],
+    ],
+    [
+      'a key in a table',
+      `${BOTH}\n## Key\n| No. | Answer |\n| --- | --- |\n| 1 | B |\n| 2 | A |`,
+      [PLANET, RED],
     ],
   ])('reads %s', async (_, text, expected) => expect(await briefly('list.md', text)).toEqual(expected));
 });
@@ -336,4 +432,16 @@ it('loses no word, and offers only valid questions, whatever the order of the li
     ),
     { seed: 5, numRuns: 2_000 },
   );
+});
+
+it('takes the one option that is not coloured, where all the others are', async () => {
+  const blocks = [0, 1, 2, 0, 1, 2].flatMap((right, at) =>
+    [`${at + 1}. Which?`, 'A. one', 'B. two', 'C. three'].map((text, place) => ({
+      kind: 'text',
+      line: 4 * at + place + 1,
+      runs: [{ kind: 'text', text, color: place > 0 && place !== right + 1 ? 'ff0000' : undefined }],
+    })),
+  );
+  const { questions } = await readBlocks({ blocks });
+  expect(questions.map(({ question }) => question.correctKeys).join('')).toBe('ABCABC');
 });

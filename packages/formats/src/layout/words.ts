@@ -61,7 +61,17 @@ export const QUESTION_WORD = whole(
   'otázka|vraag|kérdés|savol|ερώτηση|第|问题?|問題?|题目?|题干|试题|문제?|ข้อ|प्रश्न|(?:ال)?سؤال|س|שאלה',
 );
 
+const MOST_REMEMBERED = 1_000;
+/** A file asks about the same few labels on every line. */
+const remembered = new Map<string, Field | undefined>();
+
 export function fieldNamed(name: string): Field | undefined {
+  if (remembered.size > MOST_REMEMBERED) remembered.clear();
+  if (!remembered.has(name)) remembered.set(name, lookUpField(name));
+  return remembered.get(name);
+}
+
+function lookUpField(name: string): Field | undefined {
   return (
     FIELD_NAMES.find(([, words]) => words.test(name))?.[0] ??
     (QUESTION_WORD.test(name) ? 'question' : undefined)
@@ -114,7 +124,7 @@ export const OPENS_PASSAGE = within(
 /** In a stem that cannot be answered without some text that stands apart from it. */
 export const CITES_PASSAGE = within(
   '\\b(?:according to|in|of|from|on) the (?:above )?(?:passage|extract|excerpt)\\b|\\bthe (?:passage|case|scenario|text) above\\b',
-  '\\bthe above (?:passage|case|scenario)\\b|^(?:in |for )?this (?:patient|case)\\b|\\bin paragraph \\d',
+  '\\bthe above (?:passage|case|scenario)\\b|^(?:in |for )?this patient\\b|\\bin paragraph \\d',
   '(?:según el|de acordo com o|segundo o) texto\\b|根据(?:上述|以上)(?:材料|资料|案例)|上述(?:材料|案例)|^该(?:患者|病人|患儿)|윗글',
 );
 

@@ -53,12 +53,20 @@ function isScan({ spans, graphics, width, height }: PageContent): boolean {
 
 /** Tells logos in the margins, and icons such as tick boxes, by how often they come back. */
 function decorationTest(pages: PageContent[]): (graphic: Graphic, page: PageContent) => boolean {
-  function keyOf(graphic: Graphic, { height }: PageContent): string | undefined {
+  function keyOf(graphic: Graphic, { width, height }: PageContent): string | undefined {
     if (graphic.kind === 'rule') return undefined;
     const size = [widthOf(graphic), heightOf(graphic)].map(Math.round);
     const isIcon =
       graphic.kind === 'image' && Math.max(...size) <= 20 && Math.max(...size) < 1.25 * Math.min(...size);
     if (isIcon) return `icon ${size}`;
+    // Some printers draw a list's numbers as pictures.
+    if (
+      graphic.kind === 'image' &&
+      heightOf(graphic) <= 16 &&
+      widthOf(graphic) <= 30 &&
+      graphic.left < 0.12 * width
+    )
+      return `icon ${size} ${Math.round(graphic.left)}`;
     const inMargin = graphic.bottom < MARGIN * height || graphic.top > (1 - MARGIN) * height;
     return inMargin && graphic.kind !== 'fill' ? `${size} ${Math.round(graphic.top)}` : undefined;
   }

@@ -3,7 +3,7 @@ import type { ImportProblem } from '@aqb/domain';
 
 import type { Checkpoint, FoundQuestion } from '../found';
 import { pacedBy } from '../layout/pace';
-import { commonest, countOf, shareOf } from '../layout/tally';
+import { commonest, countOf, sampleOf, shareOf } from '../layout/tally';
 import { bareLabelOf, misreadingIn, missingPartOf } from './signs';
 
 export interface SoundnessOptions {
@@ -66,9 +66,10 @@ function normsOf(all: readonly FoundQuestion[]): Norms {
 }
 
 function oddityOf({ question, reference }: FoundQuestion, norms: Norms): ImportProblem | undefined {
-  if (norms.areNumberedChoices && !reference && question.type !== 'choice') return { code: 'unusual' };
   const label = bareLabelOf(question);
   if (label && norms.lettersAreKeys) return { code: 'bareLabel', answer: label };
+  if (question.type !== 'choice')
+    return norms.areNumberedChoices && !reference ? { code: 'unusual' } : undefined;
   const texts = question.options.map(({ text }) => text);
   const longest = Math.max(0, ...texts.slice(0, -1).map(({ length }) => length));
   const last = texts.at(-1) ?? '';
@@ -81,10 +82,11 @@ function oddityOf({ question, reference }: FoundQuestion, norms: Norms): ImportP
     return { code: 'unusual' };
   // One option short, and another holds what looks like its letter.
   const lacksOne = norms.optionCount !== undefined && texts.length > 1 && texts.length < norms.optionCount;
+  if (!lacksOne) return undefined;
   const nextLetter = new RegExp(
     `(?<![A-Za-z])${String.fromCharCode(65 + texts.length)}(?![A-Za-z])[\\s.．、)]*\\S`,
   );
-  return lacksOne && (nextLetter.test(last) || (texts.length > 2 && last.length > 1.7 * longest + 5))
+  return nextLetter.test(last) || (texts.length > 2 && last.length > 1.7 * longest + 5)
     ? { code: 'brokenOptions' }
     : undefined;
 }
@@ -95,7 +97,7 @@ export async function checkSoundness(
   { hasFigures = false, explicit = false, checkpoint }: SoundnessOptions = {},
 ): Promise<FoundQuestion[]> {
   const real = questions.filter(({ problem }) => problem?.code !== 'strayText');
-  const norms = normsOf(real);
+  const norms = normsOf(explicit ? [] : sampleOf(real));
   const checked: FoundQuestion[] = [];
   await pacedBy(checkpoint, 1)(questions, (found) => {
     const { question, reference } = found;

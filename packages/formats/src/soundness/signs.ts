@@ -1,5 +1,5 @@
 // Signs in one question, taken by itself, that it was cut out of its file wrongly.
-import { type ImportProblem, type LooseQuestion, optionLetter } from '@aqb/domain';
+import { type ImportProblem, LIMITS, type LooseQuestion, optionLetter } from '@aqb/domain';
 
 import { CITES_FIGURE, CITES_PASSAGE, FIGURE_NAME, fieldNamed } from '../layout/words';
 
@@ -8,6 +8,7 @@ const BARE_LABELS = /^\(?(?:[A-H](?:[,、 ]{0,2}[A-H]){0,7}|[a-hа-е])[.)]?$/;
 const FIRST_NUMBER = /^(?:[(（]1[)）]|①|1[)）、]|1\. |第[一1]空)\s*\S/;
 const LABELLED_KEY =
   /(?:^|[\n(（【[]|[\s。？?]\s*)(\p{L}[\p{L} ]{0,20}?)\s?[:：】\]]\s*[(（]?(?:[A-H]{1,8}|[a-h]|true|false|正确|错误|[对错√×])(?=[)）.。]?[ \t]*(?:\n|$))/giu;
+const MAY_STATE_KEY = /[:：】\]]\s{0,9}[(（]?(?:[A-H]{1,8}\b|true|false|[正错对√×])/i;
 const NUMBERED_LINE = /\n\s*(?:\p{L}{1,10} ?)?(\d{1,4})\\?\s?[.．、:)]\s*\D/gu;
 const ASKED_WITH_OPTIONS = /[?？_)）][.。*]{0,3}\n{1,2}\(?A[.．、)）]/g;
 /** A stem that is longer may well hold its passage. */
@@ -15,18 +16,19 @@ const LONGEST_WITHOUT_PASSAGE = 220;
 
 const prose = (markdown: string) => (markdown.includes('`') ? markdown.replace(CODE, ' ') : markdown);
 
-function hasLetter(text: string, position: number): boolean {
+const LETTERS = Array.from({ length: LIMITS.maxOptions + 1 }, (_, position) => {
   const letter = optionLetter(position);
   const pattern = `(?:^|\\n)\\s*\\(?[${letter}${letter.toLowerCase()}]\\\\?[.．、)）:]|[\\s\\u3400-\\u9fff；。][(（]?${letter}(?:[．、)）]|\\.(?![A-Za-z]\\.))`;
-  return new RegExp(pattern).test(text);
-}
+  return new RegExp(pattern);
+});
+const hasLetter = (text: string, position: number) => LETTERS[position]?.test(text) ?? false;
 
 const listsOptions = (text: string, count: number) =>
   /[Bb]\\?[.．、)）:]/.test(text) &&
   Array.from({ length: count }).every((_, position) => hasLetter(text, position));
 
 function statesKey(text: string): boolean {
-  if (!/[:：】\]]/.test(text)) return false;
+  if (!MAY_STATE_KEY.test(text)) return false;
   return [...text.slice(-2_000).matchAll(LABELLED_KEY)].some(([, words = '']) => {
     const name = words.toLowerCase().trim();
     return [name, name.split(' ').at(-1) ?? '', name.slice(-2)].some(
@@ -82,7 +84,10 @@ export function misreadingIn(
   if (options.some(swallowed)) return { code: 'brokenOptions' };
   if (options.some((text) => listsOptions(text, 3) || holdsNextQuestion(text, reference)))
     return { code: 'secondQuestion' };
-  if ((prose(question.explanation).match(ASKED_WITH_OPTIONS)?.length ?? 0) > 1)
+  if (
+    question.explanation.includes('\n') &&
+    (prose(question.explanation).match(ASKED_WITH_OPTIONS)?.length ?? 0) > 1
+  )
     return { code: 'secondQuestion' };
   if (options.length > 0 && /[?？]/.test(stem) && listsOptions(stem, 3) && holdsNextQuestion(stem, reference))
     return { code: 'secondQuestion' };

@@ -127,5 +127,6 @@ export function choiceIn(
     shown,
     problem ? null : picks,
   );
-  return { content: { ...content, explanation: remarks.filter(Boolean).join('\n\n') }, problem };
+  content.explanation = remarks.filter(Boolean).join('\n\n');
+  return { content, problem };
 }

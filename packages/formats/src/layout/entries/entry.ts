@@ -54,6 +54,8 @@ export interface Entry {
 /** A type such as `(多选题)` or `[True/False]` at the start of a stem. */
 const KIND_TAG = /^[(（[【]\s*([^()（）[\]【】]{2,24}?)\s*[)）\]】]\s*/;
 
+const LINK = /^(?:\[[^\]]*\]\(|https?:\/\/)\S*$/;
+
 export const valueOf = (line: Line): Line => partOf(line, (line.field ? line.label : line.opening)?.end ?? 0);
 
 export const optionOf = (head: Line): Option => ({ label: labelOfItem(head), head, lines: [valueOf(head)] });
@@ -63,6 +65,9 @@ export const textOf = (lines: readonly Line[]): string =>
     .map(({ text, glue }, at) => (at > 0 ? glue : '') + text)
     .join('')
     .trim();
+
+export const hasNothing = ({ stem, options, answers, explanation }: Entry): boolean =>
+  options.length + explanation.length + answers.length === 0 && !textOf(stem);
 
 export const isPictureOnly = ({ text, form }: Line): boolean =>
   !form && text !== '' && withoutHeld(text).trim() === '';
@@ -75,7 +80,7 @@ function ownLineCount({ head, lines }: Option, others: readonly Option[]): numbe
     const above = lines[at - 1];
     if (!above || isWrapped(line) || line.said === 'text' || (at === 1 && !above.text)) return false;
     if (line.form || isPictureOnly(line)) return !othersHave((other) => other.form ?? isPictureOnly(other));
-    if (isAside(line) && !head.margin.includes('>')) return true;
+    if ((isAside(line) && !head.margin.includes('>')) || LINK.test(line.text)) return true;
     if (line.glue === '\n\n') return at >= Math.min(...others.map((other) => other.lines.length));
     const goesOn =
       /^\p{Ll}/u.test(line.text) ||
@@ -115,22 +120,21 @@ function sortLines(entry: Entry, list: ItemList | undefined): void {
   let target = entry.stem;
   for (const [at, line] of lines.entries()) {
     const { field } = line;
-    const value = valueOf(line);
     // "Reason:" or "Solution:" above the options is part of what is asked.
     const isInStem = at < lastOption && entry.options.length === 0 && entry.answers.length === 0;
     if (line.list === list && list) {
       entry.options.push(optionOf(line));
       target = entry.options.at(-1)?.lines ?? target;
     } else if (!field || (isInStem && (field === 'explanation' || field === 'solution'))) {
-      target.push(at === 0 && numberOf(line)?.doubtful !== undefined && !line.list ? value : line);
-    } else if (field === 'question' || field === 'options') (target = entry.stem).push(value);
+      target.push(at === 0 && numberOf(line) && !line.list ? valueOf(line) : line);
+    } else if (field === 'question' || field === 'options') (target = entry.stem).push(valueOf(line));
     else if (field === 'answer') {
       line.role = line.role === 'text' ? 'answer' : line.role;
-      entry.answers.push((target = [value]));
+      entry.answers.push((target = [valueOf(line)]));
     } else if (field === 'explanation' || field === 'solution') {
       line.role = line.role === 'text' ? 'explanation' : line.role;
       entry.isSolved ||= field === 'solution';
-      (target = entry.explanation).push({ ...value, glue: '\n\n' });
+      (target = entry.explanation).push({ ...valueOf(line), glue: '\n\n' });
     } else if (field === 'response') {
       line.role = 'ignored';
       target = [];
@@ -138,9 +142,9 @@ function sortLines(entry: Entry, list: ItemList | undefined): void {
       entry.explanation.push({ ...line, glue: '\n' });
       if (target !== entry.stem) target = entry.explanation;
     } else {
-      if (field === 'tags') entry.tags.push(value.text);
-      else if (field === 'folder') entry.folder = value.text;
-      else entry.kind = kindNamed(value.text) ?? entry.kind;
+      if (field === 'tags') entry.tags.push(valueOf(line).text);
+      else if (field === 'folder') entry.folder = valueOf(line).text;
+      else entry.kind = kindNamed(valueOf(line).text) ?? entry.kind;
       if (target !== entry.stem) target = entry.after;
     }
   }

@@ -88,7 +88,8 @@ function habitsOf(all: readonly Entry[], writer: FieldWriter): Habits {
   if (open.length === 0)
     return { ...habits, unlabelledExplanations: shareOf(lettered, ({ after }) => after.length > 0) > 0.3 };
   const openStems = open.map(({ stem }) => writer.join(stem));
-  const truths = countOf(openStems, (stem) => truthInStem(stem, true));
+  const endings = openStems.flatMap((stem) => truthInStem(stem, true)?.answer ?? []);
+  const truths = endings.length > 5 && new Set(endings).size === 1 ? 0 : endings.length;
   habits.truthInStem = truths > 1 && truths >= 0.3 * open.length;
   const gaps = countOf(openStems, (stem) => filledGaps(stem, false));
   habits.filledGaps = gaps > 2 && gaps >= 0.6 * (open.length - truths);

@@ -11,7 +11,7 @@ import { isAside, type Line } from '../lines/line';
 import type { FieldWriter } from '../lines/writer';
 import { plainOptionsIn, unlabelledAnswerIn } from './below-stem';
 import { choiceIn } from './choice';
-import { type Entry, isPictureOnly, type Option, textOf, valueOf } from './entry';
+import { type Entry, isPictureOnly, type Option, valueOf } from './entry';
 import { writtenIn } from './written';
 
 interface Reading {
@@ -161,12 +161,9 @@ export function questionOf(
   const folder = entry.folder ? splitFolder(entry.folder) : entry.section.path.map(writer.toPlain);
   const tags = entry.tags.flatMap((line) => splitTags(writer.toPlain(line)));
   const reference = entry.reference && shorten(entry.reference, LIMITS.reference);
-  return {
-    ...found(0, { content, problem }, tags, folder),
-    ...placeOf(own),
-    ...(reference && { reference }),
-  };
+  return Object.assign(
+    found(0, { content, problem }, tags, folder),
+    placeOf(own),
+    reference && { reference },
+  );
 }
-
-export const hasNothing = ({ stem, options, answers, explanation }: Entry): boolean =>
-  options.length + explanation.length + answers.length === 0 && !textOf(stem);

@@ -2,6 +2,8 @@
 
 const ALPHABETS = [
   'abcdefghijklmno',
+  // Uzbek typists spell the third letter as it sounds.
+  'absde',
   'абвгдежзик',
   'абвгдеєжз',
   'αβγδεζηθ',

@@ -4,7 +4,7 @@ import { raisedOrLowered } from '@aqb/domain';
 import type { Block, BlockDocument, Run, TextBlock } from '../../blocks';
 import type { Each } from '../pace';
 import { KEY_WORD } from '../words';
-import { asks, type Line } from './line';
+import { asks, type Line, newLine } from './line';
 import { styledMarkdown } from './markdown';
 import { joined, lookOf, sliced, type Styled, styled, trimmed } from './styled';
 import { type Cell, TableReader } from './tables';
@@ -155,15 +155,16 @@ class LineReader {
       return;
     const [start = '', margin = '', hashes] =
       /^(\s*(?:>(?![=\d]) ?){0,9}\s{0,9})(#{1,6}(?!#| of |include|define|Q\b) ?)?/.exec(source) ?? [];
-    const whole = RULE.test(source.trim())
-      ? styled(source)
-      : styledMarkdown(source.slice(start.length), this.writer);
+    // A list item may be a heading too: `1. ### What is it?`
+    const [, number = '', inner] = /^(\d{1,6}[.)]\s{1,9})(#{1,6} )/.exec(source.slice(start.length)) ?? [];
+    const text = number + source.slice(start.length + number.length + (inner?.length ?? 0));
+    const whole = RULE.test(source.trim()) ? styled(source) : styledMarkdown(text, this.writer);
     const isHardBreak = /[^\\]\\$/.test(whole.text.slice(-2));
     let from = 0;
     for (const part of (isHardBreak ? whole.text.slice(0, -1) : whole.text).split('\n')) {
       this.add(sliced(whole, from, from + part.length), block, {
         margin,
-        heading: from === 0 ? hashes?.trim().length : undefined,
+        heading: from === 0 ? (hashes ?? inner)?.trim().length : undefined,
       });
       from += part.length + 1;
     }
@@ -201,24 +202,14 @@ class LineReader {
     if (line.text) this.lines.push(line);
   }
 
-  private lineOf({ text, looks }: Styled, block: Block): Line {
-    const { line, page, box } = block;
+  private lineOf(text: Styled, block: Block): Line {
     const above = this.lines.at(-1);
-    const own = block.kind === 'text' ? block : undefined;
-    const isApart = own?.gapBefore && above?.line !== line;
-    const glue = isApart || (above?.form === 'verbatim' && above.glue === '\n\n') ? '\n\n' : '\n';
-    return {
+    const isApart = block.kind === 'text' && block.gapBefore && above?.line !== block.line;
+    return newLine(
       text,
-      looks,
-      line,
-      page,
-      box,
-      glue,
-      margin: '',
-      depth: own?.depth,
-      fontSize: own?.fontSize,
-      role: 'text',
-    };
+      block,
+      isApart || (above?.form === 'verbatim' && above.glue === '\n\n') ? '\n\n' : '\n',
+    );
   }
 }
 

@@ -1,6 +1,6 @@
 // Finds what belongs to the page and to no question: running heads and feet, and page numbers.
 import type { Each } from '../pace';
-import { addTo, commonest, countOf, groupsOf } from '../tally';
+import { addTo, commonest, countOf, groupsOf, shareOf } from '../tally';
 import { fieldNamed, PAGE_NUMBER } from '../words';
 import { type Line, numberOf } from './line';
 
@@ -84,6 +84,30 @@ function findPageNumbers(lines: readonly Line[]): void {
   for (const line of furniture) line.role = 'ignored';
 }
 
+/** In text that was copied from pages: a line that comes back about once a page, wherever a question happens to be. */
+async function findRunningTitles(lines: readonly Line[], each: Each): Promise<void> {
+  const places = new Map<string, number[]>();
+  await each(lines, (line, at) => {
+    const isWorded =
+      line.text.length >= 8 && line.text.length <= LONGEST && !line.form && !/[;{}?？:：]$/.test(line.text);
+    if (isWorded && !isStructure(line) && line.opening?.kind !== 'bullet')
+      addTo(places, line.text.replace(/\d+/g, '#'), at);
+  });
+  const placeOf = (line?: Line) =>
+    line?.opening?.kind === 'letter'
+      ? line.opening.written
+      : (line?.opening?.kind ?? line?.label?.name ?? '');
+  await each([...places.values()], (own) => {
+    if (own.length < 4) return;
+    const gaps = own.slice(1).map((at, index) => at - (own[index] ?? 0));
+    const usual = [...gaps].sort((left, right) => left - right)[gaps.length >> 1] ?? 0;
+    const isEven = usual >= 12 && shareOf(gaps, (gap) => gap > 0.6 * usual && gap < 1.5 * usual) > 0.75;
+    const below = own.map((at) => placeOf(lines[at + 1]));
+    if (isEven && new Set(below).size > 2 && commonest(below).share < 0.7)
+      for (const at of own) (lines[at] as Line).role = 'ignored';
+  });
+}
+
 export async function findFurniture(lines: readonly Line[], isPrinted: boolean, each: Each): Promise<void> {
   const footers = new Map<string, Line[]>();
   await each(lines, (line) => {
@@ -96,6 +120,10 @@ export async function findFurniture(lines: readonly Line[], isPrinted: boolean, 
     if (footer) addTo(footers, footer, line);
   });
   for (const group of footers.values()) if (group.length > 2) for (const line of group) line.role = 'ignored';
-  if (isPrinted) await findOnPages(lines, each);
-  else findPageNumbers(lines);
+  if (isPrinted) return findOnPages(lines, each);
+  findPageNumbers(lines);
+  await findRunningTitles(
+    lines.filter(({ role }) => role !== 'ignored'),
+    each,
+  );
 }

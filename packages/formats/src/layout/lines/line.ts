@@ -100,21 +100,40 @@ export const numberOf = (line: Line | undefined): NumberOpening | undefined =>
 /** It goes on with the printed line above it. */
 export const isWrapped = ({ glue }: Line): boolean => !glue.includes('\n');
 
+type Place = Pick<Line, 'line' | 'page' | 'box'> & Partial<Pick<Line, 'depth' | 'fontSize'>>;
+
+/** Every field is set, since lines that all have one shape are several times quicker to make and read. */
+export const newLine = ({ text, looks }: Styled, place: Place, glue: Line['glue'], margin = ''): Line => ({
+  text,
+  looks,
+  line: place.line,
+  lastLine: undefined,
+  page: place.page,
+  box: place.box,
+  glue,
+  margin,
+  depth: place.depth,
+  heading: undefined,
+  fontSize: place.fontSize,
+  automatic: undefined,
+  form: undefined,
+  opening: undefined,
+  label: undefined,
+  field: undefined,
+  list: undefined,
+  keys: undefined,
+  headsKey: undefined,
+  sharedBy: undefined,
+  role: 'text',
+  said: undefined,
+});
+
 /** A line from `from` on, with nothing known about it. */
 export function partOf(line: Line, from: number, to?: number): Line {
-  const { line: number, page, box, glue, margin, depth, fontSize, form, role } = line;
-  return {
-    ...trimmed(sliced(line, from, to)),
-    line: number,
-    page,
-    box,
-    glue,
-    margin,
-    depth,
-    fontSize,
-    form,
-    role,
-  };
+  const part = newLine(trimmed(sliced(line, from, to)), line, line.glue, line.margin);
+  part.form = line.form;
+  part.role = line.role;
+  return part;
 }
 
 /** What follows its number, letter, bullet or label. */

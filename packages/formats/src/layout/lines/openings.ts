@@ -132,7 +132,7 @@ export function openingOf(text: string): Opening | undefined {
   const own: Opening = { kind: 'bullet', end: bullet.length, sign };
   if (letter && !letter.doubtful) return { ...letter, bullet: own };
   const number = numberAt(head, bullet.length);
-  return number && !number.doubtful ? number : own;
+  return number && !number.doubtful && number.family.includes('#') ? number : own;
 }
 
 const DECORATION = /^(?:[-*>•+#(]|[^\s\p{L}\d[【<\ufffc]{1,3})\s*(?=[\p{L}[【])/u;

@@ -2,16 +2,12 @@
 import type { Each } from '../pace';
 import { sampleOf, shareOf } from '../tally';
 import { fieldNamed } from '../words';
-import { CIRCLED, circledValue, LETTERS, narrowed, positionsOf } from './alphabets';
+import { CIRCLED, circledValue, narrowed } from './alphabets';
 import { type Line, partOf } from './line';
 import { labelOf, openingOf } from './openings';
+import { type Above, MOST_CUTS, optionCuts, positionOpening } from './option-cuts';
 import { LITERAL, lookAt } from './styled';
 
-const MOST_CUTS = 200;
-const LETTER_MARK = new RegExp(
-  `(?<=^|[^\\w(\\[À-ӿḀ-ỿ.'’/-]|[.。])[*@✓✔√]?(?:[(\\[]([${LETTERS}])[)\\]]|([${LETTERS}]) ?(?:[)、:]|\\.(?![A-Za-z]\\.))|([A-H])(?=[ \\u3400-\\u9fff]))|(?<=[a-z\\d%])([B-H])[.、]|\\(([A-H])\\)`,
-  'g',
-);
 const NUMBER_MARK = new RegExp(
   `([${CIRCLED}])|(?<=[\\s;\\u3000-\\u9fff])(\\(?)(\\d{1,3})([)、]|\\.(?!\\d))`,
   'g',
@@ -20,143 +16,13 @@ const LABEL_MARK =
   /[【[](\p{L}{1,12})[】\]]|((?:正确|参考|标准|正確|我的)?答案[是为]?|(?:答案|试题)?解析|(?<=[\s?。])答) ?:|(?<=[\s(.?])(\p{Lu}\p{L}{2,12}(?: \p{L}{2,8})?) ?:/gu;
 const SHORT_KEY = /^\s*\(?(?:\p{L}(?:[, ]{0,2}\p{Lu}){0,7}|[Tt]rue|[Ff]alse)\)?(?:[.)]|\s+\P{Ll}|$)/u;
 
-interface Mark {
-  at: number;
-  positions: readonly number[];
-  isCapital: boolean;
-  /** A tab or several spaces stand before it. */
-  isApart: boolean;
-  /** It has no punctuation, or touches the word before. */
-  isFaint: boolean;
-}
-
-function letterMarksIn(line: Line, text: string): Mark[] {
-  const marks: Mark[] = [];
-  for (const match of text.matchAll(LETTER_MARK)) {
-    const { index: at } = match;
-    const letter = match.slice(1).find(Boolean) ?? '';
-    if (at < (line.opening?.end ?? 0) || lookAt(line, at) & LITERAL) continue;
-    const isApart = /\t|\s\s|\u3000/.test(line.text.slice(Math.max(0, at - 2), at));
-    marks.push({
-      at,
-      positions: positionsOf(letter),
-      isCapital: letter !== letter.toLowerCase(),
-      isApart,
-      isFaint: Boolean(match[3] ?? match[4]),
-    });
-    if (marks.length === MOST_CUTS) break;
-  }
-  return marks;
-}
-
-/** The marks that count on from `position`. Of two that could come next, one that stands apart wins. */
-function countingOn(marks: Mark[], position: number, isCapital: boolean, takesFaint: boolean): Mark[] {
-  const chosen: Mark[] = [];
-  for (;;) {
-    const from = chosen.at(-1)?.at ?? -1;
-    const fitting = marks.filter(
-      (mark) =>
-        mark.at > from + 1 &&
-        mark.isCapital === isCapital &&
-        mark.positions.includes(position + chosen.length + 1),
-    );
-    const next =
-      fitting.find(({ isApart }) => isApart) ??
-      fitting.find(({ isFaint }) => !isFaint) ??
-      (takesFaint ? fitting[0] : undefined);
-    if (!next) return chosen;
-    chosen.push(next);
-  }
-}
-
-const positionOpening = (line: Line | undefined): number | undefined =>
-  line?.opening?.kind === 'letter' ? positionsOf(line.opening.written)[0] : undefined;
-
-interface Above {
-  wasCut: boolean;
-  /** The position of the last option of the question before. */
-  reach: number;
-  /** That of the last option so far, and how many lines back it is. */
-  position: number;
-  distance: number;
-}
-
-function optionCuts(line: Line, text: string, below: Line | undefined, above: Above): number[] {
-  const aboveWasCut = above.wasCut;
-  const marks = letterMarksIn(line, text);
-  if (marks.length === 0) return [];
-  const [position, positionBelow] = [positionOpening(line), positionOpening(below)];
-  const { opening } = line;
-  if (opening?.kind === 'letter' && position !== undefined) {
-    const isCapital = opening.family.startsWith('A');
-    // Options in two columns count downwards.
-    if (
-      positionBelow === position + 1 ||
-      (aboveWasCut && marks.every(({ positions }) => !positions.includes(position + 1)))
-    ) {
-      const beside = marks.filter(
-        (mark) =>
-          mark.isApart &&
-          !mark.isFaint &&
-          mark.isCapital === isCapital &&
-          (mark.positions[0] ?? 0) > position + 1,
-      );
-      return beside.map(({ at }) => at);
-    }
-    const strict = countingOn(marks, position, isCapital, false);
-    const loose = countingOn(marks, position, isCapital, true);
-    const isWhole = (chain: Mark[]) =>
-      position + chain.length >= 3 || positionBelow === position + chain.length + 1;
-    const chain =
-      loose.length > strict.length && isWhole(loose) && (position === 0 || aboveWasCut) ? loose : strict;
-    if (opening.doubtful && !isWhole(chain))
-      return optionCuts({ ...line, opening: undefined }, text, below, above);
-    // "D. Robert E. Lee" is one option.
-    const isSure =
-      position === 0 ||
-      position < above.reach ||
-      aboveWasCut ||
-      chain.length > 1 ||
-      chain[0]?.isApart ||
-      positionBelow === position + chain.length + 1 ||
-      !/[a-z] $/i.test(text.slice(0, chain[0]?.at));
-    return isSure ? chain.map(({ at }) => at) : [];
-  }
-  if (positionBelow === 0 && below?.opening?.kind === 'letter' && !below.opening.doubtful) return [];
-  // The end of a wrapped option, and the next one.
-  const [only] = marks;
-  if (only?.isApart && !only.isFaint && !only.positions.includes(0) && !opening)
-    return [only, ...countingOn(marks, only.positions[0] ?? 0, only.isCapital, false)].map(({ at }) => at);
-  if (
-    !opening &&
-    above.distance < 3 &&
-    marks.some(({ at }) => text.charAt(at + 1) === ')' || positionBelow === above.position + 2)
-  ) {
-    const chain = countingOn(marks, above.position, marks[0]?.isCapital ?? true, false);
-    if (chain.length > 0 && positionBelow !== above.position + 1) return chain.map(({ at }) => at);
-  }
-  const chains = marks
-    .filter(({ positions, isFaint }) => positions.includes(0) && !isFaint)
-    .slice(-4)
-    .map((first) => [
-      first,
-      ...countingOn(
-        marks.filter(({ at }) => at > first.at),
-        0,
-        first.isCapital,
-        false,
-      ),
-    ]);
-  const best = chains.reduce((longest, chain) => (chain.length >= longest.length ? chain : longest), []);
-  return best.length > 1 || (best.length === 1 && positionBelow === 1) ? best.map(({ at }) => at) : [];
-}
-
 /** `(1) one (2) two`, on a line that starts with the first of them, and circled numbers anywhere. */
 function numberCuts(line: Line, text: string): number[] {
   const own =
     line.opening?.kind === 'number' && !line.opening.doubtful && !line.opening.name
       ? line.opening
       : undefined;
+  if (!own && !/[①❶➀]/.test(text)) return [];
   const cuts: number[] = [];
   const circles: number[] = [];
   for (const match of text.matchAll(NUMBER_MARK)) {
@@ -174,6 +40,7 @@ function numberCuts(line: Line, text: string): number[] {
 }
 
 function labelCuts(line: Line, text: string): number[] {
+  if (!/[:【[]/.test(text)) return [];
   const cuts: number[] = [];
   const own = line.label && fieldNamed(line.label.name);
   for (const match of text.matchAll(LABEL_MARK)) {
@@ -197,7 +64,9 @@ function labelCuts(line: Line, text: string): number[] {
         isInBrackets ||
         at === line.opening?.end ||
         SHORT_KEY.test(text.slice(match.index + written.length, match.index + written.length + 30)));
-    const explains = field === 'explanation' && (!latin || followsAnswer || at === line.opening?.end);
+    const explains =
+      field === 'explanation' &&
+      (!latin || followsAnswer || at === line.opening?.end || words.length - skipped > 8);
     if (
       (isAnswer && own !== 'explanation') ||
       explains ||

@@ -1,6 +1,6 @@
 // Finds the lines that only go on with the one above, because the page was not wide enough.
 import type { Each } from '../pace';
-import { countOf } from '../tally';
+import { countOf, sampleOf, shareOf } from '../tally';
 import { endsSentence, type Line } from './line';
 
 const UNSPACED = /[\u0e00-\u0e7f\u2e80-\u9fff\uff00-\uffef]/;
@@ -29,19 +29,39 @@ function wasFull(lines: readonly Line[], at: number, above: Line, line: Line): b
   );
 }
 
-function goesOn(lines: readonly Line[], at: number, above: Line, line: Line, isPrinted: boolean): boolean {
+/** Chinese characters are twice as wide as letters. */
+const widthOf = ({ text }: Line) =>
+  text.length > TYPED_WIDTHS.most ? Infinity : text.replace(/[\u2e80-\uffef]/g, '..').length;
+
+/** The width that many lines reach in the middle of a sentence, in text that was copied from pages. */
+function typedWidthOf(lines: readonly Line[]): number {
+  const sample = sampleOf(lines);
+  const width =
+    sample.map(widthOf).sort((left, right) => left - right)[Math.floor(0.96 * sample.length)] ?? Infinity;
+  const full = sample.filter((line) => widthOf(line) >= 0.85 * width && widthOf(line) <= 1.1 * width);
+  const isWrapped =
+    full.length > Math.max(5, 0.08 * sample.length) &&
+    shareOf(full, ({ text }) => !endsSentence(text)) > 0.65;
+  const isLimit = shareOf(sample, (line) => widthOf(line) > 1.25 * width) < 0.01;
+  return isWrapped && isLimit && width >= 40 && width < Infinity ? width : Infinity;
+}
+
+/** `typedWidth` is left out for printed lines, whose boxes say how wide they are. */
+function goesOn(lines: readonly Line[], at: number, above: Line, line: Line, typedWidth?: number): boolean {
   if (above.form || line.form || above.heading || line.heading || line.automatic) return false;
   const isMidSentence =
     STARTS_SMALL.test(line.text) && !endsSentence(above.text) && !CODE.test(above.text.slice(-80));
   const { length } = above.text;
-  if (!isPrinted)
+  if (typedWidth !== undefined) {
+    if (line.glue !== '\n' || length > TYPED_WIDTHS.most || line.opening?.kind === 'bullet') return false;
+    if (isMidSentence && length >= TYPED_WIDTHS.least && !line.opening) return true;
     return (
-      isMidSentence &&
-      line.glue === '\n' &&
-      length >= TYPED_WIDTHS.least &&
-      length <= TYPED_WIDTHS.most &&
-      !line.opening
+      widthOf(above) >= 0.85 * typedWidth &&
+      !endsSentence(above.text) &&
+      !CODE.test(above.text) &&
+      !line.label
     );
+  }
   if (length < (UNSPACED.test(above.text) ? SHORTEST_PRINTED / 2 : SHORTEST_PRINTED)) return false;
   if (Math.abs((above.fontSize ?? 0) - (line.fontSize ?? 0)) > 1.2) return false;
   if (isMidSentence && length > 2 * SHORTEST_PRINTED && !line.opening) return true;
@@ -72,9 +92,10 @@ async function mendBrokenWords(lines: readonly Line[], breaks: [above: Line, lin
 /** `isPrinted` says that the lines are those of a page, and not paragraphs. */
 export async function findWrapping(lines: readonly Line[], isPrinted: boolean, each: Each): Promise<void> {
   const breaks: [Line, Line][] = [];
+  const typedWidth = isPrinted ? undefined : typedWidthOf(lines);
   await each(lines, (line, at) => {
     const above = lines[at - 1];
-    if (!above || above.line === line.line || !goesOn(lines, at, above, line, isPrinted)) return;
+    if (!above || above.line === line.line || !goesOn(lines, at, above, line, typedWidth)) return;
     const isBroken = STARTS_SMALL.test(line.text) && BROKEN_WORD.test(above.text.slice(-31)) && !line.opening;
     if (isBroken) breaks.push([above, line]);
     line.glue = isBroken || UNSPACED.test(above.text.slice(-1) + line.text.charAt(0)) ? '' : ' ';

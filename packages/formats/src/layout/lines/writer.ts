@@ -76,8 +76,10 @@ export class FieldWriter {
       .join('');
   }
 
-  toMarkdown = (marked: string): string => {
-    if (this.isMarkdown) return this.released(marked);
+  toMarkdown = (written: string): string => {
+    if (this.isMarkdown) return this.released(written);
+    // A tab places text on a page, and means nothing in a field.
+    const marked = written.replace(/(?<=\S) ?\t\s?(?:\t ?)*/g, (gap) => (gap.includes('\n') ? '\n' : ' '));
     return this.released(
       /[\ue010-\ue019]/.test(marked) ? new MarkedText().toMarkdown(marked) : escapePlainText(marked),
     );

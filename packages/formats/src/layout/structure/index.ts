@@ -5,6 +5,7 @@ import type { Layout, LineCorrection } from '../layout';
 import { linesOf } from '../lines/from-blocks';
 import { findFurniture } from '../lines/furniture';
 import type { Line } from '../lines/line';
+import { withLoneBulletsJoined } from '../lines/lone-bullets';
 import { readOpenings, withRunInsCut } from '../lines/run-ins';
 import { findWrapping } from '../lines/wrapping';
 import type { FieldWriter } from '../lines/writer';
@@ -39,7 +40,7 @@ export async function structureOf(
   { corrections = [], isKey = false }: Options,
 ): Promise<Structure> {
   const isPrinted = document.wrapped === true;
-  const all = await linesOf(document, writer, isKey, each);
+  const all = await withLoneBulletsJoined(await linesOf(document, writer, isKey, each), each);
   await readOpenings(all, each);
   await findFurniture(all, isPrinted, each);
   await applyCorrections(all, corrections, each);

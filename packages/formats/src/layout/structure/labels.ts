@@ -92,15 +92,24 @@ function learnedField(name: string, all: Use[], lines: readonly Line[], totals: 
       ];
     return next && startsList(next);
   };
+  const headsList = ({ at }: Use) => {
+    const next = lines[nearest(lines, at, 1, (line) => line.list ?? !(isWrapped(line) || line.form))];
+    return next && startsList(next);
+  };
   const follows = (what: Use['after']) => shareOf(uses, ({ after }) => after === what) > 0.6;
   const isLong = shareOf(uses, ({ value }) => value.length > 15) > 0.5;
   if (
     !follows('number') &&
     varies &&
-    (shareOf(uses, ({ value }) => asks(value)) > 0.6 || (isLong && shareOf(uses, leadsToList) > 0.7))
+    (shareOf(uses, ({ value }) => asks(value)) > 0.6 ||
+      ((isLong || !/\p{L}/u.test(name)) && shareOf(uses, headsList) > 0.6))
   )
     return 'question';
-  if (shareOf(uses, ({ list }) => list?.isLikely) > 0.6 || totals.answers > totals.questions / 2)
+  if (
+    shareOf(uses, ({ list }) => list?.isLikely) > 0.6 ||
+    shareOf(uses, ({ list }) => list?.items[1]) > 0.9 ||
+    totals.answers > totals.questions / 2
+  )
     return follows('number')
       ? undefined
       : isLong && varies && !totals.hasExplanations
@@ -139,12 +148,19 @@ export async function findFields(lines: readonly Line[], each: Each): Promise<Re
       Object.assign(line, { label: { name: 'answer', end: line.opening?.end }, opening: undefined });
     const label = labelIn(line, lines[at - 1]);
     if (label) {
-      addTo(uses, label.name, { line, at, label, value: line.text.slice(label.end).trim(), ...last });
+      addTo(uses, label.name, {
+        line,
+        at,
+        label,
+        value: line.text.slice(label.end).trim(),
+        list: last.list,
+        after: last.after,
+      });
       const field = fieldNamed(label.name);
       if (field === 'answer') totals.answers++;
       if (field === 'explanation') totals.hasExplanations = true;
       if (field === 'question') numbers++;
-      last = field === 'question' ? { after: 'number' } : field ? { ...last, after: 'label' } : last;
+      last = field === 'question' ? { after: 'number' } : field ? { list: last.list, after: 'label' } : last;
     } else if (isNumbered(line)) {
       last = { after: 'number' };
       if (restOf(line).length !== 1) numbers++;

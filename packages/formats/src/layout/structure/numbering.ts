@@ -84,8 +84,7 @@ function stepCost(from: Candidate | undefined, to: Candidate): number {
   const { line, number } = to;
   const countsOn = from ? number.value === from.number.value + 1 : false;
   // The last item of an inner list may really be the next question.
-  const isInner =
-    line.list && !(countsOn && line.list.items.at(-1) === line && from?.line.list !== line.list);
+  const isInner = line.list && !(countsOn && line.list.items.at(-1) === line && !from?.line.list);
   const own =
     (isInner || (number.doubtful && !countsOn) ? COST.unlikely : 0) +
     (line.list || number.doubtful ? 0.5 : 0);
@@ -120,7 +119,8 @@ async function candidatesOf(
     const number = numberOf(line);
     const isFree = line.role === 'question' || (line.role === 'text' && !line.field && !line.said);
     if (number && isFree && number.family !== '①' && !CHAPTER_WORD.test(number.name)) {
-      const gain = gainOf(lines, at, line, number) - (isSettledOpen && !number.name ? GAIN.asks : 0);
+      const gain =
+        gainOf(lines, at, line, number) - (isSettledOpen && !number.name ? GAIN.asks + 2 * GAIN.line : 0);
       candidates.push({ line, number, gain, anchors, headings, score: 0 });
     } else if (line.role === 'question' || (line.field === 'question' && !numberOf(lines[at - 1])))
       isClaimed = isSettledOpen = true;

@@ -88,6 +88,8 @@ function findBareStarts(lines: readonly Line[]): void {
   );
   const areBlocks =
     firsts.length > 2 && sizes.share > 0.7 && (sizes.value ?? 0) > 2 && (sizes.value ?? 0) < 10;
+  // Where lists outnumber the lines that ask, each list shows where a question is.
+  if (!areBlocks && countOf(lines, (line) => startsList(line) && line.list?.items[1]) > asking.length) return;
   const chosen = areBlocks ? firsts : asking.length > 1 && asking.length > starts.length / 12 ? asking : [];
   for (const { line } of chosen) if (!line.said) line.role = 'question';
 }

@@ -1,0 +1,163 @@
+// Gives each answer of a key to the question with its number, where numbers may start again and papers have versions.
+import { foldAnswer } from '@aqb/domain';
+
+import type { Line } from '../lines/line';
+import type { Each } from '../pace';
+import { countOf, sampleOf, shareOf } from '../tally';
+import { type Entry, textOf } from './entry';
+
+/** Below this, a key's list is not that of these questions. */
+const LEAST_FIT = 0.45;
+/** How many lists of questions ahead a key's list is looked for. */
+const SEARCHED_RUNS = 20;
+
+export interface KeyEntry {
+  number?: number;
+  lines: Line[];
+  answers: Line[][];
+  explanation: Line[];
+  isSolved?: boolean;
+  tags?: string[];
+  /** The question over again, with its answer. */
+  twin?: Entry;
+  /** The text just above it, which may name a version of the paper. */
+  title: string;
+}
+
+export const isAnswered = ({ answers, isSolved }: Entry) =>
+  isSolved || answers.some((lines) => textOf(lines));
+export const openingOf = ({ stem }: Entry) => foldAnswer(textOf(stem).slice(0, 40));
+
+/** A list ends where one of its numbers comes again. Keys in columns do not count straight up. */
+function runsOf<Item extends { number?: number }>(items: readonly Item[], mayRepeat: boolean): Item[][] {
+  const runs: Item[][] = [];
+  let seen = new Set<number | undefined>();
+  for (const [at, item] of items.entries()) {
+    const isSlip = mayRepeat && item.number !== 1 && item.number === items[at - 1]?.number;
+    if (runs.length === 0 || (item.number !== undefined && seen.has(item.number) && !isSlip)) {
+      runs.push([]);
+      seen = new Set();
+    }
+    seen.add(item.number);
+    runs.at(-1)?.push(item);
+  }
+  return runs;
+}
+
+type Pairs = [Entry, KeyEntry][];
+
+/** Without numbers, only the same count on both sides will do. */
+function pairsOf(questions: readonly Entry[], keys: readonly KeyEntry[]): Pairs {
+  if (
+    keys.some(({ number }) => number === undefined) ||
+    questions.every(({ number }) => number === undefined)
+  ) {
+    const open =
+      questions.length === keys.length ? questions : questions.filter((entry) => !isAnswered(entry));
+    return open.length === keys.length ? keys.map((key, at) => [open[at] as Entry, key]) : [];
+  }
+  const byNumber = new Map<number | undefined, Entry | undefined>();
+  for (const [at, entry] of questions.entries()) {
+    // A number that is typed twice stands for the one that its neighbours leave out.
+    const [before = NaN, after = NaN] = [questions[at - 1]?.number, questions[at + 1]?.number];
+    const number = after - before === 2 ? before + 1 : entry.number;
+    byNumber.set(number, byNumber.has(number) ? undefined : entry);
+  }
+  return keys.flatMap((key): Pairs => {
+    const entry = byNumber.get(key.number);
+    return entry ? [[entry, key]] : [];
+  });
+}
+
+/** From 0 to 1: how far the numbers coincide, and letters meet options. */
+function fitOf(questions: readonly Entry[], keys: readonly KeyEntry[]): number {
+  const pairs = pairsOf(questions, keys);
+  const suits = ([entry, key]: Pairs[number]) => {
+    const isLetter = /^[(（]?[A-Ha-h]{1,8}(?![\p{L}\d])/u.test(textOf(key.answers[0] ?? []));
+    return entry.options.length > 0 ? isLetter || key.twin : !isLetter || entry.stem.length > 1;
+  };
+  return (
+    (pairs.length / Math.max(questions.length, keys.length)) * (0.6 + 0.4 * shareOf(sampleOf(pairs), suits))
+  );
+}
+
+const wordsIn = (text: string): string[] =>
+  text.toLowerCase().match(/\p{L}+ ?\d+|\p{L} ?卷|\p{L}{4,}|\p{L}+ \p{L}\b/gu) ?? [];
+
+/** Of the keys to several versions of a paper, the one whose title the paper repeats. */
+function versionFor(versions: readonly KeyEntry[][], paperText: () => string): KeyEntry[] | undefined {
+  const titles = versions.map(([first]) => wordsIn(first?.title ?? ''));
+  const own = new Set(wordsIn(paperText()));
+  const scores = titles.map((words) =>
+    countOf(words, (word) => own.has(word) && !titles.every((others) => others.includes(word))),
+  );
+  const best = Math.max(...scores);
+  return best > 0 && countOf(scores, (score) => score === best) === 1
+    ? versions[scores.indexOf(best)]
+    : undefined;
+}
+
+async function pairRuns(
+  questions: readonly Entry[],
+  keys: readonly KeyEntry[],
+  paperText: () => string,
+  each: Each,
+): Promise<Pairs> {
+  const [asked, keyed] = [runsOf(questions, true), runsOf(keys, false)];
+  const fitsInOrder =
+    asked.length === keyed.length &&
+    keyed.every((run, at) => fitOf(asked[at] ?? [], run) > (asked.length > 1 ? LEAST_FIT : 0));
+  if (fitsInOrder) return keyed.flatMap((run, at) => pairsOf(asked[at] ?? [], run));
+
+  const pairs: Pairs[] = [];
+  let from = 0;
+  const pairRun = (run: KeyEntry[], at: number) => {
+    const fits = asked.slice(from, from + SEARCHED_RUNS).map((other) => fitOf(other, run));
+    const best = Math.max(0, ...fits);
+    const places = fits.flatMap((fit, step) => (fit > LEAST_FIT && fit > best - 0.01 ? from + step : []));
+    const target = asked[places[0] ?? -1];
+    const rivals = target
+      ? keyed.slice(at, at + SEARCHED_RUNS).filter((other) => fitOf(target, other) > best - 0.01)
+      : [];
+    if (target && places.length === rivals.length) pairs.push(pairsOf(target, run));
+    else if (target && places.length === 1) {
+      // One paper and several keys: a short key and a long one agree, and the keys of other versions do not.
+      const version = versionFor(rivals, paperText);
+      pairs.push(...(version ? [version] : rivals).map((other) => pairsOf(target, other)));
+    }
+    from = target && places.length <= rivals.length ? (places[0] ?? from) + 1 : from;
+  };
+  await each(keyed, pairRun, 10 * SEARCHED_RUNS);
+  return pairs.flat();
+}
+
+/** Gives back the entries of the key that answer no question. */
+export async function applyKey(
+  questions: readonly Entry[],
+  keys: readonly KeyEntry[],
+  paperText: () => string,
+  each: Each,
+): Promise<KeyEntry[]> {
+  const pairs = await pairRuns(questions, keys, paperText, each);
+  await each(pairs, ([entry, key]) => {
+    const { twin } = key;
+    if (twin && openingOf(twin) === openingOf(entry))
+      Object.assign(entry, {
+        stem: twin.stem,
+        options: twin.options,
+        answers: twin.answers,
+        explanation: twin.explanation,
+        after: twin.after,
+        isSolved: twin.isSolved,
+      });
+    else if (!twin) {
+      entry.answers = [...entry.answers, ...key.answers];
+      entry.explanation = [...entry.explanation, ...key.explanation];
+      entry.isSolved ||= key.isSolved;
+      entry.tags.push(...(key.tags ?? []));
+    }
+    for (const line of key.lines) if (line.role === 'question') line.role = 'answer';
+  });
+  const used = new Set(pairs.map(([, key]) => key));
+  return keys.filter((key) => !used.has(key));
+}
