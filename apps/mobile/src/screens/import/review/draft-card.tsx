@@ -138,16 +138,18 @@ export const DraftCard = memo(function DraftCard({
       {asksForKey && (
         // The next held draft moves up under the finger.
         <DoubleTapGuard key={id}>
-          {question.options.map(({ key, text }, index) => (
-            <Fragment key={key}>
-              <Divider inset={space.md} />
-              <ListRow
-                title={`${optionLetter(index)}. ${summarizeRichText(text)}`}
-                checked={false}
-                onPress={() => onSetKey(id, key)}
-              />
-            </Fragment>
-          ))}
+          <Column gap="none">
+            {question.options.map(({ key, text }, index) => (
+              <Fragment key={key}>
+                <Divider inset={space.md} />
+                <ListRow
+                  title={`${optionLetter(index)}. ${summarizeRichText(text)}`}
+                  checked={false}
+                  onPress={() => onSetKey(id, key)}
+                />
+              </Fragment>
+            ))}
+          </Column>
         </DoubleTapGuard>
       )}
     </View>
