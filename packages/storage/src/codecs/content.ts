@@ -13,8 +13,8 @@ interface StoredContent extends Partial<Omit<QuestionContent, 'options' | 'blank
 const unlessEmpty = <Value extends { length: number }>(value: Value) =>
   value.length > 0 ? value : undefined;
 
-export function encodeContent(content: QuestionContent): string {
-  const stored: StoredContent = {
+function storedFormOf(content: QuestionContent): StoredContent {
+  return {
     v: CONTENT_FORMAT,
     type: content.type,
     stem: content.stem,
@@ -25,8 +25,13 @@ export function encodeContent(content: QuestionContent): string {
     referenceAnswer: unlessEmpty(content.referenceAnswer),
     explanation: unlessEmpty(content.explanation),
   };
-  return JSON.stringify(stored);
 }
+
+export const encodeContent = (content: QuestionContent): string => JSON.stringify(storedFormOf(content));
+
+/** A JSON array whose items are each as `encodeContent` gives them. One call is several times quicker than many. */
+export const encodeContents = (contents: readonly QuestionContent[]): string =>
+  JSON.stringify(contents.map(storedFormOf));
 
 /** Null when the stored text is damaged or of a newer format. Such a question is shown but never saved over. */
 export function decodeContent(text: string | null): QuestionContent | null {

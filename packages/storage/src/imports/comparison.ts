@@ -16,6 +16,7 @@ import { inBatches, listOf, raw, sql } from '../core/sql';
 import type { DraftRelation, ImportDraft } from './draft-rows';
 import type { StoredImport } from './jobs';
 import { type Comparable, type Group, type KnownQuestion, matchQuestions } from './matching';
+import { findRepeats, repeatKeyOf } from './repeats';
 
 interface BankQuestion extends KnownQuestion {
   versionId: number;
@@ -75,8 +76,13 @@ async function surveyBank(
   db: Reader,
   job: StoredImport,
   drafts: readonly ImportDraft[],
-  stems: ReadonlySet<string>,
+  pause: () => void | Promise<void>,
 ) {
+  const stems = new Set<string>();
+  for (const batch of inBatches(drafts)) {
+    await pause();
+    for (const { question } of batch) stems.add(searchStemOf(question));
+  }
   const externalIds = new Set(drafts.map(({ externalId }) => externalId));
   const sameName = await db.column<number>(
     sql`SELECT coalesce(editionOf, id) FROM importJobs WHERE fileName = ${job.fileName} AND fileName LIKE '%.%'`,
@@ -138,37 +144,6 @@ function related(draft: ImportDraft, relation: DraftRelation | null, known?: Ban
   };
 }
 
-/** Two copies with different keys are both kept, since nothing says which is right. */
-const repeatKeyOf = (content: QuestionContent) =>
-  duplicateKeyOf(content) +
-  duplicateKeyOf({
-    ...content,
-    options: content.options.filter(({ key }) => content.correctKeys.includes(key)),
-  });
-
-async function findRepeats(drafts: readonly ImportDraft[], onProgress: OnProgress) {
-  /** Null once the stem's first draft is among `keys`. */
-  const firsts = new Map<string, ImportDraft | null>();
-  const keys = new Set<string>();
-  const repeats = new Set<ImportDraft>();
-  let done = 0;
-  for (const batch of inBatches(drafts)) {
-    await onProgress(done / drafts.length);
-    for (const draft of batch) {
-      const stem = searchStemOf(draft.question);
-      const first = firsts.get(stem);
-      firsts.set(stem, first === undefined ? draft : null);
-      if (first && !first.problem) keys.add(repeatKeyOf(first.question));
-      if (first === undefined || draft.problem) continue;
-      const key = repeatKeyOf(draft.question);
-      if (keys.has(key)) repeats.add(draft);
-      keys.add(key);
-    }
-    done += batch.length;
-  }
-  return { repeats, stems: firsts };
-}
-
 /** The drafts with their relations, followed by the questions that are gone. Ids must rise through the list. */
 export async function compareDrafts(
   db: Reader,
@@ -176,11 +151,11 @@ export async function compareDrafts(
   drafts: readonly ImportDraft[],
   onProgress: OnProgress,
 ): Promise<{ drafts: ImportDraft[]; editionOf: number | null }> {
-  const { repeats, stems } = await findRepeats(drafts, between(onProgress, 0, 0.2));
+  const repeats = await findRepeats(drafts, between(onProgress, 0, 0.2));
   const { groups, ids } =
     job.targetBankId === null
       ? { groups: new Map<number, Group>(), ids: [] }
-      : await surveyBank(db, job, drafts, new Set(stems.keys()));
+      : await surveyBank(db, job, drafts, () => onProgress(0.2));
   const known = await readBankQuestions(db, ids, between(onProgress, 0.2, 0.6));
   // A question that no import brought, and that was made alone, was typed by the learner.
   for (const question of known) question.own ||= question.group < 0 && groups.get(question.group)?.size === 1;

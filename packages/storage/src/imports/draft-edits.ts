@@ -13,7 +13,7 @@ import type { Reader } from '../core/reader';
 import { listOf, type Sql, sql } from '../core/sql';
 import type { Transaction } from '../core/transaction';
 import { compareDraft } from './comparison';
-import { draftsInBatches, draftsOfFiles, type ImportDraft, rowOfDraft, selectDrafts } from './draft-rows';
+import { draftsInBatches, draftsOfFiles, type ImportDraft, insertDrafts, selectDrafts } from './draft-rows';
 import { correctionKey, finishImport, importInReview, readImport } from './jobs';
 import { draftBefore, inGroup, readImportDraft } from './review';
 import { noteDismissed, replaceDrafts } from './staging';
@@ -32,7 +32,7 @@ const latestTextOf = async (db: Reader, importId: number, draft: ImportDraft): P
 async function saveRow(tx: Transaction, importId: number, draft: ImportDraft): Promise<void> {
   await discardDraft(tx, correctionKey(importId, draft.id));
   await tx.run(sql`DELETE FROM draftQuestions WHERE id = ${draft.id}`);
-  await tx.insertRows('draftQuestions', [rowOfDraft(importId, draft)]);
+  await insertDrafts(tx, importId, [draft]);
 }
 
 /** Review ends with the last draft that "Add" left behind. */

@@ -1,9 +1,11 @@
 // A draft, and its row. Its content is stored as a saved version's is.
 import { contentOf, type ImportProblem, type LooseQuestion, tidyContent } from '@aqb/domain';
 
-import { decodeContent, encodeContent } from '../codecs/content';
+import { decodeContent, encodeContents } from '../codecs/content';
+import { type Fields, updating } from '../core/batches';
 import type { Reader } from '../core/reader';
 import { type Sql, sql } from '../core/sql';
+import type { Transaction } from '../core/transaction';
 
 /** Where a draft came from. */
 export interface DraftOrigin {
@@ -44,6 +46,8 @@ export interface ImportDraft extends DraftOrigin {
 type Details = Omit<DraftOrigin, 'line'> &
   Partial<Pick<LooseQuestion, 'tags' | 'folder' | 'reference' | 'paused'>>;
 
+const NO_DETAILS = '{}';
+
 /** Most rows of a sheet have none, and are then spared a call of JSON.stringify. */
 function detailsOf({
   question,
@@ -72,7 +76,7 @@ function detailsOf({
     excerpt ??
     externalId ??
     history;
-  if (first === undefined) return '{}';
+  if (first === undefined) return NO_DETAILS;
   const details: Details = {
     tags,
     folder,
@@ -90,21 +94,41 @@ function detailsOf({
   return JSON.stringify(details);
 }
 
-export function rowOfDraft(importId: number, draft: ImportDraft) {
-  const { id, question, accepted, edited, problem, relation, questionId, versionId, line = null } = draft;
-  return {
-    id,
-    importId,
-    accepted,
-    edited,
-    problem: problem && JSON.stringify(problem),
-    relation,
-    questionId,
-    versionId,
-    line,
-    details: detailsOf(draft),
-    content: encodeContent(problem ? question : tidyContent(question)),
-  };
+/**
+ * Their ids run on without a gap. Nearly every row of a sheet is new, ticked and on the next line, so all are
+ * written as such, which spares SQLite from unpacking their fields, and the others are then put right.
+ */
+export async function insertDrafts(
+  tx: Transaction,
+  importId: number,
+  drafts: readonly ImportDraft[],
+): Promise<void> {
+  const [{ id: firstId = 0, line: firstLine = 0 } = {}] = drafts;
+  const contents = encodeContents(
+    drafts.map(({ question, problem }) => (problem ? question : tidyContent(question))),
+  );
+  await tx.run(sql`
+    INSERT INTO draftQuestions (id, importId, accepted, line, details, content)
+    SELECT ${firstId} + key, ${importId}, TRUE, ${firstLine} + key, ${NO_DETAILS}, value FROM json_each(${contents})`);
+
+  const others: Fields[] = [];
+  drafts.forEach((draft, at) => {
+    const { id, accepted, edited, problem, relation, questionId, versionId, line = null } = draft;
+    const details = detailsOf(draft);
+    if (accepted && !edited && !relation && line === firstLine + at && details === NO_DETAILS) return;
+    others.push({
+      id,
+      accepted,
+      edited,
+      problem: problem && JSON.stringify(problem),
+      relation,
+      questionId,
+      versionId,
+      line,
+      details,
+    });
+  });
+  if (others.length > 0) await tx.run(updating('draftQuestions', others));
 }
 
 type DraftState = [

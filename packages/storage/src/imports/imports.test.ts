@@ -186,6 +186,25 @@ it('counts accents and answers, and marks a question that is twice in one file',
   ]);
 });
 
+it('finds repeats through emphasis and spacing in any script, and stores what the editor would', async () => {
+  const device = await openDevice();
+  const odd = card('"a\\b" \0 \ud83d \u2028 😀', '1e3');
+  const stems = ['Где мост?', 'где  **мост**?', 'Где лес?', '心脏在哪？', '心脏在哪?'];
+  const id = await stage(device, { newBankName: 'Mock' }, [odd, ...stems.map((stem) => card(stem, 'x'))]);
+  expect((await listed(device, id)).map(({ relation }) => relation)).toEqual([
+    null,
+    null,
+    'repeat',
+    null,
+    null,
+    'repeat',
+  ]);
+  await apply(device, id);
+  expect(
+    await device.database.write((tx) => storage.rewriteQuestions(tx, [{ id: 1, content: odd.question }])),
+  ).toEqual([]);
+});
+
 it('undoes the folders and bank that an import made, unless they hold something else', async () => {
   const { device, first, write, place } = await bankFrom([
     card('one', '1', { folder: ['A', 'B'] }),

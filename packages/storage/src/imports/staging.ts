@@ -6,7 +6,7 @@ import { between, ignoreProgress, type OnProgress } from '../core/progress';
 import { inBatches, sql } from '../core/sql';
 import type { Transaction } from '../core/transaction';
 import { compareDrafts } from './comparison';
-import { type DraftOrigin, draftsOfFiles, type ImportDraft, rowOfDraft } from './draft-rows';
+import { type DraftOrigin, draftsOfFiles, type ImportDraft, insertDrafts } from './draft-rows';
 import { correctionKey, importInReview, type ImportTarget, saveTarget, type StoredImport } from './jobs';
 
 export interface NewImportDraft extends DraftOrigin {
@@ -74,10 +74,7 @@ export async function replaceDrafts(
   let stored = 0;
   for (const batch of inBatches(rows)) {
     await onProgress(0.5 + stored / rows.length / 2);
-    await tx.insertRows(
-      'draftQuestions',
-      batch.map((draft) => rowOfDraft(job.id, draft)),
-    );
+    await insertDrafts(tx, job.id, batch);
     stored += batch.length;
   }
 }
