@@ -61,12 +61,23 @@ export interface Attempted {
   problem?: ImportProblem;
 }
 
-export function found(line: number, attempted: Attempted, tags: string[], folder: string[]): FoundQuestion {
-  const question = {
-    ...attempted.content,
+export function found(line: number, attempted: Attempted, tags: string[], path: string[]): FoundQuestion {
+  // Spelled out, since spreading takes several times as long, which shows at 50,000 questions.
+  const { type, stem, options, correctKeys, blanks, anyOrder, referenceAnswer, explanation } =
+    attempted.content;
+  const folder = path.map((name) => shorten(name, LIMITS.folderName));
+  const question: LooseQuestion = {
+    type,
+    stem,
+    options,
+    correctKeys,
+    blanks,
+    referenceAnswer,
+    explanation,
     tags,
-    folder: folder.map((name) => shorten(name, LIMITS.folderName)),
+    folder,
   };
+  if (anyOrder) question.anyOrder = true;
   if (!question.stem) return { line, question, problem: { code: 'noStem' } };
   if (attempted.problem) return { line, question, problem: attempted.problem };
   return questionProblems(question).length > 0

@@ -40,9 +40,12 @@ const MAX_FILES = 500;
 const SYSTEM_FILE = /(?:^|\/)(?:\.[^/.]|~\$|thumbs\.db$|desktop\.ini$)/i;
 const ONLY_PICTURES =
   'A picture is read by AI import. To add pictures to questions, choose them together with the file that names them.';
+const MARKUP = /^\s*<(?:\?xml|!doctype|html)\b/i;
+const UNKNOWN_MARKUP =
+  'This XML file or web page is in no format that is read. Open it, copy its questions and paste them as text.';
 const UNREAD: [extensions: RegExp, advice: string][] = [
   [/^(doc|rtf|pages|wps)$/, 'Save it as DOCX or PDF.'],
-  [/^(numbers|et)$/, 'Save it as XLSX or CSV.'],
+  [/^(numbers|et|xlsb)$/, 'Save it as XLSX or CSV.'],
   [/^(pptx?|odp|odt|epub)$/, 'Save it as PDF.'],
   [/^(rar|7z|tar|gz)$/, 'Unpack it, or pack its files as a zip.'],
 ];
@@ -75,6 +78,7 @@ export async function openMaterial(
     if (reader === textReader) {
       const advice = UNREAD.find(([extensions]) => extensions.test(file.extension))?.[1];
       if (advice) throw new Refusal(`Files ending in .${file.extension} are not read. ${advice}`);
+      if (!zip && MARKUP.test((await file.text()).slice(0, 500))) throw new Refusal(UNKNOWN_MARKUP);
       if (zip && inZip) throw new Refusal('A zip inside a zip is not read. Unpack it first.');
       if (zip)
         return addAll(

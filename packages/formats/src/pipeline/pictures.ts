@@ -60,8 +60,11 @@ function readerOf({ files, pictures }: Material, file: number, target: string): 
   return async () => (await own?.content.media?.read(name)) ?? pictures.find(name, own?.name ?? '')?.();
 }
 
-const showsPictures = ({ question }: FoundQuestion) =>
-  markdownFieldsOf(question).some((text) => text.includes('!['));
+const showsPictures = ({ question: { stem, options, referenceAnswer, explanation } }: FoundQuestion) =>
+  stem.includes('![') ||
+  explanation.includes('![') ||
+  referenceAnswer.includes('![') ||
+  options.some(({ text }) => text.includes('!['));
 
 /**
  * Saves a few at a time, so that a large deck is never in memory. A question that needs a picture which is
@@ -78,6 +81,7 @@ export async function savePictures(
   const wanted = new Map<string, { name: string; read: ReadBytes }>();
   for (const [at, found] of reading.questions.entries()) {
     if (at % ROWS_PER_SLICE === 0) await checkpoint?.(0);
+    if (!showsPictures(found)) continue;
     const { file = 0, question } = found;
     for (const field of markdownFieldsOf(question)) {
       replacePictures(field, (target) => {

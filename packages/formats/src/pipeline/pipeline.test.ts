@@ -55,9 +55,11 @@ it.each([
 ])('reports progress through %s, and stops when that throws', async (name, text) => {
   const file = await openMaterial(sourcesOf({ [name]: text }));
   const seen = [];
-  const reading = readMaterial(file, { checkpoint(done) {
-    if (seen.push(done) === 4) throw new Error('cancelled');
-  }});
+  const reading = readMaterial(file, {
+    checkpoint(done) {
+      if (seen.push(done) === 4) throw new Error('cancelled');
+    },
+  });
   await expect(reading).rejects.toThrow('cancelled');
   expect(seen).toEqual([...new Set(seen)].sort());
 });

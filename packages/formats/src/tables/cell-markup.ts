@@ -20,7 +20,7 @@ export interface CellMarkup {
 }
 
 const HTML =
-  /<\/(?:p|b|i|u|strong|em|su[bp]|span|div|code|pre|li|td|font)>|[^\s"'`]<br ?\/?>|<br ?\/?>\S\S|<img\s[^<>]*src|&(?:[a-zA-Z]{2,8}|#\d{2,5}|#x[\da-fA-F]{2,4});/;
+  /<\/(?:p|b|i|u|strong|em|su[bp]|span|div|code|pre|li|td|font)>|[^\s"'`]<br ?\/?>|<br ?\/?>(?:\S\S|[^<]{1,200}<br)|<img\s[^<>]*src|&(?:[a-zA-Z]{2,8}|#\d{2,5}|#x[\da-fA-F]{2,4});/;
 /** The questions may be about HTML. */
 const ABOUT_HTML = /\b(?:html5?|css|jsx|xml)\b(?![^<>]*>)|^<\/?\w+ ?\/?>$|\s<[a-z]+\d?>\s(?:tag|element)/i;
 const BLOCK_TAG = /<(?:p|div|br|li|pre|table)\b/;
@@ -28,7 +28,7 @@ const FENCE = /```[^]*?```/;
 const CODE_SPAN = /`[^`\n]+`/;
 const PICTURE = /!\[[^\]\n]{0,300}\]\(([^()\n]+)\)|<img\s[^<>]{0,300}?src=["']?([^"'<>]+)[^<>]{0,300}>/;
 const PICTURE_FILE = /^[^\n]{1,200}\.(?:png|jpe?g|gif|webp|svg|bmp)$/i;
-const MAY_HOLD_MARKUP = /[`<&!.]/;
+const MAY_HOLD_MARKUP = /[`<&]|!\[|\.[a-z]{3,4}$/i;
 /** Several times what a field may hold. A longer cell is held for its length, so it need not be converted. */
 const LONGEST_CELL = 2_000_000;
 
@@ -45,7 +45,7 @@ export function cellMarkupOf(table: Table, sample: Row[], pictures: TablePicture
     return { toMarkdown: String, toPlain: table.cells === 'markdown' ? toPlainText : String };
   const rowsWith = (pattern: RegExp) =>
     shareOf(sample, ({ cells }) => cells.some((cell) => pattern.test(cell.slice(0, 2_000))));
-  const isHtml = rowsWith(HTML) > Math.max(0.01, 2 * rowsWith(ABOUT_HTML));
+  const isHtml = rowsWith(HTML) > Math.max(0.005, 2 * rowsWith(ABOUT_HTML));
   const hasCodeSpans = rowsWith(CODE_SPAN) >= Math.max(0.05, 2 / sample.length);
   const kept = new RegExp(
     [FENCE, ...(hasCodeSpans ? [CODE_SPAN] : []), PICTURE].map(({ source }) => source).join('|'),
@@ -74,7 +74,10 @@ export function cellMarkupOf(table: Table, sample: Row[], pictures: TablePicture
   function toMarkdown(cell: string): string {
     if (!MAY_HOLD_MARKUP.test(cell)) return escapePlainText(cell);
     if (cell.length > LONGEST_CELL) return cell;
-    if (isHtml && HTML.test(cell) && !cell.includes('```')) return fromHtml(cell);
+    if (isHtml && HTML.test(cell) && !cell.includes('```')) {
+      const lines = cell.replace(/ ?<br ?\/?> ?/g, '\n').trim();
+      return HTML.test(lines) ? fromHtml(cell) : fromText(lines);
+    }
     if (PICTURE_FILE.test(cell) && pictures.has(cell)) return pictureNamed(cell);
     return /`|!\[|<img/.test(cell) ? fromText(cell) : escapePlainText(cell);
   }

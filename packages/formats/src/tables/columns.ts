@@ -56,13 +56,16 @@ export async function tablesIn(
 ): Promise<Table[]> {
   const whole = tableOf(rows, options);
   const names = whole.rows[whole.header]?.cells;
-  const stemName = names?.[whole.roles.indexOf('stem')];
+  const [stemName, answerName] = (['stem', 'answer'] as const).map(
+    (role) => names?.[whole.roles.indexOf(role)],
+  );
   if (!names || !stemName || whole.cells === 'exported') return [whole];
   const starts = [0];
   let current = names.join();
   for (let at = whole.header + 2; at < rows.length && starts.length <= MOST_TABLES; at++) {
     const row = rows[at];
-    if (!row?.cells.includes(stemName) || row.cells.join() === current || !isNamedHeader(row)) continue;
+    const hasName = row?.cells.some((cell) => cell === stemName || (cell && cell === answerName));
+    if (!row || !hasName || row.cells.join() === current || !isNamedHeader(row)) continue;
     const title = rows[at - 1];
     starts.push(title && filledCells(title).length === 1 ? at - 1 : at);
     current = row.cells.join();

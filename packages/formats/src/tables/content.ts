@@ -52,10 +52,12 @@ export function contentReader(table: Table, cells: EntryCells, sample: Entry[], 
 
   function choice(entry: Entry, stem: string, answers: string[], written: string[]): Attempted {
     const { picks, starred } = readKey(entry, answers, written);
-    const options = written
-      .filter(Boolean)
-      .map((option) => toMarkdown(starred ? withoutStar(option) : option));
-    const placeOf = (column: number) => written.slice(0, column).filter(Boolean).length;
+    const options: string[] = [];
+    /** The place of each column among the options, since empty ones are left out. */
+    const places = written.map((text) =>
+      text ? options.push(toMarkdown(starred ? withoutStar(text) : text)) - 1 : -1,
+    );
+    const placeOf = (column: number) => places[column] ?? -1;
     const reasons = cells
       .beside(entry, 'optionReason')
       .flatMap((reason, at) =>
@@ -64,7 +66,7 @@ export function contentReader(table: Table, cells: EntryCells, sample: Entry[], 
     const isRead = Array.isArray(picks);
     const content = choiceOf(toMarkdown(stem), options, isRead ? picks.map(placeOf) : null);
     if (!isRead) reasons.unshift(toMarkdown(unreadAnswer(answers.filter(Boolean).join(', '))));
-    content.explanation = reasons.filter(Boolean).join('\n\n');
+    if (reasons.length > 0) content.explanation = reasons.filter(Boolean).join('\n\n');
     return isRead ? { content } : { content, problem: picks };
   }
 

@@ -25,6 +25,8 @@ function endOfLine(text: string, from: number): number {
 /** Parses up to the first row whose quotes are wrong, and says how far it came. */
 function parseSlice(slice: string, delimiter: string, firstLine: number, rows: Row[]) {
   const reached = { length: 0, line: firstLine, fault: undefined as string | undefined };
+  // Typed as `one, "two"`, a cell's quotes come after a space.
+  const hasSpacedQuotes = slice.includes(`${delimiter} "`);
   Papa.parse<string[]>(slice, {
     delimiter,
     newline: '\n',
@@ -32,6 +34,7 @@ function parseSlice(slice: string, delimiter: string, firstLine: number, rows: R
       reached.fault = errors[0]?.code;
       if (reached.fault) return parser.abort();
       const end = Math.min(meta.cursor, slice.length);
+      if (hasSpacedQuotes) cells.forEach((cell, at) => (cells[at] = cell.replace(/^ +"([^"]*)" *$/, '$1')));
       if (cells.some((cell) => HAS_TEXT.test(cell))) rows.push({ line: reached.line, cells });
       reached.line += lineBreaksIn(slice, reached.length, end);
       reached.length = end;

@@ -73,6 +73,9 @@ export class EntryCells {
   }
 
   text(entry: Entry, role: ColumnRole, between = '\n\n'): string {
+    const columns = this.columns[role];
+    if (!columns) return '';
+    if (columns.length === 1 && entry.length === 1) return this.cell(entry[0], columns[0] ?? -1);
     const cells = this.all(entry, role);
     return cells.length > 1 ? [...new Set(cells)].filter(Boolean).join(between) : (cells[0] ?? '');
   }

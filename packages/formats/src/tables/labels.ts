@@ -30,7 +30,7 @@ const plainLabel = (label = '') => (/[①-⑨Ａ-ｚ０-９]/.test(label) ? labe
 /** `B. Jupiter` as `b` and `Jupiter`. The number 1.5 and the ratio 1:2 have no label. */
 export function labelled(text: string): { label: string; rest: string } | undefined {
   const match = OPENING_LABEL.exec(text);
-  if (!match || /^\d[.:．]\d/.test(text)) return undefined;
+  if (!match || match[0].length === text.length || /^\d[.:．]\d/.test(text)) return undefined;
   return { label: plainLabel(match[1] ?? match[2]).toLowerCase(), rest: text.slice(match[0].length) };
 }
 

@@ -35,11 +35,15 @@ export function correctMarksAmong(cells: readonly string[]): Set<string> | undef
   return others >= 1.5 * (counts.get(rare) ?? 0) ? new Set([rare]) : undefined;
 }
 
-const STAR =
-  /^(?:\*(?=[^*]+$)|[✓✔✅√]|\[x\])\s*|(?:(?<=^[^*]{2,300})\*|[✓✔✅]|[(（](?:correct|正确答案)[)）])$/i;
+const STAR = /^(?:\*(?=[^*]+$)|[✓✔✅√](?!\d)|\[x\])\s*|(?:\*$(?<=^[^*]{2,}\*)|[✓✔✅]$)/i;
+const VERDICT = /[(（[]([^()[\]]{2,10})[)）\]]$/;
 
-export const isStarred = (option: string): boolean => STAR.test(option);
-export const withoutStar = (option: string): string => option.replace(STAR, '').trim();
+/** As in `Oslo (correct)` or `Rome (false)`. */
+const verdictOf = (option: string) => truthOf(VERDICT.exec(option.slice(-12))?.[1] ?? '', true);
+
+export const isStarred = (option: string): boolean => verdictOf(option) ?? STAR.test(option);
+export const withoutStar = (option: string): string =>
+  option.replace(verdictOf(option) === undefined ? STAR : VERDICT, '').trim();
 
 /** The styles of one question's options. */
 type Styles = (string | undefined)[];

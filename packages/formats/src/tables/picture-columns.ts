@@ -1,11 +1,12 @@
 // Puts the pictures that a table names in columns of their own into its questions.
 import { linkToPicture, pictureNamed, type CellMarkup, type TablePictures } from './cell-markup';
 import type { Entry, EntryCells } from './entries';
+import { shareOf } from './table';
 
 const OF_THE_ANSWER = /expl|answer|solution|back|解析|答案/i;
 const NO_PICTURE = /^(?:null|none|n\/?a|no|false|0|-+|无)$/i;
 const POINTS_AT_PICTURE =
-  /\b(?:this|these|shown|below|above|fig|image|pictur|photo|diagram|bild|abbild|dies|est[ae]\b|cette?\b|quest[ao]\b|imag|immag|hình|gambar)|рисун|изображ|этот|[图圖図]|这个|この|그림/i;
+  /\b(?:this|these|shown|below|above|fig|image|pictur|photo|diagram|bild|gebild|abbild|dies|est[ae]\b|cette?\b|quest[ao]\b|imag|immag|hình|gambar)|рисун|изображ|этот|[图圖図]|这个|この|그림/i;
 
 const lettersOf = (text: string) => text.toLowerCase().replace(/[^\p{L}\d]/gu, '');
 
@@ -29,12 +30,22 @@ export function pictureReader(
     optionCount > 1 && names.length >= optionCount ? names.length - optionCount : names.length;
   const stems = sample.map((entry) => cells.text(entry, 'stem'));
 
+  // Where only some questions have a picture, those need it. Where all have one, it may only brighten the page.
+  const areOrnaments =
+    shareOf(sample, (entry) => cells.text(entry, 'picture')) > 0.95 &&
+    shareOf(stems, (stem) => POINTS_AT_PICTURE.test(stem)) < 0.2;
+
   /** A picture that is missing holds its question, unless the question is whole without it or cites it by name. */
   function isNeeded(name: string, stem: string): boolean {
     const cited = lettersOf(name.replace(/^.*[\\/]|\.\w+$/g, ''));
     if (cited.length > 1 && /\d/.test(cited) && /\D/.test(cited) && lettersOf(stem).includes(cited))
       return false;
-    return !stem || POINTS_AT_PICTURE.test(stem) || stems.indexOf(stem) !== stems.lastIndexOf(stem);
+    return (
+      !stem ||
+      !areOrnaments ||
+      POINTS_AT_PICTURE.test(stem) ||
+      stems.indexOf(stem) !== stems.lastIndexOf(stem)
+    );
   }
 
   function shown(cell: string, stem: string): string {

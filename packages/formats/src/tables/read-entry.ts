@@ -11,7 +11,7 @@ import { contentReader } from './content';
 import type { Entry, EntryCells } from './entries';
 import { literalItems } from './option-lists';
 import { pictureReader } from './picture-columns';
-import { shareOf, type Row, type Table } from './table';
+import { filledCells, shareOf, type Row, type Table } from './table';
 
 /** What the rows above say about the questions under them. */
 export interface Section {
@@ -61,6 +61,25 @@ export function entryReader(table: Table, cells: EntryCells, sampleRows: Row[], 
     written.length <= folders.length / 3 &&
     new Set(written).size === written.length;
   let folderAbove = '';
+  const folderColumns = cells.namesOf('folder');
+  /** Under "Chapter", 3 is "Chapter 3". */
+  const nameOf = (cell: string, nth: number) =>
+    !exported && /^\d+$/.test(cell) ? `${folderColumns[nth]} ${cell}`.trim() : cell;
+  const pathOf = (entry: Entry) =>
+    folderColumns.length > 1
+      ? cells.all(entry, 'folder').map(nameOf).filter(Boolean).join(' / ')
+      : nameOf(cells.text(entry, 'folder'), 0);
+
+  // A row that lacks a cell has a sentence where the others have a name, and its answer in the wrong column.
+  const lastColumn = table.roles.length - 1;
+  const lastIsFilled = shareOf(sampleRows, ({ cells: row }) => row[lastColumn]) > 0.3;
+  const nameLengths = folders.map(({ length }) => length).sort((left, right) => left - right);
+  const longestName = Math.max(60, 3 * (nameLengths[nameLengths.length >> 2] ?? 0));
+  const isShifted = (entry: Entry) =>
+    !exported &&
+    lastIsFilled &&
+    !entry[0].cells[lastColumn] &&
+    cells.text(entry, 'folder').length > longestName;
 
   const [pausedAt = -1, matchingAt = -1] = ['Paused', 'Matching'].map((name) =>
     table.rows[table.header]?.cells.indexOf(name),
@@ -96,13 +115,15 @@ export function entryReader(table: Table, cells: EntryCells, sampleRows: Row[], 
     const extra = row.cells.length > width ? row.cells.slice(width).filter((cell) => cell.trim()) : [];
     if (extra.length > 0)
       attempted.problem = { code: 'extraCells', cells: row.cells.length, expected: width };
+    else if (isShifted(entry))
+      attempted.problem = { code: 'extraCells', cells: filledCells(row).length, expected: width };
     const explanation = cells.text(entry, 'explanation');
     if (explanation || shown || extra.length > 0) {
       const notes = [toMarkdown(explanation), ...(shown?.explanation ?? []), content.explanation];
       content.explanation = paragraphs([...notes, ...extra.map(toMarkdown)]);
     }
 
-    const folder = cells.text(entry, 'folder', ' / ') || (foldersCarryOn ? folderAbove : '');
+    const folder = pathOf(entry) || (foldersCarryOn ? folderAbove : '');
     folderAbove = folder;
     const path = section.heading && !folder ? [section.heading] : folderIn(folder);
     const result = found(row.line, attempted, tagsIn(cells.text(entry, 'tags', ',')), path);

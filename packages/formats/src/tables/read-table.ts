@@ -53,7 +53,8 @@ export async function readTable(
   const entries = cells.entriesOf(body);
   // Among cards, a lone cell is a card without its back.
   const hasSections =
-    table.cells !== 'exported' && shareOf(sample, (row) => filledCells(row).length > 2) > 0.4;
+    table.cells !== 'exported' &&
+    (table.roles.includes('option') || shareOf(sample, (row) => filledCells(row).length > 2) > 0.4);
 
   const results: FoundQuestion[] = [];
   const add = (result: FoundQuestion) =>

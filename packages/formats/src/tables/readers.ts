@@ -3,11 +3,14 @@ import type { FormatReader, OpenedFile } from '../reader';
 import { delimitedReader } from './delimited-reader';
 import { ASSIGNMENT } from './json/parse';
 import { readJson } from './json/read-json';
+import { readWebTables } from './sheets/web-page';
 import { readOds } from './sheets/ods';
 import { readingWorkbook } from './sheets/workbook-content';
 import { readXls } from './sheets/xls';
 import { readXlsx } from './sheets/xlsx';
 import { readXmlSpreadsheet } from './sheets/xml-spreadsheet';
+
+const WEB_PAGE = /^\s*(?:<\?xml[^<>]*>\s*)?<(?:!doctype html|html|table|meta|head)\b/i;
 
 const startOf = ({ head }: OpenedFile) => String.fromCharCode(...head.subarray(0, 1_000));
 
@@ -39,6 +42,14 @@ const xmlSpreadsheetReader: FormatReader = {
   read: readingWorkbook(readXmlSpreadsheet),
 };
 
+const webTableReader: FormatReader = {
+  format: 'html',
+  recognises: async (file) =>
+    WEB_PAGE.test((await file.text()).slice(0, 500)) &&
+    (file.extension === 'xls' || /<\/t[dh]>\s*<t[dh][\s>]/i.test(await file.text())),
+  read: readingWorkbook(readWebTables),
+};
+
 const jsonReader: FormatReader = {
   format: 'json',
   async recognises(file) {
@@ -62,6 +73,7 @@ export const TABLE_READERS: FormatReader[] = [
   odsReader,
   xlsReader,
   xmlSpreadsheetReader,
+  webTableReader,
   jsonReader,
   delimitedReader,
 ];

@@ -34,6 +34,15 @@ const isAsking = (value: Json) => typeof value === 'string' && /[?？]\s*$|___/.
 const isFlag = (value: Json) =>
   typeof value === 'boolean' || (typeof value === 'string' && truthOf(value, false) !== undefined);
 
+/** As `{ "a": "Oslo", "b": "Rome" }` is. */
+function isLettered(value: Json): boolean {
+  const keys = isObject(value) ? Object.keys(value) : [];
+  const isFlat =
+    keys.length <= MOST_OPTIONS &&
+    Object.values(value ?? {}).every((item) => typeof item !== 'object' || !item);
+  return keys.length > 1 && isFlat && seriesIn(keys.map(bareName))[0]?.columns.length === keys.length;
+}
+
 class RecordFinder {
   private readonly roles = new Map<string, NamedRole | undefined>();
 
@@ -53,11 +62,12 @@ class RecordFinder {
   private isQuestion(object: JsonObject, parent: JsonObject): boolean {
     const entries = Object.entries(object).slice(0, 50);
     const values = entries.map(([, value]) => value);
-    const hasList = entries.some(
-      ([key, value]) => Array.isArray(value) && value.length > 1 && this.roleOf(key) !== 'tags',
+    const hasList = entries.some(([key, value]) =>
+      Array.isArray(value) ? value.length > 1 && this.roleOf(key) !== 'tags' : isLettered(value),
     );
     if (this.textNamed(object, 'stem') || (hasList && values.some(isText))) return true;
-    if (this.textNamed(parent, 'stem') || Object.values(parent).some(isAsking)) return false;
+    if (isLettered(object) || this.textNamed(parent, 'stem') || Object.values(parent).some(isAsking))
+      return false;
     return (
       values.some(isAsking) ||
       entries.some(([key, value]) => isObject(value) && this.roleOf(key) === 'stem') ||

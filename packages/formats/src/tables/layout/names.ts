@@ -41,7 +41,7 @@ const NAMES: [NamedRole, RegExp][] = [
   [
     'folder',
     words(`folder categor kategor topic chapter section subject ^(deck|unit|domain|module|lesson|path|area|theme)$
-      ^(sub)?(tema|thema)$ kapitel chapitre capitulo materia disciplina assunto ^chuong chude ^тема раздел категори
+      ^(sub)?(tema|thema)$ kapitel chapitre capitulo materia disciplina assunto ^chuong chude ^тема ^глава раздел категори
       文件夹 目录 章节 章節 ^章$ 分类 分類 类别 科目 分野 単元 단원 과목`),
   ],
   [
@@ -66,7 +66,7 @@ const NAMES: [NamedRole, RegExp][] = [
     words(`passage ^(case|context|scenario|vignette|article|stimulus|paragraph|story|casetext|casestudy|caso|fall)$
       snippet textobase 材料 案例 共用题干 지문`),
   ],
-  ['tags', words(`^(tags?|keywords?|labels|etiquetas?|теги)$ 标签 標籤 知识点 考点`)],
+  ['tags', words(`^(tags?|keywords?|labels|etiquetas?|теги|ключевыеслова)$ 标签 標籤 知识点 考点`)],
   [
     'stem',
     words(`question ^(q|ques|qtext|stem|prompt|front|problem|soal|soru|vraag|cau)$ frage vorderseite enonce pregunta

@@ -100,13 +100,27 @@ function trimmed(run: Column[], key: Column): Column[] {
   return trimmed(isFirstOdd ? run.slice(1) : run.slice(0, -1), key);
 }
 
-/** Flags without a series in the header: each beside its option, or in a block as wide as the options. */
+/** Columns of the same two values, of which nearly every row has one that means "correct". */
+function flagColumns(columns: Column[]): Column[] {
+  const valuesOf = ({ cells }: Column) => new Set(cells.map((cell) => cell.toLowerCase()).filter(Boolean));
+  const few = unassigned(columns).filter((column) => column.length <= 12 && valuesOf(column).size <= 2);
+  for (const values of few.slice(0, 20).map(valuesOf)) {
+    const alike = few.filter((column) => [...valuesOf(column)].every((value) => values.has(value)));
+    const varying = alike.filter(({ cells }) => new Set(cells).size > 1);
+    const correct = varying.length > 1 ? correctMarksAmong(varying.flatMap(({ cells }) => cells)) : undefined;
+    const isCorrect = (cell = '') => correct?.has(cell.toLowerCase());
+    // A column of points may say 1 in every row.
+    const flags = alike.filter(({ cells }) => shareOf(cells, (cell) => isCorrect(cell)) < 0.9);
+    const hasKey = (_: string, row: number) => flags.some(({ cells }) => isCorrect(cells[row]));
+    if (shareOf(flags[0]?.cells ?? [], hasKey) >= 0.8) return flags;
+  }
+  return [];
+}
+
+/** Flags without a series of options in the header: each beside its option, or in a block as wide as the options. */
 function findFlagged(columns: Column[]): boolean {
-  const flags = unassigned(columns).filter(({ length, cells }) => length <= 12 && new Set(cells).size <= 3);
-  const correct = flags.length > 1 ? correctMarksAmong(flags.flatMap(({ cells }) => cells)) : undefined;
-  const hasKey = (_: string, row: number) =>
-    flags.some(({ cells }) => correct?.has(cells[row]?.toLowerCase() ?? ''));
-  if (!correct || shareOf(flags[0]?.cells ?? [], hasKey) < 0.8) return false;
+  const flags = flagColumns(columns);
+  if (flags.length === 0) return false;
   assign(flags, 'correctMark');
   const beside = [-1, 1].map((side) => flags.flatMap(({ index }) => columns[index + side] ?? []));
   const options = [...beside, alikeRun(columns)].find(
@@ -167,7 +181,7 @@ export function findRowPerOption(columns: Column[]): boolean {
   const [stem] = (named.length > 0 ? named : unassigned(columns).filter(({ shape }) => shape === 'text'))
     .filter(spansRows)
     .sort((left, right) => right.asks - left.asks || right.length - left.length);
-  if (!stem) return false;
+  if (!stem || flagColumns(columns).length > 0) return false;
   const starts = startsOf(stem);
   const groupsOf = ({ cells }: Column) => starts.map((start, nth) => cells.slice(start, starts[nth + 1]));
   const open = columns.filter((column) => column !== stem && (!column.role || column.role === 'answer'));
@@ -181,7 +195,12 @@ export function findRowPerOption(columns: Column[]): boolean {
     .filter((column) => column !== mark && !column.counts && (column.shape !== 'key' || !isGrouping(column)))
     .filter((column) => shareOf(groupsOf(column), (group) => new Set(group.filter(Boolean)).size > 1) >= 0.7)
     .sort((left, right) => rankAsOption(right) - rankAsOption(left));
-  if (!option || shareOf(option.filled, markedList) >= 0.5) return false;
+  // A chapter's rows differ in their question and all its options, and not just in one option and its reason.
+  const varied = open.filter(
+    (column) => column.shape === 'text' && !isGrouping(column) && !spansRows(column),
+  );
+  if (!option || (varied.length > 2 && named.length === 0) || shareOf(option.filled, markedList) >= 0.5)
+    return false;
   const groups = groupsOf(option);
   const options = stem.cells.map((_, row) =>
     withoutLabels(groups[starts.indexOf(row)]?.filter(Boolean) ?? []),

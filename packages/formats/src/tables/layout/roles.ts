@@ -44,6 +44,7 @@ function assignSeries(columns: Column[]): Column[] {
   const ranks = ['option', 'answer', undefined, 'title'];
   const [options] = all
     .filter((series) => ranks.includes(series.named) && leavesStem(series))
+    .filter(({ named, cells }) => named === 'option' || !correctMarksAmong(cells))
     .map((series) => {
       const isFlags = all.length > 1 && (isLabels(series) || correctMarksAmong(series.cells));
       return { series, rank: ranks.indexOf(series.named) + (isFlags ? ranks.length : 0) };
