@@ -26,7 +26,14 @@ const LABELS: Record<string, string> = {
   ...Object.fromEntries([...'012345678'].map((digit) => [`cp125${digit}`, `windows-125${digit}`])),
 };
 
+/** What the detector reads at most. It takes far longer than decoding. */
+const SAMPLE_BYTES = 200_000;
+
 export function decode(bytes: Uint8Array): string {
-  const options = { includeEncodings: Object.keys(LABELS), compatNames: false, maxBytes: bytes.length + 1 };
-  return legacyHookDecode(bytes, LABELS[chardet.detect(bytes, options).encoding ?? 'utf-8']);
+  // Plain ASCII says nothing, and a long file may have its first accent far down.
+  let start = 0;
+  while (start < bytes.length && (bytes[start] ?? 0) < 0x80) start++;
+  const sample = bytes.subarray(start > SAMPLE_BYTES / 2 && start < bytes.length ? (start - 1_000) & ~1 : 0);
+  const options = { includeEncodings: Object.keys(LABELS), compatNames: false, maxBytes: SAMPLE_BYTES };
+  return legacyHookDecode(bytes, LABELS[chardet.detect(sample, options).encoding ?? 'utf-8']);
 }

@@ -1,7 +1,8 @@
-// Encodings, refusals and cancelling.
+// From picked files to questions: encodings, several files, keys, pictures, refusals and cancelling.
 import { expect, it } from 'vitest';
 
 import { openMaterial, readMaterial } from '.';
+import { pngOf } from '../../testing/sheets';
 import { brief, briefly, read, readAll, sourcesOf, workbookOf, zipOf } from '../../testing/reading';
 
 const CLEAN =
@@ -34,12 +35,76 @@ it('reads a sheet saved by Chinese Excel', async () => {
   ]);
 });
 
+it('finds an encoding whose first sign is far down, and is not misled by one bad character', async () => {
+  const long = `${CLEAN.slice(0, 16)}${`${'word '.repeat(100)},x\n`.repeat(500)}${CLEAN.slice(16)}`;
+  expect((await briefly('bank.csv', Buffer.from(long, 'latin1'))).at(-1)).toContain('café');
+  expect((await briefly('bank.csv', `${CLEAN}The nation\ufffds capital?,Paris`))[0]).toContain('café');
+});
+
+const PAPER = 'No,Question,A,B\n1,Largest?,Mars,Jupiter\n2,Red?,Mars,Venus';
+
+it.each([
+  ['key.txt', '1. B\n2. A'],
+  ['key.csv', 'No,Answer\n2,A\n1,B'],
+  ['key.csv', '1,B,2,A'],
+  ['key.json', '{"1": "B", "2": "A"}'],
+])('takes the answers of a sheet from %s', async (name, key) => {
+  const { questions } = await readAll({ [name]: key, 'paper.csv': PAPER });
+  expect(questions.map(brief)).toEqual(['Largest? [Mars / *Jupiter]', 'Red? [*Mars / Venus]']);
+});
+
+it('gives each file of a zip its folder, its key and its pictures, and names what it cannot read', async () => {
+  const { questions, leftOut } = await readAll({
+    'course.zip': zipOf({
+      'course/week 2.csv': PAPER,
+      'course/week 2 answers.csv': '1,B\n2,A',
+      'course/week 10.csv':
+        'Question,Answer,Image\nWhat is this?,Box,BOX.png\nAnd this?,Ball,ball.png\nIn Figure T-1?,Coil,t1.png',
+      'course/pictures/box.png': pngOf(20),
+      'course/slides.ppt': 'x',
+      'course/.DS_Store': 'x',
+    }),
+  });
+  expect(questions.map((found) => `${found.question.folder}: ${brief(found)}`)).toEqual([
+    'week 2: Largest? [Mars / *Jupiter]',
+    'week 2: Red? [*Mars / Venus]',
+    'week 10: What is this?\n\n![](20.png) = Box',
+    expect.stringMatching(/^week 10: line 3: .*ball.png/),
+    'week 10: In Figure T-1? = Coil',
+  ]);
+  expect(leftOut).toEqual([
+    { code: 'picture', count: 2, names: ['t1.png', 'ball.png'] },
+    { code: 'file', count: 1, names: ['course/slides.ppt'] },
+  ]);
+});
+
+it('names a column of sentences that it leaves out, until the learner says what it is', async () => {
+  const csv = 'Question,Answer,Source\nWhy?,So,The second edition of the course book on page 12';
+  const material = await openMaterial(sourcesOf({ 'bank.csv': csv }));
+  expect((await readMaterial(material)).leftOut).toEqual([{ code: 'column', count: 1, names: ['Source'] }]);
+  const tables = { 0: { header: 0, roles: ['stem', 'answer', 'explanation'] } };
+  const { questions, leftOut } = await readMaterial(material, { corrections: { 0: { tables } } });
+  expect([questions.map(brief), leftOut]).toEqual([[expect.stringContaining('// The second')], []]);
+});
+
+it('keeps long tags apart', async () => {
+  const rows = ['01', '02'].map((week) => `Why?,So,Pharmacology week ${week} lecture notes`);
+  const found = await read('bank.csv', ['Question,Answer,Tags', ...rows].join('\n'));
+  expect(found.flatMap(({ question }) => question.tags)).toEqual([
+    'Pharmacolo…01 lecture n…',
+    'Pharmacolo…02 lecture n…',
+  ]);
+});
+
 it.each([
   ['bank.csv', `stem,answer\n"open,1\n${'good,row\n'.repeat(20_000)}`, /Line 2 opens a quote/],
   ['bank.csv', `stem,answer\n"open,1\n${'"good, too",row\n'.repeat(20_000)}`, /Line 2 opens a quote/],
   ['bank.csv', ' \n', /no text/],
   ['bank.csv', new Uint8Array(50 * 2 ** 20 + 1), /over 50 MB/],
   ['bank.csv', new Uint8Array([1, 0, 2, 0, 0]), /not a text file/],
+  ['bank.csv', `stem,answer\n${'x'.repeat(1_000_001)},y`, /Row 2 has a cell of over/],
+  ['bank.xml', '<?xml version="1.0"?><list><item>Why?</item></list>', /no format that is read/],
+  ['figure.png', pngOf(9), /AI import/],
   ['bank.numbers', 'x', /XLSX or CSV/],
   ['bank.json', '[{"question": "Why?", "answer": "So"}, {"quest', /ends early/],
   ['bank.jsonl', '{"q": "Why?"}\n{"q": Why}\n', /Line 2 is not/],

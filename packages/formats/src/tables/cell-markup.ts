@@ -29,8 +29,6 @@ const CODE_SPAN = /`[^`\n]+`/;
 const PICTURE = /!\[[^\]\n]{0,300}\]\(([^()\n]+)\)|<img\s[^<>]{0,300}?src=["']?([^"'<>]+)[^<>]{0,300}>/;
 const PICTURE_FILE = /^[^\n]{1,200}\.(?:png|jpe?g|gif|webp|svg|bmp)$/i;
 const MAY_HOLD_MARKUP = /[`<&]|!\[|\.[a-z]{3,4}$/i;
-/** Several times what a field may hold. A longer cell is held for its length, so it need not be converted. */
-const LONGEST_CELL = 2_000_000;
 
 export const pictureNamed = (name: string): string =>
   `![](${name.startsWith('data:') ? name : name.replace(/[\s()%]/g, (mark) => `%${mark.charCodeAt(0).toString(16).padStart(2, '0')}`)})`;
@@ -73,7 +71,6 @@ export function cellMarkupOf(table: Table, sample: Row[], pictures: TablePicture
 
   function toMarkdown(cell: string): string {
     if (!MAY_HOLD_MARKUP.test(cell)) return escapePlainText(cell);
-    if (cell.length > LONGEST_CELL) return cell;
     if (isHtml && HTML.test(cell) && !cell.includes('```')) {
       const lines = cell.replace(/ ?<br ?\/?> ?/g, '\n').trim();
       return HTML.test(lines) ? fromHtml(cell) : fromText(lines);

@@ -1,4 +1,6 @@
 // Makes a table of rows: finds its header and what each column is.
+import { LIMITS, Refusal } from '@aqb/domain';
+
 import type { Checkpoint } from '../found';
 import { headerIndex, isNamedHeader, joinedHeader } from './layout/header';
 import { bareName, seriesIn } from './layout/names';
@@ -20,6 +22,19 @@ const EXPORTED_ROLES: Record<string, ColumnRole> = {
   reference: 'reference',
 };
 
+/** Ten times what a field may hold. A picture that is written into its cell does not count. */
+const LONGEST_CELL = 10 * LIMITS.fieldLength;
+
+function refuseHugeCells(rows: Row[]): void {
+  const isHuge = (cell: string) =>
+    cell.length > LONGEST_CELL && cell.replace(/;base64,[\w+/=]+/g, '').length > LONGEST_CELL;
+  const row = rows.find(({ cells }) => cells.some(isHuge));
+  if (row)
+    throw new Refusal(
+      `Row ${row.line} has a cell of over ${LONGEST_CELL.toLocaleString('en')} characters. Shorten it.`,
+    );
+}
+
 interface TableOptions {
   sheet?: string;
   /** Where the format says which row names the columns. */
@@ -29,6 +44,7 @@ interface TableOptions {
 }
 
 export function tableOf(all: Row[], { sheet, width, header = headerIndex(all) }: TableOptions = {}): Table {
+  refuseHugeCells(all);
   const above = all[header];
   const joined = above && joinedHeader(above, all[header + 1]);
   const rows = joined ? [...all.slice(0, header), joined, ...all.slice(header + 2)] : all;

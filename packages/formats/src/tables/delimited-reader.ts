@@ -1,5 +1,6 @@
 // Tells a table or a set of cards in plain text from a typed list of questions, and reads it.
 import type { FormatReader, OpenedFile } from '../reader';
+import { blocksOfText } from '../text-files/text-reader';
 import { cardReaderFor } from './cards';
 import { tableOf, tablesIn } from './columns';
 import { bestDelimiter, parseDelimited } from './delimited';
@@ -7,6 +8,7 @@ import { shareOf } from './table';
 import { asTypedList } from './typed-sheet';
 
 const HEAD_LENGTH = 8_000;
+const SHEET = /^([ct]sv|xls)$/;
 const LIST_LINE = /^\s*(?:[(*]?[Bb][.)．、]|(?:answer|答案) ?[:：]|- \[[ x]\])/im;
 /** Word puts a tab after each number and letter of a list. */
 const TABBED_OPTION = /^[ \t]*\(?[Bb][.)]\t/m;
@@ -16,12 +18,22 @@ const SENTENCE = /^[^?？"]*(?:[,;] |，)[^?？"]{0,300}[.。!]$/;
 function formOf(text: string, extension: string) {
   const head = text.slice(0, HEAD_LENGTH);
   if (/^\s*<(\?xml|!doctype|html)/i.test(head)) return undefined;
+  // A Markdown page may open with a table and go on as text.
+  const hasOnlyRows = () =>
+    shareOf(
+      text
+        .slice(0, 100 * HEAD_LENGTH)
+        .split('\n')
+        .filter(Boolean),
+      (line) => line.includes('|'),
+    ) > 0.9;
+  if (/^(md|markdown)$/.test(extension) && head.includes('|') && !hasOnlyRows()) return undefined;
   // Excel names the separator on a first line such as "sep=;".
   const [declaration, declared] = /^"?sep=(.)"?\n/i.exec(head) ?? [];
   if (declaration && declared) return { delimiter: declared, start: declaration.length };
 
   const { delimiter, hasHeader, evenness } = bestDelimiter(text);
-  const isSheet = /^([ct]sv|xls)$/.test(extension);
+  const isSheet = SHEET.test(extension);
   const isList = LIST_LINE.test(head);
   const hasLines = head.trim().includes('\n');
   // Prose has commas too, so without a header only tabs and bars make a text file a table.
@@ -54,6 +66,8 @@ export const delimitedReader: FormatReader = {
     if (readCards) return { kind: 'rows', tables: [tableOf(await readCards(checkpoint))] };
     const rows = await parseDelimited(text.slice(start), delimiter, start > 0 ? 2 : 1, checkpoint);
     const tables = await tablesIn(rows, {}, checkpoint);
-    return asTypedList(tables) ?? { kind: 'rows', tables };
+    const typed = asTypedList(tables);
+    if (!typed) return { kind: 'rows', tables };
+    return SHEET.test(file.extension) ? typed : { kind: 'blocks', ...blocksOfText(text, file.extension) };
   },
 };

@@ -41,7 +41,8 @@ export function entryReader(table: Table, cells: EntryCells, sampleRows: Row[], 
   const tagsIn = remembered(
     exported ? exact.readTags : (cell) => literalItems(cell) ?? splitTags(toPlain(cell)),
   );
-  const numbers = sample.map((entry) => Number(OWN_NUMBER.exec(cells.text(entry, 'stem'))?.[1]));
+  const asked = sample.filter(([row, next]) => next || filledCells(row).length > 1);
+  const numbers = asked.map((entry) => Number(OWN_NUMBER.exec(cells.text(entry, 'stem'))?.[1]));
   const stemsAreNumbered =
     !exported && shareOf(numbers.slice(1), (number, at) => number - 1 === numbers[at]) >= 0.7;
   const isCode = cells.namesOf('passage').map((name) => /code|snippet/i.test(name));

@@ -81,6 +81,36 @@ describe('layouts', () => {
       'Largest?,Mars,Jupiter,B\nSmallest?,Mars,Jupiter,A',
       [PLANET, 'Smallest? [*Mars / Jupiter]'],
     ],
+    ['a name that breaks the series', 'question,A项,B项,C项目,answer\nq,x,y,z,C', ['q [x / y / *z]']],
+    ['a header in two rows', 'Question,Options,,Answer\n,A,B,\nLargest?,Mars,Jupiter,B', [PLANET]],
+    [
+      'the name of a column as the key',
+      'question,option_a,option_b,answer\nLargest?,Mars,Jupiter,option_b',
+      [PLANET],
+    ],
+    ['a verdict after each option', 'Largest?,a) Mars (falsch),b) Jupiter (wahr)', [PLANET]],
+    ['options that look like labels', 'question,a,b,answer\nHow many?,1.,2.,B', ['How many? [1. / *2.]']],
+    [
+      'quotes after a space',
+      'question,a,b,answer\nLargest?,Mars, "Jupiter",B\nLargest?,Mars,Jupiter,B',
+      [PLANET, PLANET],
+    ],
+    ['a late byte-order mark', 'question,answer\n"Hamlet" by?,Will\n\ufeff', ['"Hamlet" by? = Will']],
+    [
+      'a row for each option',
+      'Question,Option,Correct,Feedback\nLargest?,Mars,,Small\n,Jupiter,x,Huge\nRed?,Mars,x,\n,Venus,,',
+      [`${PLANET} // A: Small\n\nB: Huge`, 'Red? [*Mars / Venus]'],
+    ],
+    [
+      'a reason after each option',
+      'Question,Option 1,Explanation 1,Option 2,Explanation 2,Correct,Overall explanation\nLargest?,Mars,Small,Jupiter,,2,Gas',
+      [`${PLANET} // Gas\n\nA: Small`],
+    ],
+    [
+      'a second table under the first',
+      'Question,A,B,Answer\nLargest?,Mars,Jupiter,B\nQuestion,Answer,Points\nWhy?,So,1',
+      [PLANET, 'Why? = So'],
+    ],
     ['a repeated header', 'front,back\nuno,one\nfront,back\ndos,two', ['uno = one', 'dos = two']],
     [
       'quotes that are only text',
@@ -107,6 +137,19 @@ describe('layouts', () => {
   ])('reads cards parted by %s in a text file', async (_, text) =>
     expect(await briefly('cards.txt', text)).toEqual(['uno = one, single', 'dos = two']),
   );
+
+  it('gives headings, numbers and a shared case to the questions under them', async () => {
+    const story =
+      'Questions 2-3: A probe passes two planets on its way out of the system, and measures both of them.';
+    const csv = `Question,A,B,Answer\nSpace\n1. First?,x,y,A\n"${story}"\n2. Larger?,x,y,A\n3. Redder?,x,y,B\nTCP/IP\n4. Last?,x,y,A`;
+    const found = await read('bank.csv', csv);
+    expect(found.map(({ question: { folder, reference, stem } }) => [...folder, reference, stem])).toEqual([
+      ['Space', '1', 'First?'],
+      ['Space', '2', `${story}\n\nLarger?`],
+      ['Space', '3', `${story}\n\nRedder?`],
+      ['TCP/IP', '4', 'Last?'],
+    ]);
+  });
 
   it('keeps an empty line inside a cell, and a row that starts with #', async () => {
     const found = await read('bank.csv', 'stem,answer\n"Given R=2\n\nFind 3R",6\n# of carpal bones?,8');
@@ -158,6 +201,12 @@ describe('what is held for review', () => {
     const [found] = await read('bank.csv', 'question,answer\nParis, France is in?,Europe');
     expect(brief(found)).toEqual(held(2, '3 cells'));
     expect(found.question.explanation).toBe('Europe');
+  });
+
+  it('holds a row that lacks a cell, whose answer would be a wrong option', async () => {
+    const sentence = 'It is the largest of the planets, and heavier than all the others together';
+    const csv = `Term,Category,Correct,Wrong 1,Wrong 2\nMars,Space,Red,Blue,Green\nJupiter,"${sentence}",Small,Rocky,`;
+    expect(await briefly('bank.csv', csv)).toEqual(['Mars [Blue / Green / *Red]', held(3, '4 cells')]);
   });
 
   it('asks whether numbers start at 0 when the file does not say', async () => {

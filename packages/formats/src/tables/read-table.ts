@@ -7,10 +7,11 @@ import { NO_PICTURES, type TablePictures } from './cell-markup';
 import { EntryCells, type Entry } from './entries';
 import { asks, lengthOf } from './layout/profile';
 import { entryReader, type Section } from './read-entry';
-import { filledCells, sampleOf, shareOf, type Row, type Table } from './table';
+import { filledCells, sampleOf, shareOf, type ColumnRole, type Row, type Table } from './table';
 
 export { whatIsMissing } from './columns';
 
+const SETTINGS: ColumnRole[] = ['ignored', 'reference', 'type', 'folder'];
 const MARKDOWN_RULE = /^:?-{3,}:?$/;
 const LONGEST_HEADING = 80;
 /** A text with more questions under it than this is more likely an instruction than their case. */
@@ -64,6 +65,13 @@ export async function readTable(
   const above = table.rows.slice(0, Math.max(0, table.header));
   for (const row of above) if (filledCells(row).length > Math.max(1, table.roles.length / 2)) addStray(row);
 
+  // A template's unused rows may still have their number, type and points.
+  const isUnused = (row: Row) =>
+    table.roles.includes('stem') &&
+    row.cells.every(
+      (cell, column) => !cell || (cell.length <= 20 && SETTINGS.includes(table.roles[column] ?? 'stem')),
+    );
+
   const section: Section = { kind: kindNamed((above.map(loneCell).at(-1) ?? '').slice(0, 20)) };
   let caseEndsAt = 0;
   for (const [at, entry] of entries.entries()) {
@@ -88,8 +96,7 @@ export async function readTable(
     const result = read(entry, section);
     // Without a question's text, the row is shown whole, ignored columns too.
     if (result.question.stem || result.question.correctKeys.length > 0) add(result);
-    else if (cells.text(entry, 'answer') || lone || filledCells(row).some(({ length }) => length > 12))
-      addStray(row);
+    else if (lone || !isUnused(row)) addStray(row);
   }
   return results;
 }

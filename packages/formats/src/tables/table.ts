@@ -37,8 +37,7 @@ export interface Table {
   /** Every row that has text, titles and header included. */
   rows: Row[];
   /** `exported` is our own CSV: Markdown cells, and nothing left to infer. */
-  cells: 'plain' | 'markdown' | 'exported' | 'html';
-  spacedTags?: boolean;
+  cells: 'plain' | 'markdown' | 'exported';
   /** The header's index in `rows`, or -1. */
   header: number;
   roles: ColumnRole[];

@@ -12,11 +12,9 @@ export const isObject = (value: Json | undefined): value is JsonObject =>
   typeof value === 'object' && value !== null && !Array.isArray(value);
 
 const DEEPEST_NESTING = 40;
-/** Repairing takes far longer than parsing, and a file over this size was written by a program. */
-const LONGEST_REPAIRED = 1_000_000;
 /** As a web quiz keeps its questions: `const questions = [ … ];`. */
 export const ASSIGNMENT =
-  /^(?:\s*\/\/.*\n)*\s*(?:(?:export\s+)?(?:const|let|var)\s+\w+\s*=|export default|module\.exports\s*=)\s*(?=[[{])/;
+  /^(?:[ \t]*(?:\/\/.*)?\n)*[ \t]*(?:(?:export\s+)?(?:const|let|var)\s+\w+\s*=|export default|module\.exports\s*=)\s*(?=[[{])/;
 
 function parsed(text: string): Json | undefined {
   try {
@@ -47,7 +45,7 @@ async function parseLines(text: string, checkpoint?: Checkpoint): Promise<Json[]
   for (const [at, line] of lines.entries()) {
     if (at % ROWS_PER_SLICE === 0) await checkpoint?.(0);
     if (!line.trim()) continue;
-    const value = parsed(line.replace(/,\s*$/, ''));
+    const value = parsed(line.trimEnd().replace(/,$/, ''));
     if (value === undefined && values.length > 0) throw new Refusal(`Line ${at + 1} is not valid JSON.`);
     if (typeof value !== 'object') return undefined;
     values.push(value);
@@ -55,15 +53,42 @@ async function parseLines(text: string, checkpoint?: Checkpoint): Promise<Json[]
   return values;
 }
 
-async function parseTyped(written: string): Promise<Json> {
-  const text = written.replace(ASSIGNMENT, '').replace(/;\s*(?:export default \w+;?\s*)?$/, '');
-  // Repairing a file that was cut short would hide that questions are missing.
-  const closing = { '[': ']', '{': '}' }[text.trimStart().charAt(0)];
-  if (closing && !text.trimEnd().endsWith(closing))
+const STRING = /"[^"\\]*(?:\\.[^"\\]*)*"?/;
+const NOT_JSON = new RegExp(
+  [STRING, /'[^'\\\n]*(?:\\.[^'\\\n]*)*'?/, /\/\/.*|\/\*[^]*?(?:\*\/|$)/, /[\w$]+(?: *:)?/]
+    .map(({ source }) => source)
+    .join('|'),
+  'g',
+);
+const LOOSE_JOINT = new RegExp(`${STRING.source}|,\\s*[\\]}]?|\\}\\s*`, 'g');
+
+/** JavaScript's comments, bare names and single quotes, as JSON has them. */
+function asJson(token: string): string {
+  if (token.startsWith('/')) return token.replace(/.+/g, '');
+  if (token.startsWith("'"))
+    return `"${token.slice(1, -1).replace(/\\.|"/g, (mark) => (mark === "\\'" ? "'" : mark === '"' ? '\\"' : mark))}"`;
+  if (token.startsWith('"')) return token.replaceAll('\t', '\\t');
+  return token.endsWith(':') ? `"${token.slice(0, -1).trim()}":` : token;
+}
+
+function parseTyped(written: string): Json {
+  const text = written
+    .replace(ASSIGNMENT, (opening) => opening.replace(/.+/g, ''))
+    .replace(NOT_JSON, asJson)
+    // A comma that ends a list goes, and one comes between objects that only follow each other.
+    .replace(LOOSE_JOINT, (joint, at: number, all: string) =>
+      /^,[^]*[\]}]$/.test(joint)
+        ? joint.slice(1)
+        : joint.startsWith('}') && all[at + joint.length] === '{'
+          ? `${joint},`
+          : joint,
+    );
+  const end = text.lastIndexOf(text.trimStart().startsWith('[') ? ']' : '}') + 1;
+  // What was cut short is not repaired, as that would hide that questions are missing.
+  if (/["{]/.test(text.slice(end, end + 1_000)) && !text.slice(end).trimStart().startsWith(';'))
     throw new Refusal('This JSON file ends early. Save or download it again.');
-  const { jsonrepair } = await import('jsonrepair');
   try {
-    return JSON.parse(text.length > LONGEST_REPAIRED ? text : jsonrepair(text)) as Json;
+    return JSON.parse(`[${text.slice(0, end)}]`) as Json;
   } catch (error) {
     const position = /position (\d+)/.exec(String(error))?.[1];
     const line = position && text.slice(0, Number(position)).split('\n').length;
@@ -72,7 +97,7 @@ async function parseTyped(written: string): Promise<Json> {
 }
 
 export async function parseJson(text: string, checkpoint?: Checkpoint): Promise<Json> {
-  const value = parsed(text) ?? (await parseLines(text, checkpoint)) ?? (await parseTyped(text));
+  const value = parsed(text) ?? (await parseLines(text, checkpoint)) ?? parseTyped(text);
   if (typeof value === 'object') await refuseIfDeep(value, checkpoint);
   return value;
 }

@@ -10,8 +10,11 @@ const LANGUAGE =
 
 /** A name has few words, and asks nothing. "Correct?" is a name. */
 function isName(cell: string): boolean {
-  const [name = ''] = cell.trim().split(/\s*[\n(（【]| - /, 1);
-  const wordCount = name.split(/\s+/, 9).length;
+  const [name = ''] = cell
+    .slice(0, 200)
+    .trim()
+    .split(/[\n(（【]| - /, 1);
+  const wordCount = name.trim().split(/\s+/, 9).length;
   return (
     lengthOf(name) <= LONGEST_NAME &&
     wordCount <= 5 &&

@@ -226,7 +226,11 @@ function findTheRest(columns: Column[]): void {
   }
 }
 
-export function findRoles(sample: Row[], names: string[], width: number): ColumnRole[] {
+/** Comparing columns costs rows times columns, so a very wide table is judged by fewer rows. */
+const MOST_CELLS = 10_000;
+
+export function findRoles(rows: Row[], names: string[], width: number): ColumnRole[] {
+  const sample = rows.slice(0, Math.ceil(MOST_CELLS / width));
   const columns = Array.from({ length: width }, (_, index) => profileOf(sample, index, names[index]));
   const series = assignSeries(columns);
   assignNamed(columns);

@@ -1,12 +1,11 @@
 // Reads an Excel 97–2003 workbook: its shared strings and styles first, then the cells of each sheet.
-import CFB from 'cfb';
-
 import { Refusal } from '@aqb/domain';
 import { joinBytes } from '@aqb/zip';
 
 import { damagedFile } from '../../containers';
 import type { Checkpoint } from '../../found';
 import type { ByteSource } from '../../reader';
+import { openCompoundFile } from './compound-file';
 import { numberShower, showGeneral, type ShowNumber } from './numbers';
 import { lookOf, textOfRuns, Workbook, type Font, type Sheet } from './sheet';
 import type { ShowPicture } from './workbook-content';
@@ -43,15 +42,9 @@ const LOCKED = 'This workbook is protected by a password. Save a copy without on
 const TOO_OLD = 'This workbook is from Excel 95 or earlier. Save it as XLSX or CSV.';
 
 function workbookStream(bytes: Uint8Array): Uint8Array {
-  let streams;
-  try {
-    streams = CFB.parse(bytes).FileIndex;
-  } catch {
-    throw damagedFile('its parts cannot be found');
-  }
-  const named = (name: string) => streams.find((entry) => entry.name.toLowerCase() === name)?.content;
+  const named = openCompoundFile(bytes);
   const stream = named('workbook') ?? named('book');
-  if (stream) return Uint8Array.from(stream);
+  if (stream) return stream;
   throw new Refusal(
     named('encryptedpackage') ? LOCKED : 'This file is not a workbook. Save it as XLSX, DOCX or PDF.',
   );

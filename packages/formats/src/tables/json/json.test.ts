@@ -1,0 +1,124 @@
+// JSON in the shapes that quiz apps, data sets and chat assistants write.
+import { expect, it } from 'vitest';
+
+import { brief, briefly, read } from '../../../testing/reading';
+
+const PLANET = 'Largest? [Mars / *Jupiter]';
+const OPTIONS = ['Mars', 'Jupiter'];
+const question = 'Largest?';
+
+it.each([
+  ['an index', [{ question, options: OPTIONS, correctIndex: 1 }], [PLANET]],
+  ['flags in a map', [{ question, answers: { Mars: false, Jupiter: true } }], [PLANET]],
+  [
+    'ids',
+    [
+      {
+        question,
+        options: [
+          { id: 7, text: 'Mars' },
+          { id: 1, text: 'Jupiter' },
+        ],
+        correctId: 1,
+      },
+    ],
+    [PLANET],
+  ],
+  [
+    'options that look like their own labels',
+    [
+      {
+        question: 'First index?',
+        options: [
+          { text: '0', isCorrect: true },
+          { text: '1', isCorrect: false },
+        ],
+      },
+    ],
+    ['First index? [*0 / 1]'],
+  ],
+  [
+    'a nested question',
+    [
+      {
+        question: { stem: question, choices: OPTIONS.map((text, at) => ({ text, label: 'AB'[at] })) },
+        answerKey: 'B',
+      },
+    ],
+    [PLANET],
+  ],
+  [
+    'wrong answers and entities',
+    {
+      results: [
+        { question: 'Is &quot;ice&quot; wet?', correct_answer: 'False', incorrect_answers: ['True'] },
+      ],
+    },
+    ['Is "ice" wet? [True / *False]'],
+  ],
+  [
+    'several keys',
+    [{ question, options: ['a, b', 'c', 'd'], correct: ['a, b', 'd'] }],
+    ['Largest? [*a, b / c / *d]'],
+  ],
+  [
+    'a list for each column',
+    { questions: ['Why?', 'How?'], answers: ['So', 'Thus'] },
+    ['Why? = So', 'How? = Thus'],
+  ],
+  [
+    'questions as keys',
+    { 'Largest?': { options: OPTIONS, answer: 'B' }, 'Red?': { options: OPTIONS, answer: 'A' } },
+    [PLANET, 'Red? [*Mars / Jupiter]'],
+  ],
+  ['cards in a map', { uno: 'one', dos: 'two' }, ['uno = one', 'dos = two']],
+  [
+    'rows',
+    [
+      ['Question', 'Answer'],
+      ['Why?', 'So'],
+    ],
+    ['Why? = So'],
+  ],
+  [
+    'a passage over its questions',
+    [
+      {
+        context: 'Jupiter is largest.',
+        qas: [
+          { question, answers: ['Jupiter'] },
+          { question: 'Red?', answers: ['Mars'] },
+        ],
+      },
+    ],
+    ['Jupiter is largest.\n\nLargest? = Jupiter', 'Jupiter is largest.\n\nRed? = Mars'],
+  ],
+  ['options and no key', [{ question, answers: OPTIONS }], ['line 1: No answer is given.']],
+])('reads %s', async (_, value, expected) =>
+  expect(await briefly('bank.json', JSON.stringify(value))).toEqual(expected),
+);
+
+it('makes folders of chapters, but not of the title or the types', async () => {
+  const chapter = (name) => ({
+    name,
+    sections: [{ type: 'True or false', questions: [{ text: 'Ice floats.', answer: 'T' }] }],
+  });
+  const found = await read(
+    'bank.json',
+    JSON.stringify({ title: 'Physics', chapters: [chapter('Ice'), chapter('Water')] }),
+  );
+  expect(found.map((each) => `${each.question.folder}: ${brief(each)}`)).toEqual([
+    'Ice: Ice floats. [*True / False]',
+    'Water: Ice floats. [*True / False]',
+  ]);
+});
+
+it.each([
+  [
+    'quiz.js',
+    `// Week 1\nconst quiz = [{ q: 'Why, "it\\'s" ]?', a: 'So', /* easy */ },\n];\nexport default quiz;`,
+  ],
+  ['', '{\n"q": "Why, \\"it\'s\\" ]?",\n"a": "So",\n}\n'],
+])('reads what is nearly JSON (%#)', async (name, text) =>
+  expect(await briefly(name, text)).toEqual([`Why, "it's" ]? = So`]),
+);
