@@ -125,7 +125,7 @@ export async function savePictures(
       referenceAnswer: point(referenceAnswer),
     };
     const name = missing[before];
-    const question = { ...found.question, ...needed, explanation: point(explanation) };
+    const question = { ...found.question, ...needed, explanation: point(explanation).trim() };
     // A picture that was written into its field may have been all that made the field too long.
     const isMended = found.problem?.code === 'invalid' && questionProblems(question).length === 0;
     const { problem, ...rest } = { ...found, question };

@@ -48,7 +48,7 @@ function alphabetOf(answers: string[]): string | undefined {
     : best;
 }
 
-const LABEL_THEN_KEY = /^(\D{2,30}?)[\s:：_-]*([A-H]{1,8}|[a-h]|\d)$/;
+const LABEL_THEN_KEY = /^([\p{L}\p{M} _]{2,30}?)[\s:：_-]*([A-H]{1,8}|[a-h]|\d)$/u;
 
 function tidier(rows: AnsweredRow[], optionNames: string[]): AnswerColumn['tidy'] {
   const answers = rows.filter(({ answer, options }) => !options.includes(answer)).map(({ answer }) => answer);
@@ -80,7 +80,7 @@ function tidier(rows: AnsweredRow[], optionNames: string[]): AnswerColumn['tidy'
       );
       if (!places.includes(-1)) return places.map(optionLetter).join('');
     }
-    if (hasOpening) return LABEL_THEN_KEY.exec(answer)?.[2] ?? answer;
+    if (hasOpening && !byText(answer, options)) return LABEL_THEN_KEY.exec(answer)?.[2] ?? answer;
     const lettered = hasLetterFirst && !byText(answer, options) ? letterThenText(answer) : undefined;
     const isOneLetter = lettered && !/(?:^|[\s,;，；、])[A-H](?:[.)．、,，]|$)/.test(lettered.rest);
     return isOneLetter && !byText(lettered.rest, options) ? optionLetter(lettered.position) : answer;

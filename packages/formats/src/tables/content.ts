@@ -27,11 +27,13 @@ function isTrueOrFalse(answers: string[]): boolean {
   const truths = [...new Set(answers.map((answer) => answer.toLowerCase()))].map((answer) =>
     /^[01]$/.test(answer) && answers.length > 5 ? answer === '1' : truthOf(answer, true),
   );
+  const [one = '', other = '', third] = new Set(answers);
+  const areSpelledAlike = !third && one.length > 1 === other.length > 1 && (one.length === 1 || answers.length > 2);
   return (
     truths.length === 2 &&
     truths.includes(true) &&
     truths.includes(false) &&
-    (answers.length > 5 || /^(TF|FT)$/.test([...new Set(answers)].join('')))
+    (answers.length > 5 || areSpelledAlike)
   );
 }
 
@@ -112,7 +114,7 @@ export function contentReader(table: Table, cells: EntryCells, sample: Entry[], 
       answer = listed.join('\n');
     }
     const wrong = cells.wrongOptions(entry);
-    if (wrong.length > 0) return choiceWithWrong(stem, cells.all(entry, 'answer').filter(Boolean), wrong);
+    if (wrong.length > 0) return choiceWithWrong(stem, cells.inEachRow(entry, 'answer'), wrong);
     const inline = exported ? undefined : optionsInStem(stem, answer);
     if (inline && (!answer || byLetters(answer, inline.options)))
       return choice(entry, inline.stem, answers, inline.options);

@@ -8,7 +8,7 @@ import { namedHeaderIndex } from './layout/header';
 import { MAX_COLUMNS, usualWidth, type Row } from './table';
 
 const SLICE_LENGTH = 65_536;
-const DELIMITERS = ['\t', ',', ';', '|', ', ', '; ', '，', ' - ', ' – '];
+const DELIMITERS = ['\t', ',', ';', '|', ', ', '; ', '，', ' - ', ' – ', '#', '::', '~'];
 const HAS_TEXT = /\S/;
 
 function lineBreaksIn(text: string, from: number, to: number): number {
@@ -102,8 +102,10 @@ export function bestDelimiter(text: string): DelimiterFit {
     const even = width > 1 ? rows.filter(({ cells }) => cells.length === width).length : 0;
     // After ", " a quote opens a cell only if the space is taken as part of the separator.
     const bonus = /^[,;] $/.test(delimiter) ? (sample.includes(`${delimiter}"`) ? 0.001 : -1) : 0;
-    return { delimiter, hasHeader: header !== undefined, evenness: even / (rows.length || 1) + bonus };
+    // A comma that always has a space after it may be only punctuation.
+    const doubt = /^[,;]$/.test(delimiter) && !new RegExp(`${delimiter}(?! )`).test(sample) ? 0.0005 : 0;
+    return { delimiter, doubt, hasHeader: header !== undefined, evenness: even / (rows.length || 1) + bonus };
   });
-  const rank = (fit: DelimiterFit) => Number(fit.hasHeader) + fit.evenness;
+  const rank = (fit: (typeof fits)[number]) => Number(fit.hasHeader) + fit.evenness - fit.doubt;
   return fits.reduce((best, fit) => (rank(fit) > rank(best) ? fit : best));
 }

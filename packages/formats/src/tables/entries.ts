@@ -47,7 +47,7 @@ export class EntryCells {
 
   /** Whether a row gives one more option of the question above it. */
   continues([first]: Entry, row: Row): boolean {
-    if (!this.isRowPerOption) return false;
+    if (!this.isRowPerOption) return this.columns.wrongOption?.length === 1 && !this.text([row], 'stem');
     const isSame = (role: ColumnRole) => ['', this.text([first], role)].includes(this.text([row], role));
     return isSame('stem') && isSame('picture');
   }
@@ -80,6 +80,10 @@ export class EntryCells {
     return cells.length > 1 ? [...new Set(cells)].filter(Boolean).join(between) : (cells[0] ?? '');
   }
 
+  inEachRow(entry: Entry, role: ColumnRole): string[] {
+    return this.columns[role] ? entry.flatMap((row) => this.all([row], role)).filter(Boolean) : NONE;
+  }
+
   private optionRows(entry: Entry): Row[] {
     return entry.filter((row) => this.text([row], 'option'));
   }
@@ -110,7 +114,7 @@ export class EntryCells {
 
   /** A single column of them may list several in each cell. */
   wrongOptions(entry: Entry): string[] {
-    const cells = this.all(entry, 'wrongOption');
+    const cells = this.inEachRow(entry, 'wrongOption');
     return (cells.length === 1 && this.splitWrong ? this.splitWrong(cells[0] ?? '') : cells).filter(Boolean);
   }
 

@@ -62,8 +62,11 @@ export function pictureReader(
 
   return (entry: Entry, stem: string): EntryPictures => {
     const found: EntryPictures = { stem: [], explanation: [], options: [] };
-    for (const [nth, cell] of cells.all(entry, 'picture').entries()) {
-      if (nth >= firstOfOptions) found.options.push(cell && !NO_PICTURE.test(cell) ? pictureNamed(cell) : '');
+    const own = cells.all(entry, 'picture');
+    // In a plain list of pictures, one alone is the question's.
+    const isList = names[0] === names[1] && own.filter(Boolean).length === 1;
+    for (const [nth, cell] of own.entries()) {
+      if (nth >= firstOfOptions && !isList) found.options.push(cell && !NO_PICTURE.test(cell) ? pictureNamed(cell) : '');
       else found[OF_THE_ANSWER.test(names[nth] ?? '') ? 'explanation' : 'stem'].push(shown(cell, stem));
     }
     return found;

@@ -1,7 +1,6 @@
 // Reads one question of a table, with its case, pictures, explanation, tags, folder and number.
 import { LIMITS, shorten, type LooseQuestion } from '@aqb/domain';
 
-import type { KindOfQuestion } from '../answers';
 import { withMatching } from '../export/matching';
 import { unguarded } from '../export/spreadsheet-guard';
 import { found, type FoundQuestion } from '../found';
@@ -11,14 +10,8 @@ import { contentReader } from './content';
 import type { Entry, EntryCells } from './entries';
 import { literalItems } from './option-lists';
 import { pictureReader } from './picture-columns';
+import type { Section } from './sections';
 import { filledCells, shareOf, type Row, type Table } from './table';
-
-/** What the rows above say about the questions under them. */
-export interface Section {
-  heading?: string;
-  kind?: KindOfQuestion;
-  passage?: string;
-}
 
 const OWN_NUMBER = /^(?:\p{L}{1,10}\.? ?)?(\d{1,5}) ?(?:[、．)）]|[.:](?!\d))\s*(?=\S)/u;
 const UNFIT_TO_SHOW = /^[\da-f-]{20,}$|^[\w-]{20,}$/i;
@@ -105,7 +98,8 @@ export function entryReader(table: Table, cells: EntryCells, sampleRows: Row[], 
 
     const passages = cells.all(entry, 'passage');
     if (shown || section.passage || passages.length > 0) {
-      const above = [section.passage ?? '', ...passages.filter((_, nth) => !isCode[nth])].map(toMarkdown);
+      const cases = passages.filter((cell, nth) => cell && !isCode[nth]);
+      const above = (cases.length > 0 ? cases : [section.passage ?? '']).map(toMarkdown);
       const code = passages.filter((cell, nth) => cell && isCode[nth]);
       const below = code.map((cell) => (cell.includes('```') ? cell : `\`\`\`\n${cell}\n\`\`\``));
       const own = paragraphs([content.stem, ...below, ...(shown?.stem ?? [])]);

@@ -1,0 +1,95 @@
+// Finds what a table's rows say about the questions under them: a heading, a kind of question or a shared case.
+import { kindNamed, type KindOfQuestion } from '../answers';
+import type { Entry, EntryCells } from './entries';
+import { asks, lengthOf } from './layout/profile';
+import { filledCells, shareOf, type Row, type Table } from './table';
+
+export interface Section {
+  heading?: string;
+  kind?: KindOfQuestion;
+  passage?: string;
+}
+
+const LONGEST_HEADING = 80;
+/** A text with more questions under it than this is more likely an instruction than their case. */
+const MOST_UNDER_A_CASE = 10;
+const RANGE = /(\d+)\s*(?:[-–—~～至]|to|and)\s*(\d+)/;
+
+/** The text of a row that fills one cell. */
+export function loneCell({ cells }: Row): string | undefined {
+  let lone: string | undefined;
+  for (const cell of cells) {
+    if (!cell || cell === lone || !cell.trim()) continue;
+    if (lone !== undefined) return undefined;
+    lone = cell;
+  }
+  return lone?.trim();
+}
+
+/** How many of the entries under a text it belongs to, going by the range that it names or by where they end. */
+function reachOf(text: string, below: Entry[], ends: (entry: Entry) => unknown): number {
+  const untilNext = [...below.map((entry) => !!ends(entry)), true].indexOf(true);
+  const [, first, last] = RANGE.exec(text.slice(0, 40)) ?? RANGE.exec(text.slice(-25)) ?? [];
+  const named = /question|item|题|題|pregunta|frage|câu/i.test(text) ? Number(last) - Number(first) + 1 : NaN;
+  if (named > 1 && named <= untilNext) return named;
+  return untilNext <= MOST_UNDER_A_CASE ? untilNext : 0;
+}
+
+/** Follows the entries from the top. `section` is always that of the one last passed. */
+export class Sections {
+  readonly section: Section;
+  private caseEndsAt = 0;
+  /** Among cards, a lone cell is a card without its back. */
+  private readonly hasHeadings: boolean;
+  /** A column of cases in which each is written only beside the first of its questions. */
+  private readonly casesCarryOn: boolean;
+  /** A column for the main question, and one for its parts. */
+  private readonly hasParts: boolean;
+
+  constructor(
+    private readonly table: Table,
+    private readonly cells: EntryCells,
+    private readonly entries: Entry[],
+    sample: Row[],
+  ) {
+    const title = table.rows[table.header - 1];
+    this.section = { kind: kindNamed((title && loneCell(title))?.slice(0, 20) ?? '') };
+    const isWide = table.roles.includes('option') || shareOf(sample, (row) => filledCells(row).length > 2) > 0.4;
+    this.hasHeadings = isWide && table.cells !== 'exported';
+    this.hasParts = cells.namesOf('stem').length > 1;
+    const top = entries.slice(0, 300);
+    const starts = top.flatMap((entry, at) => (cells.text(entry, 'passage') ? [at] : []));
+    const sizes = starts.map((start, nth) => (starts[nth + 1] ?? top.length) - start);
+    this.casesCarryOn = starts[0] === 0 && shareOf(sizes, (size) => size > 1 && size <= MOST_UNDER_A_CASE) >= 0.9;
+  }
+
+  private openCase(at: number, text: string, ends: (entry: Entry) => unknown): boolean {
+    const reach = reachOf(text, this.entries.slice(at + 1, at + 2 + MOST_UNDER_A_CASE), ends);
+    if (reach > 0) [this.section.passage, this.caseEndsAt] = [text, at + 1 + reach];
+    return reach > 0;
+  }
+
+  /** Says whether the entry only introduces others, and is no question itself. */
+  pass(at: number, entry: Entry, lone: string | undefined): boolean {
+    const { cells, section } = this;
+    if (at >= this.caseEndsAt) section.passage = undefined;
+    const passage = cells.text(entry, 'passage');
+    const isBare = !!passage && !cells.text(entry, 'stem');
+    if (passage && (isBare || this.casesCarryOn))
+      return this.openCase(at, passage, (next) => cells.text(next, 'passage')) && isBare;
+    if (this.hasParts) {
+      const [main, part] = cells.all(entry, 'stem');
+      const isUnanswered = !part && !cells.text(entry, 'answer') && !cells.options(entry).some(Boolean);
+      if (main && isUnanswered && this.openCase(at, main, (next) => cells.all(next, 'stem')[0])) return true;
+    }
+
+    if (!lone || !this.hasHeadings || at + 1 === this.entries.length || /[?？]$/.test(lone)) return false;
+    if (entry[0].cells.findIndex((cell) => cell.trim()) > this.table.roles.indexOf('stem')) return false;
+    if (lengthOf(lone.slice(0, 200)) > LONGEST_HEADING)
+      return this.openCase(at, lone, (next) => next.length === 1 && loneCell(next[0]));
+    if (asks(lone.replace(/[:：]$/, ''))) return false;
+    section.kind = kindNamed(lone);
+    if (!section.kind) section.heading = lone;
+    return true;
+  }
+}
