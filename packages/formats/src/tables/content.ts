@@ -28,7 +28,8 @@ function isTrueOrFalse(answers: string[]): boolean {
     /^[01]$/.test(answer) && answers.length > 5 ? answer === '1' : truthOf(answer, true),
   );
   const [one = '', other = '', third] = new Set(answers);
-  const areSpelledAlike = !third && one.length > 1 === other.length > 1 && (one.length === 1 || answers.length > 2);
+  const areSpelledAlike =
+    !third && one.length > 1 === other.length > 1 && (one.length === 1 || answers.length > 2);
   return (
     truths.length === 2 &&
     truths.includes(true) &&

@@ -66,7 +66,8 @@ export function pictureReader(
     // In a plain list of pictures, one alone is the question's.
     const isList = names[0] === names[1] && own.filter(Boolean).length === 1;
     for (const [nth, cell] of own.entries()) {
-      if (nth >= firstOfOptions && !isList) found.options.push(cell && !NO_PICTURE.test(cell) ? pictureNamed(cell) : '');
+      if (nth >= firstOfOptions && !isList)
+        found.options.push(cell && !NO_PICTURE.test(cell) ? pictureNamed(cell) : '');
       else found[OF_THE_ANSWER.test(names[nth] ?? '') ? 'explanation' : 'stem'].push(shown(cell, stem));
     }
     return found;

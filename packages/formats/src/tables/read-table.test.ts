@@ -81,9 +81,12 @@ describe('layouts', () => {
       'Largest?,Mars,Jupiter,B\nSmallest?,Mars,Jupiter,A',
       [PLANET, 'Smallest? [*Mars / Jupiter]'],
     ],
-    ['a name that breaks the series', 'question,A项,B项,C项目,answer\nq,one,two,six,C', ['q [one / two / *six]']],
     [
-      'a header in two rows', 'Question,Options,,Answer\n,A,B,\nLargest?,Mars,Jupiter,B', [PLANET]],
+      'a name that breaks the series',
+      'question,A项,B项,C项目,answer\nq,one,two,six,C',
+      ['q [one / two / *six]'],
+    ],
+    ['a header in two rows', 'Question,Options,,Answer\n,A,B,\nLargest?,Mars,Jupiter,B', [PLANET]],
     [
       'the name of a column as the key',
       'question,option_a,option_b,answer\nLargest?,Mars,Jupiter,option_b',
@@ -112,12 +115,25 @@ describe('layouts', () => {
       'Question,A,B,Answer\nLargest?,Mars,Jupiter,B\nQuestion,Answer,Points\nWhy?,So,1',
       [PLANET, 'Why? = So'],
     ],
-    ['a sign as the separator', 'Largest, by mass?#Mars, Jupiter#Jupiter\nRed, all over?#Mars, Venus#Mars', ['Largest, by mass? [Mars / *Jupiter]', 'Red, all over? [*Mars / Venus]']],
-    ['wrong answers down the rows', 'Question,Right,Wrong\nLargest?,Jupiter,Mars\n,,Venus', ['Largest? [*Jupiter / Mars / Venus]']],
+    [
+      'a sign as the separator',
+      'Largest, by mass?#Mars, Jupiter#Jupiter\nRed, all over?#Mars, Venus#Mars',
+      ['Largest, by mass? [Mars / *Jupiter]', 'Red, all over? [*Mars / Venus]'],
+    ],
+    [
+      'wrong answers down the rows',
+      'Question,Right,Wrong\nLargest?,Jupiter,Mars\n,,Venus',
+      ['Largest? [*Jupiter / Mars / Venus]'],
+    ],
     [
       'a case beside the first of its questions',
       'Case,Question,Answer\nA boy coughs.,Why?,Cold\n,Cure?,Rest\nA girl limps.,Why?,Sprain\n,Cure?,Ice',
-      ['A boy coughs.\n\nWhy? = Cold', 'A boy coughs.\n\nCure? = Rest', 'A girl limps.\n\nWhy? = Sprain', 'A girl limps.\n\nCure? = Ice'],
+      [
+        'A boy coughs.\n\nWhy? = Cold',
+        'A boy coughs.\n\nCure? = Rest',
+        'A girl limps.\n\nWhy? = Sprain',
+        'A girl limps.\n\nCure? = Ice',
+      ],
     ],
     [
       'a main question over its parts',

@@ -54,13 +54,15 @@ export class Sections {
   ) {
     const title = table.rows[table.header - 1];
     this.section = { kind: kindNamed((title && loneCell(title))?.slice(0, 20) ?? '') };
-    const isWide = table.roles.includes('option') || shareOf(sample, (row) => filledCells(row).length > 2) > 0.4;
+    const isWide =
+      table.roles.includes('option') || shareOf(sample, (row) => filledCells(row).length > 2) > 0.4;
     this.hasHeadings = isWide && table.cells !== 'exported';
     this.hasParts = cells.namesOf('stem').length > 1;
     const top = entries.slice(0, 300);
     const starts = top.flatMap((entry, at) => (cells.text(entry, 'passage') ? [at] : []));
     const sizes = starts.map((start, nth) => (starts[nth + 1] ?? top.length) - start);
-    this.casesCarryOn = starts[0] === 0 && shareOf(sizes, (size) => size > 1 && size <= MOST_UNDER_A_CASE) >= 0.9;
+    this.casesCarryOn =
+      starts[0] === 0 && shareOf(sizes, (size) => size > 1 && size <= MOST_UNDER_A_CASE) >= 0.9;
   }
 
   private openCase(at: number, text: string, ends: (entry: Entry) => unknown): boolean {

@@ -65,7 +65,9 @@ class RecordFinder {
     const hasList = entries.some(([key, value]) =>
       Array.isArray(value) ? value.length > 1 && this.roleOf(key) !== 'tags' : isLettered(value),
     );
-    const isAnswered = entries.some(([key, value]) => this.roleOf(key) === 'answer' && typeof value !== 'object');
+    const isAnswered = entries.some(
+      ([key, value]) => this.roleOf(key) === 'answer' && typeof value !== 'object',
+    );
     if (this.textNamed(object, 'stem') || (hasList && (values.some(isText) || isAnswered))) return true;
     if (isLettered(object) || this.textNamed(parent, 'stem') || Object.values(parent).some(isAsking))
       return false;
@@ -83,13 +85,16 @@ class RecordFinder {
 
   private holdsQuestions(value: Json, parent: JsonObject, key = ''): boolean {
     if (typeof value !== 'object' || value === null) return false;
-    if (Array.isArray(value) && isObject(value[0]) && /s$/.test(key) && this.roleOf(key) === 'stem') return true;
+    if (Array.isArray(value) && isObject(value[0]) && /s$/.test(key) && this.roleOf(key) === 'stem')
+      return true;
     if (isObject(value) && this.isQuestion(value, parent)) return true;
     const inner = Object.entries(value).filter(([, item]) => typeof item === 'object' && item !== null);
     if (inner.length > MOST_OPTIONS && isObject(inner[0]?.[1])) return true;
     return inner
       .slice(0, LOOKED_AT)
-      .some(([name, item]) => (isObject(value) ? this.holdsQuestions(item, value, name) : this.holdsQuestions(item, parent)));
+      .some(([name, item]) =>
+        isObject(value) ? this.holdsQuestions(item, value, name) : this.holdsQuestions(item, parent),
+      );
   }
 
   private partsOf(object: JsonObject): [string, Json][] {

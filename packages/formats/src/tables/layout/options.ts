@@ -211,7 +211,9 @@ export function findRowPerOption(columns: Column[]): boolean {
   assign([stem], 'stem');
   assign([option], 'option');
   assign([mark ?? key], mark ? 'correctMark' : 'answer');
-  for (const reason of withRole(columns, 'explanation')) if (groupsOf(reason).some((group) => new Set(group.filter(Boolean)).size > 1)) reason.role = 'optionReason';
+  for (const reason of withRole(columns, 'explanation'))
+    if (groupsOf(reason).some((group) => new Set(group.filter(Boolean)).size > 1))
+      reason.role = 'optionReason';
   return true;
 }
 
