@@ -3,6 +3,7 @@ import { serve } from './network';
 
 import { createHash } from 'node:crypto';
 
+import { RECORD_FORMAT } from '@aqb/domain';
 import { createBank } from '@aqb/storage';
 import { getStateFromPath } from '@react-navigation/native';
 import AsyncStorage from '@react-native-async-storage/async-storage';
@@ -34,10 +35,17 @@ test('signing in goes through the system browser, sync carries the token, and si
     'DELETE /auth/session': () => ({}),
     'GET /account': () => account,
     'GET /credits/ledger': () => ({ entries: [], next: null }),
-    'GET /sync/pull': () => ({ reset: false, entries: [], cursor: '0', more: false }),
+    'GET /sync/pull': () => ({
+      format: RECORD_FORMAT,
+      now: Date.now(),
+      reset: false,
+      entries: [],
+      cursor: '0',
+      more: false,
+    }),
     'POST /sync/push': ({ body }) =>
       JSON.parse(body).step === 'hold'
-        ? { outcome: 'held', refused: [], missingMedia: [] }
+        ? { outcome: 'held', format: RECORD_FORMAT, refused: [], missingMedia: [] }
         : { outcome: 'landed', cursor: '0', missingMedia: [] },
   });
   const sent = (route) => requests.filter((request) => request.route === route);
