@@ -9,6 +9,7 @@ import type { DecodedFile, OpenedFile, ReadContext } from '../reader';
 import { BlockWriter, numberBlocks } from './block-writer';
 import { BodyReader } from './body';
 import { readEmbedded } from './embedded';
+import { convertEquationObjects } from './equation-objects';
 import { Numbering } from './numbering';
 import { openParts } from './parts';
 import { Styles } from './styles';
@@ -36,6 +37,7 @@ async function blocksOf(
     (element) => body.block(element, out),
   );
   out.endLine();
+  await convertEquationObjects(body.equations, zip, checkpoint);
 
   const read = new Set<string>();
   // From the last, so that the earlier places stay true.

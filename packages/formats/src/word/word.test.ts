@@ -1,4 +1,5 @@
 // Word files, from their bytes to questions.
+import CFB from 'cfb';
 import fc from 'fast-check';
 import { describe, expect, it } from 'vitest';
 
@@ -160,6 +161,18 @@ describe('a Word file', () => {
   ])('has a question held for %s', async (_, body, reason) =>
     expect(await briefly(body)).toContainEqual(held(reason)),
   );
+
+  it('has its MathType objects converted', async () => {
+    const object = CFB.utils.cfb_new();
+    CFB.utils.cfb_add(object, 'Equation Native', [1, 5, 1, 0, 6, 0, 0, 0, 1, 0, 2, 0, 132, 0xc0, 3, 0, 0]);
+    const body = paragraph(
+      '1. Largest ',
+      '<w:r><w:object><o:OLEObject ProgID="Equation.DSMT4" r:id="e.bin"/></w:object></w:r>',
+    );
+    expect(await briefly(body + OPTIONS, { 'e.bin': Uint8Array.from(CFB.write(object)) })).toEqual([
+      'Largest \\(π\\) [Mars / *Jupiter]',
+    ]);
+  });
 
   it('gives chapters as folders, and numbers as references', async () => {
     const heading = (text) => paragraph('<w:pPr><w:pStyle w:val="H1"/></w:pPr>', text);
