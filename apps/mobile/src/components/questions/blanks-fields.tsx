@@ -1,17 +1,20 @@
 // The blanks of a fill-in question, each with the answers that count as right.
-import { addBlank, type Blank, LIMITS, removeBlank } from '@aqb/domain';
+import { addBlank, type Blank, keyAsMarkdown, LIMITS, removeBlank } from '@aqb/domain';
 import { useState } from 'react';
 
 import { Button, IconButton } from '../kit/button';
+import { Card } from '../kit/card';
 import { Checkbox } from '../kit/checkbox';
 import { Column, Row } from '../kit/layout';
-import { releaseToolbar } from '../rich-text';
+import { releaseToolbar, RichText } from '../rich-text';
 import { Text } from '../kit/text';
 import { FieldError, TextField } from '../kit/text-field';
 import { BlankMatching } from './blank-matching';
 import { problemAt, type QuestionFormProps } from './form-parts';
 
-export function BlanksFields({ value, onChange, problems }: QuestionFormProps) {
+const MAY_BE_FORMULA = /\$.+\$|\\[a-z(]/i;
+
+export function BlanksFields({ value, onChange, problems, previews }: QuestionFormProps) {
   const { blanks } = value;
   const [extendedBlank, setExtendedBlank] = useState<number>();
   return (
@@ -52,6 +55,11 @@ export function BlanksFields({ value, onChange, problems }: QuestionFormProps) {
                 }
               />
             ))}
+            {previews && accepted.some((answer) => MAY_BE_FORMULA.test(answer)) && (
+              <Card>
+                <RichText markdown={accepted.filter(Boolean).map(keyAsMarkdown).join(' *or* ')} />
+              </Card>
+            )}
             <BlankMatching name={name} blank={blank} onChange={change} />
             <Row justify="space-between" wrap>
               <Button
