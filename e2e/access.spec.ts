@@ -48,12 +48,16 @@ test('controls are large enough and in reach on a screen 320 wide', async ({ pag
 
   await expectScreen(questionRows(page, 'sky'));
   await questionRows(page, 'planet').click();
+  await expectScreen(button(page, 'Hide answer'));
+  await button(page, 'Edit question').click();
   await expectScreen(button(page, 'Save'));
   await expect(heading(page, 'Edit question'), 'on one line').toHaveCSS('height', '22px');
   await button(page, 'Back').click();
+  await button(page, 'Hide answer').waitFor();
+  await button(page, 'Back').click();
   await startPractice(page);
   await expectScreen(button(page, /^AI grade/));
-  await button(page, 'Self grade').click();
+  await button(page, 'Show answer').click();
   await expectScreen(button(page, 'Wrong'));
   await button(page, 'Wrong').click();
   await expectScreen(result(page));
@@ -73,10 +77,13 @@ test('a keyboard alone searches, edits, saves and answers', async ({ page }) => 
   await expect(questionRows(page)).toHaveCount(1);
 
   await pressByKeyboard(page, page.getByRole('button', { name: /Which planet/ }));
+  await pressByKeyboard(page, button(page, 'Edit question'));
   await tabTo(page, page.getByRole('textbox', { name: 'Question', exact: true }));
   await page.keyboard.press('ControlOrMeta+a');
   await page.keyboard.type('Name the largest planet.');
   await page.keyboard.press('Control+Enter');
+  await button(page, 'Hide answer').waitFor();
+  await pressByKeyboard(page, button(page, 'Back'));
   await expect(questionRows(page, 'Name the')).toBeVisible();
 
   await pressByKeyboard(page, button(page, 'Practise'));

@@ -19,9 +19,11 @@ export async function press(role: string, name: string | RegExp) {
 export const type = async (label: string, text: string) =>
   fireEvent.changeText(await screen.findByLabelText(label), text);
 
+/** A phone rejects text outside a Text, which a browser lets pass. */
+export const renderApp = () => render(<App />, { unstable_validateStringsRenderedWithinText: true });
+
 export async function startApp() {
-  // A phone rejects text outside a Text, which a browser lets pass.
-  render(<App />, { unstable_validateStringsRenderedWithinText: true });
+  renderApp();
   await find('heading', 'Library');
 }
 
