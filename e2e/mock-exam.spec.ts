@@ -23,7 +23,7 @@ Why does sound need a medium?,,,,It is a vibration of particles.,,Year 1/Waves`;
 const field = (page: Page, name: string) => page.getByRole('textbox', { name, exact: true });
 const at = (time: string) => new Date(`2027-03-01T${time}`);
 
-test('a mock exam survives a kill, is handed in, graded and sat again against the clock @mock-exam', async ({
+test('a mock exam survives a kill, is handed in, graded and sat again against the clock @mock-exam @phone-only', async ({
   launchProfile,
 }) => {
   let page = await launchProfile();

@@ -64,26 +64,28 @@ export function QuestionStep(step: StepProps) {
   const answering = useAnswering(step);
   const grade = useAiGrade(answering.saveUngraded, attempt?.id);
   const quick = useRunPreferences((preferences) => preferences.quick);
-  const [submitted, setSubmitted] = useState<'usually' | 'quickly'>();
+  const [comparing, setComparing] = useState(false);
+  const [pickedRight, setPickedRight] = useState(false);
   useShortcuts({ s: () => toggleFavorite(question) });
 
   // An answer that cannot be read is never offered for editing, so it is never saved over.
   const result = attempt && (attempt.verdict !== 'ungraded' || !attempt.answer) ? attempt : null;
-  const handedIn = result ?? (submitted && step.content.type === 'open' ? attempt : null);
+  const handedIn = result ?? (comparing ? attempt : null);
   const marking = handedIn && markingOf(handedIn);
   const content = asAskedIn(run, marking?.content ?? step.content);
 
-  const submit = () => void answering.submit().then((id) => id && setSubmitted('usually'));
-  const pickQuickly = (key: string) =>
-    void answering
-      .submit({ selectedKeys: [key] })
-      .then((id) => id && setSubmitted(content.correctKeys.includes(key) ? 'quickly' : 'usually'));
+  const submit = () => void answering.submit().then((id) => setComparing(!!id && content.type === 'open'));
+  function pickQuickly(key: string) {
+    setPickedRight(content.correctKeys.includes(key));
+    void answering.submit({ selectedKeys: [key] });
+  }
+  const movesOn = pickedRight && result?.verdict === 'right';
   const next = useEffectEvent(() => move(run, 'next'));
   useEffect(() => {
-    if (submitted !== 'quickly') return;
+    if (!movesOn) return;
     const timer = setTimeout(() => next(), QUICK_PAUSE_MS);
     return () => clearTimeout(timer);
-  }, [submitted]);
+  }, [movesOn]);
 
   function footer() {
     if (result) return <ResultBar run={run} question={question} attempt={result} grade={grade} />;
@@ -112,7 +114,9 @@ export function QuestionStep(step: StepProps) {
     );
   }
 
-  const beside = wide && !!handedIn;
+  // What would only flash by is left out, so the question stays where it is.
+  const explained = movesOn ? null : handedIn;
+  const beside = wide && !!explained;
   return (
     <PracticeFrame
       run={run}
@@ -128,9 +132,9 @@ export function QuestionStep(step: StepProps) {
             {result && <WrongSetStatus question={question} />}
           </Column>
           <Column gap="md" grow={beside} style={beside ? styles.aside : styles.below}>
-            {handedIn && (
+            {explained && (
               <>
-                <AiFeedback attempt={handedIn} />
+                <AiFeedback attempt={explained} />
                 <Explanation content={content} />
                 <NoteList questionId={question.id} />
               </>

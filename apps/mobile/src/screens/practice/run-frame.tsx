@@ -7,7 +7,7 @@ import { StyleSheet, View } from 'react-native';
 import { ProgressBar, Screen, SwipeArea } from '../../components/kit';
 import { useShortcuts } from '../../hooks/use-shortcuts';
 import { runAction } from '../../workflows/actions';
-import { READING_WIDTH, space } from '../../theme';
+import { space } from '../../theme';
 
 export const move = (run: Run, direction: 'next' | 'previous'): void =>
   void runAction((database) => database.write((tx) => moveInRun(tx, run, direction)));
@@ -50,11 +50,5 @@ export function RunFrame({ run, answered = false, onShowGrid, actions, footer, c
 }
 
 const styles = StyleSheet.create({
-  progress: {
-    width: '100%',
-    maxWidth: READING_WIDTH,
-    alignSelf: 'center',
-    paddingHorizontal: space.md,
-    paddingVertical: space.xs,
-  },
+  progress: { paddingHorizontal: space.md, paddingVertical: space.xs },
 });

@@ -157,7 +157,7 @@ describe('an exam', () => {
     await write('checkExamClock', runId);
     setTime('12:40');
     await write('checkExamClock', runId);
- expect(await minutesLeft()).toBe(20);
+    expect(await minutesLeft()).toBe(20);
 
     setTime('14:00');
     expect(await write('checkExamClock', runId)).toBeLessThan(0);
@@ -217,6 +217,18 @@ describe('an exam', () => {
 });
 
 describe('a preset', () => {
+  it('follows its bank to another workspace, with its tags and its results', async () => {
+    await write(
+      'handInExam',
+      await sit({ draw: { by: 'tag', quotas: [{ tagId: await tag('hard'), count: 3 }] } }),
+    );
+    const other = await write('createWorkspace', 'Other');
+    await write('moveBank', bankId, other);
+    const [moved] = await read('listExamPresets', other);
+    expect((await read('drawExam', moved.preset)).questionIds).toEqual(ids.slice(0, 3));
+    expect(await read('countRuns', { workspaceId: other })).toBe(1);
+  });
+
   it('refuses what could not be sat, and says why', async () => {
     const refusal = (parts) => expect(write('saveExamPreset', preset(parts))).rejects;
     await refusal({ draw: { by: 'tag', quotas: [] } }).toThrow('at least one row');
