@@ -1,7 +1,7 @@
 // One question of a practice run, through its stages: answering, comparing for a self grade, and the result.
 import { isEmptyAnswer, takesSeveralOptions } from '@aqb/domain';
 import { pauseQuestions, type Question } from '@aqb/storage';
-import { useEffect, useEffectEvent, useState } from 'react';
+import { useDeferredValue, useEffect, useEffectEvent, useState } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { Button, Column, Row, ScrollBody, Text, type MenuAction } from '../../components/kit';
@@ -117,6 +117,8 @@ export function QuestionStep(step: StepProps) {
   // What would only flash by is left out, so the question stays where it is.
   const explained = movesOn ? null : handedIn;
   const beside = wide && !!explained;
+  // The verdict is drawn first, and the notes a moment later.
+  const showsNotes = useDeferredValue(!!explained);
   return (
     <PracticeFrame
       run={run}
@@ -136,7 +138,7 @@ export function QuestionStep(step: StepProps) {
               <>
                 <AiFeedback attempt={explained} />
                 <Explanation content={content} />
-                <NoteList questionId={question.id} />
+                {showsNotes && <NoteList questionId={question.id} />}
               </>
             )}
             <Column style={!beside && styles.foot}>
