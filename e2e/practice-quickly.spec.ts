@@ -151,6 +151,10 @@ test('a run is struck through, swiped, annotated and regraded without leaving it
 });
 
 test('Favorites start from the first again, and History follows the date @phone-only', async ({ page }) => {
+  async function openFavorites() {
+    await page.goto('/review?segment=favorites');
+    await expect(shown(page, 'Which planet is the largest?')).toBeVisible();
+  }
   await page.clock.install({ time: new Date('2027-03-01T23:50') });
   await importBank(page, 'Mixed', MIXED);
   await startPractice(page);
@@ -158,7 +162,7 @@ test('Favorites start from the first again, and History follows the date @phone-
   await button(page, 'Skip').click();
   await expect(heading(page, '2 of 5')).toBeVisible();
   const secondQuestion = page.url();
-  await page.goto('/review?segment=favorites');
+  await openFavorites();
   await startPractice(page);
   await button(page, 'I don’t know').click();
   await button(page, 'Finish').click();
@@ -166,7 +170,7 @@ test('Favorites start from the first again, and History follows the date @phone-
   await page.goto(secondQuestion);
   await button(page, 'Add to favorites').click();
   await expect(button(page, 'Remove from favorites')).toBeVisible();
-  await page.goto('/review?segment=favorites');
+  await openFavorites();
   await button(page, 'Practise').click();
   await expect(shown(page, '2 of 2 questions')).toBeVisible();
 
