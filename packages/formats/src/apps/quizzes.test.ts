@@ -106,6 +106,11 @@ describe('Moodle XML', () => {
     );
   });
 
+  it('refuses another program’s XML', () =>
+    expect(read('quiz.xml', '<quiz><question>Why?</question></quiz>')).rejects.toThrow(
+      /no Moodle questions/,
+    ));
+
   it('expands no entity', async () => {
     const xml = `<!DOCTYPE quiz [<!ENTITY x SYSTEM "secret.txt">]><quiz>${question('shortanswer', 'What?', answer(100, '&x;'))}</quiz>`;
     expect((await read('quiz.xml', xml)).map(brief)).toEqual(['What? {&x;}']);

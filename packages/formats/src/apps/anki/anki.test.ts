@@ -194,6 +194,7 @@ describe('multiple choice', () => {
     ['Largest?<br>a). Mars<br>b). Jupiter', 'Correct answer:<br>Jupiter', 'Largest? [Mars / *Jupiter]'],
     ['Name:<br>a) a moon<br>b) a star', 'a) Io<br>b) Vega', 'Name:\na) a moon\nb) a star = a) Io\nb) Vega'],
     ['Order:<br>A. x<br>B. y<br>C. z', 'C, A', 'Order:\nA. x\nB. y\nC. z = C, A'],
+    ['Steps?', 'one\ntwo', 'Steps? = one\ntwo'],
     ['What is 1 == 1?', 'True', 'What is 1 == 1? = True'],
   ])('reads the plain card %s', async (front, back, expected) =>
     expect(await briefly({ values: [front, back] })).toEqual([expected]),
@@ -313,6 +314,18 @@ describe('a text export', () => {
       'anki:g2:0',
       'anki:g2:1',
     ]);
+  });
+
+  it('asks each number in a sheet that was written for Anki', async () => {
+    const questions = await readText(
+      'Front,Back,Tags\nCapital?,Oslo,geo\n{{c1::Oslo}} is in {{c2::Norway}},,geo\n',
+    );
+    expect(questions.map(brief)).toEqual([
+      'Capital? = Oslo',
+      '___ is in Norway {Oslo}',
+      'Oslo is in ___ {Norway}',
+    ]);
+    expect(questions[2].question.tags).toEqual(['geo']);
   });
 
   it('takes the last cells of an older one as tags, where they recur', async () => {

@@ -6,6 +6,7 @@ import { z } from 'zod';
 import { damagedFile } from '../../containers';
 import type { SqliteFile } from '../../containers/sqlite';
 import { ROWS_PER_SLICE, type Checkpoint, type PastReview } from '../../found';
+import { withLineBreaks } from '../assets';
 import { messageOf, textIn } from './protobuf';
 
 export interface NoteType {
@@ -137,7 +138,9 @@ function decodedFields(bytes: Uint8Array): string[] {
   const values: string[] = [];
   for (let start = 0, end = 0; end >= 0; start = end + 1) {
     end = bytes.indexOf(SEPARATOR.charCodeAt(0), start);
-    values.push(strFromU8(bytes.subarray(start, end < 0 ? undefined : end)));
+    const html = strFromU8(bytes.subarray(start, end < 0 ? undefined : end));
+    // Scripts that make decks write plain text, lines and all.
+    values.push(html.includes('</') ? html : withLineBreaks(html));
   }
   return values;
 }

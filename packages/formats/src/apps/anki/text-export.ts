@@ -20,6 +20,7 @@ const EDITOR_MARK = /[^\s"`]<br ?\/?>[^\s"`]|<\/div><div>|\w&nbsp;|\[sound:|<img
 const FOREIGN_TAG = /<(?!\/?(?:a|br|div|span|font|img|b|i|u|p|strong|em|su[bp]|[ou]l|li|code|pre)[\s/>])/i;
 const ANY_HTML = /<\/[a-z]+>|<(?:br|img)\b|&(?:nbsp|amp|lt|gt);/i;
 const COLUMN_TITLE = /^(?:front|question|text|term)$/i;
+const TITLE_ROW = /^"?(?:front|text)"?([\t,;|])/i;
 const REVERSED = /revers|invers|invertid|umgekehrt|翻转|反转|裏表|обратн/i;
 const OPTIONAL = /option|opcional|facultat|可选|任意|выбор/i;
 
@@ -30,6 +31,7 @@ const settingsOf = (head: string) =>
 function isBareExport(sample: string): boolean {
   const firstRow = sample.trimStart().split('\n', 1)[0] ?? '';
   if (CLOZE_OPENING.test(firstRow)) return !/^\s*[[{]\s*[{"]\s*["\w]+"/.test(firstRow);
+  if (TITLE_ROW.test(firstRow) && CLOZE_OPENING.test(sample)) return true;
   if (!firstRow.includes('\t')) return false;
   const isAnkis = CLOZE_OPENING.test(sample) || (EDITOR_MARK.test(sample) && !FOREIGN_TAG.test(sample));
   return isAnkis && !bestDelimiter(sample).hasHeader;
@@ -37,7 +39,8 @@ function isBareExport(sample: string): boolean {
 
 function separatorOf(stated: string | undefined, body: string): string {
   if (stated) return SEPARATORS.get(stated.trim().toLowerCase()) ?? (stated.trim() || stated);
-  if (body.includes('\t')) return '\t';
+  const titled = TITLE_ROW.exec(body)?.[1];
+  if (titled || body.includes('\t')) return titled ?? '\t';
   // Sentences with deletions are often a file's only column.
   const { delimiter, evenness } = bestDelimiter(body);
   const isProse =

@@ -22,10 +22,12 @@ function questionLines(text: string): () => number {
 
 export const moodleXmlReader: FormatReader = {
   format: 'moodle',
-  recognises: async (file) => rootNameOf(await textStartOf(file)) === 'quiz',
+  recognises: async (file) => /^(?:quiz|question)$/.test(rootNameOf(await textStartOf(file))),
 
   async read(file, { host, checkpoint }) {
     const text = await file.text();
+    if (!text.includes('<questiontext'))
+      throw new Refusal('This XML has no Moodle questions. Export it as Moodle XML, GIFT, QTI 1.2 or CSV.');
     const assets = new FileAssets(host);
     const questions: FoundQuestion[] = [];
     const nextLine = questionLines(text);
@@ -52,7 +54,7 @@ export const moodleXmlReader: FormatReader = {
     }
 
     await eachElement(text, (name) => name === 'question', add, checkpoint);
-    if (questions.length === 0) throw new Refusal('This Moodle file has no questions.');
+
     return assets.fileOf(questions);
   },
 };
