@@ -1,4 +1,5 @@
 // Parses HTML into a tree of bounded depth, in linear time however its tags are nested or left open.
+import { Refusal } from '@aqb/domain';
 import { Tokenizer } from 'htmlparser2';
 
 import type { XmlElement } from '../containers';
@@ -37,6 +38,18 @@ export const isHtmlTag = (name: string): boolean =>
   VOID.has(name) ||
   PARAGRAPHS.has(name) ||
   /^\w+[:-][a-z][\w-]*$/.test(name);
+
+const LONGEST_FIELD = 2_000_000;
+const PICTURE_OR_SCRIPT = /data:image[^"'<>]*|<script[^]*?(?:<\/script>|$)/gi;
+
+/** The tree of a field takes a hundred times its length. Embedded pictures and scripts add nothing to it. */
+export function refuseIfTooLong(html: string): void {
+  if (html.length <= LONGEST_FIELD || html.replace(PICTURE_OR_SCRIPT, '').length <= LONGEST_FIELD) return;
+  const start = html.slice(0, 40).replace(/\s+/g, ' ');
+  throw new Refusal(
+    `A field has over ${LONGEST_FIELD.toLocaleString('en')} characters. It starts with “${start}”.`,
+  );
+}
 
 /** What only looks like a tag, as in `List<String>`, stays text. */
 export function parseHtml(html: string): XmlElement {

@@ -50,6 +50,12 @@ it.each([
   expect(htmlToMarkdown(html).match(/x/g)).toHaveLength(20_000);
 });
 
+it('refuses a field of millions of characters by name, unless they are a picture', () => {
+  expect(() => htmlToMarkdown('x<br>'.repeat(500_000))).toThrow(/over 2,000,000 characters.*“x<br>/);
+  const picture = `<img src="data:image/png;base64,${'A'.repeat(2_500_000)}">`;
+  expect(htmlToMarkdown(picture, { image: () => 'media:a.png' })).toBe('![](media:a.png)');
+});
+
 it('shows the same characters whatever is emphasised', () => {
   const word = fc.constantFrom('a', '2', '(b)', 'c:', ' ', ' ', '"d"', '汉', '。', 'é', '-', '_', '!');
   const run = fc.tuple(fc.array(word, { maxLength: 3 }), fc.subarray(['b', 'i', 's']));

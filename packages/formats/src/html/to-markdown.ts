@@ -6,7 +6,7 @@ import type { LeftOut } from '../reader';
 import { emphasised, LINE_EDGE, MarkedText, PARAGRAPH_EDGE, PRIVATE } from './marked-text';
 import type { Emphasis } from './marked-text';
 import { texOfMathMl } from './mathml';
-import { LINES, PARAGRAPHS, parseHtml } from './parse';
+import { LINES, PARAGRAPHS, parseHtml, refuseIfTooLong } from './parse';
 
 export interface HtmlOptions {
   /** The `media:` address for an `<img>`'s `src`, or undefined to leave the picture out. Not asked about web addresses. */
@@ -244,6 +244,7 @@ class Converter {
 }
 
 export function htmlToMarkdown(html: string, options: HtmlOptions = {}): string {
+  refuseIfTooLong(html);
   if (!NEEDS_CONVERTING.test(html)) return escapePlainText(html.trim());
   return new Converter(options).markdownOf(parseHtml(html));
 }

@@ -24,8 +24,8 @@ import { fill, type Side } from './template';
 import { typedChoice } from './typed-choice';
 
 export const SOUND = /\[sound:([^[\]]{1,500})\]/g;
-/** HTML past this would be far too long for a field, even if it were mostly tags. */
-const LONGEST_SIDE = 50 * LIMITS.fieldLength;
+/** No file holds this much, so only a template that repeats a field gets here, and is then refused. */
+const LONGEST_SIDE = LIMITS.fileBytes;
 const LONGEST_TYPED_ANSWER = 200;
 const EMPTY = /^(?:\s|&nbsp;|<\/?(?:br|div)\s*\/?>)*$/i;
 /** A sort number or an id, which says nothing to a learner. */

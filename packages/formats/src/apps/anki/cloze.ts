@@ -1,6 +1,7 @@
 // Cloze deletions: `{{c1::hidden::hint}}`. They may nest, share a number, or have several, as in `{{c1,2::…}}`.
 import { contentOf, type QuestionContent } from '@aqb/domain';
 
+import { refuseIfTooLong } from '../../html/parse';
 import { plainTextOf } from '../assets';
 import { GAP_MARK, gapMark, withGaps } from '../gaps';
 import { joinParagraphs } from '../labelled';
@@ -36,6 +37,7 @@ function withHint(deletion: Deletion): Deletion {
 }
 
 function parse(html: string, pairsBraces: boolean): ClozePart[] | undefined {
+  refuseIfTooLong(html);
   const top: ClozePart[] = [];
   const open: Open[] = [];
   let inFormula = false;

@@ -1,6 +1,6 @@
 // One side of a card template: what of it shows without its scripts, and that part filled in from a note.
 import { textOf, type XmlElement } from '../../containers';
-import { parseHtml, VOID } from '../../html/parse';
+import { parseHtml, refuseIfTooLong, VOID } from '../../html/parse';
 import { HIDING_STYLE, isHidden } from '../../html/to-markdown';
 import { escapeHtml } from '../assets';
 
@@ -94,6 +94,7 @@ const needsAction = (step: Step) =>
   step.kind === 'field' && step.filters.some((filter) => filter === 'hint' || filter.startsWith('tts'));
 
 export function sideOf(template: string, hidden: Set<string>, fields: string[]): Side {
+  refuseIfTooLong(template);
   const withoutFiling = template.replace(FILING, (tag) =>
     fields.some((field) => tag.endsWith(`{{${field}}}`)) ? tag : '',
   );
