@@ -1,7 +1,7 @@
 // The start of a text file, by which a reader recognises it.
 import type { OpenedFile } from '../reader';
 
-const SAMPLE_LENGTH = 50_000;
+export const SAMPLE_LENGTH = 50_000;
 
 /** Empty for a file that is not text, which a later reader may know. */
 export async function textStartOf(file: OpenedFile): Promise<string> {

@@ -3,7 +3,7 @@ import type { FormatReader } from '../../reader';
 import { bestDelimiter, parseDelimited } from '../../tables/delimited';
 import type { Row } from '../../tables/table';
 import { FileAssets, htmlOfText, withLineBreaks } from '../assets';
-import { textStartOf } from '../text-start';
+import { SAMPLE_LENGTH, textStartOf } from '../text-start';
 import { questionsOfNotes } from './cards';
 import { CLOZE_OPENING, clozeNumbersIn } from './cloze';
 import { MOST_CARDS, refuseOver, type Note, type NoteType } from './collection';
@@ -21,6 +21,7 @@ const FOREIGN_TAG = /<(?!\/?(?:a|br|div|span|font|img|b|i|u|p|strong|em|su[bp]|[
 const ANY_HTML = /<\/[a-z]+>|<(?:br|img)\b|&(?:nbsp|amp|lt|gt);/i;
 const COLUMN_TITLE = /^(?:front|question|text|term)$/i;
 const TITLE_ROW = /^"?(?:front|text)"?([\t,;|])/i;
+const DELETION = /\{\{c\d.{0,500}\}\}/g;
 const REVERSED = /revers|invers|invertid|umgekehrt|翻转|反转|裏表|обратн/i;
 const OPTIONAL = /option|opcional|facultat|可选|任意|выбор/i;
 
@@ -42,7 +43,7 @@ function separatorOf(stated: string | undefined, body: string): string {
   const titled = TITLE_ROW.exec(body)?.[1];
   if (titled || body.includes('\t')) return titled ?? '\t';
   // Sentences with deletions are often a file's only column.
-  const { delimiter, evenness } = bestDelimiter(body);
+  const { delimiter, evenness } = bestDelimiter(body.slice(0, SAMPLE_LENGTH).replace(DELETION, 'gap'));
   const isProse =
     CLOZE_OPENING.test(body) && (evenness < 0.95 || (delimiter.includes(',') && !body.includes('"')));
   return isProse ? '\t' : delimiter;
