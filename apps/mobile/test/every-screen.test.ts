@@ -2,15 +2,14 @@
 import { createImport, readNote, stageDrafts } from '@aqb/storage';
 import { choiceQuestion, fillWithSample } from '@aqb/storage/testing';
 import { getStateFromPath } from '@react-navigation/native';
-import { cleanupAsync, render, screen } from '@testing-library/react-native';
+import { cleanupAsync, screen } from '@testing-library/react-native';
 import { Linking } from 'react-native';
 
-import { App } from '../src/app';
 import { linking } from '../src/navigation/linking';
 import { STACK_SCREENS, TAB_SCREENS } from '../src/navigation/screens';
 import { ME_GROUPS } from '../src/screens/me/pages';
 import { getDatabase } from '../src/stores/database';
-import { find, startApp } from './steps';
+import { find, renderApp, startApp } from './steps';
 
 jest.mock('../src/device/file-uri', () => ({ storedFileUri: async (path) => `file:///documents/${path}` }));
 
@@ -43,7 +42,7 @@ const linksOf = (noteUuid) => [
 async function open(link) {
   await cleanupAsync();
   Linking.getInitialURL.mockResolvedValueOnce(`aiquestionbank://${link}`);
-  render(<App />);
+  renderApp();
 }
 
 const routeOf = (state) => {
