@@ -1,5 +1,5 @@
 // What the navigator needs to know of a route.
-import type { ComponentType } from 'react';
+import { type ComponentType, lazy } from 'react';
 
 import type { IconName } from '../../components/kit';
 import type { AppRoutes, ScreenProps } from '../../routes';
@@ -18,3 +18,7 @@ export type Destinations<Names extends keyof AppRoutes> = { [Name in Names]: Des
 export type TabDestinations<Names extends keyof AppRoutes> = {
   [Name in Names]: Destination<Name> & { icon: IconName };
 };
+
+/** A screen that a browser loads when it is first opened: `lazyScreen(async () => (await import('…')).Name)`. */
+export const lazyScreen = <Props>(load: () => Promise<ComponentType<Props>>) =>
+  lazy(async () => ({ default: await load() }));
