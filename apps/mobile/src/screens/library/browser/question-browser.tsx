@@ -90,6 +90,8 @@ export function QuestionBrowser({ scope, bank, reading, above, onOpenAllBanks }:
     bank && navigation.navigate('QuestionEditor', { bankId: bank.id, folderId, listing });
 
   const name = scope.set ? SETS[scope.set].name : (folderName ?? bank?.name ?? 'Questions');
+  // Review's Practise leads to the whole workspace while its list has nothing to offer.
+  const isEmpty = !pages.loading && pages.total === 0;
   const footer = placing ? (
     <ReorderBar busy={busy} onPlace={(spot) => place(placing, spot)} />
   ) : selecting.active ? (
@@ -112,7 +114,7 @@ export function QuestionBrowser({ scope, bank, reading, above, onOpenAllBanks }:
         disabled={pages.total === 0 && !scope.set}
         onPress={() =>
           navigation.navigate('PracticeSetup', {
-            source: pages.total === 0 ? { workspaceId: scope.workspaceId } : filter,
+            source: isEmpty ? { workspaceId: scope.workspaceId } : filter,
           })
         }
       />
