@@ -27,6 +27,23 @@ const MAX_CHANGES = 600;
 const nameImages = (text: string) =>
   text.replace(/!\[[^\]\n]{0,200}\]\(media:(\w{4})[\w.]+\)/g, '[Image $1]');
 
+/** Changes that only spaces part read better as one: all that went, then all that came. */
+function gathered(parts: DiffPart[]): DiffPart[] {
+  const result: DiffPart[] = [];
+  let [removed, added] = ['', ''];
+  parts.forEach(({ kind, text }, index) => {
+    const bridges = text === ' ' && index > 0 && index < parts.length - 1;
+    if (kind === 'same' && !bridges) {
+      result.push({ kind: 'removed', text: removed }, { kind: 'added', text: added }, { kind, text });
+      [removed, added] = ['', ''];
+      return;
+    }
+    if (kind !== 'added') removed += text;
+    if (kind !== 'removed') added += text;
+  });
+  return [...result, { kind: 'removed', text: removed }, { kind: 'added', text: added }];
+}
+
 export function diffWords(before: string, after: string): DiffPart[] {
   const wordsOf = (text: string): string[] => text.match(WORD) ?? [];
   const parts: DiffPart[] = diffArrays(wordsOf(before), wordsOf(after), { maxEditLength: MAX_CHANGES })?.map(
@@ -38,7 +55,9 @@ export function diffWords(before: string, after: string): DiffPart[] {
     { kind: 'removed', text: before },
     { kind: 'added', text: after },
   ];
-  return parts.filter(({ text }) => text !== '').map((part) => ({ ...part, text: nameImages(part.text) }));
+  return gathered(parts)
+    .filter(({ text }) => text !== '')
+    .map((part) => ({ ...part, text: nameImages(part.text) }));
 }
 
 const keyText = ({ options, correctKeys }: QuestionContent) =>

@@ -105,6 +105,11 @@ test('a diff names what changed, and follows a moved option', () => {
     'Correct answer',
   ]);
   expect(diffs[0]?.parts.filter(({ kind }) => kind !== 'same')).toEqual([{ kind: 'added', text: 'gas ' }]);
+  expect(diffWords('a gas giant', 'a red one').map(({ text }) => text)).toEqual([
+    'a ',
+    'gas giant',
+    'red one',
+  ]);
   expect(diffWords('心肌梗死', '心肌炎').map(({ text }) => text)).toEqual(['心肌', '梗死', '炎']);
 });
 
