@@ -194,6 +194,7 @@ describe('multiple choice', () => {
     ['Largest?<br>a). Mars<br>b). Jupiter', 'Correct answer:<br>Jupiter', 'Largest? [Mars / *Jupiter]'],
     ['Name:<br>a) a moon<br>b) a star', 'a) Io<br>b) Vega', 'Name:\na) a moon\nb) a star = a) Io\nb) Vega'],
     ['Order:<br>A. x<br>B. y<br>C. z', 'C, A', 'Order:\nA. x\nB. y\nC. z = C, A'],
+    ['Io is a star (True / False)', 'Answer:<br>False', 'Io is a star (True / False) [True / *False]'],
     ['Steps?', 'one\ntwo', 'Steps? = one\ntwo'],
     ['What is 1 == 1?', 'True', 'What is 1 == 1? = True'],
   ])('reads the plain card %s', async (front, back, expected) =>

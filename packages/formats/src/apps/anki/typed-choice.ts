@@ -2,6 +2,7 @@
 import { foldAnswer, LIMITS, toPlainText, type QuestionContent } from '@aqb/domain';
 
 import { byLetters, choiceOf, letterThenText, optionsInStem, truthOf, type Picks } from '../../answers';
+import { joinParagraphs } from '../labelled';
 
 const LETTER = /^[ \t]*(?:\\?[-*•] )?(\*\*)?[(（]?([A-Ha-h])\\?[.)）、．:：]\.?\1?[ \t]*/;
 const BOX = /^[ \t]*(?:\\?[-*•] )?(?:\[[ xX]?\]|[☐□○◯☑☒✅✓✔])[ \t]*/;
@@ -34,7 +35,9 @@ function optionsAtEnd(lines: string[], label: RegExp): Listed | undefined {
       .replace(label, '')
       .trim(),
   );
-  const stem = [...lines.slice(0, starts[0]), ...lines.slice(end)].join('\n').trim();
+  const stem = joinParagraphs(
+    [lines.slice(0, starts[0]), lines.slice(end)].map((part) => part.join('\n').trim()),
+  );
   return stem && !options.includes('') ? { stem, options, lettered: label === LETTER } : undefined;
 }
 
@@ -123,5 +126,5 @@ export function typedChoice(front: string, back: string): QuestionContent | unde
     const inOrder = picks.sort((left, right) => left - right);
     return { ...choiceOf(listed.stem, listed.options, inOrder), explanation: rest.join('\n').trim() };
   }
-  return trueOrFalse(front, back);
+  return trueOrFalse(front, backLines.join('\n'));
 }
