@@ -1,4 +1,4 @@
-// Storage's SQLite interface on expo-sqlite. Only its async calls work in a browser.
+// Storage's SQLite interface on expo-sqlite, for phones.
 import type { SqlConnection, SqlParameter } from '@aqb/storage';
 import type { SQLiteDatabase, SQLiteExecuteAsyncResult } from 'expo-sqlite';
 

@@ -18,6 +18,7 @@ import { ApiFailure } from '../failure';
 import { commitPush } from '../services/sync/commit';
 import { holdPage } from '../services/sync/hold';
 import { wantedMedia } from '../services/sync/media';
+import { finishCommitted } from '../services/sync/pages';
 import { pullPage } from '../services/sync/pull';
 import { atMost } from './context';
 
@@ -78,6 +79,7 @@ export const syncRoutes: FastifyPluginAsyncZod = async (app) => {
         response: { 200: wantedMediaReplySchema },
       },
     },
-    ({ backend, userId, body }) => wantedMedia(backend, userId, body.ids),
+    ({ backend, userId, body }) =>
+      finishCommitted(backend, userId).then(() => wantedMedia(backend, userId, body.ids)),
   );
 };

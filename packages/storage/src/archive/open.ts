@@ -10,6 +10,8 @@ import { inKindOrder, type Page } from '../records/pages';
 
 /** An entry is unpacked in memory. No record or media file that the app stores comes near this. */
 const LARGEST_ENTRY_MB = 128;
+/** Small pages are joined, as each batch costs the same dozen statements. */
+const JOINED_PAGE_BYTES = 400_000;
 
 export interface Archive {
   fileName: string;
@@ -25,6 +27,21 @@ export interface Archive {
 const damagedArchive = (fileName: string, fault: string): Refusal =>
   new Refusal(`“${fileName}” is damaged: ${fault}. Nothing was restored.`);
 
+const READ_AHEAD_BYTES = 512 * 1024;
+
+/** Entries are small and read in order, and a browser charges more for each read than for its size. */
+function readingAhead(file: FileSource): FileSource {
+  let held: { offset: number; bytes: Uint8Array } = { offset: 0, bytes: new Uint8Array() };
+  return {
+    ...file,
+    async read(offset, length) {
+      if (offset < held.offset || offset + length > held.offset + held.bytes.length)
+        held = { offset, bytes: await file.read(offset, Math.max(length, READ_AHEAD_BYTES)) };
+      return held.bytes.subarray(offset - held.offset, offset - held.offset + length);
+    },
+  };
+}
+
 /** Unzipping an archive and zipping its folder again puts everything one level down. */
 const folderOfManifest = (names: string[]): string | undefined =>
   names
@@ -36,7 +53,8 @@ const folderOfManifest = (names: string[]): string | undefined =>
  * The zip's own paths are only ever looked up. A media file is written to the path that its id gives, and an
  * id is a hash, so nothing in an archive can name a place outside the media folder.
  */
-export async function openArchive(host: Host, fileName: string, source: FileSource): Promise<Archive> {
+export async function openArchive(host: Host, fileName: string, file: FileSource): Promise<Archive> {
+  const source = readingAhead(file);
   const notAnExport = new Refusal(`“${fileName}” is not an export from this app.`);
   const explain = (error: unknown): never => {
     throw error instanceof BrokenZip ? damagedArchive(fileName, error.message) : error;
@@ -75,10 +93,16 @@ export async function openArchive(host: Host, fileName: string, source: FileSour
 
     async *pages(kinds) {
       const pages = inKindOrder(manifest.pages).filter(({ kind }) => kinds.includes(kind));
+      let [records, bytes] = [[] as unknown[], 0];
       for (const [index, { path, kind, outside }] of pages.entries()) {
-        const records = await readJson(path);
-        if (!Array.isArray(records)) throw damagedArchive(fileName, `${path} is not a list of records`);
+        const page = await readJson(path);
+        if (!Array.isArray(page)) throw damagedArchive(fileName, `${path} is not a list of records`);
+        records = records.concat(page);
+        bytes += entryAt(path).size;
+        const next = pages[index + 1];
+        if (bytes < JOINED_PAGE_BYTES && next?.kind === kind && next.outside === outside) continue;
         yield { kind, records, outside, progress: (index + 1) / pages.length };
+        [records, bytes] = [[], 0];
       }
     },
 

@@ -34,10 +34,16 @@ export function unpacking(rows: readonly Fields[]): { columns: Record<string, Sq
   return { columns, items: sql`${source} AS item` };
 }
 
-/** `defaults` are expressions for the columns that the rows leave out. */
-export function insertion(table: string, rows: readonly Fields[], defaults: Record<string, Sql> = {}): Sql {
+type Columns = Record<string, Sql>;
+
+/** `defaults` are expressions for the columns that the rows leave out. They may be worked out from the others. */
+export function insertion(
+  table: string,
+  rows: readonly Fields[],
+  defaults: Columns | ((given: Columns) => Columns) = {},
+): Sql {
   const { columns: given, items } = unpacking(rows);
-  const columns = { ...defaults, ...given };
+  const columns = { ...(typeof defaults === 'function' ? defaults(given) : defaults), ...given };
   // Without the WHERE, SQLite would read an upsert's ON as part of a join.
   return sql`
     INSERT INTO ${raw(`${table} (${Object.keys(columns).join()})`)} SELECT ${joinSql(Object.values(columns))}

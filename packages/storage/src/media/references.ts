@@ -4,7 +4,7 @@ import { type MediaId, mediaIdsIn } from '@aqb/domain';
 import type { Reader } from '../core/reader';
 import { raw, sql } from '../core/sql';
 
-const ROWS_PER_QUERY = 20_000;
+const ROWS_PER_QUERY = 4_000;
 const MATCHES_PER_QUERY = 200;
 
 interface Table {

@@ -31,6 +31,9 @@ export class LocalIds {
   private readonly expected = new Map<RecordKind, Map<Key, number>>();
   private readonly nextIds = new Map<RecordKind, number>();
 
+  /** No row has this id or a higher one. */
+  private readonly firstUnwritten = new Map<RecordKind, number>();
+
   constructor(private readonly tx: Transaction) {}
 
   /** Gives these their ids now, so that records which are written before them can name them. */
@@ -50,6 +53,7 @@ export class LocalIds {
   async assign(kind: RecordKind, uuids: readonly string[]): Promise<number[]> {
     const [expected, found] = [this.expected.get(kind), await this.find(kind, uuids)];
     let nextId = this.nextIds.get(kind) ?? (await this.tx.nextId(kind));
+    if (!this.nextIds.has(kind)) this.firstUnwritten.set(kind, nextId);
     const ids = uuids.map((uuid) => {
       const known = expected?.get(uuid) ?? found.get(uuid);
       if (known === undefined) found.set(uuid, nextId);
@@ -57,6 +61,14 @@ export class LocalIds {
     });
     this.nextIds.set(kind, nextId);
     return ids;
+  }
+
+  isUnwritten(kind: RecordKind, id: number): boolean {
+    return id >= (this.firstUnwritten.get(kind) ?? Infinity);
+  }
+
+  noteWritten(kind: RecordKind, ids: readonly number[]): void {
+    this.firstUnwritten.set(kind, Math.max(this.firstUnwritten.get(kind) ?? 0, Math.max(...ids) + 1));
   }
 
   /** Knows all that these records name. */

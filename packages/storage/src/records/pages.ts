@@ -5,6 +5,7 @@ import {
   type PortableRecord,
   RECORD_KINDS,
   type RecordKind,
+  type Reference,
   REFERENCES,
   tombstoneOf,
   stampsOf,
@@ -36,7 +37,11 @@ interface Part {
 export const inKindOrder = <Item extends { kind: RecordKind }>(items: readonly Item[]): Item[] =>
   RECORD_KINDS.flatMap((kind) => items.filter((item) => item.kind === kind));
 
-/** What has moved leaves links that reach into another workspace. A note keeps its own, as they hold snapshots. */
+/** The ends that must lie inside a scope for a link to belong to it. A note keeps all its links, for their snapshots. */
+export const linksWithinScope = (kind: RecordKind): Reference[] =>
+  isLink(kind) && kind !== 'noteLinks' ? REFERENCES.filter((reference) => reference.kind === kind) : [];
+
+/** What has moved leaves links that reach into another workspace. */
 async function closeOver(db: Reader, parts: Part[]): Promise<Part[]> {
   const partOf = (kind: RecordKind) => parts.find((part) => part.kind === kind) as Part;
   const inScope = (kind: RecordKind) => sql`id IN ${listOf(partOf(kind).ids)}`;
@@ -45,8 +50,8 @@ async function closeOver(db: Reader, parts: Part[]): Promise<Part[]> {
     partOf(kind).ids = await idsWhere(db, kind, where);
   };
   await narrow('tags', 'workspaceId', 'workspaces');
-  for (const { kind, field, target } of REFERENCES)
-    if (isLink(kind) && kind !== 'noteLinks') await narrow(kind, field, target);
+  for (const { kind, field, target } of RECORD_KINDS.flatMap(linksWithinScope))
+    await narrow(kind, field, target);
 
   const tombstones: Part[] = [];
   let naming = partOf('noteLinks');

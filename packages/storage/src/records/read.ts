@@ -51,22 +51,24 @@ async function translateJsonFields(db: Reader, kind: RecordKind, records: Portab
   }
 }
 
-/** By local id, in that order. Ids that name no row are left out. */
-export async function readRecords(
-  db: Reader,
-  kind: RecordKind,
-  ids: readonly number[],
-): Promise<Map<number, PortableRecord>> {
-  const rows = await db.json<[id: number, ...values: unknown[]][]>(
-    sql`${selectionOf(kind)} WHERE it.id IN ${listOf(ids)}`,
-  );
-  const fields = fieldsOf(kind);
+/** Also says how long their values are together, in characters. */
+export async function readMeasured(db: Reader, kind: RecordKind, ids: readonly number[]) {
   const records = new Map<number, PortableRecord>();
-  for (const row of rows) {
+  if (ids.length === 0) return { records, length: 0 };
+  const text = (await db.value<string>(sql`${selectionOf(kind)} WHERE it.id IN ${listOf(ids)}`)) ?? '[]';
+  const fields = fieldsOf(kind);
+  for (const row of JSON.parse(text) as [id: number, ...values: unknown[]][]) {
     const record = blankRecord(kind);
     fields.forEach((field, index) => (record[field.name] = fromColumn(field, row[index + 1])));
     records.set(row[0], withLinkId(kind, record));
   }
   await translateJsonFields(db, kind, [...records.values()]);
-  return records;
+  return { records, length: text.length };
 }
+
+/** By local id, in that order. Ids that name no row are left out. */
+export const readRecords = async (
+  db: Reader,
+  kind: RecordKind,
+  ids: readonly number[],
+): Promise<Map<number, PortableRecord>> => (await readMeasured(db, kind, ids)).records;

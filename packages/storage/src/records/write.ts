@@ -13,9 +13,10 @@ import {
   tombstoneOf,
 } from '@aqb/domain';
 
+import { insertion } from '../core/batches';
 import { markDirty, markDirtyWithContents } from '../core/dirty-flags';
 import { type Translate, translateField } from '../core/references';
-import { listOf, sql } from '../core/sql';
+import { listOf, raw, type Sql, sql } from '../core/sql';
 import type { Fields, Transaction } from '../core/transaction';
 import { repairStructure } from '../library/repair';
 import { ensureWorkspace } from '../library/workspaces';
@@ -55,18 +56,15 @@ function rowOf(kind: RecordKind, { localId, merged }: Change, translate: Transla
   return row;
 }
 
-async function upsert(tx: Transaction, kind: RecordKind, rows: Fields[]): Promise<void> {
-  if (kind === 'attempts') {
-    const questionIds = JSON.stringify(rows.map(({ questionId }) => questionId));
-    const bankIds = await tx.json<number[]>(
-      sql`SELECT json_group_array((SELECT bankId FROM questions WHERE id = value)) FROM json_each(${questionIds})`,
-    );
-    rows.forEach((row, index) => (row.bankId = bankIds[index] ?? null));
-  }
-  const assignments = fieldsOf(kind)
-    .filter(({ name }) => name !== 'id')
-    .map(({ name }) => `${name} = excluded.${name}`);
-  await tx.insertRows(kind, rows, `ON CONFLICT (id) DO UPDATE SET ${assignments.join()}`);
+const bankOfQuestion = ({ questionId }: Record<string, Sql>) => ({
+  bankId: sql`(SELECT bankId FROM questions WHERE questions.id = ${questionId ?? null})`,
+});
+
+function upsert(kind: RecordKind, rows: Fields[]): Sql {
+  const assignments = fieldsOf(kind).flatMap(({ name }) =>
+    name === 'id' ? [] : `${name} = excluded.${name}`,
+  );
+  return sql`${insertion(kind, rows, kind === 'attempts' ? bankOfQuestion : {})} ON CONFLICT (id) DO UPDATE SET ${raw(assignments.join())}`;
 }
 
 /** For a new record, the fields that are set. */
@@ -121,7 +119,12 @@ export class RecordWriter {
     this.ids = new LocalIds(tx);
   }
 
-  async write(kind: RecordKind, records: readonly PortableRecord[]): Promise<WrittenBatch> {
+  /** Takes up to about 1,000 records. `meanwhile` may be called while SQLite writes them on its own thread. */
+  async write(
+    kind: RecordKind,
+    records: readonly PortableRecord[],
+    meanwhile?: () => void,
+  ): Promise<WrittenBatch> {
     const { tx, ids, mode } = this;
     const localIds = await ids.assign(
       kind,
@@ -146,7 +149,8 @@ export class RecordWriter {
     }
 
     if (rows.length > 0) {
-      await upsert(tx, kind, rows);
+      await Promise.all([tx.run(upsert(kind, rows)), meanwhile?.()]);
+      ids.noteWritten(kind, localIds);
       await noteChanges(tx, kind, batch.changes, mode === 'sync');
       (this.written[kind] ??= []).push(...batch.changes.map(({ localId }) => localId));
     }
@@ -166,7 +170,11 @@ export class RecordWriter {
 
   private async merge(kind: RecordKind, records: readonly PortableRecord[], localIds: number[]) {
     const { tx, mode } = this;
-    const existing = await readRecords(tx, kind, localIds);
+    const existing = await readRecords(
+      tx,
+      kind,
+      localIds.filter((id) => !this.ids.isUnwritten(kind, id)),
+    );
     const translate = kind === 'questions' ? await this.ids.translatorFor(kind, records) : undefined;
     const candidates: Change[] = [];
     const newerHere: number[] = [];

@@ -69,6 +69,24 @@ async function withoutThoseHere(tx: Transaction, kind: RecordKind, records: Port
   return records.filter(({ id }) => !here.has(id));
 }
 
+/** Gives the checked pages in turn. `readAhead` starts on the next one early. */
+function readerOf(source: RestoreSource) {
+  const pages = source.pages(RECORD_KINDS)[Symbol.asyncIterator]();
+  async function read(): Promise<Page | undefined> {
+    const result = await pages.next();
+    return result.done
+      ? undefined
+      : { ...result.value, records: checkRecords(result.value.kind, result.value.records) };
+  }
+  let ahead: Promise<Page | undefined> | undefined;
+  return {
+    // A failure is heard in `next`.
+    readAhead: () => void (ahead ??= read()).catch(() => undefined),
+    next: () => (ahead ?? read()).finally(() => (ahead = undefined)),
+    settle: () => Promise.allSettled([ahead]),
+  };
+}
+
 async function writePages(
   tx: Transaction,
   writer: RecordWriter,
@@ -87,16 +105,25 @@ async function writePages(
   const tally = new Tally();
   const merged = mode === 'merge' ? await readMergedWorkspaces(tx, 'uuid') : new Map();
   const translate = followingMerges(merged);
-  for await (const { kind, outside, progress, ...page } of source.pages(RECORD_KINDS)) {
-    let records = checkRecords(kind, page.records);
-    if (outside) records = await withoutThoseHere(tx, kind, records, 'TRUE');
-    // A bank shares its workspace and tags with other banks, so replacing it leaves those that exist as they are.
-    if (mode === 'replace' && source.scope === 'banks' && (kind === 'workspaces' || kind === 'tags'))
-      records = await withoutThoseHere(tx, kind, records, 'deleted = 0');
-    for (const field of merged.size > 0 ? referringFieldsOf(kind) : [])
-      for (const record of records) record[field.name] = translateField(field, record[field.name], translate);
-    for (const batch of inBatches(records)) tally.add(kind, batch, await writer.write(kind, batch));
-    await between(onProgress, IDS_READ, RECORDS_WRITTEN)(progress);
+  const pages = readerOf(source);
+  try {
+    for (let page = await pages.next(); page; page = await pages.next()) {
+      const { kind, outside, progress } = page;
+      let { records } = page;
+      if (outside) records = await withoutThoseHere(tx, kind, records, 'TRUE');
+      // A bank shares its workspace and tags with other banks, so replacing it leaves those that exist as they are.
+      if (mode === 'replace' && source.scope === 'banks' && (kind === 'workspaces' || kind === 'tags'))
+        records = await withoutThoseHere(tx, kind, records, 'deleted = 0');
+      for (const field of merged.size > 0 ? referringFieldsOf(kind) : [])
+        for (const record of records)
+          record[field.name] = translateField(field, record[field.name], translate);
+      for (const batch of inBatches(records))
+        tally.add(kind, batch, await writer.write(kind, batch, pages.readAhead));
+      await between(onProgress, IDS_READ, RECORDS_WRITTEN)(progress);
+    }
+  } finally {
+    // The source is closed next.
+    await pages.settle();
   }
   return tally;
 }

@@ -2,8 +2,9 @@
 import { declarationOf, isTrashable, ownerOf, RECORD_KINDS, type RecordKind } from '@aqb/domain';
 
 import { ownedBy, type RecordScope } from '../core/scope';
-import { listOf, raw, sql } from '../core/sql';
+import { allOf, listOf, raw, sql } from '../core/sql';
 import type { Transaction } from '../core/transaction';
+import { linksWithinScope } from '../records/pages';
 import type { IdsByKind } from '../records/write';
 import { fileInTrash } from '../trash/filing';
 import { fileParts, restampPagesOf } from '../trash/parts';
@@ -24,9 +25,18 @@ export async function removeUnlisted(
     if (!inScope || declarationOf(kind).history) continue;
     const owner = ownerOf(kind);
     const underListed = owner ? sql`${raw(owner.field)} IN ${idsOf(owner.target)}` : raw('TRUE');
-    const ids = await tx.update(kind, sql`deleted = 0 AND ${underListed} AND id NOT IN ${idsOf(kind)}`, {
-      deleted: true,
-    });
+    // An export of one workspace leaves out the links that reach into another.
+    const endsInside = (scope === 'workspaces' ? linksWithinScope(kind) : []).map(
+      ({ field, target }) =>
+        sql`${raw(field)} IN ${idsOf(target)} OR ${raw(field)} IN ${listOf(removed[target] ?? [])}`,
+    );
+    const ids = await tx.update(
+      kind,
+      allOf(sql`deleted = 0 AND id NOT IN ${idsOf(kind)}`, underListed, ...endsInside),
+      {
+        deleted: true,
+      },
+    );
     removed[kind] = ids;
     if (!isTrashable(kind)) await fileParts(tx, kind, ids);
   }

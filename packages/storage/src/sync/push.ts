@@ -16,7 +16,7 @@ import { inBatches, raw, type Sql, sql } from '../core/sql';
 import type { Fields, Transaction } from '../core/transaction';
 import type { Database } from '../database/database';
 import { UNTOUCHED_STARTERS } from '../library/starter';
-import { readRecords, recordsAtOnce } from '../records/read';
+import { readMeasured, recordsAtOnce } from '../records/read';
 import { type ClockReading, correctStamps, highestStampIn, latestTrustedStamp } from './clock';
 import { queueMedia } from './media';
 import { advanceNoteBases } from './note-conflicts';
@@ -43,6 +43,9 @@ interface Page {
   last: boolean;
 }
 
+/** Kinds that can grow when their ids become UUIDs are read in smaller batches than this. */
+const MEASURED_SINGLY = 100;
+
 const refusalOf = (refusal: SyncRefusal) => JSON.stringify(refusal);
 
 const waitingMarks = (db: Reader, after: Mark | undefined) =>
@@ -63,23 +66,27 @@ async function readPage(db: Reader, after: Mark | undefined): Promise<Page> {
       waiting.filter(([each]) => each === kind),
       recordsAtOnce(kind),
     )) {
-      const records = await readRecords(
+      const { records, length: batchLength } = await readMeasured(
         db,
         kind,
         batch.map(([, id]) => id),
       );
+      // Short records need no measuring one by one. Their keys about double what their values take.
+      const areShort = batch.length > MEASURED_SINGLY && batchLength < SYNC_LIMITS.pageLength / 4;
       page.highestStamp = Math.max(page.highestStamp, highestStampIn(kind, records.values()));
       for (const [, id, revision] of batch) {
         if (length > SYNC_LIMITS.pageLength) return page;
         const record = records.get(id);
-        const recordLength = JSON.stringify(record ? withoutDefaults(kind, record) : '').length;
+        const recordLength = areShort
+          ? (2 * batchLength) / batch.length
+          : JSON.stringify(record ?? '').length;
         const refusal =
           recordLength > SYNC_LIMITS.recordLength ? refusalOf({ kind, code: 'tooLarge' }) : null;
         const updatedAt = record && kind === 'notes' ? record.updatedAt : null;
         const mark = { kind, id, revision, updatedAt, deleted: record?.deleted ?? false, refusal };
         page.marks.push(mark);
         if (!record || refusal) continue;
-        page.entries.push({ kind, record });
+        page.entries.push({ kind, record: withoutDefaults(kind, record) });
         page.senders.push(mark);
         length += recordLength;
       }

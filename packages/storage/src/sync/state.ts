@@ -2,7 +2,7 @@
 import type { RecordKind } from '@aqb/domain';
 
 import type { Reader } from '../core/reader';
-import { sql } from '../core/sql';
+import { listOf, sql } from '../core/sql';
 import type { Transaction } from '../core/transaction';
 
 export interface SyncState {
@@ -36,13 +36,13 @@ export const readSyncState = (db: Reader): Promise<SyncState> =>
 
 /** A key that is given as undefined is forgotten. */
 export async function saveSyncState(tx: Transaction, changes: SyncState): Promise<void> {
-  for (const [key, value] of Object.entries(changes)) {
-    await tx.run(
-      value === undefined
-        ? sql`DELETE FROM syncState WHERE key = ${key}`
-        : sql`INSERT OR REPLACE INTO syncState (key, value) VALUES (${key}, ${JSON.stringify(value)})`,
-    );
-  }
+  const entries = Object.entries(changes);
+  const forgotten = entries.flatMap(([key, value]) => (value === undefined ? key : []));
+  if (forgotten.length > 0) await tx.run(sql`DELETE FROM syncState WHERE key IN ${listOf(forgotten)}`);
+  const rows = entries.flatMap(([key, value]) =>
+    value === undefined ? [] : { key, value: JSON.stringify(value) },
+  );
+  await tx.insertRows('syncState', rows, 'ON CONFLICT DO UPDATE SET value = excluded.value');
 }
 
 /** Its records stay marked, so they go out again. */

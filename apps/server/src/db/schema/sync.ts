@@ -64,6 +64,8 @@ export const syncPages = pgTable(
     ids: text().notNull().default(''),
     /** The same of the records that may be deleted, or inside something deleted. */
     purgeFrom: text().notNull().default(''),
+    /** The files that its records name. */
+    media: text().array().$type<MediaId[]>(),
     /** Set by the commit: the sequence number that its records follow. */
     afterSeq: bigint({ mode: 'number' }),
   },

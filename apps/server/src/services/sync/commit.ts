@@ -1,5 +1,5 @@
 // Commits the held pages of a push: all of them or none, and only on top of what the device has pulled.
-import type { PushReply } from '@aqb/domain';
+import { type MediaId, type PushReply, Refusal } from '@aqb/domain';
 import { and, eq, isNull, sql } from 'drizzle-orm';
 
 import type { Db } from '../../db/database';
@@ -18,25 +18,28 @@ interface Commit {
   pageIds: string[];
 }
 
+const MOST_PAGES_AWAITED = 2;
+
 class OverLimit extends Error {}
 
 /** Gives each page its sequence numbers, in the order of `pageIds`. Undefined if one is no longer held. */
 async function numberPages(tx: Db, userId: string, pageIds: string[], afterSeq: number) {
-  const { id, records, bytes } = syncPages;
+  const { id, records, bytes, media } = syncPages;
   const ofAccount = eq(syncPages.userId, userId);
   const held = await tx
-    .select({ id, records, bytes })
+    .select({ id, records, bytes, media })
     .from(syncPages)
     .where(and(ofAccount, isNull(syncPages.afterSeq)));
   const pagesById = new Map(held.map((page) => [page.id, page]));
   const starts: Record<string, number> = {};
-  const total = { lastSeq: afterSeq, bytes: 0 };
+  const total = { lastSeq: afterSeq, bytes: 0, media: [] as MediaId[] };
   for (const pageId of new Set(pageIds.map((each) => each.toLowerCase()))) {
     const page = pagesById.get(pageId);
     if (page?.records == null) return undefined;
     starts[pageId] = total.lastSeq;
     total.lastSeq += page.records;
     total.bytes += page.bytes;
+    total.media.push(...(page.media ?? []));
   }
   await tx.execute(sql`
     update ${syncPages} set after_seq = starts.value::bigint from json_each_text(${JSON.stringify(starts)}::text::json) as starts
@@ -51,11 +54,11 @@ async function commit(
   userId: string,
   { format, since, pageIds }: Commit,
   finishing: Finishing,
-): Promise<Push | 'behind' | 'expired'> {
+): Promise<{ push: Push; named?: MediaId[] } | 'behind' | 'expired'> {
   const before = await lockAccount(tx, userId);
   const id = pageIds.at(-1) as string;
   const repeated = await findPush(tx, userId, id);
-  if (repeated) return repeated;
+  if (repeated) return { push: repeated };
   const latest = await latestPush(tx, userId);
   requireFormatOf(latest, format);
   const afterSeq = latest.lastSeq;
@@ -74,22 +77,28 @@ async function commit(
   // Even a push whose records were all refused takes a number, so that the latest push is never in doubt.
   const push = { userId, id, format, afterSeq, lastSeq: Math.max(pages.lastSeq, afterSeq + 1) };
   await tx.insert(syncPushes).values(push);
-  return push;
+  return { push, named: pages.media };
 }
 
 export async function commitPush(backend: Backend, userId: string, request: Commit): Promise<PushReply> {
   const { db, settings } = backend;
+  await finishCommitted(backend, userId);
   const finishing = new Finishing();
-  let push;
+  let outcome;
   try {
-    push = await db.transaction((tx) => commit(tx, byteLimitOf(settings), userId, request, finishing));
+    outcome = await db.transaction((tx) => commit(tx, byteLimitOf(settings), userId, request, finishing));
   } catch (error) {
     if (error instanceof OverLimit)
       return { outcome: 'full', message: fullMessage(settings.STORAGE_LIMIT_MB) };
     throw error;
   }
-  if (typeof push === 'string') return { outcome: push };
-  await finishCommitted(backend, userId, finishing);
-  const missingMedia = await lackedMedia(db, userId, await mediaNamed(db, userId, push));
+  if (typeof outcome === 'string') return { outcome };
+  const { push, named } = outcome;
+  const finished = finishCommitted(backend, userId, finishing);
+  const isAwaited = request.pageIds.length <= MOST_PAGES_AWAITED || !named;
+  if (isAwaited) await finished;
+  // It is safe on disk, so the learner need not wait. If this is cut short, the account's next request goes on.
+  else finished.catch((error: unknown) => error instanceof Refusal || backend.log.error(error));
+  const missingMedia = await lackedMedia(db, userId, isAwaited ? await mediaNamed(db, userId, push) : named);
   return { outcome: 'landed', cursor: cursorAt(push), missingMedia };
 }

@@ -1,4 +1,6 @@
 // One page of what an account's devices have pushed since a cursor.
+import { setImmediate } from 'node:timers/promises';
+
 import { type PortableRecord, RECORD_FORMAT, type RecordKind, tombstoneOf, SYNC_LIMITS } from '@aqb/domain';
 import { between, gt, sql } from 'drizzle-orm';
 
@@ -6,7 +8,7 @@ import type { Db } from '../../db/database';
 import { syncRecords } from '../../db/schema/sync';
 import type { Backend } from '../backend';
 import { cursorAt, latestPush, requireFormatOf, seqOfCursor } from './history';
-import { finishCommitted, hasCommittedPages } from './pages';
+import { finishOneStep, storedUpTo } from './pages';
 import { ofAccount, RECORD_BYTES } from './records';
 
 /** Pages are ranges of numbers, so that each costs the same however many records follow it. */
@@ -28,12 +30,12 @@ async function endOfPage(db: Db, userId: string, after: number): Promise<number>
   return Number(rows[0]?.seq ?? end);
 }
 
-/** The entries as JSON. Fetching costs by the row, so they come as lines of one value, each after its `purged` flag. */
+/** The entries as JSON. Fetching costs by the row, so they come as lines of one value, each after a flag for tombstones. */
 async function entriesBetween(db: Db, userId: string, first: number, last: number): Promise<string[]> {
   const [page] = await db
     .select({
       lines: sql<string | null>`string_agg(
-        purged::int || '{"kind":"' || kind || '","record":' || record || '}', chr(10) order by seq)`,
+        (purged or deleted)::int || '{"kind":"' || kind || '","record":' || record || '}', chr(10) order by seq)`,
     })
     .from(syncRecords)
     .where(ofAccount(userId, between(syncRecords.seq, first, last)));
@@ -44,14 +46,15 @@ async function entriesBetween(db: Db, userId: string, first: number, last: numbe
   });
 }
 
-/** Undefined while a committed push has yet to be finished. */
+/** Undefined while its records have yet to be stored. The last page also waits for the purge. */
 async function readPage(tx: Db, userId: string, format: number, since?: string): Promise<string | undefined> {
   const latest = await latestPush(tx, userId);
   requireFormatOf(latest, format);
-  if (await hasCommittedPages(tx, userId)) return undefined;
   const known = await seqOfCursor(tx, userId, since);
   const after = known ?? 0;
   const last = Math.min(await endOfPage(tx, userId, after), latest.lastSeq);
+  const stored = await storedUpTo(tx, userId);
+  if (stored !== undefined && (last > stored || last === latest.lastSeq)) return undefined;
   const entries = await entriesBetween(tx, userId, after + 1, last);
   const page = {
     format: RECORD_FORMAT,
@@ -77,6 +80,8 @@ export async function pullPage(
       accessMode: 'read only',
     });
     if (page) return page;
-    await finishCommitted(backend, userId);
+    // Where the push is being finished already, this only takes one of its turns.
+    await finishOneStep(backend, userId);
+    await setImmediate();
   }
 }

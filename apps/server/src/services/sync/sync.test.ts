@@ -581,7 +581,7 @@ it('shows all of a push that the server had committed but not finished, and coun
   const ids = await add(one, 'R', 'S');
   await write(one, async (tx) => {
     const questions = await storage.readQuestions(tx, ids);
-    const attempts = Array.from({ length: 2_100 }, (_, n) => {
+    const attempts = Array.from({ length: 4_200 }, (_, n) => {
       const { id: questionId, versionId, bankId } = questions[n % 2];
       return {
         questionId,
@@ -604,10 +604,11 @@ it('shows all of a push that the server had committed but not finished, and coun
       throw new Error('Killed');
     return transaction(...inputs);
   });
-  await one.sync().catch(() => undefined);
+  await one.sync();
+  await expect.poll(() => server.logged.join()).toContain('Killed');
   dies.mockRestore();
   await two.sync();
   const { questions } = await visibleState(two.database);
-  expect(questions.map(({ rightCount }) => rightCount).sort()).toEqual([0, 1_050, 1_050]);
+  expect(questions.map(({ rightCount }) => rightCount).sort()).toEqual([0, 2_100, 2_100]);
   await settle(one, two);
 });
