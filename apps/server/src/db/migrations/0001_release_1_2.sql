@@ -12,6 +12,7 @@ ALTER TABLE "import_jobs" ADD COLUMN "figures" text[] DEFAULT '{}' NOT NULL;--> 
 ALTER TABLE "sync_pages" ADD COLUMN "records" integer;--> statement-breakpoint
 ALTER TABLE "sync_pages" ADD COLUMN "ids" text DEFAULT '' NOT NULL;--> statement-breakpoint
 ALTER TABLE "sync_pages" ADD COLUMN "purge_from" text DEFAULT '' NOT NULL;--> statement-breakpoint
+ALTER TABLE "sync_pages" ADD COLUMN "media" text[];--> statement-breakpoint
 ALTER TABLE "sync_pages" ADD COLUMN "after_seq" bigint;--> statement-breakpoint
 ALTER TABLE "sync_pushes" ADD COLUMN "format" integer DEFAULT 1 NOT NULL;--> statement-breakpoint
 ALTER TABLE "import_pieces" ADD CONSTRAINT "import_pieces_charge_id_charges_id_fk" FOREIGN KEY ("charge_id") REFERENCES "public"."charges"("id") ON DELETE cascade ON UPDATE no action;
