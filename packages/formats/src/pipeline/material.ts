@@ -9,7 +9,7 @@ import { readerFor } from '../readers';
 import { textReader } from '../text-files/text-reader';
 import { pairKeyFiles } from './key-files';
 import { openFile } from './opened-file';
-import { isPictureName, PictureFiles } from './picture-files';
+import { isPictureName, PictureFiles, showable } from './picture-files';
 
 export interface MaterialFile {
   /** With its path, if it came from a zip. */
@@ -93,7 +93,9 @@ export async function openMaterial(
 
   async function addAll(sources: readonly ByteSource[], progress?: Checkpoint, zip?: Zip): Promise<void> {
     for (const source of sources.filter(({ name }) => isPictureName(name)))
-      pictures.add(source.name, () => (zip ? zip.read(source.name) : source.read(0, source.size)));
+      pictures.add(source.name, async () =>
+        showable(await (zip ? zip.read(source.name) : source.read(0, source.size)), host),
+      );
     const others = sources.filter(({ name }) => !isPictureName(name));
     if (files.length + others.length > MAX_FILES)
       throw new Refusal(`There are over ${MAX_FILES} files, pictures aside. Import them in smaller groups.`);

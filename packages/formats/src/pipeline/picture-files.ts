@@ -1,6 +1,8 @@
 // Picture files that come beside a sheet or text, found by whatever the questions call them.
 import type { MediaExtension } from '@aqb/domain';
 
+import type { HostServices } from '../host';
+
 export const isPictureName = (name: string): boolean =>
   /\.(png|jpe?g|jfif|gif|webp|svg|bmp|tiff?|hei[cf]|avif)$/i.test(name);
 
@@ -16,6 +18,10 @@ export function pictureExtensionOf(bytes: Uint8Array): MediaExtension | undefine
   const start = String.fromCharCode(...bytes.subarray(0, 12));
   return SIGNATURES.find(([, signature]) => signature.test(start))?.[0];
 }
+
+/** Draws an SVG or a BMP anew, as a PNG. */
+export const showable = async (bytes: Uint8Array, host: HostServices): Promise<Uint8Array | undefined> =>
+  pictureExtensionOf(bytes) ? bytes : (await host.drawPicture?.({ layers: [bytes], type: 'png' }))?.bytes;
 
 export type ReadBytes = () => Promise<Uint8Array | undefined>;
 

@@ -20,7 +20,7 @@ import type { Entry, EntryCells } from './entries';
 import { keyReader } from './keys';
 import { withoutStar } from './marks';
 import { literalItems } from './option-lists';
-import type { Table } from './table';
+import { shareOf, type Table } from './table';
 
 /** One `F` may be fluorine and one `1` a sum, but a column of nothing but two such opposites is not. */
 function isTrueOrFalse(answers: string[]): boolean {
@@ -49,6 +49,9 @@ export function contentReader(table: Table, cells: EntryCells, sample: Entry[], 
   const unlistedAnswers = unlisted.map((entry) => cells.text(entry, 'answer')).filter(Boolean);
   const usualKind =
     kindNamed(table.sheet ?? '') ?? (isTrueOrFalse(unlistedAnswers) ? 'trueFalse' : undefined);
+  const answersAreKeys =
+    table.roles.includes('option') ||
+    (unlistedAnswers.length > 5 && shareOf(unlistedAnswers, (answer) => /^[A-D]$/.test(answer)) > 0.4);
   const countsFromZero = !unlistedAnswers.includes('2');
   const kinds = new Map<string, KindOfQuestion | undefined>();
   const kindOf = (type: string) => (kinds.has(type) ? kinds : kinds.set(type, kindNamed(type))).get(type);
@@ -130,10 +133,7 @@ export function contentReader(table: Table, cells: EntryCells, sample: Entry[], 
     if (/^\[\s*["']/.test(answer)) answer = literalItems(answer)?.join('\n') ?? answer;
     const attempted = withoutOptions({ stem, answer, kind, toMarkdown, toPlain });
     const lostItsOptions =
-      kind === undefined &&
-      attempted.content.type !== 'choice' &&
-      table.roles.includes('option') &&
-      /^[A-H]$/.test(answer);
+      kind === undefined && attempted.content.type !== 'choice' && answersAreKeys && /^[A-H]$/.test(answer);
     return lostItsOptions ? { ...attempted, problem: notAnOption(answer) } : attempted;
   };
 }

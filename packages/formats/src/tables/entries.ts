@@ -1,7 +1,9 @@
 // Gathers the cells of one question by their roles. A question has one row, or a row for each option.
+import { LIMITS } from '@aqb/domain';
+
 import { unguarded } from '../export/spreadsheet-guard';
 import { columnsWith } from './columns';
-import { withoutLabels } from './labels';
+import { labelled, withoutLabels } from './labels';
 import { bareName, seriesIn } from './layout/names';
 import { listSplitter } from './option-lists';
 import { shareOf, type ColumnRole, type Row, type Table } from './table';
@@ -46,10 +48,26 @@ export class EntryCells {
   }
 
   /** Whether a row gives one more option of the question above it. */
-  continues([first]: Entry, row: Row): boolean {
-    if (!this.isRowPerOption) return this.columns.wrongOption?.length === 1 && !this.text([row], 'stem');
+  continues(entry: Entry, row: Row): boolean {
+    const [first] = entry;
+    if (this.columns.wrongOption?.length === 1) return !this.text([row], 'stem');
+    // Without a column for them, options may stand under their question, in its own column.
+    if (!this.columns.option && !this.columns.optionList && !this.isExported)
+      return this.listsOptions(entry, row);
+    if (!this.isRowPerOption) return false;
     const isSame = (role: ColumnRole) => ['', this.text([first], role)].includes(this.text([row], role));
     return isSame('stem') && isSame('picture');
+  }
+
+  private listsOptions(entry: Entry, row: Row): boolean {
+    const label = labelled(this.text([row], 'stem'))?.label ?? '';
+    // "A. Lincoln" with an answer of its own is a card.
+    const isSecondAnswer = this.text([row], 'answer') && this.text(entry, 'answer');
+    return (
+      (entry.length > 1 ? /^[b-h]$/ : /^a$/).test(label) &&
+      !isSecondAnswer &&
+      entry.length <= LIMITS.maxOptions
+    );
   }
 
   entriesOf(rows: Row[]): Entry[] {

@@ -46,7 +46,7 @@ export function withoutLabels(options: string[]): string[] {
   const needed = Math.min(3, options.filter(Boolean).length);
   return counted < Math.max(2, needed)
     ? options
-    : parts.map((part, at) => (part && part.label === alphabet[at] ? part.rest : (options[at] ?? '')));
+    : parts.map((part, at) => (part && alphabet.includes(part.label) ? part.rest : (options[at] ?? '')));
 }
 
 /** Cuts `A. one  B. two`, or `1) one 2) two`. Undefined unless the text opens with a first label and has a second. */

@@ -66,9 +66,9 @@ export function entryReader(table: Table, cells: EntryCells, sampleRows: Row[], 
 
   // A row that lacks a cell has a sentence where the others have a name, and its answer in the wrong column.
   const lastColumn = table.roles.length - 1;
-  const lastIsFilled = shareOf(sampleRows, ({ cells: row }) => row[lastColumn]) > 0.3;
+  const lastIsFilled = shareOf(sampleRows, ({ cells: row }) => row[lastColumn]) > 0.1;
   const nameLengths = folders.map(({ length }) => length).sort((left, right) => left - right);
-  const longestName = Math.max(60, 3 * (nameLengths[nameLengths.length >> 2] ?? 0));
+  const longestName = Math.max(60, 3 * (nameLengths[nameLengths.length >> 3] ?? 0));
   const isShifted = (entry: Entry) =>
     !exported &&
     lastIsFilled &&

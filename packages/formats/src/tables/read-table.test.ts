@@ -140,6 +140,16 @@ describe('layouts', () => {
       '大题题干,小题题干,答案\nA boy coughs.,,\n,Why?,Cold\nSalt?,,NaCl',
       ['A boy coughs.\n\nWhy? = Cold', 'Salt? = NaCl'],
     ],
+    [
+      'options under their question',
+      'Question,Answer\nLargest?,B\n(A) Mars (B) Jupiter,\n判断题,\nIce sinks.,F',
+      [PLANET, 'Ice sinks. [True / *False]'],
+    ],
+    [
+      'cards among other columns',
+      '4,low,bajo,adjective,INSERT INTO words VALUES (low and its translation)\n5,high,alto,adjective,INSERT INTO words VALUES (high and its translation)',
+      [expect.stringMatching(/^low = bajo/), expect.stringMatching(/^high = alto/)],
+    ],
     ['a repeated header', 'front,back\nuno,one\nfront,back\ndos,two', ['uno = one', 'dos = two']],
     [
       'quotes that are only text',

@@ -85,7 +85,8 @@ export class Sections {
       if (main && isUnanswered && this.openCase(at, main, (next) => cells.all(next, 'stem')[0])) return true;
     }
 
-    if (!lone || !this.hasHeadings || at + 1 === this.entries.length || /[?？]$/.test(lone)) return false;
+    const mayHead = this.hasHeadings || (lone && lone.length < 20 && kindNamed(lone));
+    if (!lone || !mayHead || at + 1 === this.entries.length || /[?？]$/.test(lone)) return false;
     if (entry[0].cells.findIndex((cell) => cell.trim()) > this.table.roles.indexOf('stem')) return false;
     if (lengthOf(lone.slice(0, 200)) > LONGEST_HEADING)
       return this.openCase(at, lone, (next) => next.length === 1 && loneCell(next[0]));

@@ -17,7 +17,8 @@ function isTyped({ rows, header, roles }: Table): boolean {
   const labels = sample.map((row) => labelled(lineOf(row))?.label);
   const opensOptions = (label: string | undefined, at: number) =>
     ALPHABETS.some(([first, second]) => label === first && labels[at + 1] === second);
-  if (header >= 0 && roles.includes('stem') && roles.includes('option')) return false;
+  if (header >= 0 && roles.includes('stem') && (roles.includes('option') || roles.includes('answer')))
+    return false;
   return (
     shareOf(labels, opensOptions) >= 0.08 ||
     (header < 0 && shareOf(sample, (row) => filledCells(row).length === 1) > 0.9)

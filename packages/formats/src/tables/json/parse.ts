@@ -14,7 +14,7 @@ export const isObject = (value: Json | undefined): value is JsonObject =>
 const DEEPEST_NESTING = 40;
 /** As a web quiz keeps its questions: `const questions = [ … ];`. */
 export const ASSIGNMENT =
-  /^(?:[ \t]*(?:\/\/.*)?\n)*[ \t]*(?:(?:export\s+)?(?:const|let|var)\s+\w+\s*=|export default|module\.exports\s*=)\s*(?=[[{])/;
+  /^(?:[ \t]*(?:\/\/.*)?\n)*[ \t]*(?:(?:export )?(?:const |let |var )?[\w.]+ *=|export default)\s*(?=[[{])/;
 
 function parsed(text: string): Json | undefined {
   try {

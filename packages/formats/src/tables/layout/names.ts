@@ -26,7 +26,7 @@ const NAMES: [NamedRole, RegExp][] = [
     'explanation',
     words(`explanation explain ^exp$ rational feedback ^reason justifica comment ^notes?$ ^extra$ ^hints?$ analysis
       erklarung erlauterung begrundung explica spiegazione comentario retroaliment giaithich pembahasan penjelasan
-      aciklama wyjasnienie uitleg пояснен объяснен комментар 解説 해설 解析 详解 詳解 解释 备注 備註`),
+      aciklama wyjasnienie uitleg пояснен объяснен комментар 解説 해설 解析 详解 詳解 解释 提示 备注 備註`),
   ],
   [
     'wrongOption',

@@ -115,6 +115,9 @@ function assignNamed(columns: Column[]): void {
   assign(withRole(columns, 'reference').slice(1), 'ignored');
 }
 
+const isKeyLike = ({ shape, length, counts }: Column) =>
+  shape === 'key' || (shape === 'number' && length < 2 && !counts);
+
 function findStem(columns: Column[]): void {
   const free = unassigned(columns).filter(({ named }) => named !== 'option' && named !== 'solution');
   const texts = free.filter((column) => column.shape === 'text' && fillOf(column) >= 0.5);
@@ -123,8 +126,7 @@ function findStem(columns: Column[]): void {
     : texts;
   const [asking] = varied.filter(({ asks }) => asks >= 0.3).sort((left, right) => right.asks - left.asks);
   // A card's front comes first, however short. Among options, a question is one of the longest cells.
-  const isCards =
-    !has(columns, 'option') && unassigned(columns).length <= 4 && !free.some(({ shape }) => shape === 'key');
+  const isCards = !has(columns, 'option') && !free.some(isKeyLike);
   const longest = Math.max(...varied.map(({ length }) => length));
   const isLongEnough = ({ length }: Column) => isCards || length >= 0.4 * longest;
   const front = free.length <= 2 ? free[0] : undefined;
@@ -203,12 +205,15 @@ function findTheRest(columns: Column[]): void {
     [
       'passage',
       (column) =>
-        isLongText(column) && column.length > 100 && (column.repeats > 0.3 || column.index < stemAt),
+        isLongText(column) &&
+        column.length > 100 &&
+        (column.index < stemAt || (column.repeats > 0.3 && column.index === stemAt + 1)),
     ],
     [
       'folder',
       (column) =>
         column.shape === 'text' &&
+        column.length > 2 &&
         column.length < 100 &&
         new Set(column.filled).size > 1 &&
         ((isGrouping(column) && column.repeats >= 0.6) ||
