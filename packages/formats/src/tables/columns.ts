@@ -64,7 +64,28 @@ export function tableOf(all: Row[], { sheet, width, header = headerIndex(all) }:
   return { sheet, rows, cells: 'plain', header, roles };
 }
 
-/** A sheet may hold several tables, one under the other, each with a header of its own. */
+/** The rows of each table, where a header says the same names several times over. */
+function sideBySide({ rows, header }: Table, names: string[], stemName: string): Row[][] | undefined {
+  const width = names.indexOf(stemName, names.indexOf(stemName) + 1) - names.indexOf(stemName);
+  if (
+    width < 2 ||
+    names.length > MOST_TABLES ||
+    !names.every((name, at) => !name || name === names[at % width])
+  )
+    return undefined;
+  return Array.from({ length: Math.ceil(names.length / width) }, (_, nth) =>
+    rows
+      .slice(header)
+      .map(({ line, cells, styles }) => ({
+        line,
+        cells: cells.slice(nth * width, (nth + 1) * width),
+        styles: styles?.slice(nth * width, (nth + 1) * width),
+      }))
+      .filter((row) => filledCells(row).length > 0),
+  );
+}
+
+/** A sheet may hold several tables, beside or under one another, each with a header of its own. */
 export async function tablesIn(
   rows: Row[],
   options: TableOptions,
@@ -76,6 +97,9 @@ export async function tablesIn(
     (role) => names?.[whole.roles.indexOf(role)],
   );
   if (!names || !stemName || whole.cells === 'exported') return [whole];
+  const besides = sideBySide(whole, names, stemName);
+  if (besides)
+    return besides.map((own) => tableOf(own, { ...options, width: own[0]?.cells.length, header: 0 }));
   const starts = [0];
   let current = names.join();
   for (let at = whole.header + 2; at < rows.length && starts.length <= MOST_TABLES; at++) {

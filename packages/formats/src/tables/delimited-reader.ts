@@ -13,6 +13,7 @@ const LIST_LINE = /^\s*(?:[(*]?[Bb][.)．、]|(?:answer|答案) ?[:：]|- \[[ x]
 /** Word puts a tab after each number and letter of a list. */
 const TABBED_OPTION = /^[ \t]*\(?[Bb][.)]\t/m;
 
+const NUMBERED_LINE = /^ *\(?(?:\d{1,4}|[A-Za-z])[.)] *\t[^\t]*$/;
 const SENTENCE = /^[^?？"]*(?:[,;] |，)[^?？"]{0,300}[.。!]$/;
 
 function formOf(text: string, extension: string) {
@@ -35,6 +36,12 @@ function formOf(text: string, extension: string) {
   const { delimiter, hasHeader, evenness } = bestDelimiter(text);
   const isSheet = SHEET.test(extension);
   const isList = LIST_LINE.test(head);
+  if (
+    !isSheet &&
+    !hasHeader &&
+    shareOf(head.split('\n').filter(Boolean), (line) => NUMBERED_LINE.test(line)) > 0.3
+  )
+    return undefined;
   const hasLines = head.trim().includes('\n');
   // Prose has commas too, so without a header only tabs and bars make a text file a table.
   const isSentences =

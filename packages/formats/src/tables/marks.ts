@@ -57,8 +57,9 @@ export function keyLookOf(questions: Styles[]): string | undefined {
   const fits = [...looks].slice(0, 50).flatMap((look) => {
     const picks = questions.map((styles) => picksByStyle(styles, look));
     const share = shareOf(picks, ({ length }, at) => length > 0 && length < (questions[at]?.length ?? 0));
-    // A look that is always in the same column is that column's.
-    const varies = new Set(picks.map(String).filter(Boolean)).size > 1;
+    // A look that is nearly always in the same column is that column's.
+    const places = picks.map(String).filter(Boolean);
+    const varies = places.every((one) => shareOf(places, (other) => other === one) < 0.9);
     const cells = picks.flat().length / questions.flat().length;
     return share > 0.5 && varies && cells <= 0.6 ? [{ look, rank: share - cells }] : [];
   });

@@ -51,6 +51,9 @@ export function pictureReader(
   function shown(cell: string, stem: string): string {
     if (!cell || NO_PICTURE.test(cell)) return '';
     if (/!\[|<img/.test(cell)) return markup.toMarkdown(cell);
+    // Under "Figure", people also type a formula or a table.
+    if (/[\s$,=]/.test(cell) && !/^(https?|data):|\.[a-z]{3,4}$/i.test(cell) && !pictures.has(cell))
+      return markup.toMarkdown(cell);
     if (/^https?:/.test(cell)) {
       pictures.onLeftOut('remotePicture');
       return linkToPicture(cell);

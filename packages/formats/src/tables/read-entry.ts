@@ -66,9 +66,9 @@ export function entryReader(table: Table, cells: EntryCells, sampleRows: Row[], 
 
   // A row that lacks a cell has a sentence where the others have a name, and its answer in the wrong column.
   const lastColumn = table.roles.length - 1;
-  const lastIsFilled = shareOf(sampleRows, ({ cells: row }) => row[lastColumn]) > 0.1;
-  const nameLengths = folders.map(({ length }) => length).sort((left, right) => left - right);
-  const longestName = Math.max(60, 3 * (nameLengths[nameLengths.length >> 3] ?? 0));
+  const lastIsFilled =
+    /option/i.test(table.roles[lastColumn] ?? '') && sampleRows.some(({ cells: row }) => row[lastColumn]);
+  const longestName = Math.max(60, 3 * Math.min(...written.map(({ length }) => length)));
   const isShifted = (entry: Entry) =>
     !exported &&
     lastIsFilled &&

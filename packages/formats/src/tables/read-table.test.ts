@@ -150,6 +150,16 @@ describe('layouts', () => {
       '4,low,bajo,adjective,INSERT INTO words VALUES (low and its translation)\n5,high,alto,adjective,INSERT INTO words VALUES (high and its translation)',
       [expect.stringMatching(/^low = bajo/), expect.stringMatching(/^high = alto/)],
     ],
+    [
+      'a formula in the figure column',
+      'Question,Figure,Answer\nSolve:,$x + 1 = 3$,2',
+      ['Solve:\n\n$x + 1 = 3$ = 2'],
+    ],
+    [
+      'tables side by side',
+      'Question,Answer,,Question,Answer\nWhy?,So,,How?,Thus\nWho?,Me,,,',
+      ['Why? = So', 'Who? = Me', 'How? = Thus'],
+    ],
     ['a repeated header', 'front,back\nuno,one\nfront,back\ndos,two', ['uno = one', 'dos = two']],
     [
       'quotes that are only text',
@@ -234,6 +244,14 @@ describe('what is held for review', () => {
       held(4, 'A and B'),
       'q [*x / y]',
     ]);
+  });
+
+  it('does not take the numbers of a list for the fronts of cards', async () => {
+    const found = await read(
+      'list.txt',
+      '1.\tName the largest planet.\n2.\tName the red one.\n3.\tName ours.',
+    );
+    expect(found.map(({ problem }) => problem?.code)).toEqual(Array(3).fill('noAnswer'));
   });
 
   it('holds a row with an unquoted comma, with all its text', async () => {

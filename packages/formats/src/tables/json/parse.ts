@@ -88,7 +88,8 @@ function parseTyped(written: string): Json {
   if (/["{]/.test(text.slice(end, end + 1_000)) && !text.slice(end).trimStart().startsWith(';'))
     throw new Refusal('This JSON file ends early. Save or download it again.');
   try {
-    return JSON.parse(`[${text.slice(0, end)}]`) as Json;
+    const values = JSON.parse(`[${text.slice(0, end)}]`) as Json[];
+    return values.length === 1 ? (values[0] ?? null) : values;
   } catch (error) {
     const position = /position (\d+)/.exec(String(error))?.[1];
     const line = position && text.slice(0, Number(position)).split('\n').length;

@@ -161,7 +161,10 @@ function inListOrder(rows: Row[], ids: string[]): Row[] {
 
 /** A file without records: rows as lists, or cards as a map from fronts to backs. */
 export function plainRows(root: Json): Row[] | undefined {
-  const pairs = isObject(root) && !Object.keys(root).some((key) => roleOf(key) === 'stem' && key.length < 15);
+  const pairs =
+    isObject(root) &&
+    (Object.keys(root).length > MOST_SPREAD ||
+      !Object.keys(root).some((key) => roleOf(key) === 'stem' && key.length < 15));
   const items = Array.isArray(root) ? root : pairs ? Object.entries(root) : [];
   const isFlat = (item: Json): item is Json[] =>
     Array.isArray(item) &&

@@ -76,7 +76,7 @@ export function headerIndex(rows: Row[]): number {
   const widths = top.map((row) => filledCells(row).length);
   const median = [...widths].sort((left, right) => left - right)[widths.length >> 1] ?? 0;
   // Titles and notes fill fewer cells than the table does.
-  const first = widths.findIndex((width) => width >= Math.max(2, median));
+  const first = widths.findIndex((width) => width >= Math.max(2, 0.7 * median));
   const named = namedHeaderIndex(top);
   // Far down, among rows as full as itself, it is a card such as "question, answer" or the header of a later part.
   const isOnTop = widths.slice(0, named).filter((width) => width >= (widths[named] ?? 0)).length < 3;

@@ -92,7 +92,7 @@ export function bareName(cell: string): string {
     .normalize('NFKD')
     .toLowerCase()
     .replace(/[\u0300-\u036f]/g, '')
-    .replace(/(?<=\S)\s*[([【](?![a-j\d][)\]】]).*|\s-\s.{3,}|\n.{3,}/gs, '')
+    .replace(/(?<=\S)\s*[([【](?![a-j\d][)\]】]).*|(?<=\d)\s*\([a-j]\)|\s-\s.{3,}|\n.{3,}/gs, '')
     .normalize('NFC');
   return SPELLED.reduce((text, spelling, at) => text.replace(spelling, `${at + 1}`), name)
     .replaceAll('đ', 'd')

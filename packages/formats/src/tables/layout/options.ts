@@ -164,7 +164,8 @@ export function findOptions(columns: Column[], sample: Row[]): void {
   if (findList(columns)) return;
   // Without a key they are options only under a real question. Beside a term they are more about the term.
   const isQuestion = stem.asks >= 0.3 || (isLongText(stem) && stem.length > 1.5 * first.length);
-  if (isQuestion && (run.length > 2 || answers.length === 0)) assign(run, 'option');
+  const filled = run.filter((column) => fillOf(column) >= 0.7);
+  if (isQuestion && filled.length > (answers.length === 0 ? 1 : 2)) assign(run, 'option');
 }
 
 /** The rows at which a new question starts, where its options go down the rows. */

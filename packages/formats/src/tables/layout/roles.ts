@@ -19,6 +19,7 @@ import {
   isGrouping,
   isLongText,
   profileOf,
+  shapeOf,
   unassigned,
   withRole,
   type Column,
@@ -106,8 +107,10 @@ function assignNamed(columns: Column[]): void {
       if (/code/i.test(column.header) && shape === 'text' && length > 15) column.role = 'passage';
       else if (length <= 40 && !isGrouping(column)) column.role = 'reference';
     } else if (named === 'picture') {
-      if (shape !== 'number' && !isGrouping(column) && !isLongText(column)) column.role = 'picture';
-      else if (shape === 'picture' || shape === 'link') column.role = 'picture';
+      const namesFiles = column.filled.some((cell) => /^(picture|link)$/.test(shapeOf(cell)));
+      const isOther =
+        shape === 'number' || isGrouping(column) || (isLongText(column) && fillOf(column) > 0.8);
+      if (namesFiles || !isOther) column.role = 'picture';
     } else if (named === 'passage') {
       if (shape === 'text' || shape === 'empty') column.role = 'passage';
     } else if (named !== 'option' && named !== 'title' && named !== 'solution') column.role = named;
@@ -129,7 +132,8 @@ function findStem(columns: Column[]): void {
   const isCards = !has(columns, 'option') && !free.some(isKeyLike);
   const longest = Math.max(...varied.map(({ length }) => length));
   const isLongEnough = ({ length }: Column) => isCards || length >= 0.4 * longest;
-  const front = free.length <= 2 ? free[0] : undefined;
+  const isNumbering = free[0]?.counts && (free[0].filled[0]?.endsWith('.') || (free[1]?.length ?? 0) > 25);
+  const front = free.length <= 2 && !isNumbering ? free[0] : undefined;
   const passage = withRole(columns, 'passage')[0];
   const titled = varied.filter(isLongEnough).find(({ named }) => named === 'title');
   const stem = asking ?? titled ?? (isCards ? front : undefined) ?? varied.find(isLongEnough) ?? passage;
@@ -226,6 +230,16 @@ function findTheRest(columns: Column[]): void {
         (isLongText(column) && !isGrouping(column) && fillOf(column) >= 0.3 && column.index > stemAt),
     ],
   ];
+  // What stands between a question and its options is read before answering: a formula, a table or a quotation.
+  const optionsAt = columns.findIndex(({ role }) => role === 'option' || role === 'optionList');
+  const isBetween = (column: Column) =>
+    column.index === stemAt + 1 && column.index === optionsAt - 1 && !column.named;
+  assign(
+    unassigned(columns).filter(
+      (column) => isBetween(column) && isLongText(column) && column.repeats <= 0.3 && fillOf(column) < 0.9,
+    ),
+    'stem',
+  );
   for (const [role, fits] of rules) {
     if (!has(columns, role)) assign([unassigned(columns).find(fits)], role);
   }
@@ -242,7 +256,7 @@ export function findRoles(rows: Row[], names: string[], width: number): ColumnRo
   const isRowPerOption = series.length === 0 && findRowPerOption(columns);
   if (!has(columns, 'stem')) findStem(columns);
   if (!has(columns, 'option', 'blank')) {
-    const named = unassigned(columns).filter((column) => column.named === 'option');
+    const named = columns.filter((column) => !column.role && column.named === 'option');
     const [list] = named;
     // A heading that is merged over its columns names only the first.
     const isList =

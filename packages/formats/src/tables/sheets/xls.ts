@@ -2,10 +2,10 @@
 import { Refusal } from '@aqb/domain';
 import { joinBytes } from '@aqb/zip';
 
+import { streamOf } from '../../compound-file';
 import { damagedFile } from '../../containers';
 import type { Checkpoint } from '../../found';
 import type { ByteSource } from '../../reader';
-import { openCompoundFile } from './compound-file';
 import { numberShower, showGeneral, type ShowNumber } from './numbers';
 import { lookOf, textOfRuns, Workbook, type Font, type Sheet } from './sheet';
 import type { ShowPicture } from './workbook-content';
@@ -42,11 +42,12 @@ const LOCKED = 'This workbook is protected by a password. Save a copy without on
 const TOO_OLD = 'This workbook is from Excel 95 or earlier. Save it as XLSX or CSV.';
 
 function workbookStream(bytes: Uint8Array): Uint8Array {
-  const named = openCompoundFile(bytes);
-  const stream = named('workbook') ?? named('book');
+  const stream = streamOf(bytes, 'Workbook') ?? streamOf(bytes, 'Book');
   if (stream) return stream;
   throw new Refusal(
-    named('encryptedpackage') ? LOCKED : 'This file is not a workbook. Save it as XLSX, DOCX or PDF.',
+    streamOf(bytes, 'EncryptedPackage')
+      ? LOCKED
+      : 'This file is not a workbook. Save it as XLSX, DOCX or PDF.',
   );
 }
 
