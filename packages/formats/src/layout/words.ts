@@ -95,7 +95,7 @@ export const KEY_WORD = within(
   'ключи?(?![а-я])|anahtar|klucz',
 );
 /** What is written in a key for a question that was withdrawn. */
-export const WITHDRAWN = 'anulad[ao]|nula|void|deleted|\\*';
+export const WITHDRAWN = 'anulad[ao]|nula|void|deleted|[*?]';
 
 export const POINTS =
   /[([（]\s*\d+(?:[.,]\d+)?\s*(?:marks?|points?|pts?|分|点|점|punt[oi]s?|pontos?|punkte?|балл\S*|điểm)\s*[)\]）]/i;
@@ -125,6 +125,7 @@ export const OPENS_PASSAGE = within(
 export const CITES_PASSAGE = within(
   '\\b(?:according to|in|of|from|on) the (?:above )?(?:passage|extract|excerpt)\\b|\\bthe (?:passage|case|scenario|text) above\\b',
   '\\bthe above (?:passage|case|scenario)\\b|^(?:in |for )?this patient\\b|\\bin paragraph \\d',
+  '^does (?:this|that|the solution) meet\\b',
   '(?:según el|de acordo com o|segundo o) texto\\b|根据(?:上述|以上)(?:材料|资料|案例)|上述(?:材料|案例)|^该(?:患者|病人|患儿)|윗글',
 );
 

@@ -49,6 +49,8 @@ function isFigure(parts: Graphic[], phrases: Phrase[]): boolean {
     phrases.some((phrase) => isNear(phrase, box, 0) && (isSentence(phrase) || startsItem(phrase)))
   )
     return false;
+  // Bands of one width, one under the other, are the shading of lines of text.
+  if (parts.every((part) => part.kind === 'fill' && widthOf(part) > widthOf(box) - 3)) return false;
   const curves = parts.filter(({ kind }) => kind === 'curve').length;
   if (shorter < SMALLEST_DRAWING)
     return parts.length > 5 && !phrases.some((phrase) => holdsMiddleOf(box, phrase));

@@ -4,6 +4,7 @@ import type { ImportProblem } from '@aqb/domain';
 import { choiceOf, disagreeing, NO_ANSWER, notAnOption, samePicks, unreadAnswer } from '../../answers';
 import type { Attempted } from '../../found';
 import type { Habits } from '../layout';
+import { UNTICKED } from '../lines/openings';
 import { sliced, type Styled } from '../lines/styled';
 import type { FieldWriter } from '../lines/writer';
 import { CONCLUSION } from '../words';
@@ -73,7 +74,13 @@ export function choiceIn(
     (stated
       ? samePicks(stated, starred)
       : !setApartBy(TICK, marked) && (keyMarks.includes(STAR) || keyMarks.every((mark) => mark === TICK)));
-  const signs = [TICK, 'cross', ...(isStarKey ? [STAR] : []), ...keyMarks.filter((mark) => mark !== STAR)];
+  const signs = [
+    TICK,
+    'cross',
+    `sign ${UNTICKED}`,
+    ...(isStarKey ? [STAR] : []),
+    ...keyMarks.filter((mark) => mark !== STAR),
+  ];
   const texts = withoutOwnLetters(
     marked.map(({ written, whole, bare }) => (written.some((mark) => signs.includes(mark)) ? bare : whole)),
   );
@@ -110,7 +117,13 @@ export function choiceIn(
         : undefined;
   const stemPicks = inStem && pickedBy(inStem.answer, choices)?.picks;
   if (stemPicks) readings.push(stemPicks);
-  if (readings.length === 0 && !problem) readings.push(...markedReadings(marked, keyMarks));
+  if ((readings.length === 0 || answers.length > 0) && !problem)
+    readings.push(
+      ...markedReadings(
+        marked,
+        keyMarks.filter((mark) => mark !== STAR),
+      ),
+    );
   if (readings.length === 0 && !problem) readings.push(...concluded(explanation.text, choices));
 
   const [picks = null] = said.length > 0 ? [said] : readings;

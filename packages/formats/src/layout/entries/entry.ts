@@ -56,7 +56,10 @@ const KIND_TAG = /^[(（[【]\s*([^()（）[\]【】]{2,24}?)\s*[)）\]】]\s*/;
 
 const LINK = /^(?:\[[^\]]*\]\(|https?:\/\/)\S*$/;
 
-export const valueOf = (line: Line): Line => partOf(line, (line.field ? line.label : line.opening)?.end ?? 0);
+export function valueOf(line: Line): Line {
+  const isBracketed = line.field && /^\([^)]*\)$/.test(line.text) && line.label?.end;
+  return partOf(line, (line.field ? line.label : line.opening)?.end ?? 0, isBracketed ? -1 : undefined);
+}
 
 export const optionOf = (head: Line): Option => ({ label: labelOfItem(head), head, lines: [valueOf(head)] });
 

@@ -1,10 +1,11 @@
 // What sets one option apart from the others: a sign beside it, or its look.
-import { TICKED } from '../lines/openings';
+import { TICKED, UNTICKED } from '../lines/openings';
 import { joined, namesOfLook, sliced, stretchesOf, type Styled, trimmed, weightOf } from '../lines/styled';
 import { addTo, shareOf } from '../tally';
 import type { Option } from './entry';
 
-const SIGN_BEFORE = /^(?:(\*)(?![^*]*\*)|([✓✔✅☑❌✗✘]\ufe0f?|[√+=](?= )|\+(?=\p{L})))\s*(?=\S)/u;
+const SIGN_BEFORE =
+  /^(?:(\*)(?![^*]*\*)|([✓✔✅☑❌✗✘]\ufe0f?|[√+=](?= )|\+(?=\p{L})|\(\s{0,4}[xX ]\s{0,4}\)))\s*(?=\S)/u;
 const SIGN_AFTER =
   /(?<=\S)\s*(?:((?<= |[^*]{4})\*{1,3}|(?<!\+)\+|[✓✔✅☑❌✗✘√]|(?<= )[@#]|<-{1,3}|←|⬅)\ufe0f?(?: ?\(?correct\)?)?|[(（[【]([^()（）[\]【】]{1,20})[)）\]】]|[-–—] (correct(?: answer)?))[.;]?$/i;
 const SAYS_RIGHT =
@@ -46,7 +47,10 @@ export function markedOf({ head }: Option, whole: Styled): Marked {
   const { opening } = head;
   const [before = '', star, sign] = SIGN_BEFORE.exec(whole.text.slice(0, 300)) ?? [];
   const [after = '', ...endings] = SIGN_AFTER.exec(whole.text.slice(-40)) ?? [];
-  const signs = [star ?? sign, endings.find(Boolean)].flatMap((each) => each ?? []);
+  const signs = [
+    star ?? sign?.replace(/^\(.*/, (box) => (/x/i.test(box) ? TICKED : UNTICKED)),
+    endings.find(Boolean),
+  ].flatMap((each) => each ?? []);
   const written = signs.map((each) =>
     SAYS_WRONG.test(each.replace('\ufe0f', '')) ? 'cross' : nameOfSign(each),
   );
@@ -112,7 +116,7 @@ export function keyMarksOf(questions: readonly (readonly Marked[])[]): string[] 
       (share < 0.74 || marksWrong(mark, own)) &&
       !isSpill &&
       !isRemark &&
-      !/^sign [❌✗✘]/.test(mark)
+      !/^sign [❌✗✘☐]/.test(mark)
     );
   });
   regular.sort(([, left], [, right]) => right.length - left.length);

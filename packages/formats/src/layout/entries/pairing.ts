@@ -115,7 +115,9 @@ async function pairRuns(
     const fits = asked.slice(from, from + SEARCHED_RUNS).map((other) => fitOf(other, run));
     const best = Math.max(0, ...fits);
     const places = fits.flatMap((fit, step) => (fit > LEAST_FIT && fit > best - 0.01 ? from + step : []));
-    const target = asked[places[0] ?? -1];
+    // A key stands after its own questions, so one that could be theirs is not given to earlier ones.
+    const couldBeLast = keyed.length === 1 && !places.includes(asked.length - 1) && (fits.at(-1) ?? 0) > 0.7;
+    const target = couldBeLast ? undefined : asked[places[0] ?? -1];
     const rivals = target
       ? keyed.slice(at, at + SEARCHED_RUNS).filter((other) => fitOf(target, other) > best - 0.01)
       : [];

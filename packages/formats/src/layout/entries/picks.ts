@@ -30,7 +30,7 @@ export const choicesOf = (items: readonly Line[]): Choice[] =>
   items.map((item) => ({ label: labelOfItem(item), text: restOf(item) }));
 
 const INTRODUCTION =
-  /^(?:[\s"“'`([【:✅✓✔→=>*-]|\ufe0f|(?:options?|choices?|letter|letra|alternativa|opción|la|вариант)\b|选项?|故选)*/i;
+  /^(?:[\s"“'`([\]【:✅✓✔→=>*-]|\ufe0f|(?:options?|choices?|letter|letra|alternativa|opción|la|вариант)\b|选项?|故选)*/i;
 const TOKEN = new RegExp(
   `[ivx]{2,4}\\b|[${LETTERS}]{1,8}(?![A-Za-zÀ-ӿḀ-ỿ\\d'’])|\\d{1,8}(?![.,]?\\d|[A-Za-z%])|[${CIRCLED}]`,
   'y',

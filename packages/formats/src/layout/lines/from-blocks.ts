@@ -6,8 +6,9 @@ import type { Each } from '../pace';
 import { KEY_WORD } from '../words';
 import { asks, type Line, newLine } from './line';
 import { styledMarkdown } from './markdown';
+import type { Cell } from './question-rows';
 import { joined, lookOf, sliced, type Styled, styled, trimmed } from './styled';
-import { type Cell, TableReader } from './tables';
+import { TableReader } from './tables';
 import type { FieldWriter } from './writer';
 
 const INVISIBLE = /[\u00ad\u200b\u200e\u200f\u202a-\u202e\u2060\ufeff\ufffc\ue010-\ue019]/g;
@@ -18,6 +19,7 @@ const WRAPPER = /<\/?(?:p|div|blockquote|center|br|a)(?:\s[^<>]*)?\/?>|<!--[^<>]
 const FOLD = /<details[^<>]*>|<summary[^<>]*>(.{0,2000}?)(?:<\/summary>|$)|<\/summary>|<\/details>/i;
 const TABLE_RULE = /^(?=.*\|)[\s|:]*-[\s|:-]*$/;
 const ORDINAL = /^(?:st|nd|rd|th|er|ère|ème|[oaºª®™])$/;
+const LONGEST_GAP = 20;
 const LOST = '[…]';
 
 const cleaned = (text: string) =>
@@ -197,8 +199,12 @@ class LineReader {
 
   private add(whole: Styled, block: TextBlock, facts: Partial<Line>): void {
     const line = Object.assign(this.lineOf(trimmed(whole), block), facts);
-    // Underscores are a gap to fill in, where they are not Markdown's rule.
-    if (RULE.test(line.text) && (this.writer.isMarkdown || !line.text.startsWith('_'))) line.form = 'rule';
+    // A few underscores are a gap to fill in, where they are not Markdown's rule.
+    if (
+      RULE.test(line.text) &&
+      (this.writer.isMarkdown || !line.text.startsWith('_') || line.text.length > LONGEST_GAP)
+    )
+      line.form = 'rule';
     if (line.text) this.lines.push(line);
   }
 

@@ -8,7 +8,7 @@ export const TICKED = '☑';
 export const UNTICKED = '☐';
 
 const BOX =
-  /^(?:(?:[-+*•]|\d{1,2}[.)]) +)?(?:\[([ xX✓✔*+]?)\](?!\()|\(([x*•])\)(?= )|[☐□❑]|([☑☒⊠]))\ufe0f?\s*/;
+  /^(?:(?:[-+*•]|\d{1,2}[.)]) +)?(?:\[([ xX✓✔*+]?)\](?!\()|\(\s{0,4}(?:([xX*•])\s{0,4})?\)(?=\s*[^\s\d。，.,)）\u3400-\u9fff])|[☐□❑]|([☑☒⊠]))\ufe0f?\s*/;
 const BULLET =
   /^(?:([-+*–—])(?: +|\t|(?=[^\s\d*+>.-]))|([•▪●○◦◯·‣■◆◇►➢✓✔√✅❌✗✘→⇒➡^=~@!?#]|[-=]>|👉)\ufe0f?\s*)/u;
 const PLAIN_BULLET = /^[-*–—•▪◦·‣◆◇►➢]$/;
@@ -32,7 +32,7 @@ const spacesAt = (head: string, at: number) => at + (/^\s*/.exec(head.slice(at))
 const nameOf = (words: string) =>
   words
     .toLowerCase()
-    .replace(/[.:#№°º=\s-]+/g, ' ')
+    .replace(/[.:#№°º=[\s-]+/g, ' ')
     .trim();
 
 function letterAt(head: string, from: number, sign?: string): LetterOpening | undefined {
@@ -140,7 +140,7 @@ const BRACKETED_LABEL = /^[[【<〖]\s?([^\]】>〗:]{1,24}):?[\]】>〗](?!\()\
 const STOPPED_LABEL = /^([^:=\t?!。,.]{1,40}?)\s*(?::(?: ?[-–](?= \p{L})|[-:])?|=>?|\t)\s*/u;
 const DASHED_LABEL = /^(\p{L}[\p{L}\p{M} ]{0,24}?)(?:[.)](?!\p{Ll})|\s?[-–—→]>?(?!\p{Ll})|$)\s*/u;
 const BEFORE_KEY =
-  /^(\p{L}[\p{L}\p{M} ]{0,24}?)(?: |(?<=[^\x00-\u052f]))(?=\(?(?:[A-HА-Е](?:,? ?[A-H]){0,7}|[a-h1-9①-⑤])(?:[).。](?![\dA-Za-z])|$)|\([a-hA-H1-9]\))/u;
+  /^(\p{L}[\p{L}\p{M} ]{0,24}?)(?: |(?<=[^\x00-\u052f]))(?=\(?(?:[A-HА-Е](?:,? ?[A-H]){0,7}|[a-h1-9①-⑤])(?:[).](?![\dA-Za-z])|[。,]|$)|\([a-hA-H1-9]\))/u;
 
 export function labelOf(text: string): Label | undefined {
   const head = headOf(text);

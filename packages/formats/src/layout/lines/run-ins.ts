@@ -3,7 +3,7 @@ import type { Each } from '../pace';
 import { sampleOf, shareOf } from '../tally';
 import { fieldNamed } from '../words';
 import { CIRCLED, circledValue, narrowed } from './alphabets';
-import { type Line, partOf } from './line';
+import { type Line, numberOf, type NumberOpening, partOf } from './line';
 import { labelOf, openingOf } from './openings';
 import { type Above, MOST_CUTS, optionCuts, positionOpening } from './option-cuts';
 import { LITERAL, lookAt } from './styled';
@@ -14,6 +14,7 @@ const NUMBER_MARK = new RegExp(
 );
 const LABEL_MARK =
   /[【[](\p{L}{1,12})[】\]]|((?:正确|参考|标准|正確|我的)?答案[是为]?|(?:答案|试题)?解析|(?<=[\s?。])答) ?:|(?<=[\s(.?])(\p{Lu}\p{L}{2,12}(?: \p{L}{2,8})?) ?:/gu;
+const ARROW_AFTER_SENTENCE = /(?<=[.?。]\s{0,3})(?:[→⇒]|=>) ?\S/;
 const SHORT_KEY = /^\s*\(?(?:\p{L}(?:[, ]{0,2}\p{Lu}){0,7}|[Tt]rue|[Ff]alse)\)?(?:[.)]|\s+\P{Ll}|$)/u;
 
 /** `(1) one (2) two`, on a line that starts with the first of them, and circled numbers anywhere. */
@@ -40,8 +41,15 @@ function numberCuts(line: Line, text: string): number[] {
 }
 
 function labelCuts(line: Line, text: string): number[] {
-  if (!/[:【[]/.test(text)) return [];
-  const cuts: number[] = [];
+  const arrow = text.search(ARROW_AFTER_SENTENCE);
+  if (arrow > 0 && line.opening?.kind === 'number' && !(lookAt(line, arrow) & LITERAL)) return [arrow];
+  const number = numberOf(line);
+  const follower = number && !number.doubtful ? labelOf(line.text.slice(number.end)) : undefined;
+  const cuts =
+    number && follower && fieldNamed(follower.name) === 'answer' && follower.end < text.length - number.end
+      ? [number.end]
+      : [];
+  if (!/[:【[]/.test(text)) return cuts;
   const own = line.label && fieldNamed(line.label.name);
   for (const match of text.matchAll(LABEL_MARK)) {
     const [written, bracketed, chinese, latin] = match;
@@ -52,6 +60,7 @@ function labelCuts(line: Line, text: string): number[] {
     if (
       !field ||
       at < (own ? (line.label?.end ?? 1) : 1) ||
+      at < (cuts[0] === number?.end ? (number?.end ?? 0) + (follower?.end ?? 0) : 0) ||
       lookAt(line, at) & LITERAL ||
       cuts.length === MOST_CUTS
     )
@@ -112,11 +121,27 @@ function cutAt(line: Line, cuts: number[]): Line[] {
 
 export async function withRunInsCut(lines: readonly Line[], each: Each): Promise<Line[]> {
   const cut: Line[] = [];
+  let last: NumberOpening | undefined;
   const above: Above = { wasCut: false, reach: 0, position: 0, distance: Infinity };
   await each(lines, (line, at) => {
     if (line.form || line.field || line.keys || line.headsKey || line.said === 'text')
       return void cut.push(line);
     const [head = line, ...labelled] = cutAt(line, labelCuts(line, narrowed(line.text)));
+    const number = numberOf(head);
+    // "Answer to 7:" under question 7 starts nothing.
+    if (
+      number &&
+      labelled.length > 0 &&
+      number.end >= head.text.length &&
+      number.value === last?.value &&
+      number.family !== last.family
+    ) {
+      labelled.forEach((part, index) =>
+        cut.push(index === 0 ? Object.assign(part, { glue: head.glue }) : part),
+      );
+      return;
+    }
+    if (number && !number.doubtful && /^[^(]*#/.test(number.family)) last = number;
     const field = head.label && fieldNamed(head.label.name);
     const text = narrowed(head.text);
     const isItem =

@@ -1,18 +1,20 @@
 // Tells a table of data, which stays a table, from one that only lays out questions, options or a key.
-import { optionLetter } from '@aqb/domain';
-
-import { tableOf } from '../../tables/columns';
 import type { ColumnRole } from '../../tables/table';
-import type { Field } from '../layout';
 import { countOf, sampleOf, shareOf } from '../tally';
 import { fieldNamed } from '../words';
-import { positionsOf } from './alphabets';
 import { endsInQuestion, hasGap, type Line } from './line';
-import { openingOf } from './openings';
+import {
+  type Cell,
+  columnsOfQuestions,
+  filled,
+  isLetter,
+  LETTER,
+  NUMBER,
+  questionAsLines,
+  textOf,
+} from './question-rows';
 import { joined, styled } from './styled';
 import type { FieldWriter } from './writer';
-
-export type Cell = Line[];
 
 interface Surroundings {
   underKeyHeading: boolean;
@@ -20,20 +22,8 @@ interface Surroundings {
   followedBy: string;
 }
 
-const NUMBER = /^\D{0,9}\d{1,5}[.):、]?$/;
-const LETTER = /^\(?\p{L}[.):、]?$/u;
 const KEY = /^\(?(?:[A-HА-Е](?:[,; ]{0,2}[A-HА-Е]){0,7}|[a-hа-е]|[①-⑤√×✓✗对错TFX*])[.)]?$/;
 const NUMBER_AND_KEY = /^\d{1,4}\W{0,3}[A-H]{1,8}$/i;
-const FIELDS: Partial<Record<ColumnRole, Field>> = {
-  answer: 'answer',
-  explanation: 'explanation',
-  tags: 'tags',
-  folder: 'folder',
-  type: 'type',
-};
-
-const textOf = (cell: Cell) => cell.map(({ text }) => text).join(' ');
-const filled = (row: Cell[]) => row.filter(({ length }) => length > 0);
 
 /** One line of `first` and the others, with a tab between them. */
 const tabbed = (first: Line, others: Line[]): Line => ({
@@ -56,15 +46,6 @@ function isKeyGrid(texts: string[], underKeyHeading: boolean): boolean {
   const hasBoth = underKeyHeading || pairs > 3 || (keys > 3 && numbers > 3 && numbers < 2 * keys);
   return hasBoth && keys + numbers + pairs >= 0.65 * texts.length;
 }
-
-const isLetter = (text: string, position: number) => {
-  const opening = openingOf(text);
-  const written =
-    opening?.kind === 'letter' && !opening.doubtful
-      ? opening.written
-      : LETTER.test(text) && text.replace(/\P{L}/gu, '');
-  return Boolean(written && positionsOf(written).includes(position));
-};
 
 function laysOutQuestions(rows: Cell[][], { underKeyHeading, followedBy }: Surroundings): boolean {
   if (underKeyHeading || rows.length < 2 || rows.every((row) => filled(row).length < 2)) return true;
@@ -113,24 +94,6 @@ function cellsAsLines(row: Cell[]): Line[] {
   return lines;
 }
 
-/** Writes a row out as it would be typed, so that its styles still show the key. */
-function questionAsLines(row: Cell[], roles: ColumnRole[]): Line[] {
-  const cellsOf = (role: string) => filled(row.filter((_, at) => roles[at] === role));
-  const opened = (opening: string, [first, ...later]: Cell, facts: Partial<Line> = {}): Line[] =>
-    first ? [{ ...first, ...joined([styled(opening), first]), ...facts }, ...later] : [];
-  const number = [...cellsOf('reference'), row[0] ?? []].map(textOf).find((text) => /^\d+\.?$/.test(text));
-  return [
-    ...opened(number ? `${parseInt(number)}. ` : '', cellsOf('stem').flat(), { role: 'question' }),
-    ...cellsOf('option').flatMap((cell, at) =>
-      opened(isLetter(textOf(cell), at) ? '' : `${optionLetter(at)}. `, cell),
-    ),
-    ...cellsOf('optionList').flat(),
-    ...roles.flatMap((role, at) =>
-      FIELDS[role] ? opened('', row[at] ?? [], { field: FIELDS[role], label: { name: '', end: 0 } }) : [],
-    ),
-  ];
-}
-
 export class TableReader {
   /** Of the last table of questions, which may go on without its header on the next page. */
   private roles: ColumnRole[] = [];
@@ -144,20 +107,10 @@ export class TableReader {
     if (texts.length === 0) return [];
     if (isKeyGrid(texts, surroundings.underKeyHeading)) return rows.flatMap(rowAsLine);
 
-    const { header, roles } = tableOf(
-      rows.slice(0, 20).map((row, at) => ({ line: at + 1, cells: row.map(textOf) })),
-    );
-    const stems = rows.slice(header + 1, 20).map((row) => textOf(row[roles.indexOf('stem')] ?? []));
-    const counts = (column: number) =>
-      rows.length > 3 && rows.slice(1, 20).every((row, at) => parseInt(textOf(row[column] ?? [])) === at + 1);
-    const listsQuestions =
-      header === 0 &&
-      shareOf(stems, (stem) => stem && !NUMBER.test(stem)) > 0.5 &&
-      ((roles.includes('answer') && !counts(roles.indexOf('answer'))) || roles.includes('option'));
+    const roles = columnsOfQuestions(rows);
     const goesOn = place.page !== undefined && rows[0]?.length === this.roles.length;
-    if (listsQuestions) this.roles = roles;
-    if (listsQuestions || goesOn)
-      return rows.slice(listsQuestions ? 1 : 0).flatMap((row) => questionAsLines(row, this.roles));
+    this.roles = roles ?? this.roles;
+    if (roles || goesOn) return rows.slice(roles ? 1 : 0).flatMap((row) => questionAsLines(row, this.roles));
     return laysOutQuestions(sample, surroundings) ? rows.flatMap(cellsAsLines) : [this.asData(rows, place)];
   }
 

@@ -219,6 +219,16 @@ export async function findTitles(lines: readonly Line[], each: Each): Promise<vo
         (above.field === 'answer' && restOf(above).length < 9);
       if (line.role === 'text' && !line.form) {
         const family = line.opening?.kind === 'bullet' ? undefined : line.opening?.family;
+        const isDescription =
+          end === at &&
+          numberOf(start)?.value === 1 &&
+          above &&
+          isLoose(above) &&
+          (above.heading || (numberOf(above)?.doubtful === false && sharedLook(above) & BOLD));
+        if (isDescription && endsSentence(line.text)) {
+          end = first;
+          continue;
+        }
         if (
           !namesGroupOf(line, start) &&
           !(first === end - 1 && looksLikeTitle(line, start, endsOptions, families.has(family)))

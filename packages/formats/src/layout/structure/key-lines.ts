@@ -128,7 +128,9 @@ export async function findKeyLines(lines: Line[], isKey: boolean, each: Each): P
     if (mayHeadKey(line) && (isInKey || waiting.numbers + waiting.lists > 0)) {
       const next = lines[nearest(lines, at, 1, (each) => each.opening || /\d/.test(each.text.slice(0, 12)))];
       const isRegular = label && (labelCounts.get(label.name) ?? 0) > Math.max(1, numbered / 12);
-      const isLabel = isRegular || (!manyWait && !isInKey && /[:：】]$/.test(line.text));
+      const isListed =
+        manyWait && (keysIn(narrowed(next?.text.slice(0, LONGEST_LINE) ?? ''), false)?.length ?? 0) > 2;
+      const isLabel = (isRegular && !isListed) || (!manyWait && !isInKey && /[:：】]$/.test(line.text));
       const startsKey =
         next && (next.opening?.kind !== 'letter' || isBareKey(next.text)) && next.opening?.kind !== 'bullet';
       if (startsKey && !isLabel) {

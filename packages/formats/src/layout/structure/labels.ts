@@ -37,6 +37,8 @@ interface Totals {
   hasExplanations: boolean;
 }
 
+const ARROW = /^(?:[→⇒➡👉]|[-=]>)$/u;
+
 const isNumbered = (line: Line) => numberOf(line)?.doubtful === false && !line.list;
 
 /** A sign that points at a line is a label too, and so is nothing at all before a lone key. */
@@ -84,6 +86,12 @@ function learnedField(name: string, all: Use[], lines: readonly Line[], totals: 
   if (varies && hasRoom && isFrequent && shareOf(uses, (use) => namesOption(use, lines)) > 0.7)
     return 'answer';
 
+  if (
+    ARROW.test(name) &&
+    all.length > 2 &&
+    shareOf(uses, ({ at }) => lines[at + 1]?.text.startsWith(name)) < 0.2
+  )
+    return 'solution';
   if (all.length < Math.max(2, totals.questions / 2, totals.lists / 2) || !name) return undefined;
   const leadsToList = ({ at }: Use) => {
     const next =

@@ -157,13 +157,15 @@ export async function findUnnumberedStarts(lines: readonly Line[], each: Each): 
       return;
     }
     if (open && !open.options) {
-      const value = open.answer && restOf(open.answer);
+      // "Solution: you do this. Does it meet the goal?" is all one stem.
+      const value = open.answer?.field === 'answer' && restOf(open.answer);
       const isOwn =
         !open.field ||
         open.field === 'options' ||
         (value
           ? pickedBy(value, choicesOf(list.items))
           : hasOwnKey || /^(?:note|tags|type|folder|question)$/.test(open.field));
+      if (isOwn && open.answer?.field === 'solution') open.answer = undefined;
       if (isOwn) return choose(open, list);
     }
     const hasStem = prose.some((other) => !isWrapped(other) && !isAside(other));
