@@ -89,6 +89,8 @@ export const CHAPTER_WORD = whole(
 export const CHAPTER_AFTER_NUMBER =
   /^(?:第 ?[\d一二三四五六七八九十]{1,4} ?(?:部分|单元|[章节節卷篇讲课編编])|제 ?\d+ ?(?:과목|장)|[绪导]论$)/;
 
+export const CONTENTS = whole('(?:table of )?contents|inhalt|sommaire|índice|содержание|目录');
+
 /** Somewhere in the heading of a key. */
 export const KEY_WORD = within(
   `(?:^|[^a-z])(?:${ANSWER_NOUN}|keys?|solutions|lösungen|soluciones|solucionario|soluzioni|corrigé|odpowiedzi)(?![a-z])`,

@@ -18,6 +18,7 @@ export interface SoundnessOptions {
 const FEWEST_FOR_NORM = 12;
 const NEARLY_ALL = 0.95;
 const MOSTLY_HELD = 0.75;
+const SOUND_ROW = [0, 1, 2, 3, 4];
 /** These are settled by picking an option, so a worse problem takes their place. */
 const KEY_PROBLEMS: ImportProblem['code'][] = [
   'noAnswer',
@@ -113,5 +114,11 @@ export async function checkSoundness(
     ({ problem }) => problem && problem.code !== 'strayText' && !LOSSES.includes(problem.code),
   );
   if (explicit || real.length < FEWEST_FOR_NORM || held <= MOSTLY_HELD * real.length) return checked;
-  return checked.map((found) => (found.problem ? found : { ...found, problem: { code: 'suspectFile' } }));
+  // A file may give the keys of one part only. Chance seldom makes several sound choice questions in a row.
+  const isSound = (at: number) => checked[at]?.question.type === 'choice' && !checked[at]?.problem;
+  const isInRow = (at: number) =>
+    SOUND_ROW.some((back) => SOUND_ROW.every((step) => isSound(at - back + step)));
+  return checked.map((found, at) =>
+    found.problem || isInRow(at) ? found : { ...found, problem: { code: 'suspectFile' } },
+  );
 }

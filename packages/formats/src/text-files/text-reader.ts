@@ -8,7 +8,7 @@ import { withUnixLineEnds } from '../text';
 
 const SAMPLE_LENGTH = 8_000;
 /** A text file is Markdown only if its questions show it. Pasted text has no name to say otherwise. */
-const MARKDOWN_QUESTIONS = /^(?:#{2,6} |\*\*)(?:question|(?:correct )?answer|\d+\.)/im;
+const MARKDOWN_QUESTIONS = /^(?:#{2,6} |\*\*)(?:question|(?:correct )?answer|(?:\p{L}{1,9} ?)?\d+[.):])/imu;
 const ANY_MARKDOWN = /^(?:#{2,6} |\*\*\S|- \[[ x]\] )/m;
 
 /** `extension` is empty for pasted text. */

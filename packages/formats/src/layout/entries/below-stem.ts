@@ -96,12 +96,12 @@ export function unlabelledAnswerIn(
       (last, paragraph, at) => (endsInQuestion(textOf(paragraph)) && !paragraph[0]?.list ? at : last),
       0,
     );
-  const count = (start?.heading && asks(textOf(first)) ? 0 : lastAsking) + 1;
+  const count = (start?.heading && (asks(textOf(first)) || /[?？]/.test(start.text)) ? 0 : lastAsking) + 1;
   let [stem, answer] = [paragraphs.slice(0, count).flat(), paragraphs.slice(count).flat()];
 
   const cut = first.findIndex(({ text }) => (isDefinition ? /[?？:：]\s*\S/ : /\?\s+\S|？\s*\S/).test(text));
   const inside = first[cut];
-  if (inside && (answer.length === 0 || !endsInQuestion(textOf(stem))) && count === 1) {
+  if (inside && (answer.length === 0 || !endsInQuestion(textOf(stem))) && count === 1 && !isSetApart) {
     const at = inside.text.search(isDefinition ? /[?？:：]/ : /[?？]/);
     const isColon = /[:：]/.test(inside.text.charAt(at));
     [stem, answer] = [

@@ -13,6 +13,7 @@ import {
   partOf,
 } from '../lines/line';
 import { withoutHeld } from '../lines/writer';
+import { truthInStem } from './in-stem';
 import { labelOfItem, pickedBy } from './picks';
 
 export interface Option {
@@ -86,7 +87,7 @@ function ownLineCount({ head, lines }: Option, others: readonly Option[]): numbe
     if ((isAside(line) && !head.margin.includes('>')) || LINK.test(line.text)) return true;
     if (line.glue === '\n\n') return at >= Math.min(...others.map((other) => other.lines.length));
     const goesOn =
-      /^\p{Ll}/u.test(line.text) ||
+      /^[\p{Ll}(]/u.test(line.text) ||
       line.margin.length > head.margin.length ||
       (above.text.length > 35 && !endsSentence(above.text));
     return (
@@ -201,6 +202,10 @@ export function entryOf(lines: Line[], section: Section): Entry {
   if (isAsked) entry.stem = entry.stem.concat(trailing);
   else entry.after = trailing.concat(entry.after);
   takeCardBack(entry);
+  // A quotation under "… (True)" explains it.
+  const quoted = list ? -1 : entry.stem.findIndex(({ margin }) => margin.includes('>'));
+  if (quoted > 0 && truthInStem(entry.stem[quoted - 1] as Line, true))
+    entry.after = entry.stem.splice(quoted);
   if (list)
     entry.options.sort((left, right) => list.items.indexOf(left.head) - list.items.indexOf(right.head));
   const isCountedOn = list?.items.every(({ automatic }) => automatic) && entry.answers.length === 0;

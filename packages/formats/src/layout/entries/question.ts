@@ -11,7 +11,8 @@ import { isAside, type Line } from '../lines/line';
 import type { FieldWriter } from '../lines/writer';
 import { plainOptionsIn, unlabelledAnswerIn } from './below-stem';
 import { choiceIn } from './choice';
-import { type Entry, isPictureOnly, type Option, valueOf } from './entry';
+import { type Entry, isPictureOnly, type Option, textOf, valueOf } from './entry';
+import { pickedBy } from './picks';
 import { writtenIn } from './written';
 
 interface Reading {
@@ -52,11 +53,16 @@ function read(entry: Entry, habits: Habits, writer: FieldWriter): Reading {
     const strays = options.some(({ lines }) => lines.some(writer.showsPicture))
       ? []
       : entry.after.filter((line) => isPictureOnly(line) && writer.showsPicture(line));
+    const choices = options.map(({ label, lines }) => ({ label, text: textOf(lines) }));
+    const isSolution =
+      entry.isSolved && answers.length === 0 && pickedBy(explanation.text, choices)?.rest === '';
+    if (isSolution) answers.push(explanation);
     const attempted = choice([...entry.stem, ...strays], options);
     const answer = answers[0]?.text ?? (entry.isSolved ? explanation.text : '');
     const answersParts =
       attempted.problem && (kind === 'open' ? answer.length > 20 : /^\(?a[).][^]*\s\(?b[).]/i.test(answer));
-    if (!answersParts) return { attempted, after: entry.after.filter((line) => !strays.includes(line)) };
+    if (!answersParts)
+      return { attempted, isSolution, after: entry.after.filter((line) => !strays.includes(line)) };
     return {
       attempted: written(
         [...entry.stem, ...asLines(options), ...entry.after],

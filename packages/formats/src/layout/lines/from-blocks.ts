@@ -62,11 +62,18 @@ class LineReader {
 
   private addTable(rows: Cell[][], block: Block, next: number): void {
     const underKeyHeading =
-      this.isKey || this.lines.slice(-2).some(({ text }) => text.length < 60 && KEY_WORD.test(text));
+      this.isKey ||
+      this.lines
+        .slice(-2)
+        .some(
+          ({ text }) => text.length < 60 && KEY_WORD.test(text) && !/\bkey \p{L}/iu.test(text) && !asks(text),
+        );
     const below = this.blocks[next];
     const followedBy = below?.kind === 'text' ? `${below.label ?? ''} ${sourceOf(below)}`.trim() : '';
     const place = this.lineOf(styled(''), block);
-    for (const line of this.tables.linesOf(rows, place, { underKeyHeading, followedBy }))
+    // What is indented under a list item belongs to it.
+    const isInItem = /^ {2}/.test(sourceOf(block)) && !underKeyHeading;
+    for (const line of this.tables.linesOf(rows, place, { underKeyHeading, followedBy, isInItem }))
       this.lines.push(line);
   }
 
@@ -77,6 +84,8 @@ class LineReader {
     while (end < this.blocks.length && !sourceOf(this.blocks[end]).includes(fence.slice(0, 3))) end++;
     const last = this.blocks[end];
     if (!last) return (this.hasMoreFences = false);
+    // A fence that names a language opens a block, so this one was a closing fence that lost its opening.
+    if (/^[\s>]*(?:```|~~~)\w[^`]*$/.test(sourceOf(last))) return false;
     const margin = opening.slice(0, -fence.length);
     const markdown = this.blocks
       .slice(at, end + 1)
@@ -160,6 +169,7 @@ class LineReader {
     // A list item may be a heading too: `1. ### What is it?`
     const [, number = '', inner] = /^(\d{1,6}[.)]\s{1,9})(#{1,6} )/.exec(source.slice(start.length)) ?? [];
     const text = number + source.slice(start.length + number.length + (inner?.length ?? 0));
+    if (/^ {2}/.test(source) && RULE.test(source.trim()) && !source.includes('<')) return;
     const whole = RULE.test(source.trim()) ? styled(source) : styledMarkdown(text, this.writer);
     const isHardBreak = /[^\\]\\$/.test(whole.text.slice(-2));
     let from = 0;

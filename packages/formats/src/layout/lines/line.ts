@@ -148,7 +148,7 @@ export const isAside = ({ form, margin }: Line): boolean => form === 'verbatim' 
 
 const TAIL = 80;
 const QUESTION_MARK = /[?？؟][\s*"”’)）]{0,4}$/;
-const GAP = /_{2}|＿{2}|[(（]\s*[)）]/;
+const GAP = /_{2}|＿{2}|（\s*[)）]|(?<!\w)\(\s*[)）]|\(\s+\)/;
 
 export function endsInQuestion(text: string): boolean {
   const tail = text.slice(-TAIL);

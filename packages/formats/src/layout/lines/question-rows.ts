@@ -48,8 +48,16 @@ export function columnsOfQuestions(rows: readonly Cell[][]): ColumnRole[] | unde
     !table.roles.includes('answer') && isAnswerName(column) ? 'answer' : role,
   );
   const [stem, answer] = [roles.indexOf('stem'), roles.indexOf('answer')];
-  const counts = body.length > 2 && body.every((cells, at) => parseInt(cells[answer] ?? '') === at + 1);
-  const hasAnswers = (answer >= 0 && !counts) || roles.includes('option') || roles.includes('blank');
+  // A table of contents has numbers or links where the answers would be.
+  const counts =
+    body.length > 2 &&
+    body.every(
+      (cells, at) => parseInt(cells[answer] ?? '') === at + 1 || /^\[.*\]\(\S*\)$/.test(cells[answer] ?? ''),
+    );
+  // A table of figures may call its columns A, B and C too.
+  const isWorded = shareOf(body, (cells) => (cells[stem]?.length ?? 0) > 5) > 0.5;
+  const hasAnswers =
+    (answer >= 0 && !counts) || (isWorded && roles.includes('option')) || roles.includes('blank');
   if (
     table.header !== 0 ||
     !hasAnswers ||
@@ -78,13 +86,16 @@ export function questionAsLines(row: Cell[], roles: ColumnRole[]): Line[] {
   const asField = (field: Field | undefined, cell: Cell = []) =>
     field ? opened('', cell, { field, label: { name: '', end: 0 } }) : [];
 
-  const number = [...cellsOf('reference'), row[0] ?? []].map(textOf).find((text) => /^\d+\.?$/.test(text));
+  const number = [...cellsOf('reference'), row[0] ?? []]
+    .map(textOf)
+    .map((text) => /^Q?(\d+)\.?$/.exec(text)?.[1])
+    .find(Boolean);
   const isAnswerFirst = cellsOf('wrongOption').length > 0;
   const options = isAnswerFirst ? [...cellsOf('answer'), ...cellsOf('wrongOption')] : cellsOf('option');
   const marks = row.filter((_, at) => roles[at] === 'correctMark').map(textOf);
   const isRight = (at: number) => (isAnswerFirst ? at === 0 : /^[^0nf×✗-]/i.test(marks[at] ?? ''));
   return [
-    ...opened(number ? `${parseInt(number)}. ` : '', cellsOf('passage', 'stem', 'picture').flat(), {
+    ...opened(number ? `${number}. ` : '', cellsOf('passage', 'stem', 'picture').flat(), {
       role: 'question',
     }),
     ...options.flatMap((cell, at) =>

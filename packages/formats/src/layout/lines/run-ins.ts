@@ -87,6 +87,32 @@ function labelCuts(line: Line, text: string): number[] {
   return cuts;
 }
 
+/** Text from a PDF may run the next question's number on from the last option. */
+function nextQuestionCuts(
+  line: Line,
+  last: NumberOpening | undefined,
+  lines: readonly Line[],
+  at: number,
+): number[] {
+  if (!last || line.opening?.kind !== 'letter' || line.said || line.keys || !/\d/.test(line.text)) return [];
+  const from = line.opening.end + 1;
+  const below = lines
+    .slice(at + 1, at + 8)
+    .find(({ opening, label }) => opening ?? (label && fieldNamed(label.name)));
+  if (!last.name && positionOpening(below) !== 0) return [];
+  for (const { index } of line.text.slice(from, from + 500).matchAll(/(?<=\s)\S/g)) {
+    const next = openingOf(line.text.slice(from + index));
+    if (
+      next?.kind === 'number' &&
+      !next.doubtful &&
+      next.family === last.family &&
+      (last.name || next.value === last.value + 1)
+    )
+      return [from + index];
+  }
+  return [];
+}
+
 function readOpening(line: Line): Line {
   if (line.form || line.field) return line;
   line.opening = openingOf(line.text);
@@ -123,7 +149,12 @@ export async function withRunInsCut(lines: readonly Line[], each: Each): Promise
   const cut: Line[] = [];
   let last: NumberOpening | undefined;
   const above: Above = { wasCut: false, reach: 0, position: 0, distance: Infinity };
-  await each(lines, (line, at) => {
+  await each(lines, (whole, at) => {
+    for (const line of cutAt(whole, nextQuestionCuts(whole, last, lines, at))) take(line, at);
+  });
+  return cut;
+
+  function take(line: Line, at: number): void {
     if (line.form || line.field || line.keys || line.headsKey || line.said === 'text')
       return void cut.push(line);
     const [head = line, ...labelled] = cutAt(line, labelCuts(line, narrowed(line.text)));
@@ -164,6 +195,5 @@ export async function withRunInsCut(lines: readonly Line[], each: Each): Promise
       if (position === 0 && above.position > 0) above.reach = above.position;
       if (position === 0 || position === above.position + 1) Object.assign(above, { position, distance: 0 });
     }
-  });
-  return cut;
+  }
 }

@@ -20,6 +20,7 @@ interface Surroundings {
   underKeyHeading: boolean;
   /** The text of the line below the table. */
   followedBy: string;
+  isInItem: boolean;
 }
 
 const KEY = /^\(?(?:[A-HА-Е](?:[,; ]{0,2}[A-HА-Е]){0,7}|[a-hа-е]|[①-⑤√×✓✗对错TFX*])[.)]?$/;
@@ -72,7 +73,11 @@ function laysOutQuestions(rows: Cell[][], { underKeyHeading, followedBy }: Surro
 
 /** A cell that holds only a number, a letter or a label goes in front of the next. */
 function cellsAsLines(row: Cell[]): Line[] {
-  const cells = filled(row);
+  const [sign, label, ...others] = filled(row);
+  const isMarked = sign?.[0] && label?.[0] && /^[*+✓✔√✅]$/.test(textOf(sign)) && LETTER.test(textOf(label));
+  const cells = isMarked
+    ? [[{ ...label[0], ...joined([...sign, ...label]) } as Line], ...others]
+    : filled(row);
   const texts = cells.map(textOf);
   if (LETTER.test(texts[0] ?? '') && cells.length > 2 && !texts.slice(1).some((text) => LETTER.test(text)))
     return rowAsLine(cells);
@@ -83,6 +88,7 @@ function cellsAsLines(row: Cell[]): Line[] {
     if (!first) continue;
     const opens =
       LETTER.test(text) ||
+      (at === 0 && isMarked) ||
       (at === 0 && (NUMBER.test(text) || fieldNamed(text.toLowerCase().replace(/[:：]$/, ''))));
     if (opens && !waiting && later.length === 0 && at < cells.length - 1) waiting = first;
     else {
@@ -107,7 +113,7 @@ export class TableReader {
     if (texts.length === 0) return [];
     if (isKeyGrid(texts, surroundings.underKeyHeading)) return rows.flatMap(rowAsLine);
 
-    const roles = columnsOfQuestions(rows);
+    const roles = surroundings.isInItem ? undefined : columnsOfQuestions(rows);
     const goesOn = place.page !== undefined && rows[0]?.length === this.roles.length;
     this.roles = roles ?? this.roles;
     if (roles || goesOn) return rows.slice(roles ? 1 : 0).flatMap((row) => questionAsLines(row, this.roles));

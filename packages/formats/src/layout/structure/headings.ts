@@ -16,7 +16,7 @@ import { BOLD, sharedLook } from '../lines/styled';
 import { withoutHeld } from '../lines/writer';
 import type { Each } from '../pace';
 import { addTo, shareOf } from '../tally';
-import { CHAPTER_AFTER_NUMBER, CHAPTER_WORD } from '../words';
+import { CHAPTER_AFTER_NUMBER, CHAPTER_WORD, CONTENTS } from '../words';
 import { startsOptions } from './lists';
 
 const LONGEST_TITLE = 90;
@@ -41,7 +41,7 @@ function headsQuestion(lines: readonly Line[], at: number, heading: Line): boole
   if (first < 0)
     return (
       under.length > 0 &&
-      asks(heading.text) &&
+      (asks(heading.text) || /[?？]/.test(heading.text) || heading.text.length > LONGEST_TITLE) &&
       !under.some((line) => line.heading && endsInQuestion(line.text))
     );
   if (
@@ -63,7 +63,7 @@ function headsQuestion(lines: readonly Line[], at: number, heading: Line): boole
 async function findQuestionHeadings(lines: readonly Line[], each: Each): Promise<void> {
   const levels = new Map<number | undefined, { line: Line; heads: boolean; hasBody: boolean }[]>();
   await each(lines, (line, at) => {
-    if (!isFormatHeading(line) || isNumbered(line)) return;
+    if (!isFormatHeading(line) || isNumbered(line) || CONTENTS.test(line.text)) return;
     const below = lines[at + 1];
     addTo(levels, line.heading, {
       line,
@@ -108,12 +108,17 @@ function namesSection(line: Line, below: Line | undefined): boolean {
 export async function findPlainHeadings(lines: readonly Line[], each: Each): Promise<void> {
   await findQuestionHeadings(lines, each);
   let questionLevel = Infinity;
+  let isUnderNumber = false;
   let awaitsBody = false;
   await each(lines, (line, at) => {
     if (line.role === 'question' || isNumbered(line)) {
       awaitsBody = true;
-      if (line.heading && (line.role === 'question' || asks(line.text) || numberOf(line)?.name))
-        questionLevel = line.heading;
+      const setsLevel =
+        line.role === 'question'
+          ? questionLevel === Infinity || !isUnderNumber
+          : asks(line.text) || numberOf(line)?.name;
+      if (line.heading && setsLevel)
+        [questionLevel, isUnderNumber] = [line.heading, line.role !== 'question'];
     } else if (isBody(line)) awaitsBody = false;
     if (line.role === 'question' && (line.heading ?? 0) > questionLevel) line.role = 'text';
     if (!isLoose(line) || line.said || line.form) return;
@@ -135,7 +140,7 @@ export async function findPlainHeadings(lines: readonly Line[], each: Each): Pro
     if (isInsideQuestion) return;
     line.role = 'heading';
     line.list = undefined;
-    awaitsBody = false;
+    awaitsBody = isUnderNumber = false;
   });
 }
 
@@ -150,7 +155,7 @@ function namesGroupOf({ text }: Line, start: Line): boolean {
 
 function looksLikeTitle(line: Line, start: Line, endsOptions: boolean, hasSibling: boolean): boolean {
   const text = withoutHeld(line.text);
-  if (line.heading) return true;
+  if (line.heading) return !start.heading || line.heading <= start.heading;
   if (
     text.length < 2 ||
     text.length > LONGEST_TITLE ||

@@ -156,7 +156,15 @@ async function findBulleted(lines: readonly Line[], each: Each): Promise<void> {
         list?.isLikely &&
         numberOf(line)?.doubtful !== false &&
         (line.form || (line.glue === '\n' && !endsInQuestion(line.text)) || /^\ufffc..$/.test(line.text));
-      if (!isPlain || !(isDeeper || continuesBox || (isWrapped(line) && !line.opening))) list = undefined;
+      if (
+        !isPlain ||
+        !(
+          isDeeper ||
+          continuesBox ||
+          (!line.opening && (isWrapped(line) || (line.glue === '\n' && /^\(.*\)\W?$/.test(line.text))))
+        )
+      )
+        list = undefined;
       return;
     }
     const isLikely = isBox(line) || line.said === 'option';

@@ -101,7 +101,7 @@ function gainOf(lines: readonly Line[], at: number, line: Line, number: NumberOp
     GAIN.line +
     (asks(text) || number.answer ? GAIN.asks : isBareKey(text) || LEADING_KEY.test(text) ? GAIN.isKey : 0) +
     (below && startsList(below) && !below.list?.isLikely && !line.list ? GAIN.headsList : 0) +
-    (QUESTION_WORD.test(number.name) ? GAIN.isNamed : 0) -
+    (QUESTION_WORD.test(number.name) || (line.heading && asks(text)) ? GAIN.isNamed : 0) -
     (isWrapped(line) ? COST.wrapped : 0)
   );
 }
@@ -120,7 +120,8 @@ async function candidatesOf(
     const isFree = line.role === 'question' || (line.role === 'text' && !line.field && !line.said);
     if (number && isFree && number.family !== '①' && !CHAPTER_WORD.test(number.name)) {
       const gain =
-        gainOf(lines, at, line, number) - (isSettledOpen && !number.name ? GAIN.asks + 2 * GAIN.line : 0);
+        gainOf(lines, at, line, number) -
+        (isSettledOpen && !number.name && !line.heading ? GAIN.asks + 2 * GAIN.line : 0);
       candidates.push({ line, number, gain, anchors, headings, score: 0 });
     } else if (line.role === 'question' || (line.field === 'question' && !numberOf(lines[at - 1])))
       isClaimed = isSettledOpen = true;
