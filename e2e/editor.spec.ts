@@ -226,8 +226,15 @@ test('@banks the toolbar formats a field, and the preview shows it as the learne
   });
 
   await test.step('a picture is pasted or dropped, and removed', async () => {
-    for (const type of ['paste', 'drop']) {
-      await field(page, 'Explanation').evaluate(
+    const explanation = field(page, 'Explanation');
+    const beside = heading(page, 'New question');
+    for (const [type, target] of [
+      ['paste', explanation],
+      ['drop', explanation],
+      ['drop', beside],
+    ] as const) {
+      await explanation.focus();
+      await target.evaluate(
         (input, [kind, bytes]) => {
           const data = new DataTransfer();
           data.items.add(new File([new Uint8Array(bytes)], 'figure.png', { type: 'image/png' }));

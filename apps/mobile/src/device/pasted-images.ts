@@ -3,8 +3,8 @@ import type { View } from 'react-native';
 
 import type { ImageFile } from './image-picker';
 
-/** Returns a function that stops listening. */
+/** `page` takes the drops that no view took. Returns a function that stops listening. */
 export const listenForImages =
-  (_view: View, _onImages: (images: ImageFile[]) => void): (() => void) =>
+  (_view: View | 'page', _onImages: (images: ImageFile[]) => void): (() => void) =>
   () =>
     undefined;

@@ -3,10 +3,10 @@ import type { View } from 'react-native';
 
 import type { ImageFile } from './image-picker';
 
-export function listenForImages(view: View, onImages: (images: ImageFile[]) => void): () => void {
+export function listenForImages(view: View | 'page', onImages: (images: ImageFile[]) => void): () => void {
   function take(event: Event, data: DataTransfer | null) {
     const files = [...(data?.files ?? [])].filter(({ type }) => type.startsWith('image/'));
-    if (files.length === 0) return;
+    if (files.length === 0 || event.defaultPrevented) return;
     event.preventDefault();
     onImages(files.map((file) => ({ uri: URL.createObjectURL(file), mimeType: file.type })));
   }
@@ -17,10 +17,10 @@ export function listenForImages(view: View, onImages: (images: ImageFile[]) => v
     if (!isText) take(event, data);
   }
 
-  const element = view as unknown as HTMLElement;
+  const element = view === 'page' ? document.body : (view as unknown as HTMLElement);
   const listening = new AbortController();
   const { signal } = listening;
-  element.addEventListener('paste', onPaste, { signal });
+  if (view !== 'page') element.addEventListener('paste', onPaste, { signal });
   element.addEventListener('drop', (event) => take(event, event.dataTransfer), { signal });
   return () => listening.abort();
 }

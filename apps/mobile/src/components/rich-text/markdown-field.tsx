@@ -1,5 +1,13 @@
 // A text field for Markdown, with its pictures in place. The toolbar edits it, and markup is previewed below.
-import { type EditedText, hasMarkup, insertImage, joinParts, selectionInField, splitAtPictures, type TextSelection } from '@aqb/domain';
+import {
+  type EditedText,
+  hasMarkup,
+  insertImage,
+  joinParts,
+  selectionInField,
+  splitAtPictures,
+  type TextSelection,
+} from '@aqb/domain';
 import {
   Fragment,
   useDeferredValue,
@@ -16,6 +24,7 @@ import { Platform, type TextInput, type TextStyle, View } from 'react-native';
 
 import { listenForImages } from '../../device/pasted-images';
 import { useImageAttachment } from '../../hooks/use-image-attachment';
+import { useInView } from '../../hooks/use-in-view';
 import { radius, space, themedStyles, TOUCH_TARGET } from '../../theme';
 import { Button } from '../kit/button';
 import { Column } from '../kit/layout';
@@ -50,9 +59,18 @@ interface MarkdownFieldProps {
 /** The selection in one of the field's texts. */
 type Caret = TextSelection & { index: number };
 
-export function MarkdownField({ value, onChange, minHeight, primary, preview = true, ref, ...field }: MarkdownFieldProps) {
+export function MarkdownField({
+  value,
+  onChange,
+  minHeight,
+  primary,
+  preview = true,
+  ref,
+  ...field
+}: MarkdownFieldProps) {
   const [asText, setAsText] = useState(false);
-  const partsOf = (text: string) => (asText ? { texts: [text], pictures: [], starts: [0] } : splitAtPictures(text));
+  const partsOf = (text: string) =>
+    asText ? { texts: [text], pictures: [], starts: [0] } : splitAtPictures(text);
   const parts = partsOf(value);
   const { texts, pictures } = parts;
   const inputs = useRef<(TextInput | null)[]>([]);
@@ -81,7 +99,10 @@ export function MarkdownField({ value, onChange, minHeight, primary, preview = t
       const { texts: written, starts } = latest.current.partsOf(result.text);
       const index = starts.filter((start) => start <= result.start).length - 1;
       const [text = '', offset = 0] = [written[index], starts[index]];
-      const typed = convertField({ text, start: result.start - offset, end: result.end - offset }, shortenImageNames);
+      const typed = convertField(
+        { text, start: result.start - offset, end: result.end - offset },
+        shortenImageNames,
+      );
       inputs.current[index]?.focus();
       caret.current = { ...typed, index };
       setEdited({ ...typed, index });
@@ -96,15 +117,31 @@ export function MarkdownField({ value, onChange, minHeight, primary, preview = t
   const frame = useRef<View>(null);
   const { attachFiles } = useImageAttachment((id) => handle.write(insertImage(id)(handle.read())));
   const onImages = useEffectEvent(attachFiles);
-  useEffect(() => (frame.current ? listenForImages(frame.current, (images) => onImages(images)) : undefined), []);
+  useEffect(
+    () => (frame.current ? listenForImages(frame.current, (images) => onImages(images)) : undefined),
+    [],
+  );
 
-  const replacing = <Item,>(items: readonly Item[], index: number, item: Item) => items.map((other, at) => (at === index ? item : other));
+  // A picture that is dropped beside every field goes to the one in use, and does not start an import.
+  const takesStrays = useActiveField(({ field: active }) => (active ? active === handle : !!primary));
+  const inView = useInView();
+  useEffect(
+    () => (takesStrays && inView ? listenForImages('page', (images) => onImages(images)) : undefined),
+    [takesStrays, inView],
+  );
+
+  const replacing = <Item,>(items: readonly Item[], index: number, item: Item) =>
+    items.map((other, at) => (at === index ? item : other));
   const lowest = pictures.length > 0 ? TOUCH_TARGET : minHeight;
   return (
     <View ref={frame} style={{ gap: space.xs }}>
       {texts.map(shortenImageNames).map((shown, index) => {
         const picture = pictures[index];
-        const continued = { label: `${field.label}, after picture ${index}`, hideLabel: true, placeholder: 'Text after the picture' };
+        const continued = {
+          label: `${field.label}, after picture ${index}`,
+          hideLabel: true,
+          placeholder: 'Text after the picture',
+        };
         return (
           <Fragment key={index}>
             <TextField
@@ -139,7 +176,9 @@ export function MarkdownField({ value, onChange, minHeight, primary, preview = t
           </Fragment>
         );
       })}
-      {asText && <Button variant="plain" icon="image" label="Show the pictures" onPress={() => setAsText(false)} />}
+      {asText && (
+        <Button variant="plain" icon="image" label="Show the pictures" onPress={() => setAsText(false)} />
+      )}
       {preview && <FieldPreview label={field.label} markdown={value} />}
     </View>
   );
