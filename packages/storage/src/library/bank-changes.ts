@@ -33,7 +33,7 @@ async function mirrorFolders(tx: Transaction, bankId: number, root: Place) {
   return mirrorOf;
 }
 
-function nameForCopy(name: string, taken: readonly string[]): string {
+export function nameForCopy(name: string, taken: readonly string[]): string {
   for (let number = 1; ; number += 1) {
     const suffix = number === 1 ? ' (copy)' : ` (copy ${number})`;
     const candidate = name.slice(0, LIMITS.bankName - suffix.length).replace(/[\ud800-\udbff]$/, '') + suffix;
