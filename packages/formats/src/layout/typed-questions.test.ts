@@ -38,6 +38,28 @@ describe('text files', () => {
       '1) Largest?\na) Mars\n*b) Jupiter\n2) Red?\na. *Mars\nb. Venus\n3) Red?\nA. Mars ✓\nB. Venus',
       [PLANET, RED, RED],
     ],
+    [
+      'a cross after the right option',
+      '1. Largest?\na) Mars\nb) Jupiter X\n2. Red?\na) Mars X\nb) Venus',
+      [PLANET, RED],
+    ],
+    [
+      'a variable, which is not a cross',
+      '1. Odd?\na) sin x\nb) 1\n2. Even?\na) 0\nb) cos x',
+      [held(1, 'answer'), held(4, 'answer')],
+    ],
+    [
+      'answers after arrows',
+      '1. Largest?\n→ Jupiter\n2. Red?\n→ Mars\n3. Ringed?\n→ Saturn',
+      ['Largest?', 'Red?', 'Ringed?'].map((stem) =>
+        expect.stringMatching(`^${stem}.*(?:Jupiter|Mars|Saturn)$`),
+      ),
+    ],
+    [
+      'the next question on the line of an option',
+      'Question 1: Largest?\nA. Mars\n*B. Jupiter Question 2: Red?\n*A. Mars\nB. Venus',
+      [PLANET, RED],
+    ],
     ['pointers, which are not stars', '1. Value?\nA. *p\nB. &p\nAnswer: B', ['Value? [\\*p / *&p]']],
     [
       'options on one line',
@@ -444,4 +466,49 @@ it('takes the one option that is not coloured, where all the others are', async 
   );
   const { questions } = await readBlocks({ blocks });
   expect(questions.map(({ question }) => question.correctKeys).join('')).toBe('ABCABC');
+});
+
+it('reads options that a diff block shows in red and green', async () => {
+  const text =
+    '1. Largest?\n\n```diff\n- a) Mars\n+ b) Jupiter\n```\n\n2. Red?\n\n```diff\n+ a) Mars\n- b) Venus\n```';
+  expect(await briefly('bank.md', text)).toEqual([PLANET, RED]);
+});
+
+it('takes no paragraph for an answer in a paper that has no key', async () => {
+  const task = (number) =>
+    `## Question ${number}\n\nWhy does the loop stop?\n\nComplete the loop so that it goes on.\n`;
+  const choice = (number) => `## Question ${number}\n\nLargest?\n\na) Mars\nb) Jupiter\n`;
+  const found = await briefly('paper.md', [task(1), choice(2), task(3), choice(4)].join('\n'));
+  expect(found).toEqual([1, 7, 14, 20].map((line) => held(line, 'answer')));
+});
+
+it('keeps a program with an empty line in it whole', async () => {
+  const text = 'Predict the output:\nclass T {\n  int a;\n\n  int b;\n}\nA. Nothing\nB. Error\nAnswer: A';
+  const found = await briefly(
+    'bank.txt',
+    `Largest?\nA. Mars\nB. Jupiter\nAnswer: B\nSee the atlas.\n\n${text}`,
+  );
+  expect(found.at(-1)).toMatch(/^Predict the output:.*class T/s);
+});
+
+it('takes bare lines under a bold one as options, among lettered questions', async () => {
+  const bare = (right) => [
+    { text: 'Which?', bold: true },
+    ...['one', 'two', 'None of these'].map((text, at) => ({
+      text,
+      highlight: at === right ? 'ffff00' : undefined,
+    })),
+  ];
+  const lettered = [
+    { text: 'Red?', bold: true },
+    { text: 'A. Mars', highlight: 'ffff00' },
+    { text: 'B. Venus' },
+  ];
+  const blocks = [...[0, 1, 2, 1, 2].flatMap(bare), ...lettered].map((run, at) => ({
+    kind: 'text',
+    line: at + 1,
+    runs: [{ kind: 'text', ...run }],
+  }));
+  const { questions } = await readBlocks({ blocks });
+  expect(questions.map(({ question }) => question.correctKeys).join('')).toBe('ABCBCA');
 });

@@ -80,6 +80,11 @@ function lookUpField(name: string): Field | undefined {
 
 export const OPTION_WORD = /^(?:option|choice|opción|opção|вариант|选项) ?/i;
 
+/** Options that every question of a file may have. */
+export const STOCK_OPTION = within(
+  '^(?:true|false|yes|no)$|^(?:none|all|both|neither)\\b|^(?:ningun|nenhum|tod[ao]s|aucun|keine|tất cả|все |нет )|^以上',
+);
+
 export const CHAPTER_WORD = whole(
   'chapter|part|section|unit|module|lesson|lecture|week|topic|domain|subelement|test|quiz|exam|kapitel|teil|abschnitt',
   'chapitre|partie|cap[ií]tulo|parte|tema|unidad|unidade|bloque|módulo|capitolo|глава|раздел|часть|тема|розділ',

@@ -2,6 +2,7 @@
 import { asks, isWrapped, type Line } from '../lines/line';
 import type { Each } from '../pace';
 import { sampleOf } from '../tally';
+import { STOCK_OPTION } from '../words';
 import type { Entry } from './entry';
 
 const LONGEST = 80;
@@ -45,7 +46,7 @@ export async function dropBoilerplate(entries: readonly Entry[], each: Each): Pr
   await each(entries, (entry) => {
     const dropped = new Set<Line>();
     const isAmong = (signatures: Set<string>, line: Line) =>
-      mayRepeat(line) && signatures.has(signatureOf(line)) && !/^(?:true|false|yes|no)$/i.test(line.text);
+      mayRepeat(line) && signatures.has(signatureOf(line)) && !STOCK_OPTION.test(line.text);
     // A word or two among the opening lines, such as "Correct", belongs to them.
     let lead = 0;
     for (const [at, line] of entry.stem.slice(0, -1).entries()) {

@@ -98,8 +98,17 @@ function habitsOf(all: readonly Entry[], writer: FieldWriter): Habits {
   const areBulleted = answers.every((below) => below?.answer[0]?.opening?.kind === 'bullet');
   // Among choice questions, one with no options has more likely lost them.
   const isOwnKind = open.length > lettered.length / 4 || open.every(({ kind }) => kind === 'open');
+  // A paper that gives no key for its choice questions gives none for the others.
+  const isBlankPaper =
+    choices.length > Math.max(1, open.length / 2) &&
+    choices.length === lettered.length &&
+    !habits.keyMarks?.length &&
+    !habits.keyInStem;
   habits.unlabelledAnswers =
-    isOwnKind && plainAnswers >= (areBulleted ? 1 : 2) && plainAnswers >= 0.6 * (open.length - truths);
+    !isBlankPaper &&
+    isOwnKind &&
+    plainAnswers >= (areBulleted ? 1 : 2) &&
+    plainAnswers >= 0.6 * (open.length - truths);
   habits.unlabelledExplanations = shareOf(lettered, ({ after }) => after.length > 0) > 0.3;
   return habits;
 }

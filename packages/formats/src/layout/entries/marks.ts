@@ -7,7 +7,7 @@ import type { Option } from './entry';
 const SIGN_BEFORE =
   /^(?:(\*)(?![^*]*\*)|([✓✔✅☑❌✗✘]\ufe0f?|[√+=](?= )|\+(?=\p{L})|\(\s{0,4}[xX ]\s{0,4}\)))\s*(?=\S)/u;
 const SIGN_AFTER =
-  /(?<=\S)\s*(?:((?<= |[^*]{4})\*{1,3}|(?<!\+)\+|[✓✔✅☑❌✗✘√]|(?<= )[@#]|<-{1,3}|←|⬅)\ufe0f?(?: ?\(?correct\)?)?|[(（[【]([^()（）[\]【】]{1,20})[)）\]】]|[-–—] (correct(?: answer)?))[.;]?$/i;
+  /(?<=\S)\s*(?:((?<= |[^*]{4})\*{1,3}|(?<!\+)\+|[✓✔✅☑❌✗✘√]|(?<= )[@#x]|<-{1,3}|←|⬅)\ufe0f?(?: ?\(?correct\)?)?|[(（[【]([^()（）[\]【】]{1,20})[)）\]】]|[-–—] (correct(?: answer)?))[.;]?$/i;
 const SAYS_RIGHT =
   /^(?:(?:correct|right)(?: answer)?|answer|ans|正确答案|正确|答案|correct[ao]|richtig|правильн\S+(?: ответ)?|верно|đúng|[✓✔✅☑√])$/i;
 const SAYS_WRONG = /^(?:[❌✗✘]|incorrect|wrong|错误|falsch)$/i;
@@ -46,7 +46,9 @@ function looksOf(text: Styled): string[] {
 export function markedOf({ head }: Option, whole: Styled): Marked {
   const { opening } = head;
   const [before = '', star, sign] = SIGN_BEFORE.exec(whole.text.slice(0, 300)) ?? [];
-  const [after = '', ...endings] = SIGN_AFTER.exec(whole.text.slice(-40)) ?? [];
+  // A capital X may be a cross, where a small one is a variable.
+  const tail = whole.text.slice(-40);
+  const [after = '', ...endings] = (/ x[.;]?$/.test(tail) ? null : SIGN_AFTER.exec(tail)) ?? [];
   const signs = [
     star ?? sign?.replace(/^\(.*/, (box) => (/x/i.test(box) ? TICKED : UNTICKED)),
     endings.find(Boolean),

@@ -14,6 +14,8 @@ import type { FieldWriter } from './writer';
 const INVISIBLE = /[\u00ad\u200b\u200e\u200f\u202a-\u202e\u2060\ufeff\ufffc\ue010-\ue019]/g;
 const ODD_SPACE = /[\f\v\u00a0\u2000-\u200a\u2028\u2029\u202f]/g;
 const FENCE = /^[\s>]*(`{3,}(?!.*`)|~{3,}(?=\w*$))/;
+/** Options are put in a `diff` block so that the right one shows green. */
+const COLOURED_OPTION = /^\s*[-+] ?[a-h][.)] /i;
 const RULE = /^(?:([-*=_—–~#+])(?: ?\1){2,400}|~~|<\/details>|<hr ?\/?>)$/;
 const WRAPPER = /<\/?(?:p|div|blockquote|center|br|a)(?:\s[^<>]*)?\/?>|<!--[^<>]*-->/gi;
 const FOLD = /<details[^<>]*>|<summary[^<>]*>(.{0,2000}?)(?:<\/summary>|$)|<\/summary>|<\/details>/i;
@@ -86,6 +88,12 @@ class LineReader {
     if (!last) return (this.hasMoreFences = false);
     // A fence that names a language opens a block, so this one was a closing fence that lost its opening.
     if (/^[\s>]*(?:```|~~~)\w[^`]*$/.test(sourceOf(last))) return false;
+    const inside = this.blocks.slice(at + 1, end).filter((each) => each.kind === 'text');
+    if (/diff\s*$/.test(sourceOf(block)) && inside.every((each) => COLOURED_OPTION.test(sourceOf(each)))) {
+      for (const each of inside) this.add(styled(sourceOf(each).replace(/^\s*-/, '')), each, {});
+      this.next = end + 1;
+      return true;
+    }
     const margin = opening.slice(0, -fence.length);
     const markdown = this.blocks
       .slice(at, end + 1)

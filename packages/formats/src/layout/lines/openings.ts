@@ -142,6 +142,8 @@ const DASHED_LABEL = /^(\p{L}[\p{L}\p{M} ]{0,24}?)(?:[.)](?!\p{Ll})|\s?[-–—�
 const BEFORE_KEY =
   /^(\p{L}[\p{L}\p{M} ]{0,24}?)(?: |(?<=[^\x00-\u052f]))(?=\(?(?:[A-HА-Е](?:,? ?[A-H]){0,7}|[a-h1-9①-⑤])(?:[).](?![\dA-Za-z])|[。,]|$)|\([a-hA-H1-9]\))/u;
 
+const UNSTOPPED_LABEL = /^(正确答案|答案解析)(?![是为的])/;
+
 export function labelOf(text: string): Label | undefined {
   const head = headOf(text);
   const from = DECORATION.exec(head)?.[0].length ?? 0;
@@ -160,5 +162,5 @@ export function labelOf(text: string): Label | undefined {
   const isPlain =
     /^(?:answer|explanation|solution|question|options)$/.test(field ?? '') &&
     !/^(?:back|front|why|reason|working|item|problem|exercise|第)$/.test(dashed?.name ?? '');
-  return isPlain ? dashed : (stopped ?? beforeKey);
+  return isPlain ? dashed : (labelBy(UNSTOPPED_LABEL) ?? stopped ?? beforeKey);
 }

@@ -16,6 +16,7 @@ import { TICKED } from '../lines/openings';
 import { BOLD, sharedLook } from '../lines/styled';
 import type { Each } from '../pace';
 import { commonest, countOf, groupsOf } from '../tally';
+import { findBoldStarts } from './bold-starts';
 import { startsList, startsOptions } from './lists';
 
 const EXPLAINS = /\b(?:correct|answers?|because)\b|答案|正确/i;
@@ -32,6 +33,19 @@ interface OpenQuestion {
 
 const isTicked = ({ opening, said }: Line) =>
   said ?? (opening && 'sign' in opening && opening.sign === TICKED);
+
+/** A stem never starts inside the braces of a program. Gives the line that introduces the program, or its first. */
+function programStart(prose: readonly Line[], start: number): number | undefined {
+  const closedBy = ({ text }: Line) => text.split('}').length - text.split('{').length;
+  let unopened = prose.slice(start).reduce((sum, line) => sum + closedBy(line), 0);
+  let at = start;
+  const isCode = (line?: Line) => line !== undefined && /[{};]$/.test(line.text);
+  while (at > 0 && (unopened > 0 || (at < start && isCode(prose[at - 1]))))
+    unopened += closedBy(prose[--at] as Line);
+  if (at === start || unopened > 0) return undefined;
+  const above = prose[at - 1]?.text ?? '';
+  return asks(above) || /[:：]$/.test(above) ? at - 1 : at;
+}
 
 /** Where a stem starts in the prose above its options. Code and lists go with the paragraph above them. */
 function stemStart(prose: readonly Line[], above: OpenQuestion | undefined, takesLeadUp: boolean): number {
@@ -50,6 +64,8 @@ function stemStart(prose: readonly Line[], above: OpenQuestion | undefined, take
   let last = prose.length - 1;
   while (last > 0 && !isText(prose[last])) last--;
   let start = paragraphStart(last);
+  const program = programStart(prose, start);
+  if (program !== undefined) return program;
   const isUnderProse = above?.field !== undefined && (above.field !== 'answer' || !above.options);
   // With no empty line after an explanation, only the last line can be told to be the question.
   if (start === 0 && isUnderProse && prose[0]?.glue !== '\n\n') return lineStart(last);
@@ -100,6 +116,7 @@ export async function findUnnumberedStarts(lines: readonly Line[], each: Each): 
     line.role === 'question' || line.field === 'answer' || line.field === 'question' || line.list?.isLikely;
   if (countOf(lines, (line) => !line.said && isStructure(line)) === 0) findBareStarts(lines);
   const hasMarkedStarts = lines.some(({ role, said }) => role === 'question' && !said);
+  findBoldStarts(lines);
   const families = groupsOf(lines.filter(startsOptions), ({ list }) => list?.family);
   const usesOf = ({ family }: ItemList) => families.get(family)?.length ?? 0;
   const [closing, beforeClosing] = [lines.at(-1), lines.at(-2)];
