@@ -87,6 +87,15 @@ it('names a column of sentences that it leaves out, until the learner says what 
   expect([questions.map(brief), leftOut]).toEqual([[expect.stringContaining('// The second')], []]);
 });
 
+it('shows options that are picture files, and holds a question that lacks one', async () => {
+  const csv = 'Question,A,B,Answer\nSquare?,one.png,two.png,B\nRound?,one.png,six.png,B';
+  const { questions } = await readAll({ 'bank.csv': csv, 'one.png': pngOf(11), 'two.png': pngOf(12) });
+  expect(questions.map(brief)).toEqual([
+    'Square? [![](11.png) / *![](12.png)]',
+    expect.stringContaining('six.png'),
+  ]);
+});
+
 it('keeps long tags apart', async () => {
   const rows = ['01', '02'].map((week) => `Why?,So,Pharmacology week ${week} lecture notes`);
   const found = await read('bank.csv', ['Question,Answer,Tags', ...rows].join('\n'));

@@ -21,7 +21,7 @@ export const ALPHABETS = [
   'কখগঘঙ',
 ];
 
-const LABEL = /[(（]?(?:([\p{L}\d])(?:[)）:：、．]|\.(?![A-Za-z]\.)| [-–] )|([①-⑨]))\s*/u;
+const LABEL = /[(（[【]?(?:([\p{L}\d])(?:[)）\]】:：、．]|\.(?![A-Za-z]\.)| [-–] )|([①-⑨]))\s*/u;
 const OPENING_LABEL = new RegExp(`^${LABEL.source}`, 'u');
 const LATER_LABEL = new RegExp(`(?<=[\\s;；|\\u3400-\\u9fff])${LABEL.source}`, 'gu');
 

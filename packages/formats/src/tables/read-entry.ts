@@ -5,9 +5,10 @@ import { withMatching } from '../export/matching';
 import { unguarded } from '../export/spreadsheet-guard';
 import { found, type FoundQuestion } from '../found';
 import { exact, splitFolder, splitTags } from '../name-lists';
-import { cellMarkupOf, type TablePictures } from './cell-markup';
+import { cellMarkupOf, pictureNamed, type TablePictures } from './cell-markup';
 import { contentReader } from './content';
 import type { Entry, EntryCells } from './entries';
+import { shapeOf } from './layout/profile';
 import { literalItems } from './option-lists';
 import { pictureReader } from './picture-columns';
 import type { Section } from './sections';
@@ -38,6 +39,11 @@ export function entryReader(table: Table, cells: EntryCells, sampleRows: Row[], 
   const numbers = asked.map((entry) => Number(OWN_NUMBER.exec(cells.text(entry, 'stem'))?.[1]));
   const stemsAreNumbered =
     !exported && shareOf(numbers.slice(1), (number, at) => number - 1 === numbers[at]) >= 0.7;
+  const namesPictureFile = (text: string) =>
+    shapeOf(text.slice(0, 300)) === 'picture' && !/^(!\[|https?:)/.test(text);
+  const optionsArePictures =
+    !exported &&
+    shareOf(sample.flatMap((entry) => cells.options(entry)).filter(Boolean), namesPictureFile) > 0.2;
   const isCode = cells.namesOf('passage').map((name) => /code|snippet/i.test(name));
 
   // "TCP/IP" is one name, unless most of the folders have such a slash.
@@ -91,6 +97,8 @@ export function entryReader(table: Table, cells: EntryCells, sampleRows: Row[], 
     if (ownNumber) stem = stem.slice(ownNumber[0].length);
     const shown = readPictures ? readPictures(entry, stem) : undefined;
     let options = cells.options(entry);
+    if (optionsArePictures)
+      options = options.map((text) => (namesPictureFile(text) ? pictureNamed(text) : text));
     if (shown?.options.some(Boolean))
       options = options.map((text, at) => `${text} ${shown.options[at] ?? ''}`.trim());
     const attempted = readContent(entry, stem, options, section.kind);

@@ -160,6 +160,11 @@ describe('layouts', () => {
       'Question,Answer,,Question,Answer\nWhy?,So,,How?,Thus\nWho?,Me,,,',
       ['Why? = So', 'Who? = Me', 'How? = Thus'],
     ],
+    [
+      'short names with one prefix',
+      'qstem,qA,qB,qC,qTrue\nLargest?,[A] Mars,[B] Venus,[C] Jupiter,3',
+      ['Largest? [Mars / Venus / *Jupiter]'],
+    ],
     ['a repeated header', 'front,back\nuno,one\nfront,back\ndos,two', ['uno = one', 'dos = two']],
     [
       'quotes that are only text',

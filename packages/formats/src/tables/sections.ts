@@ -62,7 +62,9 @@ export class Sections {
     const starts = top.flatMap((entry, at) => (cells.text(entry, 'passage') ? [at] : []));
     const sizes = starts.map((start, nth) => (starts[nth + 1] ?? top.length) - start);
     this.casesCarryOn =
-      starts[0] === 0 && shareOf(sizes, (size) => size > 1 && size <= MOST_UNDER_A_CASE) >= 0.9;
+      starts[0] === 0 &&
+      starts.length > 1 &&
+      shareOf(sizes, (size) => size > 1 && size <= MOST_UNDER_A_CASE) >= 0.9;
   }
 
   private openCase(at: number, text: string, ends: (entry: Entry) => unknown): boolean {

@@ -71,6 +71,22 @@ it.each([
     { 'Largest?': { options: OPTIONS, answer: 'B' }, 'Red?': { options: OPTIONS, answer: 'A' } },
     [PLANET, 'Red? [*Mars / Jupiter]'],
   ],
+  [
+    'lists of right and wrong answers',
+    [
+      { question: 'Gas?', right: ['Jupiter', 'Saturn'], wrong: ['Mars'] },
+      { question, right: ['Jupiter'], wrong: ['Mars'] },
+    ],
+    ['Gas? [*Jupiter / Mars / *Saturn]', 'Largest? [*Jupiter / Mars]'],
+  ],
+  [
+    'a poem and a formula that are each one question’s',
+    [
+      { passage: 'The sea is wide.', question: 'About?', options: ['Sea', 'Sky'], answer: 'A' },
+      { question: 'Root?', formula: '$x=2$', options: ['Two', 'Six'], answer: 'A' },
+    ],
+    ['The sea is wide.\n\nAbout? [*Sea / Sky]', 'Root?\n\n$x=2$ [*Two / Six]'],
+  ],
   ['cards in a map', { uno: 'one', dos: 'two' }, ['uno = one', 'dos = two']],
   [
     'rows',

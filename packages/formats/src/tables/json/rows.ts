@@ -47,7 +47,11 @@ function answerLists(sample: JsonObject[]): Set<string> {
   const holdsAnswers = (path: string, seen = lists.get(path) ?? []) =>
     ['answer', 'solution', undefined].includes(roleOf(path)) &&
     (shareOf(seen, ({ list }) => list.length === 1) >= 0.25 || shareOf(seen, ({ points }) => points) >= 0.8);
-  return new Set([...lists.keys()].filter((path) => holdsAnswers(path)));
+  // Beside wrong answers, each right one is an option too.
+  const paths = [...lists.keys()];
+  return new Set(
+    paths.some((path) => roleOf(path) === 'wrongOption') ? [] : paths.filter((path) => holdsAnswers(path)),
+  );
 }
 
 /** An answer may name its option by an id that is stored with the option. This gives it the option's letter. */

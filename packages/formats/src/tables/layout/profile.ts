@@ -93,3 +93,6 @@ export const withRole = (columns: Column[], wanted: ColumnRole): Column[] =>
 export function assign(columns: readonly (Column | undefined)[], role: ColumnRole | undefined): void {
   for (const column of columns) if (column) column.role = role;
 }
+
+export const has = (columns: Column[], ...roles: ColumnRole[]): boolean =>
+  columns.some(({ role }) => role && roles.includes(role));

@@ -3,7 +3,7 @@ import { kindNamed, letterThenText } from '../../answers';
 import { correctMarksAmong } from '../marks';
 import { listSplitter } from '../option-lists';
 import { shareOf, type ColumnRole, type Row } from '../table';
-import { bareName, roleNamed, seriesIn } from './names';
+import { bareName } from './names';
 import {
   areAlike,
   findOptions,
@@ -16,6 +16,7 @@ import {
 import {
   assign,
   fillOf,
+  has,
   isGrouping,
   isLongText,
   profileOf,
@@ -24,69 +25,7 @@ import {
   withRole,
   type Column,
 } from './profile';
-
-const has = (columns: Column[], ...roles: ColumnRole[]) =>
-  columns.some(({ role }) => role && roles.includes(role));
-
-/** Gives the options in the order of their labels, if the header has them. */
-function assignSeries(columns: Column[]): Column[] {
-  const all = seriesIn(columns.map(({ header }) => bareName(header))).map(({ family, columns: places }) => {
-    const members = places.flatMap((place) => columns[place] ?? []);
-    const cells = members.flatMap((member) => member.cells);
-    return { family, members, cells, named: family ? roleNamed(family) : 'option' };
-  });
-  const isLabels = ({ members }: (typeof all)[number]) =>
-    members.every(({ filled, length }) => length <= 2 && new Set(filled).size <= 1);
-  // "Column 1" to "Column 6" leave no room for a question.
-  const leavesStem = ({ members }: (typeof all)[number]) =>
-    columns.some(
-      (column) => !members.includes(column) && (column.named === 'stem' || column.shape === 'text'),
-    );
-  const ranks = ['option', 'answer', undefined, 'title'];
-  const [options] = all
-    .filter((series) => ranks.includes(series.named) && leavesStem(series))
-    .filter(({ named, cells }) => named === 'option' || !correctMarksAmong(cells))
-    .map((series) => {
-      const isFlags = all.length > 1 && (isLabels(series) || correctMarksAmong(series.cells));
-      return { series, rank: ranks.indexOf(series.named) + (isFlags ? ranks.length : 0) };
-    })
-    .sort((left, right) => left.rank - right.rank)
-    .map(({ series }) => series);
-
-  for (const series of all) {
-    const { members, cells, named } = series;
-    const isPaired = members.length === options?.members.length;
-    if (series === options) assign(members, 'option');
-    else if (isPaired && named !== 'explanation' && correctMarksAmong(cells) && !has(columns, 'correctMark'))
-      assign(members, 'correctMark');
-    else if (
-      isPaired &&
-      members.every(({ shape }) => shape === 'picture' || shape === 'empty') &&
-      cells.some(Boolean)
-    )
-      assign(members, 'picture');
-    else if (isPaired && (named === 'explanation' || (!named && !isLabels(series))))
-      assign(members, 'optionReason');
-    else if (options && (named === 'option' || named === 'reference' || isLabels(series)))
-      assign(members, 'ignored');
-    else for (const member of members) member.named = named;
-  }
-  const members = options?.members ?? [];
-  // A mistyped or missing name, as in "A, B, C, D option", must not cost a question its last option.
-  for (
-    let next = columns[(members.at(-1)?.index ?? NaN) + 1];
-    next && members[0];
-    next = columns[next.index + 1]
-  ) {
-    const isNamedAlike =
-      next.named === 'option'
-        ? !/correct|num|count/i.test(next.header)
-        : !next.named && (!next.header.trim() || bareName(next.header).includes(options?.family || ' '));
-    if (next.role || !isNamedAlike || next.shape === 'key' || !areAlike(members[0], next)) break;
-    members.push(Object.assign(next, { role: 'option' }));
-  }
-  return members;
-}
+import { assignSeries } from './series';
 
 function assignNamed(columns: Column[]): void {
   for (const column of columns.filter(({ role }) => !role)) {
@@ -240,6 +179,11 @@ function findTheRest(columns: Column[]): void {
     ),
     'stem',
   );
+  if (optionsAt >= 0)
+    assign(
+      unassigned(columns).filter(({ header }) => /^(f[oó]rmul|formel|equation)/i.test(header)),
+      'stem',
+    );
   for (const [role, fits] of rules) {
     if (!has(columns, role)) assign([unassigned(columns).find(fits)], role);
   }

@@ -1,0 +1,80 @@
+// Gives roles to the columns whose names count up: options, and the flags, reasons and pictures that go with them.
+import { correctMarksAmong } from '../marks';
+import { bareName, roleNamed, seriesIn } from './names';
+import { areAlike } from './options';
+import { assign, has, type Column } from './profile';
+
+/** Gives the options in the order of their labels, if the header has them. */
+export function assignSeries(columns: Column[]): Column[] {
+  const all = seriesIn(columns.map(({ header }) => bareName(header))).map(({ family, columns: places }) => {
+    const members = places.flatMap((place) => columns[place] ?? []);
+    const cells = members.flatMap((member) => member.cells);
+    return { family, members, cells, named: family ? roleNamed(family) : 'option' };
+  });
+  const isLabels = ({ members }: (typeof all)[number]) =>
+    members.every(({ filled, length }) => length <= 2 && new Set(filled).size <= 1);
+  // "Column 1" to "Column 6" leave no room for a question.
+  const leavesStem = ({ members }: (typeof all)[number]) =>
+    columns.some(
+      (column) => !members.includes(column) && (column.named === 'stem' || column.shape === 'text'),
+    );
+  // Beside wrong answers, several answers are all right ones. "qA" to "qD" are no four questions.
+  const hasWrong = columns.some(({ named }) => named === 'wrongOption');
+  const ranks = hasWrong ? ['option'] : ['option', 'answer', undefined, 'title', 'stem'];
+  const [options] = all
+    .filter((series) => ranks.includes(series.named) && leavesStem(series))
+    .filter(
+      ({ named, members }) =>
+        named !== 'stem' || (members.length > 2 && members.every(({ asks }) => asks < 0.3)),
+    )
+    .filter(({ named, cells }) => named === 'option' || !correctMarksAmong(cells))
+    .map((series) => {
+      const isFlags = all.length > 1 && (isLabels(series) || correctMarksAmong(series.cells));
+      return { series, rank: ranks.indexOf(series.named) + (isFlags ? ranks.length : 0) };
+    })
+    .sort((left, right) => left.rank - right.rank)
+    .map(({ series }) => series);
+
+  for (const series of all) {
+    const { members, cells, named } = series;
+    const isPaired = members.length === options?.members.length;
+    if (series === options) assign(members, 'option');
+    else if (isPaired && named !== 'explanation' && correctMarksAmong(cells) && !has(columns, 'correctMark'))
+      assign(members, 'correctMark');
+    else if (
+      isPaired &&
+      members.every(({ shape }) => shape === 'picture' || shape === 'empty') &&
+      cells.some(Boolean)
+    )
+      assign(members, 'picture');
+    else if (
+      isPaired &&
+      (named === 'explanation' || (!named && members[0]?.shape === 'text' && !isLabels(series)))
+    )
+      assign(members, 'optionReason');
+    else if (options && (named === 'option' || named === 'reference' || isLabels(series)))
+      assign(members, 'ignored');
+    else for (const member of members) member.named = named;
+  }
+  const members = options?.members ?? [];
+  // A mistyped or missing name, as in "A, B, C, D option", must not cost a question its last option.
+  for (
+    let next = columns[(members.at(-1)?.index ?? NaN) + 1];
+    next && members[0];
+    next = columns[next.index + 1]
+  ) {
+    const isNamedAlike =
+      next.named === 'option'
+        ? !/correct|num|count/i.test(next.header)
+        : !next.named && (!next.header.trim() || bareName(next.header).includes(options?.family || ' '));
+    if (
+      next.role ||
+      !isNamedAlike ||
+      (next.shape !== members[0].shape && next.shape !== 'empty' && next.length < 3) ||
+      !areAlike(members[0], next)
+    )
+      break;
+    members.push(Object.assign(next, { role: 'option' }));
+  }
+  return members;
+}
