@@ -162,7 +162,11 @@ export function truthOf(answer: string, expected: boolean): boolean | undefined 
 
 const BETWEEN_BLANKS = [/[;；]/, /\n/, /[,，]/, /、/, /[|｜]/];
 
+const BLANK_NUMBER = /(?:^|[\s;；])(?:第[\d一二三四五六七八九十]{1,2}空[:：]?|[(（]\d{1,2}[)）]|[①-⑳])/;
+
 function blanksFor(answer: string, gaps: number) {
+  const [before, ...numbered] = answer.split(BLANK_NUMBER).map((part) => part.trim().replace(/[;；]$/, ''));
+  if (before === '' && numbered.length > 0 && numbered.every(Boolean)) return numbered.map(acceptedAnswers);
   if (gaps === 1)
     return [{ accepted: answer.split(/\n+/).flatMap((line) => acceptedAnswers(line).accepted) }];
   const readings = BETWEEN_BLANKS.map((separator) => splitAnswers(answer, separator));

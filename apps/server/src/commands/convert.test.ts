@@ -1,11 +1,12 @@
 // The `convert` command's output and exit status.
 import { once } from 'node:events';
-import { writeFile } from 'node:fs/promises';
+import { readdir, writeFile } from 'node:fs/promises';
 import { join } from 'node:path';
 
 import { scratchFolder } from '@aqb/storage/testing';
 import { expect, it } from 'vitest';
 
+import { pngOf } from '../../../../packages/formats/testing/sheets';
 import { runCommand, startCommand } from '../../testing/processes';
 
 const path = join(scratchFolder(), 'sums.csv');
@@ -24,6 +25,22 @@ it('ends quietly when its reader leaves early', async () => {
   await once(output, 'data');
   output.destroy();
   expect(await ended).toMatchObject({ failed: false, complaint: '' });
+});
+
+it('takes a key and pictures from other files, and writes the pictures to a folder', async () => {
+  const [paper, key, picture, media] = ['paper.csv', 'key.txt', 'box.png', 'media'].map((name) =>
+    join(path, '..', name),
+  );
+  await writeFile(paper, 'Question,Image,A,B\nWhat is this?,box.png,Ball,Box');
+  await writeFile(key, '1. B');
+  await writeFile(picture, pngOf(12));
+  const { output } = await runCommand({}, 'convert', paper, picture, '--answers', key, '--media', media);
+  const [name] = await readdir(media);
+  expect(JSON.parse(output).questions).toMatchObject([
+    { stem: `What is this?\n\n![](media:${name})`, correctKeys: ['B'] },
+  ]);
+  const moodle = await runCommand({}, 'convert', paper, picture, '--answers', key, '--to', 'moodle');
+  expect(moodle.output).toContain(Buffer.from(pngOf(12)).toString('base64'));
 });
 
 it('fails with the cause', async () => {

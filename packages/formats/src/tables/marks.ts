@@ -32,7 +32,7 @@ export function correctMarksAmong(cells: readonly string[]): Set<string> | undef
     (left, right) => (counts.get(left) ?? 0) - (counts.get(right) ?? 0),
   );
   const others = common === undefined ? cells.length - (counts.get(rare) ?? 0) : (counts.get(common) ?? 0);
-  return others >= 1.5 * (counts.get(rare) ?? 0) ? new Set([rare]) : undefined;
+  return cells.length >= 8 && others >= 1.5 * (counts.get(rare) ?? 0) ? new Set([rare]) : undefined;
 }
 
 const STAR = /^(?:\*(?=[^*]+$)|[✓✔✅√](?!\d)|\[x\])\s*|(?:\*$(?<=^[^*]{2,}\*)|[✓✔✅]$)/i;

@@ -165,6 +165,12 @@ describe('layouts', () => {
       'qstem,qA,qB,qC,qTrue\nLargest?,[A] Mars,[B] Venus,[C] Jupiter,3',
       ['Largest? [Mars / Venus / *Jupiter]'],
     ],
+    [
+      'answers beside a correct answer',
+      'Question Name,Question Text,Answers,Correct\nQ one,Largest?,Mars;Jupiter,Jupiter',
+      [PLANET],
+    ],
+    ['numbered blanks', 'question,answer\n___ and ___,第1空: Na 第2空：Cl', ['___ and ___ {Na; Cl}']],
     ['a repeated header', 'front,back\nuno,one\nfront,back\ndos,two', ['uno = one', 'dos = two']],
     [
       'quotes that are only text',

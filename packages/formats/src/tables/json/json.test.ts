@@ -87,6 +87,19 @@ it.each([
     ],
     ['The sea is wide.\n\nAbout? [*Sea / Sky]', 'Root?\n\n$x=2$ [*Two / Six]'],
   ],
+  [
+    'weights beside flags',
+    [{ question, answers: OPTIONS.map((text, at) => ({ text, correct: at === 1, weight: 100 * at })) }],
+    [PLANET],
+  ],
+  [
+    'an index that names no option',
+    [
+      { question, answers: ['Mars'], correct: -1 },
+      { question, answers: OPTIONS, correct: -1 },
+    ],
+    Array(2).fill(expect.stringContaining('“-1”')),
+  ],
   ['cards in a map', { uno: 'one', dos: 'two' }, ['uno = one', 'dos = two']],
   [
     'rows',

@@ -23,10 +23,12 @@ const textOf = (value: Json): string =>
 
 /** The lists that hold answers, and not options: often of one item, or of items that point into another list. */
 function answerLists(sample: JsonObject[]): Set<string> {
-  const lists = new Map<string, { list: Json[]; points: boolean }[]>();
+  const lists = new Map<string, { list: Json[]; points: boolean; isIndexed: boolean }[]>();
   function note(object: JsonObject, above: string) {
     const siblings = Object.values(object).filter((value) => !isScalar(value));
-    for (const [key, list] of Object.entries(object).slice(0, 100)) {
+    const entries = Object.entries(object).slice(0, 100);
+    const isIndexed = entries.some(([key, value]) => typeof value === 'number' && roleOf(key) === 'answer');
+    for (const [key, list] of entries) {
       if (isObject(list)) note(list, `${above}${key}.`);
       if (!Array.isArray(list) || list.length === 0 || list.length > MOST_SPREAD || list.some(isObject))
         continue;
@@ -40,13 +42,14 @@ function answerLists(sample: JsonObject[]): Set<string> {
         (Object.keys(other ?? {}).length > list.length || roleOf(key) === 'answer');
       const seen = lists.get(above + key) ?? [];
       lists.set(above + key, seen);
-      seen.push({ list, points: siblings.slice(0, 20).some(pointsInto) });
+      seen.push({ list, isIndexed, points: siblings.slice(0, 20).some(pointsInto) });
     }
   }
   for (const record of sample) note(record, '');
   const holdsAnswers = (path: string, seen = lists.get(path) ?? []) =>
     ['answer', 'solution', undefined].includes(roleOf(path)) &&
-    (shareOf(seen, ({ list }) => list.length === 1) >= 0.25 || shareOf(seen, ({ points }) => points) >= 0.8);
+    (shareOf(seen, ({ list, isIndexed }) => list.length === 1 && !isIndexed) >= 0.25 ||
+      shareOf(seen, ({ points }) => points) >= 0.8);
   // Beside wrong answers, each right one is an option too.
   const paths = [...lists.keys()];
   return new Set(

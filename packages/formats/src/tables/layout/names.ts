@@ -21,6 +21,7 @@ const NAMES: [NamedRole, RegExp][] = [
     words(`image img picture ^fig(ure|ura)?s?$ photo ^bild immagine ^foto hinhanh gambar resim изображ картин
       图片 圖片 配图 画像 이미지`),
   ],
+  ['title', words(`^questionname$`)],
   ['type', words(`type$ ^kind$ ^tipo ^typ$ fragetyp ^тип ^loai 题型 題型 类型 類型 유형`)],
   [
     'explanation',

@@ -131,12 +131,14 @@ function findFlagged(columns: Column[]): boolean {
 }
 
 function findList(columns: Column[]): boolean {
-  const list = unassigned(columns).find((column) => {
-    if (column.shape !== 'text' || fillOf(column) < 0.3) return false;
+  // Of "Answers" and "Correct answer", the first may list the options.
+  const answers = withRole(columns, 'answer');
+  const list = [...unassigned(columns), ...(answers.length > 1 ? answers : [])].find((column) => {
+    if (column.shape === 'number' || fillOf(column) < 0.3) return false;
     const options = column.cells.map(listSplitter(column.cells));
     const others = columns.filter((other) => other !== column);
     const isPicked = () =>
-      withRole(columns, 'answer').some((key) => fitAsKey(key, options).share >= 0.7) ||
+      answers.some((key) => key !== column && fitAsKey(key, options).share >= 0.7) ||
       keysAmong(others, options).some(
         ({ shape }) => shape !== 'number' || shareOf(column.filled, markedList) > 0.5,
       );

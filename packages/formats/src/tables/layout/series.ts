@@ -54,6 +54,12 @@ export function assignSeries(columns: Column[]): Column[] {
       assign(members, 'optionReason');
     else if (options && (named === 'option' || named === 'reference' || isLabels(series)))
       assign(members, 'ignored');
+    else if (
+      isPaired &&
+      members.every(({ shape }) => shape === 'number' || shape === 'empty') &&
+      has(columns, 'correctMark')
+    )
+      assign(members, 'ignored');
     else for (const member of members) member.named = named;
   }
   const members = options?.members ?? [];
