@@ -10,6 +10,7 @@ import { checkPlace, type Place } from '../library/folders';
 import { addQuestions, rewriteQuestions } from '../library/questions';
 import { draftsInBatches, type ImportDraft, type StoredDraft } from './draft-rows';
 import { finishImport, importInReview, type StoredImport, targetOfImport } from './jobs';
+import { followRenamedFolders } from './renamed-folders';
 import { correctionsNotHeld, countImportDrafts, HELD, TICKED } from './review';
 import { compareAgain } from './staging';
 
@@ -115,7 +116,10 @@ export async function applyImport(
       ? target
       : { bankId: await createBank(tx, job.workspaceId, target.newBankName), folderId: null };
   await checkPlace(tx, place);
-  if (place === target) await holdOutdated(tx, job);
+  if (place === target) {
+    await holdOutdated(tx, job);
+    await followRenamedFolders(tx, importId, place);
+  }
 
   const { toAdd, toUpdate, toRemove, problems: held } = await countImportDrafts(tx, importId);
   const ticked = (what: keyof typeof TICKED) => sql`importId = ${importId} AND ${raw(TICKED[what])}`;

@@ -405,6 +405,21 @@ it('does not take another paper with the same numbers for an edition', async () 
   });
 });
 
+it('adds to the folder that has most of a chapter, however its heading is worded now', async () => {
+  const chapter = (folder, ...stems) =>
+    stems.map((stem) => ({ question: loose(stem, undefined, { folder }) }));
+  const { device, place } = await bankFrom(chapter(['Part 1', 'Rules'], 'one', 'two', 'three'));
+  const id = await stage(device, place, [
+    ...chapter(['PART I', 'The rules'], 'one', 'two', 'four'),
+    ...chapter(['Revision'], 'three', 'five'),
+  ]);
+  await apply(device, id);
+  expect((await exported(device)).slice(3)).toMatchObject([
+    { stem: 'four', folder: ['Part 1', 'Rules'] },
+    { stem: 'five', folder: ['Revision'] },
+  ]);
+});
+
 it('holds an update whose question was edited during review', async () => {
   const { device, write, place } = await bankFrom(numbered(['Largest desert?', 'Sahara'], ...UNCHANGED));
   const id = await stage(device, place, numbered(['Largest desert?', 'Antarctica'], ...UNCHANGED));

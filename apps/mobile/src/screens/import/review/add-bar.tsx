@@ -55,7 +55,7 @@ export function AddBar({ job, counts, onChooseBank }: AddBarProps) {
     if (!added) return;
     const { bankId, held } = added.value;
     goToTab('Library', { bankId });
-    offerUndo(added, held > 0 ? `${counted(held, 'held draft')} kept under Import.` : undefined);
+    offerUndo(added, held > 0 ? `Import keeps ${counted(held, 'held draft')}.` : undefined);
     await removeUnusedImportFiles(database);
   }
 
