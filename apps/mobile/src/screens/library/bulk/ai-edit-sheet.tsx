@@ -57,6 +57,9 @@ export function AiEditSheet({ chosen, onClose }: AiEditSheetProps) {
   );
 }
 
+/** More would push the paid edits off the screen. */
+const MOST_NAMED = 5;
+
 function Preview({ bank, preview, onClose }: { bank: Bank; preview: EditPreview; onClose: () => void }) {
   const { key, prompt, edits, declined, unedited, failure = '', sample } = preview;
   const finish = () => {
@@ -71,7 +74,9 @@ function Preview({ bank, preview, onClose }: { bank: Bank; preview: EditPreview;
   const remember = (ids: number[]) =>
     void runAction((database) => database.write((tx) => saveEditPreview(tx, { ...preview, declined: ids })));
 
-  const names = unedited.map((stem) => `“${summarizeRichText(stem, 30)}”`).join(', ');
+  const named = unedited.slice(0, MOST_NAMED).map((stem) => `“${summarizeRichText(stem, 30)}”`);
+  const others = unedited.length - named.length;
+  const names = named.join(', ') + (others > 0 ? ` and ${others.toLocaleString()} more` : '');
   const notice = (
     <Column>
       {edits.length === 0 && <Banner tone="neutral" message="Nothing was changed, so it cost nothing." />}

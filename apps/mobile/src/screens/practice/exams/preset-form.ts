@@ -1,5 +1,12 @@
 // A mock exam's preset as it is typed, and what is wrong with it.
-import { examPresetSchema, practiceSourceSchema, questionTypeSchema, type ExamPreset, type PracticeSource, type Quota } from '@aqb/domain';
+import {
+  examPresetSchema,
+  practiceSourceSchema,
+  questionTypeSchema,
+  type ExamPreset,
+  type PracticeSource,
+  type Quota,
+} from '@aqb/domain';
 import { z } from 'zod';
 
 export const presetFormSchema = z.object({
@@ -22,7 +29,7 @@ export type QuotaGroup = Omit<Quota, 'count'>;
 export const quotaKey = ({ folderId, tagId, type }: QuotaGroup): string => [folderId, tagId, type].join(':');
 
 export const newPreset = (source: PracticeSource): ExamPreset => ({
-  name: '',
+  name: 'Mock exam',
   source,
   draw: { by: 'total', count: 40 },
   rules: { points: { choice: 1, blank: 1, open: 1 }, minutes: 60, passMark: 60, shuffleOptions: false },
@@ -33,8 +40,14 @@ export const formOf = ({ name, source, draw, rules }: ExamPreset): PresetForm =>
   source,
   by: draw.by,
   count: draw.by === 'total' ? String(draw.count) : '',
-  quotas: Object.fromEntries('quotas' in draw ? draw.quotas.map((quota) => [quotaKey(quota), String(quota.count)]) : []),
-  points: { choice: String(rules.points.choice), blank: String(rules.points.blank), open: String(rules.points.open) },
+  quotas: Object.fromEntries(
+    'quotas' in draw ? draw.quotas.map((quota) => [quotaKey(quota), String(quota.count)]) : [],
+  ),
+  points: {
+    choice: String(rules.points.choice),
+    blank: String(rules.points.blank),
+    open: String(rules.points.open),
+  },
   minutes: String(rules.minutes ?? ''),
   passMark: String(rules.passMark),
   shuffleOptions: rules.shuffleOptions,
@@ -42,7 +55,10 @@ export const formOf = ({ name, source, draw, rules }: ExamPreset): PresetForm =>
 
 /** NaN for what is not a number. Some keypads have a comma for the point, and some type wide digits. */
 function numberFrom(typed = ''): number {
-  const digits = typed.normalize('NFKC').trim().replace(/,(?=\d{1,2}$)/, '.');
+  const digits = typed
+    .normalize('NFKC')
+    .trim()
+    .replace(/,(?=\d{1,2}$)/, '.');
   return /^\d*\.?\d+$/.test(digits) ? Number(digits) : NaN;
 }
 
@@ -55,7 +71,11 @@ export function readForm(form: PresetForm, groups: readonly QuotaGroup[]) {
   });
   const draw = { by, count: numberFrom(form.count), quotas };
   const rules = {
-    points: { choice: numberFrom(points.choice), blank: numberFrom(points.blank), open: numberFrom(points.open) },
+    points: {
+      choice: numberFrom(points.choice),
+      blank: numberFrom(points.blank),
+      open: numberFrom(points.open),
+    },
     minutes: form.minutes.trim() === '' ? null : numberFrom(form.minutes),
     passMark: numberFrom(form.passMark),
     shuffleOptions,

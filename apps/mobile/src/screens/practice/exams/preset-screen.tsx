@@ -99,7 +99,7 @@ function PresetEditor({ title, presetId, saved }: { title: string; presetId?: nu
       <ScrollBody>
         <TextField
           label="Name"
-          placeholder="Paper 1"
+          selectTextOnFocus
           value={form.name}
           error={errors.name}
           onChangeText={(name) => change({ name })}
