@@ -3,7 +3,7 @@ import { beforeEach, expect, it } from 'vitest';
 
 import { choiceQuestion, openDevice, sql } from '../../testing';
 import { addQuestions, createBank, createWorkspace, deleteBank, moveBank, readQuestion } from '../library';
-import { judgeAttempt, submitAnswer } from '../practice';
+import { judgeAttempt, listUnfinishedRuns, submitAnswer } from '../practice';
 import { undoChange } from '../undo/undo';
 import {
   adaptMemory,
@@ -43,11 +43,11 @@ async function addBank(name, count) {
   return [bank, await write(addQuestions, { bankId: bank, folderId: null }, questions)];
 }
 
-async function answer(questionId, right) {
+async function answer(questionId, right, inRun = { runId: null, place: null }) {
   const { versionId } = await read(readQuestion, questionId);
   const given = { selectedKeys: [right ? 'A' : 'B'] };
   clock.offset += 1_000;
-  return write(submitAnswer, { runId: null, place: null, versionId, answer: given, durationSec: 3 });
+  return write(submitAnswer, { ...inRun, versionId, answer: given, durationSec: 3 });
 }
 
 async function todaysQuestions() {
@@ -90,6 +90,22 @@ it('is the usual size after five missed days, with what is slipping first', asyn
   const { reviews, fresh } = await theDay();
   expect([reviews + fresh, fresh]).toEqual([12, 2]);
   expect((await todaysQuestions()).slice(0, 10)).toEqual(ids.slice(30, 40));
+});
+
+it('goes on with the run that was left today, and starts a new one on another day or for another amount', async () => {
+  const planId = await plan(30, 10);
+  const runId = await startToday(database, planId);
+  await answer(ids[0], false, { runId, place: 0 });
+  expect(await startToday(database, planId)).toBe(runId);
+  expect(await read(listUnfinishedRuns, workspaceId)).toMatchObject([{ id: runId }]);
+  expect(await read(listUnfinishedRuns, workspaceId, 1, 'today')).toEqual([]);
+
+  await write(savePlan, workspaceId, { ...(await thePlan()), dailyAmount: 12 }, planId);
+  const longerId = await startToday(database, planId);
+  expect(longerId).not.toBe(runId);
+  await write(savePlan, workspaceId, { ...(await thePlan()), dailyAmount: 11 }, planId);
+  goToDay(1);
+  expect(await startToday(database, planId)).not.toBe(longerId);
 });
 
 it('says what amount would cover the bank, and that amount does', async () => {

@@ -69,10 +69,14 @@ async function listFolderGroups(db: Reader, plan: Plan, questions: readonly Ques
   for (const bankId of plan.bankIds) {
     const folders = await listFolders(db, bankId);
     const byId = new Map(folders.map((folder) => [folder.id, folder]));
+    const uses = new Map<string, number>();
+    for (const { name } of folders) uses.set(name, (uses.get(name) ?? 0) + 1);
     for (const { id: folderId, parentId, name } of folders) {
+      // Headings from a file are long, so the parent is named only to tell two folders apart.
+      const parent = uses.get(name) === 1 ? undefined : byId.get(parentId ?? 0);
       groups.push({
         kind: 'folder',
-        name: [byId.get(parentId ?? 0)?.name, name].filter(Boolean).join(' › '),
+        name: [parent?.name, name].filter(Boolean).join(' › '),
         source: { workspaceId: plan.workspaceId, bankId, folderId },
         questionIds: members.get(folderId) ?? [],
       });

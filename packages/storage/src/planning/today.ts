@@ -17,7 +17,7 @@ import type { Database } from '../database/database';
 import { patientReader } from '../database/jobs';
 import { readMemoryModel } from '../derived/progress';
 import { finishRun, startListedRun } from '../practice';
-import { askable, type DatedSettings, requirePlan, scheduleOf } from './plans';
+import { askable, type DatedSettings, type Plan, requirePlan, scheduleOf } from './plans';
 
 export interface PlanDay extends DayShare {
   answeredToday: number;
@@ -94,13 +94,30 @@ async function listUnseen(db: Reader, bankIds: readonly number[], count: number)
     .map(([, id]) => id);
 }
 
-/** Starts a run of what is left of the day, reviews first, in place of this plan's unfinished one. */
+const unfinishedRunOf = ({ workspaceId, name }: Plan): Sql =>
+  sql`workspaceId = ${workspaceId} AND titleCode = 'today' AND title = ${name} AND endedAt IS NULL AND deleted = 0`;
+
+/** The plan's unfinished run, if it is from today and what it has yet to grade is what is left of the day. */
+async function runToResume(db: Reader, plan: Plan, today: string, left: number): Promise<number | undefined> {
+  const runs = await db.all<{ id: number; createdAt: number; waiting: number }>(sql`
+    SELECT id, createdAt, (
+      SELECT count(*) FROM runOrders, json_each(questionIds) AS place CROSS JOIN questions ON questions.id = place.value
+      WHERE runId = practiceRuns.id AND ${askable(plan.bankIds)} AND questions.id NOT IN (
+        SELECT questionId FROM attempts WHERE runId = practiceRuns.id AND deleted = 0 AND verdict <> 'ungraded')) AS waiting
+    FROM practiceRuns WHERE ${unfinishedRunOf(plan)}`);
+  return runs.find(({ createdAt, waiting }) => db.host.localDay(createdAt) === today && waiting === left)?.id;
+}
+
+/** Resolves to a run of what is left of the day, reviews first. An unfinished one that no longer fits is ended. */
 export async function startToday(database: Database, planId: number, pause?: Pause): Promise<number> {
   const db = patientReader(database);
   const today = db.host.localDay(db.host.now());
   const plan = await requirePlan(db, planId);
   const { workspaceId, bankIds, name: title } = plan;
   const { reviews, fresh } = await readPlanDay(db, plan, today);
+  const resumedId = await runToResume(db, plan, today, reviews + fresh);
+  if (resumedId !== undefined) return resumedId;
+
   const model = await readMemoryModel(db);
   const schedule = scheduleOf(plan, today);
   const due = reviews > 0 ? await listDue(db, bankIds, isDue(model, schedule), pause) : [];
@@ -109,9 +126,9 @@ export async function startToday(database: Database, planId: number, pause?: Pau
     ...(await listUnseen(db, bankIds, fresh)),
   ];
   return database.write(async (tx) => {
-    const unfinished = await tx.column<number>(sql`
-      SELECT id FROM practiceRuns
-      WHERE workspaceId = ${workspaceId} AND titleCode = 'today' AND title = ${title} AND endedAt IS NULL`);
+    const unfinished = await tx.column<number>(
+      sql`SELECT id FROM practiceRuns WHERE ${unfinishedRunOf(plan)}`,
+    );
     for (const runId of unfinished) await finishRun(tx, runId);
     return startListedRun(tx, { workspaceId, titleCode: 'today', title, questionIds });
   });

@@ -46,10 +46,16 @@ export const CAN_BE_ASKED = raw('(questions.deleted = 0 AND questions.paused = 0
 const livePlaces = (where: Sql) => sql`SELECT place.key FROM ${PLACES} WHERE ${CAN_BE_ASKED} AND ${where}`;
 
 /** Those that can go on here, with an exam first and the rest by when they were last used. */
-export const listUnfinishedRuns = (db: Reader, workspaceId: number, limit = 1): Promise<Run[]> =>
+export const listUnfinishedRuns = (
+  db: Reader,
+  workspaceId: number,
+  limit = 1,
+  except?: RunTitle['titleCode'],
+): Promise<Run[]> =>
   readRuns(
     db,
-    sql`workspaceId = ${workspaceId} AND endedAt IS NULL AND iif(exam IS NULL,
+    sql`workspaceId = ${workspaceId} AND endedAt IS NULL
+      AND ${except ? sql`titleCode IS NOT ${except}` : raw('TRUE')} AND iif(exam IS NULL,
         EXISTS (${livePlaces(raw('place.key >= currentIndex'))}), practiceRuns.id IN (SELECT runId FROM examSittings))
       ORDER BY exam IS NULL, practiceRuns.updatedAt DESC, practiceRuns.id DESC LIMIT ${limit}`,
   );

@@ -1,5 +1,5 @@
 // Offers to resume the workspace's unfinished runs. Draws nothing when there are none.
-import { describeRun } from '@aqb/domain';
+import { describeRun, type RunTitle } from '@aqb/domain';
 import { finishRun, listUnfinishedRuns } from '@aqb/storage';
 import type { StyleProp, ViewStyle } from 'react-native';
 
@@ -16,6 +16,8 @@ interface UnfinishedRunsProps {
   /** How many to offer, latest first. */
   most?: number;
   onlyExam?: boolean;
+  /** Runs of this kind have a way in of their own on the screen. */
+  except?: RunTitle['titleCode'];
   /** Takes the place of opening the run over this screen. */
   onResume?: (runId: number) => void;
   style?: StyleProp<ViewStyle>;
@@ -26,10 +28,13 @@ function end(runId: number) {
   void runChange({ code: 'runEnded' }, (tx) => finishRun(tx, runId));
 }
 
-export function UnfinishedRuns({ most = 1, onlyExam, onResume, style }: UnfinishedRunsProps) {
+export function UnfinishedRuns({ most = 1, onlyExam, except, onResume, style }: UnfinishedRunsProps) {
   const navigation = useAppNavigation();
   const { id: workspaceId } = useWorkspace();
-  const runs = useLiveQuery((db) => listUnfinishedRuns(db, workspaceId, most), [workspaceId, most]).data;
+  const runs = useLiveQuery(
+    (db) => listUnfinishedRuns(db, workspaceId, most, except),
+    [workspaceId, most, except],
+  ).data;
   // An exam is listed first.
   if (!runs?.length || (onlyExam && !runs[0]?.exam)) return null;
   return (

@@ -4,6 +4,7 @@ import { Switch, View } from 'react-native';
 
 import { radius, space, themedStyles, usePalette } from '../../theme';
 import { OpenBar } from './card';
+import { CheckMark } from './checkbox';
 import { Icon, type IconName } from './icon';
 import { Column, Divider } from './layout';
 import { Tappable } from './tappable';
@@ -48,6 +49,8 @@ export function RowGroup({ heading, footnote, children }: RowGroupProps) {
 
 interface ListRowProps {
   title: string;
+  /** Cuts a title that may be a paragraph long, such as a folder's from a file. */
+  titleLines?: number;
   subtitle?: string;
   /** Shown at the trailing edge, such as the current setting. */
   value?: string;
@@ -70,6 +73,7 @@ interface ListRowProps {
 
 export function ListRow({
   title,
+  titleLines,
   subtitle,
   value,
   icon,
@@ -92,7 +96,9 @@ export function ListRow({
       {icon && showsIcon && <Icon name={icon} color={destructive ? 'wrong' : iconColor} />}
       <View style={styles.words}>
         <Column gap="none" style={[styles.shrinking, !!subtitle && styles.explained]}>
-          <Text color={destructive ? 'wrong' : 'text'}>{title}</Text>
+          <Text color={destructive ? 'wrong' : 'text'} numberOfLines={titleLines}>
+            {title}
+          </Text>
           {!!subtitle && <Text variant="secondary">{subtitle}</Text>}
         </Column>
         {!!value && (
@@ -156,6 +162,24 @@ export function SwitchRow({ title, subtitle, icon, disabled, value, onChange }: 
               thumbColor={colors.onSolid}
               {...{ activeThumbColor: colors.onSolid }}
             />
+          </View>
+        }
+      />
+    </Tappable>
+  );
+}
+
+/** One of several rows that can be ticked. The whole row is the checkbox. */
+export function CheckRow({ title, subtitle, value, onChange }: Omit<SwitchRowProps, 'icon' | 'disabled'>) {
+  const styles = useStyles();
+  return (
+    <Tappable role="checkbox" aria-label={title} aria-checked={value} onPress={() => onChange(!value)}>
+      <ListRow
+        title={title}
+        subtitle={subtitle}
+        accessory={
+          <View style={styles.switch}>
+            <CheckMark checked={value} />
           </View>
         }
       />

@@ -5,7 +5,7 @@ import { useState } from 'react';
 
 import {
   Button,
-  Checkbox,
+  CheckRow,
   Column,
   FieldError,
   ListRow,
@@ -111,18 +111,12 @@ export function PlanForm({ plan, bankIds: firstBankIds = [], onClose }: PlanForm
       <Column>
         <RowGroup heading="Banks">
           {banks.map(({ id, name, questionCount }) => (
-            <ListRow
+            <CheckRow
               key={id}
               title={name}
               subtitle={counted(questionCount, 'question')}
-              accessory={
-                <Checkbox
-                  label={name}
-                  hideLabel
-                  checked={bankIds.includes(id)}
-                  onChange={() => setBankIds(toggled(bankIds, id))}
-                />
-              }
+              value={bankIds.includes(id)}
+              onChange={() => setBankIds(toggled(bankIds, id))}
             />
           ))}
         </RowGroup>

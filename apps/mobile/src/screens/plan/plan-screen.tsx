@@ -1,5 +1,5 @@
 // One plan: today's work, how ready the learner is, and its settings.
-import { deletePlan, type Plan, type PlanDay, type Readiness, readReadiness } from '@aqb/storage';
+import { deletePlan, listBanks, type Plan, type PlanDay, type Readiness, readReadiness } from '@aqb/storage';
 import { format } from 'date-fns/format';
 import { parseISO } from 'date-fns/parseISO';
 import { useEffect, useEffectEvent, useState } from 'react';
@@ -17,9 +17,11 @@ import {
 } from '../../components/kit';
 import { letInterfaceRun } from '../../device/pacing';
 import { useAppNavigation } from '../../hooks/use-app-navigation';
+import { useLiveQuery } from '../../hooks/use-live-query';
 import { useToday } from '../../hooks/use-today';
 import type { ScreenProps } from '../../routes';
 import { getDatabase } from '../../stores/database';
+import { useWorkspace } from '../../stores/workspaces';
 import { runChange } from '../../workflows/actions';
 import { PlanForm } from './plan-form';
 import { ReadinessView } from './readiness-view';
@@ -57,6 +59,8 @@ function PlanReadiness({ plan, inputs }: { plan: Plan; inputs: [day: PlanDay, ad
 export function PlanScreen({ route }: ScreenProps<'Plan'>) {
   const navigation = useAppNavigation();
   const { data: plans, error, reload, adapting } = usePlans();
+  const { id: workspaceId } = useWorkspace();
+  const { data: banks } = useLiveQuery((db) => listBanks(db, workspaceId, 'name'), [workspaceId]);
   const [editing, setEditing] = useState(false);
   const found = plans?.find(({ plan }) => plan.id === route.params.planId);
   if (!found) {
@@ -79,10 +83,9 @@ export function PlanScreen({ route }: ScreenProps<'Plan'>) {
   }
 
   const { plan, day } = found;
-  const source = {
-    workspaceId: plan.workspaceId,
-    bankId: plan.bankIds.length === 1 ? plan.bankIds[0] : undefined,
-  };
+  // A mock exam draws on one bank or on all, and must not bring in a bank from outside the plan.
+  const hasAllBanks = plan.bankIds.length > 1 && plan.bankIds.length === banks?.length;
+  const source = { workspaceId, bankId: hasAllBanks ? undefined : plan.bankIds[0] };
   const edit = () => setEditing(true);
   const remove = async () => {
     if (await runChange({ code: 'planDeleted' }, (tx) => deletePlan(tx, plan.id))) navigation.goBack();

@@ -51,6 +51,7 @@ export function ReadinessView({ questions, seen, scores, weakest }: Readiness) {
               key={JSON.stringify(source)}
               icon={kind}
               title={name}
+              titleLines={2}
               subtitle={`${count.toLocaleString()} seen · ${missed.toLocaleString()} missed last time`}
               onPress={() => navigation.navigate('PracticeSetup', { source })}
             />

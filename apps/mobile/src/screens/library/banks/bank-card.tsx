@@ -13,6 +13,7 @@ import {
   type MenuAction,
   Text,
 } from '../../../components/kit';
+import { useToday } from '../../../hooks/use-today';
 import { radius, themedStyles, usePalette } from '../../../theme';
 
 function KnownBar({ progress: { known, wrong }, total }: { progress: BankProgress; total: number }) {
@@ -49,6 +50,8 @@ interface BankCardProps {
 
 export function BankCard({ bank, progress, open, actions, onPress, onPractise }: BankCardProps) {
   const { name, description, questionCount, lastPractised } = bank;
+  // Draws the card again on a new day, when "Today" has become "Yesterday".
+  useToday();
   const practised = lastPractised
     ? `Last practised: ${dayLabel(parseISO(lastPractised))}`
     : 'Not practised yet';

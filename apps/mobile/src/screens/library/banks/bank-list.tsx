@@ -1,5 +1,5 @@
 // The banks of the current workspace.
-import { type BankSort, listBanks, readBankProgress } from '@aqb/storage';
+import { type BankSort, listBanks, listPlans, readBankProgress } from '@aqb/storage';
 
 import {
   ActionMenu,
@@ -51,7 +51,9 @@ export function BankList({ route }: { route: DetailRoute<number> }) {
   const importMaterial = () => navigation.navigate('Import');
   const filledBankIds =
     banks.data?.filter(({ questionCount }) => questionCount > 0).map(({ id }) => id) ?? [];
-  const planStudy = () => openSheet((close) => <PlanForm bankIds={filledBankIds} onClose={close} />);
+  const { data: plans } = useLiveQuery((db) => listPlans(db, workspaceId), [workspaceId]);
+  const unplannedIds = filledBankIds.filter((id) => !plans?.some(({ bankIds }) => bankIds.includes(id)));
+  const planStudy = () => openSheet((close) => <PlanForm bankIds={unplannedIds} onClose={close} />);
   const planAction = { label: 'New study plan', icon: 'calendar', onPress: planStudy } as const;
   const menus = (
     <>
@@ -111,7 +113,7 @@ export function BankList({ route }: { route: DetailRoute<number> }) {
           filledBankIds.length > 0 ? (
             <Column style={styles.today}>
               <TodayCards onPlan={planStudy} />
-              <UnfinishedRuns />
+              <UnfinishedRuns except="today" />
             </Column>
           ) : undefined
         }
