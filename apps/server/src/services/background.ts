@@ -10,6 +10,7 @@ import type { Backend } from './backend';
 import { closeCharge, refundAbandonedCalls } from './charges';
 import { renewDueSubscriptions } from './store';
 import { dropStalePages } from './sync/hold';
+import { finishAllCommitted } from './sync/pages';
 import { removeStaleUploads } from './uploads';
 
 const ABANDONED_QUEUE = 'abandoned-import';
@@ -32,6 +33,7 @@ export async function runUpkeep(backend: Backend): Promise<void> {
   await renewDueSubscriptions(backend);
   await removeStaleUploads(backend);
   await dropStalePages(backend.db);
+  await finishAllCommitted(backend);
   await forgetExpiredSignIns(backend.db);
   await forgetOldCharges(backend);
   if (backend.settings.DATABASE_URL) return;

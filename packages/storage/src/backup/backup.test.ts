@@ -90,20 +90,20 @@ describe('making backups', () => {
       durationSec: 5,
     };
     const uuid = host.newUuid();
-    const useAfter = async (days) => {
+    const studyAfter = async (days) => {
       clock.offset += days * DAY;
       await addQuestion('Another');
       await storage.runUpkeep(database);
     };
-    await useAfter(0);
+    await studyAfter(0);
     await write(storage.editPaper, noteId, [{ uuid, before: null, after: clip }]);
-    await useAfter(1);
+    await studyAfter(1);
     const [{ number }] = await backups();
     await write(storage.editPaper, noteId, [{ uuid, before: clip, after: null }]);
     const isKept = async () => (await backups()).some((backup) => backup.number === number);
-    for (const days of [1, 1, 1, 1, 1, 365, 7, 7]) await useAfter(days);
+    for (const days of [1, 1, 1, 1, 1, 365, 7, 7]) await studyAfter(days);
     expect(await isKept()).toBe(true);
-    for (const days of [7, 7]) await useAfter(days);
+    for (const days of [7, 7]) await studyAfter(days);
     expect(await isKept()).toBe(false);
   });
 

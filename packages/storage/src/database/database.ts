@@ -87,12 +87,13 @@ export class Database {
   }
 
   /**
-   * A long job in pieces that each leave the database sound. A commit can cost more than a piece, so pieces
+   * A long job in pieces that each, with `beforeCommit`, leave the database sound. A commit can cost more than a piece, so pieces
    * share one until other work is waiting.
    */
   async writeInPieces<Piece>(
     pieces: readonly Piece[],
     work: (tx: Transaction, piece: Piece) => Promise<void>,
+    beforeCommit?: (tx: Transaction) => Promise<void>,
   ): Promise<void> {
     for (let done = 0; done < pieces.length;) {
       await this.write(async (tx) => {
@@ -102,6 +103,7 @@ export class Database {
           done += 1;
           if (this.waiting > 0) break;
         }
+        await beforeCommit?.(tx);
       });
     }
   }

@@ -56,9 +56,17 @@ async function withCompanions(tx: Transaction, chosen: number[]): Promise<number
   return [...ids];
 }
 
-async function finish(tx: Transaction, writer: RecordWriter): Promise<void> {
-  await writer.finish();
-  if (writer.refilled) await saveSyncState(tx, { refilled: true });
+/** Slices that share a commit share a writer, and with it one round of repairs. */
+const writers = new WeakMap<Transaction, RecordWriter>();
+
+function writerOf(tx: Transaction): RecordWriter {
+  if (!writers.has(tx)) writers.set(tx, new RecordWriter(tx, 'sync'));
+  return writers.get(tx) as RecordWriter;
+}
+
+async function finish(tx: Transaction): Promise<void> {
+  await writerOf(tx).finish();
+  if (writerOf(tx).refilled) await saveSyncState(tx, { refilled: true });
 }
 
 /** Records that lack a parent stay staged, and wait for a later pull. */
@@ -67,7 +75,7 @@ async function applyRecords(tx: Transaction, chosen: number[]): Promise<void> {
     SELECT json_group_object(kind, json(items)) FROM (
       SELECT kind, json_group_array(json_array(id, uuid) ORDER BY id) AS items
       FROM stagedRecords WHERE id IN ${listOf(await withCompanions(tx, chosen))} GROUP BY +kind)`);
-  const writer = new RecordWriter(tx, 'sync');
+  const writer = writerOf(tx);
   for (const kind of FORWARD_TARGETS)
     for (const batch of inBatches(groups[kind] ?? []))
       await writer.ids.expect(
@@ -84,31 +92,28 @@ async function applyRecords(tx: Transaction, chosen: number[]): Promise<void> {
       await tx.run(sql`DELETE ${these} AND uuid NOT IN ${listOf(orphans.map(({ id }) => id))}`);
     }
   }
-  await finish(tx, writer);
 }
 
 async function applyPage(tx: Transaction, kind: RecordKind, pageId: number): Promise<void> {
   const records = await tx.json<PortableRecord[]>(sql`SELECT records FROM stagedPages WHERE id = ${pageId}`);
   await tx.run(sql`DELETE FROM stagedPages WHERE id = ${pageId}`);
-  const writer = new RecordWriter(tx, 'sync');
-  await stageSingly(tx, kind, (await writer.write(kind, records)).orphans);
-  await finish(tx, writer);
+  await stageSingly(tx, kind, (await writerOf(tx).write(kind, records)).orphans);
 }
 
 /** The attempts at one question lie in many pages, so its progress is worked out once, after the last. */
 async function applyAttemptPages(database: Database, pageIds: number[]): Promise<void> {
-  const firstNewId = await database.write(async (tx) => {
-    const uncountedFrom = (await readSyncState(tx)).uncountedFrom ?? (await tx.nextId('attempts'));
-    await saveSyncState(tx, { uncountedFrom });
-    return uncountedFrom;
-  });
-  await database.writeInPieces(pageIds, async (tx, pageId) => {
+  const firstNewId = await database.write(
+    async (tx) => (await readSyncState(tx)).uncountedFrom ?? tx.nextId('attempts'),
+  );
+  async function applyUncounted(tx: Transaction, pageId: number) {
     await applyPage(tx, 'attempts', pageId);
-    // Upkeep may have counted what there was, and must find the rest if this is cut off.
-    await saveSyncState(tx, { uncountedFrom: firstNewId });
     for (const touched of tx.touched)
       if (touched.kind === 'attempts') touched.ids = touched.ids.filter((id) => id < firstNewId);
-  });
+  }
+  // It is noted with each commit, as upkeep may have counted what there was before.
+  await database.writeInPieces(pageIds, applyUncounted, (tx) =>
+    finish(tx).then(() => saveSyncState(tx, { uncountedFrom: firstNewId })),
+  );
 }
 
 /** Works out the progress that a pull put off, also when it was cut short. */
@@ -139,6 +144,7 @@ export async function refreshAfterPull(database: Database): Promise<void> {
 export async function applyFirstSlice(tx: Transaction): Promise<void> {
   const parts = [ofKinds(...kindsPulled('first')), ...kindsPulled('slicedIfNew').map(knownHere)];
   await applyRecords(tx, await stagedIds(tx, joinSql(parts, ' UNION ALL ')));
+  await finish(tx);
 }
 
 export async function applyLaterSlices(database: Database): Promise<void> {
@@ -147,9 +153,9 @@ export async function applyLaterSlices(database: Database): Promise<void> {
       await stagedIds(db, ofKinds(kind)),
       await stagedIds(db, sql`SELECT id FROM stagedPages WHERE ${stagedAs(kind)}`),
     ]);
-    await database.writeInPieces([...inBatches(ids, SLICE_RECORDS)], applyRecords);
+    await database.writeInPieces([...inBatches(ids, SLICE_RECORDS)], applyRecords, finish);
     if (kind === 'attempts' && pageIds.length > 1) await applyAttemptPages(database, pageIds);
-    else await database.writeInPieces(pageIds, (tx, pageId) => applyPage(tx, kind, pageId));
+    else await database.writeInPieces(pageIds, (tx, pageId) => applyPage(tx, kind, pageId), finish);
   }
   await refreshAfterPull(database);
 }

@@ -36,6 +36,25 @@ it('never says "Undone" when nothing changed', async () => {
   expect(await undo(starring)).toBe('Not undone: Starred. Later changes have left nothing to undo.');
 });
 
+it('takes back a star and a change of verdict, with what follows from it', async () => {
+  const question = () => read(storage.readQuestion, ids[0]);
+  const answer = {
+    runId: null,
+    versionId: (await question()).versionId,
+    answer: { selectedKeys: ['B'] },
+    durationSec: 1,
+  };
+  const attemptId = await write(storage.submitAnswer, answer);
+  const before = await question();
+  const changes = [
+    await change('Starred', storage.setFavorite, ids, true),
+    await change('Judged', storage.judgeAttempt, attemptId, 'right'),
+  ];
+  expect(await question()).toMatchObject({ favorite: true, wrongCount: 0 });
+  for (const each of changes) await undo(each);
+  expect(await question()).toEqual(before);
+});
+
 it('joins a starter workspace that comes back to the one that took its place', async () => {
   const deletion = await change('Deleted', storage.deleteWorkspace, workspaceId, 'My studies');
   const [standIn] = await read(storage.listWorkspaces);

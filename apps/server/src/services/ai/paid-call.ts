@@ -76,8 +76,8 @@ async function workOffCharge<Result>(
     clearInterval(heartbeat);
   }
   // The charge may have ended elsewhere: cancelled, which this refuses, or settled for the part that was done.
-  const standing = await findCharge(db, call);
-  if (standing?.status === 'settled') return standing.reply as Reply<Result>;
+  const existing = await findCharge(db, call);
+  if (existing?.status === 'settled') return existing.reply as Reply<Result>;
   const message = `${explainFailure(backend, call.reason, failure)} Your ${call.price} credits were refunded.`;
   throw new ApiFailure(failure instanceof Refusal ? 'refused' : 'ai_failed', message, {
     refunded: call.price,

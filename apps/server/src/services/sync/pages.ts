@@ -171,3 +171,12 @@ export async function finishCommitted(
   }
   await removeUnused(backend, userId, finishing.freed.media);
 }
+
+/** For pushes that a restart cut short, and whose devices have not been back. */
+export async function finishAllCommitted(backend: Backend): Promise<void> {
+  const accounts = await backend.db
+    .selectDistinct({ userId: syncPages.userId })
+    .from(syncPages)
+    .where(isNotNull(syncPages.afterSeq));
+  for (const { userId } of accounts) await finishCommitted(backend, userId);
+}
