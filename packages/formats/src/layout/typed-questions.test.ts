@@ -60,6 +60,11 @@ describe('text files', () => {
       'Question 1: Largest?\nA. Mars\n*B. Jupiter Question 2: Red?\n*A. Mars\nB. Venus',
       [PLANET, RED],
     ],
+    [
+      'follow-ups after arrows',
+      '1. Largest?\n→ Why?\n2. Red?\n→ Since when?\n3. Ringed?\n→ How so?',
+      [1, 3, 5].map((line) => held(line, 'answer')),
+    ],
     ['pointers, which are not stars', '1. Value?\nA. *p\nB. &p\nAnswer: B', ['Value? [\\*p / *&p]']],
     [
       'options on one line',

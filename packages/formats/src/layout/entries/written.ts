@@ -15,6 +15,8 @@ const PART_NUMBER = new RegExp(
   `\\((\\d{1,2})\\)|(?<![^\\s;,])(\\d{1,2})(?:[)、]|\\.(?!\\d))|([${CIRCLED}])|第[一二三四五六七八九十\\d]空:?`,
   'g',
 );
+/** All that is left of a stem where a document holds pasted data. */
+const ONLY_BRACKETS = /^[\s{}[\],;]+$/;
 const CHINESE = /[\u3400-\u9fff]/;
 /** Empty brackets that belong to no function's name. */
 const NARROW_GAP = /(?<![\w)\]])[(（]\s*\)|\(\s*）/g;
@@ -88,6 +90,8 @@ export function writtenIn(
   };
   const [first] = answers;
   if (!first) return answeredInStem(stem, kind, habits, writer) ?? withoutOptions({ ...asked, answer: '' });
+  if (ONLY_BRACKETS.test(stem.text))
+    return { ...withoutOptions({ ...asked, answer: writer.marked(first) }), problem: { code: 'noStem' } };
   if (answers.some(({ text }) => foldAnswer(text) !== foldAnswer(first.text))) {
     const { content } = withoutOptions({
       ...asked,

@@ -4,6 +4,7 @@ import { choicesOf, pickedBy } from '../entries/picks';
 import type { Field } from '../layout';
 import {
   asks,
+  endsInQuestion,
   isWrapped,
   type ItemList,
   type Label,
@@ -86,7 +87,10 @@ function learnedField(name: string, all: Use[], lines: readonly Line[], totals: 
   if (varies && hasRoom && isFrequent && shareOf(uses, (use) => namesOption(use, lines)) > 0.7)
     return 'answer';
 
+  // What asks in its turn is a follow-up, and no answer.
+  const mayAnswer = shareOf(uses, ({ value }) => endsInQuestion(value)) < 0.6;
   if (
+    mayAnswer &&
     ARROW.test(name) &&
     all.length > 2 &&
     shareOf(uses, ({ at }) => lines[at + 1]?.text.startsWith(name)) < 0.2
@@ -123,7 +127,11 @@ function learnedField(name: string, all: Use[], lines: readonly Line[], totals: 
       : isLong && varies && !totals.hasExplanations
         ? 'explanation'
         : 'note';
-  return varies && totals.answers === 0 && !NEVER_ANSWER_LABEL.test(name) && shareOf(uses, leadsToList) < 0.5
+  return mayAnswer &&
+    varies &&
+    totals.answers === 0 &&
+    !NEVER_ANSWER_LABEL.test(name) &&
+    shareOf(uses, leadsToList) < 0.5
     ? 'solution'
     : undefined;
 }
