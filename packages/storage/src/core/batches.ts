@@ -24,9 +24,9 @@ export function unpacking(rows: readonly Fields[]): { columns: Record<string, Sq
   // A lone column goes as a flat list, which spares SQLite from parsing each row a second time.
   const lone = varying.length === 1 ? varying[0] : undefined;
   if (lone) columns[lone] = raw('item.value');
-  const items = rows.map((row) =>
-    lone ? toSqlValue(row[lone] ?? null) : varying.map((field) => toSqlValue(row[field] ?? null)),
-  );
+  const items = lone
+    ? rows.map((row) => toSqlValue(row[lone] ?? null))
+    : rows.map((row) => varying.map((field) => toSqlValue(row[field] ?? null)));
   const each = sql`json_each(${JSON.stringify(items)})`;
   // json_each writes a row out as text each time that a column reads it. The OFFSET makes SQLite do that once.
   const source =
@@ -34,7 +34,7 @@ export function unpacking(rows: readonly Fields[]): { columns: Record<string, Sq
   return { columns, items: sql`${source} AS item` };
 }
 
-type Columns = Record<string, Sql>;
+export type Columns = Record<string, Sql>;
 
 /** `defaults` are expressions for the columns that the rows leave out. They may be worked out from the others. */
 export function insertion(
@@ -43,7 +43,13 @@ export function insertion(
   defaults: Columns | ((given: Columns) => Columns) = {},
 ): Sql {
   const { columns: given, items } = unpacking(rows);
-  const columns = { ...(typeof defaults === 'function' ? defaults(given) : defaults), ...given };
+  return insertionFrom(items, table, {
+    ...(typeof defaults === 'function' ? defaults(given) : defaults),
+    ...given,
+  });
+}
+
+export function insertionFrom(items: Sql, table: string, columns: Columns): Sql {
   // Without the WHERE, SQLite would read an upsert's ON as part of a join.
   return sql`
     INSERT INTO ${raw(`${table} (${Object.keys(columns).join()})`)} SELECT ${joinSql(Object.values(columns))}
