@@ -1,5 +1,5 @@
-// Bytes to text: one library names the encoding, and another decodes it.
-import { legacyHookDecode, TextDecoder } from '@exodus/bytes/encoding.js';
+// Text in an unknown encoding: one library names it, and another decodes it.
+import { TextDecoder } from '@exodus/bytes/encoding.js';
 import { chardet } from 'jschardet';
 
 // The detector tries each encoding with the global decoder, and Expo's knows only UTF-8.
@@ -29,11 +29,11 @@ const LABELS: Record<string, string> = {
 /** What the detector reads at most. It takes far longer than decoding. */
 const SAMPLE_BYTES = 200_000;
 
-export function decode(bytes: Uint8Array): string {
+export function decoderFor(bytes: Uint8Array): InstanceType<typeof TextDecoder> {
   // Plain ASCII says nothing, and a long file may have its first accent far down.
   let start = 0;
   while (start < bytes.length && (bytes[start] ?? 0) < 0x80) start++;
   const sample = bytes.subarray(start > SAMPLE_BYTES / 2 && start < bytes.length ? (start - 1_000) & ~1 : 0);
   const options = { includeEncodings: Object.keys(LABELS), compatNames: false, maxBytes: SAMPLE_BYTES };
-  return legacyHookDecode(bytes, LABELS[chardet.detect(sample, options).encoding ?? 'utf-8']);
+  return new TextDecoder(LABELS[chardet.detect(sample, options).encoding ?? 'utf-8']);
 }

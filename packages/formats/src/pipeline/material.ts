@@ -73,7 +73,7 @@ export async function openMaterial(
   };
 
   async function addFile(source: ByteSource, progress: Checkpoint, inZip = false) {
-    const { file, zip } = await openFile(source);
+    const { file, zip } = await openFile(source, progress);
     const reader = await readerFor(file);
     if (reader === textReader) {
       const advice = UNREAD.find(([extensions]) => extensions.test(file.extension))?.[1];

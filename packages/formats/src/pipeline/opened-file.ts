@@ -2,6 +2,7 @@
 import { Refusal } from '@aqb/domain';
 
 import { openZip, PACKAGE_LIMITS, type Zip } from '../containers';
+import type { Checkpoint } from '../found';
 import type { ByteSource, OpenedFile } from '../reader';
 import { decodeText, extensionOf, refuseIfTooLarge, withUnixLineEnds } from '../text';
 
@@ -22,9 +23,9 @@ function countLines(text: string): number {
   return count;
 }
 
-async function textOf(source: ByteSource): Promise<string> {
+async function textOf(source: ByteSource, checkpoint?: Checkpoint): Promise<string> {
   refuseIfTooLarge(source.size);
-  const decoded = await decodeText(await source.read(0, source.size));
+  const decoded = await decodeText(await source.read(0, source.size), checkpoint);
   // Files that were joined keep the byte-order mark of each.
   const text = withoutOuterFence(withUnixLineEnds(decoded).replaceAll('\ufeff', ''));
   if (!/\S/.test(text)) throw new Refusal('There is no text to import.');
@@ -34,10 +35,14 @@ async function textOf(source: ByteSource): Promise<string> {
     const most = MAX_LINES.toLocaleString('en');
     throw new Refusal(`This file has over ${most} lines. Split it into smaller files.`);
   }
+  await checkpoint?.(0);
   return text;
 }
 
-export async function openFile(source: ByteSource): Promise<{ file: OpenedFile; zip?: Zip }> {
+export async function openFile(
+  source: ByteSource,
+  checkpoint?: Checkpoint,
+): Promise<{ file: OpenedFile; zip?: Zip }> {
   const { name, size } = source;
   if (size === 0) throw new Refusal('This file is empty.');
   if (size > MAX_PACKAGE_GB * 2 ** 30)
@@ -56,7 +61,7 @@ export async function openFile(source: ByteSource): Promise<{ file: OpenedFile; 
     zipNames: zip?.names,
     read: (offset, length) => source.read(offset, length),
     // Readers that go by text are asked about zips too, and must be able to say no.
-    text: () => (text ??= zip ? Promise.resolve('') : textOf(source)),
+    text: () => (text ??= zip ? Promise.resolve('') : textOf(source, checkpoint)),
   };
   return { file, zip };
 }

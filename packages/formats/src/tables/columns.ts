@@ -1,7 +1,7 @@
 // Makes a table of rows: finds its header and what each column is.
 import { LIMITS, Refusal } from '@aqb/domain';
 
-import type { Checkpoint } from '../found';
+import { ROWS_PER_SLICE, type Checkpoint } from '../found';
 import { headerIndex, isNamedHeader, joinedHeader } from './layout/header';
 import { bareName, seriesIn } from './layout/names';
 import { lengthOf, shapeOf } from './layout/profile';
@@ -103,6 +103,7 @@ export async function tablesIn(
   const starts = [0];
   let current = names.join();
   for (let at = whole.header + 2; at < rows.length && starts.length <= MOST_TABLES; at++) {
+    if (at % ROWS_PER_SLICE === 0) await checkpoint?.(1);
     const row = rows[at];
     const hasName = row?.cells.some((cell) => cell === stemName || (cell && cell === answerName));
     if (!row || !hasName || row.cells.join() === current || !isNamedHeader(row)) continue;
