@@ -54,12 +54,26 @@ function holdsNextQuestion(text: string, reference: string | undefined): boolean
   return numbers.includes(Number(reference) + 1) && !numbers.includes(1) && !/^1\\?[.)]/.test(text);
 }
 
+/** An option that holds a key, another option or another question has a label's mark or a second line. */
+const LABEL_OR_BREAK = /[.．、)）:：】\]\n]/;
+
+const holdsNextOption = (text: string, position: number) =>
+  /\s\s|\t|\n|[\u3400-\u9fff]/.test(text) && hasLetter(text, position + 1) && !hasLetter(text, position);
+
+const isKeyDoubled = ({ options, correctKeys }: LooseQuestion) =>
+  options.some(
+    (option) =>
+      correctKeys.includes(option.key) &&
+      options.some((other) => other !== option && other.text === option.text),
+  );
+
 export function misreadingIn(
   question: LooseQuestion,
   reference: string | undefined,
 ): ImportProblem | undefined {
   const stem = prose(question.stem);
   const options = question.options.map(({ text }) => prose(text));
+  const marked = options.filter((text) => LABEL_OR_BREAK.test(text));
   const label = bareLabelOf(question);
   if (question.type !== 'choice') {
     const answer = prose(question.referenceAnswer);
@@ -72,24 +86,18 @@ export function misreadingIn(
   }
   if (question.blanks.some(({ accepted }) => FIRST_NUMBER.test(accepted[0] ?? '')))
     return { code: 'numberedBlanks' };
-  if (statesKey(stem) || options.some(statesKey)) return { code: 'answerInQuestion' };
-  const texts = question.options.map(({ text }) => text);
-  const isKeyDoubled = question.options.some(
-    ({ key, text }) => question.correctKeys.includes(key) && texts.indexOf(text) !== texts.lastIndexOf(text),
-  );
-  if (isKeyDoubled) return { code: 'sameOptions' };
-  const last = options.length - 1;
-  const swallowed = (text: string, at: number) =>
-    at === last && /\s\s|\t|\n|[\u3400-\u9fff]/.test(text) && hasLetter(text, at + 1) && !hasLetter(text, at);
-  if (options.some(swallowed)) return { code: 'brokenOptions' };
-  if (options.some((text) => listsOptions(text, 3) || holdsNextQuestion(text, reference)))
+  if (statesKey(stem) || marked.some(statesKey)) return { code: 'answerInQuestion' };
+  if (isKeyDoubled(question)) return { code: 'sameOptions' };
+  if (marked.length > 0 && holdsNextOption(options.at(-1) ?? '', options.length - 1))
+    return { code: 'brokenOptions' };
+  if (marked.some((text) => listsOptions(text, 3) || holdsNextQuestion(text, reference)))
     return { code: 'secondQuestion' };
   if (
     question.explanation.includes('\n') &&
     (prose(question.explanation).match(ASKED_WITH_OPTIONS)?.length ?? 0) > 1
   )
     return { code: 'secondQuestion' };
-  if (options.length > 0 && /[?？]/.test(stem) && listsOptions(stem, 3) && holdsNextQuestion(stem, reference))
+  if (options.length > 0 && holdsNextQuestion(stem, reference) && /[?？]/.test(stem) && listsOptions(stem, 3))
     return { code: 'secondQuestion' };
   return undefined;
 }
@@ -98,11 +106,12 @@ export function missingPartOf(
   { stem, options }: LooseQuestion,
   fileHasFigures: boolean,
 ): ImportProblem | undefined {
+  const citesFigure = fileHasFigures && (CITES_FIGURE.test(stem) || stem.search(FIGURE_NAME) >= 0);
+  if (!citesFigure && !CITES_PASSAGE.test(stem)) return undefined;
   const showsSomething = [stem, ...options.map(({ text }) => text)].some((text) => /!\[|```|\n\|/.test(text));
   if (showsSomething) return undefined;
-  if (fileHasFigures && (CITES_FIGURE.test(stem) || stem.search(FIGURE_NAME) >= 0))
-    return { code: 'missingFigure' };
+  if (citesFigure) return { code: 'missingFigure' };
   const isShort =
     stem.length * (/[\u3400-\u9fff]/.test(stem) ? 3 : 1) < LONGEST_WITHOUT_PASSAGE && !stem.includes('\n');
-  return isShort && CITES_PASSAGE.test(stem) ? { code: 'missingPassage' } : undefined;
+  return isShort ? { code: 'missingPassage' } : undefined;
 }

@@ -63,14 +63,13 @@ export function contentReader(table: Table, cells: EntryCells, sample: Entry[], 
     const places = written.map((text) =>
       text ? options.push(toMarkdown(starred ? withoutStar(text) : text)) - 1 : -1,
     );
-    const placeOf = (column: number) => places[column] ?? -1;
     const reasons = cells
       .beside(entry, 'optionReason')
       .flatMap((reason, at) =>
-        reason && written[at] ? `${optionLetter(placeOf(at))}: ${toMarkdown(reason)}` : [],
+        reason && written[at] ? `${optionLetter(places[at] ?? -1)}: ${toMarkdown(reason)}` : [],
       );
     const isRead = Array.isArray(picks);
-    const content = choiceOf(toMarkdown(stem), options, isRead ? picks.map(placeOf) : null);
+    const content = choiceOf(toMarkdown(stem), options, isRead ? picks.map((at) => places[at] ?? -1) : null);
     if (!isRead) reasons.unshift(toMarkdown(unreadAnswer(answers.filter(Boolean).join(', '))));
     if (reasons.length > 0) content.explanation = reasons.filter(Boolean).join('\n\n');
     return isRead ? { content } : { content, problem: picks };
