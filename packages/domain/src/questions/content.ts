@@ -48,16 +48,19 @@ export type LooseQuestion = z.infer<typeof looseQuestionSchema>;
 export const optionLetter = (index: number): string => String.fromCharCode(65 + index);
 
 /** Content of a type with every other field empty, unless given. */
-export const contentOf = (type: QuestionType, fields: Partial<QuestionContent> = {}): QuestionContent => ({
-  type,
-  stem: fields.stem ?? '',
-  options: fields.options ?? [],
-  correctKeys: fields.correctKeys ?? [],
-  blanks: fields.blanks ?? [],
-  referenceAnswer: fields.referenceAnswer ?? '',
-  explanation: fields.explanation ?? '',
-  ...(fields.anyOrder && { anyOrder: true }),
-});
+export function contentOf(type: QuestionType, fields: Partial<QuestionContent> = {}): QuestionContent {
+  const content: QuestionContent = {
+    type,
+    stem: fields.stem ?? '',
+    options: fields.options ?? [],
+    correctKeys: fields.correctKeys ?? [],
+    blanks: fields.blanks ?? [],
+    referenceAnswer: fields.referenceAnswer ?? '',
+    explanation: fields.explanation ?? '',
+  };
+  if (fields.anyOrder) content.anyOrder = true;
+  return content;
+}
 
 /** Options keyed A, B, C… in the order given. */
 export const letteredOptions = (texts: readonly string[]): QuestionOption[] =>
@@ -68,7 +71,7 @@ export function tidyContent(content: QuestionContent): QuestionContent {
   const { type, stem, explanation, options, correctKeys, referenceAnswer } = content;
   if (type === 'open') return contentOf(type, { stem, explanation, referenceAnswer });
   if (type === 'choice') {
-    const keysInOrder = options.map(({ key }) => key).filter((key) => correctKeys.includes(key));
+    const keysInOrder = options.filter(({ key }) => correctKeys.includes(key)).map(({ key }) => key);
     return contentOf(type, { stem, explanation, options, correctKeys: keysInOrder });
   }
   const blanks = content.blanks.map(({ accepted, match, tolerance }) => ({
@@ -86,5 +89,12 @@ export const markdownFieldsOf = (content: QuestionContent): string[] => [
   content.referenceAnswer,
   content.explanation,
 ];
+
+/** How much Markdown it has. */
+export const markdownLengthOf = ({ stem, options, referenceAnswer, explanation }: QuestionContent): number =>
+  options.reduce(
+    (sum, { text }) => sum + text.length,
+    stem.length + referenceAnswer.length + explanation.length,
+  );
 
 export const fitsInField = (text: string): boolean => text.length <= LIMITS.fieldLength;

@@ -11,23 +11,24 @@ export interface QuestionProblem {
 }
 
 const TOO_LONG = `Use at most ${LIMITS.fieldLength.toLocaleString('en')} characters.`;
+const TEXT_FIELDS = ['stem', 'referenceAnswer', 'explanation'] as const;
 const isEmpty = (text: string) => text.trim() === '';
 
 function choiceProblems({ options, correctKeys }: QuestionContent): QuestionProblem[] {
   const problems: QuestionProblem[] = [];
-  const keys = new Set(options.map(({ key }) => key));
+  const keys = options.map(({ key }) => key);
   if (options.length < LIMITS.minOptions || options.length > LIMITS.maxOptions) {
     const message = `A choice question needs ${LIMITS.minOptions} to ${LIMITS.maxOptions} options.`;
     problems.push({ field: 'options', message });
-  }
-  if (keys.size < options.length)
+  } else if (keys.some((key, index) => keys.indexOf(key) < index)) {
     problems.push({ field: 'options', message: 'Two options have the same key.' });
+  }
   options.forEach(({ text }, index) => {
     if (isEmpty(text))
       problems.push({ field: 'options', index, message: `Option ${optionLetter(index)} is empty.` });
     if (!fitsInField(text)) problems.push({ field: 'options', index, message: TOO_LONG });
   });
-  const strayKey = correctKeys.find((key) => !keys.has(key));
+  const strayKey = correctKeys.find((key) => !keys.includes(key));
   if (correctKeys.length === 0) {
     problems.push({ field: 'correctKeys', message: 'Mark at least one option as correct.' });
   } else if (strayKey !== undefined) {
@@ -64,7 +65,7 @@ export function questionProblems(content: QuestionContent): QuestionProblem[] {
   if (content.type === 'open' && isEmpty(content.referenceAnswer)) {
     problems.push({ field: 'referenceAnswer', message: 'Write a reference answer.' });
   }
-  for (const field of ['stem', 'referenceAnswer', 'explanation'] as const) {
+  for (const field of TEXT_FIELDS) {
     if (!fitsInField(content[field])) problems.push({ field, message: TOO_LONG });
   }
   return problems;

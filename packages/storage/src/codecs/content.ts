@@ -43,7 +43,7 @@ export function decodeContent(text: string | null): QuestionContent | null {
       correctKeys: stored.correctKeys,
       referenceAnswer: stored.referenceAnswer,
       explanation: stored.explanation,
-      options: stored.options?.map(([key, optionText]) => ({ key, text: optionText })),
+      options: stored.options?.map((option) => ({ key: option[0], text: option[1] })),
       blanks: stored.blanks?.map((blank) => (Array.isArray(blank) ? { accepted: blank } : blank)),
       anyOrder: stored.anyOrder,
     });

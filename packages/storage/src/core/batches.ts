@@ -19,7 +19,7 @@ export function unpacking(rows: readonly Fields[]): { columns: Record<string, Sq
   const columns: Record<string, Sql> = {};
   const varying: string[] = [];
   for (const field of Object.keys(rows[0] ?? {})) {
-    columns[field] = patternOf(rows, field) ?? raw(`item.value ->> ${varying.push(field) - 1}`);
+    columns[field] = patternOf(rows, field) ?? raw(`item.value ->> '$[${varying.push(field) - 1}]'`);
   }
   // A lone column goes as a flat list, which spares SQLite from parsing each row a second time.
   const lone = varying.length === 1 ? varying[0] : undefined;

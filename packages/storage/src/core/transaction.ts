@@ -1,7 +1,7 @@
 // The single write path: it stamps records, flags them as dirty and notes how to undo each change.
 import { declarationOf, isLink, type RecordKind, stampOf, stampsOf } from '@aqb/domain';
 
-import { type Fields, insertion, unpacking, updating } from './batches';
+import { type Columns, type Fields, insertion, insertionFrom, unpacking, updating } from './batches';
 import type { SqlValue } from './host';
 import { Reader } from './reader';
 import type { Exactly, NewRow, Patch, RowValues } from './rows';
@@ -77,6 +77,19 @@ export class Transaction extends Reader {
     return id as number;
   }
 
+  /** As `insert`, but one column comes from the row `sourceId` of another table, and so never leaves SQLite. */
+  insertCopying<Kind extends RecordKind, Column extends keyof NewRow<Kind> & string>(
+    kind: Kind,
+    { table, column }: { table: string; column: Column },
+    rows: readonly (Omit<NewRow<Kind>, Column> & { sourceId: number })[],
+    options?: InsertOptions,
+  ): Promise<number[]> {
+    return this.add(kind, rows as readonly Fields[], options, ({ sourceId = null, ...own }) => ({
+      ...own,
+      [column]: sql`(SELECT ${raw(column)} FROM ${raw(table)} WHERE id = ${sourceId})`,
+    }));
+  }
+
   /** Sets fields, to values or expressions, on the records that match. Resolves to the ids that really changed. */
   update<Kind extends RecordKind, Given extends Patch<Kind>>(
     kind: Kind,
@@ -126,6 +139,7 @@ export class Transaction extends Reader {
     kind: RecordKind,
     rows: readonly Fields[],
     options: InsertOptions = {},
+    columnsOf = (unpacked: Columns) => unpacked,
   ): Promise<number[]> {
     if (rows.length === 0) return [];
     const firstId = await this.nextId(kind);
@@ -137,7 +151,8 @@ export class Transaction extends Reader {
       const given: Record<string, Sql> = { ...stamps, id: sql`${id} + item.key` };
       // A batch counts up from one random UUID, so that its entries land side by side in the index.
       if (!isLink(kind)) given.uuid = sql`${this.host.newUuid().slice(0, -3)} || printf('%03x', item.key)`;
-      await this.run(insertion(kind, batch, given));
+      const { columns, items } = unpacking(batch);
+      await this.run(insertionFrom(items, kind, { ...given, ...columnsOf(columns) }));
       id += batch.length;
     }
     const ids = rows.map((_, index) => firstId + index);

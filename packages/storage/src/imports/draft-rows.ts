@@ -1,10 +1,16 @@
 // A draft, and its row. Its content is stored as a saved version's is.
-import { contentOf, type ImportProblem, type LooseQuestion, tidyContent } from '@aqb/domain';
+import {
+  contentOf,
+  type ImportProblem,
+  type LooseQuestion,
+  markdownLengthOf,
+  tidyContent,
+} from '@aqb/domain';
 
 import { decodeContent, encodeContents } from '../codecs/content';
 import { type Fields, updating } from '../core/batches';
 import type { Reader } from '../core/reader';
-import { type Sql, sql } from '../core/sql';
+import { inBatchesByLength, type Sql, sql } from '../core/sql';
 import type { Transaction } from '../core/transaction';
 
 /** Where a draft came from. */
@@ -42,6 +48,10 @@ export interface ImportDraft extends DraftOrigin {
   questionId: number | null;
   versionId: number | null;
 }
+
+/** For work that parses each draft's Markdown. */
+export const inShortBatches = (drafts: readonly ImportDraft[]) =>
+  inBatchesByLength(drafts, ({ question }) => markdownLengthOf(question));
 
 type Details = Omit<DraftOrigin, 'line'> &
   Partial<Pick<LooseQuestion, 'tags' | 'folder' | 'reference' | 'paused'>>;
@@ -94,28 +104,34 @@ function detailsOf({
   return JSON.stringify(details);
 }
 
+/** Room for any whole number that JavaScript holds exactly. */
+const LINE_WIDTH = 16;
+
 /**
- * Their ids run on without a gap. Nearly every row of a sheet is new, ticked and on the next line, so all are
- * written as such, which spares SQLite from unpacking their fields, and the others are then put right.
+ * Their ids run on without a gap. Nearly every row of a sheet is new and ticked, so all are written as such,
+ * which spares SQLite from unpacking their fields, and the others are then put right.
  */
 export async function insertDrafts(
   tx: Transaction,
   importId: number,
   drafts: readonly ImportDraft[],
 ): Promise<void> {
-  const [{ id: firstId = 0, line: firstLine = 0 } = {}] = drafts;
+  const [{ id: firstId = 0 } = {}] = drafts;
   const contents = encodeContents(
     drafts.map(({ question, problem }) => (problem ? question : tidyContent(question))),
   );
+  // SQLite finds a place in a blob at once, and one in a JSON array only by counting.
+  const lines = drafts.map(({ line = 0 }) => String(line).padEnd(LINE_WIDTH)).join('');
+  const line = sql`nullif(CAST(substr(CAST(${lines} AS BLOB), key * ${LINE_WIDTH} + 1, ${LINE_WIDTH}) AS INTEGER), 0)`;
   await tx.run(sql`
     INSERT INTO draftQuestions (id, importId, accepted, line, details, content)
-    SELECT ${firstId} + key, ${importId}, TRUE, ${firstLine} + key, ${NO_DETAILS}, value FROM json_each(${contents})`);
+    SELECT ${firstId} + key, ${importId}, TRUE, ${line}, ${NO_DETAILS}, value FROM json_each(${contents})`);
 
   const others: Fields[] = [];
-  drafts.forEach((draft, at) => {
-    const { id, accepted, edited, problem, relation, questionId, versionId, line = null } = draft;
+  for (const draft of drafts) {
+    const { id, accepted, edited, problem, relation, questionId, versionId } = draft;
     const details = detailsOf(draft);
-    if (accepted && !edited && !relation && line === firstLine + at && details === NO_DETAILS) return;
+    if (accepted && !edited && !relation && details === NO_DETAILS) continue;
     others.push({
       id,
       accepted,
@@ -124,10 +140,9 @@ export async function insertDrafts(
       relation,
       questionId,
       versionId,
-      line,
       details,
     });
-  });
+  }
   if (others.length > 0) await tx.run(updating('draftQuestions', others));
 }
 

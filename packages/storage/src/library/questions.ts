@@ -2,6 +2,7 @@
 import {
   LIMITS,
   type LooseQuestion,
+  markdownLengthOf,
   type QuestionContent,
   questionProblems,
   type QuestionProgress,
@@ -10,8 +11,9 @@ import {
   tidyContent,
 } from '@aqb/domain';
 
+import { ignoreProgress, type OnProgress } from '../core/progress';
 import type { Reader } from '../core/reader';
-import { inBatches, listOf, sql } from '../core/sql';
+import { inBatches, inBatchesByLength, listOf, sql } from '../core/sql';
 import type { Transaction } from '../core/transaction';
 import { searchRowOf } from '../derived/question-search';
 import { decodeContent, encodeContent } from '../codecs/content';
@@ -20,6 +22,9 @@ import { ensureTags } from './tags';
 
 /** Room between neighbours, so that reordering seldom moves any question but the chosen ones. */
 export const POSITION_GAP = 1024;
+
+/** Versions and tag links stay with their question when it is undone. */
+const WITH_QUESTION = { undoable: false };
 
 export interface Question extends Place, QuestionProgress {
   id: number;
@@ -73,10 +78,9 @@ export const endOfBank = async (db: Reader, bankId: number): Promise<number> =>
   (await db.count(sql`SELECT max(position) FROM questions WHERE bankId = ${bankId} AND deleted = 0`));
 
 function checked(content: QuestionContent): QuestionContent {
-  const tidy = tidyContent(content);
-  const [problem] = questionProblems(tidy);
+  const [problem] = questionProblems(content);
   if (problem) throw new Refusal(problem.message);
-  return tidy;
+  return content;
 }
 
 export type NewQuestion = QuestionContent &
@@ -85,7 +89,9 @@ export type NewQuestion = QuestionContent &
 interface AddOptions {
   source?: QuestionSource;
   importId?: number | null;
-  /** The contents as they are stored, where the caller has them already. */
+  /** The rows whose `content` column holds these questions already, tidied and encoded. */
+  storedIn?: { table: string; ids: readonly number[] };
+  onProgress?: OnProgress;
   encoded?: readonly string[];
 }
 
@@ -94,7 +100,7 @@ export async function addQuestions(
   tx: Transaction,
   place: Place,
   questions: readonly NewQuestion[],
-  { source = 'manual', importId = null, encoded }: AddOptions = {},
+  { source = 'manual', importId = null, storedIn, onProgress = ignoreProgress }: AddOptions = {},
 ): Promise<number[]> {
   const workspaceId = await checkPlace(tx, place);
   const folderIds = await ensureFolderPaths(
@@ -110,11 +116,7 @@ export async function addQuestions(
   for (const batch of inBatches(questions)) {
     const firstVersionId = await tx.nextId('questionVersions');
     const firstId = await tx.nextId('questions');
-    const contents = batch.map(checked);
-    const versions = contents.map((content, index) => ({
-      questionId: firstId + index,
-      content: encoded?.[added.length + index] ?? encodeContent(content),
-    }));
+    const contents = (storedIn ? batch : batch.map(tidyContent)).map(checked);
     const rows = batch.map(({ type, reference = '', paused = false }, index) => ({
       versionId: firstVersionId + index,
       bankId: place.bankId,
@@ -126,19 +128,39 @@ export async function addQuestions(
       source,
       importId,
     }));
-    const searchRows = rows.map(({ reference }, index) =>
-      searchRowOf(firstId + index, place.bankId, contents[index] ?? null, reference),
-    );
-    const links = batch.flatMap(({ tags = [] }, index) =>
-      [...new Set(tags.flatMap((name) => tagIds.get(name) ?? []))].map((tagId) => ({
+    const searchRows: ReturnType<typeof searchRowOf>[] = [];
+    for (const some of inBatchesByLength(contents, markdownLengthOf)) {
+      await onProgress((added.length + searchRows.length) / questions.length);
+      for (const content of some) {
+        const index = searchRows.length;
+        searchRows.push(searchRowOf(firstId + index, place.bankId, content, rows[index]?.reference ?? ''));
+      }
+    }
+    const links: { questionId: number; tagId: number }[] = [];
+    batch.forEach(({ tags = [] }, index) => {
+      if (tags.length === 0) return;
+      for (const tagId of new Set(tags.flatMap((name) => tagIds.get(name) ?? [])))
+        links.push({ questionId: firstId + index, tagId });
+    });
+    if (storedIn) {
+      const sourceIds = storedIn.ids.slice(added.length, added.length + batch.length);
+      const versions = sourceIds.map((sourceId, index) => ({ questionId: firstId + index, sourceId }));
+      await tx.insertCopying(
+        'questionVersions',
+        { table: storedIn.table, column: 'content' },
+        versions,
+        WITH_QUESTION,
+      );
+    } else {
+      const versions = contents.map((content, index) => ({
         questionId: firstId + index,
-        tagId,
-      })),
-    );
+        content: encodeContent(content),
+      }));
+      await tx.insert('questionVersions', versions, WITH_QUESTION);
+    }
     added.push(...(await tx.insert('questions', rows, { derivedAlready: true })));
     await tx.insertRows('questionSearch', searchRows);
-    await tx.insert('questionVersions', versions, { undoable: false });
-    await tx.insert('questionTags', links, { undoable: false });
+    await tx.insert('questionTags', links, WITH_QUESTION);
   }
   return added;
 }
@@ -158,10 +180,10 @@ export async function rewriteQuestions(
       const stored = storedById.get(id);
       if (stored === undefined) throw new Refusal('That question has been deleted.');
       if (!decodeContent(stored)) throw new Refusal('That question cannot be read, so it is not saved over.');
-      const encoded = encodeContent(checked(content));
+      const encoded = encodeContent(checked(tidyContent(content)));
       return encoded === stored ? [] : { questionId: id, content: encoded };
     });
-    const versionIds = await tx.insert('questionVersions', versions, { undoable: false });
+    const versionIds = await tx.insert('questionVersions', versions, WITH_QUESTION);
     const pointers = versions.map(({ questionId }, index) => ({
       id: questionId,
       versionId: versionIds[index] ?? null,
