@@ -4,7 +4,9 @@ import {
   duplicateKeyOf,
   foldForSearch,
   hasKeyChanged,
+  mediaIdsIn,
   type QuestionContent,
+  splitAtPictures,
   tidyContent,
   toPlainText,
 } from '@aqb/domain';
@@ -36,6 +38,17 @@ const GROUP = raw(
   `coalesce((SELECT editionOf FROM importJobs WHERE id = questions.importId), questions.importId, -questions.createdAt)`,
 );
 
+function wordingOf(content: QuestionContent, key: string): string {
+  if (mediaIdsIn(key).length === 0) return key;
+  const wordsOf = (markdown: string) => splitAtPictures(markdown).texts.join('\n\n');
+  return duplicateKeyOf({
+    ...content,
+    stem: wordsOf(content.stem),
+    options: content.options.map((option) => ({ ...option, text: wordsOf(option.text) })),
+    referenceAnswer: wordsOf(content.referenceAnswer),
+  });
+}
+
 async function readBankQuestions(
   db: Reader,
   ids: readonly number[],
@@ -65,7 +78,16 @@ async function readBankQuestions(
       const imported = (first && decodeContent(first)) || content;
       const key = duplicateKeyOf(content);
       const importedKey = imported === content ? key : duplicateKeyOf(imported);
-      questions.push({ ...row, content, imported, key, importedKey, own: !!edited || first !== null });
+      const wording = wordingOf(imported, importedKey);
+      questions.push({
+        ...row,
+        content,
+        imported,
+        key,
+        importedKey,
+        wording,
+        own: !!edited || first !== null,
+      });
     }
   }
   return questions;
@@ -163,8 +185,16 @@ export async function compareDrafts(
   const comparables: Comparable[] = [];
   for (const batch of inBatches(known.length > 0 ? drafts : [], 500)) {
     await onProgress(0.6 + (0.3 * comparables.length) / drafts.length);
-    for (const { id, question, externalId } of batch)
-      comparables.push({ id, key: duplicateKeyOf(question), reference: question.reference, externalId });
+    for (const { id, question, externalId } of batch) {
+      const key = duplicateKeyOf(question);
+      comparables.push({
+        id,
+        key,
+        wording: wordingOf(question, key),
+        reference: question.reference,
+        externalId,
+      });
+    }
   }
   const { pairs, editions, gone } = await matchQuestions(comparables, known, groups, () => onProgress(0.9));
   // A model's wording differs from run to run, and it may have read only some pages.

@@ -1,4 +1,5 @@
 // Drafts, "Add N", undoing an import and reading questions out, on real SQLite.
+import { createHash } from 'node:crypto';
 import { copyFileSync } from 'node:fs';
 import { join } from 'node:path';
 
@@ -418,6 +419,22 @@ it('adds to the folder that has most of a chapter, however its heading is worded
     { stem: 'four', folder: ['Part 1', 'Rules'] },
     { stem: 'five', folder: ['Revision'] },
   ]);
+});
+
+it('knows a question of an edition whose figure was saved anew', async () => {
+  const figure = (seed) => `![${seed}](media:${createHash('sha256').update(seed).digest('hex')}.png)`;
+  const edition = (seed) => [
+    card(`Name part 1.\n\n${figure(seed)}`, 'Lamp'),
+    card(`Name part 2.\n\n${figure(seed)}`, 'Cell'),
+    ...numbered(...UNCHANGED),
+  ];
+  const { device, place } = await bankFrom(edition('Word'));
+  const id = await stage(device, place, edition('PDF'));
+  expect(await device.database.read((db) => storage.countImportDrafts(db, id))).toMatchObject({
+    new: 0,
+    changed: 2,
+    gone: 0,
+  });
 });
 
 it('holds an update whose question was edited during review', async () => {

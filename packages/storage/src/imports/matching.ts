@@ -7,6 +7,8 @@ export interface Comparable {
   id: number;
   /** From `duplicateKeyOf`: the stem, a line break, then the options or the answer. */
   key: string;
+  /** The key without its pictures, whose ids change whenever they are saved anew. */
+  wording: string;
   reference?: string | null;
   externalId?: string | null;
 }
@@ -148,6 +150,7 @@ export async function matchQuestions<Known extends KnownQuestion>(
   );
 
   const earlier = known.filter(({ group }) => editions.has(group));
+  await pairBy(earlier, ({ wording }) => wording, areAlike(0));
   await pairBy(earlier, (item) => item.reference && stemOf(asImported(item)) + item.reference, areAlike(0));
   await pairBy(earlier, (item) => stemOf(asImported(item)), areAlike(0));
   await pairBy(
