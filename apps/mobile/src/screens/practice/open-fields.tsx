@@ -1,12 +1,15 @@
 // Where an open-ended question is answered: typed, handwritten or photographed, in any mix.
 import { AI_LIMITS, type MediaId } from '@aqb/domain';
-import { useRef, useState } from 'react';
+import { useEffect, useEffectEvent, useRef, useState } from 'react';
 import type { TextInput } from 'react-native';
 
 import { Card, Column, IconButton, ListRow, Row, RowGroup, TextField } from '../../components/kit';
 import { StoredImage } from '../../components/images';
 import { GROWING } from '../../components/rich-text';
+import type { ImageFile } from '../../device/image-picker';
+import { listenForImages } from '../../device/pasted-images';
 import { useImageAttachment } from '../../hooks/use-image-attachment';
+import { useInView } from '../../hooks/use-in-view';
 import { useShortcuts } from '../../hooks/use-shortcuts';
 import { space } from '../../theme';
 import { HandwritingPad } from './handwriting-pad';
@@ -24,7 +27,14 @@ export function OpenFields({ draft: { loaded, answer, change } }: { draft: Draft
   const [padOpen, setPadOpen] = useState(false);
   if (inkStrokes.length > 0 && !padOpen) setPadOpen(true);
   const without = (id: MediaId) => imageIds.filter((each) => each !== id);
-  const { attach, busy } = useImageAttachment((id) => change({ imageIds: [...without(id), id] }));
+  const { attach, attachFiles, busy } = useImageAttachment((id) =>
+    change({ imageIds: [...without(id), id] }),
+  );
+  const inView = useInView();
+  const onDropped = useEffectEvent((images: ImageFile[]) =>
+    attachFiles(images.slice(0, Math.max(0, AI_LIMITS.answerImages - imageIds.length))),
+  );
+  useEffect(() => (inView ? listenForImages('page', (images) => onDropped(images)) : undefined), [inView]);
   useShortcuts({ t: () => input.current?.focus() });
   if (!loaded) return null;
 
