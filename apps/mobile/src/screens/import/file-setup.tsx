@@ -51,7 +51,8 @@ export function FileSetup({ reading, source, place, onStaged }: FileSetupProps) 
   const setCorrections = (next: Corrections) => setSaid({ source, corrections: next });
   const sheets = useSheets(source, corrections);
   const [shownSheet, setShownSheet] = useState<number>();
-  const [withHistory, setWithHistory] = useState(false);
+  // Decks are shared without their history, so one that has it is nearly always the learner's own.
+  const [withHistory, setWithHistory] = useState(true);
   const [asked, setAsked] = useState(false);
 
   const unsettled = sheets.findIndex(
@@ -109,7 +110,7 @@ export function FileSetup({ reading, source, place, onStaged }: FileSetupProps) 
         )}
         <TargetPicker choice={choice} />
         {pastAnswers > 0 && (
-          <RowGroup footnote="They become attempts, so Wrong, statistics and your plan carry on from there. Leave it off for someone else’s deck.">
+          <RowGroup footnote="They become attempts, so Wrong, statistics and your plan carry on from there. Turn it off for someone else’s deck.">
             <SwitchRow
               icon="history"
               title="Bring the review history"

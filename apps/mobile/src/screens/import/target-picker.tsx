@@ -1,10 +1,12 @@
 // Where imported questions go: a new bank by name, or a bank and folder that exist.
 import { bankNameSchema, LIMITS } from '@aqb/domain';
-import type { ImportTarget, Place } from '@aqb/storage';
+import { type ImportTarget, listBanks, nameForCopy, type Place } from '@aqb/storage';
 import { useState } from 'react';
 
 import { Column, FieldError, GroupHeading, SegmentedControl, TextField } from '../../components/kit';
 import { PlaceField } from '../../components/places/place-field';
+import { useLiveQuery } from '../../hooks/use-live-query';
+import { useWorkspace } from '../../stores/workspaces';
 
 const KINDS = [
   { value: 'new', label: 'New bank' },
@@ -25,7 +27,11 @@ export function useTargetChoice(initial: Place | null, suggestedName: string) {
   const [typedName, setName] = useState<string>();
   const [place, setPlace] = useState(initial);
   const [tried, setTried] = useState(false);
-  const name = typedName ?? suggestedName;
+  const { id: workspaceId } = useWorkspace();
+  const { data: banks = [] } = useLiveQuery((db) => listBanks(db, workspaceId), [workspaceId]);
+  const taken = banks.map((bank) => bank.name);
+  const name =
+    typedName ?? (taken.includes(suggestedName) ? nameForCopy(suggestedName, taken) : suggestedName);
   const problem =
     kind === 'new'
       ? bankNameSchema.safeParse(name).error?.issues[0]?.message
