@@ -1,14 +1,14 @@
 // "Add": saves an import's ticked drafts as new questions, updates and removals, in one transaction.
 import { Refusal, selfGrade } from '@aqb/domain';
 
-import { ignoreProgress } from '../core/progress';
+import { between, ignoreProgress, type OnProgress } from '../core/progress';
 import { listOf, raw, type Sql, sql } from '../core/sql';
 import type { Transaction } from '../core/transaction';
 import { moveToTrash, openTrashEntry } from '../core/trash-entries';
 import { createBank } from '../library/banks';
 import { checkPlace, type Place } from '../library/folders';
 import { addQuestions, rewriteQuestions } from '../library/questions';
-import { draftsInBatches, type ImportDraft, type StoredDraft } from './draft-rows';
+import { draftsInBatches, type ImportDraft } from './draft-rows';
 import { finishImport, importInReview, type StoredImport, targetOfImport } from './jobs';
 import { followRenamedFolders } from './renamed-folders';
 import { correctionsNotHeld, countImportDrafts, HELD, TICKED } from './review';
@@ -41,25 +41,34 @@ async function addDrafts(
   tx: Transaction,
   job: StoredImport,
   place: Place,
-  drafts: StoredDraft[],
+  drafts: ImportDraft[],
+  onProgress: OnProgress,
 ): Promise<void> {
   const firstVersionId = await tx.nextId('questionVersions');
   const [firstId = 0] = await addQuestions(
     tx,
     place,
     drafts.map(({ question }) => question),
-    { source: job.source, importId: job.id, encoded: drafts.map(({ encoded }) => encoded) },
+    {
+      source: job.source,
+      importId: job.id,
+      storedIn: { table: 'draftQuestions', ids: drafts.map(({ id }) => id) },
+      onProgress,
+    },
   );
-  const idsAt = (index: number) => ({ questionId: firstId + index, versionId: firstVersionId + index });
+  // Few drafts have more to them than their question.
+  const detailed = drafts
+    .map((draft, index) => ({ draft, questionId: firstId + index, versionId: firstVersionId + index }))
+    .filter(({ draft }) => draft.edited || draft.externalId || draft.history);
   await tx.insertRows(
     'importedVersions',
-    drafts.flatMap(({ edited, externalId = null }, index) =>
-      edited || externalId ? { ...idsAt(index), importId: job.id, edited, externalId } : [],
+    detailed.flatMap(({ draft: { edited, externalId = null }, ...ids }) =>
+      edited || externalId ? { ...ids, importId: job.id, edited, externalId } : [],
     ),
   );
-  const attempts = drafts.flatMap(({ history = [] }, index) =>
+  const attempts = detailed.flatMap(({ draft: { history = [] }, ...ids }) =>
     history.map(({ at, verdict, durationSec }) => ({
-      ...idsAt(index),
+      ...ids,
       ...selfGrade(verdict),
       runId: null,
       bankId: place.bankId,
@@ -125,18 +134,18 @@ export async function applyImport(
   const ticked = (what: keyof typeof TICKED) => sql`importId = ${importId} AND ${raw(TICKED[what])}`;
   const [firstId, firstFolderId] = [await tx.nextId('questions'), await tx.nextId('folders')];
   const updatedIds: number[] = [];
+  const shareOf = (count: number) => count / (toAdd + toUpdate);
   let done = 0;
   for await (const batch of draftsInBatches(tx, ticked('toAdd'))) {
-    await onProgress(done / (toAdd + toUpdate));
-    // First, so that the questions reuse the drafts' room in the file.
+    await addDrafts(tx, job, place, batch, between(onProgress, shareOf(done), shareOf(done + batch.length)));
+    // At once, so that the next questions reuse the drafts' room in the file.
     await tx.run(
       sql`DELETE FROM draftQuestions WHERE ${ticked('toAdd')} AND id BETWEEN ${batch[0]?.id ?? 0} AND ${batch.at(-1)?.id ?? 0}`,
     );
-    await addDrafts(tx, job, place, batch);
     done += batch.length;
   }
   for await (const batch of draftsInBatches(tx, ticked('toUpdate'))) {
-    await onProgress(done / (toAdd + toUpdate));
+    await onProgress(shareOf(done));
     updatedIds.push(...(await updateFromDrafts(tx, importId, batch)));
     done += batch.length;
   }

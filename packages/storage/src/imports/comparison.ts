@@ -15,7 +15,7 @@ import { decodeContent, encodeContent } from '../codecs/content';
 import { between, ignoreProgress, type OnProgress } from '../core/progress';
 import type { Reader } from '../core/reader';
 import { inBatches, listOf, raw, sql } from '../core/sql';
-import type { DraftRelation, ImportDraft } from './draft-rows';
+import { type DraftRelation, type ImportDraft, inShortBatches } from './draft-rows';
 import type { StoredImport } from './jobs';
 import { type Comparable, type Group, type KnownQuestion, matchQuestions } from './matching';
 import { findRepeats, repeatKeyOf } from './repeats';
@@ -101,7 +101,7 @@ async function surveyBank(
   pause: () => void | Promise<void>,
 ) {
   const stems = new Set<string>();
-  for (const batch of inBatches(drafts)) {
+  for (const batch of inShortBatches(drafts)) {
     await pause();
     for (const { question } of batch) stems.add(searchStemOf(question));
   }
@@ -183,7 +183,7 @@ export async function compareDrafts(
   for (const question of known) question.own ||= question.group < 0 && groups.get(question.group)?.size === 1;
 
   const comparables: Comparable[] = [];
-  for (const batch of inBatches(known.length > 0 ? drafts : [], 500)) {
+  for (const batch of inShortBatches(known.length > 0 ? drafts : [])) {
     await onProgress(0.6 + (0.3 * comparables.length) / drafts.length);
     for (const { id, question, externalId } of batch) {
       const key = duplicateKeyOf(question);

@@ -533,3 +533,22 @@ it('opens the drafts that release 1.1 stored', async () => {
   expect(describeProblem(open.problem, open.question)).toBe('No answer is given.');
   expect(await apply(device, 70)).toMatchObject({ count: 1, held: 1 });
 });
+
+it('gives each added question its own content and line when ticks and lines have gaps', async () => {
+  const device = await openDevice();
+  const staged = Array.from({ length: 2_100 }, (_, at) => ({
+    question: loose(`Question ${at} “é”`),
+    line: at % 7 === 0 ? undefined : at * at,
+  }));
+  const id = await stage(device, { newBankName: 'Gaps' }, staged);
+  const first = await listed(device, id);
+  expect(first.map(({ line }) => line)).toEqual(staged.slice(0, 50).map(({ line }) => line));
+  const unticked = [0, 3, 4, 40];
+  await device.database.write(async (tx) => {
+    for (const at of unticked) await storage.acceptDrafts(tx, id, first[at].id, false);
+  });
+  await apply(device, id);
+  expect(await stemsIn(device)).toEqual(
+    staged.filter((_, at) => !unticked.includes(at)).map(({ question }) => question.stem),
+  );
+});
