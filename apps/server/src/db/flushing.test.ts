@@ -1,17 +1,19 @@
-import { fsyncSync, rmSync } from 'node:fs';
+import fs from 'node:fs';
+import { syncBuiltinESMExports } from 'node:module';
 
-import { expect, it, vi } from 'vitest';
+import { expect, it, onTestFinished, vi } from 'vitest';
 
 import { freshEnvironment } from '../../testing';
 import { databaseFolder } from './embedded';
 import { openFlushing } from './flushing';
 
-vi.mock('node:fs', async (original) => {
-  const fs = await original();
-  return { ...fs, fsyncSync: vi.fn(fs.fsyncSync) };
-});
-
 it.skipIf(process.env.TEST_DATABASE_URL)('flushes the embedded database on each commit', async () => {
+  const fsyncSync = vi.spyOn(fs, 'fsyncSync');
+  syncBuiltinESMExports();
+  onTestFinished(() => {
+    fsyncSync.mockRestore();
+    syncBuiltinESMExports();
+  });
   const { DATA_DIR } = await freshEnvironment();
   const database = await openFlushing(databaseFolder(DATA_DIR));
   await database.exec('create table paid (credits int)');
@@ -21,5 +23,5 @@ it.skipIf(process.env.TEST_DATABASE_URL)('flushes the embedded database on each 
     expect(fsyncSync).toHaveBeenCalled();
   }
   await database.close();
-  rmSync(DATA_DIR, { recursive: true });
+  fs.rmSync(DATA_DIR, { recursive: true });
 });
