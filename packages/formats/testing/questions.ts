@@ -100,15 +100,13 @@ export function questionsMadeOf(pieces = [...MARKS, ...PHRASES]): fc.Arbitrary<L
   );
   const options = fc.oneof(listOf(text, 2, 8), fc.constant(['True', 'False']));
   const content = fc.oneof(
-    fc
-      .tuple(text, options, listOf(fc.boolean(), 8, 8))
-      .map(([stem, texts, right]) =>
-        contentOf('choice', {
-          stem,
-          options: letteredOptions(texts),
-          correctKeys: texts.flatMap((_, at) => (right[at] ? optionLetter(at) : [])),
-        }),
-      ),
+    fc.tuple(text, options, listOf(fc.boolean(), 8, 8)).map(([stem, texts, right]) =>
+      contentOf('choice', {
+        stem,
+        options: letteredOptions(texts),
+        correctKeys: texts.flatMap((_, at) => (right[at] ? optionLetter(at) : [])),
+      }),
+    ),
     fc.tuple(text, listOf(blank, 1, 3), fc.boolean()).map(([stem, all, anyOrder]) => {
       const blanks = all.slice(0, countBlankMarks(stem) || undefined);
       return contentOf('blank', { stem, blanks, anyOrder: anyOrder && blanks.length > 1 });

@@ -4,7 +4,13 @@ import { type Database, storeMedia } from '@aqb/storage';
 import { useLayoutEffect, useRef } from 'react';
 
 import { takeTemporaryFile } from '../device/file-uri';
-import { type ImageFile, type ImageOrigin, pickImage, type ScaledImage, scaleDown } from '../device/image-picker';
+import {
+  type ImageFile,
+  type ImageOrigin,
+  pickImage,
+  type ScaledImage,
+  scaleDown,
+} from '../device/image-picker';
 import { explainDenial } from '../workflows/permissions';
 import { useAction } from './use-action';
 import { useImageUnderWay } from './use-after-images';

@@ -26,7 +26,8 @@ let lastModel: { traits: string; model: MemoryModel } | undefined;
 
 export async function readMemoryModel(db: Reader): Promise<MemoryModel> {
   const traits = (await db.value<string>(sql`SELECT traits FROM memoryModel`)) ?? '{}';
-  if (lastModel?.traits !== traits) lastModel = { traits, model: new MemoryModel(JSON.parse(traits) as Traits) };
+  if (lastModel?.traits !== traits)
+    lastModel = { traits, model: new MemoryModel(JSON.parse(traits) as Traits) };
   return lastModel.model;
 }
 
@@ -46,7 +47,9 @@ export async function refreshProgress(tx: Transaction, questionIds: readonly num
     const histories = await tx.json<[id: number, results: Result[]][]>(sql`
       SELECT json_group_array(json_array(id, ${resultsOf()})) FROM questions WHERE id IN ${listOf(batch)}`);
     const rows = histories.map(([id, results]) => {
-      const { rightCount, wrongCount, lastResult, inWrongSet } = progressFrom(results.map(([, verdict]) => verdict));
+      const { rightCount, wrongCount, lastResult, inWrongSet } = progressFrom(
+        results.map(([, verdict]) => verdict),
+      );
       const reviews = reviewsIn(results);
       const memory = model.memoryOf(reviews);
       const remembered = memory ? [memory.day, rounded(memory.stability), rounded(memory.difficulty)] : [];

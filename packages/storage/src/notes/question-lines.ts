@@ -14,7 +14,11 @@ export interface QuestionNote extends NoteSummary {
 }
 
 /** Last edited first. */
-export async function listQuestionNotes(db: Reader, workspaceId: number, questionId: number): Promise<QuestionNote[]> {
+export async function listQuestionNotes(
+  db: Reader,
+  workspaceId: number,
+  questionId: number,
+): Promise<QuestionNote[]> {
   const notes: QuestionNote[] = [];
   for (const note of await listNotes(db, { workspaceId, questionId })) {
     const isOwn = note.kind === 'rich' && note.linkCount === 1 && !note.conflicted;
@@ -24,8 +28,15 @@ export async function listQuestionNotes(db: Reader, workspaceId: number, questio
 }
 
 /** Adds to the question's own rich note, or starts one. A note that other questions share is left alone. */
-export async function addNoteLine(tx: Transaction, workspaceId: number, questionId: number, line: string): Promise<void> {
-  const own = (await listQuestionNotes(tx, workspaceId, questionId)).find(({ markdown }) => markdown !== null);
+export async function addNoteLine(
+  tx: Transaction,
+  workspaceId: number,
+  questionId: number,
+  line: string,
+): Promise<void> {
+  const own = (await listQuestionNotes(tx, workspaceId, questionId)).find(
+    ({ markdown }) => markdown !== null,
+  );
   const id = own?.id ?? (await createLinkedNote(tx, questionId, 'rich'));
   const { title, markdown } = await editableNote(tx, id);
   const longer = [markdown.trimEnd(), escapePlainText(line.trim())].filter(Boolean).join('\n\n');

@@ -23,7 +23,9 @@ async function readEvidence(db: Reader, today: string) {
 /** Whether `adaptMemory` has anything to do. */
 export async function isMemoryOutdated(db: Reader, today: string): Promise<boolean> {
   const { evidence } = await readEvidence(db, today);
-  return !(await db.first(sql`SELECT 1 FROM memoryModel WHERE evidence = ${evidence} AND outdatedFrom IS NULL`));
+  return !(await db.first(
+    sql`SELECT 1 FROM memoryModel WHERE evidence = ${evidence} AND outdatedFrom IS NULL`,
+  ));
 }
 
 async function readLatestHistories(db: Reader, lastDay: string) {
@@ -53,7 +55,11 @@ export const adaptMemory = (database: Database, pause?: Pause): Promise<void> =>
     }
     const from = await db.value<number>(sql`SELECT outdatedFrom FROM memoryModel`);
     if (from === null) return;
-    const ids = await idsWhere(db, 'questions', sql`id >= ${from} AND lastDay IS NOT NULL AND mergedIntoId IS NULL`);
+    const ids = await idsWhere(
+      db,
+      'questions',
+      sql`id >= ${from} AND lastDay IS NOT NULL AND mergedIntoId IS NULL`,
+    );
     await database.writeInPieces([...inBatches(ids, 500), []], async (tx, batch) => {
       await refreshProgress(tx, batch);
       await tx.run(sql`UPDATE memoryModel SET outdatedFrom = ${batch.at(-1) ?? null}`);

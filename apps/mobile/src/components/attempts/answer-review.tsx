@@ -1,5 +1,12 @@
 // An answer beside the key, and the explanation that follows it.
-import { inkDepth, isEmptyAnswer, markBlanks, type Answer, type MarkedBlank, type QuestionContent } from '@aqb/domain';
+import {
+  inkDepth,
+  isEmptyAnswer,
+  markBlanks,
+  type Answer,
+  type MarkedBlank,
+  type QuestionContent,
+} from '@aqb/domain';
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 
@@ -25,7 +32,15 @@ interface MarkingProps {
   onAccept?: (miss: MarkedBlank) => void;
 }
 
-export function LabelledCard({ label, beside, children }: { label: string; beside?: boolean; children: ReactNode }) {
+export function LabelledCard({
+  label,
+  beside,
+  children,
+}: {
+  label: string;
+  beside?: boolean;
+  children: ReactNode;
+}) {
   return (
     <Card style={beside && styles.beside}>
       <Text role="heading" variant="label" color="secondary">

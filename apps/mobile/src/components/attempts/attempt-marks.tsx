@@ -45,10 +45,20 @@ function KeyNotice({ attempt, marking }: { attempt: Attempt; marking: ShownMarki
     );
   }
   if (key === 'regraded')
-    return <Banner icon="key" message={`Regraded by ${isCurrent ? 'today’s key' : 'a later key'}, which is shown here.`} />;
+    return (
+      <Banner
+        icon="key"
+        message={`Regraded by ${isCurrent ? 'today’s key' : 'a later key'}, which is shown here.`}
+      />
+    );
   if (key === 'today') return <Banner icon="key" message="The key has changed since. This is today’s." />;
   if (!attempt.outdated || attempt.questionDeleted) return null;
-  return <Banner icon="history" message="The question has been edited since. This is the version that you answered." />;
+  return (
+    <Banner
+      icon="history"
+      message="The question has been edited since. This is the version that you answered."
+    />
+  );
 }
 
 interface AttemptMarksProps {

@@ -26,7 +26,9 @@ export function AiFeedback({ attempt: { aiFeedback, aiSample } }: { attempt: Att
   if (aiFeedback === null) return null;
   return (
     <LabelledCard label="AI feedback">
-      {aiSample && <Banner tone="partial" message="This is a sample, not a real grade. Set the verdict yourself." />}
+      {aiSample && (
+        <Banner tone="partial" message="This is a sample, not a real grade. Set the verdict yourself." />
+      )}
       <RichText markdown={aiFeedback} />
     </LabelledCard>
   );
@@ -40,7 +42,9 @@ export function VerdictControl({ attempt: { id, verdict } }: { attempt: Attempt 
         label="Verdict"
         options={OPTIONS}
         value={verdict}
-        onChange={(chosen) => chosen !== 'ungraded' && void (verdict === 'ungraded' ? judge : overrule)(id, chosen)}
+        onChange={(chosen) =>
+          chosen !== 'ungraded' && void (verdict === 'ungraded' ? judge : overrule)(id, chosen)
+        }
       />
     </Column>
   );

@@ -32,5 +32,7 @@ export function ignoreSecondTap(): void {
 
 /** Covers the whole app for as long as `ignoreSecondTap` asks. */
 export function SecondTapShield() {
-  return useIgnoredTaps((count) => count > 0) ? <View collapsable={false} style={StyleSheet.absoluteFill} /> : null;
+  return useIgnoredTaps((count) => count > 0) ? (
+    <View collapsable={false} style={StyleSheet.absoluteFill} />
+  ) : null;
 }

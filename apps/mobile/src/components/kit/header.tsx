@@ -31,10 +31,12 @@ export function Header({ title, subtitle, onTitlePress, leading, actions }: Head
         </View>
         {balance(actionsWidth - leadingWidth)}
         <Titles style={styles.titles} {...(onTitlePress && { onPress: onTitlePress })}>
-<View style={styles.titleLine}>
-          <Text role="heading" variant="title" centered numberOfLines={2} style={styles.title}>
-{title}</Text>
-{onTitlePress && <Icon name="chevronDown" size={16} color="secondary" />}</View>
+          <View style={styles.titleLine}>
+            <Text role="heading" variant="title" centered numberOfLines={2} style={styles.title}>
+              {title}
+            </Text>
+            {onTitlePress && <Icon name="chevronDown" size={16} color="secondary" />}
+          </View>
           {!!subtitle && (
             <Text variant="caption" color="secondary" centered numberOfLines={2}>
               {subtitle}
@@ -53,7 +55,13 @@ export function Header({ title, subtitle, onTitlePress, leading, actions }: Head
 const styles = StyleSheet.create({
   header: { minHeight: 52, flexDirection: 'row', alignItems: 'center', paddingHorizontal: space.sm },
   side: { flexDirection: 'row', alignItems: 'center' },
-  titles: { flexGrow: 1, flexShrink: 1, minHeight: TOUCH_TARGET, justifyContent: 'center', padding: space.xs },
- titleLine: { flexDirection: 'row', alignItems: 'center', justifyContent: 'center', gap: space.xs },
+  titles: {
+    flexGrow: 1,
+    flexShrink: 1,
+    minHeight: TOUCH_TARGET,
+    justifyContent: 'center',
+    padding: space.xs,
+  },
+  titleLine: { flexDirection: 'row', alignItems: 'center', justifyContent: 'center', gap: space.xs },
   title: { flexShrink: 1, fontSize: 17 },
 });

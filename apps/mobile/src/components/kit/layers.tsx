@@ -47,7 +47,7 @@ export function LayerHost({ children }: { children: ReactNode }) {
           <Suspense>{content}</Suspense>
         </View>
       ))}
-<SecondTapShield />
+      <SecondTapShield />
     </>
   );
 }

@@ -43,7 +43,16 @@ export interface ScreenFrameProps {
   children: ReactNode;
 }
 
-export function Screen({ title, subtitle, onTitlePress, leading, onBack, actions, footer, children }: ScreenFrameProps) {
+export function Screen({
+  title,
+  subtitle,
+  onTitlePress,
+  leading,
+  onBack,
+  actions,
+  footer,
+  children,
+}: ScreenFrameProps) {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   const navigation = useContext(NavigationContext);
@@ -71,7 +80,7 @@ export function Screen({ title, subtitle, onTitlePress, leading, onBack, actions
       <Header
         title={title}
         subtitle={subtitle}
- onTitlePress={onTitlePress}
+        onTitlePress={onTitlePress}
         leading={leading ?? (back && <IconButton icon="back" label="Back" onPress={back} />)}
         actions={actions}
       />

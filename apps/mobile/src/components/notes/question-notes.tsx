@@ -65,7 +65,10 @@ function LineField({ workspaceId, questionId }: { workspaceId: number; questionI
 
 export function NoteList({ questionId }: { questionId: number }) {
   const workspaceId = useWorkspace().id;
-  const notes = useLiveQuery((db) => listQuestionNotes(db, workspaceId, questionId), [workspaceId, questionId]);
+  const notes = useLiveQuery(
+    (db) => listQuestionNotes(db, workspaceId, questionId),
+    [workspaceId, questionId],
+  );
   const shown = notes.loading ? [] : (notes.data ?? []);
   return (
     <Column role="group" aria-label="Notes on this question">

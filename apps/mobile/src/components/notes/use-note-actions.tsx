@@ -50,5 +50,8 @@ export function useNoteActions(questionId: number) {
     { label: 'Paper note', icon: 'pen', onPress: () => start('paper') },
     { label: 'Link a note', icon: 'link', onPress: () => setLinking(true) },
   ];
-  return { actions, sheet: linking && <LinkSheet questionId={questionId} onClose={() => setLinking(false)} /> };
+  return {
+    actions,
+    sheet: linking && <LinkSheet questionId={questionId} onClose={() => setLinking(false)} />,
+  };
 }

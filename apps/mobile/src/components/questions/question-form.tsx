@@ -1,5 +1,12 @@
 // The fields of a question's content. Put a `MarkdownToolbar` in the footer of whatever holds it.
-import { makeBlank, QUESTION_TYPE_NAMES, type QuestionContent, questionTypeSchema, withStem, withType } from '@aqb/domain';
+import {
+  makeBlank,
+  QUESTION_TYPE_NAMES,
+  type QuestionContent,
+  questionTypeSchema,
+  withStem,
+  withType,
+} from '@aqb/domain';
 import { useRef } from 'react';
 
 import { Button } from '../kit/button';
@@ -48,7 +55,10 @@ export function QuestionForm({ autoFocus, onPasted, ...form }: WholeFormProps) {
           label="Question"
           value={value.stem}
           placeholder="Write it, or paste a whole question with its options"
- onChange={(stem) => { onChange(withStem(value, stem)); void readIfWhole(stem); }}
+          onChange={(stem) => {
+            onChange(withStem(value, stem));
+            void readIfWhole(stem);
+          }}
           error={problemAt(problems, 'stem')}
           preview={previews}
         />

@@ -8,7 +8,10 @@ import { sourceFromLink } from '../../screens/practice/setup/source-choices';
 import { AttemptScreen } from '../../screens/review/attempt-detail';
 import type { Destinations } from './destination';
 
-const WITH_SOURCE = { parse: { source: sourceFromLink, presetId: Number }, stringify: { source: JSON.stringify } };
+const WITH_SOURCE = {
+  parse: { source: sourceFromLink, presetId: Number },
+  stringify: { source: JSON.stringify },
+};
 
 export const PRACTICE_SCREENS: Destinations<keyof PracticeRoutes> = {
   PracticeSetup: { component: PracticeSetupScreen, path: 'practice', ...WITH_SOURCE },

@@ -34,7 +34,13 @@ function ChoiceFields({ content, draft, onPick }: FieldsProps) {
     ),
   );
   return (
-    <OptionList content={content} selectedKeys={answer.selectedKeys} struckKeys={struckKeys} onPick={pick} onStrike={strike} />
+    <OptionList
+      content={content}
+      selectedKeys={answer.selectedKeys}
+      struckKeys={struckKeys}
+      onPick={pick}
+      onStrike={strike}
+    />
   );
 }
 
@@ -67,7 +73,9 @@ function BlankFields({ draft: { loaded, answer, change }, onSubmit }: FieldsProp
           ref={(input) => void (inputs.current[index] = input)}
           label={blankLabel(index, blankAnswers.length)}
           value={value}
-          onChangeText={(text) => change({ blankAnswers: blankAnswers.map((old, at) => (at === index ? text : old)) })}
+          onChangeText={(text) =>
+            change({ blankAnswers: blankAnswers.map((old, at) => (at === index ? text : old)) })
+          }
           onSubmitEditing={() => leave(index)}
           // The web build knows only the older of these two, and phones prefer the newer.
           blurOnSubmit={false}

@@ -27,7 +27,10 @@ export function HelpRow({ questionId, attempt, saveAnswer }: HelpRowProps) {
           onPress: () => void overrule(attempt.id, verdict),
         }))
       : [];
-  const remarks = [!saveAnswer && 'AI output may be wrong; check the source.', unavailable && `AI is unavailable. ${unavailable}`];
+  const remarks = [
+    !saveAnswer && 'AI output may be wrong; check the source.',
+    unavailable && `AI is unavailable. ${unavailable}`,
+  ];
   const remark = remarks.filter(Boolean).join(' ');
 
   return (
@@ -35,7 +38,10 @@ export function HelpRow({ questionId, attempt, saveAnswer }: HelpRowProps) {
       <Row wrap justify="center" style={{ rowGap: 0 }}>
         <TutorButton attemptId={attempt?.id} saveAnswer={saveAnswer} variant="plain" />
         <Button {...newNote} variant="plain" />
-        <ActionMenu label={verdicts.length > 0 ? 'Verdict and notes' : 'More notes'} actions={[...verdicts, ...otherNotes]} />
+        <ActionMenu
+          label={verdicts.length > 0 ? 'Verdict and notes' : 'More notes'}
+          actions={[...verdicts, ...otherNotes]}
+        />
       </Row>
       {remark !== '' && (
         <Text variant="caption" color="secondary" centered>

@@ -3,7 +3,17 @@ import { jumpInRun, type Run } from '@aqb/storage';
 import { useState } from 'react';
 import { View } from 'react-native';
 
-import { ChoiceChip, Column, Icon, ignoreSecondTap, Row, Tappable, Text, useTextScale, type IconName } from '../../components/kit';
+import {
+  ChoiceChip,
+  Column,
+  Icon,
+  ignoreSecondTap,
+  Row,
+  Tappable,
+  Text,
+  useTextScale,
+  type IconName,
+} from '../../components/kit';
 import { radius, themedStyles, usePalette, type Tone } from '../../theme';
 import { runAction } from '../../workflows/actions';
 
@@ -50,7 +60,13 @@ export function PlaceGrid({ run: { id, index, length }, lookOf, onJump }: PlaceG
         onPress={() => jump(place)}
         style={[styles.target, { width: width > 0 ? Math.floor(width / columns) : CELL }]}
       >
-        <View style={[styles.cell, tone && { backgroundColor: tones[tone].tint }, place === index && styles.current]}>
+        <View
+          style={[
+            styles.cell,
+            tone && { backgroundColor: tones[tone].tint },
+            place === index && styles.current,
+          ]}
+        >
           <Text variant="label" color={tone ?? 'text'}>
             {place + 1}
           </Text>

@@ -45,8 +45,18 @@ export function PracticeFrame({ run, stage, actions = [], footer, children }: Pr
         <ActionMenu
           label="Run actions"
           actions={[
-            { label: 'Previous question', icon: 'back', disabled: run.index === 0, onPress: () => move(run, 'previous') },
-            { label: 'Quick', icon: 'quick', checked: quick, onPress: () => useRunPreferences.setState({ quick: !quick }) },
+            {
+              label: 'Previous question',
+              icon: 'back',
+              disabled: run.index === 0,
+              onPress: () => move(run, 'previous'),
+            },
+            {
+              label: 'Quick',
+              icon: 'quick',
+              checked: quick,
+              onPress: () => useRunPreferences.setState({ quick: !quick }),
+            },
             ...actions,
             { label: 'Finish now', icon: 'stop', onPress: finish },
           ]}

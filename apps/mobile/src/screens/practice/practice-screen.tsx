@@ -16,8 +16,11 @@ const RUN_GONE = (
 );
 
 function Unavailable({ question }: { question: Question | null }) {
-  const state = !question || question.deleted ? 'has been deleted' : question.paused ? 'is paused' : 'cannot be read';
-  return <Empty icon="alert" tone="neutral" title={`This question ${state}`} message="Go on to the next one." />;
+  const state =
+    !question || question.deleted ? 'has been deleted' : question.paused ? 'is paused' : 'cannot be read';
+  return (
+    <Empty icon="alert" tone="neutral" title={`This question ${state}`} message="Go on to the next one." />
+  );
 }
 
 export function PracticeScreen({ route }: ScreenProps<'Practice'>) {
@@ -31,17 +34,34 @@ export function PracticeScreen({ route }: ScreenProps<'Practice'>) {
   const { run, question, attempt } = step;
   const { exam } = run;
   if (run.endedAt !== null)
-    return exam ? <ExamResultScreen key={run.id} run={run} terms={exam} /> : <RunSummary key={run.id} run={run} />;
+    return exam ? (
+      <ExamResultScreen key={run.id} run={run} terms={exam} />
+    ) : (
+      <RunSummary key={run.id} run={run} />
+    );
 
   const content = question && !question.deleted && (!question.paused || attempt) ? question.content : null;
   const unavailable = <Unavailable question={question} />;
-  if (exam) return <ExamSitting key={run.id} run={run} terms={exam} content={content} unavailable={unavailable} />;
+  if (exam)
+    return <ExamSitting key={run.id} run={run} terms={exam} content={content} unavailable={unavailable} />;
   if (!question || !content) {
     return (
-      <PracticeFrame run={run} stage="unavailable" footer={<Button label="Next" onPress={() => move(run, 'next')} />}>
+      <PracticeFrame
+        run={run}
+        stage="unavailable"
+        footer={<Button label="Next" onPress={() => move(run, 'next')} />}
+      >
         {unavailable}
       </PracticeFrame>
     );
   }
-  return <QuestionStep key={`${run.id}:${run.index}`} run={run} question={question} content={content} attempt={attempt} />;
+  return (
+    <QuestionStep
+      key={`${run.id}:${run.index}`}
+      run={run}
+      question={question}
+      content={content}
+      attempt={attempt}
+    />
+  );
 }

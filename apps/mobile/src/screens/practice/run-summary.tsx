@@ -42,15 +42,29 @@ function Totals({ run, totals }: { run: Run; totals: RunTotals }) {
 export function RunSummary({ run }: { run: Run }) {
   const navigation = useAppNavigation();
   const { data: totals, error, reload } = useLiveQuery((db) => readRunTotals(db, run.id), [run.id]);
-  const attempts = usePagedQuery<AttemptEntry>((db, { after, limit }) => listRunAttempts(db, run.id, after, limit), [run.id]);
+  const attempts = usePagedQuery<AttemptEntry>(
+    (db, { after, limit }) => listRunAttempts(db, run.id, after, limit),
+    [run.id],
+  );
   return (
     <SummaryFrame title="Summary" run={run}>
       <PagedList
         source={attempts}
         keyOf={({ id }) => id}
-        header={totals ? <Totals run={run} totals={totals} /> : <FailedPart title="The totals could not be loaded" error={error} onRetry={reload} />}
+        header={
+          totals ? (
+            <Totals run={run} totals={totals} />
+          ) : (
+            <FailedPart title="The totals could not be loaded" error={error} onRetry={reload} />
+          )
+        }
         empty={NOTHING_ANSWERED}
-        renderItem={(attempt) => <AttemptCard attempt={attempt} onPress={() => navigation.navigate('Attempt', { attemptId: attempt.id })} />}
+        renderItem={(attempt) => (
+          <AttemptCard
+            attempt={attempt}
+            onPress={() => navigation.navigate('Attempt', { attemptId: attempt.id })}
+          />
+        )}
       />
     </SummaryFrame>
   );

@@ -33,7 +33,9 @@ export function SummaryFrame({ title, run, children }: { title: string; run: Run
       footer={
         <DoubleTapGuard>
           <ButtonRow>
-            {mistakes > 0 && <Button label={`Retry ${counted(mistakes, 'mistake')}`} variant="tinted" grow onPress={retry} />}
+            {mistakes > 0 && (
+              <Button label={`Retry ${counted(mistakes, 'mistake')}`} variant="tinted" grow onPress={retry} />
+            )}
             <Button label="Done" grow onPress={leave} />
           </ButtonRow>
         </DoubleTapGuard>

@@ -23,7 +23,13 @@ import { AiGradeButton, useAiGrade } from '../../components/ai/ai-grade';
 import { PaidStatus } from '../../components/ai/paid-status';
 import { TutorButton } from '../../components/ai/tutor-button';
 import {
-AiFeedback, answeredLabel, AttemptMarks, durationLabel, Explanation, GRADER_LABELS, markingOf,
+  AiFeedback,
+  answeredLabel,
+  AttemptMarks,
+  durationLabel,
+  Explanation,
+  GRADER_LABELS,
+  markingOf,
   scoreLabel,
   VerdictControl,
 } from '../../components/attempts';
@@ -64,7 +70,9 @@ function AiActions({ attempt: { id, verdict, content, answer } }: { attempt: Att
     <Column>
       <ButtonRow>
         <TutorButton attemptId={id} grow />
-        {content.type === 'open' && verdict === 'ungraded' && <AiGradeButton grade={grade} hasAnswer={!isEmptyAnswer(answer)} grow />}
+        {content.type === 'open' && verdict === 'ungraded' && (
+          <AiGradeButton grade={grade} hasAnswer={!isEmptyAnswer(answer)} grow />
+        )}
       </ButtonRow>
       <PaidStatus action={grade} />
     </Column>

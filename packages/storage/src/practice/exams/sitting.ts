@@ -145,7 +145,11 @@ export async function handInExam(tx: Transaction, runId: number): Promise<void> 
  * up. `msSinceCheck` is the time since the last call, by a clock that cannot be set. Resolves to the time
  * that is left, or to null if there is no such clock.
  */
-export async function checkExamClock(tx: Transaction, runId: number, msSinceCheck = 0): Promise<number | null> {
+export async function checkExamClock(
+  tx: Transaction,
+  runId: number,
+  msSinceCheck = 0,
+): Promise<number | null> {
   const sitting = await readExamSitting(tx);
   if (sitting?.runId !== runId || !sitting.clock) return null;
   const msLeft = Math.round(timeLeft(sitting.clock, tx.now, msSinceCheck));

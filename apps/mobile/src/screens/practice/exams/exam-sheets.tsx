@@ -15,7 +15,12 @@ interface ExamSheetProps {
 }
 
 function lookOf(place: ExamPlace | undefined): PlaceLook | undefined {
-  if (place?.flagged) return { label: `${place.answered ? 'Answered' : 'Not answered'}, flagged`, tone: 'partial', icon: 'flag' };
+  if (place?.flagged)
+    return {
+      label: `${place.answered ? 'Answered' : 'Not answered'}, flagged`,
+      tone: 'partial',
+      icon: 'flag',
+    };
   return place?.answered ? { label: 'Answered', tone: 'accent', icon: 'check' } : undefined;
 }
 
@@ -23,15 +28,23 @@ function Gaps({ places }: { places: ExamPlace[] }) {
   const gaps = places.filter(({ answered }) => !answered).length;
   const flags = places.filter(({ flagged }) => flagged).length;
   const flagged = flags > 0 ? ` ${flags} ${flags === 1 ? 'is' : 'are'} flagged.` : '';
-  if (gaps === 0) return <Banner tone="neutral" icon="check" message={`Every question has an answer.${flagged}`} />;
-  return <Banner tone="partial" message={`${counted(gaps, 'question has', 'questions have')} no answer.${flagged}`} />;
+  if (gaps === 0)
+    return <Banner tone="neutral" icon="check" message={`Every question has an answer.${flagged}`} />;
+  return (
+    <Banner
+      tone="partial"
+      message={`${counted(gaps, 'question has', 'questions have')} no answer.${flagged}`}
+    />
+  );
 }
 
 export function OverviewSheet({ run, onClose }: ExamSheetProps) {
   const action = useAction();
   const { data: places, error, reload } = useLiveQuery((db) => readExamPlaces(db, run.id), [run.id]);
   const byPlace = new Map(places?.map((each) => [each.place, each]));
-  const handIn = useAfterImages(() => action.run((database) => database.write((tx) => handInExam(tx, run.id))));
+  const handIn = useAfterImages(() =>
+    action.run((database) => database.write((tx) => handInExam(tx, run.id))),
+  );
   return (
     <Sheet
       title="Your answers"

@@ -3,7 +3,18 @@ import { counted, type ExamTerms, type QuestionContent } from '@aqb/domain';
 import { examDraftKey, readExamSitting, type Run } from '@aqb/storage';
 import { useState, type ReactNode } from 'react';
 
-import { ActionMenu, Button, Empty, Failed, IconButton, Loading, Row, Screen, ScrollBody, TextScale } from '../../../components/kit';
+import {
+  ActionMenu,
+  Button,
+  Empty,
+  Failed,
+  IconButton,
+  Loading,
+  Row,
+  Screen,
+  ScrollBody,
+  TextScale,
+} from '../../../components/kit';
 import { useAfterImages } from '../../../hooks/use-after-images';
 import { useLiveQuery } from '../../../hooks/use-live-query';
 import { useShortcuts } from '../../../hooks/use-shortcuts';
@@ -15,7 +26,12 @@ import { DiscardSheet, OverviewSheet } from './exam-sheets';
 import { ExamTimer } from './exam-timer';
 
 const ELSEWHERE = (
-  <Empty icon="exam" tone="neutral" title="This exam is not under way here" message="Finish it on the device where it was started." />
+  <Empty
+    icon="exam"
+    tone="neutral"
+    title="This exam is not under way here"
+    message="Finish it on the device where it was started."
+  />
 );
 
 interface FrameProps {
@@ -25,7 +41,14 @@ interface FrameProps {
   onDiscard: () => void;
 }
 
-function ExamFrame({ run, timer, onOverview, onDiscard, flag, children }: FrameProps & { flag?: ReactNode; children: ReactNode }) {
+function ExamFrame({
+  run,
+  timer,
+  onOverview,
+  onDiscard,
+  flag,
+  children,
+}: FrameProps & { flag?: ReactNode; children: ReactNode }) {
   const next = useAfterImages(() => move(run, 'next'));
   const goOn = isAtEnd(run) ? onOverview : next;
   useShortcuts({ Enter: goOn });
@@ -49,7 +72,12 @@ function ExamFrame({ run, timer, onOverview, onDiscard, flag, children }: FrameP
         <TextScale within="bar">
           <Row wrap>
             {flag}
-            <Button label="Previous" variant="tinted" disabled={run.index === 0} onPress={() => move(run, 'previous')} />
+            <Button
+              label="Previous"
+              variant="tinted"
+              disabled={run.index === 0}
+              onPress={() => move(run, 'previous')}
+            />
             <Button label={isAtEnd(run) ? 'Hand in' : 'Next'} onPress={goOn} style={{ flexGrow: 1 }} />
           </Row>
         </TextScale>
@@ -69,11 +97,24 @@ function ExamStep({ content, points, ...frame }: FrameProps & { content: Questio
   return (
     <ExamFrame
       {...frame}
-      flag={<IconButton icon="flag" label="Flag" color="secondary" selected={flagged} filled={flagged} onPress={toggleFlag} />}
+      flag={
+        <IconButton
+          icon="flag"
+          label="Flag"
+          color="secondary"
+          selected={flagged}
+          filled={flagged}
+          onPress={toggleFlag}
+        />
+      }
     >
       <ScrollBody>
         <QuestionStem content={asked} aside={counted(points, 'point')} />
-        <AnswerFields content={asked} draft={draft} onSubmit={isAtEnd(run) ? onOverview : () => move(run, 'next')} />
+        <AnswerFields
+          content={asked}
+          draft={draft}
+          onSubmit={isAtEnd(run) ? onOverview : () => move(run, 'next')}
+        />
       </ScrollBody>
     </ExamFrame>
   );

@@ -2,7 +2,21 @@
 import { counted, totalOf, type ExamPreset } from '@aqb/domain';
 import { deleteExamPreset, drawExam, listExamPresets, startExam, type SavedPreset } from '@aqb/storage';
 
-import { ActionMenu, Button, Card, Column, DoubleTapGuard, Empty, Failed, IconButton, Loading, Row, Screen, ScrollBody, Text } from '../../../components/kit';
+import {
+  ActionMenu,
+  Button,
+  Card,
+  Column,
+  DoubleTapGuard,
+  Empty,
+  Failed,
+  IconButton,
+  Loading,
+  Row,
+  Screen,
+  ScrollBody,
+  Text,
+} from '../../../components/kit';
 import { UnfinishedRuns } from '../../../components/attempts';
 import { useAction } from '../../../hooks/use-action';
 import { useAppNavigation } from '../../../hooks/use-app-navigation';
@@ -14,7 +28,9 @@ import { runChange } from '../../../workflows/actions';
 
 function describePreset({ draw, rules: { minutes, passMark } }: ExamPreset): string {
   const size =
-    draw.by === 'subfolder' ? 'One from each subfolder' : counted(draw.by === 'total' ? draw.count : totalOf(draw.quotas), 'question');
+    draw.by === 'subfolder'
+      ? 'One from each subfolder'
+      : counted(draw.by === 'total' ? draw.count : totalOf(draw.quotas), 'question');
   return [size, minutes ? `${minutes} min` : 'No time limit', `Pass mark ${passMark}%`].join(' · ');
 }
 
@@ -34,18 +50,31 @@ function PresetCard({ saved: { id: presetId, name, preset } }: { saved: SavedPre
           message: `It asks for ${counted(wanted, 'question')}, but can draw only ${length}.`,
           confirmLabel: 'Start anyway',
         }));
-      if (goesAhead) navigation.navigate('Practice', { runId: await database.write((tx) => startExam(tx, presetId)) });
+      if (goesAhead)
+        navigation.navigate('Practice', { runId: await database.write((tx) => startExam(tx, presetId)) });
     });
-  const remove = () => void runChange({ code: 'examPresetDeleted', name }, (tx) => deleteExamPreset(tx, presetId));
+  const remove = () =>
+    void runChange({ code: 'examPresetDeleted', name }, (tx) => deleteExamPreset(tx, presetId));
 
   return (
     <Card>
       <Column gap="xs">
         <Text variant="title">{name}</Text>
-        <Text variant="secondary">{preset ? describePreset(preset) : 'Its settings cannot be read. Edit it to set them again.'}</Text>
+        <Text variant="secondary">
+          {preset ? describePreset(preset) : 'Its settings cannot be read. Edit it to set them again.'}
+        </Text>
       </Column>
       <Row>
-        <Button label="Start" spokenLabel={`Start ${name}`} icon="play" variant="tinted" grow disabled={!preset} busy={action.busy} onPress={start} />
+        <Button
+          label="Start"
+          spokenLabel={`Start ${name}`}
+          icon="play"
+          variant="tinted"
+          grow
+          disabled={!preset}
+          busy={action.busy}
+          onPress={start}
+        />
         <ActionMenu
           label={`Actions for ${name}`}
           actions={[
@@ -60,7 +89,11 @@ function PresetCard({ saved: { id: presetId, name, preset } }: { saved: SavedPre
 
 export function MockExamsScreen({ navigation, route }: ScreenProps<'MockExams'>) {
   const { id: workspaceId } = useWorkspace();
-  const { data: presets, error, reload } = useLiveQuery((db) => listExamPresets(db, workspaceId), [workspaceId]);
+  const {
+    data: presets,
+    error,
+    reload,
+  } = useLiveQuery((db) => listExamPresets(db, workspaceId), [workspaceId]);
   const add = () => navigation.navigate('ExamPreset', { source: route.params?.source });
 
   function body() {
@@ -68,7 +101,11 @@ export function MockExamsScreen({ navigation, route }: ScreenProps<'MockExams'>)
     if (!presets) return <Loading />;
     if (presets.length === 0) {
       return (
-        <Empty icon="exam" title="No mock exams yet" message="Set one up like the real paper, with a time limit and a pass mark.">
+        <Empty
+          icon="exam"
+          title="No mock exams yet"
+          message="Set one up like the real paper, with a time limit and a pass mark."
+        >
           <Button label="Set up a mock exam" onPress={add} />
         </Empty>
       );

@@ -101,7 +101,13 @@ export function PracticeSetupScreen({ navigation, route }: ScreenProps<'Practice
   return (
     <Screen
       title={TITLE}
- actions={<Button label="Mock exams" variant="plain" onPress={() => navigation.navigate('MockExams', { source })} />}
+      actions={
+        <Button
+          label="Mock exams"
+          variant="plain"
+          onPress={() => navigation.navigate('MockExams', { source })}
+        />
+      }
       footer={
         <DoubleTapGuard>
           <Text variant="secondary" centered aria-live="polite">
@@ -146,8 +152,17 @@ export function PracticeSetupScreen({ navigation, route }: ScreenProps<'Practice
         </Column>
         <CountField value={typedCount} onChange={typeCount} onSubmit={start} />
         <RowGroup heading="Answering">
-          <SwitchRow title="Quick" subtitle="A tap on a single-choice option submits it, and a right answer moves on." value={quick} onChange={(on) => useRunPreferences.setState({ quick: on })} />
-          <SwitchRow title="Shuffle options" value={shuffleOptions} onChange={(on) => useRunPreferences.setState({ shuffleOptions: on })} />
+          <SwitchRow
+            title="Quick"
+            subtitle="A tap on a single-choice option submits it, and a right answer moves on."
+            value={quick}
+            onChange={(on) => useRunPreferences.setState({ quick: on })}
+          />
+          <SwitchRow
+            title="Shuffle options"
+            value={shuffleOptions}
+            onChange={(on) => useRunPreferences.setState({ shuffleOptions: on })}
+          />
         </RowGroup>
       </ScrollBody>
     </Screen>

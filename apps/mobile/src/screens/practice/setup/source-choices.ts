@@ -38,7 +38,12 @@ export function titleOf(source: PracticeSource, { banks, folders, tags }: Source
 export function inheritedConditions(source: PracticeSource): { label: string; without: PracticeSource }[] {
   const labels: [keyof PracticeSource, string | false | undefined][] = [
     ['search', !!source.search?.trim() && `Matching “${source.search}”`],
-    ['statuses', !!source.statuses?.length && (!asksForUnseen(source) || source.inWrongSet || source.favorite) && 'By status'],
+    [
+      'statuses',
+      !!source.statuses?.length &&
+        (!asksForUnseen(source) || source.inWrongSet || source.favorite) &&
+        'By status',
+    ],
     ['paused', source.paused && 'Paused, so not practised'],
     ['sources', !!source.sources?.length && 'Some origins only'],
     ['lastResults', !!source.lastResults?.length && 'By last result'],
