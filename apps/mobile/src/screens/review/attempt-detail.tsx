@@ -91,7 +91,7 @@ function AttemptBody({ attempt }: { attempt: Attempt }) {
       {marking ? (
         <>
           <Column style={{ paddingHorizontal: space.xs }}>
-            <RichText markdown={marking.content.stem} size="large" />
+            <RichText markdown={(attempt.content ?? marking.content).stem} size="large" />
           </Column>
           <AttemptMarks attempt={attempt} marking={marking} />
           <Explanation content={marking.content} />
