@@ -158,13 +158,10 @@ type DraftState = [
   details: Details,
 ];
 
-/** A draft, with its content as it is stored. */
-export type StoredDraft = ImportDraft & { encoded: string };
-
 function draftOf(
   [id, accepted, edited, problem, relation, questionId, versionId, line, details]: DraftState,
   encoded: string,
-): StoredDraft {
+): ImportDraft {
   const question = (decodeContent(encoded) ?? contentOf('open')) as LooseQuestion;
   question.tags = details.tags ?? [];
   question.folder = details.folder ?? [];
@@ -174,7 +171,6 @@ function draftOf(
   return {
     id,
     question,
-    encoded,
     accepted: !!accepted,
     edited: !!edited,
     problem,
@@ -194,7 +190,7 @@ function draftOf(
 }
 
 /** Two long texts cross from SQLite several times sooner than many rows. JSON holds no line break. */
-export async function selectDrafts(db: Reader, where: Sql, limit: number): Promise<StoredDraft[]> {
+export async function selectDrafts(db: Reader, where: Sql, limit: number): Promise<ImportDraft[]> {
   const found = await db.first<{ states: string; contents: string | null }>(sql`
     SELECT json_group_array(json_array(id, accepted, edited, json(problem), relation, questionId, versionId, line, json(details))) AS states,
       group_concat(content, char(10)) AS contents
@@ -206,9 +202,9 @@ export async function selectDrafts(db: Reader, where: Sql, limit: number): Promi
 }
 
 /** The drafts that match, in order, in batches small enough to leave the interface free. */
-export async function* draftsInBatches(db: Reader, where: Sql): AsyncGenerator<StoredDraft[]> {
+export async function* draftsInBatches(db: Reader, where: Sql): AsyncGenerator<ImportDraft[]> {
   for (let after: number | undefined = 0; after !== undefined;) {
-    const batch: StoredDraft[] = await selectDrafts(db, sql`id > ${after} AND ${where}`, 1_000);
+    const batch: ImportDraft[] = await selectDrafts(db, sql`id > ${after} AND ${where}`, 1_000);
     if (batch.length > 0) yield batch;
     after = batch.at(-1)?.id;
   }

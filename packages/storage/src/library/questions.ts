@@ -92,7 +92,6 @@ interface AddOptions {
   /** The rows whose `content` column holds these questions already, tidied and encoded. */
   storedIn?: { table: string; ids: readonly number[] };
   onProgress?: OnProgress;
-  encoded?: readonly string[];
 }
 
 /** Adds questions at the end of a bank, making the tags that they name and their folders below `place`. */
