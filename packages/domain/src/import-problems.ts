@@ -23,6 +23,8 @@ export type ImportProblem =
   | { code: 'missingPassage' }
   | { code: 'unusual' }
   | { code: 'suspectFile' }
+  | { code: 'asksNothing' }
+  | { code: 'taskAsAnswer' }
   | { code: 'lostFigure' }
   | { code: 'missingPicture'; name: string }
   | { code: 'lostEquation' }
@@ -82,6 +84,10 @@ export function describeProblem(problem: ImportProblem, question: QuestionConten
       return 'This is unlike the other questions in the file. It may have taken in text that lies around it.';
     case 'suspectFile':
       return 'Most of this file could not be read, so this question may be wrong too.';
+    case 'asksNothing':
+      return 'This text asks nothing, and the file does not mark an answer to it. It may be notes.';
+    case 'taskAsAnswer':
+      return 'The answer reads like a task, so it may be the rest of the question.';
     case 'lostFigure':
       return 'A figure of this question could not be taken from the file. Add it in the editor.';
     case 'missingPicture':

@@ -160,6 +160,14 @@ export function truthOf(answer: string, expected: boolean): boolean | undefined 
   return undefined;
 }
 
+const TWO_VERDICTS = /^(\p{L}{1,10})(?: ?\/ ?| \p{L}{1,4} )(\p{L}{1,10})/u;
+
+/** It opens with the two verdicts, as in `True or false:` and `Vrai/Faux`. */
+export function asksForTruth(stem: string): boolean {
+  const [, first, second = ''] = TWO_VERDICTS.exec(stem) ?? [];
+  return first !== undefined && truthOf(first, true) === true && truthOf(second, true) === false;
+}
+
 const BETWEEN_BLANKS = [/[;；]/, /\n/, /[,，]/, /、/, /[|｜]/];
 
 const BLANK_NUMBER = /(?:^|[\s;；])(?:第[\d一二三四五六七八九十]{1,2}空[:：]?|[(（]\d{1,2}[)）]|[①-⑳])/;
@@ -207,7 +215,7 @@ export function withoutOptions({
     (kind ?? 'blank') === 'blank' && !/^[A-H]*$/.test(answer) && truthOf(answer, true) === undefined;
   const stem = toMarkdown(hasBracketGaps ? written.replace(OTHER_GAP, '___') : written);
   const gaps = countBlankMarks(stem);
-  const expectsTruth = kind === 'trueFalse' || /^(true or false|t\/f|true\/false)\b/i.test(written);
+  const expectsTruth = kind === 'trueFalse' || asksForTruth(written);
   const truth = kind === 'open' || kind === 'blank' ? undefined : truthOf(answer, expectsTruth);
   if (kind === 'trueFalse' || (truth !== undefined && gaps === 0)) {
     const options = /[\u3400-\u9fff]/.test(written) ? ['正确', '错误'] : ['True', 'False'];

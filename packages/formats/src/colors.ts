@@ -25,3 +25,9 @@ export function hexOf(color: string): string {
   if (channels) return channels.map((channel) => Number(channel).toString(16).padStart(2, '0')).join('');
   return NAMED_COLORS.get(color) ?? color.replace(/^#(.)(.)(.)$/, '$1$1$2$2$3$3').replace('#', '');
 }
+
+const TERMINAL_COLOR = /\x1b\[[\d;]{0,40}[mK]/g;
+
+/** Questions that were written for a terminal, or copied from one, hold its codes for colours. */
+export const withoutTerminalColors = (text: string): string =>
+  text.includes('\x1b') ? text.replace(TERMINAL_COLOR, '') : text;

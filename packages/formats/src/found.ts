@@ -42,6 +42,8 @@ export interface FoundQuestion {
   history?: PastReview[];
   /** Why it cannot be saved as it is. */
   problem?: ImportProblem;
+  /** Only its place or its look says that the answer is one. The soundness check weighs this, and removes it. */
+  isGuessed?: boolean;
 }
 
 /** Called between slices of work with the share done. It may wait, to let the screen draw, or throw, to cancel. */
@@ -59,6 +61,7 @@ export const ROWS_PER_SLICE = 500;
 export interface Attempted {
   content: QuestionContent;
   problem?: ImportProblem;
+  isGuessed?: boolean;
 }
 
 export function found(line: number, attempted: Attempted, tags: string[], path: string[]): FoundQuestion {

@@ -24,6 +24,30 @@ describe('text files', () => {
   it.each([
     ['Aiken', 'Largest planet?\nA. Mars\nB) Jupiter\nANSWER: B', ['Largest planet? [Mars / *Jupiter]']],
     [
+      'the colours of a terminal',
+      '\x1b[1;33m1. Largest?\x1b[0m\nA. Mars\nB. Jupiter\n\x1b[32mAnswer: B\x1b[0m',
+      [PLANET],
+    ],
+    [
+      'a verdict with its correction',
+      '1. Vrai/Faux : Mars est bleue. → Faux\nRéponse : Elle est rouge.\n2. Vrai/Faux : Mars est rouge. → Vrai\n3. Vrai/Faux : Mars tourne. → Vrai',
+      [
+        'Vrai/Faux : Mars est bleue. [True / *False] // Elle est rouge.',
+        'Vrai/Faux : Mars est rouge. [*True / False]',
+        'Vrai/Faux : Mars tourne. [*True / False]',
+      ],
+    ],
+    [
+      'each blank of an answer under its number',
+      '1. Salt is ___ and ___.\nAnswer:\n(1)\nsodium\n\n(2)\nchlorine',
+      ['Salt is ___ and ___. {sodium; chlorine}'],
+    ],
+    [
+      'recipes, which ask nothing',
+      '1. Pancakes\n- flour\n- milk\n- eggs\n2. Toast\n- bread\n- jam\n3. Tea\n- leaves\n- water\n- milk\n- sugar',
+      [held(1, 'asks nothing'), held(5, 'asks nothing'), held(8, 'asks nothing')],
+    ],
+    [
       'Aiken with no empty lines',
       'Largest?\nA)Mars\nB)Jupiter\nANSWER: B\nRed?\nA)Mars\nB)Venus\nANSWER: A',
       [PLANET, RED],

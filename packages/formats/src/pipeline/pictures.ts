@@ -2,6 +2,7 @@
 import { isMediaId, markdownFieldsOf, questionProblems, type MediaExtension } from '@aqb/domain';
 
 import { type Checkpoint, type FoundQuestion, ROWS_PER_SLICE } from '../found';
+import { LOSSES } from '../tables/cell-markup';
 import { addedUp } from './left-out';
 import type { Material } from './material';
 import { pictureExtensionOf, type ReadBytes } from './picture-files';
@@ -130,7 +131,9 @@ export async function savePictures(
     const isMended = found.problem?.code === 'invalid' && questionProblems(question).length === 0;
     const { problem, ...rest } = { ...found, question };
     if (problem && !isMended) return { ...rest, problem };
-    return name === undefined ? rest : { ...rest, problem: { code: 'missingPicture', name } };
+    if (name === undefined) return rest;
+    const loss = LOSSES.find((code) => code === name);
+    return { ...rest, problem: loss ? { code: loss } : { code: 'missingPicture', name } };
   }
 
   const questions: FoundQuestion[] = [];
@@ -138,7 +141,8 @@ export async function savePictures(
     if (at % ROWS_PER_SLICE === 0) await checkpoint?.(1);
     questions.push(showsPictures(found) ? withAddresses(found) : found);
   }
-  const names = [...new Set(missing)];
-  const leftOut = addedUp([...reading.leftOut, { code: 'picture', count: names.length, names }]);
+  const lacking = [...new Set(missing)];
+  const names = lacking.filter((name) => !LOSSES.some((loss) => loss === name));
+  const leftOut = addedUp([...reading.leftOut, { code: 'picture', count: lacking.length, names }]);
   return { ...reading, questions, leftOut };
 }

@@ -1,9 +1,10 @@
 // The one check that every question from every source passes. It knows nothing of layouts.
-import type { ImportProblem } from '@aqb/domain';
+import type { ImportProblem, LooseQuestion } from '@aqb/domain';
 
 import type { Checkpoint, FoundQuestion } from '../found';
 import { pacedBy } from '../layout/pace';
 import { commonest, countOf, sampleOf, shareOf } from '../layout/tally';
+import { areGuessesSound, doubtAbout } from './asking';
 import { bareLabelOf, misreadingIn, missingPartOf } from './signs';
 
 export interface SoundnessOptions {
@@ -40,7 +41,9 @@ interface Norms {
   lettersAreKeys: boolean;
   optionCount?: number;
   optionsAreOneLine: boolean;
+  areChoices: boolean;
   areNumberedChoices: boolean;
+  guessesAreSound: boolean;
 }
 
 function normsOf(all: readonly FoundQuestion[]): Norms {
@@ -57,6 +60,8 @@ function normsOf(all: readonly FoundQuestion[]): Norms {
         labels.every((label) => !/[F-H]/.test(label)) &&
         (new Set(labels).size > 1 || /[A-E]/.test(labels[0] ?? ''))),
     optionCount: hasNorm && counts.share >= NEARLY_ALL ? counts.value : undefined,
+    guessesAreSound: areGuessesSound(all),
+    areChoices: hasNorm && choices.length >= NEARLY_ALL * all.length,
     areNumberedChoices:
       hasNorm &&
       shareOf(all, ({ question, reference }) => reference && question.type === 'choice') >= NEARLY_ALL,
@@ -66,11 +71,20 @@ function normsOf(all: readonly FoundQuestion[]): Norms {
   };
 }
 
+/** An answer that starts with a key, or short lines that may have been options. */
+function hidesOptions({ stem, referenceAnswer }: LooseQuestion): boolean {
+  const lines = `${stem}\n${referenceAnswer}`.split('\n', 12);
+  const areShort = (shown: string[]) => shown.every((line) => line && line.length < 100);
+  return /^[A-H][.。,，)）]/.test(referenceAnswer) || (lines.length > 3 && areShort(lines.slice(1)));
+}
+
 function oddityOf({ question, reference }: FoundQuestion, norms: Norms): ImportProblem | undefined {
   const label = bareLabelOf(question);
   if (label && norms.lettersAreKeys) return { code: 'bareLabel', answer: label };
   if (question.type !== 'choice')
-    return norms.areNumberedChoices && !reference ? { code: 'unusual' } : undefined;
+    return (norms.areNumberedChoices && !reference) || (norms.areChoices && hidesOptions(question))
+      ? { code: 'unusual' }
+      : undefined;
   const texts = question.options.map(({ text }) => text);
   const longest = Math.max(0, ...texts.slice(0, -1).map(({ length }) => length));
   const last = texts.at(-1) ?? '';
@@ -105,7 +119,11 @@ export async function checkSoundness(
     const isOpen = !explicit && (!found.problem || KEY_PROBLEMS.includes(found.problem.code));
     const problem =
       isOpen &&
-      (misreadingIn(question, reference) ?? oddityOf(found, norms) ?? missingPartOf(question, hasFigures));
+      (misreadingIn(question, reference) ??
+        oddityOf(found, norms) ??
+        missingPartOf(question, hasFigures) ??
+        doubtAbout(found, norms.guessesAreSound));
+    if (found.isGuessed) delete found.isGuessed;
     checked.push(problem ? { ...found, problem } : found);
   });
 

@@ -14,6 +14,12 @@ const choice = (stem, texts = ['Mars', 'Venus', 'Earth', 'Pluto'], reference = '
   foundOf('choice', { stem, options: letteredOptions(texts), correctKeys: ['A'] }, reference);
 const open = (stem, referenceAnswer) => foundOf('open', { stem, referenceAnswer });
 const blank = (stem, answer) => foundOf('blank', { stem, blanks: [{ accepted: [answer] }] });
+const guessed = (found) => ({ ...found, isGuessed: true });
+const NOTES = guessed(open('Pancakes', '- flour\n- milk'));
+const ASKED = Array.from({ length: 3 }, () =>
+  guessed(open('Why is the sky blue?', 'Air scatters\nblue light.')),
+);
+const CASE = 'A baker has sold less bread in each of the last six years. '.repeat(8);
 const USUAL = Array.from({ length: 30 }, () => choice('Which is red?'));
 
 const codeOf = async (found, others = [], options = { hasFigures: true }) =>
@@ -42,6 +48,13 @@ it.each([
   ],
   ['unusual', open('Check that your paper is whole', 'You have five hours.'), USUAL],
   [
+    'unusual',
+    open('Which is red?', 'Mars\nA Mars\nB Venus\nC Earth'),
+    USUAL.map(({ question }) => ({ question })),
+  ],
+  ['asksNothing', { ...NOTES }, [{ ...NOTES }, { ...NOTES }]],
+  ['taskAsAnswer', open('The bakery', `${CASE}\nExplain how you would help.`)],
+  [
     'suspectFile',
     choice('Which is red?'),
     USUAL.map((found) => ({ ...found, problem: { code: 'noAnswer' } })),
@@ -56,6 +69,10 @@ it.each([
   ],
   ['code that prints an answer', choice('What does it print?\n```\nAnswer: A\n```')],
   ['options that name others', choice('Which are red?', ['Mars', 'Venus', 'Both A and B'])],
+  ['a case that is an option', choice('This case ended separate schools.', ['Brown', 'Plessy'])],
+  ['a guessed answer to a term', guessed(open('Osmosis', 'Water crosses a membrane.'))],
+  ['a guessed answer among those to plain questions', { ...NOTES }, ASKED],
+  ['an answer that gives advice', open('How would you help?', `${CASE}\nExplain how you would help.`)],
   ['a figure of speech', choice('Which is the figure of speech here?')],
   ['a figure that it shows', choice('Which is in Figure 2? ![](media:a.png)')],
   ['true or false among four options', choice('Mars is red.', ['True', 'False']), USUAL],

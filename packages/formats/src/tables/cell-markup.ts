@@ -33,6 +33,12 @@ const MAY_HOLD_MARKUP = /[`<&]|!\[|\.[a-z]{3,4}$/i;
 export const pictureNamed = (name: string): string =>
   `![](${name.startsWith('data:') ? name : name.replace(/[\s()%]/g, (mark) => `%${mark.charCodeAt(0).toString(16).padStart(2, '0')}`)})`;
 
+export const LOSSES = ['lostFigure', 'lostEquation'] as const;
+export type Loss = (typeof LOSSES)[number];
+
+/** What cannot be converted goes into its cell as a picture that no file has, and so holds its question. */
+export const markOfLoss = (loss: Loss): string => `![](media:${loss})`;
+
 export const linkToPicture = (address: string): string =>
   isSafeLink(address)
     ? `[Picture](${address.replace(/[\s()]/g, (mark) => `%${mark.charCodeAt(0).toString(16)}`)})`

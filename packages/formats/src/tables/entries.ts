@@ -1,6 +1,7 @@
 // Gathers the cells of one question by their roles. A question has one row, or a row for each option.
 import { LIMITS } from '@aqb/domain';
 
+import { withoutTerminalColors } from '../colors';
 import { unguarded } from '../export/spreadsheet-guard';
 import { columnsWith } from './columns';
 import { labelled, withoutLabels } from './labels';
@@ -39,7 +40,7 @@ export class EntryCells {
 
   private cell({ cells }: Row, column: number): string {
     const cell = column < 0 ? '' : (cells[column] ?? '');
-    return cell && (this.isExported ? unguarded(cell) : cell).trim();
+    return cell && (this.isExported ? unguarded(cell) : withoutTerminalColors(cell)).trim();
   }
 
   namesOf(role: ColumnRole): string[] {

@@ -21,10 +21,13 @@ export interface ChoiceParts {
 }
 
 const OWN_LETTER = /^\(?([A-Ha-h]|[ivx]{1,4})[.):]\s+(?=\S)/;
+const LETTER_ON_OWN_LINE = /^\p{Lu}{1,2}\n+(?=\p{L}|\d)/u;
 const NUMERALS = ['i', 'ii', 'iii', 'iv', 'v', 'vi', 'vii', 'viii'];
 
 /** Tick boxes and bullets may have letters of their own. */
 function withoutOwnLetters(texts: Styled[]): Styled[] {
+  const heads = texts.map(({ text }) => LETTER_ON_OWN_LINE.exec(text)?.[0].length ?? 0);
+  if (!heads.includes(0)) return texts.map((text, at) => sliced(text, heads[at] ?? 0));
   const letters = texts.map(({ text }) => OWN_LETTER.exec(text));
   const areLettered = letters.every((match, at) =>
     ['abcdefgh'.charAt(at), NUMERALS[at]].includes(match?.[1]?.toLowerCase() ?? '?'),

@@ -1,7 +1,7 @@
 // Decides what type of question an entry is, and writes it out.
 import { type ImportProblem, LIMITS, shorten } from '@aqb/domain';
 
-import { NO_ANSWER } from '../../answers';
+import { asksForTruth, NO_ANSWER } from '../../answers';
 import type { Box } from '../../blocks';
 import { type Attempted, found, type FoundQuestion } from '../../found';
 import { splitFolder, splitTags } from '../../name-lists';
@@ -9,6 +9,7 @@ import { boundsOf } from '../../pdf/boxes';
 import type { Habits } from '../layout';
 import { isAside, type Line } from '../lines/line';
 import type { FieldWriter } from '../lines/writer';
+import { fieldNamed } from '../words';
 import { plainOptionsIn, unlabelledAnswerIn } from './below-stem';
 import { choiceIn } from './choice';
 import { type Entry, isPictureOnly, type Option, textOf, valueOf } from './entry';
@@ -24,6 +25,8 @@ interface Reading {
 
 const asLines = (options: readonly Option[]) =>
   options.flatMap(({ head, lines }) => [head, ...lines.slice(1)]);
+
+const isLearned = (label: Line['label']) => Boolean(label?.name && !fieldNamed(label.name));
 
 /** A list of accepted answers keeps its bullets only if it has several. */
 function asAnswer(lines: Line[]): Line[] {
@@ -87,14 +90,25 @@ function read(entry: Entry, habits: Habits, writer: FieldWriter): Reading {
         (attempted.problem?.code !== 'notAnOption' || (answers[0]?.text.length ?? 0) < 20))
     ) {
       for (const { head } of plain.options) head.role = 'option';
+      attempted.isGuessed = plain.areBare && answers.length === 0;
       return { attempted, after: [...plain.after, ...entry.after] };
     }
   }
 
+  // "→ False" with a correction labelled as the answer: the verdict answers, and the correction explains it.
+  if (entry.isSolved && answers.length > 0 && asksForTruth(textOf(entry.stem))) {
+    const verdict = written(entry.stem, [explanation]);
+    verdict.content.explanation = answers.map((answer) => writer.markdownOf(answer)).join('\n\n');
+    if (verdict.content.type === 'choice')
+      return { attempted: verdict, after: entry.after, isSolution: true };
+  }
   const attempted = written(entry.stem);
   if (attempted.problem !== NO_ANSWER) return { attempted, after: entry.after };
-  if (entry.isSolved && explanation.text)
-    return { attempted: written(entry.stem, [explanation]), after: entry.after, isSolution: true };
+  if (entry.isSolved && explanation.text) {
+    const isGuessed = entry.lines.some(({ field, label }) => field === 'solution' && isLearned(label));
+    const solved = { ...written(entry.stem, [explanation]), isGuessed };
+    return { attempted: solved, after: entry.after, isSolution: true };
+  }
   // A lone lettered line under a question, as word processors' question banks give a worked answer.
   const [subItem, ...otherLetters] = entry.stem.filter(
     ({ opening }, at) => at > 0 && opening?.kind === 'letter' && !opening.doubtful,
@@ -113,7 +127,8 @@ function read(entry: Entry, habits: Habits, writer: FieldWriter): Reading {
     : undefined;
   if (!below) return { attempted, after: entry.after };
   if (below.answer[0]?.role === 'text') below.answer[0].role = 'answer';
-  return { attempted: written(below.stem, [writer.join(asAnswer(below.answer))]), after: entry.after };
+  const guessed = written(below.stem, [writer.join(asAnswer(below.answer))]);
+  return { attempted: { ...guessed, isGuessed: !kind }, after: entry.after };
 }
 
 function lossIn(lines: readonly Line[], writer: FieldWriter): ImportProblem | undefined {
@@ -171,5 +186,6 @@ export function questionOf(
     found(0, { content, problem }, tags, folder),
     placeOf(own),
     reference && { reference },
+    attempted.isGuessed && !entry.lines.some(({ said }) => said) && { isGuessed: true },
   );
 }

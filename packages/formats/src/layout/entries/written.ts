@@ -44,6 +44,7 @@ function parted(answer: Styled, stem: string, kind: KindOfQuestion | undefined):
     return [styled(word), sliced(answer, truth.length)];
   const isFillIn = kind === 'blank' || (!kind && hasGap(stem));
   const lineCount = Math.max(1, countBlankMarks(stem));
+  if (isFillIn && lineCount > 1 && numberedParts(text)?.length === lineCount) return [answer, styled('')];
   const paragraph = text.split('\n\n', 1)[0] ?? '';
   const lines = paragraph.split('\n');
   const end =
@@ -70,7 +71,8 @@ function answeredInStem(
     (kind === 'blank' || (habits.filledGaps && !kind) ? filledGaps(stem, kind === 'blank') : undefined) ??
     gapsInSquareBrackets(stem);
   const blanks = filled?.accepted.map((accepted) => ({ accepted: accepted.map(writer.toPlain) }));
-  return filled && { content: contentOf('blank', { stem: writer.markdownOf(filled.stem), blanks }) };
+  if (!filled) return undefined;
+  return { content: contentOf('blank', { stem: writer.markdownOf(filled.stem), blanks }), isGuessed: !kind };
 }
 
 export function writtenIn(

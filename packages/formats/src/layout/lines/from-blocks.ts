@@ -2,6 +2,7 @@
 import { raisedOrLowered } from '@aqb/domain';
 
 import type { Block, BlockDocument, Run, TextBlock } from '../../blocks';
+import { withoutTerminalColors } from '../../colors';
 import type { Each } from '../pace';
 import { KEY_WORD } from '../words';
 import { asks, type Line, newLine } from './line';
@@ -25,7 +26,7 @@ const LONGEST_GAP = 20;
 const LOST = '[…]';
 
 const cleaned = (text: string) =>
-  /[^\t -~]/.test(text) ? text.replace(INVISIBLE, '').replace(ODD_SPACE, ' ') : text;
+  /[^\t -~]/.test(text) ? withoutTerminalColors(text).replace(INVISIBLE, '').replace(ODD_SPACE, ' ') : text;
 
 const sourceOf = (block: Block | undefined): string =>
   block?.kind === 'text' ? block.runs.map((run) => (run.kind === 'text' ? run.text : '')).join('') : '';

@@ -1,7 +1,7 @@
 // JSON in the shapes that quiz apps, data sets and chat assistants write.
 import { expect, it } from 'vitest';
 
-import { brief, briefly, read } from '../../../testing/reading';
+import { brief, briefly, read, readAll } from '../../../testing/reading';
 
 const PLANET = 'Largest? [Mars / *Jupiter]';
 const OPTIONS = ['Mars', 'Jupiter'];
@@ -151,3 +151,15 @@ it.each([
 ])('reads what is nearly JSON (%#)', async (name, text) =>
   expect(await briefly(name, text)).toEqual([`Why, "it's" ]? = So`]),
 );
+
+it('joins the blocks of a question, and holds one whose block is lost', async () => {
+  const text = (words) => ({ type: 'text', text: words });
+  const questions = [
+    [text('\x1b[1mWhat is printed?\x1b[0m'), { type: 'code', code: 'print("yes")' }],
+    [text('Is the curve rising?'), { type: 'plot', points: [1, 2] }],
+  ].map((question) => ({ question, options: ['yes', 'no'], answer: 'yes' }));
+  expect((await readAll({ 'bank.json': JSON.stringify(questions) })).questions.map(brief)).toEqual([
+    'What is printed?\n\n```\nprint("yes")\n``` [*yes / no]',
+    expect.stringContaining('could not be taken from the file'),
+  ]);
+});

@@ -3,6 +3,7 @@ import { kindNamed, truthOf } from '../../answers';
 import { ROWS_PER_SLICE, type Checkpoint } from '../../found';
 import { bareName, roleNamed, seriesIn, type NamedRole } from '../layout/names';
 import { lengthOf, shapeOf } from '../layout/profile';
+import { withBlocksJoined } from './content-blocks';
 import { isObject, type Json, type JsonObject } from './parse';
 
 export interface Surroundings {
@@ -149,9 +150,10 @@ class RecordFinder {
     );
   }
 
-  *find(node: Json, around: Surroundings, key?: string): Generator<QuestionRecord> {
-    if (Array.isArray(node)) for (const item of node) yield* this.find(item, around);
-    if (!isObject(node)) return;
+  *find(value: Json, around: Surroundings, key?: string): Generator<QuestionRecord> {
+    if (Array.isArray(value)) for (const item of value) yield* this.find(item, around);
+    if (!isObject(value)) return;
+    const node = withBlocksJoined(value);
     const rows = this.transposed(node);
     if (rows) return yield* rows.map((record) => ({ ...this.within(node, around), record }));
     const parts = this.partsOf(node);

@@ -3,10 +3,13 @@ import { highlightOf, textColorOf } from '../../colors';
 import { openZip, streamXml, type XmlAttributes } from '../../containers';
 import type { Checkpoint } from '../../found';
 import type { ByteSource } from '../../reader';
+import { markOfLoss } from '../cell-markup';
 import { MAX_COLUMNS } from '../table';
 import { lookOf, textOfRuns, Workbook, type Font, type Sheet } from './sheet';
 import type { ShowPicture } from './workbook-content';
 
+const SHAPES = ['custom-shape', 'line', 'connector', 'rect', 'ellipse', 'polygon', 'path'];
+const holdsOwnText = (name: string) => name === 'annotation' || name === 'frame' || SHAPES.includes(name);
 const MOST_SPACES = 100;
 const SPACING: Record<string, string | undefined> = { tab: '\t', 'line-break': '\n' };
 
@@ -55,7 +58,8 @@ export async function readOds(
     cell && asides === 0 && fonts.length > 0 && runs.push({ text, font: fonts.at(-1) });
 
   function openInCell(name: string, attributes: () => XmlAttributes) {
-    if (name === 'annotation' || name === 'frame') asides++;
+    if (name === 'object' || SHAPES.includes(name)) pictures.push(markOfLoss('lostFigure'));
+    if (holdsOwnText(name)) asides++;
     else if (name === 'image') {
       const { href = '' } = attributes();
       pictures.push(showPicture(zip.has(href) ? { name: href, read: () => zip.read(href) } : undefined));
@@ -106,7 +110,7 @@ export async function readOds(
       if (name === 'style') style = { look: '' };
       else if (name === 'table-row' && !cell) row += rowCount;
       else if (!cell) return;
-      else if (name === 'annotation' || name === 'frame') asides--;
+      else if (holdsOwnText(name)) asides--;
       else if (name === 'p' || name === 'span') fonts.pop();
       else if (name.endsWith('table-cell')) {
         closeCell(cell);

@@ -2,6 +2,7 @@
 import { raisedOrLowered, Refusal } from '@aqb/domain';
 
 import { ROWS_PER_SLICE, type Checkpoint } from '../../found';
+import { markOfLoss, type Loss } from '../cell-markup';
 import { MAX_COLUMNS, type Row } from '../table';
 
 /** Of a whole workbook. A small file can repeat one cell without end. */
@@ -64,6 +65,13 @@ export class Sheet {
     const cell = text.includes('\r') ? text.replace(/\r\n?/g, '\n') : text;
     target.cells[slot] = target.cells[slot] ? `${target.cells[slot]}\n\n${cell}` : cell;
     if (look) (target.styles ??= [])[slot] = look;
+  }
+
+  /** Over an empty row, a chart or a shape belongs to no question. */
+  addLoss(row: number, column: number, loss: Loss): void {
+    const cells = this.rows.get(row)?.cells;
+    const mark = markOfLoss(loss);
+    if (cells && !cells[this.slots.get(column) ?? -1]?.includes(mark)) this.add(row, column, mark);
   }
 
   /** A cell that is merged down the rows speaks for each of them. */

@@ -111,3 +111,20 @@ it.each([
 ])('refuses a workbook (%#) and names the cause', (bytes, cause) =>
   expect(read('bank.xlsx', bytes)).rejects.toThrow(cause),
 );
+
+it.each([
+  ['a chart', '<graphicFrame/>', 'lostFigure'],
+  ['a shape', '<sp macro=""><nvSpPr><cNvSpPr/></nvSpPr></sp>', 'lostFigure'],
+  ['an equation', '<sp><nvSpPr><cNvSpPr txBox="1"/></nvSpPr><oMath/></sp>', 'lostEquation'],
+  ['a text box', '<sp><nvSpPr><cNvSpPr txBox="1"/></nvSpPr></sp>', undefined],
+])('minds %s over a question', async (_, drawn, code) => {
+  for (const column of [1, 4]) {
+    const drawing = XLSX_PARTS['xl/drawings/one.xml']
+      .replace(/<pic>.*<\/pic>/, drawn)
+      .replaceAll('<col>1', `<col>${column}`);
+    const { questions } = await readAll({
+      'bank.xlsx': zipOf({ ...XLSX_PARTS, 'xl/drawings/one.xml': drawing }),
+    });
+    expect(questions.map(({ problem }) => problem?.code)).toEqual([undefined, code]);
+  }
+});

@@ -1,5 +1,6 @@
 // Finds which cell each picture of an XLSX file belongs to. It may float over the sheet, or be a cell's value.
 import { childOf, childrenOf, descendantsOf, textOf, type XmlElement, type Zip } from '../../containers';
+import type { Loss } from '../cell-markup';
 import { entriesById, linksOf, xmlAt } from './xlsx-parts';
 
 /** In EMU, where a sheet sets them. */
@@ -26,19 +27,35 @@ function mainPlace(anchor: XmlElement, axis: 'row' | 'col', sizeOf: (place: numb
   return inNext > 2 * inFirst ? from + 1 : from;
 }
 
+/** Text boxes and buttons are about the sheet. A hidden shape stands for a control, or for an embedded object. */
+function lossIn(anchor: XmlElement, hasObjects: boolean): Loss | undefined {
+  const has = (name: string) => descendantsOf(anchor, name).length > 0;
+  if (has('oMath')) return 'lostEquation';
+  const isDrawn = (shape: XmlElement) =>
+    !shape.attributes.macro &&
+    !childOf(shape, 'nvSpPr', 'cNvSpPr')?.attributes.txBox &&
+    (hasObjects || !childOf(shape, 'nvSpPr', 'cNvPr')?.attributes.hidden);
+  return has('graphicFrame') || has('cxnSp') || descendantsOf(anchor, 'sp').some(isDrawn)
+    ? 'lostFigure'
+    : undefined;
+}
+
 export async function floatingPictures(zip: Zip, sheetEntry: string, { heights, widths }: CellSizes) {
-  const drawing = (await linksOf(zip, sheetEntry)).find(({ kind }) => kind === 'drawing')?.entry;
+  const links = await linksOf(zip, sheetEntry);
+  const hasObjects = links.some(({ kind }) => kind === 'oleObject');
+  const drawing = links.find(({ kind }) => kind === 'drawing')?.entry;
   if (!drawing) return [];
   const entries = entriesById(await linksOf(zip, drawing));
   const widthOf = (column: number) =>
     widths.find(({ first, last }) => column >= first && column <= last)?.width ?? USUAL.width;
-  return childrenOf(await xmlAt(zip, drawing)).flatMap((anchor) =>
-    descendantsOf(anchor, 'pic').map((picture) => ({
-      row: mainPlace(anchor, 'row', (row) => heights.get(row) ?? USUAL.height),
-      column: mainPlace(anchor, 'col', widthOf),
-      entry: entries.get(embeddedIn(picture)),
-    })),
-  );
+  const root = await xmlAt(zip, drawing);
+  const anchors = ['twoCellAnchor', 'oneCellAnchor'].flatMap((name) => descendantsOf(root, name));
+  return anchors.map((anchor) => ({
+    row: mainPlace(anchor, 'row', (row) => heights.get(row) ?? USUAL.height),
+    column: mainPlace(anchor, 'col', widthOf),
+    entries: descendantsOf(anchor, 'pic').map((picture) => entries.get(embeddedIn(picture))),
+    loss: lossIn(anchor, hasObjects),
+  }));
 }
 
 /** By what a cell says: Excel gives a number in its `vm` attribute, and WPS a name in a `DISPIMG` formula. */

@@ -154,8 +154,10 @@ export async function readXlsx(
     read.add(entry);
     const sheet = workbook.addSheet(name);
     const sizes = await readCells(zip.chunks(entry, stepOf(checkpoint, nth + 1, steps)), sheet, shared);
-    for (const { row, column, entry: picture } of await floatingPictures(zip, entry, sizes))
-      sheet.add(row, column, shown(picture));
+    for (const { row, column, entries: pictures, loss } of await floatingPictures(zip, entry, sizes)) {
+      for (const picture of pictures) sheet.add(row, column, shown(picture));
+      if (loss) sheet.addLoss(row, column, loss);
+    }
   }
   return workbook;
 }
