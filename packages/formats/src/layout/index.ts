@@ -9,13 +9,14 @@ import { keyOfParts, separateKeys } from './entries/keys';
 import { applyKey } from './entries/pairing';
 import { placeOf, questionOf } from './entries/question';
 import type { Layout, LineCorrection, SourceLine } from './layout';
-import { asks, type Line } from './lines/line';
+import { asks, type Line, numberOf, restOf } from './lines/line';
 import { FieldWriter } from './lines/writer';
 import { pacedBy } from './pace';
 import { sourceLinesOf } from './source-lines';
 import { structureOf } from './structure';
 import { isBareKey } from './structure/key-lines';
-import { shareOf } from './tally';
+import { areTelling, groupsOf, sampleOf, shareOf } from './tally';
+import { QUESTION_WORD } from './words';
 
 export type { Layout, LineCorrection, LineRole, SourceLine } from './layout';
 
@@ -53,6 +54,18 @@ function dropSharedHeadings(entries: readonly Entry[]): void {
     section.path = section.path.filter((title) => !shared.has(title));
 }
 
+/** A word with a rising number is part of the question, where the questions would be all alike without it. */
+function restoreOpenings(entries: readonly Entry[]): void {
+  for (const [name, group] of groupsOf(entries, ({ lines }) => numberOf(lines[0])?.name)) {
+    const asked = ({ stem, options }: Entry) => textOf([...stem, ...options.flatMap(({ lines }) => lines)]);
+    if (!name || QUESTION_WORD.test(name) || areTelling(sampleOf(group).map(asked))) continue;
+    for (const entry of group) {
+      const [start] = entry.lines;
+      if (start) entry.stem = [start, ...entry.stem.slice(restOf(start) ? 1 : 0)];
+    }
+  }
+}
+
 function strayDrafts(lines: readonly Line[], writer: FieldWriter): FoundQuestion[] {
   return Array.from({ length: Math.ceil(lines.length / STRAY_LINES_PER_DRAFT) }, (_, at) => {
     const own = lines.slice(at * STRAY_LINES_PER_DRAFT, (at + 1) * STRAY_LINES_PER_DRAFT);
@@ -77,6 +90,7 @@ export async function readBlocks(
     const keyParts = (await structureOf(key, writer, each, { isKey: true })).parts;
     await applyKey(entries, keyOfParts(keyParts), paperText, each);
   }
+  restoreOpenings(entries);
   await dropBoilerplate(entries, each);
   dropSharedHeadings(entries);
   const loose = new Set([...separated.stray.flat(), ...entries.flatMap(({ after }) => after)]);

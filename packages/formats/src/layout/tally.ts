@@ -38,3 +38,7 @@ export function sampleOf<Item>(items: readonly Item[]): readonly Item[] {
   const placeOf = (at: number) => Math.floor(((at + ((at * GOLDEN_RATIO) % 1)) * items.length) / SAMPLE_SIZE);
   return Array.from({ length: SAMPLE_SIZE }, (_, at) => items[placeOf(at)] as Item);
 }
+
+/** Whether texts still tell questions apart, as they must once a number is taken off each: `Halve 2: ___` does not. */
+export const areTelling = (texts: readonly string[]): boolean =>
+  new Set(texts.filter((text) => /[\p{L}\d\ufffc]/u.test(text))).size > texts.length / 2;

@@ -137,3 +137,14 @@ it.each([
   await expect(reading).rejects.toThrow('cancelled');
   expect(seen).toEqual([...new Set(seen)].sort());
 });
+
+it.each([
+  ['sums.csv', 'question,answer\n', (asked, answer) => `${asked},${answer}`],
+  ['sums.txt', '', (asked, answer) => `${asked}\nAnswer: ${answer}\n`],
+])('keeps a word and a rising number that are the question itself, in %s', async (name, head, write) => {
+  for (const rest of ['___', 'what is ___?']) {
+    const sums = [1, 2, 3, 4, 5, 6].map((number) => [`Double ${number}: ${rest}`, 2 * number]);
+    const { questions } = await readAll({ [name]: head + sums.map((sum) => write(...sum)).join('\n') });
+    expect(questions.map(brief)).toEqual(sums.map(([asked, answer]) => `${asked} {${answer}}`));
+  }
+});

@@ -4,6 +4,7 @@ import { LIMITS, shorten, type LooseQuestion } from '@aqb/domain';
 import { withMatching } from '../export/matching';
 import { unguarded } from '../export/spreadsheet-guard';
 import { found, type FoundQuestion } from '../found';
+import { areTelling } from '../layout/tally';
 import { exact, splitFolder, splitTags } from '../name-lists';
 import { cellMarkupOf, pictureNamed, type TablePictures } from './cell-markup';
 import { contentReader } from './content';
@@ -36,9 +37,12 @@ export function entryReader(table: Table, cells: EntryCells, sampleRows: Row[], 
     exported ? exact.readTags : (cell) => literalItems(cell) ?? splitTags(toPlain(cell)),
   );
   const asked = sample.filter(([row, next]) => next || filledCells(row).length > 1);
-  const numbers = asked.map((entry) => Number(OWN_NUMBER.exec(cells.text(entry, 'stem'))?.[1]));
+  const stems = asked.map((entry) => cells.text(entry, 'stem'));
+  const numbers = stems.map((stem) => Number(OWN_NUMBER.exec(stem)?.[1]));
   const stemsAreNumbered =
-    !exported && shareOf(numbers.slice(1), (number, at) => number - 1 === numbers[at]) >= 0.7;
+    !exported &&
+    shareOf(numbers.slice(1), (number, at) => number - 1 === numbers[at]) >= 0.7 &&
+    areTelling(asked.map((entry, at) => stems[at]?.replace(OWN_NUMBER, '') + cells.options(entry).join('')));
   const namesPictureFile = (text: string) =>
     shapeOf(text.slice(0, 300)) === 'picture' && !/^(!\[|https?:)/.test(text);
   const optionsArePictures =
@@ -94,7 +98,7 @@ export function entryReader(table: Table, cells: EntryCells, sampleRows: Row[], 
     const [row] = entry;
     let stem = cells.text(entry, 'stem');
     const ownNumber = stemsAreNumbered ? OWN_NUMBER.exec(stem) : null;
-    if (ownNumber) stem = stem.slice(ownNumber[0].length);
+    if (ownNumber && areTelling([stem.slice(ownNumber[0].length)])) stem = stem.slice(ownNumber[0].length);
     const shown = readPictures ? readPictures(entry, stem) : undefined;
     let options = cells.options(entry);
     if (optionsArePictures)
