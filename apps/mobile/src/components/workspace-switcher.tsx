@@ -38,7 +38,7 @@ const askToRename = ({ id, name: initial }: WorkspaceSummary) =>
       ),
   });
 
-const askToDelete = ({ id, name }: WorkspaceSummary) =>
+const askToDelete = ({ id, name }: WorkspaceSummary, openId: number) =>
   askForName({
     title: 'Delete workspace',
     message: `Its banks, notes and attempts go with it, and stay in Trash for 30 days. Type “${name}” to confirm.`,
@@ -48,7 +48,9 @@ const askToDelete = ({ id, name }: WorkspaceSummary) =>
     save: (typed) =>
       getDatabase()
         .change({ code: 'workspaceDeleted', name }, (tx) => deleteWorkspace(tx, id, typed))
-        .then(offerUndo),
+        .then((changed) =>
+          offerUndo(changed, undefined, () => runAction((database) => switchWorkspace(database, openId))),
+        ),
   });
 
 export function WorkspaceSwitcher() {
@@ -101,7 +103,7 @@ export function WorkspaceSwitcher() {
                       label: 'Delete',
                       icon: 'trash',
                       destructive: true,
-                      onPress: () => askToDelete(workspace),
+                      onPress: () => askToDelete(workspace, current.id),
                     },
                   ]}
                 />

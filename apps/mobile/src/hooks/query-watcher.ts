@@ -1,4 +1,4 @@
-// Keeps one query's result current while it is wanted. The store's queue keeps its reads in order.
+// Keeps one query's result current while it is wanted. The database's queue keeps its reads in order.
 import type { Reader, Database } from '@aqb/storage';
 
 export type Load<Value> = (db: Reader, previous: Value | undefined) => Promise<Value>;

@@ -23,12 +23,18 @@ export function undoWithToast(changeId: number): Promise<void> {
   });
 }
 
-/** Shows the label of a `store.change`, with Undo. `remark` is a further sentence. */
-export function offerUndo<Value>(changed: Changed<Value>, remark?: string): Changed<Value> {
+/** Shows the label of a `database.change`, with Undo. `remark` is a further sentence. */
+export function offerUndo<Value>(
+  changed: Changed<Value>,
+  remark?: string,
+  afterUndo?: () => unknown,
+): Changed<Value> {
   const { label, changeId } = changed;
   showToast(
     remark ? `${describeLabel(label)}. ${remark}` : describeLabel(label),
-    changeId === null ? undefined : { label: 'Undo', onPress: () => void undoWithToast(changeId) },
+    changeId === null
+      ? undefined
+      : { label: 'Undo', onPress: () => void undoWithToast(changeId).then(afterUndo) },
   );
   return changed;
 }
