@@ -3,7 +3,7 @@ import { createImport, readNote, stageDrafts } from '@aqb/storage';
 import { choiceQuestion, fillWithSample } from '@aqb/storage/testing';
 import { getStateFromPath } from '@react-navigation/native';
 import { cleanupAsync, screen } from '@testing-library/react-native';
-import { Linking } from 'react-native';
+import { Image, Linking } from 'react-native';
 
 import { linking } from '../src/navigation/linking';
 import { STACK_SCREENS, TAB_SCREENS } from '../src/navigation/screens';
@@ -56,6 +56,8 @@ test('the links reach every route', () => {
 });
 
 test('every screen draws without a warning', async () => {
+  // The preset's stand-in is of an older form than React Native calls.
+  jest.spyOn(Image, 'getSize').mockImplementation((_, onSize) => onSize(48, 48));
   await startApp();
   await cleanupAsync();
   const database = getDatabase();

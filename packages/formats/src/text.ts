@@ -1,6 +1,4 @@
 // Bytes to text, and the size of file that is taken.
-import { getBOMEncoding, TextDecoder } from '@exodus/bytes/encoding-lite.js';
-
 import { LIMITS, Refusal } from '@aqb/domain';
 
 import type { Checkpoint } from './found';
@@ -12,27 +10,15 @@ export interface NamedBytes {
 
 const SLICE_BYTES = 262_144;
 
-async function decodeInSlices(
-  decoder: InstanceType<typeof TextDecoder>,
-  bytes: Uint8Array,
-  checkpoint?: Checkpoint,
-) {
+/** The detector's models are large, so they are loaded on first use. */
+export async function decodeText(bytes: Uint8Array, checkpoint?: Checkpoint): Promise<string> {
+  const decoder = (await import('./encodings')).decoderFor(bytes);
   let text = '';
   for (let at = 0; at < bytes.length; at += SLICE_BYTES) {
-    text += decoder.decode(bytes.subarray(at, at + SLICE_BYTES), { stream: true });
     await checkpoint?.(0);
+    text += decoder.decode(bytes.subarray(at, at + SLICE_BYTES), { stream: true });
   }
   return text + decoder.decode();
-}
-
-/** The detector unpacks 23 MB of models on first use, so it is loaded only for unmarked text that is not UTF-8. */
-export async function decodeText(bytes: Uint8Array, checkpoint?: Checkpoint): Promise<string> {
-  const marked = getBOMEncoding(bytes);
-  const text = await decodeInSlices(new TextDecoder(marked ?? 'utf-8'), bytes, checkpoint);
-  // UTF-16 can pass for UTF-8 that is full of NULs.
-  if (marked || !(text.includes('\ufffd') || text.includes('\0'))) return text;
-  const { decoderFor } = await import('./encodings');
-  return decodeInSlices(decoderFor(bytes), bytes, checkpoint);
 }
 
 export const withUnixLineEnds = (text: string): string => text.replace(/\r\n?/g, '\n');

@@ -28,7 +28,6 @@ import Cloud from 'lucide-react-native/icons/cloud';
 import Code from 'lucide-react-native/icons/code';
 import Coins from 'lucide-react-native/icons/coins';
 import Copy from 'lucide-react-native/icons/copy';
-import Crop from 'lucide-react-native/icons/crop';
 import Crown from 'lucide-react-native/icons/crown';
 import DatabaseBackup from 'lucide-react-native/icons/database-backup';
 import Download from 'lucide-react-native/icons/download';
@@ -36,7 +35,6 @@ import Ellipsis from 'lucide-react-native/icons/ellipsis';
 import Eraser from 'lucide-react-native/icons/eraser';
 import Eye from 'lucide-react-native/icons/eye';
 import EyeOff from 'lucide-react-native/icons/eye-off';
-import FileArchive from 'lucide-react-native/icons/file-archive';
 import FileCode from 'lucide-react-native/icons/file-code';
 import FileText from 'lucide-react-native/icons/file-text';
 import FileUp from 'lucide-react-native/icons/file-up';
@@ -58,13 +56,11 @@ import Info from 'lucide-react-native/icons/info';
 import Italic from 'lucide-react-native/icons/italic';
 import KeyRound from 'lucide-react-native/icons/key-round';
 import Layers from 'lucide-react-native/icons/layers';
-import LayoutGrid from 'lucide-react-native/icons/layout-grid';
 import LibraryBig from 'lucide-react-native/icons/library-big';
 import Link from 'lucide-react-native/icons/link';
 import List from 'lucide-react-native/icons/list';
 import ListChecks from 'lucide-react-native/icons/list-checks';
 import ListOrdered from 'lucide-react-native/icons/list-ordered';
-import Lock from 'lucide-react-native/icons/lock';
 import LogIn from 'lucide-react-native/icons/log-in';
 import LogOut from 'lucide-react-native/icons/log-out';
 import Merge from 'lucide-react-native/icons/merge';
@@ -100,7 +96,6 @@ import Sparkles from 'lucide-react-native/icons/sparkles';
 import Square from 'lucide-react-native/icons/square';
 import SquareCheckBig from 'lucide-react-native/icons/square-check-big';
 import Star from 'lucide-react-native/icons/star';
-import Strikethrough from 'lucide-react-native/icons/strikethrough';
 import Sun from 'lucide-react-native/icons/sun';
 import Table from 'lucide-react-native/icons/table';
 import Tag from 'lucide-react-native/icons/tag';
@@ -147,7 +142,6 @@ const ICONS = {
   coins: Coins,
   compare: GitCompare,
   copy: Copy,
-  crop: Crop,
   crown: Crown,
   download: Download,
   edit: Pencil,
@@ -165,7 +159,6 @@ const ICONS = {
   folderAdd: FolderPlus,
   folderMove: FolderInput,
   formula: Sigma,
-  grid: LayoutGrid,
   heading: Heading,
   highlighter: Highlighter,
   history: History,
@@ -180,7 +173,6 @@ const ICONS = {
   link: Link,
   list: List,
   listNumbered: ListOrdered,
-  lock: Lock,
   merge: Merge,
   microphone: Mic,
   minus: Minus,
@@ -188,7 +180,6 @@ const ICONS = {
   more: Ellipsis,
   note: NotebookPen,
   offline: WifiOff,
-  package: FileArchive,
   palette: Palette,
   partial: CircleMinus,
   paste: ClipboardPaste,
@@ -221,7 +212,6 @@ const ICONS = {
   stop: Square,
   storage: HardDrive,
   store: ShoppingBag,
-  strike: Strikethrough,
   sun: Sun,
   table: Table,
   tag: Tag,
