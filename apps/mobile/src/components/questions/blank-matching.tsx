@@ -56,7 +56,8 @@ export function BlankMatching({ name, blank, onChange }: BlankMatchingProps) {
           inputMode="decimal"
           value={shown}
           onFocus={releaseToolbar}
-          onChangeText={(text) => {
+          onChangeText={(entered) => {
+            const text = entered.normalize('NFKC').replace(/[^\d.,]/g, '');
             if (!Number.isFinite(toleranceIn(text))) return;
             setTyped(text);
             onChange({ ...blank, tolerance: toleranceIn(text) });
