@@ -99,4 +99,5 @@ export const withoutCase = (text: string, dotless: boolean): string =>
     .replace(/I/g, dotless ? 'ı' : 'i')
     .replace(/İ/g, 'i')
     .toLowerCase()
-    .replace(/ς/g, 'σ');
+    .replace(/ς/g, 'σ')
+    .replace(/ß/g, 'ss');

@@ -26,6 +26,8 @@ const SIGN_OF_MATHS = /[\d=+*×·/^_<>≤≥√∞\\]/;
 /** One full stop, but not the last of `0.33...`, nor the argument of `git add .`. */
 const FULL_STOP = /(?<=[^\s.])[.。।۔]$/;
 const INITIALS = /(?<![\p{L}.])\p{L}(?:\.\p{L})+(?![\p{L}(])\.?/gu;
+/** As in `T-cell`, but not `a-b`. */
+const HYPHEN = /(?<=\p{L}{3})-(?=\p{L})|(?<=\p{L})-(?=\p{L}{3})/gu;
 /** Around a title, or around a lone letter such as (B). */
 const ENCLOSING_MARKS = /[《》「」『』]|^\((?=\p{L}\)$)|(?<=^\(\p{L})\)$/gu;
 
@@ -118,8 +120,9 @@ function sameNotation(key: string, given: string, exact: boolean): boolean {
   const [left = '', right = ''] = [key, given].map((text) => {
     const plain = maths ? withSymbolsNamed(plainText(text)) : plainText(text);
     if (exact) return plain;
-    return withoutCase(plain, both.includes('ı')).replace(INITIALS, (initials) =>
-      initials.replaceAll('.', ''),
+    return withoutCase(maths ? plain : plain.replace(HYPHEN, ' '), both.includes('ı')).replace(
+      INITIALS,
+      (initials) => initials.replaceAll('.', ''),
     );
   });
   const crossed = (one: string, other: string) =>

@@ -69,6 +69,8 @@ const SAME = table`
   $V_{max}$ | Vmax | V_max
   $50\%$ | 50 %
   U.S.A. | USA
+  T-cell | t cell
+  Straße | STRASSE
   《红楼梦》 | 红楼梦
   氢、氧 | 氢，氧 | 氢, 氧
   Işık | ışık
@@ -78,6 +80,8 @@ const SAME = table`
 
 const DIFFERENT = table`
   in sight | insight
+  a-b | a b | ab
+  re-cover | recover
   2 1/4 | 21/4 | 2(1/4)
   $2\frac{1}{4}$ | 21/4
   2½ | 21/2
