@@ -65,7 +65,7 @@ export function describeProblem(problem: ImportProblem, question: QuestionConten
     case 'extraCells':
       return `This row has ${problem.cells} cells where the others have ${problem.expected}, so its text may be in the wrong fields. A cell that holds the separator needs quotes.`;
     case 'bareLabel':
-      return `The answer ${quoted(problem.answer)} looks like the letter of an option, but no options were found.`;
+      return `The answer ${quoted(problem.answer)} looks like the label of an option, but no options were found.`;
     case 'brokenOptions':
       return 'An option letter is missing, doubled or out of order, so the options may be cut wrongly.';
     case 'sameOptions':

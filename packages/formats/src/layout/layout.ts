@@ -40,6 +40,8 @@ export interface Habits {
   truthInStem?: boolean;
   /** Answers such as `T` and `F` mean true and false. */
   answersAreTruths?: boolean;
+  /** Answers are numbers that count lettered options from 1. */
+  answersCount?: boolean;
   /** The words to fill in are printed in the stem, and set apart. */
   filledGaps?: boolean;
   /** Bullets, numbers or bare lines under a stem are its options. */

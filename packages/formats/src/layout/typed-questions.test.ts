@@ -48,6 +48,37 @@ describe('text files', () => {
       [held(1, 'asks nothing'), held(5, 'asks nothing'), held(8, 'asks nothing')],
     ],
     [
+      'numbers that count lettered options',
+      [2, 1, 2, 2, 1]
+        .map(
+          (key) => `${key > 1 ? 'Largest?\nA) Mars\nB) Jupiter' : 'Red?\nA) Mars\nB) Venus'}\nAnswer: ${key}`,
+        )
+        .join('\n'),
+      [PLANET, RED, PLANET, PLANET, RED],
+    ],
+    [
+      'programs that all open with the same sign',
+      [1, 2, 3]
+        .map((number) => `${number}) Output?\n#include <a${number}.h>\nint x = ${number};\na) 0\n*b) 1`)
+        .join('\n'),
+      [1, 2, 3].map(() => expect.stringMatching(/include[^]*int x.* \[0 \/ \*1\]$/)),
+    ],
+    [
+      'a score under each question',
+      [1, 2, 3, 4, 5].map((number) => `${number}. Red?\nA. Mars\nB. Venus\nAnswer: A\n2.5分`).join('\n'),
+      [RED, RED, RED, RED, RED],
+    ],
+    [
+      'statements above numbered options',
+      '1. Which hold?\nI. Mars is red.\nII. Mars is wet.\n(1) Only I\n(2) Only II\n(3) Both\nAnswer: 1',
+      [expect.stringMatching(/wet\. \[\*Only I \/ Only II \/ Both\]$/)],
+    ],
+    [
+      'options that are paths on a drive',
+      '1. Where?\nA. C:/one\nB. C:/two\nC. D:/one\nAnswer: B',
+      ['Where? [C:/one / *C:/two / D:/one]'],
+    ],
+    [
       'Aiken with no empty lines',
       'Largest?\nA)Mars\nB)Jupiter\nANSWER: B\nRed?\nA)Mars\nB)Venus\nANSWER: A',
       [PLANET, RED],
@@ -540,4 +571,11 @@ it('takes bare lines under a bold one as options, among lettered questions', asy
   }));
   const { questions } = await readBlocks({ blocks });
   expect(questions.map(({ question }) => question.correctKeys).join('')).toBe('ABCBCA');
+});
+
+it('reads bullets that each have their answer quoted under them', async () => {
+  const text = '* Why red?\n  > Rust.\n* Why blue?\n  > Water.\n* Why hot?\n  > Gas.';
+  expect(await briefly('notes.md', text)).toEqual(
+    ['red.*Rust', 'blue.*Water', 'hot.*Gas'].map((words) => expect.stringMatching(`^Why ${words}`)),
+  );
 });

@@ -52,6 +52,9 @@ function isFigure(parts: Graphic[], phrases: Phrase[]): boolean {
   // Bands of one width, one under the other, are the shading of lines of text.
   if (parts.every((part) => part.kind === 'fill' && widthOf(part) > widthOf(box) - 3)) return false;
   const curves = parts.filter(({ kind }) => kind === 'curve').length;
+  const isFramed = (phrase: Phrase) =>
+    isSentence(phrase) && /[.?。？]$/.test(phrase.text) && holdsMiddleOf(box, phrase);
+  if (curves === 0 && phrases.some(isFramed)) return false;
   if (shorter < SMALLEST_DRAWING)
     return parts.length > 5 && !phrases.some((phrase) => holdsMiddleOf(box, phrase));
   // What only runs along its own edge is a box to write in.

@@ -7,7 +7,7 @@ import type { HostServices, PdfFile } from '../host';
 import { PictureList } from '../pictures/picture-list';
 import type { DecodedFile } from '../reader';
 import { numberBlocks } from '../word/block-writer';
-import { areaOf, heightOf, holdsMiddleOf, widthOf } from './boxes';
+import { areaOf, heightOf, holdsMiddleOf, middleX, middleY, widthOf } from './boxes';
 import { blocksOfPage, sharesOf } from './page-blocks';
 import type { Graphic, PageContent } from './page-content';
 
@@ -51,7 +51,7 @@ function isScan({ spans, graphics, width, height }: PageContent): boolean {
   );
 }
 
-/** Tells logos in the margins, and icons such as tick boxes, by how often they come back. */
+/** Tells logos in the margins, watermarks, and icons such as tick boxes, by how often they come back. */
 function decorationTest(pages: PageContent[]): (graphic: Graphic, page: PageContent) => boolean {
   function keyOf(graphic: Graphic, { width, height }: PageContent): string | undefined {
     if (graphic.kind === 'rule') return undefined;
@@ -67,6 +67,10 @@ function decorationTest(pages: PageContent[]): (graphic: Graphic, page: PageCont
       graphic.left < 0.12 * width
     )
       return `icon ${size} ${Math.round(graphic.left)}`;
+    const isCentred =
+      Math.abs(middleX(graphic) - width / 2) < 2 && Math.abs(middleY(graphic) - height / 2) < 2;
+    if (graphic.kind === 'image' && isCentred && areaOf(graphic) < 0.7 * width * height)
+      return `watermark ${size}`;
     const inMargin = graphic.bottom < MARGIN * height || graphic.top > (1 - MARGIN) * height;
     return inMargin && graphic.kind !== 'fill' ? `${size} ${Math.round(graphic.top)}` : undefined;
   }

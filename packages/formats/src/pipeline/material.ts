@@ -78,7 +78,9 @@ export async function openMaterial(
     if (reader === textReader) {
       const advice = UNREAD.find(([extensions]) => extensions.test(file.extension))?.[1];
       if (advice) throw new Refusal(`Files ending in .${file.extension} are not read. ${advice}`);
-      if (!zip && MARKUP.test((await file.text()).slice(0, 500))) throw new Refusal(UNKNOWN_MARKUP);
+      const isMarkup =
+        !zip && (/^(xml|svg)$/.test(file.extension) || MARKUP.test((await file.text()).slice(0, 500)));
+      if (isMarkup) throw new Refusal(UNKNOWN_MARKUP);
       if (zip && inZip) throw new Refusal('A zip inside a zip is not read. Unpack it first.');
       if (zip)
         return addAll(

@@ -148,3 +148,35 @@ it.each([
     expect(questions.map(brief)).toEqual(sums.map(([asked, answer]) => `${asked} {${answer}}`));
   }
 });
+
+const CASE =
+  'Ana has twice as many marbles as Ben, and Ben has three more than Carl, who has only five left.';
+
+it.each([
+  [
+    'a.txt',
+    '1$Red?$Mars$Venus$Pluto$A\n2$Far?$Mars$Venus$Pluto$C',
+    ['Red? [*Mars / Venus / Pluto]', 'Far? [Mars / Venus / *Pluto]'],
+  ],
+  [
+    'a.txt',
+    'Red?\tMars_true\tPluto_false\nFar?\tMars_false\tPluto_true',
+    ['Red? [*Mars / Pluto]', 'Far? [Mars / *Pluto]'],
+  ],
+  ['a.tsv', 'Question\tOptions\tAnswer\nRed?\t[{"t":"Mars"},{"t":"Pluto"}]\tA', ['Red? [*Mars / Pluto]']],
+  [
+    'a.csv',
+    'Question;A;B;Answer;Explanation\nRed?;Mars;Pluto;A;Rust; dust',
+    ['Red? [*Mars / Pluto] // Rust\n\ndust'],
+  ],
+  [
+    'a.csv',
+    `Note;Question;A;B;Answer\nFor the next 2 rows;${CASE};;;\n;Most?;Ana;Ben;A\n;Least?;Ben;Carl;B\n;Red?;Mars;Pluto;A`,
+    [`${CASE}\n\nMost? [*Ana / Ben]`, `${CASE}\n\nLeast? [Ben / *Carl]`, 'Red? [*Mars / Pluto]'],
+  ],
+])('reads a sheet that a program or a person laid out freely: %s %j', async (name, text, expected) =>
+  expect((await readAll({ [name]: text })).questions.map(brief)).toEqual(expected),
+);
+
+it('refuses XML of an unknown kind that has no declaration', () =>
+  expect(readAll({ 'pom.xml': '<project>\n<name>Planets</name>\n</project>' })).rejects.toThrow('XML file'));

@@ -19,6 +19,7 @@ export interface SoundnessOptions {
 const FEWEST_FOR_NORM = 12;
 const NEARLY_ALL = 0.95;
 const MOSTLY_HELD = 0.75;
+const DIGIT = /^[0-2]$/;
 const SOUND_ROW = [0, 1, 2, 3, 4];
 /** These are settled by picking an option, so a worse problem takes their place. */
 const KEY_PROBLEMS: ImportProblem['code'][] = [
@@ -39,6 +40,8 @@ const LOSSES: ImportProblem['code'][] = [
 interface Norms {
   /** Questions without options mostly answer with a letter, or the file is nearly all choice questions. */
   lettersAreKeys: boolean;
+  /** Many questions without options answer with one of just two digits. */
+  digitsAreKeys: boolean;
   optionCount?: number;
   optionsAreOneLine: boolean;
   areChoices: boolean;
@@ -52,6 +55,7 @@ function normsOf(all: readonly FoundQuestion[]): Norms {
   const others = questions.filter(({ type }) => type !== 'choice');
   const labels = others.flatMap((question) => bareLabelOf(question) ?? []);
   const counts = commonest(choices.map(({ options }) => options.length).filter((count) => count > 2));
+  const digits = others.map(({ referenceAnswer }) => referenceAnswer).filter((answer) => DIGIT.test(answer));
   const hasNorm = choices.length >= FEWEST_FOR_NORM;
   return {
     lettersAreKeys:
@@ -59,6 +63,7 @@ function normsOf(all: readonly FoundQuestion[]): Norms {
       (labels.length > 0.6 * others.length &&
         labels.every((label) => !/[F-H]/.test(label)) &&
         (new Set(labels).size > 1 || /[A-E]/.test(labels[0] ?? ''))),
+    digitsAreKeys: digits.length > Math.max(5, 0.4 * others.length) && new Set(digits).size <= 2,
     optionCount: hasNorm && counts.share >= NEARLY_ALL ? counts.value : undefined,
     guessesAreSound: areGuessesSound(all),
     areChoices: hasNorm && choices.length >= NEARLY_ALL * all.length,
@@ -80,7 +85,9 @@ function hidesOptions({ stem, referenceAnswer }: LooseQuestion): boolean {
 
 function oddityOf({ question, reference }: FoundQuestion, norms: Norms): ImportProblem | undefined {
   const label = bareLabelOf(question);
-  if (label && norms.lettersAreKeys) return { code: 'bareLabel', answer: label };
+  if (label && (norms.lettersAreKeys || norms.digitsAreKeys)) return { code: 'bareLabel', answer: label };
+  if (norms.digitsAreKeys && DIGIT.test(question.referenceAnswer))
+    return { code: 'bareLabel', answer: question.referenceAnswer };
   if (question.type !== 'choice')
     return (norms.areNumberedChoices && !reference) || (norms.areChoices && hidesOptions(question))
       ? { code: 'unusual' }
@@ -115,11 +122,11 @@ export async function checkSoundness(
   const norms = normsOf(explicit ? [] : sampleOf(real));
   const checked: FoundQuestion[] = [];
   await pacedBy(checkpoint, 1)(questions, (found) => {
-    const { question, reference } = found;
+    const { question } = found;
     const isOpen = !explicit && (!found.problem || KEY_PROBLEMS.includes(found.problem.code));
     const problem =
       isOpen &&
-      (misreadingIn(question, reference) ??
+      (misreadingIn(found) ??
         oddityOf(found, norms) ??
         missingPartOf(question, hasFigures) ??
         doubtAbout(found, norms.guessesAreSound));

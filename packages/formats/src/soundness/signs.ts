@@ -1,6 +1,7 @@
 // Signs in one question, taken by itself, that it was cut out of its file wrongly.
 import { type ImportProblem, LIMITS, type LooseQuestion, optionLetter } from '@aqb/domain';
 
+import type { FoundQuestion } from '../found';
 import { CITES_FIGURE, CITES_PASSAGE, FIGURE_NAME, fieldNamed } from '../layout/words';
 
 const CODE = /```[^]*?(?:```|$)|`[^`\n]*`/g;
@@ -67,10 +68,7 @@ const isKeyDoubled = ({ options, correctKeys }: LooseQuestion) =>
       options.some((other) => other !== option && other.text === option.text),
   );
 
-export function misreadingIn(
-  question: LooseQuestion,
-  reference: string | undefined,
-): ImportProblem | undefined {
+export function misreadingIn({ question, reference, isGuessed }: FoundQuestion): ImportProblem | undefined {
   const stem = prose(question.stem);
   const options = question.options.map(({ text }) => prose(text));
   const marked = options.filter((text) => LABEL_OR_BREAK.test(text));
@@ -81,6 +79,9 @@ export function misreadingIn(
       return { code: 'bareLabel', answer: label };
     if (/^[(（]?[A-H][.．、)）]\s*\S/.test(answer) && listsOptions(stem, 3))
       return { code: 'bareLabel', answer };
+    if (/^[—…]$/.test(answer)) return { code: 'noAnswer' };
+    if (isGuessed && /\n/.test(answer) && listsOptions(answer.replaceAll('**', ''), 4))
+      return { code: 'noOptions' };
     if (/^\(?[Aa]\\?[.．、)）]/.test(answer) && listsOptions(answer, 4) && answer.length < 200)
       return { code: 'noOptions' };
   }

@@ -9,6 +9,8 @@ import { MAX_COLUMNS, usualWidth, type Row } from './table';
 
 const SLICE_LENGTH = 65_536;
 const DELIMITERS = ['\t', ',', ';', '|', ', ', '; ', '，', ' - ', ' – ', '#', '::', '~'];
+/** These also stand in formulas and addresses, so they count only where every row has a question's many cells. */
+const RARE_DELIMITERS = ['$', '@', '^', '§'];
 const HAS_TEXT = /\S/;
 
 function lineBreaksIn(text: string, from: number, to: number): number {
@@ -89,7 +91,11 @@ export interface DelimiterFit {
 /** The separator that gives a header, or else the most even rows. Papa's own guess is thrown by a title line. */
 export function bestDelimiter(text: string): DelimiterFit {
   const sample = text.slice(0, SLICE_LENGTH / 2);
-  const fits = DELIMITERS.map((delimiter) => {
+  const [firstLine = ''] = sample.split('\n', 1);
+  const rare = RARE_DELIMITERS.filter(
+    (delimiter) => firstLine.split(delimiter).length > 4 && !firstLine.includes('\\'),
+  );
+  const fits = [...DELIMITERS, ...rare].map((delimiter) => {
     const { data } = Papa.parse<string[]>(sample, {
       delimiter,
       newline: '\n',
@@ -104,7 +110,12 @@ export function bestDelimiter(text: string): DelimiterFit {
     const bonus = /^[,;] $/.test(delimiter) ? (sample.includes(`${delimiter}"`) ? 0.001 : -1) : 0;
     // A comma that always has a space after it may be only punctuation.
     const doubt = /^[,;]$/.test(delimiter) && !new RegExp(`${delimiter}(?! )`).test(sample) ? 0.0005 : 0;
-    return { delimiter, doubt, hasHeader: header !== undefined, evenness: even / (rows.length || 1) + bonus };
+    return {
+      delimiter,
+      doubt: rare.includes(delimiter) ? 0.3 : doubt,
+      hasHeader: header !== undefined,
+      evenness: even / (rows.length || 1) + bonus,
+    };
   });
   const rank = (fit: (typeof fits)[number]) => Number(fit.hasHeader) + fit.evenness - fit.doubt;
   return fits.reduce((best, fit) => (rank(fit) > rank(best) ? fit : best));

@@ -36,9 +36,10 @@ export function correctMarksAmong(cells: readonly string[]): Set<string> | undef
 }
 
 const STAR = /^(?:\*(?=[^*]+$)|[✓✔✅√](?!\d)|\[x\])\s*|(?:\*$(?<=^[^*]{2,}\*)|[✓✔✅]$)/i;
-const VERDICT = /[(（[]([^()[\]]{2,10})[)）\]]$/;
+const VERDICT =
+  /(?:[(（[]|(?<=\S)[_|](?=true$|false$))([^()[\]_|]{2,10})(?:[)）\]]|(?<=[_|](?:true|false)))$/;
 
-/** As in `Oslo (correct)` or `Rome (false)`. */
+/** As in `Oslo (correct)`, `Rome (false)` or `Oslo_true`. */
 const verdictOf = (option: string) => truthOf(VERDICT.exec(option.slice(-12))?.[1] ?? '', true);
 
 export const isStarred = (option: string): boolean => verdictOf(option) ?? STAR.test(option);

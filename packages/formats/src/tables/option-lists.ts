@@ -43,9 +43,15 @@ export function literalItems(cell: string): string[] | undefined {
   return items;
 }
 
+const ONE_FIELD = /\{\s*"\w{1,40}"\s*:\s*("(?:\\.|[^"\\])*")\s*\}/g;
+
+/** `[{"text": "x"}, {"text": "y"}]` says no more than `["x", "y"]`. */
+const withoutFieldNames = (cell: string) =>
+  cell.startsWith('[{') && cell.length <= LONGEST_LIST ? cell.replace(ONE_FIELD, '$1') : cell;
+
 /** Only the forms that can be nothing but a list. */
 export function markedList(cell: string): string[] | undefined {
-  const items = literalItems(cell);
+  const items = literalItems(withoutFieldNames(cell));
   return items ? withoutLabels(items) : splitAtLabels(cell);
 }
 

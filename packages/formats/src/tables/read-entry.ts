@@ -16,6 +16,7 @@ import type { Section } from './sections';
 import { filledCells, shareOf, type Row, type Table } from './table';
 
 const OWN_NUMBER = /^(?:\p{L}{1,10}\.? ?)?(\d{1,5}) ?(?:[、．)）]|[.:](?!\d))\s*(?=\S)/u;
+const ONLY_SIGNS = /^[#*\s-]+$/;
 const UNFIT_TO_SHOW = /^[\da-f-]{20,}$|^[\w-]{20,}$/i;
 
 const paragraphs = (parts: string[]) => parts.filter(Boolean).join('\n\n');
@@ -85,6 +86,11 @@ export function entryReader(table: Table, cells: EntryCells, sampleRows: Row[], 
     !entry[0].cells[lastColumn] &&
     cells.text(entry, 'folder').length > longestName;
 
+  const afterKey = table.roles.slice(table.roles.lastIndexOf('answer') + 1);
+  const endsInExplanation =
+    afterKey.at(-1) === 'explanation' &&
+    afterKey.every((role) => role === 'explanation' || role === 'ignored');
+
   const [pausedAt = -1, matchingAt = -1] = ['Paused', 'Matching'].map((name) =>
     table.rows[table.header]?.cells.indexOf(name),
   );
@@ -120,17 +126,23 @@ export function entryReader(table: Table, cells: EntryCells, sampleRows: Row[], 
 
     const width = table.roles.length;
     const extra = row.cells.length > width ? row.cells.slice(width).filter((cell) => cell.trim()) : [];
-    if (extra.length > 0)
+    // A key that is in its place shows that the separator came after it, in the explanation.
+    const isKeyInPlace =
+      endsInExplanation &&
+      !attempted.problem &&
+      content.type === 'choice' &&
+      /^[A-H]$/.test(cells.text(entry, 'answer'));
+    if (extra.length > 0 && !isKeyInPlace)
       attempted.problem = { code: 'extraCells', cells: row.cells.length, expected: width };
     else if (isShifted(entry))
       attempted.problem = { code: 'extraCells', cells: filledCells(row).length, expected: width };
     const explanation = cells.text(entry, 'explanation');
     if (explanation || shown || extra.length > 0) {
       const notes = [toMarkdown(explanation), ...(shown?.explanation ?? []), content.explanation];
-      content.explanation = paragraphs([...notes, ...extra.map(toMarkdown)]);
+      content.explanation = paragraphs([...notes, ...extra.map((cell) => toMarkdown(cell.trim()))]);
     }
 
-    const folder = pathOf(entry) || (foldersCarryOn ? folderAbove : '');
+    const folder = pathOf(entry).replace(ONLY_SIGNS, '') || (foldersCarryOn ? folderAbove : '');
     folderAbove = folder;
     const path = section.heading && !folder ? [section.heading] : folderIn(folder);
     const result = found(row.line, attempted, tagsIn(cells.text(entry, 'tags', ',')), path);

@@ -13,6 +13,7 @@ export interface Section {
 const LONGEST_HEADING = 80;
 /** A text with more questions under it than this is more likely an instruction than their case. */
 const MOST_UNDER_A_CASE = 10;
+const COUNT = /^(?=.{0,60}(?:next|following|selanjutnya|siguientes|nächsten|suivantes))\D+ ([2-9]) \D+$/i;
 const RANGE = /(\d+)\s*(?:[-–—~～至]|to|and)\s*(\d+)/;
 
 /** The text of a row that fills one cell. */
@@ -73,6 +74,18 @@ export class Sections {
     return reach > 0;
   }
 
+  /** A text with no answer, beside a note such as "For the next 3". */
+  private isCountedCase(at: number, entry: Entry): boolean {
+    const { cells } = this;
+    const text = cells.text(entry, 'stem');
+    if (text.length <= LONGEST_HEADING || !this.hasHeadings || cells.text(entry, 'answer')) return false;
+    const before = entry[0].cells.slice(0, this.table.roles.indexOf('stem'));
+    const count = Number(before.map((cell) => COUNT.exec(cell)?.[1]).find(Boolean));
+    if (!count || cells.options(entry).some(Boolean) || asks(text)) return false;
+    [this.section.passage, this.caseEndsAt] = [text, at + 1 + count];
+    return true;
+  }
+
   /** Says whether the entry only introduces others, and is no question itself. */
   pass(at: number, entry: Entry, lone: string | undefined): boolean {
     const { cells, section } = this;
@@ -86,6 +99,8 @@ export class Sections {
       const isUnanswered = !part && !cells.text(entry, 'answer') && !cells.options(entry).some(Boolean);
       if (main && isUnanswered && this.openCase(at, main, (next) => cells.all(next, 'stem')[0])) return true;
     }
+
+    if (this.isCountedCase(at, entry)) return true;
 
     const mayHead = this.hasHeadings || (lone && lone.length < 20 && kindNamed(lone));
     if (!lone || !mayHead || at + 1 === this.entries.length || /[?？]$/.test(lone)) return false;

@@ -160,6 +160,8 @@ export class BodyReader {
   }
 
   private drawing(element: XmlElement, { out, beside }: Paragraph): void {
+    // The radio buttons of a pasted web page.
+    if (childOf(element, 'control')) return out.run({ kind: 'text', text: '☐ ' });
     const drawing = readDrawing(element, this.parts, this.pictures);
     beside.push(drawing.floats ? drawing : { ...drawing, runs: [] });
     for (const run of drawing.floats ? [] : drawing.runs) {

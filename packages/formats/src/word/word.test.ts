@@ -40,6 +40,38 @@ describe('a Word file', () => {
         .join('') + paragraphs('Answers\n1. b\n2. a'),
       [PLANET, RED],
     ],
+    [
+      'the radio buttons of a pasted web page',
+      [
+        ['Largest?', 'Mars', '*Jupiter'],
+        ['Red?', '*Mars', 'Venus'],
+      ]
+        .map(
+          ([stem, ...options], at) =>
+            paragraph(`Question ${at + 1}`) +
+            paragraph(stem) +
+            table(
+              ...options.map((text) => [
+                paragraph('<w:r><w:object><w:control/></w:object></w:r>'),
+                paragraph(text.startsWith('*') ? run(text.slice(1), '<w:b/>') : text),
+              ]),
+            ),
+        )
+        .join(''),
+      [PLANET, RED],
+    ],
+    [
+      'letters in colours that mean nothing',
+      [1, 2, 3, 4, 5, 6]
+        .map(
+          (number) =>
+            paragraphs(`${number}. Red?\nA. Mars`) +
+            paragraph(run('B. ', '<w:color w:val="FF0000"/>'), 'Venus') +
+            (number < 6 ? paragraph('Answer: A') : ''),
+        )
+        .join(''),
+      [RED, RED, RED, RED, RED, held('No answer')],
+    ],
     ['a key in bold', markedBy('<w:b/>'), [PLANET, RED]],
     ['a key in colour', markedBy('<w:color w:val="FF0000"/>'), [PLANET, RED]],
     ['a highlighted key', markedBy('<w:highlight w:val="yellow"/>'), [PLANET, RED]],

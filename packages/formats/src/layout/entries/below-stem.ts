@@ -31,6 +31,8 @@ export function plainOptionsIn(lines: readonly Line[]): PlainOptions | undefined
       line.list &&
       !(
         last &&
+        // Capital numerals number the statements that the options are about.
+        last.family !== 'I' &&
         asks(lines[lines.indexOf(last.items[0] as Line) - 1]?.text ?? '') &&
         !line.list.isLikely &&
         !asks(lines[at - 1]?.text ?? '')

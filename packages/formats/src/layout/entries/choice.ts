@@ -66,9 +66,10 @@ export function choiceIn(
 ): Attempted {
   const marked = options.map((option) => markedOf(option, writer.join(option.lines)));
   const keyMarks = habits.keyMarks ?? [];
-  const choicesOf = (texts: Styled[]) =>
-    texts.map(({ text }, at) => ({ label: options[at]?.label ?? '', text }));
   const [first] = answers;
+  const isCounted = habits.answersCount && /^\d/.test(first?.text ?? '');
+  const choicesOf = (texts: Styled[]) =>
+    texts.map(({ text }, at) => ({ label: isCounted ? `${at + 1}` : (options[at]?.label ?? ''), text }));
   const stated = first && pickedBy(first.text, choicesOf(marked.map(({ whole }) => whole)))?.picks;
   // Beside a stated answer, a star that does not agree with it is part of the option, as in `*ptr`.
   const starred = setApartBy(STAR, marked);

@@ -130,7 +130,8 @@ function sortLines(entry: Entry, list: ItemList | undefined): void {
       entry.options.push(optionOf(line));
       target = entry.options.at(-1)?.lines ?? target;
     } else if (!field || (isInStem && (field === 'explanation' || field === 'solution'))) {
-      target.push(at === 0 && numberOf(line) && !line.list ? valueOf(line) : line);
+      const isOpened = numberOf(line) ?? (line.opening?.kind === 'bullet' && lines[1]?.margin.includes('>'));
+      target.push(at === 0 && isOpened && !line.list ? valueOf(line) : line);
     } else if (field === 'question' || field === 'options') (target = entry.stem).push(valueOf(line));
     else if (field === 'answer') {
       line.role = line.role === 'text' ? 'answer' : line.role;
@@ -195,6 +196,10 @@ export function entryOf(lines: Line[], section: Section): Entry {
   if (number?.answer && /^\[[^\]]*\]$/.test(entry.stem[0]?.text ?? ''))
     entry.explanation.unshift(...entry.stem.splice(0, 1));
   entry.stem = entry.stem.filter(({ text }) => text);
+  // Under `Question 7`, a web page's text is the only item of a list.
+  const [lone] = entry.stem;
+  if (number?.name && lone?.automatic && !lone.list && numberOf(lone)?.value === 1)
+    entry.stem[0] = valueOf(lone);
   withKindTag(entry);
 
   const trailing = takeTrailing(entry.options);

@@ -72,6 +72,9 @@ class Outline {
 /** Shared options go to the questions that have none, and the rest of the passage into every stem. */
 function share(passage: Line[], following: Entry[]): boolean {
   const [first] = passage;
+  // Such as the end of a table of contents.
+  const isTitle = (line: Line) => numberOf(line)?.name && !restOf(line);
+  if (!first?.sharedBy && passage.every(isTitle)) return false;
   const restart = following.findIndex(
     (entry, at) => at > 0 && (entry.number ?? Infinity) <= (following[at - 1]?.number ?? 0),
   );

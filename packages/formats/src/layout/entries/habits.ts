@@ -1,4 +1,5 @@
 // Works out what the questions of a file, and of each long section, do so regularly that it must be meant.
+import { samePicks } from '../../answers';
 import type { Habits } from '../layout';
 import type { FieldWriter } from '../lines/writer';
 import type { Each } from '../pace';
@@ -11,6 +12,10 @@ import { pickedBy } from './picks';
 
 /** Fewer questions than this show nothing that the file does not. */
 const SMALLEST_SECTION = 3;
+const FEWEST_ANSWERS = 5;
+
+const choicesOf = (options: readonly Option[]) =>
+  options.map(({ label, lines }) => ({ label, text: textOf(lines) }));
 
 const statedAnswerOf = ({ answers }: Entry) => answers.map(textOf).find(Boolean);
 
@@ -33,14 +38,7 @@ function habitsOf(all: readonly Entry[], writer: FieldWriter): Habits {
   const plainMarks = keyMarksOf(unansweredLists);
   const isPicked = ({ entry, options }: (typeof listed)[number]) => {
     const answer = statedAnswerOf(entry);
-    if (answer)
-      return (
-        options.length > 1 &&
-        pickedBy(
-          answer,
-          options.map(({ label, lines }) => ({ label, text: textOf(lines) })),
-        )
-      );
+    if (answer) return options.length > 1 && pickedBy(answer, choicesOf(options));
     const marked = markedIn(options);
     return [TICK, ...plainMarks].some((mark) => setApartBy(mark, marked));
   };
@@ -61,7 +59,25 @@ function habitsOf(all: readonly Entry[], writer: FieldWriter): Habits {
     ...unanswered(lettered).map(({ options }) => markedIn(options)),
     ...(habits.plainOptions ? unansweredLists : []),
   ];
-  if (choices.length > 0) habits.keyMarks = keyMarksOf(choices);
+  const answered = lettered.flatMap((entry) => {
+    const answer = statedAnswerOf(entry);
+    return answer ? { answer, options: entry.options } : [];
+  });
+  /** A look that mostly goes against the stated answers is decoration. */
+  const isBorneOut = (mark: string) => {
+    const verdicts = answered.flatMap(({ answer, options }) => {
+      const picks = setApartBy(mark, markedIn(options));
+      return picks ? samePicks(picks, pickedBy(answer, choicesOf(options))?.picks ?? picks) : [];
+    });
+    return verdicts.length < FEWEST_ANSWERS || shareOf(verdicts, Boolean) >= 0.5;
+  };
+  if (choices.length > 0) habits.keyMarks = keyMarksOf(choices).filter(isBorneOut);
+  habits.answersCount =
+    answered.length >= FEWEST_ANSWERS &&
+    answered.every(({ answer }) => answer !== '0') &&
+    shareOf(answered, ({ answer, options }) => /^[1-8]$/.test(answer) && Number(answer) <= options.length) >
+      0.9 &&
+    shareOf(answered, ({ answer, options }) => pickedBy(answer, choicesOf(options))) < 0.5;
 
   const stems = (
     habits.plainOptions

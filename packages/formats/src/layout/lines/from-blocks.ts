@@ -137,7 +137,9 @@ class LineReader {
   private takeText(block: TextBlock): void {
     if (this.writer.isMarkdown) return this.takeMarkdown(cleaned(sourceOf(block)), block);
     const runs = block.runs.map((run) => this.styledRun(run));
-    const whole = joined(block.label ? [styled(`${block.label} `), ...runs] : runs);
+    // Text that was pasted into a list may bring its own numbers.
+    const isTypedToo = block.label?.endsWith('.') && sourceOf(block).startsWith(`${block.label} `);
+    const whole = joined(block.label && !isTypedToo ? [styled(`${block.label} `), ...runs] : runs);
     const margin = whole.text.slice(0, whole.text.length - whole.text.trimStart().length);
     this.add(whole, block, { margin, heading: block.heading, automatic: Boolean(block.label) });
   }

@@ -9,6 +9,8 @@ const MARGIN = 0.15;
 const LONGEST = 200;
 /** A line of a table of contents, or "Back to top". */
 const LINK_WITHIN_PAGE = /^\[.*\]\(#[^()\s]*\)$/;
+/** What a marked test prints with each question. */
+const SCORE = /^\d{1,3}(?:[.,]\d{1,2})? ?(?:分|points?|pts|marks?)$/i;
 const ADDRESS = /www\.|https?:\/\/|©/i;
 
 /** It would be missed, however often it comes at the edge of a page. */
@@ -110,16 +112,25 @@ async function findRunningTitles(lines: readonly Line[], each: Each): Promise<vo
 
 export async function findFurniture(lines: readonly Line[], isPrinted: boolean, each: Each): Promise<void> {
   const footers = new Map<string, Line[]>();
-  await each(lines, (line) => {
+  const scores: Line[] = [];
+  await each(lines, (line, at) => {
     if (line.text.endsWith(')') && LINK_WITHIN_PAGE.test(line.text.slice(line.opening?.end)))
       line.role = 'ignored';
     if (line.text.length > 100) return;
-    if (PAGE_NUMBER.test(line.text)) line.role = 'ignored';
+    if (PAGE_NUMBER.test(line.text) || (line.page && line.text.startsWith(`Page ${line.page}\t`)))
+      line.role = 'ignored';
+    if (
+      SCORE.test(line.text) &&
+      !SCORE.test(lines[at - 1]?.text ?? '') &&
+      !SCORE.test(lines[at + 1]?.text ?? '')
+    )
+      scores.push(line);
     // Such as "3 of 19 Biology", where only the first number changes.
     const footer = /^(?:page )?\d+ (of \d+.*)/i.exec(line.text)?.[1];
     if (footer) addTo(footers, footer, line);
   });
   for (const group of footers.values()) if (group.length > 2) for (const line of group) line.role = 'ignored';
+  if (scores.length > Math.max(4, lines.length / 50)) for (const line of scores) line.role = 'ignored';
   if (isPrinted) return findOnPages(lines, each);
   findPageNumbers(lines);
   await findRunningTitles(

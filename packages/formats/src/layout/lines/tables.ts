@@ -3,6 +3,7 @@ import type { ColumnRole } from '../../tables/table';
 import { countOf, sampleOf, shareOf } from '../tally';
 import { fieldNamed } from '../words';
 import { endsInQuestion, hasGap, type Line } from './line';
+import { UNTICKED } from './openings';
 import {
   type Cell,
   columnsOfQuestions,
@@ -111,6 +112,7 @@ export class TableReader {
     const sample = sampleOf(rows).slice();
     const texts = sample.flatMap(filled).map(textOf);
     if (texts.length === 0) return [];
+    if (sample.every((row) => textOf(filled(row)[0] ?? []) === UNTICKED)) return rows.flatMap(rowAsLine);
     if (isKeyGrid(texts, surroundings.underKeyHeading)) return rows.flatMap(rowAsLine);
 
     const roles = surroundings.isInItem ? undefined : columnsOfQuestions(rows);

@@ -102,7 +102,9 @@ function learnedField(name: string, all: Use[], lines: readonly Line[], totals: 
       lines[
         nearest(lines, at, 1, (line) => line.list ?? (line.label && !isWrapped(line)) ?? isNumbered(line))
       ];
-    return next && startsList(next);
+    // Lines of a program look like labels, so options are looked for beyond them.
+    const later = lines[nearest(lines, at, 1, (line) => startsOptions(line) || isNumbered(line))];
+    return (next && startsList(next)) || (later && startsOptions(later));
   };
   const headsList = ({ at }: Use) => {
     const next = lines[nearest(lines, at, 1, (line) => line.list ?? !(isWrapped(line) || line.form))];

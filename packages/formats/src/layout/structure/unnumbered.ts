@@ -17,6 +17,7 @@ import { BOLD, sharedLook } from '../lines/styled';
 import type { Each } from '../pace';
 import { commonest, countOf, groupsOf } from '../tally';
 import { findBoldStarts } from './bold-starts';
+import { findQuotingStarts } from './quoting-starts';
 import { startsList, startsOptions } from './lists';
 
 const EXPLAINS = /\b(?:correct|answers?|because)\b|答案|正确/i;
@@ -117,6 +118,7 @@ export async function findUnnumberedStarts(lines: readonly Line[], each: Each): 
   if (countOf(lines, (line) => !line.said && isStructure(line)) === 0) findBareStarts(lines);
   const hasMarkedStarts = lines.some(({ role, said }) => role === 'question' && !said);
   findBoldStarts(lines);
+  findQuotingStarts(lines);
   const families = groupsOf(lines.filter(startsOptions), ({ list }) => list?.family);
   const usesOf = ({ family }: ItemList) => families.get(family)?.length ?? 0;
   const [closing, beforeClosing] = [lines.at(-1), lines.at(-2)];
