@@ -7,9 +7,13 @@ import XMLHttpRequest from 'react-native/Libraries/Network/XMLHttpRequest';
 // Axios chooses how to send as it loads, so import this module before the app.
 Object.assign(globalThis, { FormData, XMLHttpRequest });
 
+// A reply that came after its test would run the app in an environment that is gone.
+let serving;
+afterEach(() => void (serving = undefined));
+
 /** Answers by `METHOD /path`, with JSON or bytes. Returns the list that the requests are added to. */
 export function serve(routes) {
-  const requests = [];
+  const requests = (serving = []);
   jest
     .spyOn(Networking, 'sendRequest')
     .mockImplementation((method, _name, url, headers, body, _type, _updates, _timeout, started) => {
@@ -19,6 +23,7 @@ export function serve(routes) {
       const reply = route?.(request) ?? {};
       started(id);
       setTimeout(() => {
+        if (serving !== requests) return;
         const data =
           reply instanceof Uint8Array ? Buffer.from(reply).toString('base64') : JSON.stringify(reply);
         DeviceEventEmitter.emit('didReceiveNetworkResponse', [id, route ? 200 : 404, {}, url]);
