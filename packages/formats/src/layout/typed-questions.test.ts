@@ -79,6 +79,11 @@ describe('text files', () => {
       ['Where? [C:/one / *C:/two / D:/one]'],
     ],
     [
+      'a misspelled label with a full stop',
+      '1. Largest?\nA. Mars\nB. Jupiter\nAnser. B\n2. Red?\nA. Mars\nB. Venus\nAnser. A',
+      [PLANET, RED],
+    ],
+    [
       'Aiken with no empty lines',
       'Largest?\nA)Mars\nB)Jupiter\nANSWER: B\nRed?\nA)Mars\nB)Venus\nANSWER: A',
       [PLANET, RED],

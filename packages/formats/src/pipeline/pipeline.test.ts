@@ -171,6 +171,16 @@ it.each([
   ],
   [
     'a.csv',
+    'Question,Option A,Optoin B,Option C,Option D,Answer\nRed?,Venus,Pluto,Mars,Earth,C',
+    ['Red? [Venus / Pluto / *Mars / Earth]'],
+  ],
+  [
+    'a.csv',
+    'Question;Solution;Options\nRed?;Mars;Mars|Pluto\nFar?;None;Mars|Pluto\nMoons?;Two;\nRings?;Seven;',
+    ['Red? [*Mars / Pluto]', expect.stringContaining('does not name'), 'Moons? = Two', 'Rings? = Seven'],
+  ],
+  [
+    'a.csv',
     `Note;Question;A;B;Answer\nFor the next 2 rows;${CASE};;;\n;Most?;Ana;Ben;A\n;Least?;Ben;Carl;B\n;Red?;Mars;Pluto;A`,
     [`${CASE}\n\nMost? [*Ana / Ben]`, `${CASE}\n\nLeast? [Ben / *Carl]`, 'Red? [*Mars / Pluto]'],
   ],

@@ -29,7 +29,7 @@ function readsAsQuestion({ type, stem, referenceAnswer }: LooseQuestion): boolea
   const isCard =
     stem.length <= LONGEST.term &&
     referenceAnswer.length <= LONGEST.definition &&
-    !(stem + referenceAnswer).includes('\n');
+    !/\n|!\[/.test(stem + referenceAnswer);
   return isCard || asks(stem);
 }
 

@@ -87,6 +87,7 @@ export function misreadingIn({ question, reference, isGuessed }: FoundQuestion):
   }
   if (question.blanks.some(({ accepted }) => FIRST_NUMBER.test(accepted[0] ?? '')))
     return { code: 'numberedBlanks' };
+  if (question.blanks.some(({ accepted }) => accepted[0]?.includes('](media:'))) return { code: 'unusual' };
   if (statesKey(stem) || marked.some(statesKey)) return { code: 'answerInQuestion' };
   if (isKeyDoubled(question)) return { code: 'sameOptions' };
   if (marked.length > 0 && holdsNextOption(options.at(-1) ?? '', options.length - 1))

@@ -55,6 +55,7 @@ it.each([
   ['noOptions', guessed(open('What is printed?', 'print(1)\na) 0\n**b) 1**\nc) 2\nd) 3'))],
   ['bareLabel', open('Mars is red.', '1'), [...'122121'].map((key) => open('Mars is wet.', key))],
   ['noAnswer', open('Who came first?', '—')],
+  ['unusual', blank('Mars is ___.', '![](media:a.png) red')],
   ['asksNothing', { ...NOTES }, [{ ...NOTES }, { ...NOTES }]],
   ['taskAsAnswer', open('The bakery', `${CASE}\nExplain how you would help.`)],
   [

@@ -142,7 +142,8 @@ export function entryReader(table: Table, cells: EntryCells, sampleRows: Row[], 
       content.explanation = paragraphs([...notes, ...extra.map((cell) => toMarkdown(cell.trim()))]);
     }
 
-    const folder = pathOf(entry).replace(ONLY_SIGNS, '') || (foldersCarryOn ? folderAbove : '');
+    const named = pathOf(entry);
+    const folder = (exported ? named : named.replace(ONLY_SIGNS, '')) || (foldersCarryOn ? folderAbove : '');
     folderAbove = folder;
     const path = section.heading && !folder ? [section.heading] : folderIn(folder);
     const result = found(row.line, attempted, tagsIn(cells.text(entry, 'tags', ',')), path);

@@ -47,7 +47,7 @@ const NAMES: [NamedRole, RegExp][] = [
   ],
   [
     'option',
-    words(`option ^opts?$ ^op$ choice alternativ opcion opcao opcoes opzion choix proposition auswahl luachon phuongan
+    words(`option ^opts?$ ^op$ choice alternativ opcion opcao opcoes opzion choix proposition auswahl moglichkeit luachon phuongan
       pilihan opsi secenek вариант варіант 選択肢 보기 선택지 选项 選項 ^项目?$ 备选`),
   ],
   ['blank', words(`^(blanks?|gaps?|填?空|第空)(答案)?$`)],
@@ -124,10 +124,18 @@ function inOrder(members: { column: number; label: string }[]): number[] | undef
     const sorted = [...members].sort((left, right) => Number(left.label) - Number(right.label));
     return Number(sorted[0]?.label) <= 2 ? sorted.map(({ column }) => column) : undefined;
   }
-  const alphabet = ALPHABETS.find(
-    ([first = '', second = '']) => labels.includes(first) && labels.includes(second),
+  const alphabet = ALPHABETS.find((letters) =>
+    [letters.slice(0, 2), letters.charAt(0) + letters.slice(2, 4)].some((start) =>
+      [...start].every((letter) => labels.includes(letter)),
+    ),
   );
-  const places = [...(alphabet ?? '')].map((letter) => members[labels.indexOf(letter)]?.column ?? -1);
+  // The one column between "A" and "C" is "B", however its name is spelled.
+  const places = [...(alphabet ?? '')]
+    .map((letter) => members[labels.indexOf(letter)]?.column ?? -1)
+    .map((column, at, all) => {
+      const before = all[at - 1] ?? -1;
+      return column < 0 && before >= 0 && all[at + 1] === before + 2 ? before + 1 : column;
+    });
   // After two missing letters, one such as "I" for "id" is not of the series.
   const end = [...places, -1, -1].findIndex((column, at, all) => column < 0 && (all[at + 1] ?? -1) < 0);
   return alphabet ? places.slice(0, end) : undefined;

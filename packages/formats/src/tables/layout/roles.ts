@@ -93,6 +93,9 @@ function findKey(columns: Column[], optionColumns: Column[], sample: Row[]): voi
 
   const [first] = optionColumns;
   const [answer] = misfits;
+  // Where many rows list no options, too few are left to show that "Solution" picks one.
+  const solution = unassigned(columns).find((column) => column.named === 'solution');
+  if (list && fillOf(list) < 0.7 && solution && named.length === 0) return assign([solution], 'answer');
   if (!first || marksItsOwnKey(optionColumns, sample)) return;
   // An answer that is never among the options, and is just like them, is the one that they lack.
   const isOneMore =
