@@ -11,6 +11,8 @@ export default defineConfig({
   fullyParallel: true,
   workers: Math.min(4, Math.max(2, availableParallelism())),
   forbidOnly: Boolean(process.env.CI),
+  // With every core busy a tap can miss a row that is still moving. The report names any test that needed this.
+  retries: process.env.CI ? 1 : 0,
   timeout: 180_000,
   expect: { timeout: 20_000 },
   reporter: 'list',

@@ -12,6 +12,7 @@ import {
   openBank,
   openTab,
   questionRows,
+  result,
   shown,
   startPractice,
   takeScreenshots,
@@ -154,6 +155,7 @@ test('@banks @phone-only Wrong is browsed like a bank, and a check leads to each
     await button(page, /Add the picture$/).click();
     await field(page, 'Question').fill('Which city is the capital of Norway?');
     await button(page, 'Save').click();
+    await expect(shown(page, '1 to look at')).toBeVisible();
     await button(page, /Compare$/).click();
     await expect(page.getByRole('group', { name: /removed: city/ })).toBeVisible();
     await button(page, 'Merge').click();
@@ -172,4 +174,32 @@ test('@banks @phone-only Wrong is browsed like a bank, and a check leads to each
     await openBank(page, 'Rivers');
     await expect(questionRows(page)).toContainText(['hard']);
   });
+});
+
+test('@banks @phone-only Wrong and History keep their places', async ({ page }) => {
+  const rows = Array.from({ length: 18 }, (_, n) => `Is ${n + 1} a number?,Yes,No,A`);
+  await importBank(page, 'Numbers', ['question,a,b,answer', ...rows].join('\n'));
+  await startPractice(page);
+  for (let place = 1; place <= rows.length; place++) {
+    await expect(heading(page, `${place} of ${rows.length}`)).toBeVisible();
+    for (const key of ['b', 'Enter']) await page.keyboard.press(key);
+    await expect(result(page)).toContainText('Wrong');
+    await page.keyboard.press('Enter');
+  }
+  await expect(heading(page, 'Summary')).toBeVisible();
+
+  for (const [segment, number] of Object.entries({ wrong: 15, history: 3 })) {
+    await page.goto(`/review?segment=${segment}`);
+    const row = page.getByRole('button', { name: new RegExp(`Is ${number} a number`) });
+    await shown(page, /a number/)
+      .first()
+      .hover();
+    await expect(async () => {
+      await page.mouse.wheel(0, 300);
+      await expect(row).toBeInViewport({ ratio: 1, timeout: 300 });
+    }).toPass({ intervals: [0] });
+    await row.click();
+    await button(page, 'Back').click();
+    await expect(row).toBeInViewport({ ratio: 1 });
+  }
 });
